@@ -1,0 +1,50 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const identifier = 'app.doghealthjournal';
+
+// A development build loads its code from Metro, so it alone may use the network.
+const network = process.env.DEVELOPMENT_BUILD === '1' ? [] : ['INTERNET'];
+
+export default {
+  name: 'Dog Health Journal',
+  slug: 'dog-health-journal',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: identifier },
+  android: {
+    package: identifier,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/paw.png',
+      monochromeImage: './assets/paw.png',
+      backgroundColor: '#653873',
+    },
+    blockedPermissions: [
+      ...network,
+      'CAMERA',
+      'RECORD_AUDIO',
+      'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+    ]
+      .map((name) => `android.permission.${name}`)
+      .concat('com.google.android.c2dm.permission.RECEIVE'),
+  },
+  web: { favicon: './assets/icon.png' },
+  plugins: [
+    // Plugins run last to first: this one must follow expo-notifications, which adds the entitlement.
+    './plugins/withoutPush',
+    ['expo-notifications', { icon: './assets/notification.png', color: '#653873' }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Choose a photo of your dog. It stays on this phone.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+  ],
+} satisfies ExpoConfig;

@@ -1,0 +1,21 @@
+export const SEXES = { female: 'Female', male: 'Male', unknown: 'Unknown' } as const;
+
+export const RATINGS = { 1: 'Low', 2: 'OK', 3: 'Good' } as const;
+
+export const STOOLS = {
+  normal: 'Normal',
+  soft: 'Soft',
+  diarrhea: 'Diarrhea',
+  none: 'None',
+} as const;
+
+export const LEAD_DAYS = [0, 1, 3, 7] as const;
+
+export const DEFAULT_REMINDER = { leadDays: 3, reminderHour: 9 } as const;
+
+export const ENTRY_KINDS = {
+  careRecords: 'Care',
+  weights: 'Weight',
+  checkIns: 'Check-in',
+  walks: 'Walk',
+} as const;

@@ -1,0 +1,24 @@
+export const LIMITS = {
+  name: 40,
+  microchip: 20,
+  line: 200,
+  notes: 1000,
+  years: { min: 1900, max: 2999 },
+  repeatEvery: { min: 1, max: 999 },
+  kg: { min: 0.5, max: 120 },
+  km: { min: 0, max: 50 },
+  minutes: { min: 1, max: 600 },
+  photoPixels: 1024,
+  photoBytes: 1_000_000,
+  backupBytes: 100_000_000,
+} as const;
+
+export const COMING_UP_DAYS = 30;
+
+/** iOS holds 64 pending notifications for an app. */
+export const NOTIFICATIONS = { planned: 60, systemCap: 64 } as const;
+
+export const PAGE_SIZE = 30;
+
+/** Rows handled between two reports of progress. The widest table must stay under SQLite's 32,766 parameters. */
+export const BATCH_SIZE = 500;

@@ -1,0 +1,50 @@
+const light = {
+  ground: '#FBF7F4',
+  block: '#F2EAE7',
+  input: '#FFFFFF',
+  outline: '#93858D',
+  rule: '#E3D8D6',
+  text: '#2B2129',
+  muted: '#665962',
+  accent: '#653873',
+  onAccent: '#FFFFFF',
+  accentSoft: '#EADCEC',
+  overdue: '#AE231B',
+  overdueSoft: '#FBE6E2',
+  caution: '#7A4A00',
+  scrim: '#1B161A99',
+};
+
+const dark: typeof light = {
+  ground: '#1B161A',
+  block: '#2A2228',
+  input: '#241D23',
+  outline: '#85777F',
+  rule: '#3D333B',
+  text: '#F3EAEF',
+  muted: '#BDAFB8',
+  accent: '#DDB4E6',
+  onAccent: '#33133B',
+  accentSoft: '#43304A',
+  overdue: '#FFB0A5',
+  overdueSoft: '#42211F',
+  caution: '#F2C572',
+  scrim: '#000000B3',
+};
+
+export const COLORS = { light, dark };
+export type ColorRole = keyof typeof light;
+
+export const TYPE = {
+  title: { fontSize: 30, lineHeight: 36, fontWeight: '700', letterSpacing: -0.5 },
+  heading: { fontSize: 20, lineHeight: 26, fontWeight: '700', letterSpacing: -0.2 },
+  strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
+  body: { fontSize: 16, lineHeight: 22 },
+  label: { fontSize: 14, lineHeight: 19, fontWeight: '600' },
+  detail: { fontSize: 14, lineHeight: 19 },
+  tab: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+} as const;
+
+export const RADIUS = { block: 20, input: 14, round: 999 } as const;
+export const GUTTER = 16;
+export const TOUCH = 44;
