@@ -1,0 +1,12 @@
+export type Choice<T> = { value: T; label: string };
+
+export const keysOf = <K extends string>(table: Record<K, unknown>) => Object.keys(table) as K[];
+
+/** The entries of a table in config, as the choices of a field. */
+export const choicesOf = <K extends string>(
+  table: Record<K, string | { label: string }>,
+): Choice<K>[] =>
+  keysOf(table).map((value) => {
+    const entry: string | { label: string } = table[value];
+    return { value, label: typeof entry === 'string' ? entry : entry.label };
+  });

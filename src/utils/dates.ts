@@ -1,0 +1,45 @@
+import { add } from 'date-fns/add';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import type { Repeat } from '../config/care';
+
+/** A calendar date, YYYY-MM-DD, with no time zone. Days compare as text. */
+export type Day = string;
+/** Both ends are included. */
+export type DayRange = { from: Day; to: Day };
+
+const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+
+export const toDay = (moment: Date): Day => formatISO(moment, { representation: 'date' });
+
+export const toTime = (moment: Date) => formatISO(moment, { representation: 'time' }).slice(0, 5);
+
+/** The local moment at HH:MM on a day. Noon is clear of every change to and from summer time. */
+export function toMoment(day: Day, time = '12:00'): Date {
+  const [year, month, date] = [+day.slice(0, 4), +day.slice(5, 7), +day.slice(8, 10)];
+  return new Date(year, month - 1, date, +time.slice(0, 2), +time.slice(3, 5));
+}
+
+/** Months and years stop at the month's end: 31 Jan plus a month is 28 or 29 Feb. */
+export const addInterval = (day: Day, { every, unit }: Repeat): Day =>
+  toDay(add(toMoment(day), { [unit]: every }));
+
+export const addDays = (day: Day, every: number) => addInterval(day, { every, unit: 'days' });
+
+export const daysBetween = (from: Day, to: Day) =>
+  differenceInCalendarDays(toMoment(to), toMoment(from));
+
+export const formatMonth = (day: Day) => `${MONTHS[+day.slice(5, 7) - 1]} ${day.slice(0, 4)}`;
+
+export const formatDay = (day: Day) => `${+day.slice(8, 10)} ${formatMonth(day)}`;
+
+export const formatHour = (hour: number) => `${String(hour).padStart(2, '0')}:00`;
+
+/** The local UTC offset at a time of a day: "-08:00" or "Z". */
+export const offsetAt = (day: Day, time: string) => formatISO(toMoment(day, time)).slice(19);
+
+/** A timestamp's day, time and offset as written, wherever it is read. */
+export const dayOf = (timestamp: string): Day => timestamp.slice(0, 10);
+export const timeOf = (timestamp: string) => timestamp.slice(11, 16);
+export const offsetOf = (timestamp: string) =>
+  timestamp.endsWith('Z') ? 'Z' : timestamp.slice(-6);

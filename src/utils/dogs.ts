@@ -1,0 +1,32 @@
+import { BREEDS, MIXED_BREED } from '../config/breeds';
+import { SEXES } from '../config/choices';
+import { addInterval, daysBetween, type Day } from './dates';
+import type { Dog } from './records';
+import { plural } from './text';
+
+export const breedOf = ({ breedId }: Pick<Dog, 'breedId'>) =>
+  BREEDS.find((breed) => breed.id === breedId);
+
+export const breedName = (dog: Dog) => breedOf(dog)?.name ?? MIXED_BREED;
+
+export function describeSex({ sex, neutered }: Dog): string | null {
+  if (sex === 'unknown') return neutered ? 'Neutered' : null;
+  return neutered ? `${SEXES[sex]}, neutered` : SEXES[sex];
+}
+
+/** In weeks while a puppy's course runs, then in months, and in years from two on. */
+export function describeAge({ birthDate }: Dog, today: Day): string | null {
+  if (birthDate === null || birthDate > today) return null;
+  const days = daysBetween(birthDate, today);
+  if (days < 7) return plural(days, 'day');
+  if (days < 17 * 7) return plural(Math.floor(days / 7), 'week');
+  const monthOf = (day: Day) => +day.slice(0, 4) * 12 + +day.slice(5, 7);
+  const begun = monthOf(today) - monthOf(birthDate);
+  const months =
+    addInterval(birthDate, { every: begun, unit: 'months' }) > today ? begun - 1 : begun;
+  return months < 24 ? plural(months, 'month') : plural(Math.floor(months / 12), 'year');
+}
+
+export const initialOf = ({ name }: Pick<Dog, 'name'>) => ([...name.trim()][0] ?? '').toUpperCase();
+
+export const photoUri = (base64: string) => `data:image/jpeg;base64,${base64}`;

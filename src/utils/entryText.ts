@@ -1,0 +1,46 @@
+import { RATINGS, STOOLS } from '../config/choices';
+import { dayOf, formatDay, timeOf, type Day } from './dates';
+import type { CheckIn, Dog, Entry, Settings } from './records';
+import { careTitle, productOf } from './series';
+import { dotted, formatMinutes } from './text';
+import { formatMeasure } from './units';
+import { weightLabeller } from './weightGuidance';
+
+export const describeCheckIn = ({ appetite, energy, stool }: CheckIn) =>
+  dotted(
+    `Appetite ${RATINGS[appetite]}`,
+    `Energy ${RATINGS[energy]}`,
+    `Stool ${STOOLS[stool].toLowerCase()}`,
+  );
+
+export function entryDay({ kind, record }: Entry): Day {
+  if (kind === 'careRecords') return record.dateGiven;
+  return kind === 'walks' ? dayOf(record.startedAt) : record.date;
+}
+
+/** The lines of an entry in a list. Only the latest record of a series shows its next-due date. */
+export function describeEntry(
+  { kind, record, isLatest }: Entry & { isLatest: boolean },
+  dog: Dog,
+  { weightUnit, distanceUnit }: Settings,
+): { title: string; detail: string | null; note?: string | null } {
+  switch (kind) {
+    case 'careRecords': {
+      const due = isLatest && record.nextDue && `Next due ${formatDay(record.nextDue)}`;
+      const detail = dotted(productOf(record), record.dose, due);
+      return { title: careTitle(record), detail, note: record.notes };
+    }
+    case 'weights':
+      return {
+        title: formatMeasure(record.kg, weightUnit),
+        detail: weightLabeller(dog, weightUnit)(record),
+      };
+    case 'checkIns':
+      return { title: 'Check-in', detail: describeCheckIn(record), note: record.note };
+    case 'walks': {
+      const distance = record.distanceKm !== null && formatMeasure(record.distanceKm, distanceUnit);
+      const detail = dotted(timeOf(record.startedAt), formatMinutes(record.durationMin), distance);
+      return { title: 'Walk', detail, note: record.notes };
+    }
+  }
+}

@@ -1,0 +1,53 @@
+import type * as z from 'zod/mini';
+import type { Unit } from '../../config/units';
+import type { Day } from '../dates';
+import {
+  describeLimits,
+  formatNumber,
+  isWithinLimits,
+  parseNumber,
+  toShown,
+  toStored,
+} from '../units';
+
+export type FieldErrors = Partial<Record<string, string>>;
+/** `value` is null while any field has an error. */
+export type Checked<T> = { value: T | null; errors: FieldErrors };
+
+/** Checks a form's record against its schema. The form's own errors come before the schema's. */
+export function checkRecord<T>(
+  schema: z.ZodMiniType<T>,
+  record: unknown,
+  ownErrors: FieldErrors,
+): Checked<T> {
+  const result = schema.safeParse(record);
+  const errors = Object.fromEntries(Object.entries(ownErrors).filter(([, error]) => error));
+  for (const issue of result.error?.issues ?? []) errors[String(issue.path[0])] ??= issue.message;
+  return { value: result.success && Object.keys(errors).length === 0 ? result.data : null, errors };
+}
+
+export const IN_THE_FUTURE = 'Can’t be in the future.';
+
+/** A stored day is let through: it may lie ahead after a flight over the date line. */
+export const futureError = (day: Day | null, today: Day, stored?: Day | null) =>
+  day !== null && day > today && day !== stored ? IN_THE_FUTURE : undefined;
+
+export const textOrNull = (text: string) => text.trim() || null;
+
+export const measureText = (stored: number | null | undefined, unit: Unit) =>
+  typeof stored === 'number' ? formatNumber(toShown(stored, unit)) : '';
+
+/** Reads a weight or distance in the owner's unit. Text that was not edited keeps the stored value. */
+export function readMeasure(
+  text: string,
+  unit: Unit,
+  stored: number | null | undefined,
+): { value: number; error?: string } {
+  if (typeof stored === 'number' && text === measureText(stored, unit)) return { value: stored };
+  const shown = parseNumber(text);
+  const value = toStored(shown, unit);
+  if (Number.isNaN(shown)) return { value, error: 'Must be a number, such as 9.5 or 9,5.' };
+  return isWithinLimits(shown, unit)
+    ? { value }
+    : { value, error: `Must be from ${describeLimits(unit)}.` };
+}

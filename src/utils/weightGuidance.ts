@@ -1,0 +1,42 @@
+import { ADULT_AGE } from '../config/care';
+import { UNITS, type Unit } from '../config/units';
+import { addInterval } from './dates';
+import { breedOf } from './dogs';
+import type { Dog, Weight } from './records';
+import { formatMeasure, formatNumber, toShown } from './units';
+
+export type KgRange = { min: number; max: number };
+
+export const PUPPY_NOTE = 'Puppy: adult ranges may not apply';
+export const GUIDANCE_NOTE = 'This is guidance only, not a diagnosis.';
+
+export function breedRange(dog: Dog): KgRange | null {
+  const breed = breedOf(dog);
+  if (!breed) return null;
+  const pounds = dog.sex === 'unknown' ? [...breed.male, ...breed.female] : breed[dog.sex];
+  return { min: Math.min(...pounds) * UNITS.lb.factor, max: Math.max(...pounds) * UNITS.lb.factor };
+}
+
+export const describeRange = (range: KgRange | null, unit: Unit) =>
+  range
+    ? `Typical breed range: ${formatNumber(toShown(range.min, unit))}–${formatMeasure(range.max, unit)}.`
+    : 'No breed range.';
+
+/** Makes the labeller of a dog's weights. It compares what the owner sees: the shown unit and precision. */
+export function weightLabeller(dog: Dog, unit: Unit) {
+  const range = breedRange(dog);
+  const adultFrom = dog.birthDate && addInterval(dog.birthDate, ADULT_AGE);
+  return ({ date, kg }: Pick<Weight, 'date' | 'kg'>): string | null => {
+    if (adultFrom && date < adultFrom) return PUPPY_NOTE;
+    if (!range) return null;
+    if (toShown(kg, unit) < toShown(range.min, unit)) return 'Below range';
+    return toShown(kg, unit) > toShown(range.max, unit) ? 'Above range' : 'In range';
+  };
+}
+
+/** The difference between two weights as they are shown, so that the figures add up on paper. */
+export function describeChange(fromKg: number, toKg: number, unit: Unit): string {
+  const change = toShown(toKg, unit) - toShown(fromKg, unit);
+  if (change === 0) return 'no change';
+  return `${change > 0 ? '+' : '−'}${Math.abs(change).toFixed(1)} ${unit}`;
+}
