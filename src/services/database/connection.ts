@@ -1,0 +1,60 @@
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { createQueue } from '../../utils/queue';
+import { Refusal } from '../../utils/refusal';
+import { announce, type Change } from '../changes';
+import { MIGRATIONS } from './migrations';
+
+/** The handle that queued work is given. Calling `read` or `write` from such work would deadlock. */
+export type Db = Pick<SQLiteDatabase, 'getAllAsync' | 'getFirstAsync' | 'runAsync'>;
+
+// There is one connection, so reads wait their turn too: none may see half of a transaction.
+const enqueue = createQueue();
+let connection: SQLiteDatabase | null = null;
+
+async function migrate(db: SQLiteDatabase): Promise<void> {
+  const row = await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
+  if (!row) throw new Error('The database has no version.');
+  if (row.user_version > MIGRATIONS.length) {
+    throw new Refusal('It was saved by a newer version of the app. Update the app to open it.');
+  }
+  await db.execAsync(
+    'PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL',
+  );
+  if (row.user_version === MIGRATIONS.length) return;
+  const steps = [
+    ...MIGRATIONS.slice(row.user_version),
+    `PRAGMA user_version = ${MIGRATIONS.length}`,
+  ];
+  await db.withTransactionAsync(() => db.execAsync(steps.join(';')));
+}
+
+async function connect(): Promise<SQLiteDatabase> {
+  if (connection) return connection;
+  const db = await openDatabaseAsync('journal.db');
+  try {
+    await migrate(db);
+  } catch (error) {
+    await db.closeAsync();
+    throw error;
+  }
+  return (connection = db);
+}
+
+/** Runs `work` with no write in between. The first use opens the database. */
+export const read = <T>(work: (db: Db) => Promise<T>): Promise<T> =>
+  enqueue(async () => work(await connect()));
+
+/** Runs `work` as one transaction and, once it is committed, announces what changed. */
+export async function write(changes: readonly Change[], work: (db: Db) => Promise<unknown>) {
+  await enqueue(async () => {
+    const db = await connect();
+    await db.withTransactionAsync(async () => void (await work(db)));
+  });
+  announce(changes);
+}
+
+export const closeDatabase = () =>
+  enqueue(async () => {
+    await connection?.closeAsync();
+    connection = null;
+  });

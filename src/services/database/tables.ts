@@ -1,0 +1,95 @@
+import type { SQLiteBindValue } from 'expo-sqlite';
+import * as z from 'zod/mini';
+import { keysOf } from '../../utils/choices';
+import { dayOf, type DayRange } from '../../utils/dates';
+import {
+  careSchema,
+  checkInSchema,
+  dogSchema,
+  settingsSchema,
+  walkSchema,
+  weightSchema,
+  type Entries,
+  type EntryKind,
+} from '../../utils/records';
+import { seriesKey } from '../../utils/series';
+import type { Db } from './connection';
+
+export type Row = Record<string, SQLiteBindValue>;
+
+// A column holds its field as it is, apart from these.
+const BOOLEAN_FIELDS = ['neutered', 'repeatOverridden', 'nextDueOverridden'];
+const JSON_FIELDS = ['repeat'];
+
+const encode = (value: unknown) =>
+  (value !== null && typeof value === 'object' ? JSON.stringify(value) : value) as SQLiteBindValue;
+
+/** Maps a table to the records of a schema. `derived` gives the columns that exist to be searched. */
+function defineTable<T extends Record<string, unknown>>(
+  name: string,
+  schema: z.ZodMiniType<T> & { shape: Record<string, unknown> },
+  derived: Record<string, (record: T) => SQLiteBindValue> = {},
+) {
+  const fields = keysOf(schema.shape);
+  const booleans = fields.filter((field) => BOOLEAN_FIELDS.includes(field));
+  const objects = fields.filter((field) => JSON_FIELDS.includes(field));
+  const columns = [...fields, ...keysOf(derived)];
+  const derivers = Object.values(derived);
+  const slots = `(${columns.map(() => '?').join()})`;
+  const update = columns
+    .filter((column) => column !== 'id')
+    .map((column) => `${column} = excluded.${column}`);
+
+  function fromRow(row: Row): T {
+    const record: Record<string, unknown> = {};
+    for (const field of fields) record[field] = row[field];
+    for (const field of booleans) record[field] = row[field] === 1;
+    for (const field of objects) record[field] = JSON.parse(String(row[field]));
+    return record as T;
+  }
+
+  /** Adds or updates records that are already checked, in one statement. */
+  async function put(db: Db, records: readonly T[]): Promise<void> {
+    if (records.length === 0) return;
+    const values: SQLiteBindValue[] = [];
+    for (const record of records) {
+      for (const field of fields) values.push(encode(record[field]));
+      for (const derive of derivers) values.push(derive(record));
+    }
+    await db.runAsync(
+      `INSERT INTO ${name} (${columns.join()}) VALUES ${records.map(() => slots).join()}
+       ON CONFLICT (id) DO UPDATE SET ${update.join()}`,
+      values,
+    );
+  }
+
+  return {
+    fields,
+    fromRow,
+    put,
+    /** Checks a record before writing it, so that all that is stored can be restored from a backup. */
+    save: (db: Db, record: T) => put(db, [schema.parse(record)]),
+    select: async (db: Db, clauses: string, ...values: SQLiteBindValue[]) =>
+      (await db.getAllAsync<Row>(`SELECT ${fields.join()} FROM ${name} ${clauses}`, values)).map(
+        fromRow,
+      ),
+  };
+}
+
+export type Table<T extends Record<string, unknown>> = ReturnType<typeof defineTable<T>>;
+
+export const dogsTable = defineTable('dogs', dogSchema);
+/** A photo has its dog's id. */
+export const photosTable = defineTable('photos', z.object({ id: z.string(), base64: z.string() }));
+export const settingsTable = defineTable('settings', settingsSchema, { id: () => 1 });
+
+export const entryTables: { [K in EntryKind]: Table<Entries[K]> } = {
+  careRecords: defineTable('careRecords', careSchema, { seriesKey }),
+  weights: defineTable('weights', weightSchema),
+  checkIns: defineTable('checkIns', checkInSchema),
+  walks: defineTable('walks', walkSchema, { day: (walk) => dayOf(walk.startedAt) }),
+};
+
+/** Picks a dog's entries within a range of days. A position starts with its day and a space. */
+export const WITHIN = 'WHERE dogId = ? AND position BETWEEN ? AND ?';
+export const within = (dogId: string, { from, to }: DayRange) => [dogId, from, `${to}~`];

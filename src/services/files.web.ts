@@ -1,0 +1,16 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { PickedFile } from './files';
+
+export async function pickFile(): Promise<PickedFile | null> {
+  const { assets } = await getDocumentAsync({ type: '*/*', base64: false });
+  return assets?.[0]?.file ?? null;
+}
+
+export async function shareJson(name: string, parts: Uint8Array<ArrayBuffer>[]): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob(parts, { type: 'application/json' }));
+  link.download = name;
+  link.click();
+  // The download starts after this returns.
+  setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
+}

@@ -1,0 +1,9 @@
+import type * as Phone from './notifications';
+
+// A browser cannot schedule a notification for a page that is closed, so the preview has none.
+
+export const readPermission: typeof Phone.readPermission = async () => 'unavailable';
+export const requestPermission: typeof Phone.requestPermission = async () => {};
+export const openSystemSettings: typeof Phone.openSystemSettings = async () => {};
+export const replacePending: typeof Phone.replacePending = async () => {};
+export const onNotificationTap: typeof Phone.onNotificationTap = () => () => {};
