@@ -4,7 +4,7 @@ import type { CheckIn, Dog, Entry, Settings } from './records';
 import { careTitle, productOf } from './series';
 import { dotted, formatMinutes } from './text';
 import { formatMeasure } from './units';
-import { weightLabeller } from './weightGuidance';
+import { weightLabel } from './weightGuidance';
 
 export const describeCheckIn = ({ appetite, energy, stool }: CheckIn) =>
   dotted(
@@ -33,7 +33,7 @@ export function describeEntry(
     case 'weights':
       return {
         title: formatMeasure(record.kg, weightUnit),
-        detail: weightLabeller(dog, weightUnit)(record),
+        detail: weightLabel(record, dog, weightUnit),
       };
     case 'checkIns':
       return { title: 'Check-in', detail: describeCheckIn(record), note: record.note };

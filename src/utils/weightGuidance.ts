@@ -1,6 +1,6 @@
 import { ADULT_AGE } from '../config/care';
 import { UNITS, type Unit } from '../config/units';
-import { addInterval } from './dates';
+import { addInterval, type Day } from './dates';
 import { breedOf } from './dogs';
 import type { Dog, Weight } from './records';
 import { formatMeasure, formatNumber, toShown } from './units';
@@ -9,6 +9,9 @@ export type KgRange = { min: number; max: number };
 
 export const PUPPY_NOTE = 'Puppy: adult ranges may not apply';
 export const GUIDANCE_NOTE = 'This is guidance only, not a diagnosis.';
+
+export const isPuppy = ({ birthDate }: Dog, day: Day) =>
+  birthDate !== null && day < addInterval(birthDate, ADULT_AGE);
 
 export function breedRange(dog: Dog): KgRange | null {
   const breed = breedOf(dog);
@@ -22,16 +25,13 @@ export const describeRange = (range: KgRange | null, unit: Unit) =>
     ? `Typical breed range: ${formatNumber(toShown(range.min, unit))}–${formatMeasure(range.max, unit)}.`
     : 'No breed range.';
 
-/** Makes the labeller of a dog's weights. It compares what the owner sees: the shown unit and precision. */
-export function weightLabeller(dog: Dog, unit: Unit) {
+/** Compares what the owner sees: the shown unit at the shown precision. */
+export function weightLabel({ date, kg }: Pick<Weight, 'date' | 'kg'>, dog: Dog, unit: Unit) {
+  if (isPuppy(dog, date)) return PUPPY_NOTE;
   const range = breedRange(dog);
-  const adultFrom = dog.birthDate && addInterval(dog.birthDate, ADULT_AGE);
-  return ({ date, kg }: Pick<Weight, 'date' | 'kg'>): string | null => {
-    if (adultFrom && date < adultFrom) return PUPPY_NOTE;
-    if (!range) return null;
-    if (toShown(kg, unit) < toShown(range.min, unit)) return 'Below range';
-    return toShown(kg, unit) > toShown(range.max, unit) ? 'Above range' : 'In range';
-  };
+  if (!range) return null;
+  if (toShown(kg, unit) < toShown(range.min, unit)) return 'Below range';
+  return toShown(kg, unit) > toShown(range.max, unit) ? 'Above range' : 'In range';
 }
 
 /** The difference between two weights as they are shown, so that the figures add up on paper. */

@@ -12,7 +12,7 @@ import {
   describeChange,
   describeRange,
   GUIDANCE_NOTE,
-  weightLabeller,
+  weightLabel,
 } from '../weightGuidance';
 import { markup } from './html';
 import { dueCell, facts, own, page, paragraph, section, small, table, type Subject } from './page';
@@ -92,7 +92,6 @@ const careTable = (care: CareRecord[]) =>
   );
 
 function weightTrend(weights: WeightPoint[], dog: Dog, unit: Unit) {
-  const label = weightLabeller(dog, unit);
   const range = breedRange(dog);
   const rows = weights.map((weight, index) => {
     const before = weights[index - 1];
@@ -100,7 +99,7 @@ function weightTrend(weights: WeightPoint[], dog: Dog, unit: Unit) {
       formatDay(weight.date),
       formatMeasure(weight.kg, unit),
       before && describeChange(before.kg, weight.kg, unit),
-      label(weight),
+      weightLabel(weight, dog, unit),
     ];
   });
   return [

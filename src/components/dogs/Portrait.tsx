@@ -1,0 +1,53 @@
+import { createContext, useContext, type ReactNode } from 'react';
+import { Image, View } from 'react-native';
+import { readPhotos } from '../../services/dogs';
+import { initialOf, photoUri } from '../../utils/dogs';
+import type { Dog } from '../../utils/records';
+import { Icon } from '../ui/Icon';
+import { layout } from '../ui/layout';
+import { Text } from '../ui/Text';
+import { useColors } from '../ui/useColors';
+import { useQuery } from '../ui/useQuery';
+
+const CHANGES = ['photos'] as const;
+
+const PhotosContext = createContext<Map<string, string> | undefined>(undefined);
+
+const loadPhotos = async () =>
+  new Map((await readPhotos()).map(({ id, base64 }) => [id, photoUri(base64)]));
+
+/** Photos load apart from their dogs, and initials stand in until they have. */
+export function PhotosProvider({ children }: { children: ReactNode }) {
+  return <PhotosContext value={useQuery(loadPhotos, CHANGES).data}>{children}</PhotosContext>;
+}
+
+export const usePhotoUri = (dogId: string) => useContext(PhotosContext)?.get(dogId);
+
+/** A round photo, or failing that an initial. It is decoration: the name is always beside it. */
+export function Picture({ uri, name, size }: { uri?: string | null; name: string; size: number }) {
+  const colors = useColors();
+  const box = { width: size, height: size, borderRadius: size / 2 };
+  const initial = initialOf({ name });
+  return (
+    <View aria-hidden style={[layout.round, box, { backgroundColor: colors.portrait }]}>
+      {uri ? (
+        <Image source={{ uri }} style={box} />
+      ) : initial ? (
+        <Text
+          type="strong"
+          color="accent"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.44, lineHeight: size * 0.6 }}
+        >
+          {initial}
+        </Text>
+      ) : (
+        <Icon name="paw" size={size / 2} />
+      )}
+    </View>
+  );
+}
+
+export const Portrait = ({ dog, size = 40 }: { dog: Dog; size?: number }) => (
+  <Picture uri={usePhotoUri(dog.id)} name={dog.name} size={size} />
+);

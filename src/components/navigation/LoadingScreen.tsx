@@ -1,0 +1,11 @@
+import type { ComponentProps } from 'react';
+import { Pending } from '../ui/Notice';
+import { Screen } from '../ui/Screen';
+import { BackButton } from './BackButton';
+
+/** Stands in for a form until what it starts from has been read. */
+export const LoadingScreen = (props: ComponentProps<typeof Pending>) => (
+  <Screen header={<BackButton />}>
+    <Pending {...props} />
+  </Screen>
+);

@@ -1,0 +1,28 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { CareType } from '../../config/care';
+import type { CareRecord, Dog, Entries, EntryKind } from '../../utils/records';
+
+export type TabRoutes = Record<'Home' | 'Log' | 'Dogs' | 'Settings', undefined>;
+
+/** The form for each kind of entry is routed under the kind's name. With `stored`, it edits that entry. */
+type EntryRoutes = { [K in EntryKind]: { dogId: string; stored?: Entries[K] } };
+
+export type Routes = EntryRoutes & {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  AddDog: undefined;
+  EditDog: { dogId: string };
+  DogDetail: { dogId: string };
+  Export: { dogId: string };
+  /** `last` asks for the next dose of that record's series. */
+  careRecords: { last?: CareRecord; type?: CareType };
+};
+
+/** What a screen about one dog is given: its route's parameters, and the dog. */
+export type DogScreenProps<Name extends keyof Routes> = Routes[Name] & { dog: Dog };
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- the library's way to type useNavigation
+    interface RootParamList extends Routes {}
+  }
+}

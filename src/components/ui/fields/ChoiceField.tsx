@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+import type { Choice } from '../../../utils/choices';
+import { Chip } from '../Chip';
+import { layout } from '../layout';
+import { Field, type InputProps } from './Field';
+
+export type ChoiceProps<T> = InputProps<T> & { choices: readonly Choice<T>[] };
+
+export const Choices = <T,>({ label, value, onChange, choices }: ChoiceProps<T>) => (
+  <View role="radiogroup" aria-label={label} style={[layout.wrap, { gap: 6 }]}>
+    {choices.map((choice) => (
+      <Chip
+        key={choice.label}
+        grow
+        label={choice.label}
+        chosen={choice.value === value}
+        onPress={() => choice.value !== value && onChange(choice.value)}
+      />
+    ))}
+  </View>
+);
+
+/** One-tap buttons, for four choices or fewer. */
+export const ChoiceField = <T,>(props: ChoiceProps<T>) => (
+  <Field {...props}>
+    <Choices {...props} />
+  </Field>
+);

@@ -1,0 +1,51 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { Keyboard, Platform } from 'react-native';
+import { currentDay } from '../../../services/clock';
+import { formatDay, toDay, toMoment, toTime } from '../../../utils/dates';
+import type { DateInputProps } from './DateField';
+import { askWithWheel, Opener } from './Opener';
+
+export function DateInput(props: DateInputProps) {
+  const { label, value, onChange, onBlur, mode = 'date', min, max } = props;
+  const isDate = mode === 'date';
+
+  function choose(moment: Date | undefined) {
+    if (!moment) return;
+    const chosen = isDate ? toDay(moment) : toTime(moment);
+    if (chosen !== value) onChange(chosen);
+    onBlur?.();
+  }
+
+  function open() {
+    const today = currentDay();
+    const start = isDate
+      ? toMoment(value ?? (min && min > today ? min : today))
+      : toMoment(today, value ?? undefined);
+    const options = {
+      mode,
+      minimumDate: min ? toMoment(min, '00:00') : undefined,
+      maximumDate: max ? toMoment(max, '23:59') : undefined,
+    };
+    if (Platform.OS === 'android') {
+      Keyboard.dismiss();
+      DateTimePickerAndroid.open({
+        ...options,
+        value: start,
+        onValueChange: (_, moment) => choose(moment),
+      });
+    } else {
+      void askWithWheel(label, start, (moment, turn) => (
+        <DateTimePicker
+          {...options}
+          display="spinner"
+          value={moment}
+          onValueChange={(_, next) => turn(next)}
+          style={{ alignSelf: 'center' }}
+        />
+      )).then(choose);
+    }
+  }
+
+  const text = value && isDate ? formatDay(value) : (value ?? 'Not set');
+  return <Opener {...props} text={text} icon={isDate ? 'calendar' : 'clock'} onPress={open} />;
+}

@@ -1,0 +1,56 @@
+import { Picker } from '@react-native-picker/picker';
+import { Platform, View } from 'react-native';
+import { useColors } from '../useColors';
+import type { ChoiceProps } from './ChoiceField';
+import { Field, useInputStyle } from './Field';
+import { askWithWheel, Opener } from './Opener';
+
+/** The system's picker, for more than four choices. */
+export function PickerField<T>(props: ChoiceProps<T>) {
+  const { label, value, onChange, choices } = props;
+  const colors = useColors();
+  const { box, text } = useInputStyle(props.error);
+  // A value that is not listed, such as a breed from a later version, shows as the first choice.
+  const chosen = Math.max(
+    0,
+    choices.findIndex((choice) => choice.value === value),
+  );
+
+  function choose(index: number | undefined) {
+    const choice = index !== undefined && index !== chosen && choices[index];
+    if (choice) onChange(choice.value);
+  }
+
+  const draw = (index: number, turn: (index: number) => void) => (
+    <Picker
+      aria-label={label}
+      prompt={label}
+      selectedValue={index}
+      onValueChange={(_, position) => turn(position)}
+      dropdownIconColor={colors.muted}
+      itemStyle={{ color: colors.text }}
+      style={Platform.OS !== 'ios' && [Platform.OS === 'web' && box, text]}
+    >
+      {choices.map((choice, position) => (
+        <Picker.Item key={position} label={choice.label} value={position} />
+      ))}
+    </Picker>
+  );
+
+  return (
+    <Field {...props}>
+      {Platform.OS === 'ios' ? (
+        <Opener
+          {...props}
+          text={choices[chosen]?.label ?? ''}
+          icon="down"
+          onPress={() => askWithWheel(label, chosen, draw).then(choose)}
+        />
+      ) : (
+        <View style={Platform.OS === 'android' && [box, { paddingLeft: 0, paddingRight: 0 }]}>
+          {draw(chosen, choose)}
+        </View>
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,12 @@
+import { StyleSheet } from 'react-native';
+import { GUTTER, RADIUS } from '../../config/theme';
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  stack: { gap: 8 },
+  page: { padding: GUTTER, paddingTop: 8, gap: 20 },
+  round: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
+  centered: { textAlign: 'center' },
+});
