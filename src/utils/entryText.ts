@@ -1,17 +1,13 @@
 import { RATINGS, STOOLS } from '../config/choices';
 import { dayOf, formatDay, timeOf, type Day } from './dates';
 import type { CheckIn, Dog, Entry, Settings } from './records';
-import { careTitle, productOf } from './series';
+import { careTitle, kindOf, productOf } from './series';
 import { dotted, formatMinutes } from './text';
 import { formatMeasure } from './units';
 import { weightLabel } from './weightGuidance';
 
 export const describeCheckIn = ({ appetite, energy, stool }: CheckIn) =>
-  dotted(
-    `Appetite ${RATINGS[appetite]}`,
-    `Energy ${RATINGS[energy]}`,
-    `Stool ${STOOLS[stool].toLowerCase()}`,
-  );
+  dotted(`Appetite ${RATINGS[appetite]}`, `Energy ${RATINGS[energy]}`, `Stool ${STOOLS[stool]}`);
 
 export function entryDay({ kind, record }: Entry): Day {
   if (kind === 'careRecords') return record.dateGiven;
@@ -27,7 +23,7 @@ export function describeEntry(
   switch (kind) {
     case 'careRecords': {
       const due = isLatest && record.nextDue && `Next due ${formatDay(record.nextDue)}`;
-      const detail = dotted(productOf(record), record.dose, due);
+      const detail = dotted(kindOf(record), productOf(record), record.dose, due);
       return { title: careTitle(record), detail, note: record.notes };
     }
     case 'weights':

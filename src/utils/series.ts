@@ -22,3 +22,6 @@ export function careTitle(given: Given): string {
 
 /** The product, unless it already serves as the title. */
 export const productOf = (given: Given) => (needsName(given) ? null : given.product);
+
+/** The type of care, where the title is a name that does not tell it. */
+export const kindOf = (given: Given) => (needsName(given) ? CARE_TYPES[given.type].label : null);

@@ -33,6 +33,7 @@ const stopping = (last: CareRecord): Ending => ({
   action: 'Stop',
   done: 'Reminder stopped',
   run: () => stopReminding(last),
+  besideSave: true,
 });
 
 function CareForm({

@@ -20,7 +20,7 @@ export function CareKindFields({ draft: { type, subtype }, update }: Props) {
       />
       {vaccine && (
         <PickerField
-          label="Vaccine"
+          label="Which vaccine"
           choices={choicesOf(VACCINES)}
           value={vaccine}
           onChange={(next) => update(withType(type, subtypesOf(next)[0]))}

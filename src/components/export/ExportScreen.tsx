@@ -63,7 +63,7 @@ export function ExportScreen({ dog }: DogScreenProps<'Export'>) {
               spokenLabel={name}
               kind={kind}
               busy={task.busy && pressed === name}
-              style={{ flexGrow: 1 }}
+              style={layout.grow}
               onPress={() =>
                 task.run(deliver, 'Couldn’t make the PDF. Check that the phone has free space.')
               }

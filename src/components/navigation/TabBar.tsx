@@ -10,7 +10,7 @@ import type { TabRoutes } from './routes';
 const ICON_OF = { Home: 'home', Log: 'log', Dogs: 'paw', Settings: 'settings' } as const;
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  bar: { flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
   pill: { width: 56, height: 30 },
 });
@@ -21,10 +21,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View
       role="tablist"
-      style={[
-        styles.bar,
-        { paddingBottom: insets.bottom, borderColor: colors.rule, backgroundColor: colors.ground },
-      ]}
+      style={[styles.bar, { paddingBottom: insets.bottom, backgroundColor: colors.ground }]}
     >
       {state.routes.map(({ name }, index) => {
         const selected = index === state.index;

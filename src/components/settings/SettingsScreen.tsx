@@ -37,13 +37,13 @@ export function SettingsScreen() {
   return (
     <TabScreen title="Settings">
       <Page>
-        <Section title="Reminders">
+        <Section title="Reminders" gap={12}>
           <RemindersBanner />
           <ChoiceField label="Lead time" choices={LEADS} {...setting('leadDays')} />
           <PickerField label="Reminder hour" choices={HOURS} {...setting('reminderHour')} />
           <SystemSettingsLink />
         </Section>
-        <Section title="Units">
+        <Section title="Units" gap={12}>
           <ChoiceField
             label="Weight unit"
             choices={asChoices(WEIGHT_UNITS)}
@@ -55,7 +55,7 @@ export function SettingsScreen() {
             {...setting('distanceUnit')}
           />
         </Section>
-        <Section title="Your records">
+        <Section title="Your records" gap={12}>
           <Text type="detail" color="muted">
             They are only on this phone. A backup is one file with every dog, record and photo: keep
             it somewhere else.

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER, RADIUS, type ColorRole } from '../../config/theme';
-import { layout } from './layout';
+
 import { Text } from './Text';
 import { useColors } from './useColors';
 
@@ -14,10 +14,10 @@ export function Block({ children }: { children: ReactNode }) {
   return <View style={[styles.block, { backgroundColor: colors.block }]}>{children}</View>;
 }
 
-type SectionProps = { title: string; color?: ColorRole; children: ReactNode };
+type SectionProps = { title: string; color?: ColorRole; gap?: number; children: ReactNode };
 
-export const Section = ({ title, color, children }: SectionProps) => (
-  <View style={layout.stack}>
+export const Section = ({ title, color, gap = 8, children }: SectionProps) => (
+  <View style={{ gap }}>
     <Text type="heading" color={color}>
       {title}
     </Text>

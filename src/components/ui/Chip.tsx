@@ -18,12 +18,13 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     gap: 8,
-    paddingVertical: 6,
-    paddingHorizontal: 16,
+    borderWidth: 2,
+    paddingVertical: 4,
+    paddingHorizontal: 14,
     maxWidth: '100%',
   },
-  led: { paddingLeft: 6 },
-  grow: { flexGrow: 1, paddingHorizontal: 8 },
+  led: { paddingLeft: 4 },
+  grow: { flexGrow: 1, paddingHorizontal: 6 },
 });
 
 /** One of a set of one-tap choices. */
@@ -40,11 +41,14 @@ export function Chip({ label, chosen, onPress, leading, grow, role = 'radio' }: 
         styles.chip,
         !!leading && styles.led,
         grow && styles.grow,
-        { backgroundColor: chosen ? colors.accent : colors.block },
+        {
+          backgroundColor: chosen ? colors.accentSoft : colors.block,
+          borderColor: chosen ? colors.accent : colors.block,
+        },
       ]}
     >
       {leading}
-      <Text type="label" color={chosen ? 'onAccent' : 'text'}>
+      <Text type="label" color={chosen ? 'accent' : 'text'}>
         {label}
       </Text>
     </Touch>

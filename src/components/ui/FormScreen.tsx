@@ -20,6 +20,8 @@ export type Ending = {
   done: string;
   run: () => Promise<void>;
   leave?: NavigationAction;
+  /** Otherwise it comes after the last field. */
+  besideSave?: true;
 };
 
 type Props<T> = {
@@ -87,6 +89,10 @@ export function FormScreen<T>({ heading, form, save, outcome, ending, children }
     if (await confirm({ title, message }, action)) await finish(run, done, leave);
   }
 
+  const endButton = ending && (
+    <Button kind="soft" label={ending.label} onPress={() => end(ending)} />
+  );
+
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={layout.fill}>
       <Screen
@@ -103,14 +109,17 @@ export function FormScreen<T>({ heading, form, save, outcome, ending, children }
                 {outcome}
               </Text>
             )}
-            <Button label="Save" busy={task.busy} onPress={submit} />
+            <View style={layout.wrap}>
+              {ending?.besideSave && endButton}
+              <Button label="Save" busy={task.busy} onPress={submit} style={layout.grow} />
+            </View>
           </>
         }
       >
         <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
           <View ref={content} collapsable={false} style={layout.page}>
             <RevealContext value={reveal}>{children}</RevealContext>
-            {ending && <Button kind="soft" label={ending.label} onPress={() => end(ending)} />}
+            {!ending?.besideSave && endButton}
           </View>
         </ScrollView>
       </Screen>

@@ -17,7 +17,7 @@ type Props = {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: GUTTER, paddingVertical: 8, minHeight: 60 },
-  footer: { paddingHorizontal: GUTTER, paddingVertical: 10, gap: 8 },
+  footer: { paddingHorizontal: GUTTER, paddingVertical: 10, gap: 8, borderTopWidth: 1 },
 });
 
 export function Screen({ header, footer, inTabs, children }: Props) {
@@ -32,7 +32,7 @@ export function Screen({ header, footer, inTabs, children }: Props) {
     >
       {header && <View style={[layout.row, styles.header]}>{header}</View>}
       <View style={layout.fill}>{children}</View>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <View style={[styles.footer, { borderColor: colors.rule }]}>{footer}</View>}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { Platform, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline, Rect, Text as Label } from 'react-native-svg';
-import { GUTTER } from '../../config/theme';
+import { GUTTER, WEB_FONT } from '../../config/theme';
 import type { layOutChart } from '../../utils/weightChart';
 import { useColors } from '../ui/useColors';
 
@@ -22,7 +22,7 @@ export function Plot({ chart: { points, band, xTicks, yTicks, description }, uni
   const text = {
     fill: colors.muted,
     fontSize: 12,
-    fontFamily: Platform.select({ web: 'system-ui, sans-serif' }),
+    fontFamily: Platform.select({ web: WEB_FONT }),
   };
 
   return (

@@ -23,7 +23,7 @@ h1 { margin: 0 0 4pt; font-size: 22pt; line-height: 1.15; }
 h2 { margin: 16pt 0 4pt; font-size: 12pt; break-after: avoid; page-break-after: avoid; }
 p { margin: 0 0 4pt; }
 h2 + p { break-after: avoid; }
-dl { display: flex; flex-wrap: wrap; gap: 4pt 20pt; margin: 0; }
+dl { display: flex; flex-wrap: wrap; gap: 4pt 24pt; margin: 0; }
 dd { margin: 0; font-weight: 600; }
 dt, small, th, header span { color: #4d4d4d; font-size: 8.5pt; }
 small { display: block; font-weight: 400; white-space: pre-wrap; }
@@ -72,6 +72,16 @@ export const dueCell = (record: CareRecord, today: Day): Content =>
 const fileSafe = (name: string) =>
   tidy(name.replace(/[^\w'\u00a0-\uffff-]|[\u202a-\u202e\u2066-\u2069]/g, ' ')) || 'Dog';
 
+/** Names the dog on every page. Each character is a CSS escape, so none can end the string or the style. */
+function footer(name: string) {
+  const escaped = [...name]
+    .map((character) => `\\${character.codePointAt(0)?.toString(16)}`)
+    .join('');
+  return `@page { font: 8pt Roboto, Arial, sans-serif; color: #4d4d4d;
+@bottom-left { content: "${escaped}"; }
+@bottom-right { content: "Page " counter(page) " of " counter(pages); } }`;
+}
+
 export function page(title: string, { dog, photo, today }: Subject, ...body: Content[]): Paper {
   const name = `${fileSafe(dog.name)} - ${title} - ${formatDay(today)}`;
   const age = describeAge(dog, today);
@@ -83,7 +93,7 @@ export function page(title: string, { dog, photo, today }: Subject, ...body: Con
   });
   const html = markup`<!DOCTYPE html>
 <html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width">
-<title>${name}</title><style>${{ markup: STYLE }}</style></head><body>
+<title>${name}</title><style>${{ markup: STYLE + footer(dog.name) }}</style></head><body>
 <header><b>${title}</b><span>Made ${formatDay(today)}<br>Owner-kept record, not a veterinary certificate</span></header>
 <div class="identity">${photo && markup`<img alt="" src="${photoUri(photo)}">`}<div><h1>${own(dog.name)}</h1>${identity}</div></div>
 ${body}</body></html>`;

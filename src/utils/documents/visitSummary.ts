@@ -1,9 +1,9 @@
-import { CARE_TYPES, type Repeat } from '../../config/care';
+import type { Repeat } from '../../config/care';
 import { RATINGS, STOOLS } from '../../config/choices';
 import type { Unit } from '../../config/units';
 import { daysBetween, formatDay, type DayRange } from '../dates';
 import type { CareRecord, CheckIn, Dog, Settings } from '../records';
-import { careTitle, needsName, productOf } from '../series';
+import { careTitle, kindOf, productOf } from '../series';
 import { dotted, formatCount, formatMinutes, plural } from '../text';
 import { formatMeasure } from '../units';
 import type { WeightPoint } from '../weightChart';
@@ -38,8 +38,8 @@ const describeRepeat = ({ every, unit }: Repeat) =>
 const describeCoverage = ({ range, checkInDays }: Visit) =>
   `${formatCount(checkInDays)} of ${plural(daysBetween(range.from, range.to) + 1, 'day')}`;
 
-function glance(visit: Visit, { weightUnit }: Settings) {
-  const { weights, exceptions, walks, care } = visit;
+function glance(visit: Visit, dog: Dog, { weightUnit }: Settings) {
+  const { weights, exceptions, care } = visit;
   const [first, last] = [weights[0], weights.at(-1)];
   const change =
     first &&
@@ -48,7 +48,10 @@ function glance(visit: Visit, { weightUnit }: Settings) {
     `${describeChange(first.kg, last.kg, weightUnit)} since ${formatDay(first.date)}`;
   return facts({
     'Latest weight': last
-      ? [`${formatMeasure(last.kg, weightUnit)} on ${formatDay(last.date)}`, small(change)]
+      ? [
+          `${formatMeasure(last.kg, weightUnit)} on ${formatDay(last.date)}`,
+          small(dotted(weightLabel(last, dog, weightUnit), change)),
+        ]
       : 'None recorded',
     'Check-ins': [
       describeCoverage(visit),
@@ -60,14 +63,14 @@ function glance(visit: Visit, { weightUnit }: Settings) {
           ),
       ),
     ],
-    Walks: [formatCount(walks.count), small(walks.count > 0 && formatMinutes(walks.minutes))],
+
     'Care records': formatCount(care.length),
   });
 }
 
 const medicationTable = (medications: CareRecord[], { today }: Subject) =>
   table(
-    { Medication: 21, 'Last given': 14, Dose: 21, 'Next due': 23, Interval: 21 },
+    { Medication: 21, 'Last given': 14, Dose: 21, 'Next due': 22, Interval: 22 },
     medications.map((record) => [
       markup`<b>${own(record.product)}</b>`,
       formatDay(record.dateGiven),
@@ -80,10 +83,10 @@ const medicationTable = (medications: CareRecord[], { today }: Subject) =>
 
 const careTable = (care: CareRecord[]) =>
   table(
-    { Date: 14, Care: 22, 'Product, dose and lot': 22, Clinic: 18, Notes: 24 },
+    { Date: 14, Care: 20, 'Product, dose and lot': 20, Clinic: 22, Notes: 24 },
     care.map((record) => [
       formatDay(record.dateGiven),
-      [own(careTitle(record)), small(needsName(record) && CARE_TYPES[record.type].label)],
+      [own(careTitle(record)), small(kindOf(record))],
       [own(dotted(productOf(record), record.dose)), small(record.lot && ['Lot ', own(record.lot)])],
       own(record.clinic),
       own(record.notes),
@@ -153,12 +156,15 @@ export function visitSummary(subject: Subject, visit: Visit, settings: Settings)
   return page(
     'Visit summary',
     subject,
-    section(`${formatDay(range.from)} to ${formatDay(range.to)}`, glance(visit, settings)),
+    section(
+      `${formatDay(range.from)} to ${formatDay(range.to)}`,
+      glance(visit, subject.dog, settings),
+    ),
     section('Latest vaccines', vaccineTable(vaccines, subject.today)),
     section('Current medications', medicationTable(medications, subject)),
+    section('Walk totals', walkTotals(visit.walks, settings.distanceUnit)),
+    section('Check-in exceptions', exceptionTable(visit)),
     section('Care records', careTable(visit.care)),
     section('Weight trend', weightTrend(visit.weights, subject.dog, settings.weightUnit)),
-    section('Check-in exceptions', exceptionTable(visit)),
-    section('Walk totals', walkTotals(visit.walks, settings.distanceUnit)),
   );
 }

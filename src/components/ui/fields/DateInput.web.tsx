@@ -1,5 +1,6 @@
 import { useColorScheme } from 'react-native';
 import { LIMITS } from '../../../config/limits';
+import { WEB_FONT } from '../../../config/theme';
 import type { DateInputProps } from './DateField';
 import { useInputStyle } from './Field';
 
@@ -43,7 +44,7 @@ export function DateInput({
         borderStyle: 'solid',
         boxSizing: 'border-box',
         width: '100%',
-        fontFamily: 'system-ui, sans-serif',
+        fontFamily: WEB_FONT,
       }}
     />
   );

@@ -1,9 +1,15 @@
 import { Picker } from '@react-native-picker/picker';
 import { Platform, View } from 'react-native';
+import { WEB_FONT } from '../../../config/theme';
+import { Icon } from '../Icon';
 import { useColors } from '../useColors';
 import type { ChoiceProps } from './ChoiceField';
 import { Field, useInputStyle } from './Field';
 import { askWithWheel, Opener } from './Opener';
+
+// The browser's own arrow ignores the padding, so it is drawn again.
+const SELECT = { appearance: 'none', fontFamily: WEB_FONT, paddingRight: 36 };
+const ARROW = { position: 'absolute', right: 14, top: 14, pointerEvents: 'none' } as const;
 
 /** The system's picker, for more than four choices. */
 export function PickerField<T>(props: ChoiceProps<T>) {
@@ -29,7 +35,7 @@ export function PickerField<T>(props: ChoiceProps<T>) {
       onValueChange={(_, position) => turn(position)}
       dropdownIconColor={colors.muted}
       itemStyle={{ color: colors.text }}
-      style={Platform.OS !== 'ios' && [Platform.OS === 'web' && box, text]}
+      style={Platform.OS !== 'ios' && [Platform.OS === 'web' && [box, SELECT], text]}
     >
       {choices.map((choice, position) => (
         <Picker.Item key={position} label={choice.label} value={position} />
@@ -49,6 +55,11 @@ export function PickerField<T>(props: ChoiceProps<T>) {
       ) : (
         <View style={Platform.OS === 'android' && [box, { paddingLeft: 0, paddingRight: 0 }]}>
           {draw(chosen, choose)}
+          {Platform.OS === 'web' && (
+            <View style={ARROW}>
+              <Icon name="down" color="muted" size={20} />
+            </View>
+          )}
         </View>
       )}
     </Field>

@@ -1,0 +1,36 @@
+const { fakeModules } = require('./tests/support/bundleForNode');
+
+const mapped = (modules) =>
+  Object.fromEntries(Object.entries(modules).map(([name, file]) => [`^${name}$`, file]));
+const { 'react-native': _, ...expoFakes } = fakeModules;
+
+const screens = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/screens/*.test.ts'],
+  moduleNameMapper: mapped({
+    ...expoFakes,
+    '@react-native-community/datetimepicker': '<rootDir>/tests/fakes/datetimepicker.ts',
+  }),
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify/flash-list|standard-navigation))',
+  ],
+  setupFilesAfterEnv: [
+    '<rootDir>/tests/support/setupScreens.ts',
+    '<rootDir>/tests/support/setup.ts',
+  ],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testMatch: ['<rootDir>/src/**/*.test.ts'],
+      moduleNameMapper: mapped(fakeModules),
+      setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+    },
+    screens('ios'),
+    screens('android'),
+  ],
+};

@@ -1,0 +1,28 @@
+// Saves a picture of every screen, and both PDFs, under .cache/screens, and the README's under docs/images.
+import { copyFileSync, mkdirSync, writeFileSync } from 'node:fs';
+import { test } from '../tests/browser/preview';
+import { showcase, tour } from '../tests/browser/tour';
+
+const FOR_README = ['light-home', 'light-care', 'dark-weight', 'dark-log'];
+
+for (const colorScheme of ['light', 'dark']) {
+  test.describe(colorScheme, () => {
+    test.use({ colorScheme, deviceScaleFactor: 1.5 });
+
+    test('takes the pictures', async ({ app }) => {
+      mkdirSync('docs/images', { recursive: true });
+      await tour(app, showcase(), async (screen) => {
+        const name = `${colorScheme}-${screen}`;
+        const path = `.cache/screens/${name}.png`;
+        await app.page.screenshot({ path });
+        if (FOR_README.includes(name)) copyFileSync(path, `docs/images/${screen}.png`);
+      });
+      for (const paper of ['Vaccination card', 'Visit summary']) {
+        writeFileSync(
+          `.cache/screens/${colorScheme}-${paper}.pdf`,
+          (await app.print(`Print ${paper}`)).pdf,
+        );
+      }
+    });
+  });
+}

@@ -1,0 +1,70 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import { test } from './preview';
+import { showcase, tour } from './tour';
+
+for (const colorScheme of ['light', 'dark']) {
+  test(`no screen has a serious or critical axe violation in ${colorScheme}`, async ({
+    app,
+    page,
+  }) => {
+    await page.emulateMedia({ colorScheme });
+    await tour(app, showcase(), async (screen) => {
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      const grave = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
+      expect
+        .soft(
+          grave.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
+          screen,
+        )
+        .toEqual([]);
+    });
+  });
+}
+
+/** Runs in the page: text that leaves the screen or any box around it, and controls under 44 pt. */
+function findFaults() {
+  const faults = [];
+  const shown = (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]');
+  for (const text of [...document.querySelectorAll('[dir=auto]:not(input, textarea)')].filter(
+    shown,
+  )) {
+    const range = document.createRange();
+    range.selectNodeContents(text);
+    const ink = range.getBoundingClientRect();
+    for (let box = text; box; box = box.parentElement) {
+      const { overflowX, overflowY, webkitLineClamp } = getComputedStyle(box);
+      const frame = box.getBoundingClientRect();
+      const scrollsDown = /auto|scroll/.test(overflowY);
+      const tooWide =
+        overflowX !== 'auto' && (ink.left < frame.left - 2 || ink.right > frame.right + 2);
+      const tooTall = !scrollsDown && webkitLineClamp === 'none' && ink.bottom > frame.bottom + 2;
+      if (tooWide || tooTall) faults.push(`Clipped: ${text.textContent}`);
+      if (tooWide || tooTall || scrollsDown || overflowX === 'auto' || webkitLineClamp !== 'none')
+        break;
+    }
+  }
+  for (const control of [
+    ...document.querySelectorAll('[role=button], [role=radio], [role=tab], input, select'),
+  ].filter(shown)) {
+    const { width, height } = control.getBoundingClientRect();
+    if (Math.min(width, height) < 44) faults.push(`Small: ${control.ariaLabel}`);
+  }
+  return faults;
+}
+
+for (const scale of [1, 1.5]) {
+  test(`nothing clips at 320 pt with a 40-character name and text at ${scale}×`, async ({
+    app,
+    page,
+  }, { outputDir }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await page.addStyleTag({
+      content: `[dir=auto]:not([aria-hidden] *), input, select { zoom: ${scale} }`,
+    });
+    await tour(app, showcase('W'.repeat(40)), async (screen) => {
+      await page.screenshot({ path: `${outputDir}/${screen}.png` });
+      expect.soft(await page.evaluate(findFaults), screen).toEqual([]);
+    });
+  });
+}

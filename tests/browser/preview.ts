@@ -1,0 +1,104 @@
+import { readFileSync } from 'node:fs';
+import { test as base, expect } from '@playwright/test';
+import { extractText } from 'unpdf';
+
+export const TODAY = '2027-01-05';
+
+/** Drives the browser preview by roles and labels, and notes every console error and outside request. */
+export async function openPreview(page, problems = []) {
+  page.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
+  page.on('pageerror', (error) => problems.push(error.message));
+  page.context().on('request', (request) => {
+    const { protocol, origin } = new URL(request.url());
+    if (protocol !== 'data:' && origin !== new URL(base.info().project.use.baseURL).origin) {
+      problems.push(`Request to ${request.url()}`);
+    }
+  });
+  // The print dialog is the one thing that is stood in for.
+  await page.addInitScript(() => {
+    window.print = () =>
+      (window.top.printed = `<!DOCTYPE html>${document.documentElement.outerHTML}`);
+  });
+  await page.goto('/');
+
+  const control = (role, name) => page.getByRole(role, { name, exact: true });
+  const field = (label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
+  const app = {
+    page,
+    field,
+    button: (name) => control('button', name),
+    text: (text) => page.getByText(text, { exact: true }).filter({ visible: true }),
+    press: (name) => control('button', name).click(),
+    tab: (name) => control('tab', name).click(),
+    choose: (name, group) =>
+      (group ? control('radiogroup', group) : page)
+        .getByRole('radio', { name, exact: true })
+        .click(),
+    pick: (label, choice) => control('combobox', label).selectOption({ label: choice }),
+    async fill(values) {
+      for (const [label, value] of Object.entries(values)) await field(label).fill(value);
+    },
+    async save() {
+      await app.press('Save');
+      await expect(app.button('Save')).toBeHidden();
+    },
+    async giveFile(button, file) {
+      const chooser = page.waitForEvent('filechooser');
+      await app.press(button);
+      await (await chooser).setFiles(file);
+    },
+    /** From first launch to Home, with a backup restored. */
+    async start(backup) {
+      await app.press('I have a backup');
+      await app.giveFile('Restore', {
+        name: 'backup.json',
+        mimeType: 'application/json',
+        buffer: Buffer.from(JSON.stringify(backup)),
+      });
+      await app.press('Replace');
+      await expect(page.getByText(/^Restored /)).toBeVisible({ timeout: 120_000 });
+    },
+    async backUp() {
+      await app.tab('Settings');
+      const started = page.waitForEvent('download');
+      await app.press('Backup');
+      const download = await started;
+      const path = await download.path();
+      return {
+        name: download.suggestedFilename(),
+        path,
+        contents: JSON.parse(readFileSync(path, 'utf8')),
+      };
+    },
+    async openDog(name) {
+      await app.tab('Dogs');
+      await app.press(new RegExp(`^${name}`));
+    },
+    /** Presses a button that prints, and turns the document into a PDF. */
+    async print(button, format = 'A4') {
+      await page.evaluate(() => delete window.printed);
+      await app.press(button);
+      const html = await (await page.waitForFunction(() => window.printed)).jsonValue();
+      const sheet = await page.context().newPage();
+      await sheet.setContent(html);
+      const [title, pdf] = [await sheet.title(), await sheet.pdf({ format })];
+      await sheet.close();
+      const { text } = await extractText(new Uint8Array(pdf));
+      const pages = text.map((words) => words.replace(/\s+/g, ' '));
+      return { title, pdf, pages, text: pages.join(' ') };
+    },
+  };
+  return app;
+}
+
+export const test = base.extend({
+  problems: async ({}, provide) => {
+    const problems = [];
+    await provide(problems);
+    expect(problems).toEqual([]);
+  },
+  app: async ({ page, problems }, provide) => {
+    await page.clock.install({ time: `${TODAY}T10:30:00-08:00` });
+    await provide(await openPreview(page, problems));
+  },
+});

@@ -1,0 +1,96 @@
+import { readFileSync } from 'node:fs';
+import { expect } from '@playwright/test';
+import { aCare, every } from '../support/records';
+import { seededJournal } from '../support/seededJournal';
+import { TODAY } from './preview';
+
+/** Two dogs and a year of records, with one dose overdue. */
+export function showcase(name = 'Biscuit') {
+  const journal = seededJournal({ dogs: 2, years: 1 }, TODAY, { seed: 11 });
+  const [dog] = journal.dogs;
+  Object.assign(dog, { name, photoBase64: readFileSync('tests/fixtures/dog.jpg', 'base64') });
+  journal.careRecords = journal.careRecords.filter(
+    (record) =>
+      !(record.dogId === dog.id
+        ? record.type === 'heartworm_dose' && record.dateGiven > '2026-11-20'
+        : /medication|grooming/.test(record.type)),
+  );
+  journal.careRecords.push(
+    aCare(dog, 'heartworm_dose', '2026-12-02', { dose: '1 chew' }),
+    aCare(dog, 'bordetella', '2025-07-20', { lot: 'B118', repeat: every(1, 'years') }),
+    aCare(dog, 'bordetella', '2026-07-20', { lot: 'B240', clinic: 'Example Animal Clinic' }),
+  );
+  return journal;
+}
+
+/** Visits every screen and dialog from first launch, and calls `look` with the name of each. */
+export async function tour(app, journal, look) {
+  const { page } = app;
+  const at = async (name, landmark) => {
+    await expect(landmark.first()).toBeVisible();
+    await page.clock.fastForward(10_000); // Past any toast.
+    await expect(page.getByLabel('Loading')).toHaveCount(0);
+    await look(name);
+  };
+  const offer = (contents) =>
+    app.giveFile('Restore', {
+      name: 'backup.json',
+      mimeType: 'application/json',
+      buffer: Buffer.from(JSON.stringify(contents)),
+    });
+
+  await at('onboarding', app.button('Continue'));
+  await app.press('Continue');
+  await app.press('Save');
+  await at('add-dog', app.text('A name is needed.'));
+  await app.press('Cancel');
+  await at('home-empty', app.text('Add your first dog.'));
+  await offer({});
+  await at('restore-refused', app.button('OK'));
+  await app.press('OK');
+  await offer(journal);
+  await at('restore', app.button('Replace'));
+  await app.press('Replace');
+  await at('home', app.text('Overdue'));
+
+  await app.press(/^Heartworm dose · 3 days overdue/);
+  await at('care', app.button('Save'));
+  await app.pick('Type', 'Medication');
+  await at('medication', app.field('Name'));
+  await app.press('Cancel');
+  await at('discard', app.button('Discard'));
+  await app.press('Discard');
+  await app
+    .button(/^Check in/)
+    .first()
+    .click();
+  await at('check-in', app.button('Save'));
+  await app.save();
+
+  await app.tab('Log');
+  await at('log', app.button(/^Walk/));
+  await app.press('Add entry');
+  await at('quick-add', app.button('Walk'));
+  await app.press('Walk');
+  await at('which-dog', app.text('Which dog?'));
+  await app.press('Juniper');
+  await at('walk', app.button('Save'));
+  await app.press('Cancel');
+  await app.tab('Settings');
+  await at('settings', app.button('Backup'));
+  await app.tab('Dogs');
+  await at('dogs', app.button(/kg$/));
+
+  await app.press(/Beagle/);
+  await at('dog', app.button(/Next due/));
+  await app.tab('Weight');
+  await at('weight', page.getByRole('img', { name: /^Weight chart/ }));
+  await app.press('Add weight');
+  await at('add-weight', app.button('Save'));
+  await app.press('Cancel');
+  await app.press('Edit');
+  await at('edit-dog', app.button('Save'));
+  await app.press('Cancel');
+  await app.press('Export');
+  await at('export', app.text('Visit summary'));
+}

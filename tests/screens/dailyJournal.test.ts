@@ -1,0 +1,157 @@
+import { screen } from '@testing-library/react-native';
+import { rows } from '../support/journal';
+import {
+  choose,
+  doesNotSee,
+  field,
+  lastSharedPdf,
+  launchWith,
+  openDog,
+  press,
+  quickAdd,
+  relaunch,
+  sees,
+  setDate,
+  tab,
+  type,
+} from '../support/owner';
+import { aCheckIn, aDog, aWalk, aWeight } from '../support/records';
+import { setClock, setTimeZone } from '../support/time';
+
+const dog = aDog();
+
+beforeEach(() => setClock('2027-01-05T10:00'));
+
+test('a bad number gets a message at its field, in the owner’s unit, and stays as typed', async () => {
+  await launchWith({ dogs: [dog], settings: { weightUnit: 'lb' } });
+  await quickAdd('Weight');
+  type({ 'Weight (lb)': '9,5,1' });
+  sees('Must be a number, such as 9.5 or 9,5.');
+  type({ 'Weight (lb)': '300' });
+  await press('Save');
+  sees('Must be from 1.1 to 264.5 lb.');
+  expect(field('Weight (lb)')).toHaveDisplayValue('300');
+  type({ 'Weight (lb)': '9,5' });
+  await press('Save');
+  sees('9.5 lb');
+});
+
+test('151 lb reads the same after reopening and saving, on screen and in the summary', async () => {
+  await launchWith({ dogs: [dog], settings: { weightUnit: 'lb' } });
+  await quickAdd('Weight');
+  type({ 'Weight (lb)': '151' });
+  await press('Save');
+  const stored = rows('weights');
+  await press(/^151\.0 lb/);
+  expect(field('Weight (lb)')).toHaveDisplayValue('151.0');
+  await press('Save');
+  expect(rows('weights')).toEqual(stored);
+
+  await openDog('Biscuit');
+  await press('Export');
+  await press('Share Visit summary');
+  expect(lastSharedPdf().text).toContain('5 Jan 2027 151.0 lb Above range');
+});
+
+test('a mixed breed has no band, and a puppy gets a note for a label', async () => {
+  const puppy = aDog({ breedId: null, birthDate: '2026-09-01' });
+  await launchWith({ dogs: [puppy], weights: [aWeight(puppy, '2027-01-01', 5)] });
+  await openDog('Biscuit');
+  await tab('Weight');
+  sees('No breed range.');
+  sees('Puppy: adult ranges may not apply');
+  expect(screen.queryByTestId('band')).toBeNull();
+});
+
+test('an evening in Los Angeles keeps its day in Auckland, also through an edit', async () => {
+  setTimeZone('America/Los_Angeles');
+  setClock('2027-01-05T20:25');
+  await launchWith({ dogs: [dog] });
+  await quickAdd('Check-in');
+  await press('Save');
+  await quickAdd('Walk');
+  type({ 'Duration (minutes)': '35' });
+  await press('Save');
+
+  setTimeZone('Pacific/Auckland');
+  await relaunch();
+  await tab('Log');
+  sees('5 Jan 2027');
+  doesNotSee(/6 Jan 2027/);
+  await press('Walk, 5 Jan 2027, 20:25 · 35 min');
+  await setDate('Time', '19:40');
+  await press('Save');
+  expect(rows('walks')).toMatchObject([
+    { startedAt: '2027-01-05T19:40:00-08:00', day: '2027-01-05' },
+  ]);
+  expect(rows('checkIns')).toMatchObject([{ date: '2027-01-05' }]);
+});
+
+test('choosing another day loads its check-in, or starts one and leaves today’s alone', async () => {
+  const checkIns = [
+    aCheckIn(dog, '2027-01-05', { note: 'Today' }),
+    aCheckIn(dog, '2027-01-03', { note: 'Sunday' }),
+  ];
+  await launchWith({ dogs: [dog], checkIns });
+  await press(/^Checked in/);
+  await setDate('Date', '2027-01-03');
+  expect(field('Note')).toHaveDisplayValue('Sunday');
+  await setDate('Date', '2027-01-04');
+  expect(field('Note')).toHaveDisplayValue('');
+  type({ Note: 'Monday' });
+  await setDate('Date', '2027-01-03');
+  await press('Keep editing');
+  await press('Save');
+  expect(rows('checkIns')).toMatchObject([...checkIns, { date: '2027-01-04', note: 'Monday' }]);
+});
+
+test('a check-in opened from the Log can be moved to a free day', async () => {
+  const checkIn = aCheckIn(dog, '2027-01-03', { energy: 1 });
+  await launchWith({ dogs: [dog], checkIns: [checkIn] });
+  await tab('Log');
+  await press(/^Check-in/);
+  await setDate('Date', '2027-01-02');
+  await press('Save');
+  expect(rows('checkIns')).toMatchObject([{ ...checkIn, date: '2027-01-02' }]);
+});
+
+test('with All selected the Log shows every dog and quick-add asks which', async () => {
+  const otis = aDog({ name: 'Otis' });
+  await launchWith({ dogs: [dog, otis], weights: [aWeight(dog, '2027-01-01', 10)] });
+  await quickAdd('Weight');
+  await press('Otis');
+  type({ 'Weight (kg)': '12' });
+  await press('Save');
+  sees('10.0 kg · Biscuit');
+  sees('12.0 kg · Otis');
+  await choose('Otis');
+  doesNotSee(/10\.0 kg/);
+  await quickAdd('Walk');
+  sees('Add walk');
+});
+
+test.each([
+  ['Weight', 'weights', /^10\.0 kg/, 'Delete weight', 'No weights yet'],
+  ['Check-ins', 'checkIns', /^Check-in,/, 'Delete check-in', 'No check-ins yet'],
+  ['Walks', 'walks', /^Walk,/, 'Delete walk', 'No walks yet'],
+])(
+  'an entry under %s is deleted after confirmation',
+  async (section, table, entry, remove, empty) => {
+    await launchWith({
+      dogs: [dog],
+      weights: [aWeight(dog, '2027-01-01', 10)],
+      checkIns: [aCheckIn(dog, '2027-01-01')],
+      walks: [aWalk(dog, '2027-01-01T08:00:00Z')],
+    });
+    await openDog('Biscuit');
+    await tab(section);
+    await press(entry);
+    await press(remove);
+    await press('Cancel');
+    expect(rows(table)).toHaveLength(1);
+    await press(remove);
+    await press('Delete');
+    expect(rows(table)).toEqual([]);
+    sees(empty);
+  },
+);

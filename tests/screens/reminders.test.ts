@@ -1,0 +1,129 @@
+import { act, screen } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+import { handler } from '../fakes/expo-notifications';
+import { phone } from '../fakes/phone';
+import { pending, seed } from '../support/journal';
+import {
+  choose,
+  doesNotSee,
+  launch,
+  launchWith,
+  openDog,
+  pick,
+  press,
+  quit,
+  relaunch,
+  returnToApp,
+  sees,
+  tab,
+  wait,
+} from '../support/owner';
+import { aCare, aDog } from '../support/records';
+import { setClock, setTimeZone } from '../support/time';
+
+const [biscuit, otis] = [aDog(), aDog({ name: 'Otis' })];
+const journal = {
+  dogs: [biscuit, otis],
+  careRecords: [
+    aCare(biscuit, 'heartworm_dose', '2026-12-20'),
+    aCare(otis, 'deworming', '2026-10-25'),
+  ],
+};
+const times = () => pending().map(([, , at]) => at);
+
+function tapNotification(content) {
+  phone.lastResponse = { notification: { request: { content } } };
+  phone.tapListeners.forEach((listener) => listener(phone.lastResponse));
+}
+
+beforeEach(() => setClock('2027-01-05T10:00'));
+
+test('a new hour and two launches leave one notification per series', async () => {
+  await launchWith(journal);
+  await tab('Settings');
+  await pick('Reminder hour', '18:00');
+  await relaunch();
+  await relaunch();
+  expect(times()).toEqual(['2027-01-17T18:00:00.000Z', '2027-01-22T18:00:00.000Z']);
+});
+
+test('the hour is local on both sides of a change to summer time', async () => {
+  setTimeZone('Europe/Berlin');
+  await launchWith({ dogs: [biscuit], careRecords: [aCare(biscuit, 'dental', '2026-03-31')] });
+  await tab('Settings');
+  await choose('7 days');
+  expect(times()).toEqual(['2027-03-24T08:00:00.000Z']);
+  await choose('1 day');
+  expect(times()).toEqual(['2027-03-30T07:00:00.000Z']);
+
+  setTimeZone('America/New_York');
+  await returnToApp();
+  expect(times()).toEqual(['2027-03-30T13:00:00.000Z']);
+});
+
+test.each([
+  ['open', () => wait(120_000)],
+  ['in the background', () => (jest.setSystemTime(new Date('2027-01-21T07:00')), returnToApp())],
+])('left %s over midnight, what was due yesterday is overdue', async (_, passMidnight) => {
+  setClock('2027-01-20T23:59');
+  await launchWith(journal);
+  sees('Heartworm dose · due today');
+  await passMidnight();
+  sees('Heartworm dose · 1 day overdue');
+});
+
+test('a tapped notification opens Home for its dog, also when it starts the app', async () => {
+  await launchWith(journal);
+  const [forBiscuit, forOtis] = [...phone.pending.values()].map(({ content }) => content);
+  await openDog('Biscuit');
+  act(() => tapNotification(forOtis));
+  await wait();
+  sees('Deworming · due in 20 days');
+  doesNotSee(/^Heartworm dose/);
+
+  await quit();
+  tapNotification(forBiscuit);
+  await launch();
+  expect(screen.getByRole('radio', { name: 'Biscuit' })).toBeChecked();
+
+  await quit();
+  tapNotification({ data: { dogId: 'deleted' } });
+  await launch();
+  expect(screen.getByRole('radio', { name: 'All' })).toBeChecked();
+});
+
+test('a notification shows while the app is open', async () => {
+  expect(await handler.current.handleNotification()).toMatchObject({
+    shouldShowBanner: true,
+    shouldShowList: true,
+  });
+});
+
+test('permission given in the system settings takes effect on return', async () => {
+  Linking.openSettings = jest.fn(async () => void (phone.permission = 'granted'));
+  phone.permission = 'denied';
+  await seed(journal);
+  await launch();
+  await tab('Settings');
+  await press('Open system settings');
+  await returnToApp();
+  doesNotSee('Reminders off');
+  expect(pending()).toHaveLength(2);
+});
+
+test('the banner brings up the system’s prompt while there is one left', async () => {
+  await seed(journal);
+  await launch();
+  await press('Turn on');
+  doesNotSee('Reminders off');
+  expect(pending()).toHaveLength(2);
+});
+
+test('iOS’s provisional permission counts as on, and Android’s muted channel as off', async () => {
+  const ios = Platform.OS === 'ios';
+  phone.permission = ios ? 'provisional' : 'granted';
+  phone.channels.set('reminders', { importance: 2 });
+  await seed(journal);
+  await launch();
+  expect(screen.queryAllByText('Reminders off')).toHaveLength(ios ? 0 : 1);
+});

@@ -1,0 +1,86 @@
+// Whole journals in and out of the services.
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import Database from 'better-sqlite3';
+import { backUp } from '../../src/services/backup';
+import { closeDatabase } from '../../src/services/database/connection';
+import { inspectBackup, restore } from '../../src/services/restore';
+import { sqlite } from '../fakes/expo-sqlite';
+import { newPhone, phone, removePhone } from '../fakes/phone';
+import { aBackup, contentsOf } from './records';
+
+const ignore = () => {};
+
+export const databasePath = () => path.join(phone.folder, 'journal.db');
+
+export async function restoreText(text, progress = ignore) {
+  await restore(
+    await inspectBackup({ size: text.length, text: async () => text }, progress),
+    progress,
+  );
+}
+
+export const seed = (contents) => restoreText(JSON.stringify(aBackup(contents)));
+
+export async function backupText(progress = ignore) {
+  await backUp(progress);
+  return readFileSync(phone.shared.at(-1).path, 'utf8');
+}
+
+export const backedUp = async () => contentsOf(JSON.parse(await backupText()));
+
+/** Opens the database file apart from the app, to see what was really committed. */
+export function inDatabase(work) {
+  const db = new Database(databasePath());
+  try {
+    return work(db);
+  } finally {
+    db.close();
+  }
+}
+
+export const rows = (table) => inDatabase((db) => db.prepare(`SELECT * FROM ${table}`).all());
+
+export const dump = () =>
+  JSON.stringify(
+    ['settings', 'dogs', 'photos', 'careRecords', 'weights', 'checkIns', 'walks'].map(rows),
+  );
+
+/** Each pending notification as [title, body, instant], nearest first. */
+export const pending = () =>
+  [...phone.pending.values()]
+    .sort((a, b) => a.at - b.at)
+    .map(({ content, at }) => [content.title, content.body, at.toISOString()]);
+
+export const textOf = (html) =>
+  html
+    .replace(/<head>.*<\/head>/s, '')
+    .replace(/<[^>]+>/g, ' ')
+    .replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code))
+    .replace(/\s+/g, ' ');
+
+export async function reinstall() {
+  await closeDatabase();
+  removePhone();
+  newPhone();
+}
+
+/** The SELECTs that `work` runs, each with its query plan and the number of rows that it gives. */
+export async function queriesOf(work) {
+  const calls = [];
+  sqlite.onCall = (sql, values) => calls.push({ sql, values });
+  await work();
+  sqlite.onCall = () => {};
+  return inDatabase((db) =>
+    calls
+      .filter(({ sql }) => sql.startsWith('SELECT'))
+      .map(({ sql, values }) => ({
+        rows: db.prepare(sql).all(values).length,
+        plan: db
+          .prepare(`EXPLAIN QUERY PLAN ${sql}`)
+          .all(values)
+          .map(({ detail }) => detail)
+          .join('\n'),
+      })),
+  );
+}

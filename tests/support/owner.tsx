@@ -1,0 +1,122 @@
+// Uses the real app as an owner does, under either platform's preset.
+import { readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { Picker } from '@react-native-picker/picker';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { AppState, Platform } from 'react-native';
+import { App } from '../../src/components/App';
+import { closeDatabase } from '../../src/services/database/connection';
+import { phone } from '../fakes/phone';
+import { seed, textOf } from './journal';
+
+const appStateListeners = new Set();
+
+beforeEach(() => {
+  AppState.addEventListener = (_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  };
+});
+
+/** Lets time pass. Each read starts only after a render, so it takes a few rounds. */
+export async function wait(milliseconds = 600) {
+  for (let round = 0; round < 3; round++)
+    await act(() => jest.advanceTimersByTimeAsync(milliseconds / 3));
+}
+
+export async function launch() {
+  render(<App />);
+  await wait();
+}
+
+export async function quit() {
+  screen.unmount();
+  await closeDatabase();
+}
+
+export async function relaunch() {
+  await quit();
+  await launch();
+}
+
+/** Launches past onboarding, with notifications allowed and these records stored. */
+export async function launchWith(contents) {
+  phone.permission = 'granted';
+  await seed(contents);
+  await launch();
+}
+
+export async function returnToApp() {
+  act(() => appStateListeners.forEach((listener) => listener('active')));
+  await wait();
+}
+
+export const button = (name) => screen.getByRole('button', { name });
+export const field = (label) => screen.getByLabelText(label);
+export const sees = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
+export const doesNotSee = (text) => expect(screen.queryByText(text)).toBeNull();
+
+async function tap(element) {
+  fireEvent.press(element);
+  await wait();
+}
+
+export const press = (name) => tap(button(name));
+export const tab = (name) => tap(screen.getByRole('tab', { name }));
+export const choose = (name, group) =>
+  tap((group ? within(field(group)) : screen).getByRole('radio', { name }));
+
+export function type(values) {
+  for (const [label, text] of Object.entries(values)) {
+    fireEvent.changeText(field(label), text);
+    fireEvent(field(label), 'blur');
+  }
+}
+
+export async function pick(label, choice) {
+  if (Platform.OS === 'ios') await press(label);
+  const { props } = screen
+    .UNSAFE_getAllByType(Picker)
+    .findLast((picker) => picker.props.prompt === label);
+  const index = props.children.findIndex((item) => item.props.label === choice);
+  expect(index).not.toBe(-1);
+  act(() => props.onValueChange(props.children[index].props.value, index));
+  await (Platform.OS === 'ios' ? press('Done') : wait());
+}
+
+/** Sets a day or an HH:MM time. Like the system's picker, it keeps the other half of the moment. */
+export async function setDate(label, value) {
+  await press(label);
+  const { value: shown, mode, minimumDate, maximumDate, onValueChange } = phone.datePicker;
+  const moment = new Date(shown);
+  const [first, second, third] = value.split(/[-:]/).map(Number);
+  if (mode === 'date') moment.setFullYear(first, second - 1, third);
+  else moment.setHours(first, second);
+  if (moment < minimumDate || moment > maximumDate)
+    throw new Error(`The picker does not offer ${value}.`);
+  act(() => onValueChange({}, moment));
+  await (Platform.OS === 'ios' ? press('Done') : wait());
+}
+
+export async function openDog(name) {
+  await tab('Dogs');
+  await press(new RegExp(`^${name}`));
+}
+
+export async function quickAdd(kind) {
+  await tab('Log');
+  await press('Add entry');
+  await press(kind);
+}
+
+export async function pickToRestore(text, mimeType = 'application/json') {
+  phone.pickedFile = { path: path.join(phone.folder, 'picked'), mimeType };
+  writeFileSync(phone.pickedFile.path, text);
+  await press('Restore');
+}
+
+export function lastSharedPdf() {
+  const { path: file, mimeType } = phone.shared.at(-1);
+  const { html, width } = JSON.parse(readFileSync(file, 'utf8'));
+  return { name: path.basename(file), mimeType, width, text: textOf(html) };
+}
