@@ -29,16 +29,26 @@ function findFaults() {
   for (const text of [...document.querySelectorAll('[dir=auto]:not(input, textarea)')].filter(
     shown,
   )) {
-    const range = document.createRange();
-    range.selectNodeContents(text);
-    const ink = range.getBoundingClientRect();
+    // A space at the end of a line hangs outside it, so only the words are measured.
+    const words = [...text.childNodes].flatMap((node) =>
+      [...node.textContent.matchAll(/\S+/g)].map((word) => {
+        const range = document.createRange();
+        range.setStart(node, word.index);
+        range.setEnd(node, word.index + word[0].length);
+        return range.getBoundingClientRect();
+      }),
+    );
     for (let box = text; box; box = box.parentElement) {
       const { overflowX, overflowY, webkitLineClamp } = getComputedStyle(box);
       const frame = box.getBoundingClientRect();
       const scrollsDown = /auto|scroll/.test(overflowY);
       const tooWide =
-        overflowX !== 'auto' && (ink.left < frame.left - 2 || ink.right > frame.right + 2);
-      const tooTall = !scrollsDown && webkitLineClamp === 'none' && ink.bottom > frame.bottom + 2;
+        overflowX !== 'auto' &&
+        words.some(({ left, right }) => left < frame.left - 2 || right > frame.right + 2);
+      const tooTall =
+        !scrollsDown &&
+        webkitLineClamp === 'none' &&
+        words.some(({ bottom }) => bottom > frame.bottom + 2);
       if (tooWide || tooTall) faults.push(`Clipped: ${text.textContent}`);
       if (tooWide || tooTall || scrollsDown || overflowX === 'auto' || webkitLineClamp !== 'none')
         break;

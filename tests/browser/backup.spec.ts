@@ -18,7 +18,7 @@ test('a downloaded backup moves the journal to a fresh profile', async ({
   await other.press('I have a backup');
   await other.giveFile('Restore', path);
   await other.press('Replace');
-  await expect(other.button(/^Check in · לולה/)).toBeVisible();
+  await expect(other.text(journal.dogs[0].name)).toBeVisible();
   await other.page.reload();
   expect(contentsOf((await other.backUp()).contents)).toEqual(contentsOf(journal));
   await profile.close();

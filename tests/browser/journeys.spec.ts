@@ -89,7 +89,9 @@ test('the Log scrolls through every page, and keeps its place after an edit', as
   await app.press(/· 1 min$/);
   await app.fill({ Notes: 'The very first' });
   await app.save();
-  await expect(app.text('The very first')).toBeInViewport();
+  await app.tab('Home');
+  await app.tab('Log');
+  await expect(app.button(/The very first$/)).toBeInViewport();
 });
 
 test('a field in error is scrolled into view, and a half-typed date is not taken for none', async ({

@@ -68,7 +68,7 @@ export async function tour(app, journal, look) {
   await app.save();
 
   await app.tab('Log');
-  await at('log', app.button(/^Walk/));
+  await at('log', app.button(/^Check-in/));
   await app.press('Add entry');
   await at('quick-add', app.button('Walk'));
   await app.press('Walk');

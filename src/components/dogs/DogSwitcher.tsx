@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { GUTTER } from '../../config/theme';
 import { useJournal } from '../journal/JournalProvider';
 import { Chip } from '../ui/Chip';
@@ -17,20 +17,19 @@ const styles = StyleSheet.create({
 
 export function DogSwitcher() {
   const { dogs, selectedId, select } = useJournal();
-  const { width } = useWindowDimensions();
+
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
       <View role="radiogroup" aria-label="Dog" style={styles.chips}>
         <Chip label="All" chosen={selectedId === null} onPress={() => select(null)} />
         {dogs.map((dog) => (
-          <View key={dog.id} style={{ maxWidth: width * 0.7 }}>
-            <Chip
-              label={dog.name}
-              leading={<Portrait dog={dog} size={32} />}
-              chosen={dog.id === selectedId}
-              onPress={() => select(dog.id)}
-            />
-          </View>
+          <Chip
+            key={dog.id}
+            label={dog.name}
+            leading={<Portrait dog={dog} size={32} />}
+            chosen={dog.id === selectedId}
+            onPress={() => select(dog.id)}
+          />
         ))}
       </View>
     </ScrollView>

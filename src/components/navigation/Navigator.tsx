@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState, type ComponentType } from 'react';
+import { Platform } from 'react-native';
 import type { Dog } from '../../utils/records';
 import { CareEditScreen } from '../care/CareEditScreen';
 import { CheckInEditScreen } from '../checkIn/CheckInEditScreen';
@@ -67,7 +68,11 @@ export function Navigator({ startOnAddDog }: { startOnAddDog: boolean }) {
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } }}
       initialState={startOnAddDog ? { routes: [{ name: 'Tabs' }, { name: 'AddDog' }] } : undefined}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: layout.fill }}>
+      <Stack.Navigator
+        // In a browser, a detached list measures its rows as empty and loads the whole history to fill itself.
+        detachInactiveScreens={Platform.OS !== 'web'}
+        screenOptions={{ headerShown: false, cardStyle: layout.fill }}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="AddDog" component={DogEditScreen} />
         <Stack.Screen name="EditDog" component={EditDog} />

@@ -7,7 +7,13 @@ type Props = TextProps & { type?: keyof typeof TYPE; color?: ColorRole };
 const styles = StyleSheet.create({
   ...TYPE,
   // A right-to-left name would otherwise move its whole line to the other side.
-  base: { textAlign: 'left', writingDirection: 'ltr', maxWidth: '100%', flexShrink: 1 },
+  base: {
+    textAlign: 'left',
+    writingDirection: 'ltr',
+    minWidth: 0,
+    maxWidth: '100%',
+    flexShrink: 1,
+  },
 });
 
 export function Text({ type = 'body', color = 'text', style, ...rest }: Props) {

@@ -9,7 +9,13 @@ import { askWithWheel, Opener } from './Opener';
 
 // The browser's own arrow ignores the padding, so it is drawn again.
 const SELECT = { appearance: 'none', fontFamily: WEB_FONT, paddingRight: 36 };
-const ARROW = { position: 'absolute', right: 14, top: 14, pointerEvents: 'none' } as const;
+const ARROW = {
+  position: 'absolute',
+  right: 14,
+  top: '50%',
+  marginTop: -10,
+  pointerEvents: 'none',
+} as const;
 
 /** The system's picker, for more than four choices. */
 export function PickerField<T>(props: ChoiceProps<T>) {
