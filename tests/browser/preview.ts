@@ -22,12 +22,13 @@ export async function openPreview(page, problems = []) {
   await page.goto('/');
 
   const control = (role, name) => page.getByRole(role, { name, exact: true });
-  const field = (label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
+  const inView = (locator) => locator.and(page.locator(':not([inert] *)'));
+  const field = (label) => inView(page.getByLabel(label, { exact: true }));
   const app = {
     page,
     field,
     button: (name) => control('button', name),
-    text: (text) => page.getByText(text, { exact: true }).filter({ visible: true }),
+    text: (text) => inView(page.getByText(text, { exact: true })),
     press: (name) => control('button', name).click(),
     tab: (name) => control('tab', name).click(),
     choose: (name, group) =>

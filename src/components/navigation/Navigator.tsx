@@ -2,11 +2,12 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   DefaultTheme,
   NavigationContainer,
+  useIsFocused,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useState, type ComponentType } from 'react';
-import { Platform } from 'react-native';
+import { useState, type ComponentType, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import type { Dog } from '../../utils/records';
 import { CareEditScreen } from '../care/CareEditScreen';
 import { CheckInEditScreen } from '../checkIn/CheckInEditScreen';
@@ -45,8 +46,32 @@ const WeightEdit = withDog<Routes['weights']>(WeightEditScreen);
 const CheckInEdit = withDog<Routes['checkIns']>(CheckInEditScreen);
 const WalkEdit = withDog<Routes['walks']>(WalkEditScreen);
 
+const STACK_OPTIONS = {
+  headerShown: false,
+  cardStyle: layout.fill,
+  // In a browser, a detached list measures its rows as empty and loads the whole history to fill itself.
+  ...(Platform.OS === 'web' && { detachPreviousScreen: false }),
+};
+
+/** Takes a screen that is out of view out of a browser's focus order. */
+function InertWhenCovered({ children }: { children: ReactNode }) {
+  return (
+    <View style={layout.fill} {...{ inert: !useIsFocused() }}>
+      {children}
+    </View>
+  );
+}
+
+const screenLayout = ({ children }: { children: ReactNode }) => (
+  <InertWhenCovered>{children}</InertWhenCovered>
+);
+
 const Tabs = () => (
-  <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+  <Tab.Navigator
+    tabBar={(props) => <TabBar {...props} />}
+    screenLayout={screenLayout}
+    screenOptions={{ headerShown: false }}
+  >
     <Tab.Screen name="Home" component={HomeScreen} />
     <Tab.Screen name="Log" component={LogScreen} />
     <Tab.Screen name="Dogs" component={DogsScreen} />
@@ -68,11 +93,7 @@ export function Navigator({ startOnAddDog }: { startOnAddDog: boolean }) {
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } }}
       initialState={startOnAddDog ? { routes: [{ name: 'Tabs' }, { name: 'AddDog' }] } : undefined}
     >
-      <Stack.Navigator
-        // In a browser, a detached list measures its rows as empty and loads the whole history to fill itself.
-        detachInactiveScreens={Platform.OS !== 'web'}
-        screenOptions={{ headerShown: false, cardStyle: layout.fill }}
-      >
+      <Stack.Navigator screenLayout={screenLayout} screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="AddDog" component={DogEditScreen} />
         <Stack.Screen name="EditDog" component={EditDog} />

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,18 +37,12 @@ export function Screen({ header, footer, inTabs, children }: Props) {
   );
 }
 
-export function TabScreen({
+export const TabScreen = ({
   title,
   ...rest
-}: Pick<Props, 'footer' | 'children'> & { title: string }) {
-  // In a browser, a tab that is out of view would otherwise keep its place in the focus order.
-  const inert = !useIsFocused();
-  return (
-    <View style={layout.fill} {...{ inert }}>
-      <Screen inTabs header={<Text type="title">{title}</Text>} {...rest} />
-    </View>
-  );
-}
+}: Pick<Props, 'footer' | 'children'> & { title: string }) => (
+  <Screen inTabs header={<Text type="title">{title}</Text>} {...rest} />
+);
 
 /** The scrolling body of a screen. */
 export const Page = ({ children }: { children: ReactNode }) => (
