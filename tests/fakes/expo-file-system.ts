@@ -10,7 +10,7 @@ export const Paths = {
   },
 };
 
-export class File {
+class Entry {
   constructor(base, name = '') {
     // Android builds a java.net.URI from the path, which these characters break.
     if (/[/\\[\]^|]/.test(name)) throw new Error(`Illegal character in ${name}`);
@@ -19,6 +19,21 @@ export class File {
   get uri() {
     return pathToFileURL(this.path).href;
   }
+  get exists() {
+    return fs.existsSync(this.path);
+  }
+  delete() {
+    fs.rmSync(this.path, { recursive: true });
+  }
+}
+
+export class Directory extends Entry {
+  create() {
+    fs.mkdirSync(this.path);
+  }
+}
+
+export class File extends Entry {
   get size() {
     return fs.statSync(this.path).size;
   }
@@ -29,8 +44,9 @@ export class File {
     fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
   }
   /** On Android, a full disk can cut a write short without an error. */
-  write(content, { append = false } = {}) {
+  write(content, { append = false, encoding = 'utf8' } = {}) {
     fs.writeFileSync(this.path, phone.diskFull ? content.slice(0, 1) : content, {
+      encoding,
       flag: append ? 'a' : 'w',
     });
   }

@@ -1,4 +1,7 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import { screen } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import { phone } from '../fakes/phone';
 import { pending, rows } from '../support/journal';
 import {
@@ -41,6 +44,9 @@ test('a dog keeps every field, and its photo is brought within the limits', asyn
     { weightUnit: 'lb', distanceUnit: 'mi', leadDays: 3, reminderHour: 9 },
   ]);
 
+  const { source } = screen.UNSAFE_getAllByType(Image)[0].props;
+  expect(readFileSync(fileURLToPath(source.uri)).equals(photo)).toBe(true);
+
   await openDog('Zoë');
   await press('Edit');
   await press('Save');
@@ -49,6 +55,7 @@ test('a dog keeps every field, and its photo is brought within the limits', asyn
   await press('Remove photo');
   await press('Save');
   expect(rows('photos')).toEqual([]);
+  expect(readdirSync(`${phone.folder}/cache/portraits`)).toEqual([]);
 });
 
 test('a new name reaches the notifications, and a breed from a later version is kept', async () => {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GUTTER } from '../../config/theme';
 import { useJournal } from '../journal/JournalProvider';
@@ -15,7 +16,7 @@ const styles = StyleSheet.create({
   },
 });
 
-export function DogSwitcher() {
+export const DogSwitcher = memo(function DogSwitcher() {
   const { dogs, selectedId, select } = useJournal();
 
   return (
@@ -34,4 +35,4 @@ export function DogSwitcher() {
       </View>
     </ScrollView>
   );
-}
+});

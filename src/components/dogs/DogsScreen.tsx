@@ -7,7 +7,7 @@ import { formatMeasure } from '../../utils/units';
 import { useJournal } from '../journal/JournalProvider';
 import { Button } from '../ui/Button';
 import { layout } from '../ui/layout';
-import { Pending } from '../ui/Notice';
+import { Pending } from '../ui/Pending';
 import { Row } from '../ui/Row';
 import { Page, TabScreen } from '../ui/Screen';
 import { useScreenQuery } from '../ui/useQuery';

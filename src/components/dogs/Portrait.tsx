@@ -1,24 +1,22 @@
 import { createContext, useContext, type ReactNode } from 'react';
-import { Image, View } from 'react-native';
+import { View } from 'react-native';
 import { readPhotos } from '../../services/dogs';
-import { initialOf, photoUri } from '../../utils/dogs';
+import { initialOf } from '../../utils/dogs';
 import type { Dog } from '../../utils/records';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { useColors } from '../ui/useColors';
 import { useQuery } from '../ui/useQuery';
+import { Photo } from './Photo';
 
 const CHANGES = ['photos'] as const;
 
-const PhotosContext = createContext<Map<string, string> | undefined>(undefined);
-
-const loadPhotos = async () =>
-  new Map((await readPhotos()).map(({ id, base64 }) => [id, photoUri(base64)]));
+const PhotosContext = createContext<Map<string, string | undefined> | undefined>(undefined);
 
 /** Photos load apart from their dogs, and initials stand in until they have. */
 export function PhotosProvider({ children }: { children: ReactNode }) {
-  return <PhotosContext value={useQuery(loadPhotos, CHANGES).data}>{children}</PhotosContext>;
+  return <PhotosContext value={useQuery(readPhotos, CHANGES).data}>{children}</PhotosContext>;
 }
 
 export const usePhotoUri = (dogId: string) => useContext(PhotosContext)?.get(dogId);
@@ -26,13 +24,14 @@ export const usePhotoUri = (dogId: string) => useContext(PhotosContext)?.get(dog
 /** A round photo, or failing that an initial. It is decoration: the name is always beside it. */
 export function Picture({ uri, name, size }: { uri?: string | null; name: string; size: number }) {
   const colors = useColors();
-  const box = { width: size, height: size, borderRadius: size / 2 };
+  if (uri) return <Photo uri={uri} size={size} />;
   const initial = initialOf({ name });
   return (
-    <View aria-hidden style={[layout.round, box, { backgroundColor: colors.portrait }]}>
-      {uri ? (
-        <Image source={{ uri }} style={box} />
-      ) : initial ? (
+    <View
+      aria-hidden
+      style={[layout.round, { width: size, height: size, backgroundColor: colors.portrait }]}
+    >
+      {initial ? (
         <Text
           type="strong"
           color="accent"

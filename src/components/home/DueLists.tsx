@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { COMING_UP_DAYS } from '../../config/limits';
 import { formatDay } from '../../utils/dates';
 import { describeDue, groupDue, isOverdue, type DueRecord } from '../../utils/due';
@@ -29,7 +30,7 @@ function DueRow({ record }: { record: DueRecord }) {
 const rows = (records: DueRecord[]) =>
   records.map((record) => <DueRow key={record.id} record={record} />);
 
-export function DueLists({ due }: { due: DueRecord[] }) {
+export const DueLists = memo(function DueLists({ due }: { due: DueRecord[] }) {
   const {
     overdue,
     comingUp,
@@ -52,4 +53,4 @@ export function DueLists({ due }: { due: DueRecord[] }) {
       {comingUp.length > 0 && <Section title="Coming up">{rows(comingUp)}</Section>}
     </>
   );
-}
+});

@@ -7,7 +7,7 @@ import { useJournal } from '../journal/JournalProvider';
 import { useAddEntry } from '../log/useAddEntry';
 import { RemindersBanner } from '../reminders/RemindersBanner';
 import { Button } from '../ui/Button';
-import { Pending } from '../ui/Notice';
+import { Pending } from '../ui/Pending';
 import { Page, TabScreen } from '../ui/Screen';
 import { useScreenQuery } from '../ui/useQuery';
 import { DueLists } from './DueLists';

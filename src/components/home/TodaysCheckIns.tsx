@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { describeCheckIn } from '../../utils/entryText';
 import type { CheckIn } from '../../utils/records';
 import { dotted } from '../../utils/text';
@@ -8,7 +9,7 @@ import { Section } from '../ui/Block';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 
-export function TodaysCheckIns({ checkIns }: { checkIns: CheckIn[] }) {
+export const TodaysCheckIns = memo(function TodaysCheckIns({ checkIns }: { checkIns: CheckIn[] }) {
   const navigation = useNavigation();
   const { shownDogs } = useJournal();
   return (
@@ -29,4 +30,4 @@ export function TodaysCheckIns({ checkIns }: { checkIns: CheckIn[] }) {
       })}
     </Section>
   );
-}
+});

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GUTTER } from '../../config/theme';
 import type { LogFilter } from '../../services/log';
 import { entryDay } from '../../utils/entryText';
-import { Pending } from '../ui/Notice';
+import { Pending } from '../ui/Pending';
 import { EntryRow } from './EntryRow';
 import { useLog } from './useLog';
 
@@ -19,8 +19,13 @@ const styles = StyleSheet.create({
 // Holding the scroll position would hide a new entry above the top of the list.
 const SHOW_NEW_ENTRIES = { disabled: true };
 
+// A screenful in one pass. The default of two rows a pass lays the list out five times over.
+const FIRST_DRAW = { initialDrawBatchSize: 10 };
+
 export function EntryList({ filter, empty, children }: Props) {
   const { query, entries, loadMore } = useLog(filter);
+  // With nothing to show above the entries, there is no list to lay out until they arrive.
+  if (!entries && !children) return <Pending query={query} />;
   return (
     <FlashList
       data={entries}
@@ -35,6 +40,8 @@ export function EntryList({ filter, empty, children }: Props) {
           />
         );
       }}
+      drawDistance={250}
+      overrideProps={FIRST_DRAW}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={SHOW_NEW_ENTRIES}

@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import { Pending } from '../ui/Notice';
+import { Pending } from '../ui/Pending';
 import { Screen } from '../ui/Screen';
 import { BackButton } from './BackButton';
 

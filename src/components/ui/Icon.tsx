@@ -10,18 +10,16 @@ type Props = { name: IconName; color?: ColorRole; size?: number };
 export function Icon({ name, color = 'accent', size = 24 }: Props) {
   const colors = useColors();
   return (
-    <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 24 24">
-        <Path
-          d={ICONS[name]}
-          fill="none"
-          stroke={colors[color]}
-          strokeWidth={2}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      </Svg>
-    </View>
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" style={layout.rigid}>
+      <Path
+        d={ICONS[name]}
+        fill="none"
+        stroke={colors[color]}
+        strokeWidth={2}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
   );
 }
 

@@ -4,6 +4,7 @@ import { GUTTER, RADIUS } from '../../config/theme';
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
+  rigid: { flexShrink: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   stack: { gap: 8 },

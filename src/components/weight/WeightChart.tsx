@@ -6,7 +6,7 @@ import { layOutChart } from '../../utils/weightChart';
 import { breedRange, describeRange, GUIDANCE_NOTE, isPuppy } from '../../utils/weightGuidance';
 import { useJournal } from '../journal/JournalProvider';
 import { Block } from '../ui/Block';
-import { Pending } from '../ui/Notice';
+import { Pending } from '../ui/Pending';
 import { Text } from '../ui/Text';
 import { useScreenQuery } from '../ui/useQuery';
 import { Plot } from './Plot';
