@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const identifier = 'app.doghealthjournal';
+const plum = '#653873';
 
 // A development build loads its code from Metro, so it alone may use the network.
 const network = process.env.DEVELOPMENT_BUILD === '1' ? [] : ['INTERNET'];
@@ -20,7 +21,7 @@ export default {
     adaptiveIcon: {
       foregroundImage: './assets/paw.png',
       monochromeImage: './assets/paw.png',
-      backgroundColor: '#653873',
+      backgroundColor: plum,
     },
     blockedPermissions: [
       ...network,
@@ -37,7 +38,8 @@ export default {
   plugins: [
     // Plugins run last to first: this one must follow expo-notifications, which adds the entitlement.
     './plugins/withoutPush',
-    ['expo-notifications', { icon: './assets/notification.png', color: '#653873' }],
+    ['expo-splash-screen', { image: './assets/paw.png', imageWidth: 200, backgroundColor: plum }],
+    ['expo-notifications', { icon: './assets/notification.png', color: plum }],
     [
       'expo-image-picker',
       {

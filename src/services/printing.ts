@@ -12,6 +12,8 @@ async function makePdf({ name, html }: Paper): Promise<string> {
     ...(LETTER_REGIONS.includes(phoneRegion()) ? PAPER.letter : PAPER.a4),
     // For iOS. Android takes its margins from the document's @page rule.
     margins: { top: margin, right: margin, bottom: margin, left: margin },
+    // Android would otherwise print at the phone's own text size.
+    textZoom: 100,
   });
   const named = new File(Paths.cache, `${name}.pdf`);
   await new File(uri).move(named, { overwrite: true });

@@ -3,9 +3,14 @@ export const formatCount = (count: number) => String(count).replace(/\B(?=(\d{3}
 export const plural = (count: number, noun: string) =>
   `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
 
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+/** Left-to-right marks stop a Hebrew or Arabic name from drawing the digits after it to its other side. */
+const fenced = (text: string) => (RIGHT_TO_LEFT.test(text) ? `\u200e${text}\u200e` : text);
+
 /** Joins the parts that are there with a middle dot. */
 export const dotted = (...parts: (string | null | undefined | false)[]) =>
-  parts.filter(Boolean).join(' · ');
+  parts.flatMap((part) => (part ? [fenced(part)] : [])).join(' · ');
 
 export const tidy = (text: string) => text.trim().replace(/\s+/g, ' ');
 

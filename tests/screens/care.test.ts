@@ -173,3 +173,32 @@ test('leaving an edited form asks first', async () => {
   sees('All caught up.');
   expect(rows('careRecords')).toEqual([]);
 });
+
+test('a hand-set date and the owner’s interval can each be taken back', async () => {
+  const record = aCare(dog, 'dental', '2026-03-01', { repeat: every(2, 'years'), nextDue: null });
+  await launchWith({ dogs: [dog], careRecords: [record] });
+  await openDog('Biscuit');
+  await press(/^Dental/);
+  await press('Follow the interval');
+  sees('Next due 1 Mar 2028');
+  await press('Use the suggested interval');
+  await press('Save');
+  expect(rows('careRecords')).toMatchObject([
+    { nextDue: '2027-03-01', repeatOverridden: 0, nextDueOverridden: 0 },
+  ]);
+});
+
+test('quick taps on two records never save one over the other', async () => {
+  await launchWith({
+    dogs: [dog],
+    careRecords: [aCare(dog, 'dental', '2026-03-01'), aCare(dog, 'grooming', '2026-10-01')],
+  });
+  const before = rows('careRecords');
+  await openDog('Biscuit');
+  const second = button(/^Grooming/);
+  await press(/^Dental/);
+  fireEvent.press(second);
+  await wait();
+  await press('Save');
+  expect(rows('careRecords')).toEqual(before);
+});

@@ -77,7 +77,7 @@ export async function pick(label, choice) {
   if (Platform.OS === 'ios') await press(label);
   const { props } = screen
     .UNSAFE_getAllByType(Picker)
-    .findLast((picker) => picker.props.prompt === label);
+    .findLast((picker) => picker.props.accessibilityLabel === label);
   const index = props.children.findIndex((item) => item.props.label === choice);
   expect(index).not.toBe(-1);
   act(() => props.onValueChange(props.children[index].props.value, index));

@@ -75,12 +75,21 @@ export function ScheduleFields({ form }: { form: Form<CareDraft, ReturnType<type
         value={checked.nextDue}
         onClear={() => form.update({ nextDue: null })}
       />
-      {draft.nextDue !== undefined && interval.unit && (
+      {draft.nextDue !== undefined && interval.unit ? (
         <Button
           kind="plain"
           label="Follow the interval"
           onPress={() => form.update({ nextDue: undefined })}
         />
+      ) : (
+        draft.repeat &&
+        checked.hasSuggestion && (
+          <Button
+            kind="plain"
+            label="Use the suggested interval"
+            onPress={() => form.update(withInterval(undefined))}
+          />
+        )
       )}
     </>
   );

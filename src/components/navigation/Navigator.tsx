@@ -34,7 +34,8 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 function withDog<Params extends { dogId: string }>(Screen: ComponentType<Params & { dog: Dog }>) {
   return function DogScreen({ route: { params } }: { route: { params: Params } }) {
     const dog = useJournal().dogs.find(({ id }) => id === params.dogId);
-    return dog ? <Screen {...params} dog={dog} /> : null;
+    // Two quick taps on different rows reuse the route. The key keeps one's draft from being saved over the other.
+    return dog ? <Screen key={JSON.stringify(params)} {...params} dog={dog} /> : null;
   };
 }
 

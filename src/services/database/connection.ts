@@ -11,15 +11,20 @@ export type Db = Pick<SQLiteDatabase, 'getAllAsync' | 'getFirstAsync' | 'runAsyn
 const enqueue = createQueue();
 let connection: SQLiteDatabase | null = null;
 
+const PRAGMAS = `
+  PRAGMA foreign_keys = ON;
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL; -- A save that was reported survives a dead battery.
+  PRAGMA cache_size = -16000; -- Up to 16 MB. With the default 2 MB, a large restore keeps rereading its indexes.
+`;
+
 async function migrate(db: SQLiteDatabase): Promise<void> {
   const row = await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
   if (!row) throw new Error('The database has no version.');
   if (row.user_version > MIGRATIONS.length) {
     throw new Refusal('It was saved by a newer version of the app. Update the app to open it.');
   }
-  await db.execAsync(
-    'PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL',
-  );
+  await db.execAsync(PRAGMAS);
   if (row.user_version === MIGRATIONS.length) return;
   const steps = [
     ...MIGRATIONS.slice(row.user_version),

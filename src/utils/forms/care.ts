@@ -104,7 +104,8 @@ export function checkCare(draft: CareDraft, context: CareContext) {
 
   // Care with no default goes on at the interval that the owner gave it, so that another dose of a
   // running medication does not end its reminders.
-  const running = !stored && latest?.nextDue && !defaultRepeat(draft, background) && latest.repeat;
+  const suggested = defaultRepeat(draft, background);
+  const running = !stored && !suggested && latest?.nextDue && latest.repeat;
   const own = draft.repeat ?? (running ? intervalDraft(running) : undefined);
   const repeat = own?.unit ? { every: parseWhole(own.every), unit: own.unit } : null;
   const isCountable =
@@ -131,7 +132,8 @@ export function checkCare(draft: CareDraft, context: CareContext) {
     ...checkRecord(careSchema, record, {
       dateGiven: futureError(draft.dateGiven, today, stored?.dateGiven),
     }),
-    interval: own ?? intervalDraft(defaultRepeat(draft, background)),
+    interval: own ?? intervalDraft(suggested),
+    hasSuggestion: suggested !== null,
     nextDue: record.nextDue,
     outcome: isCountable ? describeOutcome(record, latest) : undefined,
   };

@@ -35,7 +35,7 @@ export function PickerField<T>(props: ChoiceProps<T>) {
 
   const draw = (index: number, turn: (index: number) => void) => (
     <Picker
-      aria-label={label}
+      accessibilityLabel={label}
       prompt={label}
       selectedValue={index}
       onValueChange={(_, position) => turn(position)}
