@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { phone } from '../../tests/fakes/phone';
 import { AWKWARD_TEXT, dayBetween, typedText } from '../../tests/support/arbitraries';
 import {

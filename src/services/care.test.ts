@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { dayBetween } from '../../tests/support/arbitraries';
 import { rows, seed } from '../../tests/support/journal';
 import { aCare, aDog, every } from '../../tests/support/records';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { dayBetween } from '../../tests/support/arbitraries';
 import { queriesOf, seed } from '../../tests/support/journal';
 import { aCare, aCheckIn, aDog, aWalk, aWeight } from '../../tests/support/records';

@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { copyFileSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { phone } from '../../tests/fakes/phone';
 import { bundleForNode } from '../../tests/support/bundleForNode';
 import {

@@ -58,14 +58,24 @@ const FIELD_NAMES: Partial<Record<PropertyKey, string>> = {
 const fieldName = (key: PropertyKey) =>
   FIELD_NAMES[key] ?? String(key).replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
 
+const EXAMPLES: Partial<Record<string, string>> = {
+  date: ' Write it like 2024-03-10.',
+  datetime: ' Write it like 2024-03-10T20:25:00-08:00.',
+};
+
 /** Names the first thing that is wrong with a value that failed its schema. */
 function refuse(place: string, schema: z.ZodMiniType, value: unknown): never {
-  const issue = schema.safeParse(value, {
-    reportInput: true,
-    error: () => 'Is not a value that the app knows.',
-  }).error?.issues[0];
+  const options = { reportInput: true, error: () => 'Is not a value that the app knows.' };
+  const [issue] = schema.safeParse(value, options).error?.issues ?? [];
   const where = [place, issue?.path.map(fieldName).join(' ')].filter(Boolean).join(', ');
-  throw new Refusal(`${where}: ${issue?.input === undefined ? 'Is missing.' : issue.message}`);
+  if (issue?.input === undefined) throw new Refusal(`${where}: Is missing.`);
+  const { input, message } = issue;
+  const isShort =
+    typeof input === 'string' ? input.length <= 40 : input === null || typeof input !== 'object';
+  const example = issue.code === 'invalid_format' && EXAMPLES[issue.format];
+  throw new Refusal(
+    `${where}${isShort ? ` ${JSON.stringify(input)}` : ''}: ${message}${example || ''}`,
+  );
 }
 
 export function checkBackupSize(bytes: number): void {
@@ -81,7 +91,11 @@ function parseOutline(text: string) {
   try {
     file = JSON.parse(text.trimStart()); // A byte order mark counts as white space here.
   } catch {
-    throw new Refusal('It is not a backup, or it was damaged or cut short.');
+    throw new Refusal(
+      /\S/.test(text)
+        ? 'It is not valid JSON. It may be damaged, cut short or not a backup.'
+        : 'It is empty.',
+    );
   }
   if (file?.format !== BACKUP_HEADER.format)
     throw new Refusal('It is not a Dog Health Journal backup.');

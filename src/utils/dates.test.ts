@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { dayBetween, daysLater, utcDay } from '../../tests/support/arbitraries';
 import { setTimeZone, ZONES } from '../../tests/support/time';
 import { addDays, addInterval, daysBetween, formatDay, offsetAt, toDay, toMoment } from './dates';

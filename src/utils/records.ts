@@ -39,9 +39,11 @@ const inYears = z.refine<string>((value) => {
 const id = z.string().check(z.regex(/^[\w-]{1,64}$/, 'Is not an id.'));
 const anyDay = z.iso.date('Must be a real date.');
 export const daySchema = anyDay.check(inYears);
-const timestamp = z.iso
-  .datetime({ offset: true, error: 'Must be a real date and time.' })
-  .check(inYears);
+const timestamp = z.string().check(
+  z.overwrite((value: string) => value.replace(' ', 'T')),
+  z.iso.datetime({ offset: true, error: 'Must be a real date and time.' }),
+  inYears,
+);
 
 /** Kept in UTC, so that two of them compare as text. */
 export const instantSchema = z.pipe(

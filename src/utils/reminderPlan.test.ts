@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { dayBetween, daysLater } from '../../tests/support/arbitraries';
 import { aCare, aDog, every, SETTINGS } from '../../tests/support/records';
 import { setTimeZone, ZONES } from '../../tests/support/time';

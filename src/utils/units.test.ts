@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { measureText, readMeasure } from './forms/check';
 import { defaultSettings, describeLimits, formatMeasure, parseNumber, parseWhole } from './units';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { daysLater } from '../../tests/support/arbitraries';
 import { layOutChart } from './weightChart';
 

@@ -93,6 +93,7 @@ export async function openPreview(page, problems = []) {
 }
 
 export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   problems: async ({}, provide) => {
     const problems = [];
     await provide(problems);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 /** The oracle for calendar arithmetic: UTC, which has no summer time. */
 export const utcDay = (year, month, date) =>

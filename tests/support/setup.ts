@@ -1,5 +1,5 @@
 // Gives each test a fresh install on a pretend phone, in UTC.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { closeDatabase } from '../../src/services/database/connection';
 import { newPhone, removePhone } from '../fakes/phone';
 import { setTimeZone } from './time';

@@ -21,7 +21,8 @@ import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { useForm } from '../ui/useForm';
 import { useTask } from '../ui/useTask';
-import { Picture, usePhotoUri } from './Portrait';
+import { usePhotoUri } from './PhotosProvider';
+import { Picture } from './Portrait';
 
 const BREED_CHOICES = [
   { value: null, label: MIXED_BREED },

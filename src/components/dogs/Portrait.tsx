@@ -1,25 +1,12 @@
-import { createContext, useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { readPhotos } from '../../services/dogs';
 import { initialOf } from '../../utils/dogs';
 import type { Dog } from '../../utils/records';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { useColors } from '../ui/useColors';
-import { useQuery } from '../ui/useQuery';
 import { Photo } from './Photo';
-
-const CHANGES = ['photos'] as const;
-
-const PhotosContext = createContext<Map<string, string | undefined> | undefined>(undefined);
-
-/** Photos load apart from their dogs, and initials stand in until they have. */
-export function PhotosProvider({ children }: { children: ReactNode }) {
-  return <PhotosContext value={useQuery(readPhotos, CHANGES).data}>{children}</PhotosContext>;
-}
-
-export const usePhotoUri = (dogId: string) => useContext(PhotosContext)?.get(dogId);
+import { usePhotoUri } from './PhotosProvider';
 
 /** A round photo, or failing that an initial. It is decoration: the name is always beside it. */
 export function Picture({ uri, name, size }: { uri?: string | null; name: string; size: number }) {

@@ -3,7 +3,7 @@ import { onChange } from '../../services/changes';
 import { currentDay, watchClock } from '../../services/clock';
 import type { Day } from '../../utils/dates';
 import type { Dog, Settings } from '../../utils/records';
-import { PhotosProvider } from '../dogs/Portrait';
+import { PhotosProvider } from '../dogs/PhotosProvider';
 
 type Household = { dogs: Dog[]; settings: Settings };
 

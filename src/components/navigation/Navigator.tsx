@@ -2,13 +2,11 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   DefaultTheme,
   NavigationContainer,
-  useIsFocused,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useState, type ComponentType, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
-import type { Dog } from '../../utils/records';
+import { useState } from 'react';
+import { Platform } from 'react-native';
 import { CareEditScreen } from '../care/CareEditScreen';
 import { CheckInEditScreen } from '../checkIn/CheckInEditScreen';
 import { DogDetailScreen } from '../dogs/DogDetailScreen';
@@ -16,7 +14,6 @@ import { DogEditScreen } from '../dogs/DogEditScreen';
 import { DogsScreen } from '../dogs/DogsScreen';
 import { ExportScreen } from '../export/ExportScreen';
 import { HomeScreen } from '../home/HomeScreen';
-import { useJournal } from '../journal/JournalProvider';
 import { LogScreen } from '../log/LogScreen';
 import { useReminders } from '../reminders/useReminders';
 import { SettingsScreen } from '../settings/SettingsScreen';
@@ -25,19 +22,12 @@ import { useColors } from '../ui/useColors';
 import { WalkEditScreen } from '../walk/WalkEditScreen';
 import { WeightEditScreen } from '../weight/WeightEditScreen';
 import type { Routes, TabRoutes } from './routes';
+import { screenLayout } from './screenLayout';
 import { TabBar } from './TabBar';
+import { withDog } from './withDog';
 
 const Stack = createStackNavigator<Routes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
-
-/** Looks up the dog that a route names. A deleted dog's screens are blank as they close. */
-function withDog<Params extends { dogId: string }>(Screen: ComponentType<Params & { dog: Dog }>) {
-  return function DogScreen({ route: { params } }: { route: { params: Params } }) {
-    const dog = useJournal().dogs.find(({ id }) => id === params.dogId);
-    // Two quick taps on different rows reuse the route. The key keeps one's draft from being saved over the other.
-    return dog ? <Screen key={JSON.stringify(params)} {...params} dog={dog} /> : null;
-  };
-}
 
 const EditDog = withDog<Routes['EditDog']>(DogEditScreen);
 const DogDetail = withDog<Routes['DogDetail']>(DogDetailScreen);
@@ -53,19 +43,6 @@ const STACK_OPTIONS = {
   // In a browser, a detached list measures its rows as empty and loads the whole history to fill itself.
   ...(Platform.OS === 'web' && { detachPreviousScreen: false }),
 };
-
-/** Takes a screen that is out of view out of a browser's focus order. */
-function InertWhenCovered({ children }: { children: ReactNode }) {
-  return (
-    <View style={layout.fill} {...{ inert: !useIsFocused() }}>
-      {children}
-    </View>
-  );
-}
-
-const screenLayout = ({ children }: { children: ReactNode }) => (
-  <InertWhenCovered>{children}</InertWhenCovered>
-);
 
 const Tabs = () => (
   <Tab.Navigator

@@ -17,7 +17,8 @@ type Props = {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: GUTTER, paddingVertical: 8, minHeight: 60 },
-  footer: { paddingHorizontal: GUTTER, paddingVertical: 10, gap: 8, borderTopWidth: 1 },
+  footer: { paddingHorizontal: GUTTER, paddingVertical: 10, gap: 8 },
+  edge: { borderTopWidth: 1 },
 });
 
 export function Screen({ header, footer, inTabs, children }: Props) {
@@ -32,7 +33,11 @@ export function Screen({ header, footer, inTabs, children }: Props) {
     >
       {header && <View style={[layout.row, styles.header]}>{header}</View>}
       <View style={layout.fill}>{children}</View>
-      {footer && <View style={[styles.footer, { borderColor: colors.rule }]}>{footer}</View>}
+      {(footer || inTabs) && (
+        <View style={[styles.edge, !!footer && styles.footer, { borderColor: colors.rule }]}>
+          {footer}
+        </View>
+      )}
     </View>
   );
 }

@@ -3,7 +3,8 @@ import { Keyboard, Platform } from 'react-native';
 import { currentDay } from '../../../services/clock';
 import { formatDay, toDay, toMoment, toTime } from '../../../utils/dates';
 import type { DateInputProps } from './DateField';
-import { askWithWheel, Opener } from './Opener';
+import { askWithWheel } from './askWithWheel';
+import { Opener } from './Opener';
 
 export function DateInput(props: DateInputProps) {
   const { label, value, onChange, onBlur, mode = 'date', min, max } = props;

@@ -1,7 +1,4 @@
-import { useState, type ReactNode } from 'react';
 import type { IconName } from '../../../config/icons';
-import { Button } from '../Button';
-import { ask } from '../dialogs';
 import { Icon } from '../Icon';
 import { layout } from '../layout';
 import { Text } from '../Text';
@@ -20,27 +17,3 @@ export function Opener({ label, error, text, icon, onPress }: Props) {
     </Touch>
   );
 }
-
-type Draw<T> = (value: T, turn: (value: T) => void) => ReactNode;
-
-function Wheel<T>({
-  initial,
-  draw,
-  onDone,
-}: {
-  initial: T;
-  draw: Draw<T>;
-  onDone: (value: T) => void;
-}) {
-  const [value, turn] = useState(initial);
-  return (
-    <>
-      {draw(value, turn)}
-      <Button label="Done" onPress={() => onDone(value)} />
-    </>
-  );
-}
-
-/** Shows one of iOS's wheels in the dialog, so that the values it turns past never reach the form. */
-export const askWithWheel = <T,>(title: string, initial: T, draw: Draw<T>) =>
-  ask<T>({ title }, (answer) => <Wheel initial={initial} draw={draw} onDone={answer} />);

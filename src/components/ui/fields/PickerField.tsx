@@ -5,7 +5,8 @@ import { Icon } from '../Icon';
 import { useColors } from '../useColors';
 import type { ChoiceProps } from './ChoiceField';
 import { Field, useInputStyle } from './Field';
-import { askWithWheel, Opener } from './Opener';
+import { askWithWheel } from './askWithWheel';
+import { Opener } from './Opener';
 
 // The browser's own arrow ignores the padding, so it is drawn again.
 const SELECT = { appearance: 'none', fontFamily: WEB_FONT, paddingRight: 36 };

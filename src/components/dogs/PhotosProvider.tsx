@@ -1,0 +1,14 @@
+import { createContext, useContext, type ReactNode } from 'react';
+import { readPhotos } from '../../services/dogs';
+import { useQuery } from '../ui/useQuery';
+
+const CHANGES = ['photos'] as const;
+
+const PhotosContext = createContext<Map<string, string | undefined> | undefined>(undefined);
+
+/** Photos load apart from their dogs, and initials stand in until they have. */
+export function PhotosProvider({ children }: { children: ReactNode }) {
+  return <PhotosContext value={useQuery(readPhotos, CHANGES).data}>{children}</PhotosContext>;
+}
+
+export const usePhotoUri = (dogId: string) => useContext(PhotosContext)?.get(dogId);
