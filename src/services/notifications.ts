@@ -4,7 +4,7 @@ import { NOTIFICATIONS } from '../config/limits';
 import type { Reminder } from '../utils/reminderPlan';
 
 /** `unasked` means that the system would still show its prompt. */
-export type Permission = 'granted' | 'unasked' | 'denied' | 'unavailable';
+type Permission = 'granted' | 'unasked' | 'denied' | 'unavailable';
 
 const CHANNEL = 'reminders';
 

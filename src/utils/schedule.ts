@@ -3,7 +3,7 @@ import { addInterval, type Day } from './dates';
 import type { CareRecord } from './records';
 
 /** What a default interval depends on, apart from the record itself. */
-export type Background = { birthDate: Day | null; firstDose: Day | null };
+type Background = { birthDate: Day | null; firstDose: Day | null };
 
 export function defaultRepeat(
   { type, subtype, dateGiven }: Pick<CareRecord, 'type' | 'subtype' | 'dateGiven'>,

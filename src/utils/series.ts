@@ -2,7 +2,7 @@ import { CARE_TYPES, SUBTYPES, type CareType, type Subtype } from '../config/car
 import { tidy } from './text';
 
 /** What tells one series of a dog from another. */
-export type Given = { type: CareType; subtype: Subtype | null; product: string | null };
+type Given = { type: CareType; subtype: Subtype | null; product: string | null };
 
 export const needsName = ({ type, subtype }: Given) => type === 'medication' || subtype === 'other';
 

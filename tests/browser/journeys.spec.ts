@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { aBackup, aDog, aWalk } from '../support/records';
-import { test } from './preview';
+import { test, TODAY } from './preview';
 
 async function addVaccine(app, vaccine, day, term) {
   await app.press('Add care');
@@ -133,4 +133,30 @@ test('a large photo is brought down to 1024 px and under 1 MB', async ({ app, pa
   expect(
     Buffer.from((await app.backUp()).contents.dogs[0].photoBase64, 'base64').length,
   ).toBeLessThan(1_000_000);
+});
+
+test('a double tap neither saves a blank form nor confirms a deletion', async ({ app, page }) => {
+  await app.start(aBackup({ dogs: [aDog()] }));
+  await app.openDog('Biscuit');
+  await page.clock.pauseAt(`${TODAY}T11:00:00-08:00`);
+
+  async function tapAgain(name) {
+    const { x, y, width, height } = await app.button(name).boundingBox();
+    await page.clock.runFor(200);
+    await page.mouse.click(x + width / 2, y + height / 2);
+    await page.clock.runFor(1000);
+    await app.press('Cancel');
+  }
+  await app.press('Add care');
+  await tapAgain('Save');
+  await app.press('Edit');
+  await app.press('Delete dog');
+  await tapAgain('Delete');
+
+  await page.clock.resume();
+  await page.reload();
+  expect((await app.backUp()).contents).toMatchObject({
+    dogs: [{ name: 'Biscuit' }],
+    careRecords: [],
+  });
 });

@@ -19,7 +19,7 @@ beforeEach(() => {
 });
 
 /** Lets time pass. Each read starts only after a render, so it takes a few rounds. */
-export async function wait(milliseconds = 600) {
+export async function wait(milliseconds = 1200) {
   for (let round = 0; round < 3; round++)
     await act(() => jest.advanceTimersByTimeAsync(milliseconds / 3));
 }

@@ -6,7 +6,7 @@ import { Text } from './Text';
 import { Touch } from './Touch';
 import { useColors } from './useColors';
 
-export type ButtonProps = {
+type ButtonProps = {
   label: string;
   onPress: () => void;
   kind?: 'filled' | 'soft' | 'plain';

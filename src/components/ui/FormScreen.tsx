@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { confirm } from './dialogs';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { RevealContext } from './fields/Field';
 import { layout } from './layout';
 import { Screen } from './Screen';
@@ -109,10 +110,10 @@ export function FormScreen<T>({ heading, form, save, outcome, ending, children }
                 {outcome}
               </Text>
             )}
-            <View style={layout.wrap}>
+            <DoubleTapGuard style={layout.wrap}>
               {ending?.besideSave && endButton}
               <Button label="Save" busy={task.busy} onPress={submit} style={layout.grow} />
-            </View>
+            </DoubleTapGuard>
           </>
         }
       >

@@ -1,19 +1,15 @@
-import { useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { useColors } from './useColors';
+import { useElapsed } from './useElapsed';
 
 /** Most reads are done sooner than this many milliseconds, and a spinner would only flicker. */
 const PATIENCE = 300;
 
 function Spinner() {
   const colors = useColors();
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), PATIENCE);
-    return () => clearTimeout(timer);
-  }, []);
+  const slow = useElapsed(PATIENCE);
   return (
     slow && <ActivityIndicator aria-label="Loading" color={colors.accent} style={{ padding: 28 }} />
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button } from './Button';
 import { dialogSlot } from './DialogHost';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ProgressBar } from './ProgressBar';
 
 type Question = { title: string; message?: string; cancel?: string };
@@ -34,7 +35,9 @@ export const confirm = async (question: Question, action: string, details?: Reac
   (await ask<true>(question, (answer) => (
     <>
       {details}
-      <Button label={action} onPress={() => answer(true)} />
+      <DoubleTapGuard>
+        <Button label={action} onPress={() => answer(true)} />
+      </DoubleTapGuard>
     </>
   ))) ?? false;
 

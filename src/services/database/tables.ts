@@ -76,7 +76,7 @@ function defineTable<T extends Record<string, unknown>>(
   };
 }
 
-export type Table<T extends Record<string, unknown>> = ReturnType<typeof defineTable<T>>;
+type Table<T extends Record<string, unknown>> = ReturnType<typeof defineTable<T>>;
 
 export const dogsTable = defineTable('dogs', dogSchema);
 /** A photo has its dog's id. */

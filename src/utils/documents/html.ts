@@ -1,5 +1,5 @@
 /** Markup that is safe to print as it is. */
-export type Html = { markup: string };
+type Html = { markup: string };
 export type Content = Html | string | number | null | undefined | false | Content[];
 
 function render(content: Content): string {

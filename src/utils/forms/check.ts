@@ -10,7 +10,7 @@ import {
   toStored,
 } from '../units';
 
-export type FieldErrors = Partial<Record<string, string>>;
+type FieldErrors = Partial<Record<string, string>>;
 /** `value` is null while any field has an error. */
 export type Checked<T> = { value: T | null; errors: FieldErrors };
 
