@@ -19,12 +19,12 @@ export function describeEntry(
   { kind, record, isLatest }: Entry & { isLatest: boolean },
   dog: Dog,
   { weightUnit, distanceUnit }: Settings,
-): { title: string; detail: string | null; note?: string | null } {
+): { title: string; detail: string | null; due?: string | null; note?: string | null } {
   switch (kind) {
     case 'careRecords': {
-      const due = isLatest && record.nextDue && `Next due ${formatDay(record.nextDue)}`;
-      const detail = dotted(kindOf(record), productOf(record), record.dose, due);
-      return { title: careTitle(record), detail, note: record.notes };
+      const due = isLatest && record.nextDue ? `Next due ${formatDay(record.nextDue)}` : null;
+      const detail = dotted(kindOf(record), productOf(record), record.dose);
+      return { title: careTitle(record), detail, due, note: record.notes };
     }
     case 'weights':
       return {

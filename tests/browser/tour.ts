@@ -72,7 +72,7 @@ export async function tour(app, journal, look) {
   await app.press('Add entry');
   await at('quick-add', app.button('Walk'));
   await app.press('Walk');
-  await at('which-dog', app.text('Which dog?'));
+  await at('which-dog', page.getByRole('dialog', { name: 'Which dog?' }).locator('img'));
   await app.press('Juniper');
   await at('walk', app.button('Save'));
   await app.press('Cancel');

@@ -21,7 +21,7 @@ import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { useForm } from '../ui/useForm';
 import { useTask } from '../ui/useTask';
-import { usePhotoUri } from './PhotosProvider';
+import { usePhotos } from './PhotosProvider';
 import { Picture } from './Portrait';
 
 const BREED_CHOICES = [
@@ -41,7 +41,7 @@ export function DogEditScreen({ dog }: { dog?: Dog }) {
     checkDog(draft, { ...identity, today, stored: dog }),
   );
   const { name, photo } = form.draft;
-  const storedUri = usePhotoUri(dog?.id ?? identity.id);
+  const storedUri = usePhotos()?.get(dog?.id ?? identity.id);
   const uri = photo === undefined ? storedUri : photo && photoUri(photo);
   const picking = useTask();
 

@@ -11,4 +11,5 @@ export function PhotosProvider({ children }: { children: ReactNode }) {
   return <PhotosContext value={useQuery(readPhotos, CHANGES).data}>{children}</PhotosContext>;
 }
 
-export const usePhotoUri = (dogId: string) => useContext(PhotosContext)?.get(dogId);
+/** Each photo's URI, by its dog's id. */
+export const usePhotos = () => useContext(PhotosContext);

@@ -6,7 +6,7 @@ import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { useColors } from '../ui/useColors';
 import { Photo } from './Photo';
-import { usePhotoUri } from './PhotosProvider';
+import { usePhotos } from './PhotosProvider';
 
 /** A round photo, or failing that an initial. It is decoration: the name is always beside it. */
 export function Picture({ uri, name, size }: { uri?: string | null; name: string; size: number }) {
@@ -35,5 +35,5 @@ export function Picture({ uri, name, size }: { uri?: string | null; name: string
 }
 
 export const Portrait = ({ dog, size = 40 }: { dog: Dog; size?: number }) => (
-  <Picture uri={usePhotoUri(dog.id)} name={dog.name} size={size} />
+  <Picture uri={usePhotos()?.get(dog.id)} name={dog.name} size={size} />
 );

@@ -26,7 +26,7 @@ export const EntryRow = memo(function EntryRow({ entry, startsDay, showDog }: Pr
 
   const day = entryDay(entry);
   const named = showDog && dogs.length > 1;
-  const { title, detail, note } = describeEntry(entry, dog, settings);
+  const { title, detail, due, note } = describeEntry(entry, dog, settings);
   const heading = dotted(title, named && dog.name);
   return (
     <View style={styles.entry}>
@@ -38,10 +38,10 @@ export const EntryRow = memo(function EntryRow({ entry, startsDay, showDog }: Pr
       <Row
         leading={<RoundIcon name={entry.kind} />}
         title={heading}
-        details={[detail]}
+        details={[detail, due]}
         note={note}
         trailing={named ? <Portrait dog={dog} size={32} /> : undefined}
-        spokenLabel={[heading, formatDay(day), detail, note].filter(Boolean).join(', ')}
+        spokenLabel={[heading, formatDay(day), detail, due, note].filter(Boolean).join(', ')}
         onPress={() =>
           navigation.dispatch(
             CommonActions.navigate(entry.kind, { dogId: dog.id, stored: entry.record }),

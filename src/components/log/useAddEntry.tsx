@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { ENTRY_KINDS } from '../../config/choices';
 import { choicesOf } from '../../utils/choices';
 import type { Dog, EntryKind } from '../../utils/records';
-import { Portrait } from '../dogs/Portrait';
+import { usePhotos } from '../dogs/PhotosProvider';
+import { Picture } from '../dogs/Portrait';
 import { useJournal } from '../journal/JournalProvider';
 import { ask } from '../ui/dialogs';
 import { RoundIcon } from '../ui/Icon';
@@ -20,12 +21,13 @@ const askKind = () =>
     )),
   );
 
-const askDog = (dogs: Dog[]) =>
+// The dialog is drawn outside the journal's providers, so it is handed the photos.
+const askDog = (dogs: Dog[], photos: ReturnType<typeof usePhotos>) =>
   ask<Dog>({ title: 'Which dog?' }, (answer) =>
     dogs.map((dog) => (
       <Row
         key={dog.id}
-        leading={<Portrait dog={dog} />}
+        leading={<Picture uri={photos?.get(dog.id)} name={dog.name} size={40} />}
         title={dog.name}
         onPress={() => answer(dog)}
       />
@@ -36,10 +38,11 @@ const askDog = (dogs: Dog[]) =>
 export function useAddEntry() {
   const navigation = useNavigation();
   const { shownDogs } = useJournal();
+  const photos = usePhotos();
   return async (known?: EntryKind) => {
     const kind = known ?? (await askKind());
     if (!kind) return;
-    const dog = shownDogs.length === 1 ? shownDogs[0] : await askDog(shownDogs);
+    const dog = shownDogs.length === 1 ? shownDogs[0] : await askDog(shownDogs, photos);
     if (dog) navigation.navigate(kind, { dogId: dog.id });
   };
 }
