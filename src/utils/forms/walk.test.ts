@@ -33,3 +33,11 @@ test('a walk logged across the date line can be edited on the day before', () =>
   const stored = aWalk(aDog({ id: 'dog' }), '2027-01-06T00:00:17+14:00');
   expect(check({ notes: 'Beach' }, stored).value).toEqual({ ...stored, notes: 'Beach' });
 });
+
+test('clearing a stored walk’s time is refused, not ignored', () => {
+  const stored = aWalk(aDog({ id: 'dog' }), '2027-01-04T08:00:00Z');
+  expect(check({ time: '' }, stored)).toMatchObject({
+    value: null,
+    errors: { time: 'A time is needed.' },
+  });
+});

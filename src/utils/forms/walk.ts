@@ -25,7 +25,7 @@ type Draft = ReturnType<typeof walkDraft>;
 /** A stored walk keeps the offset where it was logged, wherever it is edited. */
 function readStart({ date, time }: Draft, { now, stored }: Context) {
   const before = stored?.startedAt;
-  if (before?.startsWith(`${date}T${time}`)) return { value: before };
+  if (before && dayOf(before) === date && timeOf(before) === time) return { value: before };
   const dateError =
     daySchema.safeParse(date).error?.issues[0]?.message ??
     futureError(date, toDay(now), before && dayOf(before));
