@@ -10,3 +10,7 @@ export const choicesOf = <K extends string>(
     const entry: string | { label: string } = table[value];
     return { value, label: typeof entry === 'string' ? entry : entry.label };
   });
+
+/** Values that are their own labels. */
+export const asChoices = <T extends string>(values: readonly T[]): Choice<T>[] =>
+  values.map((value) => ({ value, label: value }));

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { REPEAT_UNITS } from '../../config/care';
+import { asChoices } from '../../utils/choices';
 import { addDays } from '../../utils/dates';
 import {
   withInterval,
@@ -19,7 +20,7 @@ const REPEATS = [
   { value: true, label: 'Repeats' },
   { value: false, label: 'Doesn’t repeat' },
 ];
-const UNITS = REPEAT_UNITS.map((value) => ({ value, label: value }));
+const UNITS = asChoices(REPEAT_UNITS);
 
 const styles = StyleSheet.create({
   count: { flexBasis: 60, flexGrow: 1 },

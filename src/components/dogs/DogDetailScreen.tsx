@@ -109,7 +109,7 @@ export function DogDetailScreen({ dog }: DogScreenProps<'DogDetail'>) {
             )}
           </View>
         </View>
-        <View role="tablist" style={[layout.wrap, { gap: 6 }]}>
+        <View role="tablist" style={layout.chips}>
           {choicesOf(SECTIONS).map(({ value, label }) => (
             <Chip
               key={value}

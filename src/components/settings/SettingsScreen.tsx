@@ -1,6 +1,7 @@
 import { LEAD_DAYS } from '../../config/choices';
 import { DISTANCE_UNITS, WEIGHT_UNITS } from '../../config/units';
 import { saveSettings } from '../../services/settings';
+import { asChoices } from '../../utils/choices';
 import { formatHour } from '../../utils/dates';
 import type { Settings } from '../../utils/records';
 import { plural } from '../../utils/text';
@@ -17,8 +18,6 @@ import { Text } from '../ui/Text';
 import { toastFailure } from '../ui/Toast';
 import { SAVE_FAILED } from '../ui/useTask';
 
-const asChoices = <T extends string>(values: readonly T[]) =>
-  values.map((value) => ({ value, label: value }));
 const LEADS = LEAD_DAYS.map((value) => ({
   value,
   label: value ? plural(value, 'day') : 'Same day',

@@ -7,6 +7,7 @@ export const layout = StyleSheet.create({
   rigid: { flexShrink: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   stack: { gap: 8 },
   page: { padding: GUTTER, paddingTop: 8, gap: 20 },
   round: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },

@@ -48,9 +48,8 @@ function defineTable<T extends Record<string, unknown>>(
     return record as T;
   }
 
-  /** Adds or updates records that are already checked, in one statement. */
+  /** Adds or updates one or more records that are already checked, in one statement. */
   async function put(db: Db, records: readonly T[]): Promise<void> {
-    if (records.length === 0) return;
     const values: SQLiteBindValue[] = [];
     for (const record of records) {
       for (const field of fields) values.push(encode(record[field]));

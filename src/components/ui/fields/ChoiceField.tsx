@@ -7,7 +7,7 @@ import { Field, type InputProps } from './Field';
 export type ChoiceProps<T> = InputProps<T> & { choices: readonly Choice<T>[] };
 
 export const Choices = <T,>({ label, value, onChange, choices }: ChoiceProps<T>) => (
-  <View role="radiogroup" aria-label={label} style={[layout.wrap, { gap: 6 }]}>
+  <View role="radiogroup" aria-label={label} style={layout.chips}>
     {choices.map((choice) => (
       <Chip
         key={choice.label}
