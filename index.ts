@@ -1,4 +1,4 @@
 import { registerRootComponent } from 'expo';
-import { App } from './src/components/App';
+import { App } from './src/components/app/App';
 
 registerRootComponent(App);

@@ -1,7 +1,7 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { createQueue } from '../../utils/queue';
 import { Refusal } from '../../utils/refusal';
-import { announce, type Change } from '../changes';
+import { announce, type Change } from '../journal/changes';
 import { MIGRATIONS } from './migrations';
 
 /** The handle that queued work is given. Calling `read` or `write` from such work would deadlock. */

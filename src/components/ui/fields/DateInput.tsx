@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Keyboard, Platform } from 'react-native';
-import { currentDay } from '../../../services/clock';
+import { currentDay } from '../../../services/device/clock';
 import { formatDay, toDay, toMoment, toTime } from '../../../utils/dates';
 import type { DateInputProps } from './DateField';
 import { askWithWheel } from './askWithWheel';

@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import { readHousehold } from '../../services/journal/dogs';
+import { Navigator } from './Navigator';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { useQuery } from '../shared/useQuery';
+import { JournalProvider } from '../shared/JournalProvider';
+import { OpenFailedScreen } from './OpenFailedScreen';
+
+const CHANGES = ['dogs', 'settings'] as const;
+
+/** Opens the journal, then shows the error, onboarding or the app. */
+export function JournalGate() {
+  const { data, failed, error, retry } = useQuery(readHousehold, CHANGES);
+  const [addingDog, setAddingDog] = useState(false);
+
+  if (failed) return <OpenFailedScreen error={error} retry={retry} />;
+  if (!data) return null;
+  if (!data.settings) return <OnboardingScreen onChoose={setAddingDog} />;
+  return (
+    <JournalProvider dogs={data.dogs} settings={data.settings}>
+      <Navigator startOnAddDog={addingDog && data.dogs.length === 0} />
+    </JournalProvider>
+  );
+}

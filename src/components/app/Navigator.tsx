@@ -1,0 +1,87 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { CareEditScreen } from '../screens/care/CareEditScreen';
+import { CheckInEditScreen } from '../screens/checkIn/CheckInEditScreen';
+import { DogDetailScreen } from '../screens/dogs/DogDetailScreen';
+import { DogEditScreen } from '../screens/dogs/DogEditScreen';
+import { DogsScreen } from '../screens/dogs/DogsScreen';
+import { ExportScreen } from '../screens/export/ExportScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { LogScreen } from '../screens/log/LogScreen';
+import { useReminders } from './useReminders';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { layout } from '../ui/layout';
+import { useColors } from '../ui/useColors';
+import { WalkEditScreen } from '../screens/walk/WalkEditScreen';
+import { WeightEditScreen } from '../screens/weight/WeightEditScreen';
+import type { Routes, TabRoutes } from '../shared/routes';
+import { screenLayout } from './screenLayout';
+import { TabBar } from './TabBar';
+import { withDog } from './withDog';
+
+const Stack = createStackNavigator<Routes>();
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const EditDog = withDog<Routes['EditDog']>(DogEditScreen);
+const DogDetail = withDog<Routes['DogDetail']>(DogDetailScreen);
+const Export = withDog<Routes['Export']>(ExportScreen);
+const CareEdit = withDog<Routes['careRecords']>(CareEditScreen);
+const WeightEdit = withDog<Routes['weights']>(WeightEditScreen);
+const CheckInEdit = withDog<Routes['checkIns']>(CheckInEditScreen);
+const WalkEdit = withDog<Routes['walks']>(WalkEditScreen);
+
+const STACK_OPTIONS = {
+  headerShown: false,
+  cardStyle: layout.fill,
+  // In a browser, a detached list measures its rows as empty and loads the whole history to fill itself.
+  ...(Platform.OS === 'web' && { detachPreviousScreen: false }),
+};
+
+const Tabs = () => (
+  <Tab.Navigator
+    tabBar={(props) => <TabBar {...props} />}
+    screenLayout={screenLayout}
+    screenOptions={{ headerShown: false }}
+  >
+    <Tab.Screen name="Home" component={HomeScreen} />
+    <Tab.Screen name="Log" component={LogScreen} />
+    <Tab.Screen name="Dogs" component={DogsScreen} />
+    <Tab.Screen name="Settings" component={SettingsScreen} />
+  </Tab.Navigator>
+);
+
+export function Navigator({ startOnAddDog }: { startOnAddDog: boolean }) {
+  const colors = useColors();
+  const navigation = useNavigationContainerRef<Routes>();
+  const [ready, setReady] = useState(false);
+  useReminders(ready ? navigation : null);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      onReady={() => setReady(true)}
+      documentTitle={{ enabled: false }}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } }}
+      initialState={startOnAddDog ? { routes: [{ name: 'Tabs' }, { name: 'AddDog' }] } : undefined}
+    >
+      <Stack.Navigator screenLayout={screenLayout} screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="AddDog" component={DogEditScreen} />
+        <Stack.Screen name="EditDog" component={EditDog} />
+        <Stack.Screen name="DogDetail" component={DogDetail} />
+        <Stack.Screen name="Export" component={Export} />
+        <Stack.Screen name="careRecords" component={CareEdit} />
+        <Stack.Screen name="weights" component={WeightEdit} />
+        <Stack.Screen name="checkIns" component={CheckInEdit} />
+        <Stack.Screen name="walks" component={WalkEdit} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,8 +1,0 @@
-import { Button } from '../ui/Button';
-import { usePermission } from './usePermission';
-
-export function SystemSettingsLink() {
-  const { permission, openSettings } = usePermission();
-  if (permission === 'unavailable') return null;
-  return <Button kind="plain" label="Open system settings" onPress={openSettings} />;
-}

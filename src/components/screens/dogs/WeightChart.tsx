@@ -1,0 +1,46 @@
+import { useCallback, useMemo } from 'react';
+import { View } from 'react-native';
+import { readWeights } from '../../../services/journal/weights';
+import type { Dog } from '../../../utils/records';
+import { layOutChart } from '../../../utils/weightChart';
+import { breedRange, describeRange, GUIDANCE_NOTE, isPuppy } from '../../../utils/weightGuidance';
+import { useJournal } from '../../shared/JournalProvider';
+import { Block } from '../../ui/Block';
+import { Pending } from '../../ui/Pending';
+import { Text } from '../../ui/Text';
+import { useScreenQuery } from '../../shared/useQuery';
+import { Plot } from './Plot';
+
+const CHANGES = ['weights'] as const;
+
+export function WeightChart({ dog }: { dog: Dog }) {
+  const {
+    settings: { weightUnit },
+    today,
+  } = useJournal();
+  const weights = useScreenQuery(
+    useCallback(() => readWeights(dog.id), [dog.id]),
+    CHANGES,
+  );
+  const range = useMemo(() => breedRange(dog), [dog]);
+  const chart = useMemo(
+    () => layOutChart(weights.data ?? [], range, weightUnit),
+    [weights.data, range, weightUnit],
+  );
+
+  if (!weights.data) return <Pending query={weights} />;
+  return (
+    <Block>
+      {chart && <Plot chart={chart} unit={weightUnit} />}
+      <View>
+        <Text type="label">{describeRange(range, weightUnit)}</Text>
+        {range && (
+          <Text type="detail" color="muted">
+            {isPuppy(dog, today) && 'Adult ranges may not apply under 12 months. '}
+            {GUIDANCE_NOTE}
+          </Text>
+        )}
+      </View>
+    </Block>
+  );
+}

@@ -1,0 +1,104 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { makeVaccinationCard, makeVisitSummary } from '../../../services/journal/documents';
+import { printPaper, sharePaper } from '../../../services/device/printing';
+import type { Paper } from '../../../utils/documents/page';
+import { checkRange, defaultRange } from '../../../utils/forms/range';
+import { DogHeading } from '../../shared/DogHeading';
+import { useJournal } from '../../shared/JournalProvider';
+import { BackButton } from '../../ui/BackButton';
+import type { DogScreenProps } from '../../shared/routes';
+import { Block } from '../../ui/Block';
+import { Button } from '../../ui/Button';
+import { DateField } from '../../ui/fields/DateField';
+import { layout } from '../../ui/layout';
+import { Page, Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { useForm } from '../../ui/useForm';
+import { useTask } from '../../ui/useTask';
+
+const OUTLETS = [
+  { label: 'Share', kind: 'filled', send: sharePaper },
+  { label: 'Print', kind: 'soft', send: printPaper },
+] as const;
+
+export function ExportScreen({ dog }: DogScreenProps<'Export'>) {
+  const { today, settings } = useJournal();
+  const form = useForm(defaultRange(today), (range) => checkRange(range, today));
+  // One task serves all four buttons, since the system shows one sheet at a time.
+  const task = useTask();
+  const [pressed, setPressed] = useState('');
+
+  async function makeSummary() {
+    const range = form.submit();
+    return range && makeVisitSummary(dog, range, settings);
+  }
+
+  const offer = (
+    title: string,
+    purpose: string,
+    make: () => Promise<Paper | null>,
+    fields?: ReactNode,
+  ) => (
+    <Block>
+      <View>
+        <Text type="heading">{title}</Text>
+        <Text type="detail" color="muted">
+          {purpose}
+        </Text>
+      </View>
+      {fields}
+      <View style={layout.wrap}>
+        {OUTLETS.map(({ label, kind, send }) => {
+          const name = `${label} ${title}`;
+          const deliver = async () => {
+            setPressed(name);
+            const paper = await make();
+            if (paper) await send(paper);
+          };
+          return (
+            <Button
+              key={label}
+              label={label}
+              spokenLabel={name}
+              kind={kind}
+              busy={task.busy && pressed === name}
+              style={layout.grow}
+              onPress={() =>
+                task.run(deliver, 'Couldn’t make the PDF. Check that the phone has free space.')
+              }
+            />
+          );
+        })}
+      </View>
+    </Block>
+  );
+
+  return (
+    <Screen
+      header={
+        <>
+          <BackButton />
+          <DogHeading dog={dog} title="Export" />
+        </>
+      }
+    >
+      <Page>
+        {offer(
+          'Vaccination card',
+          'For a kennel or groomer: each vaccine, when it was given and when it is next due.',
+          () => makeVaccinationCard(dog),
+        )}
+        {offer(
+          'Visit summary',
+          'For the vet: vaccines, medications, care, weight, off days and walks.',
+          makeSummary,
+          <>
+            <DateField label="From" max={today} {...form.field('from')} />
+            <DateField label="To" max={today} {...form.field('to')} />
+          </>,
+        )}
+      </Page>
+    </Screen>
+  );
+}

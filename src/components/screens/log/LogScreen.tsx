@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+import { ENTRY_KINDS } from '../../../config/choices';
+import { keysOf } from '../../../utils/choices';
+import { DogSwitcher } from '../../shared/DogSwitcher';
+import { NoDogs } from '../../shared/NoDogs';
+import { useJournal } from '../../shared/JournalProvider';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { Page, TabScreen } from '../../ui/Screen';
+import { EntryList } from '../../shared/EntryList';
+import { useAddEntry } from '../../shared/useAddEntry';
+
+export function LogScreen() {
+  const { dogs, selectedId } = useJournal();
+  const addEntry = useAddEntry();
+  const filter = useMemo(() => ({ dogId: selectedId, kinds: keysOf(ENTRY_KINDS) }), [selectedId]);
+
+  if (dogs.length === 0) {
+    return (
+      <TabScreen title="Log">
+        <Page>
+          <NoDogs />
+        </Page>
+      </TabScreen>
+    );
+  }
+  return (
+    <TabScreen title="Log" footer={<Button label="Add entry" icon="add" onPress={addEntry} />}>
+      <DogSwitcher />
+      <EntryList
+        filter={filter}
+        empty={
+          <Notice
+            icon="log"
+            title="Nothing logged yet"
+            message="Care, weights, check-ins and walks all appear here, newest first."
+          />
+        }
+      />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,53 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GUTTER } from '../../config/theme';
+import type { LogFilter } from '../../services/journal/log';
+import { entryDay } from '../../utils/entryText';
+import { Pending } from '../ui/Pending';
+import { EntryRow } from './EntryRow';
+import { useLog } from './useLog';
+
+/** `children` scroll above the entries. */
+type Props = { filter: LogFilter; empty: ReactElement; children?: ReactNode };
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+  header: { gap: 16, paddingTop: 8 },
+});
+
+// Holding the scroll position would hide a new entry above the top of the list.
+const SHOW_NEW_ENTRIES = { disabled: true };
+
+// A screenful in one pass. The default of two rows a pass lays the list out five times over.
+const FIRST_DRAW = { initialDrawBatchSize: 10 };
+
+export function EntryList({ filter, empty, children }: Props) {
+  const { query, entries, loadMore } = useLog(filter);
+  // With nothing to show above the entries, there is no list to lay out until they arrive.
+  if (!entries && !children) return <Pending query={query} />;
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={({ record }) => record.id}
+      renderItem={({ item, index }) => {
+        const above = entries?.[index - 1];
+        return (
+          <EntryRow
+            entry={item}
+            startsDay={!above || entryDay(above) !== entryDay(item)}
+            showDog={filter.dogId === null}
+          />
+        );
+      }}
+      drawDistance={250}
+      overrideProps={FIRST_DRAW}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={SHOW_NEW_ENTRIES}
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={children ? <View style={styles.header}>{children}</View> : null}
+      ListEmptyComponent={entries ? empty : <Pending query={query} />}
+    />
+  );
+}

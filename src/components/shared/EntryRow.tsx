@@ -1,0 +1,53 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { LogEntry } from '../../services/journal/log';
+import { formatDay } from '../../utils/dates';
+import { describeEntry, entryDay } from '../../utils/entryText';
+import { dotted } from '../../utils/text';
+import { Portrait } from './Portrait';
+import { useJournal } from './JournalProvider';
+import { RoundIcon } from '../ui/Icon';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+
+type Props = { entry: LogEntry; startsDay: boolean; showDog: boolean };
+
+const styles = StyleSheet.create({
+  entry: { paddingTop: 6 },
+  day: { paddingTop: 10, paddingBottom: 6, paddingLeft: 4 },
+});
+
+export const EntryRow = memo(function EntryRow({ entry, startsDay, showDog }: Props) {
+  const navigation = useNavigation();
+  const { dogs, settings, today } = useJournal();
+  const dog = dogs.find(({ id }) => id === entry.record.dogId);
+  if (!dog) return null;
+
+  const day = entryDay(entry);
+  const named = showDog && dogs.length > 1;
+  const { title, detail, due, note } = describeEntry(entry, dog, settings);
+  const heading = dotted(title, named && dog.name);
+  return (
+    <View style={styles.entry}>
+      {startsDay && (
+        <Text type="label" color="muted" role="heading" style={styles.day}>
+          {dotted(day === today && 'Today', formatDay(day))}
+        </Text>
+      )}
+      <Row
+        leading={<RoundIcon name={entry.kind} />}
+        title={heading}
+        details={[detail, due]}
+        note={note}
+        trailing={named ? <Portrait dog={dog} size={32} /> : undefined}
+        spokenLabel={[heading, formatDay(day), detail, due, note].filter(Boolean).join(', ')}
+        onPress={() =>
+          navigation.dispatch(
+            CommonActions.navigate(entry.kind, { dogId: dog.id, stored: entry.record }),
+          )
+        }
+      />
+    </View>
+  );
+});

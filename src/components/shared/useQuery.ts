@@ -1,0 +1,38 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useReducer, useState } from 'react';
+import { onChange, type Change } from '../../services/journal/changes';
+
+type Result<T> = { load: unknown; version: number; data?: T; error?: unknown; failed: boolean };
+
+/**
+ * Reads with `load`, and again when it or one of `kinds` changes; both must be stable between
+ * renders. The last data stays while the next is read. While not `active`, it waits.
+ */
+export function useQuery<T>(load: () => Promise<T>, kinds: readonly Change[], active = true) {
+  const [version, retry] = useReducer((count: number) => count + 1, 0);
+  const [result, setResult] = useState<Result<T>>();
+  const stale = result?.load !== load || result.version !== version;
+
+  useEffect(() => onChange(kinds, retry), [kinds]);
+
+  useEffect(() => {
+    if (!stale || !active) return;
+    let wanted = true;
+    load().then(
+      (data) => wanted && setResult({ load, version, data, failed: false }),
+      (error: unknown) => wanted && setResult({ load, version, error, failed: true }),
+    );
+    return () => {
+      wanted = false;
+    };
+  }, [load, version, stale, active]);
+
+  return { data: result?.data, error: result?.error, failed: result?.failed ?? false, retry };
+}
+
+/** A query that reads only while its screen is in view. */
+export const useScreenQuery = <T>(load: () => Promise<T>, kinds: readonly Change[]) =>
+  useQuery(load, kinds, useIsFocused());
+
+/** For what a form starts from: it is read once, so that nothing changes under the owner's hands. */
+export const NEVER = [] as const;

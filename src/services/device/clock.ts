@@ -1,0 +1,24 @@
+import { AppState } from 'react-native';
+import { addDays, toDay, toMoment } from '../../utils/dates';
+import { announce } from '../journal/changes';
+
+export const currentDay = () => toDay(new Date());
+
+/** Announces `clock` at each midnight and each return to the foreground. Returns the way to stop. */
+export function watchClock(): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  const awaitMidnight = () => {
+    timer = setTimeout(tick, +toMoment(addDays(currentDay(), 1), '00:00') - Date.now());
+  };
+  const tick = () => {
+    clearTimeout(timer);
+    awaitMidnight();
+    announce(['clock']);
+  };
+  awaitMidnight();
+  const foreground = AppState.addEventListener('change', (state) => state === 'active' && tick());
+  return () => {
+    clearTimeout(timer);
+    foreground.remove();
+  };
+}

@@ -1,0 +1,35 @@
+import { File, Paths } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { LETTER_REGIONS, PAPER } from '../../config/units';
+import type { Paper } from '../../utils/documents/page';
+import { phoneRegion } from './region';
+
+async function makePdf({ name, html }: Paper): Promise<string> {
+  const { margin } = PAPER;
+  const { uri } = await printToFileAsync({
+    html,
+    ...(LETTER_REGIONS.includes(phoneRegion()) ? PAPER.letter : PAPER.a4),
+    // For iOS. Android takes its margins from the document's @page rule.
+    margins: { top: margin, right: margin, bottom: margin, left: margin },
+    // Android would otherwise print at the phone's own text size.
+    textZoom: 100,
+  });
+  const named = new File(Paths.cache, `${name}.pdf`);
+  await new File(uri).move(named, { overwrite: true });
+  return named.uri;
+}
+
+export async function sharePaper(paper: Paper): Promise<void> {
+  const options = { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: paper.name };
+  await shareAsync(await makePdf(paper), options);
+}
+
+export async function printPaper(paper: Paper): Promise<void> {
+  try {
+    await printAsync({ uri: await makePdf(paper) });
+  } catch (error) {
+    // iOS rejects when the owner closes the print sheet.
+    if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;
+  }
+}

@@ -1,0 +1,19 @@
+import type { EntryKind } from '../../utils/records';
+
+/** `clock` is sent at midnight and on a return to the foreground. */
+export type Change = EntryKind | 'dogs' | 'photos' | 'settings' | 'permission' | 'clock';
+
+const listeners = new Set<(changes: readonly Change[]) => void>();
+
+export function announce(changes: readonly Change[]): void {
+  for (const listener of [...listeners]) listener(changes);
+}
+
+/** Calls `react` once for each announcement that names any of `kinds`. Returns the way to stop. */
+export function onChange(kinds: readonly Change[], react: () => void): () => void {
+  const listener = (changes: readonly Change[]) => {
+    if (changes.some((change) => kinds.includes(change))) react();
+  };
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}

@@ -1,0 +1,47 @@
+import { ENTRY_KINDS } from '../../config/choices';
+import { keysOf } from '../../utils/choices';
+import { photoSchema, type Dog } from '../../utils/records';
+import { rescheduleCare } from './care';
+import { read, write, type Db } from '../database/connection';
+import { dogsTable, photosTable } from '../database/tables';
+import { toPhotoUris } from '../device/photoFiles';
+import { selectSettings } from './settings';
+
+export const selectDogs = (db: Db) => dogsTable.select(db, 'ORDER BY seq');
+
+export const selectPhoto = async (db: Db, dogId: string) =>
+  (await photosTable.select(db, 'WHERE id = ?', dogId))[0]?.base64 ?? null;
+
+/** What every screen needs. */
+export const readHousehold = () =>
+  read(async (db) => ({ settings: await selectSettings(db), dogs: await selectDogs(db) }));
+
+/** Each photo's URI, by its dog's id. A data URI would hand the whole photo to every row that shows it. */
+export const readPhotos = () =>
+  read(async (db) => {
+    const photos = await photosTable.select(db, '');
+    const uris = await toPhotoUris(photos.map(({ base64 }) => base64));
+    return new Map(photos.map(({ id }, index) => [id, uris[index]]));
+  });
+
+/** `photo` is a JPEG in base64, null to remove the photo, or undefined to leave it. */
+export const saveDog = (dog: Dog, photo?: string | null) =>
+  write(
+    photo === undefined ? ['dogs', 'careRecords'] : ['dogs', 'careRecords', 'photos'],
+    async (db) => {
+      const [before] = await dogsTable.select(db, 'WHERE id = ?', dog.id);
+      await dogsTable.save(db, dog);
+      if (photo !== undefined) {
+        const base64 = photoSchema.parse(photo);
+        if (base64) await photosTable.put(db, [{ id: dog.id, base64 }]);
+        else await db.runAsync('DELETE FROM photos WHERE id = ?', [dog.id]);
+      }
+      if (before && before.birthDate !== dog.birthDate) await rescheduleCare(db, dog.id);
+    },
+  );
+
+/** The foreign keys take the dog's photo and entries with it. */
+export const deleteDog = (id: string) =>
+  write(['dogs', 'photos', ...keysOf(ENTRY_KINDS)], (db) =>
+    db.runAsync('DELETE FROM dogs WHERE id = ?', [id]),
+  );
