@@ -35,6 +35,12 @@ export const formatDay = (day: Day) => `${+day.slice(8, 10)} ${formatMonth(day)}
 
 export const formatHour = (hour: number) => `${String(hour).padStart(2, '0')}:00`;
 
+/** HH:MM as the phone's clock shows it. */
+export function formatTime(time: string, hour12: boolean): string {
+  const hour = +time.slice(0, 2);
+  return hour12 ? `${hour % 12 || 12}${time.slice(2)}\u00a0${hour < 12 ? 'AM' : 'PM'}` : time;
+}
+
 /** The local UTC offset at a time of a day: "-08:00" or "Z". */
 export const offsetAt = (day: Day, time: string) => formatISO(toMoment(day, time)).slice(19);
 

@@ -1,3 +1,4 @@
 import { phone } from './phone';
 
 export const getLocales = () => [{ regionCode: phone.region }];
+export const getCalendars = () => [{ uses24hourClock: !phone.hour12, timeZone: 'UTC' }];
