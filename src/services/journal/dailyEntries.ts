@@ -5,8 +5,18 @@ import { entryTables } from '../database/tables';
 /** Weights, check-ins and walks: the entries that affect no other. */
 type DailyKind = Exclude<EntryKind, 'careRecords'>;
 
-export const saveEntry = <K extends DailyKind>(kind: K, record: Entries[K]) =>
-  write([kind], (db) => entryTables[kind].save(db, record));
+/** Saves all of the records, or none. */
+export const saveEntries = <K extends DailyKind>(kind: K, records: readonly Entries[K][]) =>
+  write([kind], async (db) => {
+    for (const record of records) await entryTables[kind].save(db, record);
+  });
 
-export const deleteEntry = (kind: DailyKind, id: string) =>
-  write([kind], (db) => db.runAsync(`DELETE FROM ${kind} WHERE id = ?`, [id]));
+export const deleteEntries = (kind: DailyKind, ids: readonly string[]) =>
+  write([kind], (db) =>
+    db.runAsync(`DELETE FROM ${kind} WHERE id IN (${ids.map(() => '?').join()})`, [...ids]),
+  );
+
+export const saveEntry = <K extends DailyKind>(kind: K, record: Entries[K]) =>
+  saveEntries(kind, [record]);
+
+export const deleteEntry = (kind: DailyKind, id: string) => deleteEntries(kind, [id]);
