@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { GUTTER } from '../../config/theme';
 import { useJournal } from './JournalProvider';
 import { Chip } from '../ui/Chip';
-import { Portrait } from './Portrait';
+import { DogAvatar } from './DogAvatar';
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
@@ -27,7 +27,7 @@ export const DogSwitcher = memo(function DogSwitcher() {
           <Chip
             key={dog.id}
             label={dog.name}
-            leading={<Portrait dog={dog} size={32} />}
+            leading={<DogAvatar dog={dog} size={32} />}
             chosen={dog.id === selectedId}
             onPress={() => select(dog.id)}
           />

@@ -5,7 +5,7 @@ import type { LogEntry } from '../../services/journal/log';
 import { formatDay } from '../../utils/dates';
 import { describeEntry, entryDay } from '../../utils/entryText';
 import { dotted } from '../../utils/text';
-import { Portrait } from './Portrait';
+import { DogAvatar } from './DogAvatar';
 import { useJournal } from './JournalProvider';
 import { RoundIcon } from '../ui/Icon';
 import { Row } from '../ui/Row';
@@ -40,7 +40,7 @@ export const EntryRow = memo(function EntryRow({ entry, startsDay, showDog }: Pr
         title={heading}
         details={[detail, due]}
         note={note}
-        trailing={named ? <Portrait dog={dog} size={32} /> : undefined}
+        trailing={named ? <DogAvatar dog={dog} size={32} /> : undefined}
         spokenLabel={[heading, formatDay(day), detail, due, note].filter(Boolean).join(', ')}
         onPress={() =>
           navigation.dispatch(

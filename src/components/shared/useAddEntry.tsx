@@ -3,7 +3,7 @@ import { ENTRY_KINDS } from '../../config/choices';
 import { choicesOf } from '../../utils/choices';
 import type { Dog, EntryKind } from '../../utils/records';
 import { usePhotos } from './PhotosProvider';
-import { Picture } from './Portrait';
+import { Avatar } from './DogAvatar';
 import { useJournal } from './JournalProvider';
 import { ask } from '../ui/dialogs';
 import { RoundIcon } from '../ui/Icon';
@@ -27,7 +27,7 @@ const askDog = (dogs: Dog[], photos: ReturnType<typeof usePhotos>) =>
     dogs.map((dog) => (
       <Row
         key={dog.id}
-        leading={<Picture uri={photos?.get(dog.id)} name={dog.name} size={40} />}
+        leading={<Avatar uri={photos?.get(dog.id)} name={dog.name} size={40} />}
         title={dog.name}
         onPress={() => answer(dog)}
       />

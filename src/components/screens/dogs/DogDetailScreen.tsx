@@ -18,7 +18,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { WeightChart } from './WeightChart';
-import { Portrait } from '../../shared/Portrait';
+import { DogAvatar } from '../../shared/DogAvatar';
 
 const SECTIONS = {
   careRecords: {
@@ -96,7 +96,7 @@ export function DogDetailScreen({ dog }: DogScreenProps<'DogDetail'>) {
         }
       >
         <View style={layout.row}>
-          <Portrait dog={dog} size={80} />
+          <DogAvatar dog={dog} size={80} />
           <View style={layout.fill}>
             <Text type="title">{dog.name}</Text>
             <Text type="detail" color="muted">

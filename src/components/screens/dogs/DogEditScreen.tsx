@@ -22,7 +22,7 @@ import { Text } from '../../ui/Text';
 import { useForm } from '../../ui/useForm';
 import { useTask } from '../../ui/useTask';
 import { usePhotos } from '../../shared/PhotosProvider';
-import { Picture } from '../../shared/Portrait';
+import { Avatar } from '../../shared/DogAvatar';
 
 const BREED_CHOICES = [
   { value: null, label: MIXED_BREED },
@@ -70,7 +70,7 @@ export function DogEditScreen({ dog }: { dog?: Dog }) {
       }
     >
       <View style={layout.row}>
-        <Picture uri={uri} name={name} size={72} />
+        <Avatar uri={uri} name={name} size={72} />
         <View style={[layout.fill, layout.wrap]}>
           <Button
             kind="soft"

@@ -12,7 +12,7 @@ import { Row } from '../../ui/Row';
 import { Page, TabScreen } from '../../ui/Screen';
 import { useScreenQuery } from '../../shared/useQuery';
 import { NoDogs } from '../../shared/NoDogs';
-import { Portrait } from '../../shared/Portrait';
+import { DogAvatar } from '../../shared/DogAvatar';
 
 const CHANGES = ['weights'] as const;
 
@@ -37,7 +37,7 @@ export function DogsScreen() {
             return (
               <Row
                 key={dog.id}
-                leading={<Portrait dog={dog} size={64} />}
+                leading={<DogAvatar dog={dog} size={64} />}
                 title={dog.name}
                 details={[
                   breedName(dog),

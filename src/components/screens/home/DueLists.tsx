@@ -5,7 +5,7 @@ import { formatDay } from '../../../utils/dates';
 import { describeDue, groupDue, isOverdue, type DueRecord } from '../../../utils/due';
 import { careTitle } from '../../../utils/series';
 import { dotted } from '../../../utils/text';
-import { Portrait } from '../../shared/Portrait';
+import { DogAvatar } from '../../shared/DogAvatar';
 import { useJournal } from '../../shared/JournalProvider';
 import { Section } from '../../ui/Block';
 import { Notice } from '../../ui/Notice';
@@ -18,7 +18,7 @@ function DueRow({ record }: { record: DueRecord }) {
   if (!dog) return null;
   return (
     <Row
-      leading={<Portrait dog={dog} />}
+      leading={<DogAvatar dog={dog} />}
       title={dotted(careTitle(record), describeDue(record.nextDue, today))}
       details={[dotted(dog.name, formatDay(record.nextDue))]}
       tone={isOverdue(record, today) ? 'overdue' : undefined}

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { describeCheckIn } from '../../../utils/entryText';
 import type { CheckIn } from '../../../utils/records';
 import { dotted } from '../../../utils/text';
-import { Portrait } from '../../shared/Portrait';
+import { DogAvatar } from '../../shared/DogAvatar';
 import { useJournal } from '../../shared/JournalProvider';
 import { Section } from '../../ui/Block';
 import { Icon } from '../../ui/Icon';
@@ -19,7 +19,7 @@ export const TodaysCheckIns = memo(function TodaysCheckIns({ checkIns }: { check
         return (
           <Row
             key={dog.id}
-            leading={<Portrait dog={dog} />}
+            leading={<DogAvatar dog={dog} />}
             title={dotted(checkIn ? 'Checked in' : 'Check in', dog.name)}
             details={[checkIn ? describeCheckIn(checkIn) : 'Not done yet today']}
             tone={checkIn ? undefined : 'accent'}

@@ -5,13 +5,13 @@ import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { useColors } from '../ui/useColors';
-import { Photo } from './Photo';
+import { RoundImage } from './RoundImage';
 import { usePhotos } from './PhotosProvider';
 
 /** A round photo, or failing that an initial. It is decoration: the name is always beside it. */
-export function Picture({ uri, name, size }: { uri?: string | null; name: string; size: number }) {
+export function Avatar({ uri, name, size }: { uri?: string | null; name: string; size: number }) {
   const colors = useColors();
-  if (uri) return <Photo uri={uri} size={size} />;
+  if (uri) return <RoundImage uri={uri} size={size} />;
   const initial = initialOf({ name });
   return (
     <View
@@ -34,6 +34,6 @@ export function Picture({ uri, name, size }: { uri?: string | null; name: string
   );
 }
 
-export const Portrait = ({ dog, size = 40 }: { dog: Dog; size?: number }) => (
-  <Picture uri={usePhotos()?.get(dog.id)} name={dog.name} size={size} />
+export const DogAvatar = ({ dog, size = 40 }: { dog: Dog; size?: number }) => (
+  <Avatar uri={usePhotos()?.get(dog.id)} name={dog.name} size={size} />
 );

@@ -1,7 +1,7 @@
-import type { PhotoProps } from './Photo';
+import type { RoundImageProps } from './RoundImage';
 
 // react-native-web's Image renders three times before it shows anything, which a list pays for on each row.
-export const Photo = ({ uri, size }: PhotoProps) => (
+export const RoundImage = ({ uri, size }: RoundImageProps) => (
   <img
     alt=""
     src={uri}

@@ -1,8 +1,8 @@
 import { Image } from 'react-native';
 
-export type PhotoProps = { uri: string; size: number };
+export type RoundImageProps = { uri: string; size: number };
 
-export const Photo = ({ uri, size }: PhotoProps) => (
+export const RoundImage = ({ uri, size }: RoundImageProps) => (
   <Image
     aria-hidden
     source={{ uri }}
