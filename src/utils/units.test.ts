@@ -51,6 +51,35 @@ test.each(['9,5,1', '9.5.1', '1,000.5', '9 5', '9.5kg', '1e1', '0x10', 'Infinity
   },
 );
 
+test.each(['١١٫٤', '۱۱.۴', '１１.４', '１１．４', '११,४'])('“%s” is 11.4', (text) =>
+  expect(parseNumber(text)).toBe(11.4),
+);
+
+test.each(
+  'arab arabext beng deva fullwide gujr guru khmr knda laoo mlym mymr orya tamldec telu thai tibt adlm'.split(
+    ' ',
+  ),
+)(
+  'every digit of the %s script is read, and its thousands are not taken for decimals',
+  (numberingSystem) => {
+    const typed = (number, useGrouping) =>
+      number.toLocaleString('en', { numberingSystem, useGrouping });
+    expect(parseNumber(typed(12345678.09, false))).toBe(12345678.09);
+    expect([typed(30, false), typed(1000, true)].map(parseWhole)).toEqual([30, NaN]);
+  },
+);
+
+test('a weight under 5 kg shows its second decimal', () => {
+  expect([0.64, 3.2, 4.99, 4.999, 5.04].map((kg) => formatMeasure(kg, 'kg'))).toEqual([
+    '0.64 kg',
+    '3.20 kg',
+    '4.99 kg',
+    '5.0 kg',
+    '5.0 kg',
+  ]);
+  expect(measureText(0.64, 'kg')).toBe('0.64');
+});
+
 test('a thousands separator is not read as a decimal comma in a whole number', () => {
   expect(['1,000', '30,0', '30'].map(parseWhole)).toEqual([NaN, 30, 30]);
 });

@@ -1,6 +1,14 @@
 import { DEFAULT_REMINDER } from '../config/choices';
 import { LIMITS } from '../config/limits';
-import { MILE_REGIONS, POUND_REGIONS, UNITS, type Unit } from '../config/units';
+import {
+  DECIMAL_MARKS,
+  MILE_REGIONS,
+  POUND_REGIONS,
+  SMALL_KG,
+  UNITS,
+  ZEROS,
+  type Unit,
+} from '../config/units';
 import type { Settings } from './records';
 
 /** Rounds as on paper: the nudge keeps 1.005, a hair less in binary, from going down. */
@@ -10,22 +18,41 @@ export const round = (value: number, decimals: number) =>
 export const toStored = (shown: number, unit: Unit) =>
   round(shown * UNITS[unit].factor, UNITS[unit].keep);
 
+const isSmall = (stored: number, unit: Unit) => unit === 'kg' && round(stored, 2) < SMALL_KG;
+
+export const decimalsOf = (stored: number, unit: Unit) =>
+  isSmall(stored, unit) ? 2 : UNITS[unit].show;
+
 export const toShown = (stored: number, unit: Unit) =>
-  round(stored / UNITS[unit].factor, UNITS[unit].show);
+  round(stored / UNITS[unit].factor, decimalsOf(stored, unit));
 
 /** At least one decimal, so that 22 lb reads "22.0". */
 export const formatNumber = (shown: number) =>
   shown.toFixed(Number.isInteger(round(shown * 10, 3)) ? 1 : 2);
 
-export const formatMeasure = (stored: number, unit: Unit) =>
-  `${formatNumber(toShown(stored, unit))} ${unit}`;
+export function formatMeasure(stored: number, unit: Unit): string {
+  const shown = toShown(stored, unit);
+  return `${isSmall(stored, unit) ? shown.toFixed(2) : formatNumber(shown)} ${unit}`;
+}
 
-/** A number with a decimal point or a decimal comma, or NaN. */
-export const parseNumber = (text: string) =>
-  /^[+-]?(\d+([.,]\d*)?|[.,]\d+)$/.test(text.trim()) ? +text.replace(',', '.') : NaN;
+/** Rewrites any keypad's digits and decimal mark as 0–9 and a point. */
+const toPlainDigits = (text: string) =>
+  Array.from(text.trim(), (character) => {
+    const code = character.codePointAt(0) ?? 0;
+    const zero = ZEROS.find((start) => code >= start && code <= start + 9);
+    if (zero) return code - zero;
+    return DECIMAL_MARKS.includes(character) ? '.' : character;
+  }).join('');
+
+/** A number with a decimal point or a decimal comma, in the digits of any keypad, or NaN. */
+export function parseNumber(text: string): number {
+  const plain = toPlainDigits(text);
+  return /^[+-]?(\d+(\.\d*)?|\.\d+)$/.test(plain) ? +plain : NaN;
+}
 
 /** A whole number, or NaN. "1,000" is not taken for 1. */
-export const parseWhole = (text: string) => (/[.,]\d{3}/.test(text) ? NaN : parseNumber(text));
+export const parseWhole = (text: string) =>
+  /\.\d{3}/.test(toPlainDigits(text)) ? NaN : parseNumber(text);
 
 export function isWithinLimits(shown: number, unit: Unit): boolean {
   const { min, max } = LIMITS[UNITS[unit].stored];

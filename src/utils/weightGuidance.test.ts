@@ -1,7 +1,7 @@
 import { aDog } from '../../tests/support/records';
 import { BREEDS } from '../config/breeds';
 import { toStored } from './units';
-import { breedRange, describeRange, weightLabel } from './weightGuidance';
+import { breedRange, describeChange, describeRange, weightLabel } from './weightGuidance';
 
 const label = (pounds, dog = {}, date = '2027-01-05') =>
   weightLabel({ date, kg: toStored(pounds, 'lb') }, aDog(dog), 'lb');
@@ -38,3 +38,11 @@ test('the puppy note lasts until the first birthday', () => {
   expect(label(5, { birthDate: '2026-01-06' })).toMatch(/adult ranges may not apply/);
   expect(label(5, { birthDate: '2026-01-05' })).toBe('Below range');
 });
+
+test.each([
+  [0.64, 0.55, '−0.09 kg'],
+  [4.96, 5.14, '+0.14 kg'],
+  [10.01, 10.04, 'no change'],
+])('from %s kg to %s kg is the difference of what is shown: %s', (from, to, change) =>
+  expect(describeChange(from, to, 'kg')).toBe(change),
+);

@@ -3,7 +3,7 @@ import { UNITS, type Unit } from '../config/units';
 import { addInterval, type Day } from './dates';
 import { breedOf } from './dogs';
 import type { Dog, Weight } from './records';
-import { formatMeasure, formatNumber, toShown } from './units';
+import { decimalsOf, formatMeasure, toShown } from './units';
 
 export type KgRange = { min: number; max: number };
 
@@ -22,7 +22,7 @@ export function breedRange(dog: Dog): KgRange | null {
 
 export const describeRange = (range: KgRange | null, unit: Unit) =>
   range
-    ? `Typical breed range: ${formatNumber(toShown(range.min, unit))}–${formatMeasure(range.max, unit)}.`
+    ? `Typical breed range: ${toShown(range.min, unit).toFixed(decimalsOf(range.min, unit))}–${formatMeasure(range.max, unit)}.`
     : 'No breed range.';
 
 /** Compares what the owner sees: the shown unit at the shown precision. */
@@ -38,5 +38,6 @@ export function weightLabel({ date, kg }: Pick<Weight, 'date' | 'kg'>, dog: Dog,
 export function describeChange(fromKg: number, toKg: number, unit: Unit): string {
   const change = toShown(toKg, unit) - toShown(fromKg, unit);
   if (change === 0) return 'no change';
-  return `${change > 0 ? '+' : '−'}${Math.abs(change).toFixed(1)} ${unit}`;
+  const decimals = decimalsOf(Math.min(fromKg, toKg), unit);
+  return `${change > 0 ? '+' : '−'}${Math.abs(change).toFixed(decimals)} ${unit}`;
 }
