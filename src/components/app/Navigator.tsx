@@ -32,10 +32,10 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 const EditDog = withDog<Routes['EditDog']>(DogEditScreen);
 const DogDetail = withDog<Routes['DogDetail']>(DogDetailScreen);
 const Export = withDog<Routes['Export']>(ExportScreen);
-const CareEdit = withDog<Routes['careRecords']>(CareEditScreen);
-const WeightEdit = withDog<Routes['weights']>(WeightEditScreen);
-const CheckInEdit = withDog<Routes['checkIns']>(CheckInEditScreen);
-const WalkEdit = withDog<Routes['walks']>(WalkEditScreen);
+const EditCare = withDog<Routes['EditCare']>(CareEditScreen);
+const EditWeight = withDog<Routes['EditWeight']>(WeightEditScreen);
+const EditCheckIn = withDog<Routes['EditCheckIn']>(CheckInEditScreen);
+const EditWalk = withDog<Routes['EditWalk']>(WalkEditScreen);
 
 const STACK_OPTIONS = {
   headerShown: false,
@@ -77,10 +77,10 @@ export function Navigator({ startOnAddDog }: { startOnAddDog: boolean }) {
         <Stack.Screen name="EditDog" component={EditDog} />
         <Stack.Screen name="DogDetail" component={DogDetail} />
         <Stack.Screen name="Export" component={Export} />
-        <Stack.Screen name="careRecords" component={CareEdit} />
-        <Stack.Screen name="weights" component={WeightEdit} />
-        <Stack.Screen name="checkIns" component={CheckInEdit} />
-        <Stack.Screen name="walks" component={WalkEdit} />
+        <Stack.Screen name="EditCare" component={EditCare} />
+        <Stack.Screen name="EditWeight" component={EditWeight} />
+        <Stack.Screen name="EditCheckIn" component={EditCheckIn} />
+        <Stack.Screen name="EditWalk" component={EditWalk} />
       </Stack.Navigator>
     </NavigationContainer>
   );

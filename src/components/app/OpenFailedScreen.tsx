@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { explain } from '../../utils/refusal';
+import { explain } from '../ui/failures';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Page, Screen } from '../ui/Screen';
@@ -8,7 +8,7 @@ const inBrowser = Platform.OS === 'web';
 
 const ADVICE = inBrowser
   ? 'It can be open in only one browser tab at a time. Close the other tab, then retry.'
-  : 'Check that the phone has free space, then retry. Don’t uninstall the app: that would erase it.';
+  : 'Don’t uninstall the app: that would erase it.';
 
 export function OpenFailedScreen({ error, retry }: { error: unknown; retry: () => void }) {
   return (
@@ -17,7 +17,7 @@ export function OpenFailedScreen({ error, retry }: { error: unknown; retry: () =
         <Notice
           icon="alert"
           title="Your journal couldn’t be opened"
-          message={`${explain(error, ADVICE)} Nothing has been changed.`}
+          message={`${explain(error)} ${ADVICE} Nothing has been changed.`}
         >
           {/* The browser's SQLite worker does not recover from a failed start. */}
           <Button label="Retry" onPress={inBrowser ? () => location.reload() : retry} />

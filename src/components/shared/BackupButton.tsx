@@ -1,5 +1,5 @@
 import { backUp } from '../../services/journal/backup';
-import { explain } from '../../utils/refusal';
+import { explain } from '../ui/failures';
 import { Button } from '../ui/Button';
 import { tell, withProgress } from '../ui/dialogs';
 import { useTask } from '../ui/useTask';
@@ -7,10 +7,7 @@ import { useTask } from '../ui/useTask';
 // Success gets no message: the share sheet does not say whether the file was kept.
 const makeBackup = () =>
   withProgress('Preparing the backup', backUp).catch((error: unknown) =>
-    tell(
-      'The backup couldn’t be made',
-      explain(error, 'Check that the phone has free space, then try again.'),
-    ),
+    tell('The backup couldn’t be made', explain(error)),
   );
 
 export function BackupButton() {

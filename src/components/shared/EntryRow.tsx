@@ -7,6 +7,7 @@ import { describeEntry, entryDay } from '../../utils/entryText';
 import { dotted } from '../../utils/text';
 import { DogAvatar } from './DogAvatar';
 import { useJournal } from './JournalProvider';
+import { ENTRY_ROUTES } from './routes';
 import { RoundIcon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
@@ -44,7 +45,10 @@ export const EntryRow = memo(function EntryRow({ entry, startsDay, showDog }: Pr
         spokenLabel={[heading, formatDay(day), detail, due, note].filter(Boolean).join(', ')}
         onPress={() =>
           navigation.dispatch(
-            CommonActions.navigate(entry.kind, { dogId: dog.id, stored: entry.record }),
+            CommonActions.navigate(ENTRY_ROUTES[entry.kind], {
+              dogId: dog.id,
+              stored: entry.record,
+            }),
           )
         }
       />

@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { onChange } from '../../services/journal/changes';
 import { currentDay, watchClock } from '../../services/device/clock';
+import { usesHour12 } from '../../services/device/region';
 import type { Day } from '../../utils/dates';
 import type { Dog, Settings } from '../../utils/records';
 import { PhotosProvider } from './PhotosProvider';
@@ -9,6 +10,9 @@ type Household = { dogs: Dog[]; settings: Settings };
 
 type Journal = Household & {
   today: Day;
+  /** Whether the phone shows times with AM and PM. */
+  hour12: boolean;
+  activeDogs: Dog[];
   /** The dog that Home and the Log show, or null for all. */
   selectedId: string | null;
   shownDogs: Dog[];
@@ -25,10 +29,18 @@ export function useJournal(): Journal {
 
 export function JournalProvider({ dogs, settings, children }: Household & { children: ReactNode }) {
   const [today, setToday] = useState(currentDay);
+  const [hour12, setHour12] = useState(usesHour12);
   const [wantedId, select] = useState<string | null>(null);
 
   useEffect(() => watchClock(), []);
-  useEffect(() => onChange(['clock'], () => setToday(currentDay())), []);
+  useEffect(
+    () =>
+      onChange(['clock'], () => {
+        setToday(currentDay());
+        setHour12(usesHour12());
+      }),
+    [],
+  );
 
   const journal = useMemo(() => {
     const selected = dogs.find(({ id }) => id === wantedId);
@@ -36,11 +48,13 @@ export function JournalProvider({ dogs, settings, children }: Household & { chil
       dogs,
       settings,
       today,
+      hour12,
+      activeDogs: dogs,
       select,
       selectedId: selected?.id ?? null,
       shownDogs: selected ? [selected] : dogs,
     };
-  }, [dogs, settings, today, wantedId]);
+  }, [dogs, settings, today, hour12, wantedId]);
 
   return (
     <JournalContext value={journal}>

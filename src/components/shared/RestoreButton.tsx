@@ -10,7 +10,7 @@ import {
 import type { Backup } from '../../utils/backupFile';
 import { formatDay, toDay } from '../../utils/dates';
 import type { Dog } from '../../utils/records';
-import { explain } from '../../utils/refusal';
+import { explain } from '../ui/failures';
 import { dotted, plural } from '../../utils/text';
 import { useJournal } from './JournalProvider';
 import { Block } from '../ui/Block';
@@ -62,7 +62,7 @@ async function pickAndRestore(dogs: Dog[]) {
   try {
     backup = await withProgress('Checking the file', (progress) => inspectBackup(file, progress));
   } catch (error) {
-    return tell("This file can't be restored", explain(error, 'It couldn’t be read as text.'));
+    return tell("This file can't be restored", explain(error));
   }
   if (!(await confirmReplace(backup, dogs))) return;
   try {

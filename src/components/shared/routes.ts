@@ -4,8 +4,18 @@ import type { CareRecord, Dog, Entries, EntryKind } from '../../utils/records';
 
 export type TabRoutes = Record<'Home' | 'Log' | 'Dogs' | 'Settings', undefined>;
 
-/** The form for each kind of entry is routed under the kind's name. With `stored`, it edits that entry. */
-type EntryRoutes = { [K in EntryKind]: { dogId: string; stored?: Entries[K] } };
+/** The form for each kind of entry. */
+export const ENTRY_ROUTES = {
+  careRecords: 'EditCare',
+  weights: 'EditWeight',
+  checkIns: 'EditCheckIn',
+  walks: 'EditWalk',
+} as const;
+
+/** With `stored`, a form edits that entry. */
+type EntryRoutes = {
+  [K in EntryKind as (typeof ENTRY_ROUTES)[K]]: { dogId: string; stored?: Entries[K] };
+};
 
 export type Routes = EntryRoutes & {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
@@ -14,7 +24,7 @@ export type Routes = EntryRoutes & {
   DogDetail: { dogId: string };
   Export: { dogId: string };
   /** `last` asks for the next dose of that record's series. */
-  careRecords: { last?: CareRecord; type?: CareType };
+  EditCare: { last?: CareRecord; type?: CareType };
 };
 
 /** What a screen about one dog is given: its route's parameters, and the dog. */

@@ -5,6 +5,7 @@ import type { Dog, EntryKind } from '../../utils/records';
 import { usePhotos } from './PhotosProvider';
 import { Avatar } from './DogAvatar';
 import { useJournal } from './JournalProvider';
+import { ENTRY_ROUTES } from './routes';
 import { ask } from '../ui/dialogs';
 import { RoundIcon } from '../ui/Icon';
 import { Row } from '../ui/Row';
@@ -43,6 +44,6 @@ export function useAddEntry() {
     const kind = known ?? (await askKind());
     if (!kind) return;
     const dog = shownDogs.length === 1 ? shownDogs[0] : await askDog(shownDogs, photos);
-    if (dog) navigation.navigate(kind, { dogId: dog.id });
+    if (dog) navigation.navigate(ENTRY_ROUTES[kind], { dogId: dog.id });
   };
 }

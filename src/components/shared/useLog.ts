@@ -1,7 +1,7 @@
 import { useCallback, useRef, useState } from 'react';
 import { PAGE_SIZE } from '../../config/limits';
 import { readLog, type LogEntry, type LogFilter } from '../../services/journal/log';
-import { toastFailure } from '../ui/Toast';
+import { reportFailure } from '../ui/failures';
 import { useScreenQuery } from './useQuery';
 
 type Pages = { filter: LogFilter; entries: LogEntry[]; ended: boolean };
@@ -37,8 +37,8 @@ export function useLog(filter: LogFilter) {
       };
       shown.current = grown;
       setLonger(grown);
-    } catch {
-      toastFailure('Older entries couldn’t be read. Scroll to try again.');
+    } catch (error) {
+      reportFailure('Older entries couldn’t be read.', error);
     }
   }
 

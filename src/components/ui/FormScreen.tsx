@@ -13,7 +13,7 @@ import { toast } from './Toast';
 import { useTask } from './useTask';
 
 /** Something other than Save that ends the form, after a question. */
-export type Ending = {
+export type ConfirmedAction = {
   label: string;
   title: string;
   message: string;
@@ -25,17 +25,25 @@ export type Ending = {
   besideSave?: true;
 };
 
+type Saved = void | false | string;
+
 type Props<T> = {
   heading: ReactNode;
   form: { edited: boolean; submit: () => T | null };
-  save: (value: T) => Promise<void>;
-  /** What saving will lead to, shown beside Save. */
+  /** Resolves to false if the owner backed out of a question, or to the words for the toast. */
+  save: (value: T) => Promise<Saved>;
+  saveLabel?: string;
+  /** Where Save leads, if not back. */
+  leave?: NavigationAction;
+  /** A second way to save, after the fields, which calls `run` in place of leaving. */
+  another?: { label: string; run: (value: T) => void };
+  /** What saving will lead to, shown beside Save. It may hold several lines. */
   outcome?: string;
-  ending?: Ending;
+  confirmedAction?: ConfirmedAction;
   children: ReactNode;
 };
 
-export const deletion = (noun: string, run: Ending['run']): Ending => ({
+export const deletion = (noun: string, run: ConfirmedAction['run']): ConfirmedAction => ({
   label: `Delete ${noun}`,
   title: `Delete this ${noun}?`,
   message: 'This can’t be undone.',
@@ -47,7 +55,17 @@ export const deletion = (noun: string, run: Ending['run']): Ending => ({
 export const confirmDiscard = () =>
   confirm({ title: 'Discard your changes?', cancel: 'Keep editing' }, 'Discard');
 
-export function FormScreen<T>({ heading, form, save, outcome, ending, children }: Props<T>) {
+export function FormScreen<T>({
+  heading,
+  form,
+  save,
+  saveLabel = 'Save',
+  leave,
+  another,
+  outcome,
+  confirmedAction,
+  children,
+}: Props<T>) {
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const task = useTask();
@@ -70,28 +88,39 @@ export function FormScreen<T>({ heading, form, save, outcome, ending, children }
       field.measureLayout(content.current, (_, y) => scroller.current?.scrollTo({ y: y - 16 }));
   }, []);
 
-  const finish = (work: () => Promise<void>, done: string, leave?: NavigationAction) =>
+  const finish = (work: () => Promise<Saved>, done: string, then: () => void, failure?: string) =>
     task.run(async () => {
       // The screen can still be pressed while it slides away.
       if (finished.current) return;
-      await work();
+      const saved = await work();
+      if (saved === false) return;
       finished.current = true;
-      toast(done);
-      if (leave) navigation.dispatch(leave);
-      else if (navigation.isFocused()) navigation.goBack();
-    });
+      toast(saved || done);
+      then();
+    }, failure);
 
-  function submit() {
+  function exit(to?: NavigationAction) {
+    if (to) navigation.dispatch(to);
+    else if (navigation.isFocused()) navigation.goBack();
+  }
+
+  function submit(then: (value: T) => void) {
     const value = form.submit();
-    if (value) void finish(() => save(value), outcome ? `Saved. ${outcome}` : 'Saved');
+    if (value)
+      void finish(
+        () => save(value),
+        outcome ? `Saved. ${outcome}` : 'Saved',
+        () => then(value),
+      );
   }
 
-  async function end({ title, message, action, run, done, leave }: Ending) {
-    if (await confirm({ title, message }, action)) await finish(run, done, leave);
+  async function end({ title, message, action, run, done, leave: to }: ConfirmedAction) {
+    if (await confirm({ title, message }, action))
+      await finish(run, done, () => exit(to), 'Nothing was changed.');
   }
 
-  const endButton = ending && (
-    <Button kind="soft" label={ending.label} onPress={() => end(ending)} />
+  const endButton = confirmedAction && (
+    <Button kind="soft" label={confirmedAction.label} onPress={() => end(confirmedAction)} />
   );
 
   return (
@@ -111,8 +140,13 @@ export function FormScreen<T>({ heading, form, save, outcome, ending, children }
               </Text>
             )}
             <DoubleTapGuard style={layout.wrap}>
-              {ending?.besideSave && endButton}
-              <Button label="Save" busy={task.busy} onPress={submit} style={layout.grow} />
+              {confirmedAction?.besideSave && endButton}
+              <Button
+                label={saveLabel}
+                busy={task.busy}
+                onPress={() => submit(() => exit(leave))}
+                style={layout.grow}
+              />
             </DoubleTapGuard>
           </>
         }
@@ -120,7 +154,19 @@ export function FormScreen<T>({ heading, form, save, outcome, ending, children }
         <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
           <View ref={content} collapsable={false} style={layout.page}>
             <RevealContext value={reveal}>{children}</RevealContext>
-            {!ending?.besideSave && endButton}
+            {another && (
+              <Button
+                kind="soft"
+                label={another.label}
+                onPress={() =>
+                  submit((value) => {
+                    another.run(value);
+                    finished.current = false;
+                  })
+                }
+              />
+            )}
+            {!confirmedAction?.besideSave && endButton}
           </View>
         </ScrollView>
       </Screen>

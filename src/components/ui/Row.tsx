@@ -14,13 +14,25 @@ type Props = {
   details?: (string | null | undefined)[];
   note?: string | null;
   trailing?: ReactNode;
+  /** A button of its own, beside the part that `onPress` belongs to. */
+  action?: ReactNode;
   tone?: 'overdue' | 'accent';
   onPress: () => void;
   spokenLabel?: string;
 };
 
 const styles = StyleSheet.create({
-  row: { borderRadius: RADIUS.block, paddingVertical: 12, paddingLeft: 12, paddingRight: 8 },
+  block: { borderRadius: RADIUS.block },
+  row: { paddingVertical: 12, paddingLeft: 12, paddingRight: 8 },
+  // With large text, the action drops to a line of its own.
+  pair: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  besideAction: { flexGrow: 1, flexBasis: '62%' },
+  action: { paddingVertical: 8, paddingRight: 10, maxWidth: '100%' },
 });
 
 /** A pressable item of a list. */
@@ -30,6 +42,7 @@ export function Row({
   details = [],
   note,
   trailing,
+  action,
   tone,
   onPress,
   spokenLabel,
@@ -37,11 +50,12 @@ export function Row({
   const colors = useColors();
   const ground: ColorRole = tone ? `${tone}Soft` : 'block';
   const lines = details.filter(Boolean);
-  return (
+  const block = [styles.block, { backgroundColor: colors[ground] }];
+  const pressable = (
     <Touch
       aria-label={spokenLabel ?? [title, ...lines, note].filter(Boolean).join(', ')}
       onPress={onPress}
-      style={[layout.row, styles.row, { backgroundColor: colors[ground] }]}
+      style={[layout.row, styles.row, action ? styles.besideAction : block]}
     >
       {leading}
       <View style={layout.fill}>
@@ -59,7 +73,14 @@ export function Row({
           </Text>
         ) : null}
       </View>
-      {trailing ?? <Icon name="next" color="muted" />}
+      {trailing ?? (!action && <Icon name="next" color="muted" />)}
     </Touch>
+  );
+  if (!action) return pressable;
+  return (
+    <View style={[styles.pair, block]}>
+      {pressable}
+      <View style={styles.action}>{action}</View>
+    </View>
   );
 }

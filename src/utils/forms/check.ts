@@ -1,6 +1,7 @@
 import type * as z from 'zod/mini';
 import type { Unit } from '../../config/units';
-import type { Day } from '../dates';
+import { formatDay, type Day } from '../dates';
+import type { Dog } from '../records';
 import {
   describeLimits,
   formatNumber,
@@ -31,6 +32,15 @@ export const IN_THE_FUTURE = 'Can’t be in the future.';
 /** A stored day is let through: it may lie ahead after a flight over the date line. */
 export const futureError = (day: Day | null, today: Day, stored?: Day | null) =>
   day !== null && day > today && day !== stored ? IN_THE_FUTURE : undefined;
+
+type EntryDateContext = { today: Day; dog: Pick<Dog, 'name' | 'birthDate'>; stored?: Day | null };
+
+/** An entry lies between its dog's birth and today. A stored day is let through here too. */
+export function entryDateError(day: Day | null, { today, dog, stored }: EntryDateContext) {
+  return day && day !== stored && dog.birthDate && day < dog.birthDate
+    ? `Can’t be before ${dog.name} was born, on ${formatDay(dog.birthDate)}.`
+    : futureError(day, today, stored);
+}
 
 export const textOrNull = (text: string) => text.trim() || null;
 

@@ -22,16 +22,16 @@ import { LoadingScreen } from '../../ui/LoadingScreen';
 import type { DogScreenProps } from '../../shared/routes';
 import { DateField } from '../../ui/fields/DateField';
 import { TextField } from '../../ui/fields/TextField';
-import { deletion, FormScreen, type Ending } from '../../ui/FormScreen';
+import { deletion, FormScreen, type ConfirmedAction } from '../../ui/FormScreen';
 import { useForm } from '../../ui/useForm';
 import { NEVER, useQuery } from '../../shared/useQuery';
 import { CareKindFields } from './CareKindFields';
 import { NameField } from './NameField';
 import { ScheduleFields } from './ScheduleFields';
 
-type Props = DogScreenProps<'careRecords'>;
+type Props = DogScreenProps<'EditCare'>;
 
-const stopping = (last: CareRecord): Ending => ({
+const stopping = (last: CareRecord): ConfirmedAction => ({
   label: 'Stop reminding',
   title: `Stop reminding about ${careTitle(last)}?`,
   message: 'No new record is saved. Earlier ones stay in the history.',
@@ -66,7 +66,9 @@ function CareForm({
       form={form}
       save={saveCare}
       outcome={checked.outcome}
-      ending={stored ? deletion('record', () => deleteCare(stored)) : last && stopping(last)}
+      confirmedAction={
+        stored ? deletion('record', () => deleteCare(stored)) : last && stopping(last)
+      }
     >
       <CareKindFields draft={draft} update={form.update} />
       {named && (

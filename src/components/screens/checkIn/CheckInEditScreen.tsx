@@ -19,7 +19,7 @@ import { toastFailure } from '../../ui/Toast';
 import { useForm } from '../../ui/useForm';
 import { NEVER, useQuery } from '../../shared/useQuery';
 
-type Props = DogScreenProps<'checkIns'>;
+type Props = DogScreenProps<'EditCheckIn'>;
 
 const RATING_CHOICES = ([1, 2, 3] as const).map((value) => ({ value, label: RATINGS[value] }));
 
@@ -62,7 +62,7 @@ function CheckInForm({
       heading={<DogHeading dog={dog} title={stored ? 'Edit check-in' : 'Check-in'} />}
       form={form}
       save={(checkIn) => saveEntry('checkIns', checkIn)}
-      ending={stored && deletion('check-in', () => deleteEntry('checkIns', stored.id))}
+      confirmedAction={stored && deletion('check-in', () => deleteEntry('checkIns', stored.id))}
     >
       <DateField label="Date" max={today} {...form.field('date')} onChange={chooseDay} />
       <ChoiceField label="Appetite" choices={RATING_CHOICES} {...form.field('appetite')} />

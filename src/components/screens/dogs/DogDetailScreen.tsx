@@ -9,7 +9,7 @@ import { dotted } from '../../../utils/text';
 import { useJournal } from '../../shared/JournalProvider';
 import { EntryList } from '../../shared/EntryList';
 import { BackButton } from '../../ui/BackButton';
-import type { DogScreenProps } from '../../shared/routes';
+import { ENTRY_ROUTES, type DogScreenProps } from '../../shared/routes';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { PickerField } from '../../ui/fields/PickerField';
@@ -61,8 +61,8 @@ export function DogDetailScreen({ dog }: DogScreenProps<'DogDetail'>) {
 
   const add = () =>
     isCare
-      ? navigation.navigate(kind, { dogId, type: careType ?? undefined })
-      : navigation.navigate(kind, { dogId });
+      ? navigation.navigate('EditCare', { dogId, type: careType ?? undefined })
+      : navigation.navigate(ENTRY_ROUTES[kind], { dogId });
 
   return (
     <Screen

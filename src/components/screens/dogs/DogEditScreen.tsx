@@ -60,7 +60,7 @@ export function DogEditScreen({ dog }: { dog?: Dog }) {
       }
       form={form}
       save={(checked) => saveDog(checked, photo)}
-      ending={
+      confirmedAction={
         dog && {
           ...deletion('dog', () => deleteDog(dog.id)),
           title: `Delete ${dog.name}?`,

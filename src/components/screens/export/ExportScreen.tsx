@@ -64,9 +64,7 @@ export function ExportScreen({ dog }: DogScreenProps<'Export'>) {
               kind={kind}
               busy={task.busy && pressed === name}
               style={layout.grow}
-              onPress={() =>
-                task.run(deliver, 'Couldn’t make the PDF. Check that the phone has free space.')
-              }
+              onPress={() => task.run(deliver, 'Couldn’t make the PDF.')}
             />
           );
         })}

@@ -22,7 +22,7 @@ function DueRow({ record }: { record: DueRecord }) {
       title={dotted(careTitle(record), describeDue(record.nextDue, today))}
       details={[dotted(dog.name, formatDay(record.nextDue))]}
       tone={isOverdue(record, today) ? 'overdue' : undefined}
-      onPress={() => navigation.navigate('careRecords', { dogId: dog.id, last: record })}
+      onPress={() => navigation.navigate('EditCare', { dogId: dog.id, last: record })}
     />
   );
 }

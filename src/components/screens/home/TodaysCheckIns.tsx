@@ -24,7 +24,7 @@ export const TodaysCheckIns = memo(function TodaysCheckIns({ checkIns }: { check
             details={[checkIn ? describeCheckIn(checkIn) : 'Not done yet today']}
             tone={checkIn ? undefined : 'accent'}
             trailing={checkIn && <Icon name="check" />}
-            onPress={() => navigation.navigate('checkIns', { dogId: dog.id })}
+            onPress={() => navigation.navigate('EditCheckIn', { dogId: dog.id })}
           />
         );
       })}

@@ -15,8 +15,7 @@ import { ChoiceField } from '../../ui/fields/ChoiceField';
 import { PickerField } from '../../ui/fields/PickerField';
 import { Page, TabScreen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { toastFailure } from '../../ui/Toast';
-import { SAVE_FAILED } from '../../ui/useTask';
+import { reportFailure } from '../../ui/failures';
 
 const LEADS = LEAD_DAYS.map((value) => ({
   value,
@@ -30,7 +29,7 @@ export function SettingsScreen() {
   const setting = <Name extends keyof Settings>(name: Name) => ({
     value: settings[name],
     onChange: (value: Settings[Name]) =>
-      void saveSettings({ [name]: value }).catch(() => toastFailure(SAVE_FAILED)),
+      void saveSettings({ [name]: value }).catch((error) => reportFailure('Couldn’t save.', error)),
   });
 
   return (

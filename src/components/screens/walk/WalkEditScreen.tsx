@@ -10,7 +10,7 @@ import { TextField } from '../../ui/fields/TextField';
 import { deletion, FormScreen } from '../../ui/FormScreen';
 import { useForm } from '../../ui/useForm';
 
-export function WalkEditScreen({ dog, dogId, stored }: DogScreenProps<'walks'>) {
+export function WalkEditScreen({ dog, dogId, stored }: DogScreenProps<'EditWalk'>) {
   const { today, settings } = useJournal();
   const [{ id }] = useState(newIdentity);
   const unit = settings.distanceUnit;
@@ -21,7 +21,7 @@ export function WalkEditScreen({ dog, dogId, stored }: DogScreenProps<'walks'>) 
       heading={<DogHeading dog={dog} title={stored ? 'Edit walk' : 'Add walk'} />}
       form={form}
       save={(walk) => saveEntry('walks', walk)}
-      ending={stored && deletion('walk', () => deleteEntry('walks', stored.id))}
+      confirmedAction={stored && deletion('walk', () => deleteEntry('walks', stored.id))}
     >
       <TextField
         label="Duration (minutes)"

@@ -10,7 +10,7 @@ import { TextField } from '../../ui/fields/TextField';
 import { deletion, FormScreen } from '../../ui/FormScreen';
 import { useForm } from '../../ui/useForm';
 
-export function WeightEditScreen({ dog, dogId, stored }: DogScreenProps<'weights'>) {
+export function WeightEditScreen({ dog, dogId, stored }: DogScreenProps<'EditWeight'>) {
   const { today, settings } = useJournal();
   const [{ id }] = useState(newIdentity);
   const context = { id, dogId, today, stored, unit: settings.weightUnit };
@@ -20,7 +20,7 @@ export function WeightEditScreen({ dog, dogId, stored }: DogScreenProps<'weights
       heading={<DogHeading dog={dog} title={stored ? 'Edit weight' : 'Add weight'} />}
       form={form}
       save={(weight) => saveEntry('weights', weight)}
-      ending={stored && deletion('weight', () => deleteEntry('weights', stored.id))}
+      confirmedAction={stored && deletion('weight', () => deleteEntry('weights', stored.id))}
     >
       <TextField
         label={`Weight (${context.unit})`}

@@ -4,7 +4,7 @@ import { currentDay } from '../../../services/device/clock';
 import { formatDay, toDay, toMoment, toTime } from '../../../utils/dates';
 import type { DateInputProps } from './DateField';
 import { askWithWheel } from './askWithWheel';
-import { Opener } from './Opener';
+import { PickerButton } from './PickerButton';
 
 export function DateInput(props: DateInputProps) {
   const { label, value, onChange, onBlur, mode = 'date', min, max } = props;
@@ -48,5 +48,7 @@ export function DateInput(props: DateInputProps) {
   }
 
   const text = value && isDate ? formatDay(value) : (value ?? 'Not set');
-  return <Opener {...props} text={text} icon={isDate ? 'calendar' : 'clock'} onPress={open} />;
+  return (
+    <PickerButton {...props} text={text} icon={isDate ? 'calendar' : 'clock'} onPress={open} />
+  );
 }

@@ -6,7 +6,7 @@ import { useColors } from '../useColors';
 import type { ChoiceProps } from './ChoiceField';
 import { Field, useInputStyle } from './Field';
 import { askWithWheel } from './askWithWheel';
-import { Opener } from './Opener';
+import { PickerButton } from './PickerButton';
 
 // The browser's own arrow ignores the padding, so it is drawn again.
 const SELECT = { appearance: 'none', fontFamily: WEB_FONT, paddingRight: 36 };
@@ -53,7 +53,7 @@ export function PickerField<T>(props: ChoiceProps<T>) {
   return (
     <Field {...props}>
       {Platform.OS === 'ios' ? (
-        <Opener
+        <PickerButton
           {...props}
           text={choices[chosen]?.label ?? ''}
           icon="down"

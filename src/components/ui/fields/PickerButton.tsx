@@ -8,7 +8,7 @@ import { useInputStyle, type FieldProps } from './Field';
 type Props = FieldProps & { text: string; icon: IconName; onPress: () => void };
 
 /** Looks like an input, and opens a picker. */
-export function Opener({ label, error, text, icon, onPress }: Props) {
+export function PickerButton({ label, error, text, icon, onPress }: Props) {
   const { box } = useInputStyle(error);
   return (
     <Touch aria-label={label} aria-valuetext={text} onPress={onPress} style={[layout.row, box]}>
