@@ -18,6 +18,8 @@ export default {
   android: {
     package: identifier,
     allowBackup: false,
+    // Without it, Android 12 and later may deliver a dose's reminder late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: './assets/paw.png',
       monochromeImage: './assets/paw.png',
@@ -38,6 +40,8 @@ export default {
   plugins: [
     // Plugins run last to first: this one must follow expo-notifications, which adds the entitlement.
     './plugins/withoutPush',
+    // Built with Xcode 27, an app without the scene life cycle stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/paw.png', imageWidth: 200, backgroundColor: plum }],
     ['expo-notifications', { icon: './assets/notification.png', color: plum }],
     [
