@@ -1,23 +1,47 @@
-// The File API over real files.
+// The File API over real files. Whatever reads a whole file at once is absent: a large one exhausts Android's heap.
 import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import type * as Real from 'expo-file-system';
 import { phone } from './phone';
+
+type Place = { uri: string };
+
+export const FileMode = {
+  ReadOnly: 'r' satisfies `${Real.FileMode.ReadOnly}`,
+  WriteOnly: 'w' satisfies `${Real.FileMode.WriteOnly}`,
+};
 
 export const Paths = {
   get cache() {
-    return { uri: pathToFileURL(path.join(phone.folder, 'cache')).href };
+    return new Directory(pathToFileURL(path.join(phone.folder, 'cache')).href);
+  },
+  get availableDiskSpace(): typeof Real.Paths.availableDiskSpace {
+    return phone.diskFull ? 0 : 1e10;
   },
 };
 
-class Entry {
-  constructor(base, name = '') {
+const noSpace = () => new Error('write failed: ENOSPC (No space left on device)');
+
+class Entry implements Pick<Real.File & Real.Directory, 'uri' | 'name' | 'exists' | 'delete'> {
+  readonly uri: string;
+
+  constructor(base: Place | string, name?: string) {
+    const uri = typeof base === 'string' ? base : base.uri;
     // Android builds a java.net.URI from the path, which these characters break.
-    if (/[/\\[\]^|]/.test(name)) throw new Error(`Illegal character in ${name}`);
-    this.path = path.join(fileURLToPath(base.uri ?? base), name);
+    if (name && /[/\\[\]^|]/.test(name)) throw new Error(`Illegal character in ${name}`);
+    this.uri = name ? pathToFileURL(path.join(fileURLToPath(uri), name)).href : uri;
   }
-  get uri() {
-    return pathToFileURL(this.path).href;
+  /** Only the app's own cache may be touched. A content:// URI has no path. */
+  get path() {
+    const file = fileURLToPath(this.uri);
+    if (!file.startsWith(path.join(phone.folder, 'cache'))) {
+      throw new Error(`Missing permission for accessing ${file}`);
+    }
+    return file;
+  }
+  get name() {
+    return path.basename(this.path);
   }
   get exists() {
     return fs.existsSync(this.path);
@@ -27,33 +51,72 @@ class Entry {
   }
 }
 
-export class Directory extends Entry {
-  create() {
-    fs.mkdirSync(this.path);
+export class Directory extends Entry implements Pick<Real.Directory, 'create'> {
+  create({ idempotent = false }: Real.DirectoryCreateOptions = {}) {
+    fs.mkdirSync(this.path, { recursive: idempotent });
+  }
+  list() {
+    return fs
+      .readdirSync(this.path, { withFileTypes: true })
+      .map((entry) => new (entry.isDirectory() ? Directory : File)(this, entry.name));
   }
 }
 
-export class File extends Entry {
+export class File
+  extends Entry
+  implements Pick<Real.File, 'size' | 'create' | 'write' | 'copy' | 'move' | 'open'>
+{
+  private get source() {
+    return this.uri.startsWith('content://') && phone.pickedFile
+      ? phone.pickedFile.path
+      : this.path;
+  }
   get size() {
-    return fs.statSync(this.path).size;
+    const isUnknown = this.uri.startsWith('content://') && phone.pickedFile?.sizeUnknown;
+    return isUnknown ? 0 : fs.statSync(this.source).size;
   }
   async text() {
-    return fs.readFileSync(this.path, 'utf8');
+    return fs.readFileSync(this.source, 'utf8');
   }
-  create({ overwrite = false } = {}) {
+  create({ overwrite = false }: Real.FileCreateOptions = {}) {
     fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
   }
-  /** On Android, a full disk can cut a write short without an error. */
-  write(content, { append = false, encoding = 'utf8' } = {}) {
-    fs.writeFileSync(this.path, phone.diskFull ? content.slice(0, 1) : content, {
-      encoding,
-      flag: append ? 'a' : 'w',
-    });
+  write(content: string | Uint8Array, { append, encoding }: Real.FileWriteOptions = {}) {
+    if (append) throw new Error('On iOS, appending to a full disk ends the app.');
+    if (phone.diskFull) throw noSpace();
+    fs.writeFileSync(this.path, content, encoding);
   }
-  async move(destination, { overwrite = false } = {}) {
-    if (!overwrite && fs.existsSync(destination.path))
-      throw new Error('Destination already exists');
-    fs.renameSync(this.path, destination.path);
-    this.path = destination.path;
+  async copy(destination: Place, { overwrite }: Real.RelocationOptions = {}) {
+    const target = new File(destination);
+    target.create({ overwrite });
+    if (phone.diskFull) throw noSpace();
+    fs.copyFileSync(this.source, target.path);
+  }
+  async move(destination: Place, { overwrite }: Real.RelocationOptions = {}) {
+    const [from, target] = [this.path, new File(destination)];
+    target.create({ overwrite });
+    fs.renameSync(from, target.path);
+  }
+  open(mode?: Real.FileMode): Real.FileHandle {
+    const descriptor = fs.openSync(this.path, mode === FileMode.ReadOnly ? 'r' : 'r+');
+    return {
+      offset: 0,
+      get size() {
+        return fs.fstatSync(descriptor).size;
+      },
+      close: () => fs.closeSync(descriptor),
+      readBytes(length) {
+        if (length > 8e6) throw new Error('On Android this is one Java array.');
+        const bytes = new Uint8Array(length);
+        const count = fs.readSync(descriptor, bytes, 0, length, this.offset);
+        this.offset = Number(this.offset) + count;
+        return bytes.subarray(0, count);
+      },
+      writeBytes(bytes) {
+        if (phone.diskFull) throw noSpace();
+        const count = fs.writeSync(descriptor, bytes, 0, bytes.length, this.offset);
+        this.offset = Number(this.offset) + count;
+      },
+    };
   }
 }

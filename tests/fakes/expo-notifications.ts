@@ -1,9 +1,12 @@
+import type * as Real from 'expo-notifications';
 import { Platform } from 'react-native';
 import { phone } from './phone';
 
-export const SchedulableTriggerInputTypes = { DATE: 'date' };
-export const AndroidImportance = { NONE: 2, HIGH: 6 };
-export const IosAuthorizationStatus = {
+export const SchedulableTriggerInputTypes = {
+  DATE: 'date' satisfies `${Real.SchedulableTriggerInputTypes.DATE}`,
+};
+export const AndroidImportance: Partial<typeof Real.AndroidImportance> = { NONE: 2, HIGH: 6 };
+export const IosAuthorizationStatus: Partial<typeof Real.IosAuthorizationStatus> = {
   NOT_DETERMINED: 0,
   DENIED: 1,
   AUTHORIZED: 2,
@@ -12,59 +15,79 @@ export const IosAuthorizationStatus = {
 
 const CAP = 64;
 
-export async function getPermissionsAsync() {
+export const getPermissionsAsync: typeof Real.getPermissionsAsync = async () => {
   const status = phone.permission === 'provisional' ? 'undetermined' : phone.permission;
   const ios = {
     status: ['undetermined', 'denied', 'granted', 'provisional'].indexOf(phone.permission),
-  };
+  } as Real.NotificationPermissionsStatus['ios'];
   return {
-    status,
+    status: status as Real.PermissionStatus,
     granted: status === 'granted',
-    canAskAgain: status !== 'denied',
+    canAskAgain: status !== 'denied' || phone.mayAskAgain,
+    expires: 'never',
     ...(Platform.OS === 'ios' && { ios }),
   };
-}
+};
 
-export async function requestPermissionsAsync() {
-  const prompts = Platform.OS === 'ios' || phone.channels.size > 0;
-  if (prompts && phone.permission === 'undetermined') phone.permission = phone.answer;
+export const requestPermissionsAsync: typeof Real.requestPermissionsAsync = async () => {
+  const isFirst = phone.permission === 'undetermined';
+  if ((Platform.OS === 'ios' || phone.channels.size > 0) && (isFirst || phone.mayAskAgain)) {
+    phone.permission = phone.answer;
+    phone.mayAskAgain = Platform.OS === 'android' && isFirst && phone.answer === 'denied';
+  }
   return getPermissionsAsync();
-}
+};
 
-export async function setNotificationChannelAsync(id, channel) {
+export const setNotificationChannelAsync: typeof Real.setNotificationChannelAsync = async (
+  id,
+  channel,
+) => {
   if (Platform.OS !== 'android') return null;
   if (!phone.channels.has(id)) phone.channels.set(id, channel);
-  return phone.channels.get(id);
-}
+  return phone.channels.get(id) as Real.NotificationChannel;
+};
 
-export async function scheduleNotificationAsync({ identifier, content, trigger }) {
+export const scheduleNotificationAsync: typeof Real.scheduleNotificationAsync = async ({
+  identifier = String(Math.random()),
+  content,
+  trigger,
+}) => {
   phone.onNotificationCall('schedule', identifier);
-  if (trigger?.type !== 'date') throw new Error('Without a type, this would fire at once.');
-  if (!(trigger.date > Date.now())) throw new Error('The trigger is in the past.');
-  if (Platform.OS === 'android' && !phone.channels.has(trigger.channelId))
+  if (!trigger || !('type' in trigger) || trigger.type !== 'date')
+    throw new Error('Without a type, this would fire at once.');
+  if (!(+trigger.date > Date.now())) throw new Error('The trigger is in the past.');
+  if (Platform.OS === 'android' && !phone.channels.has(String(trigger.channelId)))
     throw new Error('No such channel.');
   // Past the cap, iOS drops a request without a word.
   if (phone.pending.has(identifier) || phone.pending.size < CAP) {
     phone.pending.set(identifier, { identifier, content, at: new Date(trigger.date), armed: true });
   }
   return identifier;
-}
+};
 
-export async function cancelScheduledNotificationAsync(identifier) {
-  phone.onNotificationCall('cancel', identifier);
-  phone.pending.delete(identifier);
-}
+export const cancelScheduledNotificationAsync: typeof Real.cancelScheduledNotificationAsync =
+  async (identifier) => {
+    phone.onNotificationCall('cancel', identifier);
+    phone.pending.delete(identifier);
+  };
 
-export const getAllScheduledNotificationsAsync = async () =>
-  [...phone.pending.values()].map(({ identifier, content }) => ({ identifier, content }));
+export const getAllScheduledNotificationsAsync: typeof Real.getAllScheduledNotificationsAsync =
+  async () =>
+    [...phone.pending.values()].map(
+      ({ identifier, content }) => ({ identifier, content }) as Real.NotificationRequest,
+    );
 
-export const handler = { current: null };
-export const setNotificationHandler = (next) => void (handler.current = next);
+export const handler = { current: null as Real.NotificationHandler | null };
+export const setNotificationHandler: typeof Real.setNotificationHandler = (next) =>
+  void (handler.current = next);
 
-export const getLastNotificationResponse = () => phone.lastResponse;
-export const clearLastNotificationResponse = () => void (phone.lastResponse = null);
+export const getLastNotificationResponse: typeof Real.getLastNotificationResponse = () =>
+  phone.lastResponse;
+export const clearLastNotificationResponse: typeof Real.clearLastNotificationResponse = () =>
+  void (phone.lastResponse = null);
 
-export function addNotificationResponseReceivedListener(listener) {
-  phone.tapListeners.add(listener);
-  return { remove: () => phone.tapListeners.delete(listener) };
-}
+export const addNotificationResponseReceivedListener: typeof Real.addNotificationResponseReceivedListener =
+  (listener) => {
+    phone.tapListeners.add(listener);
+    return { remove: () => phone.tapListeners.delete(listener) };
+  };

@@ -1,16 +1,14 @@
-import { statSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
+import type * as Real from 'expo-sharing';
+import { File } from './expo-file-system';
 import { phone } from './phone';
 
-let sharing = false;
-
-export async function shareAsync(uri, { mimeType, UTI }) {
-  if (sharing) throw new Error('Another share request is being processed now.');
+export const shareAsync: typeof Real.shareAsync = async (uri, { mimeType, UTI } = {}) => {
+  if (phone.sharing) throw new Error('Another share request is being processed now.');
   if (!mimeType || !UTI) throw new Error('Without a type, some apps are not offered.');
-  const path = fileURLToPath(uri);
-  statSync(path);
-  sharing = true;
-  await null;
+  const { path, exists } = new File(uri);
+  if (!exists) throw new Error(`There is no file at ${path}.`);
+  phone.sharing = true;
   phone.shared.push({ path, mimeType });
-  sharing = false;
-}
+  await phone.shareSheet;
+  phone.sharing = false;
+};

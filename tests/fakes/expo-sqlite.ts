@@ -1,46 +1,62 @@
 // expo-sqlite's async API over real SQLite. The sync API and exclusive transactions fail on web, so they are absent.
+import { rmSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
+import type * as Real from 'expo-sqlite';
+
+type Connection = Pick<
+  Real.SQLiteDatabase,
+  'execAsync' | 'runAsync' | 'getFirstAsync' | 'getAllAsync' | 'closeAsync' | 'withTransactionAsync'
+>;
 
 export const sqlite = {
   folder: '',
   /** Runs before each call, with its SQL. It may throw to make the call fail. */
-  onCall: (_sql, _values) => {},
+  onCall: (_sql: string, _values: unknown[]) => {},
 };
 
+const open = new Set<{ name: string }>();
+
 // As on iOS, text ends at a NUL.
-const bind = (value) =>
+const bind = (value: unknown) =>
   typeof value === 'boolean'
     ? +value
     : typeof value === 'string' && value.includes('\0')
       ? value.split('\0')[0]
       : (value ?? null);
 
-async function call(sql, values, work) {
+async function call<T>(sql: string, values: unknown[], work: () => T) {
   await null;
   sqlite.onCall(sql, values);
   try {
     return work();
   } catch (error) {
-    throw new Error(`Call to function 'NativeDatabase' has been rejected: ${error.message}`);
+    const { message } = error as Error;
+    throw new Error(`Call to function 'NativeDatabase' has been rejected: ${message}`);
   }
 }
 
-export async function openDatabaseAsync(name) {
+export async function openDatabaseAsync(name: string): Promise<Connection> {
   const db = await call('(open)', [], () => new Database(path.join(sqlite.folder, name)));
+  open.add(db);
   // better-sqlite3 turns these on. A phone does not.
   db.pragma('foreign_keys = OFF');
   const statement =
-    (method) =>
-    (sql, values = []) =>
-      call(sql, values, () => db.prepare(sql)[method](values.map(bind)) ?? null);
-  const execAsync = (sql) => call(sql, [], () => void db.exec(sql));
+    (method: string) =>
+    (sql: string, ...given: unknown[]) => {
+      const values = given.flat();
+      return call(sql, values, () => db.prepare(sql)[method](values.map(bind)) ?? null);
+    };
+  const execAsync = (sql: string) => call(sql, [], () => void db.exec(sql));
   return {
     execAsync,
     runAsync: statement('run'),
     getFirstAsync: statement('get'),
     getAllAsync: statement('all'),
-    closeAsync: async () => void db.close(),
+    async closeAsync() {
+      db.close();
+      open.delete(db);
+    },
     async withTransactionAsync(task) {
       try {
         await execAsync('BEGIN');
@@ -53,3 +69,11 @@ export async function openDatabaseAsync(name) {
     },
   };
 }
+
+/** As on a phone, it refuses an open or missing database, and leaves the write-ahead log behind. */
+export const deleteDatabaseAsync: typeof Real.deleteDatabaseAsync = (name) =>
+  call('(delete)', [], () => {
+    const file = path.join(sqlite.folder, name);
+    if ([...open].some((db) => db.name === file)) throw new Error('It is currently open.');
+    rmSync(file);
+  });

@@ -1,4 +1,8 @@
 // The little of React Native that services use, for running them in plain Node.
-export const Platform = { OS: 'android' };
-export const AppState = { addEventListener: () => ({ remove() {} }) };
-export const Linking = { openSettings: async () => {} };
+import type * as Real from 'react-native';
+
+export const Platform: Pick<typeof Real.Platform, 'OS'> = { OS: 'android' };
+export const AppState = {
+  addEventListener: (): Pick<Real.NativeEventSubscription, 'remove'> => ({ remove() {} }),
+};
+export const Linking: Pick<Real.Linking, 'openSettings'> = { openSettings: async () => {} };

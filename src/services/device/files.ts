@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
@@ -19,13 +19,28 @@ export async function pickFile(): Promise<PickedFile | null> {
 export async function shareJson(name: string, parts: Uint8Array<ArrayBuffer>[]): Promise<void> {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
-  for (const part of parts) file.write(part, { append: true });
-  if (file.size !== parts.reduce((sum, part) => sum + part.length, 0)) {
-    throw new Error('The file was cut short.');
+  // A handle throws on a full disk. On iOS, `write` with `append` would end the app.
+  const handle = file.open(FileMode.WriteOnly);
+  try {
+    for (const part of parts) handle.writeBytes(part);
+  } finally {
+    handle.close();
   }
   await shareAsync(file.uri, {
     mimeType: 'application/json',
     UTI: 'public.json',
     dialogTitle: name,
   });
+}
+
+/** What the app and its libraries leave in the cache. */
+const LEFTOVERS =
+  /\.pdf$|^dog-journal-backup|^(Print|DocumentPicker|ImagePicker|ImageManipulator)$/;
+
+/**
+ * Deletes the copies of documents, backups and picked photos, so that none outlasts its dog. It is
+ * for launch: another app may still be reading a file when its share sheet has closed.
+ */
+export async function clearLeftovers(): Promise<void> {
+  for (const entry of Paths.cache.list()) if (LEFTOVERS.test(entry.name)) entry.delete();
 }

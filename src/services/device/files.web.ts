@@ -14,3 +14,5 @@ export async function shareJson(name: string, parts: Uint8Array<ArrayBuffer>[]):
   // The download starts after this returns.
   setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
 }
+
+export async function clearLeftovers(): Promise<void> {}

@@ -7,17 +7,20 @@ import { phoneRegion } from './region';
 
 async function makePdf({ name, html }: Paper): Promise<string> {
   const { margin } = PAPER;
-  const { uri } = await printToFileAsync({
+  const { base64 } = await printToFileAsync({
     html,
+    // In Expo Go on Android, the library's own file is in a folder that the app may not touch.
+    base64: true,
     ...(LETTER_REGIONS.includes(phoneRegion()) ? PAPER.letter : PAPER.a4),
     // For iOS. Android takes its margins from the document's @page rule.
     margins: { top: margin, right: margin, bottom: margin, left: margin },
     // Android would otherwise print at the phone's own text size.
     textZoom: 100,
   });
-  const named = new File(Paths.cache, `${name}.pdf`);
-  await new File(uri).move(named, { overwrite: true });
-  return named.uri;
+  if (!base64) throw new Error('The PDF is empty.');
+  const file = new File(Paths.cache, `${name}.pdf`);
+  file.write(base64, { encoding: 'base64' });
+  return file.uri;
 }
 
 export async function sharePaper(paper: Paper): Promise<void> {
