@@ -36,6 +36,7 @@ export default {
       .map((name) => `android.permission.${name}`)
       .concat('com.google.android.c2dm.permission.RECEIVE'),
   },
+  experiments: { reactCompiler: true },
   web: { favicon: './assets/icon.png' },
   plugins: [
     // Plugins run last to first: this one must follow expo-notifications, which adds the entitlement.
