@@ -1,8 +1,7 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import { View } from 'react-native';
 import { readWeights } from '../../../services/journal/weights';
 import type { Dog } from '../../../utils/records';
-import { layOutChart } from '../../../utils/weightChart';
 import { breedRange, describeRange, GUIDANCE_NOTE, isPuppy } from '../../../utils/weightGuidance';
 import { useJournal } from '../../shared/JournalProvider';
 import { Block } from '../../ui/Block';
@@ -22,16 +21,12 @@ export function WeightChart({ dog }: { dog: Dog }) {
     useCallback(() => readWeights(dog.id), [dog.id]),
     CHANGES,
   );
-  const range = useMemo(() => breedRange(dog), [dog]);
-  const chart = useMemo(
-    () => layOutChart(weights.data ?? [], range, weightUnit),
-    [weights.data, range, weightUnit],
-  );
+  const range = breedRange(dog);
 
   if (!weights.data) return <Pending query={weights} />;
   return (
     <Block>
-      {chart && <Plot chart={chart} unit={weightUnit} />}
+      <Plot weights={weights.data} range={range} unit={weightUnit} />
       <View>
         <Text type="label">{describeRange(range, weightUnit)}</Text>
         {range && (

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeVaccinationCard, makeVisitSummary } from '../../../services/journal/documents';
 import { printPaper, sharePaper } from '../../../services/device/printing';
+import type { DayRange } from '../../../utils/dates';
 import type { Paper } from '../../../utils/documents/page';
 import { checkRange, defaultRange } from '../../../utils/forms/range';
 import { DogHeading } from '../../shared/DogHeading';
@@ -24,7 +25,10 @@ const OUTLETS = [
 
 export function ExportScreen({ dog }: DogScreenProps<'Export'>) {
   const { today, settings } = useJournal();
-  const form = useForm(defaultRange(today), (range) => checkRange(range, today));
+  // The draft holds only the ends that the owner chose, so the others move on at midnight.
+  const rangeOf = (chosen: Partial<DayRange>) => ({ ...defaultRange(today), ...chosen });
+  const form = useForm({} as Partial<DayRange>, (chosen) => checkRange(rangeOf(chosen), today));
+  const { from, to } = rangeOf(form.draft);
   // One task serves all four buttons, since the system shows one sheet at a time.
   const task = useTask();
   const [pressed, setPressed] = useState('');
@@ -89,11 +93,11 @@ export function ExportScreen({ dog }: DogScreenProps<'Export'>) {
         )}
         {offer(
           'Visit summary',
-          'For the vet: vaccines, medications, care, weight, off days and walks.',
+          'For the vet: allergies, medications, vaccines and weight on page one, then the history of these dates.',
           makeSummary,
           <>
-            <DateField label="From" max={today} {...form.field('from')} />
-            <DateField label="To" max={today} {...form.field('to')} />
+            <DateField label="From" max={today} {...form.field('from')} value={from} />
+            <DateField label="To" max={today} {...form.field('to')} value={to} />
           </>,
         )}
       </Page>
