@@ -13,6 +13,20 @@ export const LIMITS = {
   backupBytes: 100_000_000,
 } as const;
 
+/**
+ * Past these, a file is refused without reading on. The app's own files are 4 deep, with under 100
+ * tokens to a record, and a photo of 1.4 MB as their longest value.
+ */
+export const BACKUP_LIMITS = {
+  records: 1_000_000,
+  depth: 16,
+  tokensPerRecord: 2000,
+  bytesPerToken: 4_000_000,
+} as const;
+
+/** Home suggests a backup once an entry has gone without one for this long. "Later" puts it off. */
+export const BACKUP_NUDGE_DAYS = { after: 90, putOff: 30 } as const;
+
 export const COMING_UP_DAYS = 30;
 
 /** iOS holds 64 pending notifications for an app. */
