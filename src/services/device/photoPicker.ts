@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { LIMITS } from '../../config/limits';
 import { photoSchema } from '../../utils/records';
 import { Refusal } from '../../utils/refusal';
@@ -17,6 +18,12 @@ export async function pickPhoto(): Promise<string | null> {
     const longSide = image.width >= image.height ? 'width' : 'height';
     image = await ImageManipulator.manipulate(image)
       .resize({ [longSide]: LIMITS.photoPixels })
+      .renderAsync();
+  }
+  // A JPEG turns what is transparent black. Only the library's web build can paint a background.
+  if (Platform.OS === 'web') {
+    image = await ImageManipulator.manipulate(image)
+      .extent({ width: image.width, height: image.height, backgroundColor: 'white' })
       .renderAsync();
   }
   for (const compress of QUALITIES) {

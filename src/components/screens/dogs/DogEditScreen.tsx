@@ -1,5 +1,5 @@
 import { StackActions } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { BREEDS, MIXED_BREED } from '../../../config/breeds';
 import { SEXES } from '../../../config/choices';
@@ -44,12 +44,20 @@ export function DogEditScreen({ dog }: { dog?: Dog }) {
   const storedUri = usePhotos()?.get(dog?.id ?? identity.id);
   const uri = photo === undefined ? storedUri : photo && photoUri(photo);
   const picking = useTask();
+  const arriving = useRef<Promise<string | null>>(null);
 
   const choosePhoto = () =>
     picking.run(async () => {
-      const picked = await pickPhoto();
+      arriving.current = pickPhoto().finally(() => (arriving.current = null));
+      const picked = await arriving.current;
       if (picked) form.update({ photo: picked });
     }, 'That photo couldn’t be read. Choose another.');
+
+  async function save(checked: Dog) {
+    // Save waits for a photo that is on its way. If that fails, the form stays, with its message.
+    const picked = await arriving.current?.catch(() => false as const);
+    return picked === false ? false : saveDog(checked, picked ?? photo);
+  }
 
   return (
     <FormScreen
@@ -59,7 +67,7 @@ export function DogEditScreen({ dog }: { dog?: Dog }) {
         </Text>
       }
       form={form}
-      save={(checked) => saveDog(checked, photo)}
+      save={save}
       confirmedAction={
         dog && {
           ...deletion('dog', () => deleteDog(dog.id)),
