@@ -35,6 +35,8 @@ export const NOTIFICATIONS = { planned: 60, systemCap: 64 } as const;
 /** With less free space than this, a failure is put down to the disk. */
 export const FULL_DISK_BYTES = 10_000_000;
 
+export const COMMON_WALK_MINUTES = [15, 30, 45, 60] as const;
+
 export const PAGE_SIZE = 30;
 
 /** Rows handled between two reports of progress. The widest table must stay under SQLite's 32,766 parameters. */

@@ -63,6 +63,7 @@ async function tap(element) {
 
 export const press = (name) => tap(button(name));
 export const tab = (name) => tap(screen.getByRole('tab', { name }));
+export const tick = (name) => tap(screen.getByRole('checkbox', { name }));
 export const choose = (name, group) =>
   tap((group ? within(field(group)) : screen).getByRole('radio', { name }));
 

@@ -35,7 +35,9 @@ const Export = withDog<Routes['Export']>(ExportScreen);
 const EditCare = withDog<Routes['EditCare']>(CareEditScreen);
 const EditWeight = withDog<Routes['EditWeight']>(WeightEditScreen);
 const EditCheckIn = withDog<Routes['EditCheckIn']>(CheckInEditScreen);
-const EditWalk = withDog<Routes['EditWalk']>(WalkEditScreen);
+const EditWalk = ({ route: { params } }: { route: { params: Routes['EditWalk'] } }) => (
+  <WalkEditScreen key={JSON.stringify(params)} {...params} />
+);
 
 const STACK_OPTIONS = {
   headerShown: false,

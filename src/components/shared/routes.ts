@@ -17,7 +17,9 @@ type EntryRoutes = {
   [K in EntryKind as (typeof ENTRY_ROUTES)[K]]: { dogId: string; stored?: Entries[K] };
 };
 
-export type Routes = EntryRoutes & {
+export type Routes = Omit<EntryRoutes, 'EditWalk'> & {
+  /** With no `dogId`, the form asks which dogs went. */
+  EditWalk: Partial<EntryRoutes['EditWalk']>;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   AddDog: undefined;
   EditDog: { dogId: string };

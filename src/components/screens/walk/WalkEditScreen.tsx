@@ -1,41 +1,74 @@
-import { useState } from 'react';
-import { deleteEntry, saveEntry } from '../../../services/journal/dailyEntries';
+import { COMMON_WALK_MINUTES } from '../../../config/limits';
 import { newIdentity } from '../../../services/device/identity';
-import { checkWalk, walkDraft } from '../../../utils/forms/walk';
+import { deleteEntry, saveEntries } from '../../../services/journal/dailyEntries';
+import { checkWalks, walkDraft, walkCandidates } from '../../../utils/forms/walk';
+import type { Walk } from '../../../utils/records';
+import { formatMinutes, plural } from '../../../utils/text';
 import { DogHeading } from '../../shared/DogHeading';
 import { useJournal } from '../../shared/JournalProvider';
-import type { DogScreenProps } from '../../shared/routes';
+import type { Routes } from '../../shared/routes';
+import { Choices } from '../../ui/fields/ChoiceField';
 import { DateField } from '../../ui/fields/DateField';
-import { TextField } from '../../ui/fields/TextField';
+import { Field } from '../../ui/fields/Field';
+import { TextField, TextInputBox } from '../../ui/fields/TextField';
 import { deletion, FormScreen } from '../../ui/FormScreen';
+import { layout } from '../../ui/layout';
+import { Text } from '../../ui/Text';
 import { useForm } from '../../ui/useForm';
+import { WalkersField } from './WalkersField';
 
-export function WalkEditScreen({ dog, dogId, stored }: DogScreenProps<'EditWalk'>) {
-  const { today, settings } = useJournal();
-  const [{ id }] = useState(newIdentity);
-  const unit = settings.distanceUnit;
-  const context = () => ({ id, dogId, stored, unit, now: new Date() });
-  const form = useForm(walkDraft(context()), (draft) => checkWalk(draft, context()));
+const DURATIONS = COMMON_WALK_MINUTES.map((minutes) => ({
+  value: String(minutes),
+  label: formatMinutes(minutes),
+}));
+
+export function WalkEditScreen({ dogId, stored }: Routes['EditWalk']) {
+  const journal = useJournal();
+  const unit = journal.settings.distanceUnit;
+  const dogs = walkCandidates(journal, dogId, stored);
+  const sole = dogs.length === 1 ? dogs[0] : undefined;
+  const context = () => ({ dogs, stored, unit, now: new Date() });
+  const form = useForm(walkDraft(context(), sole?.id ?? dogId), (draft) =>
+    checkWalks(draft, context()),
+  );
+  const title = stored ? 'Edit walk' : 'Add walk';
+  const duration = { label: 'Duration (minutes)', ...form.field('durationMin') };
+
+  async function save(walks: Omit<Walk, 'id'>[]) {
+    await saveEntries(
+      'walks',
+      walks.map((walk) => ({ ...walk, id: stored?.id ?? newIdentity().id })),
+    );
+    return walks.length > 1 ? `Saved for ${plural(walks.length, 'dog')}` : 'Saved';
+  }
+
   return (
     <FormScreen
-      heading={<DogHeading dog={dog} title={stored ? 'Edit walk' : 'Add walk'} />}
+      heading={
+        sole ? (
+          <DogHeading dog={sole} title={title} />
+        ) : (
+          <Text type="heading" style={layout.fill}>
+            {title}
+          </Text>
+        )
+      }
       form={form}
-      save={(walk) => saveEntry('walks', walk)}
+      save={save}
       confirmedAction={stored && deletion('walk', () => deleteEntry('walks', stored.id))}
     >
-      <TextField
-        label="Duration (minutes)"
-        inputMode="numeric"
-        autoFocus={!stored}
-        {...form.field('durationMin')}
-      />
+      {!sole && <WalkersField label="Who went?" dogs={dogs} {...form.field('dogIds')} />}
+      <Field {...duration}>
+        <Choices {...duration} label="Common durations" choices={DURATIONS} />
+        <TextInputBox {...duration} inputMode="numeric" />
+      </Field>
       <TextField
         label={`Distance (${unit})`}
         hint="Optional."
         inputMode="decimal"
         {...form.field('distanceKm')}
       />
-      <DateField label="Date" max={today} {...form.field('date')} />
+      <DateField label="Date" max={journal.today} {...form.field('date')} />
       <DateField label="Time" mode="time" {...form.field('time')} />
       <TextField label="Notes" multiline {...form.field('notes')} />
     </FormScreen>

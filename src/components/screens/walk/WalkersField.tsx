@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native';
+import type { Dog } from '../../../utils/records';
+import { DogAvatar } from '../../shared/DogAvatar';
+import { Chip } from '../../ui/Chip';
+import { Field, type InputProps } from '../../ui/fields/Field';
+import { layout } from '../../ui/layout';
+import { LazyList } from '../../ui/LazyList';
+
+// Three rows and a half, so that a longer list shows that it scrolls.
+const styles = StyleSheet.create({ list: { maxHeight: 172 } });
+
+// Chip draws and announces any checked role, though its type lists only two.
+const CHECKBOX = 'checkbox' as 'radio';
+
+/** Which of `dogs` went on a walk, by id. */
+export function WalkersField({ dogs, ...field }: InputProps<string[]> & { dogs: Dog[] }) {
+  const { label, value, onChange } = field;
+  const everyone = value.length === dogs.length;
+  return (
+    <Field {...field}>
+      <LazyList
+        role="group"
+        aria-label={label}
+        style={styles.list}
+        contentContainerStyle={layout.chips}
+        screenful={14}
+        items={dogs}
+        header={
+          <Chip
+            role={CHECKBOX}
+            label="All dogs"
+            chosen={everyone}
+            onPress={() => onChange(everyone ? [] : dogs.map(({ id }) => id))}
+          />
+        }
+        renderItem={(dog) => {
+          const chosen = value.includes(dog.id);
+          return (
+            <Chip
+              key={dog.id}
+              role={CHECKBOX}
+              label={dog.name}
+              leading={<DogAvatar dog={dog} size={32} />}
+              chosen={chosen}
+              onPress={() =>
+                onChange(chosen ? value.filter((id) => id !== dog.id) : [...value, dog.id])
+              }
+            />
+          );
+        }}
+      />
+    </Field>
+  );
+}
