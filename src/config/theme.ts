@@ -50,6 +50,8 @@ export const TYPE = {
 export const RADIUS = { block: 20, input: 14, round: 999 } as const;
 export const GUTTER = 16;
 export const TOUCH = 44;
+/** In a wider window, the app stays this wide. */
+export const PHONE_WIDTH = 480;
 
 /** For what react-native-web does not style itself: the browser's inputs and SVG text. */
 export const WEB_FONT = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Arial, sans-serif';

@@ -19,9 +19,9 @@ beforeEach(() => {
 });
 
 /** Lets time pass. Each read starts only after a render, so it takes a few rounds. */
-export async function wait(milliseconds = 1200) {
-  for (let round = 0; round < 3; round++)
-    await act(() => jest.advanceTimersByTimeAsync(milliseconds / 3));
+export async function wait(milliseconds = 1600) {
+  for (let round = 0; round < 4; round++)
+    await act(() => jest.advanceTimersByTimeAsync(milliseconds / 4));
 }
 
 export async function launch() {
@@ -56,9 +56,17 @@ export const field = (label) => screen.getByLabelText(label);
 export const sees = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 export const doesNotSee = (text) => expect(screen.queryByText(text)).toBeNull();
 
-async function tap(element) {
-  fireEvent.press(element);
-  await wait();
+/** Like a finger, it reaches nothing while the shield against double taps is up. */
+async function tap(element, pause) {
+  if (!screen.queryByTestId('tap-shield', { includeHiddenElements: true }))
+    fireEvent.press(element);
+  await wait(pause);
+}
+
+/** Taps twice in quick succession. `beneath` finds what is under the finger the second time. */
+export async function doubleTap(element, beneath) {
+  await tap(element, 150);
+  await tap(beneath());
 }
 
 export const press = (name) => tap(button(name));

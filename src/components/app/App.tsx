@@ -1,24 +1,32 @@
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { COLORS } from '../../config/theme';
+import { followTimeZone } from '../../services/device/timeZone';
+import { ErrorBoundary } from './ErrorBoundary';
 import { JournalGate } from './JournalGate';
 import { DialogHost } from '../ui/DialogHost';
 import { layout } from '../ui/layout';
+import { TapShield } from '../ui/TapShield';
 import { ToastHost } from '../ui/Toast';
 import { ColorsContext } from '../ui/useColors';
 
 export function App() {
   const colors = useColorScheme() === 'dark' ? COLORS.dark : COLORS.light;
+  useEffect(() => followTimeZone(), []);
   return (
     <ColorsContext value={colors}>
       <View style={[layout.fill, { backgroundColor: colors.ground }]}>
         <SafeAreaProvider>
           <StatusBar style="auto" />
-          <DialogHost>
-            <JournalGate />
-          </DialogHost>
+          <ErrorBoundary>
+            <DialogHost>
+              <JournalGate />
+            </DialogHost>
+          </ErrorBoundary>
           <ToastHost />
+          <TapShield />
         </SafeAreaProvider>
       </View>
     </ColorsContext>

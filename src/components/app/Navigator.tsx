@@ -3,9 +3,10 @@ import {
   DefaultTheme,
   NavigationContainer,
   useNavigationContainerRef,
+  type NavigationState,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { CareEditScreen } from '../screens/care/CareEditScreen';
 import { CheckInEditScreen } from '../screens/checkIn/CheckInEditScreen';
@@ -18,6 +19,8 @@ import { LogScreen } from '../screens/log/LogScreen';
 import { useReminders } from './useReminders';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { layout } from '../ui/layout';
+import { raiseTapShield } from '../ui/TapShield';
+import { dismissToast } from '../ui/Toast';
 import { useColors } from '../ui/useColors';
 import { WalkEditScreen } from '../screens/walk/WalkEditScreen';
 import { WeightEditScreen } from '../screens/weight/WeightEditScreen';
@@ -65,10 +68,24 @@ export function Navigator({ startOnAddDog }: { startOnAddDog: boolean }) {
   const [ready, setReady] = useState(false);
   useReminders(ready ? navigation : null);
 
+  const depth = useRef(startOnAddDog ? 2 : 1);
+
+  function noteScreenChange(state?: NavigationState) {
+    raiseTapShield();
+    const next = state?.routes.length ?? 1;
+    // What was said of the last screen would cover the one that opens over it.
+    if (next > depth.current) dismissToast();
+    depth.current = next;
+  }
+
   return (
     <NavigationContainer
       ref={navigation}
-      onReady={() => setReady(true)}
+      onReady={() => {
+        raiseTapShield();
+        setReady(true);
+      }}
+      onStateChange={noteScreenChange}
       documentTitle={{ enabled: false }}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } }}
       initialState={startOnAddDog ? { routes: [{ name: 'Tabs' }, { name: 'AddDog' }] } : undefined}

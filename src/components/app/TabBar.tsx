@@ -23,7 +23,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       role="tablist"
       style={[styles.bar, { paddingBottom: insets.bottom, backgroundColor: colors.ground }]}
     >
-      {state.routes.map(({ name }, index) => {
+      {state.routes.map(({ key, name }, index) => {
         const selected = index === state.index;
         const color = selected ? 'accent' : 'muted';
         return (
@@ -32,7 +32,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             aria-label={name}
             aria-selected={selected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => {
+              navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+              if (!selected) navigation.navigate(name);
+            }}
             style={styles.tab}
           >
             <View

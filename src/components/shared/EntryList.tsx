@@ -1,8 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER } from '../../config/theme';
-import type { LogFilter } from '../../services/journal/log';
+import type { LogEntry, LogFilter } from '../../services/journal/log';
 import { entryDay } from '../../utils/entryText';
 import { Pending } from '../ui/Pending';
 import { EntryRow } from './EntryRow';
@@ -24,10 +25,13 @@ const FIRST_DRAW = { initialDrawBatchSize: 10 };
 
 export function EntryList({ filter, empty, children }: Props) {
   const { query, entries, loadMore } = useLog(filter);
+  const list = useRef<FlashListRef<LogEntry>>(null);
+  useScrollToTop(list);
   // With nothing to show above the entries, there is no list to lay out until they arrive.
   if (!entries && !children) return <Pending query={query} />;
   return (
     <FlashList
+      ref={list}
       data={entries}
       keyExtractor={({ record }) => record.id}
       renderItem={({ item, index }) => {

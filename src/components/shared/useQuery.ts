@@ -1,17 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useReducer, useState } from 'react';
 import { onChange, type Change } from '../../services/journal/changes';
+import { reportFailure } from '../ui/failures';
 
 type Result<T> = { load: unknown; version: number; data?: T; error?: unknown; failed: boolean };
 
 /**
  * Reads with `load`, and again when it or one of `kinds` changes; both must be stable between
- * renders. The last data stays while the next is read. While not `active`, it waits.
+ * renders. The last data stays while the next is read, and also, with a message, if reading the
+ * same thing again fails. While not `active`, it waits.
  */
 export function useQuery<T>(load: () => Promise<T>, kinds: readonly Change[], active = true) {
   const [version, retry] = useReducer((count: number) => count + 1, 0);
   const [result, setResult] = useState<Result<T>>();
   const stale = result?.load !== load || result.version !== version;
+  const rereading = result?.load === load && !result.failed;
 
   useEffect(() => onChange(kinds, retry), [kinds]);
 
@@ -20,12 +23,18 @@ export function useQuery<T>(load: () => Promise<T>, kinds: readonly Change[], ac
     let wanted = true;
     load().then(
       (data) => wanted && setResult({ load, version, data, failed: false }),
-      (error: unknown) => wanted && setResult({ load, version, error, failed: true }),
+      (error: unknown) => {
+        if (!wanted) return;
+        // The result stays stale, so it is also read again when its screen comes back into view.
+        if (rereading)
+          reportFailure('What is shown may be out of date.', error, { label: 'Retry', run: retry });
+        else setResult({ load, version, error, failed: true });
+      },
     );
     return () => {
       wanted = false;
     };
-  }, [load, version, stale, active]);
+  }, [load, version, stale, rereading, active]);
 
   return { data: result?.data, error: result?.error, failed: result?.failed ?? false, retry };
 }

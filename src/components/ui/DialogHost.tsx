@@ -11,15 +11,38 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '../../config/theme';
+import { holdReload } from '../../services/device/timeZone';
 import { layout } from './layout';
 import { createSlot } from './slot';
+import { raiseTapShield } from './TapShield';
 import { Text } from './Text';
 import { useColors } from './useColors';
 
 /** With no `dismiss`, the dialog stays until its work is done. */
 type Dialog = { title: string; message?: string; body: ReactNode; dismiss?: () => void };
 
-export const dialogSlot = createSlot<Dialog>();
+/** The open dialogs. Only the last is shown; those beneath it are waiting for their work. */
+const slot = createSlot<(Dialog & { id: number })[]>();
+const opened = () => slot.get() ?? [];
+let lastId = 0;
+
+export const dismissDialog = () => opened().at(-1)?.dismiss?.();
+
+/** A dialog that it replaces is dismissed, and so answered. Its handle can touch no other dialog. */
+export function openDialog(dialog: Dialog) {
+  dismissDialog();
+  const id = ++lastId;
+  slot.set([...opened(), { ...dialog, id }]);
+  raiseTapShield();
+  return {
+    redraw: (body: ReactNode) =>
+      slot.set(opened().map((open) => (open.id === id ? { ...open, body } : open))),
+    close() {
+      slot.set(opened().filter((open) => open.id !== id));
+      raiseTapShield();
+    },
+  };
+}
 
 const styles = StyleSheet.create({
   scrim: { justifyContent: 'flex-end' },
@@ -34,8 +57,10 @@ const styles = StyleSheet.create({
 export function DialogHost({ children }: { children: ReactNode }) {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
-  const dialog = dialogSlot.useValue();
+  const dialog = slot.useValue()?.at(-1);
   const title = dialog?.title;
+
+  useEffect(() => (title ? holdReload() : undefined), [title]);
 
   useEffect(() => {
     if (!title) return;
@@ -43,7 +68,7 @@ export function DialogHost({ children }: { children: ReactNode }) {
     AccessibilityInfo.announceForAccessibility(title);
     if (Platform.OS !== 'android') return;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      dialogSlot.get()?.dismiss?.();
+      dismissDialog();
       return true;
     });
     return () => back.remove();
@@ -52,7 +77,12 @@ export function DialogHost({ children }: { children: ReactNode }) {
   return (
     <>
       {/* `inert` keeps a browser's keyboard focus inside the dialog. */}
-      <View style={layout.fill} collapsable={false} aria-hidden={!!dialog} {...{ inert: !!dialog }}>
+      <View
+        style={[layout.fill, layout.column]}
+        collapsable={false}
+        aria-hidden={!!dialog}
+        {...{ inert: !!dialog }}
+      >
         {children}
       </View>
       {dialog && (
@@ -64,11 +94,16 @@ export function DialogHost({ children }: { children: ReactNode }) {
             onPress={dialog.dismiss}
           />
           <View
+            key={dialog.id}
             role="dialog"
             aria-modal
             aria-label={dialog.title}
             onAccessibilityEscape={dialog.dismiss}
-            style={[styles.sheet, { backgroundColor: colors.ground, paddingBottom: bottom }]}
+            style={[
+              layout.column,
+              styles.sheet,
+              { backgroundColor: colors.ground, paddingBottom: bottom },
+            ]}
           >
             <ScrollView contentContainerStyle={styles.content}>
               <Text type="heading">{dialog.title}</Text>

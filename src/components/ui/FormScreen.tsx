@@ -1,15 +1,16 @@
 import { useNavigation, type NavigationAction } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { confirm } from './dialogs';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { RevealContext } from './fields/Field';
 import { layout } from './layout';
 import { Screen } from './Screen';
+import { raiseTapShield } from './TapShield';
 import { Text } from './Text';
 import { toast } from './Toast';
+import { useCramped } from './useCramped';
 import { useTask } from './useTask';
 
 /** Something other than Save that ends the form, after a question. */
@@ -43,6 +44,12 @@ type Props<T> = {
   children: ReactNode;
 };
 
+const styles = StyleSheet.create({
+  // With large text, Cancel drops to a line of its own.
+  header: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  heading: { flexGrow: 1, flexBasis: '62%' },
+});
+
 export const deletion = (noun: string, run: ConfirmedAction['run']): ConfirmedAction => ({
   label: `Delete ${noun}`,
   title: `Delete this ${noun}?`,
@@ -69,6 +76,7 @@ export function FormScreen<T>({
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const task = useTask();
+  const { cramped, measure } = useCramped();
   const finished = useRef(false);
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
@@ -122,54 +130,70 @@ export function FormScreen<T>({
   const endButton = confirmedAction && (
     <Button kind="soft" label={confirmedAction.label} onPress={() => end(confirmedAction)} />
   );
+  const endBesideSave = confirmedAction?.besideSave && !cramped;
 
+  const header = (
+    <View onLayout={(event) => measure('header', event)} style={[layout.wrap, styles.header]}>
+      <View style={[layout.row, styles.heading]}>{heading}</View>
+      <Button kind="plain" label="Cancel" onPress={navigation.goBack} />
+    </View>
+  );
+
+  const outcomeLine = outcome && (
+    <Text
+      type="label"
+      aria-live="polite"
+      onLayout={(event) => measure('outcome', event)}
+      style={layout.centered}
+    >
+      {outcome}
+    </Text>
+  );
+
+  // When it is cramped, only Save stays fixed. The fields keep their place in the tree, and their focus.
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={layout.fill}>
-      <Screen
-        header={
-          <>
-            {heading}
-            <Button kind="plain" label="Cancel" onPress={navigation.goBack} />
-          </>
-        }
-        footer={
-          <>
-            {outcome && (
-              <Text type="label" aria-live="polite" style={layout.centered}>
-                {outcome}
-              </Text>
-            )}
-            <DoubleTapGuard style={layout.wrap}>
-              {confirmedAction?.besideSave && endButton}
-              <Button
-                label={saveLabel}
-                busy={task.busy}
-                onPress={() => submit(() => exit(leave))}
-                style={layout.grow}
-              />
-            </DoubleTapGuard>
-          </>
-        }
-      >
-        <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
-          <View ref={content} collapsable={false} style={layout.page}>
-            <RevealContext value={reveal}>{children}</RevealContext>
-            {another && (
-              <Button
-                kind="soft"
-                label={another.label}
-                onPress={() =>
-                  submit((value) => {
-                    another.run(value);
-                    finished.current = false;
-                  })
-                }
-              />
-            )}
-            {!confirmedAction?.besideSave && endButton}
-          </View>
-        </ScrollView>
-      </Screen>
+      <View onLayout={(event) => measure('room', event)} style={layout.fill}>
+        <Screen
+          header={!cramped && header}
+          footer={
+            <>
+              {!cramped && outcomeLine}
+              <View style={layout.wrap}>
+                {endBesideSave && endButton}
+                <Button
+                  label={saveLabel}
+                  busy={task.busy}
+                  onPress={() => submit(() => exit(leave))}
+                  style={layout.grow}
+                />
+              </View>
+            </>
+          }
+        >
+          <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+            <View ref={content} collapsable={false} style={layout.page}>
+              {cramped && header}
+              <RevealContext value={reveal}>{children}</RevealContext>
+              {cramped && outcomeLine}
+              {another && (
+                <Button
+                  kind="soft"
+                  label={another.label}
+                  onPress={() =>
+                    submit((value) => {
+                      another.run(value);
+                      raiseTapShield();
+                      finished.current = false;
+                    })
+                  }
+                />
+              )}
+              {!endBesideSave && endButton}
+            </View>
+          </ScrollView>
+        </Screen>
+      </View>
     </KeyboardAvoidingView>
   );
 }

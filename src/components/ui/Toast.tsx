@@ -1,21 +1,31 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, RADIUS } from '../../config/theme';
+import { GUTTER, PHONE_WIDTH, RADIUS } from '../../config/theme';
 import { Icon } from './Icon';
 import { layout } from './layout';
 import { createSlot } from './slot';
+import { raiseTapShield } from './TapShield';
 import { Text } from './Text';
 import { Touch } from './Touch';
 import { useColors } from './useColors';
 
-type Action = { label: string; run: () => unknown };
+export type ToastAction = { label: string; run: () => unknown };
 
-const slot = createSlot<{ message: string; failed: boolean; action?: Action }>();
+type Toast = { message: string; failed: boolean; action?: ToastAction };
 
-export const toast = (message: string, action?: Action) =>
-  slot.set({ message, failed: false, action });
-export const toastFailure = (message: string) => slot.set({ message, failed: true });
+const slot = createSlot<Toast>();
+
+function show(next: Toast) {
+  slot.set(next);
+  if (next.action) raiseTapShield();
+}
+
+export const toast = (message: string, action?: ToastAction) =>
+  show({ message, failed: false, action });
+export const toastFailure = (message: string, action?: ToastAction) =>
+  show({ message, failed: true, action });
+export const dismissToast = () => slot.set(null);
 
 /** Clears the tab bar and a button above it. */
 const CLEARANCE = 136;
@@ -23,8 +33,9 @@ const CLEARANCE = 136;
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: GUTTER,
-    right: GUTTER,
+    alignSelf: 'center',
+    width: '92%',
+    maxWidth: PHONE_WIDTH - 2 * GUTTER,
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     padding: 14,
@@ -43,7 +54,7 @@ export function ToastHost() {
   useEffect(() => {
     if (!shown) return;
     AccessibilityInfo.announceForAccessibility(shown.message);
-    const timer = setTimeout(() => slot.set(null), shown.failed || shown.action ? 8000 : 3000);
+    const timer = setTimeout(dismissToast, shown.failed || shown.action ? 8000 : 3000);
     return () => clearTimeout(timer);
   }, [shown]);
 
@@ -67,7 +78,8 @@ export function ToastHost() {
         <Touch
           aria-label={action.label}
           onPress={() => {
-            slot.set(null);
+            dismissToast();
+            raiseTapShield();
             action.run();
           }}
           style={[layout.round, styles.action]}

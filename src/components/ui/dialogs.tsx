@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Button } from './Button';
-import { dialogSlot } from './DialogHost';
-import { DoubleTapGuard } from './DoubleTapGuard';
+import { openDialog } from './DialogHost';
 import { ProgressBar } from './ProgressBar';
+import { dismissToast } from './Toast';
 
 type Question = { title: string; message?: string; cancel?: string };
 
@@ -11,14 +11,14 @@ export function ask<T>(
   { cancel = 'Cancel', ...text }: Question,
   body: (answer: (value: T) => void) => ReactNode,
 ) {
-  dialogSlot.get()?.dismiss?.();
+  dismissToast();
   return new Promise<T | undefined>((resolve) => {
     const answer = (value?: T) => {
-      dialogSlot.set(null);
+      dialog.close();
       resolve(value);
     };
     const dismiss = () => answer();
-    dialogSlot.set({
+    const dialog = openDialog({
       ...text,
       dismiss,
       body: (
@@ -35,9 +35,8 @@ export const confirm = async (question: Question, action: string, details?: Reac
   (await ask<true>(question, (answer) => (
     <>
       {details}
-      <DoubleTapGuard>
-        <Button label={action} onPress={() => answer(true)} />
-      </DoubleTapGuard>
+
+      <Button label={action} onPress={() => answer(true)} />
     </>
   ))) ?? false;
 
@@ -49,17 +48,18 @@ export async function withProgress<T>(
   title: string,
   work: (progress: (share: number) => void) => Promise<T>,
 ) {
-  let shown = -1;
+  const bar = (percent: number) => <ProgressBar label={title} percent={percent} />;
+  const dialog = openDialog({ title, body: bar(0) });
+  let shown = 0;
   const progress = (share: number) => {
     const percent = Math.floor(share * 100);
     if (percent === shown) return;
     shown = percent;
-    dialogSlot.set({ title, body: <ProgressBar label={title} percent={percent} /> });
+    dialog.redraw(bar(percent));
   };
-  progress(0);
   try {
     return await work(progress);
   } finally {
-    dialogSlot.set(null);
+    dialog.close();
   }
 }

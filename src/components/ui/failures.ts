@@ -1,6 +1,6 @@
 import { isDiskFull } from '../../services/device/disk';
 import { Refusal } from '../../utils/refusal';
-import { toastFailure } from './Toast';
+import { toastFailure, type ToastAction } from './Toast';
 
 /** Why something failed, as a sentence for the owner. */
 export function explain(error: unknown): string {
@@ -13,5 +13,5 @@ export function explain(error: unknown): string {
 }
 
 /** Tells the owner of an unexpected error. `what` is a sentence, such as "Couldn’t save." */
-export const reportFailure = (what: string, error: unknown) =>
-  toastFailure(`${what} ${explain(error)}`);
+export const reportFailure = (what: string, error: unknown, action?: ToastAction) =>
+  toastFailure(`${what} ${explain(error)}`, action);

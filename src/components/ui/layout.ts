@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { GUTTER, RADIUS } from '../../config/theme';
+import { GUTTER, PHONE_WIDTH, RADIUS } from '../../config/theme';
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  column: { width: '100%', maxWidth: PHONE_WIDTH, alignSelf: 'center' },
   grow: { flexGrow: 1 },
   rigid: { flexShrink: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { holdReload } from '../../services/device/timeZone';
 import type { Checked } from '../../utils/forms/check';
 
 /** A form's draft, and the errors that it is time to show: a field's once it is left, and all on submit. */
@@ -14,6 +15,8 @@ export function useForm<Draft extends object, Result extends Checked<unknown>>(
   const [refused, setRefused] = useState<{ field?: string }>();
   const checked = check(draft);
   const update = (change: Partial<Draft>) => setDraft((before) => ({ ...before, ...change }));
+
+  useEffect(() => holdReload(), []);
 
   return {
     draft,

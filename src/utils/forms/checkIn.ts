@@ -1,8 +1,8 @@
-import type { Day } from '../dates';
-import { checkInSchema, type CheckIn } from '../records';
-import { checkRecord, futureError, textOrNull } from './check';
+import { formatDay, type Day } from '../dates';
+import { checkInSchema, type CheckIn, type Dog } from '../records';
+import { checkRecord, entryDateError, textOrNull } from './check';
 
-type Context = { id: string; dogId: string; today: Day; stored?: CheckIn };
+type Context = { id: string; dog: Dog; today: Day; stored?: CheckIn };
 
 export const checkInDraft = (date: Day, stored?: CheckIn) => ({
   date,
@@ -14,10 +14,19 @@ export const checkInDraft = (date: Day, stored?: CheckIn) => ({
 
 export const checkCheckIn = (
   draft: ReturnType<typeof checkInDraft>,
-  { today, stored, ...identity }: Context,
+  { id, dog, today, stored }: Context,
 ) =>
   checkRecord(
     checkInSchema,
-    { ...identity, ...stored, ...draft, note: textOrNull(draft.note) },
-    { date: futureError(draft.date, today, stored?.date) },
+    { id, dogId: dog.id, ...stored, ...draft, note: textOrNull(draft.note) },
+    { date: entryDateError(draft.date, { today, dog, stored: stored?.date }) },
   );
+
+/** What Save does to the journal. `loaded` filled the form in, and `stored` is written over. */
+export function checkInOutcome(date: Day, stored?: CheckIn, loaded?: CheckIn): string {
+  const day = formatDay(date);
+  if (stored?.date === date) return `Changes the check-in of ${day}.`;
+  if (stored) return `Moves the check-in of ${formatDay(stored.date)} to ${day}.`;
+  const adds = `Adds a check-in for ${day}.`;
+  return loaded ? `${adds} The one of ${formatDay(loaded.date)} stays as it was.` : adds;
+}

@@ -1,9 +1,9 @@
 import type { Unit } from '../../config/units';
 import type { Day } from '../dates';
-import { weightSchema, type Weight } from '../records';
-import { checkRecord, futureError, measureText, readMeasure } from './check';
+import { weightSchema, type Dog, type Weight } from '../records';
+import { checkRecord, entryDateError, measureText, readMeasure } from './check';
 
-type Context = { id: string; dogId: string; today: Day; unit: Unit; stored?: Weight };
+type Context = { id: string; dog: Dog; today: Day; unit: Unit; stored?: Weight };
 
 export const weightDraft = ({ today, unit, stored }: Context) => ({
   date: stored?.date ?? today,
@@ -12,12 +12,12 @@ export const weightDraft = ({ today, unit, stored }: Context) => ({
 
 export function checkWeight(
   draft: ReturnType<typeof weightDraft>,
-  { today, unit, stored, ...identity }: Context,
+  { id, dog, today, unit, stored }: Context,
 ) {
   const kg = readMeasure(draft.kg, unit, stored?.kg);
   return checkRecord(
     weightSchema,
-    { ...identity, ...stored, date: draft.date, kg: kg.value },
-    { date: futureError(draft.date, today, stored?.date), kg: kg.error },
+    { id, dogId: dog.id, ...stored, date: draft.date, kg: kg.value },
+    { date: entryDateError(draft.date, { today, dog, stored: stored?.date }), kg: kg.error },
   );
 }

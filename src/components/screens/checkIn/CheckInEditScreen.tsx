@@ -4,18 +4,19 @@ import { readCheckIn } from '../../../services/journal/checkIns';
 import { deleteEntry, saveEntry } from '../../../services/journal/dailyEntries';
 import { newIdentity } from '../../../services/device/identity';
 import { choicesOf } from '../../../utils/choices';
-import type { Day } from '../../../utils/dates';
-import { checkCheckIn, checkInDraft } from '../../../utils/forms/checkIn';
+import { formatDay, type Day } from '../../../utils/dates';
+import { checkCheckIn, checkInDraft, checkInOutcome } from '../../../utils/forms/checkIn';
 import type { CheckIn } from '../../../utils/records';
 import { DogHeading } from '../../shared/DogHeading';
 import { useJournal } from '../../shared/JournalProvider';
 import { LoadingScreen } from '../../ui/LoadingScreen';
 import type { DogScreenProps } from '../../shared/routes';
+import { confirm } from '../../ui/dialogs';
+import { reportFailure } from '../../ui/failures';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
 import { DateField } from '../../ui/fields/DateField';
 import { TextField } from '../../ui/fields/TextField';
-import { confirmDiscard, deletion, FormScreen } from '../../ui/FormScreen';
-import { toastFailure } from '../../ui/Toast';
+import { deletion, FormScreen } from '../../ui/FormScreen';
 import { useForm } from '../../ui/useForm';
 import { NEVER, useQuery } from '../../shared/useQuery';
 
@@ -23,48 +24,63 @@ type Props = DogScreenProps<'EditCheckIn'>;
 
 const RATING_CHOICES = ([1, 2, 3] as const).map((value) => ({ value, label: RATINGS[value] }));
 
-/**
- * The form edits the check-in of the day chosen, if there is one. On a free day it makes a new one,
- * or moves the one that was opened from a list.
- */
-function CheckInForm({
-  dog,
-  dogId,
-  stored: opened,
-  day,
-  first,
-}: Props & { day: Day; first?: CheckIn }) {
-  const { today } = useJournal();
-  const [{ id }] = useState(newIdentity);
-  const [stored, setStored] = useState(first);
-  const form = useForm(checkInDraft(day, first), (draft) =>
-    checkCheckIn(draft, { id, dogId, today, stored }),
+const ANSWERS = ['appetite', 'energy', 'stool', 'note'] as const;
+
+const confirmOpen = (date: Day) =>
+  confirm(
+    {
+      title: `${formatDay(date)} already has a check-in`,
+      message: 'Opening it discards what you chose here.',
+      cancel: 'Keep editing',
+    },
+    'Open it',
   );
 
+/**
+ * Choosing a day that has a check-in loads that one. To a free day, the ratings and note go along:
+ * as a new check-in, or by moving the one that was opened from a list.
+ */
+function CheckInForm({ dog, stored: opened, day, first }: Props & { day: Day; first?: CheckIn }) {
+  const { today } = useJournal();
+  const [{ id }] = useState(newIdentity);
+  const [loaded, setLoaded] = useState(first);
+  const writtenOver = (date: Day) =>
+    date === loaded?.date || loaded?.id === opened?.id ? loaded : undefined;
+  const form = useForm(checkInDraft(day, first), (draft) =>
+    checkCheckIn(draft, { id, dog, today, stored: writtenOver(draft.date) }),
+  );
+  const { draft, clean, checked } = form;
+  const stored = writtenOver(draft.date);
+
   async function chooseDay(date: Day) {
-    const { draft, clean } = form;
     form.update({ date });
-    try {
-      const next = (await readCheckIn(dogId, date)) ?? opened;
-      if (next?.id === stored?.id) return;
-      if (draft.note !== clean.note && !(await confirmDiscard()))
-        return form.update({ date: draft.date });
-      setStored(next);
-      form.reset(checkInDraft(date, next));
-    } catch {
-      form.update({ date: draft.date });
-      toastFailure('That day couldn’t be read. Try again.');
-    }
+    const found = await readCheckIn(dog.id, date);
+    if (!found || found.id === loaded?.id) return;
+    const answered = ANSWERS.some((name) => draft[name] !== clean[name]);
+    if (answered && !(await confirmOpen(date))) return form.update({ date: draft.date });
+    setLoaded(found);
+    form.reset(checkInDraft(date, found));
+  }
+
+  function keepDay(error: unknown) {
+    form.update({ date: draft.date });
+    reportFailure('That day couldn’t be read.', error);
   }
 
   return (
     <FormScreen
       heading={<DogHeading dog={dog} title={stored ? 'Edit check-in' : 'Check-in'} />}
       form={form}
-      save={(checkIn) => saveEntry('checkIns', checkIn)}
+      save={(checkIn) => saveEntry('checkIns', checkIn).then(() => 'Saved')}
+      outcome={checked.errors.date ? undefined : checkInOutcome(draft.date, stored, loaded)}
       confirmedAction={stored && deletion('check-in', () => deleteEntry('checkIns', stored.id))}
     >
-      <DateField label="Date" max={today} {...form.field('date')} onChange={chooseDay} />
+      <DateField
+        label="Date"
+        max={today}
+        {...form.field('date')}
+        onChange={(date) => chooseDay(date).catch(keepDay)}
+      />
       <ChoiceField label="Appetite" choices={RATING_CHOICES} {...form.field('appetite')} />
       <ChoiceField label="Energy" choices={RATING_CHOICES} {...form.field('energy')} />
       <ChoiceField label="Stool" choices={choicesOf(STOOLS)} {...form.field('stool')} />

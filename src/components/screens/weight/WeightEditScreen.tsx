@@ -10,10 +10,10 @@ import { TextField } from '../../ui/fields/TextField';
 import { deletion, FormScreen } from '../../ui/FormScreen';
 import { useForm } from '../../ui/useForm';
 
-export function WeightEditScreen({ dog, dogId, stored }: DogScreenProps<'EditWeight'>) {
+export function WeightEditScreen({ dog, stored }: DogScreenProps<'EditWeight'>) {
   const { today, settings } = useJournal();
   const [{ id }] = useState(newIdentity);
-  const context = { id, dogId, today, stored, unit: settings.weightUnit };
+  const context = { id, dog, today, stored, unit: settings.weightUnit };
   const form = useForm(weightDraft(context), (draft) => checkWeight(draft, context));
   return (
     <FormScreen

@@ -1,7 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Keyboard, Platform } from 'react-native';
 import { currentDay } from '../../../services/device/clock';
-import { formatDay, toDay, toMoment, toTime } from '../../../utils/dates';
+import { usesHour12 } from '../../../services/device/region';
+import { formatDay, formatTime, toDay, toMoment, toTime } from '../../../utils/dates';
+import { raiseTapShield } from '../TapShield';
 import type { DateInputProps } from './DateField';
 import { askWithWheel } from './askWithWheel';
 import { PickerButton } from './PickerButton';
@@ -32,7 +34,12 @@ export function DateInput(props: DateInputProps) {
       DateTimePickerAndroid.open({
         ...options,
         value: start,
-        onValueChange: (_, moment) => choose(moment),
+        is24Hour: !usesHour12(),
+        onValueChange: (_, moment) => {
+          raiseTapShield();
+          choose(moment);
+        },
+        onDismiss: raiseTapShield,
       });
     } else {
       void askWithWheel(label, start, (moment, turn) => (
@@ -47,7 +54,7 @@ export function DateInput(props: DateInputProps) {
     }
   }
 
-  const text = value && isDate ? formatDay(value) : (value ?? 'Not set');
+  const text = !value ? 'Not set' : isDate ? formatDay(value) : formatTime(value, usesHour12());
   return (
     <PickerButton {...props} text={text} icon={isDate ? 'calendar' : 'clock'} onPress={open} />
   );

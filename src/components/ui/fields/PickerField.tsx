@@ -2,6 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { Platform, View } from 'react-native';
 import { WEB_FONT } from '../../../config/theme';
 import { Icon } from '../Icon';
+import { raiseTapShield } from '../TapShield';
 import { useColors } from '../useColors';
 import type { ChoiceProps } from './ChoiceField';
 import { Field, useInputStyle } from './Field';
@@ -40,6 +41,8 @@ export function PickerField<T>(props: ChoiceProps<T>) {
       prompt={label}
       selectedValue={index}
       onValueChange={(_, position) => turn(position)}
+      // Android's list is a dialog, and this is its closing.
+      onBlur={Platform.OS === 'android' ? raiseTapShield : undefined}
       dropdownIconColor={colors.muted}
       itemStyle={{ color: colors.text }}
       style={Platform.OS !== 'ios' && [Platform.OS === 'web' && [box, SELECT], text]}

@@ -13,6 +13,8 @@ export function TextInputBox({ label, hint, error, reveal, onChange, ...input }:
     <TextInput
       aria-label={label}
       autoComplete="off"
+      // iOS brings a multiline input above the keyboard only if it doesn't scroll by itself.
+      scrollEnabled={false}
       onChangeText={onChange}
       style={[
         box,
