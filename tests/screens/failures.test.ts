@@ -1,0 +1,111 @@
+import { act, renderHook } from '@testing-library/react-native';
+import { NEVER, useQuery } from '../../src/components/shared/useQuery';
+import * as entryText from '../../src/utils/entryText';
+import { sqlite } from '../fakes/expo-sqlite';
+import { phone } from '../fakes/phone';
+import { rows } from '../support/journal';
+import {
+  button,
+  choose,
+  doesNotSee,
+  field,
+  launchWith,
+  press,
+  quickAdd,
+  sees,
+  tab,
+  type,
+} from '../support/owner';
+import { aDog, aWeight } from '../support/records';
+import { setClock } from '../support/time';
+
+const dog = aDog();
+const journal = { dogs: [dog], weights: [aWeight(dog, '2027-01-01', 10)] };
+
+function failOn(pattern) {
+  sqlite.onCall = (sql) => {
+    if (pattern?.test(sql))
+      throw new Error('Call to function has been rejected.\n→ Caused by: disk I/O error');
+  };
+}
+
+beforeEach(() => setClock('2027-01-05T10:00'));
+afterEach(() => jest.restoreAllMocks());
+
+test('a failed save names its cause, blames space only on a full disk, and keeps the form', async () => {
+  await launchWith({ dogs: [dog] });
+  await quickAdd('Weight');
+  type({ 'Weight (kg)': '9' });
+  failOn(/^INSERT/);
+  await press('Save');
+  sees('Couldn’t save. Cause: disk I/O error.');
+  phone.diskFull = true;
+  await press('Save');
+  sees('Couldn’t save. The phone is out of space. Free some, then try again.');
+  expect(field('Weight (kg)')).toHaveDisplayValue('9');
+  expect(rows('weights')).toEqual([]);
+});
+
+test('when the dogs can’t be read after a setting was saved, the screen stays, with a message', async () => {
+  await launchWith(journal);
+  await tab('Settings');
+  failOn(/FROM dogs/);
+  await choose(/lb/);
+  expect(button('Backup')).toBeOnTheScreen();
+  sees('What is shown may be out of date. Cause: disk I/O error.');
+  failOn(null);
+  await press('Retry');
+  await tab('Log');
+  sees('22.0 lb');
+});
+
+test('a list that can’t be read again keeps its rows, and is read when it is next shown', async () => {
+  await launchWith(journal);
+  await quickAdd('Weight');
+  type({ 'Weight (kg)': '9' });
+  failOn(/^\s*SELECT/);
+  await press('Save');
+  sees('10.0 kg');
+  sees(/^What is shown may be out of date/);
+  failOn(null);
+  await tab('Settings');
+  await tab('Log');
+  sees('9.0 kg');
+});
+
+test('a list that was never read says so, and doesn’t pass for empty', async () => {
+  await launchWith(journal);
+  failOn(/^\s*SELECT/);
+  await tab('Log');
+  sees(/^Cause: disk I\/O error/);
+  doesNotSee('Nothing logged yet');
+  failOn(null);
+  await press('Retry');
+  sees('10.0 kg');
+});
+
+test('a read that was superseded is dropped, even if it ends last', async () => {
+  const answer = {};
+  const reading = (name) => () => new Promise((resolve) => (answer[name] = () => resolve(name)));
+  const seen = [];
+  const { rerender } = renderHook((load) => seen.push(useQuery(load, NEVER).data), {
+    initialProps: reading('old'),
+  });
+  rerender(reading('new'));
+  await act(async () => answer.new());
+  await act(async () => answer.old());
+  expect(seen.at(-1)).toBe('new');
+  expect(seen).not.toContain('old');
+});
+
+test('a screen that can’t be drawn gives its cause and a way back', async () => {
+  await launchWith(journal);
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.spyOn(entryText, 'describeEntry').mockImplementation(() => {
+    throw new Error('No such unit');
+  });
+  await tab('Log');
+  sees('Cause: No such unit. What you had saved is still there.');
+  await press('Back to Home');
+  expect(button(/^Check in/)).toBeOnTheScreen();
+});
