@@ -6,25 +6,37 @@ const THREE_YEARLY: Repeat = { every: 3, unit: 'years' };
 const MONTHLY: Repeat = { every: 1, unit: 'months' };
 const THREE_WEEKLY: Repeat = { every: 3, unit: 'weeks' };
 
-export const CARE_TYPES = {
+type CareKind = {
+  label: string;
+  repeat: Repeat | null;
+  /** Given at home against parasites: Done can log it, and the visit summary opens with it. */
+  preventive?: true;
+};
+
+const careTypes = {
   vaccine: { label: 'Vaccine', repeat: null },
-  heartworm_dose: { label: 'Heartworm dose', repeat: MONTHLY },
+  medication: { label: 'Medication', repeat: null },
+  heartworm_dose: { label: 'Heartworm dose', repeat: MONTHLY, preventive: true },
   heartworm_test: { label: 'Heartworm test', repeat: YEARLY },
   heartworm_treatment: { label: 'Heartworm treatment', repeat: null },
-  deworming: { label: 'Deworming', repeat: { every: 3, unit: 'months' } },
+  flea_tick: { label: 'Flea and tick', repeat: MONTHLY, preventive: true },
+  deworming: { label: 'Deworming', repeat: { every: 3, unit: 'months' }, preventive: true },
   grooming: { label: 'Grooming', repeat: null },
   dental: { label: 'Dental', repeat: YEARLY },
-  medication: { label: 'Medication', repeat: null },
   checkup: { label: 'Check-up', repeat: YEARLY },
-} as const;
-export type CareType = keyof typeof CARE_TYPES;
+  vet_visit: { label: 'Vet visit', repeat: null },
+} satisfies Record<string, CareKind>;
+export type CareType = keyof typeof careTypes;
+export const CARE_TYPES: Record<CareType, CareKind> = careTypes;
 
+/** As the picker lists them, with the names that papers use. */
 export const VACCINES = {
   rabies: 'Rabies',
-  dhpp: 'DHPP',
-  bordetella: 'Bordetella',
+  dhpp: 'DHPP (DHP, DAPP, DA2PP, C3)',
+  bordetella: 'Bordetella (kennel cough)',
   leptospirosis: 'Leptospirosis',
   lyme: 'Lyme',
+  influenza: 'Influenza',
   other: 'Other',
 } as const;
 export type Vaccine = keyof typeof VACCINES;
@@ -39,19 +51,50 @@ export const SUBTYPES = {
   bordetella: { vaccine: 'bordetella', label: 'Bordetella', repeat: { every: 6, unit: 'months' } },
   leptospirosis: { vaccine: 'leptospirosis', label: 'Leptospirosis', repeat: YEARLY },
   lyme: { vaccine: 'lyme', label: 'Lyme', repeat: YEARLY },
+  influenza: { vaccine: 'influenza', label: 'Influenza', repeat: YEARLY },
   other: { vaccine: 'other', label: 'Other vaccine', repeat: null },
 } as const;
 export type Subtype = keyof typeof SUBTYPES;
 
 export const ADULT_AGE: Repeat = { every: 12, unit: 'months' };
 
-type PuppyRule = { care: Vaccine | CareType; under: Repeat; repeat: Repeat; firstDoseOnly?: true };
+export type CourseRule = {
+  care: Vaccine | CareType;
+  under: Repeat;
+  repeat: Repeat;
+  /** For the first dose ever: any with none before it under that age, and one that the owner says is. */
+  firstDoseOnly?: true;
+  /** Not a course that can be ended early, but the longest that a dose at that age counts for. */
+  isLimit?: true;
+};
 
 /** The first rule that fits wins over the adult interval. */
-export const PUPPY_RULES: readonly PuppyRule[] = [
+export const COURSE_RULES: readonly CourseRule[] = [
   { care: 'dhpp', under: { every: 16, unit: 'weeks' }, repeat: THREE_WEEKLY },
   { care: 'leptospirosis', under: ADULT_AGE, repeat: THREE_WEEKLY, firstDoseOnly: true },
   { care: 'lyme', under: ADULT_AGE, repeat: THREE_WEEKLY, firstDoseOnly: true },
+  { care: 'influenza', under: ADULT_AGE, repeat: THREE_WEEKLY, firstDoseOnly: true },
+  { care: 'rabies', under: ADULT_AGE, repeat: YEARLY, isLimit: true },
   { care: 'deworming', under: { every: 12, unit: 'weeks' }, repeat: { every: 2, unit: 'weeks' } },
   { care: 'deworming', under: { every: 6, unit: 'months' }, repeat: MONTHLY },
 ];
+
+/** How a medication is given. */
+export const RHYTHMS = {
+  once: 'Once',
+  daily: 'Every day',
+  interval: 'Every…',
+  asNeeded: 'As needed',
+} as const;
+export type Rhythm = keyof typeof RHYTHMS;
+
+/** The times of day that the form starts from, for one to four doses a day. */
+export const USUAL_TIMES = [
+  ['08:00'],
+  ['08:00', '20:00'],
+  ['07:00', '15:00', '23:00'],
+  ['07:00', '12:00', '17:00', '22:00'],
+] as const;
+
+/** Until this time of night, a dose can still be the evening's. */
+export const NIGHT_ENDS = '04:00';

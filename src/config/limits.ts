@@ -5,6 +5,7 @@ export const LIMITS = {
   notes: 1000,
   years: { min: 1900, max: 2999 },
   repeatEvery: { min: 1, max: 999 },
+  doseTimes: 4,
   kg: { min: 0.5, max: 120 },
   km: { min: 0, max: 50 },
   minutes: { min: 1, max: 600 },
@@ -34,6 +35,17 @@ export const NOTIFICATIONS = { planned: 60, systemCap: 64 } as const;
 
 /** With less free space than this, a failure is put down to the disk. */
 export const FULL_DISK_BYTES = 10_000_000;
+/** Android puts an app to sleep after about 90 days unopened. */
+export const SLEEP_WARNING_DAYS = 75;
+
+/** A flight over the date line can put a true dose this many days ahead. Any further is a mistake. */
+export const DAYS_AHEAD = 2;
+
+/** After a missed time, Done waits until the next is this near, so that a late tap can't answer it. */
+export const EARLY_DOSE_MINUTES = 60;
+
+/** How many of the names or clinics used before a form offers. */
+export const SUGGESTIONS = 4;
 
 export const COMMON_WALK_MINUTES = [15, 30, 45, 60] as const;
 

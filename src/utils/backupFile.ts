@@ -8,22 +8,32 @@ import {
   dogSchema,
   instantSchema,
   photoSchema,
+  planSchema,
   settingsSchema,
   walkSchema,
   weightSchema,
   type Dog,
   type Entries,
   type EntryKind,
+  type Plan,
   type Settings,
 } from './records';
 import { Refusal } from './refusal';
 import { formatCount } from './text';
+import {
+  careSchemaV1,
+  dogSchemaV1,
+  settingsSchemaV1,
+  upgradeCare,
+  type CareRecordV1,
+} from './version1';
 
-export const BACKUP_HEADER = { format: 'dog-journal-backup', schemaVersion: 1 } as const;
+export const BACKUP_HEADER = { format: 'dog-journal-backup', schemaVersion: 2 } as const;
 
 export type Backup = { [K in EntryKind]: Entries[K][] } & {
   exportedAt: string;
   dogs: (Dog & { photoBase64: string | null })[];
+  plans: Plan[];
   settings: Settings;
 };
 
@@ -36,6 +46,12 @@ const LISTS = {
   walks: { noun: 'Walk', schema: walkSchema },
 };
 
+const LISTS_V1 = {
+  ...LISTS,
+  dogs: { noun: 'Dog', schema: z.extend(dogSchemaV1, { photoBase64: photoSchema }) },
+  careRecords: { noun: 'Care record', schema: careSchemaV1 },
+};
+
 const list = z.custom<unknown[]>(Array.isArray);
 const outline = z.object({
   exportedAt: instantSchema,
@@ -46,6 +62,9 @@ const outline = z.object({
   checkIns: list,
   walks: list,
 });
+
+const outlineV1 = z.extend(outline, { settings: settingsSchemaV1 });
+const outlineV2 = z.extend(outline, { plans: z.array(planSchema) });
 
 const FIELD_NAMES: Partial<Record<PropertyKey, string>> = {
   kg: 'weight',
@@ -99,6 +118,8 @@ function parseOutline(text: string) {
   }
   if (file?.format !== BACKUP_HEADER.format)
     throw new Refusal('It is not a Dog Health Journal backup.');
+  if (file.schemaVersion === 1)
+    return outlineV1.safeParse(file).data ?? refuse('Backup', outlineV1, file);
   if (file.schemaVersion !== BACKUP_HEADER.schemaVersion) {
     throw new Refusal(
       typeof file.schemaVersion === 'number' && file.schemaVersion > BACKUP_HEADER.schemaVersion
@@ -106,7 +127,7 @@ function parseOutline(text: string) {
         : 'Its version number is missing or damaged.',
     );
   }
-  return outline.safeParse(file).data ?? refuse('Backup', outline, file);
+  return outlineV2.safeParse(file).data ?? refuse('Backup', outlineV2, file);
 }
 
 /**
@@ -120,7 +141,7 @@ export function* readBackup(text: string): Generator<number, Backup> {
   const checkInDays = new Map<string, Set<string>>(); // by dog
 
   for (const name of keysOf(LISTS)) {
-    const { noun, schema } = LISTS[name];
+    const { noun, schema } = ('plans' in file ? LISTS : LISTS_V1)[name];
     const records = file[name];
     for (let index = 0; index < records.length; index++) {
       const place = () => `${noun} ${formatCount(index + 1)}`;
@@ -147,5 +168,12 @@ export function* readBackup(text: string): Generator<number, Backup> {
       if (ids.size % BATCH_SIZE === 0) yield ids.size / total;
     }
   }
-  return file as Backup;
+  if ('plans' in file) return file as Backup;
+  const old = file as unknown as Omit<Backup, 'careRecords'> & { careRecords: CareRecordV1[] };
+  return {
+    ...old,
+    ...upgradeCare(old.dogs, old.careRecords),
+    dogs: old.dogs.map((dog) => ({ ...dog, allergies: null, contacts: null, archivedOn: null })),
+    settings: { ...old.settings, missedCare: 'once' },
+  };
 }

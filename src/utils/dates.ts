@@ -8,11 +8,19 @@ export type Day = string;
 /** Both ends are included. */
 export type DayRange = { from: Day; to: Day };
 
+/** A day and its HH:MM, as a clock on the wall shows them. */
+export type WallTime = { day: Day; time: string };
+
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 export const toDay = (moment: Date): Day => formatISO(moment, { representation: 'date' });
 
 export const toTime = (moment: Date) => formatISO(moment, { representation: 'time' }).slice(0, 5);
+
+export const toWallTime = (moment: Date): WallTime => ({
+  day: toDay(moment),
+  time: toTime(moment),
+});
 
 /** The local moment at HH:MM on a day. Noon is clear of every change to and from summer time. */
 export function toMoment(day: Day, time = '12:00'): Date {
@@ -28,6 +36,13 @@ export const addDays = (day: Day, every: number) => addInterval(day, { every, un
 
 export const daysBetween = (from: Day, to: Day) =>
   differenceInCalendarDays(toMoment(to), toMoment(from));
+
+/** The whole months from one day to a later one. */
+export function monthsBetween(from: Day, to: Day): number {
+  const monthOf = (day: Day) => +day.slice(0, 4) * 12 + +day.slice(5, 7);
+  const begun = monthOf(to) - monthOf(from);
+  return addInterval(from, { every: begun, unit: 'months' }) > to ? begun - 1 : begun;
+}
 
 export const formatMonth = (day: Day) => `${MONTHS[+day.slice(5, 7) - 1]} ${day.slice(0, 4)}`;
 

@@ -1,16 +1,17 @@
 import * as z from 'zod/mini';
-import { CARE_TYPES, REPEAT_UNITS, SUBTYPES } from '../config/care';
-import { LEAD_DAYS, SEXES, STOOLS } from '../config/choices';
+import { CARE_TYPES, REPEAT_UNITS, RHYTHMS, SUBTYPES } from '../config/care';
+import { LEAD_DAYS, MISSED_CARE, SEXES, STOOLS } from '../config/choices';
 import { LIMITS } from '../config/limits';
 import { DISTANCE_UNITS, WEIGHT_UNITS } from '../config/units';
 import { keysOf } from './choices';
-import { needsName } from './series';
+import { needsName, type CareKind } from './series';
 import { plural } from './text';
 
 // The one statement of what a record may hold. Forms, saves and the backup reader all check against it.
 
 /** A missing value reads as null. */
-const optional = <T extends z.ZodMiniType>(schema: T) => z._default(z.nullable(schema), null);
+export const optional = <T extends z.ZodMiniType>(schema: T) =>
+  z._default(z.nullable(schema), null);
 
 // SQLite would cut text short at a NUL, and alter half of a surrogate pair.
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
@@ -84,6 +85,10 @@ export const dogSchema = z.object({
   birthDate: optional(daySchema),
   neutered: z.boolean(),
   microchip: optional(microchip),
+  allergies: optional(text(LIMITS.notes)),
+  contacts: optional(text(LIMITS.notes)),
+  /** The day on which an archived dog's age stops. */
+  archivedOn: optional(daySchema),
   createdAt: instantSchema,
 });
 
@@ -92,36 +97,89 @@ export const repeatSchema = z.object({
   unit: z.enum(REPEAT_UNITS),
 });
 
-export const careSchema = z
+const timeSchema = z.string().check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Must be a time of day.'));
+
+/** What tells one series from another: a record and its plan both have it. */
+const series = {
+  dogId: id,
+  type: z.enum(keysOf(CARE_TYPES)),
+  subtype: optional(z.enum(keysOf(SUBTYPES))),
+  product: optional(text(LIMITS.line)),
+};
+
+const seriesChecks = [
+  z.refine<CareKind>((care) => (care.type === 'vaccine') === (care.subtype !== null), {
+    path: ['subtype'],
+    error: 'A vaccine needs one, and other care has none.',
+  }),
+  z.refine<CareKind>((care) => !needsName(care) || Boolean(care.product?.trim()), {
+    path: ['product'],
+    error: 'A name is needed.',
+  }),
+];
+
+export const careChecks = [
+  ...seriesChecks,
+  z.refine<{ dateGiven: string; nextDue: string | null }>(
+    (care) => care.nextDue === null || care.nextDue > care.dateGiven,
+    { path: ['nextDue'], error: 'Must be after the date given.' },
+  ),
+];
+
+/** What was given. */
+export const careFields = z.object({
+  id,
+  ...series,
+  dateGiven: daySchema,
+  timeGiven: optional(timeSchema),
+  dose: optional(text(LIMITS.line)),
+  lot: optional(text(LIMITS.line)),
+  clinic: optional(text(LIMITS.line)),
+  notes: z._default(text(LIMITS.notes), ''),
+  /** The owner's word on whether a starting course goes on after this dose. Null goes by the rules. */
+  inCourse: optional(z.boolean()),
+  nextDue: optional(anyDay),
+  nextDueOverridden: z.boolean(),
+  createdAt: instantSchema,
+});
+
+export const careSchema = careFields.check(...careChecks);
+
+/** What happens next. Each series has exactly one. */
+export const planSchema = z
   .object({
-    id,
-    dogId: id,
-    type: z.enum(keysOf(CARE_TYPES)),
-    subtype: optional(z.enum(keysOf(SUBTYPES))),
-    dateGiven: daySchema,
-    product: optional(text(LIMITS.line)),
-    dose: optional(text(LIMITS.line)),
-    lot: optional(text(LIMITS.line)),
-    clinic: optional(text(LIMITS.line)),
-    notes: z._default(text(LIMITS.notes), ''),
+    ...series,
+    /** The owner's interval. */
     repeat: optional(repeatSchema),
-    repeatOverridden: z._default(z.boolean(), false),
-    nextDue: optional(anyDay),
-    nextDueOverridden: z.boolean(),
-    createdAt: instantSchema,
+    /** The date that Change date or Skip gave the reminder, and the day when it did. */
+    movedTo: optional(anyDay),
+    movedOn: optional(daySchema),
+    stopped: z.boolean(),
+    // The rest are a medication's. A null `rhythm` or `finished` is one that the owner has not said.
+    rhythm: optional(z.enum(keysOf(RHYTHMS))),
+    times: z.array(timeSchema).check(
+      z.maxLength(LIMITS.doseTimes, `Must be ${LIMITS.doseTimes} or fewer.`),
+      z.refine(
+        (times) => times.every((time, index) => time > (times[index - 1] ?? '')),
+        'Must all differ, earliest first.',
+      ),
+    ),
+    lastDay: optional(daySchema),
+    finished: z.nullable(z.boolean()),
   })
   .check(
-    z.refine((care) => (care.type === 'vaccine') === (care.subtype !== null), {
-      path: ['subtype'],
-      error: 'A vaccine needs one, and other care has none.',
+    ...seriesChecks,
+    z.refine((plan) => (plan.rhythm === 'daily') === plan.times.length > 0, {
+      path: ['times'],
+      error: 'A medication given every day needs them, and other care has none.',
     }),
-    z.refine((care) => !needsName(care) || Boolean(care.product?.trim()), {
-      path: ['product'],
-      error: 'A name is needed.',
+    z.refine((plan) => plan.rhythm === null || (plan.rhythm === 'interval') === !!plan.repeat, {
+      path: ['repeat'],
+      error: 'Must fit how the medication is given.',
     }),
-    z.refine((care) => care.nextDue === null || care.nextDue > care.dateGiven, {
-      path: ['nextDue'],
-      error: 'Must be after the date given.',
+    z.refine((plan) => plan.type === 'medication' || !(plan.rhythm || plan.lastDay), {
+      path: ['rhythm'],
+      error: 'Is only for a medication.',
     }),
   );
 
@@ -158,10 +216,12 @@ export const settingsSchema = z.object({
   distanceUnit: z.enum(DISTANCE_UNITS),
   leadDays: z.literal(LEAD_DAYS),
   reminderHour: wholeBetween({ min: 0, max: 23 }),
+  missedCare: z.enum(keysOf(MISSED_CARE)),
 });
 
 export type Dog = z.output<typeof dogSchema>;
 export type CareRecord = z.output<typeof careSchema>;
+export type Plan = z.output<typeof planSchema>;
 export type Weight = z.output<typeof weightSchema>;
 export type CheckIn = z.output<typeof checkInSchema>;
 export type Walk = z.output<typeof walkSchema>;

@@ -1,29 +1,59 @@
-import { CARE_TYPES, PUPPY_RULES, SUBTYPES, type Repeat } from '../config/care';
+import { CARE_TYPES, COURSE_RULES, SUBTYPES, type Repeat } from '../config/care';
 import { addInterval, type Day } from './dates';
-import type { CareRecord } from './records';
+import type { CareRecord, Plan } from './records';
 
-/** What a default interval depends on, apart from the record itself. */
-type Background = { birthDate: Day | null; firstDose: Day | null };
+/** What an interval depends on, apart from the record and its plan. `firstDay` is the series' first. */
+export type Background = { birthDate: Day | null; firstDay: Day | null };
 
-export function defaultRepeat(
-  { type, subtype, dateGiven }: Pick<CareRecord, 'type' | 'subtype' | 'dateGiven'>,
-  { birthDate, firstDose }: Background,
-): Repeat | null {
-  const care = subtype ? SUBTYPES[subtype].vaccine : type;
-  const isFirstDose = firstDose === null || dateGiven <= firstDose;
-  const puppyRule = PUPPY_RULES.find(
-    (rule) =>
-      rule.care === care &&
-      birthDate !== null &&
-      (isFirstDose || !rule.firstDoseOnly) &&
-      dateGiven < addInterval(birthDate, rule.under),
+type Dose = Pick<CareRecord, 'type' | 'subtype' | 'dateGiven' | 'inCourse'>;
+type Kind = Pick<Dose, 'type' | 'subtype'>;
+
+/** `limit` is a puppy's rabies. A course that the owner times is still a `course`. */
+export type Interval = { repeat: Repeat | null; basis: 'adult' | 'course' | 'limit' | 'owner' };
+
+export const rulesOf = ({ type, subtype }: Kind) =>
+  COURSE_RULES.filter(({ care }) => care === (subtype ? SUBTYPES[subtype].vaccine : type));
+
+export const isUnder = (age: Repeat, day: Day, birthDate: Day | null) =>
+  birthDate !== null && day < addInterval(birthDate, age);
+
+export const isCourseInterval = ({ type }: Kind, repeat: Repeat | null) =>
+  type === 'vaccine' && (repeat?.unit === 'days' || repeat?.unit === 'weeks');
+
+export function suggestedInterval(dose: Dose, { birthDate, firstDay }: Background): Interval {
+  const { type, subtype, dateGiven, inCourse } = dose;
+  const rule = rulesOf(dose).find(({ under, firstDoseOnly, isLimit }) => {
+    const isYoung = isUnder(under, dateGiven, birthDate);
+    if (isLimit) return isYoung;
+    if (firstDoseOnly) return dateGiven <= (firstDay ?? dateGiven) && (inCourse ?? isYoung);
+    return isYoung && inCourse !== false;
+  });
+  if (rule) return { repeat: rule.repeat, basis: rule.isLimit ? 'limit' : 'course' };
+  return { repeat: (subtype ? SUBTYPES[subtype] : CARE_TYPES[type]).repeat, basis: 'adult' };
+}
+
+/** The interval that follows a dose: the owner's, unless it belongs to a course that has ended. */
+export function intervalAfter(
+  dose: Dose,
+  { repeat }: Pick<Plan, 'repeat'>,
+  background: Background,
+): Interval {
+  if (repeat && !isCourseInterval(dose, repeat)) return { repeat, basis: 'owner' };
+  const suggested = suggestedInterval(dose, background);
+  if (!repeat) return suggested;
+  // Where no rule can tell when the course ends, it runs until the owner marks its last dose.
+  const rulesEndIt = rulesOf(dose).some(
+    ({ isLimit, firstDoseOnly }) => !isLimit && (firstDoseOnly || background.birthDate !== null),
   );
-  return (puppyRule ?? (subtype ? SUBTYPES[subtype] : CARE_TYPES[type])).repeat;
+  const goesOn = dose.inCourse ?? (suggested.basis === 'course' || !rulesEndIt);
+  return goesOn ? { repeat, basis: 'course' } : suggested;
 }
 
-/** Works out the interval and the next-due date, except where the owner has set them. */
-export function schedule(record: CareRecord, background: Background): CareRecord {
-  const repeat = record.repeatOverridden ? record.repeat : defaultRepeat(record, background);
-  if (record.nextDueOverridden) return { ...record, repeat };
-  return { ...record, repeat, nextDue: repeat && addInterval(record.dateGiven, repeat) };
+export function dueAfter(dose: Dose, plan: Pick<Plan, 'repeat'>, background: Background) {
+  const { repeat } = intervalAfter(dose, plan, background);
+  return repeat && addInterval(dose.dateGiven, repeat);
 }
+
+/** Works out a record's next-due date, unless the owner has set or cleared it. */
+export const schedule = (record: CareRecord, plan: Pick<Plan, 'repeat'>, background: Background) =>
+  record.nextDueOverridden ? record : { ...record, nextDue: dueAfter(record, plan, background) };

@@ -1,27 +1,35 @@
 import { CARE_TYPES, SUBTYPES, type CareType, type Subtype } from '../config/care';
-import { tidy } from './text';
 
 /** What tells one series of a dog from another. */
-type Given = { type: CareType; subtype: Subtype | null; product: string | null };
+export type CareKind = { type: CareType; subtype: Subtype | null; product: string | null };
 
-export const needsName = ({ type, subtype }: Given) => type === 'medication' || subtype === 'other';
+export const needsName = ({ type, subtype }: CareKind) =>
+  type === 'medication' || subtype === 'other';
 
-/** Stored with each care record, so a change to its form needs a migration. */
-export function seriesKey(given: Given): string {
-  const kind = given.subtype ? `vaccine:${SUBTYPES[given.subtype].vaccine}` : given.type;
-  if (!needsName(given)) return kind;
-  return `${kind}:${tidy(given.product ?? '')
+/** A name without what people type differently: letter case, spaces, and the shape of apostrophes and dashes. */
+export const foldName = (name: string) =>
+  name
+    .replace(/\s/g, '')
     .normalize('NFC')
-    .toLowerCase()}`;
-}
+    .toLowerCase()
+    .replace(/[`\u00b4\u02bc\u2018\u2019\u201b\u2032]/g, "'")
+    .replace(/[\u2010-\u2015\u2212]/g, '-');
 
-export function careTitle(given: Given): string {
-  if (needsName(given) && given.product) return given.product;
-  return given.subtype ? SUBTYPES[given.subtype].label : CARE_TYPES[given.type].label;
+/** The type of care or the vaccine, whatever its name or duration. */
+export const kindKey = ({ type, subtype }: Omit<CareKind, 'product'>) =>
+  subtype ? `vaccine:${SUBTYPES[subtype].vaccine}` : type;
+
+/** Stored with each care record and plan, so a change to its form needs a migration. */
+export const seriesKey = (care: CareKind) =>
+  needsName(care) ? `${kindKey(care)}:${foldName(care.product ?? '')}` : kindKey(care);
+
+export function careTitle(care: CareKind): string {
+  if (needsName(care) && care.product) return care.product;
+  return care.subtype ? SUBTYPES[care.subtype].label : CARE_TYPES[care.type].label;
 }
 
 /** The product, unless it already serves as the title. */
-export const productOf = (given: Given) => (needsName(given) ? null : given.product);
+export const productOf = (care: CareKind) => (needsName(care) ? null : care.product);
 
 /** The type of care, where the title is a name that does not tell it. */
-export const kindOf = (given: Given) => (needsName(given) ? CARE_TYPES[given.type].label : null);
+export const kindOf = (care: CareKind) => (needsName(care) ? CARE_TYPES[care.type].label : null);

@@ -19,3 +19,7 @@ export function formatMinutes(minutes: number): string {
   if (hours === 0) return `${minutes} min`;
   return minutes % 60 ? `${formatCount(hours)} h ${minutes % 60} min` : `${formatCount(hours)} h`;
 }
+
+/** "A, B and C". */
+export const listed = (items: string[]) =>
+  items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join();

@@ -43,12 +43,15 @@ export const rows = (table) => inDatabase((db) => db.prepare(`SELECT * FROM ${ta
 
 export const dump = () =>
   JSON.stringify(
-    ['settings', 'dogs', 'photos', 'careRecords', 'weights', 'checkIns', 'walks'].map(rows),
+    ['settings', 'dogs', 'photos', 'plans', 'careRecords', 'weights', 'checkIns', 'walks'].map(
+      rows,
+    ),
   );
 
-/** Each pending notification as [title, body, instant], nearest first. */
+/** Each pending notification about a dog as [title, body, instant], nearest first. */
 export const pending = () =>
   [...phone.pending.values()]
+    .filter(({ content }) => content.data.dogId)
     .sort((a, b) => a.at - b.at)
     .map(({ content, at }) => [content.title, content.body, at.toISOString()]);
 

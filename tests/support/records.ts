@@ -1,7 +1,15 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
+import { blankPlan, laterDose } from '../../src/utils/plans';
 import { schedule } from '../../src/utils/schedule';
+import { seriesKey } from '../../src/utils/series';
 
-export const SETTINGS = { weightUnit: 'kg', distanceUnit: 'km', leadDays: 3, reminderHour: 9 };
+export const SETTINGS = {
+  weightUnit: 'kg',
+  distanceUnit: 'km',
+  leadDays: 3,
+  reminderHour: 9,
+  missedCare: 'once',
+};
 
 export const aDog = (fields = {}) => ({
   id: randomUUID(),
@@ -11,32 +19,62 @@ export const aDog = (fields = {}) => ({
   birthDate: null,
   neutered: false,
   microchip: null,
+  allergies: null,
+  contacts: null,
+  archivedOn: null,
   createdAt: '2020-01-01T00:00:00.000Z',
   ...fields,
 });
 
-/** `what` is a care type or a vaccine's subtype. A `repeat` or `nextDue` given here is the owner's own. */
-export function aCare(dog, what, dateGiven, fields = {}) {
-  const isVaccine = /^(rabies|dhpp|bordetella|leptospirosis|lyme|other)/.test(what);
+const plansById = new Map();
+
+/** A plan for the series of `record`. A medication's is current, and given as its interval or times say. */
+export function aPlan(record, fields = {}) {
+  const rhythm = fields.times ? 'daily' : fields.repeat ? 'interval' : null;
+  const medication = record.type === 'medication' &&
+    (rhythm || fields.rhythm) && { rhythm, finished: false };
+  return { ...blankPlan(record), ...medication, ...fields };
+}
+
+/**
+ * `what` is a care type or a vaccine's subtype. A `nextDue` given here is the owner's own. A `repeat`,
+ * and the fields under `plan`, go to the series' plan if this is its latest record.
+ */
+export function aCare(dog, what, dateGiven, { repeat = null, plan = {}, ...fields } = {}) {
+  const isVaccine = /^(rabies|dhpp|bordetella|leptospirosis|lyme|influenza|other)/.test(what);
   const record = {
     id: randomUUID(),
     dogId: dog.id,
     type: isVaccine ? 'vaccine' : what,
     subtype: isVaccine ? what : null,
     dateGiven,
+    timeGiven: null,
     product: null,
     dose: null,
     lot: null,
     clinic: null,
     notes: '',
-    repeat: null,
-    repeatOverridden: 'repeat' in fields,
+    inCourse: null,
     nextDue: null,
     nextDueOverridden: 'nextDue' in fields,
     createdAt: '2020-01-01T00:00:00.000Z',
     ...fields,
   };
-  return schedule(record, { birthDate: dog.birthDate, firstDose: null });
+  plansById.set(record.id, aPlan(record, { repeat, stopped: fields.nextDue === null, ...plan }));
+  return schedule(record, { repeat }, { birthDate: dog.birthDate, firstDay: null });
+}
+
+/** The plan that a record was made with. */
+export const planOf = (record) => plansById.get(record.id) ?? aPlan(record);
+
+/** One plan for each series of `records`: that in `plans`, or else its latest record's. */
+export function plansFor(records, plans = []) {
+  const idOf = (care) => `${care.dogId} ${seriesKey(care)}`;
+  const latest = new Map();
+  for (const record of records)
+    latest.set(idOf(record), laterDose(latest.get(idOf(record)) ?? record, record));
+  const given = new Map(plans.map((plan) => [idOf(plan), plan]));
+  return [...latest].map(([id, record]) => given.get(id) ?? planOf(record));
 }
 
 export const every = (count, unit) => ({ every: count, unit });
@@ -51,17 +89,24 @@ export const aCheckIn = (dog, date, fields = {}) =>
 export const aWalk = (dog, startedAt, fields = {}) =>
   anEntry(dog, { startedAt, durationMin: 30, distanceKm: null, notes: null, ...fields });
 
-export const aBackup = ({ dogs = [], settings = {}, ...lists } = {}) => ({
+export const aBackup = ({ dogs = [], settings = {}, plans, ...lists } = {}) => ({
   format: 'dog-journal-backup',
-  schemaVersion: 1,
+  schemaVersion: 2,
   exportedAt: '2026-12-20T12:00:00.000Z',
-  dogs: dogs.map((dog) => ({ photoBase64: null, ...dog })),
+  dogs: dogs.map((dog) => ({
+    photoBase64: null,
+    ...dog,
+    photoSha256: dog.photoBase64
+      ? createHash('sha256').update(dog.photoBase64).digest('hex')
+      : null,
+  })),
   careRecords: [],
   weights: [],
   checkIns: [],
   walks: [],
   settings: { ...SETTINGS, ...settings },
   ...lists,
+  plans: plansFor(lists.careRecords ?? [], plans),
 });
 
 /** A backup without the moment it was made. */

@@ -87,5 +87,5 @@ export function seededJournal({ dogs, years }, today, { seed = 1, photo = null }
       }
     });
   }
-  return journal;
+  return aBackup({ ...journal, plans: [] });
 }

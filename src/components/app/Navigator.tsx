@@ -9,6 +9,8 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { CareEditScreen } from '../screens/care/CareEditScreen';
+import { ChangeDateScreen } from '../screens/care/ChangeDateScreen';
+import { RenameSeriesScreen } from '../screens/care/RenameSeriesScreen';
 import { CheckInEditScreen } from '../screens/checkIn/CheckInEditScreen';
 import { DogDetailScreen } from '../screens/dogs/DogDetailScreen';
 import { DogEditScreen } from '../screens/dogs/DogEditScreen';
@@ -36,6 +38,8 @@ const EditDog = withDog<Routes['EditDog']>(DogEditScreen);
 const DogDetail = withDog<Routes['DogDetail']>(DogDetailScreen);
 const Export = withDog<Routes['Export']>(ExportScreen);
 const EditCare = withDog<Routes['EditCare']>(CareEditScreen);
+const ChangeDate = withDog<Routes['ChangeDate']>(ChangeDateScreen);
+const RenameSeries = withDog<Routes['RenameSeries']>(RenameSeriesScreen);
 const EditWeight = withDog<Routes['EditWeight']>(WeightEditScreen);
 const EditCheckIn = withDog<Routes['EditCheckIn']>(CheckInEditScreen);
 const EditWalk = ({ route: { params } }: { route: { params: Routes['EditWalk'] } }) => (
@@ -97,6 +101,8 @@ export function Navigator({ startOnAddDog }: { startOnAddDog: boolean }) {
         <Stack.Screen name="DogDetail" component={DogDetail} />
         <Stack.Screen name="Export" component={Export} />
         <Stack.Screen name="EditCare" component={EditCare} />
+        <Stack.Screen name="ChangeDate" component={ChangeDate} />
+        <Stack.Screen name="RenameSeries" component={RenameSeries} />
         <Stack.Screen name="EditWeight" component={EditWeight} />
         <Stack.Screen name="EditCheckIn" component={EditCheckIn} />
         <Stack.Screen name="EditWalk" component={EditWalk} />

@@ -4,16 +4,12 @@ import { onNotificationTap } from '../../services/device/notifications';
 import { keepRemindersInSync } from '../../services/journal/reminders';
 import { useJournal } from '../shared/JournalProvider';
 import type { Routes } from '../shared/routes';
-import { toastFailure } from '../ui/Toast';
-
-const reportFailure = () =>
-  toastFailure('Reminders couldn’t be updated. Home still shows what is due.');
 
 /** Keeps notifications planned and, once there is a navigator, opens Home for a tapped one's dog. */
 export function useReminders(navigation: NavigationContainerRef<Routes> | null) {
   const { select } = useJournal();
 
-  useEffect(() => keepRemindersInSync(reportFailure), []);
+  useEffect(() => keepRemindersInSync(), []);
 
   useEffect(() => {
     if (!navigation) return;

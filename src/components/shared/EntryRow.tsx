@@ -21,13 +21,13 @@ const styles = StyleSheet.create({
 
 export const EntryRow = memo(function EntryRow({ entry, startsDay, showDog }: Props) {
   const navigation = useNavigation();
-  const { dogs, settings, today } = useJournal();
+  const { dogs, settings, today, hour12 } = useJournal();
   const dog = dogs.find(({ id }) => id === entry.record.dogId);
   if (!dog) return null;
 
   const day = entryDay(entry);
   const named = showDog && dogs.length > 1;
-  const { title, detail, due, note } = describeEntry(entry, dog, settings);
+  const { title, detail, due, note } = describeEntry(entry, dog, settings, hour12);
   const heading = dotted(title, named && dog.name);
   return (
     <View style={styles.entry}>

@@ -1,10 +1,14 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { readSyncFailure, syncReminders } from '../../services/journal/reminders';
 import { Block } from '../ui/Block';
 import { Button } from '../ui/Button';
+import { explain } from '../ui/failures';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { usePermission } from './usePermission';
+import { useScreenQuery } from './useQuery';
 
 const REASONS = {
   unasked: 'Allow notifications to hear when care is due.',
@@ -12,22 +16,47 @@ const REASONS = {
   unavailable: 'This browser preview can’t send them.',
 };
 
-/** Shows nothing while reminders are on. */
+const CHANGES = ['reminders'] as const;
+
+const Banner = ({
+  title,
+  reason,
+  children,
+}: {
+  title: string;
+  reason: string;
+  children: ReactNode;
+}) => (
+  <Block>
+    <View style={layout.row}>
+      <Icon name="bell" color="caution" />
+      <View style={layout.fill}>
+        <Text type="strong">{title}</Text>
+        <Text type="detail" color="muted">
+          {reason}
+        </Text>
+      </View>
+      {children}
+    </View>
+  </Block>
+);
+
+/** Shows nothing while reminders are on and all of them are set. */
 export function RemindersBanner() {
   const { permission, turnOn } = usePermission();
-  if (!permission || permission === 'granted') return null;
-  return (
-    <Block>
-      <View style={layout.row}>
-        <Icon name="bell" color="caution" />
-        <View style={layout.fill}>
-          <Text type="strong">Reminders off</Text>
-          <Text type="detail" color="muted">
-            {REASONS[permission]}
-          </Text>
-        </View>
+  const failure = useScreenQuery(readSyncFailure, CHANGES).data;
+  if (permission && permission !== 'granted') {
+    return (
+      <Banner title="Reminders off" reason={REASONS[permission]}>
         {permission !== 'unavailable' && <Button kind="plain" label="Turn on" onPress={turnOn} />}
-      </View>
-    </Block>
+      </Banner>
+    );
+  }
+  return (
+    failure && (
+      <Banner title="Reminders couldn’t be set" reason={explain(failure.error)}>
+        <Button kind="plain" label="Retry" onPress={syncReminders} />
+      </Banner>
+    )
   );
 }

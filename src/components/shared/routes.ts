@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { CareType } from '../../config/care';
+import type { Series } from '../../utils/plans';
 import type { CareRecord, Dog, Entries, EntryKind } from '../../utils/records';
 
 export type TabRoutes = Record<'Home' | 'Log' | 'Dogs' | 'Settings', undefined>;
@@ -25,8 +26,10 @@ export type Routes = Omit<EntryRoutes, 'EditWalk'> & {
   EditDog: { dogId: string };
   DogDetail: { dogId: string };
   Export: { dogId: string };
-  /** `last` asks for the next dose of that record's series. */
-  EditCare: { last?: CareRecord; type?: CareType };
+  /** `last` asks for the next dose of that record's series, and `after` for more care of its visit. */
+  EditCare: { last?: CareRecord; after?: CareRecord; type?: CareType };
+  ChangeDate: { dogId: string; series: Series };
+  RenameSeries: { dogId: string; series: Series };
 };
 
 /** What a screen about one dog is given: its route's parameters, and the dog. */

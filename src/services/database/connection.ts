@@ -26,11 +26,14 @@ async function migrate(db: SQLiteDatabase): Promise<void> {
   }
   await db.execAsync(PRAGMAS);
   if (row.user_version === MIGRATIONS.length) return;
-  const steps = [
-    ...MIGRATIONS.slice(row.user_version),
-    `PRAGMA user_version = ${MIGRATIONS.length}`,
-  ];
-  await db.withTransactionAsync(() => db.execAsync(steps.join(';')));
+  // With the keys on, rebuilding `dogs` would delete every record. They can't change in a transaction.
+  await db.execAsync('PRAGMA foreign_keys = OFF');
+  await db.withTransactionAsync(async () => {
+    for (const step of MIGRATIONS.slice(row.user_version)) await step(db);
+    if (await db.getFirstAsync('PRAGMA foreign_key_check')) throw new Error('A record has no dog.');
+    await db.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  });
+  await db.execAsync('PRAGMA foreign_keys = ON');
 }
 
 async function connect(): Promise<SQLiteDatabase> {

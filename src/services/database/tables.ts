@@ -6,6 +6,7 @@ import {
   careSchema,
   checkInSchema,
   dogSchema,
+  planSchema,
   settingsSchema,
   walkSchema,
   weightSchema,
@@ -17,22 +18,29 @@ import type { Db } from './connection';
 
 export type Row = Record<string, SQLiteBindValue>;
 
-// A column holds its field as it is, apart from these.
-const BOOLEAN_FIELDS = ['neutered', 'repeatOverridden', 'nextDueOverridden'];
-const JSON_FIELDS = ['repeat'];
+/** The type of a field's values, under any default or null. */
+function typeOf(schema: z.core.$ZodType): string {
+  const { def } = schema._zod;
+  return 'innerType' in def ? typeOf(def.innerType as z.core.$ZodType) : def.type;
+}
 
 const encode = (value: unknown) =>
   (value !== null && typeof value === 'object' ? JSON.stringify(value) : value) as SQLiteBindValue;
 
 /** Maps a table to the records of a schema. `derived` gives the columns that exist to be searched. */
-function defineTable<T extends Record<string, unknown>>(
+export function defineTable<T extends Record<string, unknown>>(
   name: string,
-  schema: z.ZodMiniType<T> & { shape: Record<string, unknown> },
+  schema: z.ZodMiniType<T> & { shape: z.core.$ZodShape },
   derived: Record<string, (record: T) => SQLiteBindValue> = {},
 ) {
   const fields = keysOf(schema.shape);
-  const booleans = fields.filter((field) => BOOLEAN_FIELDS.includes(field));
-  const objects = fields.filter((field) => JSON_FIELDS.includes(field));
+  const fieldsOf = (...types: string[]) =>
+    Object.entries(schema.shape).flatMap(([field, of]) =>
+      types.includes(typeOf(of)) ? field : [],
+    );
+  // A column holds its field as it is, apart from these.
+  const booleans = fieldsOf('boolean');
+  const objects = fieldsOf('object', 'array');
   const columns = [...fields, ...keysOf(derived)];
   const derivers = Object.values(derived);
   const slots = `(${columns.map(() => '?').join()})`;
@@ -43,7 +51,7 @@ function defineTable<T extends Record<string, unknown>>(
   function fromRow(row: Row): T {
     const record: Record<string, unknown> = {};
     for (const field of fields) record[field] = row[field];
-    for (const field of booleans) record[field] = row[field] === 1;
+    for (const field of booleans) record[field] = row[field] === null ? null : row[field] === 1;
     for (const field of objects) record[field] = JSON.parse(String(row[field]));
     return record as T;
   }
@@ -79,8 +87,16 @@ type Table<T extends Record<string, unknown>> = ReturnType<typeof defineTable<T>
 
 export const dogsTable = defineTable('dogs', dogSchema);
 /** A photo has its dog's id. */
-export const photosTable = defineTable('photos', z.object({ id: z.string(), base64: z.string() }));
+export const photosTable = defineTable(
+  'photos',
+  z.object({ id: z.string(), digest: z.string(), base64: z.string() }),
+);
 export const settingsTable = defineTable('settings', settingsSchema, { id: () => 1 });
+
+export const plansTable = defineTable('plans', planSchema, {
+  id: (plan) => `${plan.dogId} ${seriesKey(plan)}`,
+  seriesKey,
+});
 
 export const entryTables: { [K in EntryKind]: Table<Entries[K]> } = {
   careRecords: defineTable('careRecords', careSchema, { seriesKey }),

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { NOTIFICATIONS } from '../../config/limits';
-import type { Reminder } from '../../utils/reminderPlan';
+import type { Notice } from '../../utils/notificationPlan';
 
 /** `unasked` means that the system would still show its prompt. */
 type Permission = 'granted' | 'unasked' | 'denied' | 'unavailable';
@@ -39,9 +39,12 @@ export async function requestPermission(): Promise<void> {
   await Notifications.requestPermissionsAsync();
 }
 
+/** Android drops the alarms of an app that goes unopened for a few months. */
+export const systemSleeps = () => Platform.OS === 'android';
+
 export const openSystemSettings = () => Linking.openSettings();
 
-const schedule = ({ id, at, dogId, title, body }: Reminder) =>
+const schedule = ({ id, at, dogId, title, body }: Notice) =>
   Notifications.scheduleNotificationAsync({
     identifier: id,
     content: { title, body, sound: true, data: { dogId } },
@@ -60,15 +63,16 @@ const cancel = (ids: string[]) =>
  * force-stop clears the alarms and not the list. The rest are cancelled afterwards, so that being
  * killed halfway loses none; only as many go first as the system's cap needs.
  */
-export async function replacePending(plan: Reminder[]): Promise<void> {
+export async function replacePending(plan: Notice[]): Promise<void> {
   const planned = new Set(plan.map(({ id }) => id));
   const pending = await Notifications.getAllScheduledNotificationsAsync();
   const stale = pending.map(({ identifier }) => identifier).filter((id) => !planned.has(id));
   const excess = Math.max(0, plan.length + stale.length - NOTIFICATIONS.systemCap);
   await cancel(stale.slice(0, excess));
-  // One that fails must not hold up the others. It stays on Home, and the next run tries again.
-  await Promise.allSettled(plan.map(schedule));
+  // One that fails must not hold up the others.
+  const results = await Promise.allSettled(plan.map(schedule));
   await cancel(stale.slice(excess));
+  for (const result of results) if (result.status === 'rejected') throw result.reason;
 }
 
 /** Reports the dog of each tapped notification, and of the one that started the app. */

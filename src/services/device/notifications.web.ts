@@ -4,6 +4,7 @@ import type * as Phone from './notifications';
 
 export const readPermission: typeof Phone.readPermission = async () => 'unavailable';
 export const requestPermission: typeof Phone.requestPermission = async () => {};
+export const systemSleeps: typeof Phone.systemSleeps = () => false;
 export const openSystemSettings: typeof Phone.openSystemSettings = async () => {};
 export const replacePending: typeof Phone.replacePending = async () => {};
 export const onNotificationTap: typeof Phone.onNotificationTap = () => () => {};

@@ -3,7 +3,7 @@ import { BACKUP_HEADER, checkBackupSize } from '../../utils/backupFile';
 import { keysOf } from '../../utils/choices';
 import { currentDay } from '../device/clock';
 import { read, type Db } from '../database/connection';
-import { entryTables, type Row } from '../database/tables';
+import { entryTables, plansTable, type Row } from '../database/tables';
 import { selectDogs, selectPhoto } from './dogs';
 import { shareJson } from '../device/files';
 import { selectSettings } from './settings';
@@ -27,6 +27,7 @@ async function writeJournal(db: Db, emit: (text: string, records?: number) => vo
     ...BACKUP_HEADER,
     exportedAt: new Date().toISOString(),
     settings: await selectSettings(db),
+    plans: await plansTable.select(db, 'ORDER BY seq'),
   };
   emit(`${JSON.stringify(head).slice(0, -1)},"dogs":[`);
   for (const [index, dog] of (await selectDogs(db)).entries()) {

@@ -1,90 +1,113 @@
-import { isDue } from '../../utils/due';
-import type { CareRecord } from '../../utils/records';
+import { SUGGESTIONS } from '../../config/limits';
+import { addDays, toWallTime, type Day } from '../../utils/dates';
+import { isExtraDose } from '../../utils/doseTimes';
+import { dueOf, isRoutineDose, type Due } from '../../utils/due';
+import type { CareSave } from '../../utils/forms/care/check';
+import { afterNewDose, backgroundOf, type Series } from '../../utils/plans';
+import type { CareRecord, Dog } from '../../utils/records';
+import { Refusal } from '../../utils/refusal';
 import { schedule } from '../../utils/schedule';
 import { seriesKey } from '../../utils/series';
 import { read, write, type Db } from '../database/connection';
-import { entryTables, type Row } from '../database/tables';
+import { entryTables, plansTable } from '../database/tables';
+import { newIdentity } from '../device/identity';
+import { reschedule } from './dueDates';
+import { moveRecords, putPlanChange, selectPlan } from './plans';
+import { selectSeries } from './series';
 
 const care = entryTables.careRecords;
 
-/** SQL for the `seq` of the latest record in the series of the row named `outer`. */
-export const latestInSeries = (outer: string) => `(
-  SELECT seq FROM careRecords AS peer
-  WHERE peer.dogId = ${outer}.dogId AND peer.seriesKey = ${outer}.seriesKey
-  ORDER BY dateGiven DESC, createdAt DESC, seq DESC LIMIT 1)`;
-
-/**
- * The latest record of each series, of one dog or of all, soonest due first. The query hops along
- * the index from one series to the next, so its cost does not grow with the history.
- */
-export const selectLatestCare = (db: Db, dogId: string | null) =>
-  care.select(
-    db,
-    `WHERE seq IN (
-       WITH RECURSIVE series (dogId, seriesKey) AS (
-         SELECT id, '' FROM dogs ${dogId ? 'WHERE id = ?' : ''}
-         UNION ALL
-         SELECT dogId, (SELECT min(seriesKey) FROM careRecords AS later
-                        WHERE later.dogId = series.dogId AND later.seriesKey > series.seriesKey)
-         FROM series WHERE seriesKey IS NOT NULL
-       )
-       SELECT ${latestInSeries('series')} FROM series
-     ) ORDER BY nextDue NULLS LAST, seq`,
-    ...(dogId ? [dogId] : []),
+/** Most recent first. The query hops along the index from one clinic to the next. */
+async function selectClinics(db: Db): Promise<string[]> {
+  const rows = await db.getAllAsync<{ name: string }>(
+    `WITH RECURSIVE clinics (name) AS (
+       SELECT '' UNION ALL
+       SELECT (SELECT min(clinic) FROM careRecords WHERE clinic > name) FROM clinics WHERE name IS NOT NULL
+     )
+     SELECT name FROM clinics WHERE name > ''
+     ORDER BY (SELECT max(dateGiven) FROM careRecords WHERE clinic = name) DESC LIMIT ?`,
+    [SUGGESTIONS * 10],
   );
-
-export const selectDue = async (db: Db, dogId: string | null) =>
-  (await selectLatestCare(db, dogId)).filter(isDue);
-
-/** A dog's latest records and all of its vaccines, newest first: what the care form and the card need. */
-export const selectCareOverview = async (db: Db, dogId: string) => ({
-  latest: await selectLatestCare(db, dogId),
-  vaccines: await care.select(
-    db,
-    "WHERE dogId = ? AND type = 'vaccine' ORDER BY position DESC",
-    dogId,
-  ),
-});
-
-export const readCareOverview = (dogId: string) => read((db) => selectCareOverview(db, dogId));
-
-/** Works out again each default interval and its due date, in one series of a dog or in all. */
-export async function rescheduleCare(db: Db, dogId: string, key?: string): Promise<void> {
-  const rows = await db.getAllAsync<Row & { birthDate: string | null; firstDose: string }>(
-    `SELECT *, (SELECT birthDate FROM dogs WHERE id = record.dogId) AS birthDate,
-       (SELECT min(dateGiven) FROM careRecords
-        WHERE dogId = record.dogId AND seriesKey = record.seriesKey) AS firstDose
-     FROM careRecords AS record
-     WHERE dogId = ? ${key ? 'AND seriesKey = ?' : ''} AND NOT repeatOverridden`,
-    key ? [dogId, key] : [dogId],
-  );
-  for (const row of rows) {
-    const before = care.fromRow(row);
-    const after = schedule(before, row);
-    if (JSON.stringify(after) !== JSON.stringify(before)) await care.save(db, after);
-  }
+  return rows.map(({ name }) => name);
 }
 
-export const saveCare = (record: CareRecord) =>
-  write(['careRecords'], async (db) => {
-    const before = await care.select(db, 'WHERE id = ?', record.id);
-    // This settles a record with the owner's own interval. A default one depends on its series.
-    await care.save(db, schedule(record, { birthDate: null, firstDose: null }));
-    for (const key of new Set([record, ...before].map(seriesKey))) {
-      await rescheduleCare(db, record.dogId, key);
-    }
+/** What the care form needs. The series are as they would be without `stored`, the record being edited. */
+export const readCareContext = (dogId: string, today: Day, stored?: CareRecord) =>
+  read(async (db) => ({
+    series: await selectSeries(db, dogId, today, { without: stored?.id }),
+    storedPlan: stored && (await selectPlan(db, stored)),
+    clinics: await selectClinics(db),
+  }));
+
+/** Whether a dose would be a second one that its series does not call for. */
+export const readIsExtraDose = ({ record, plan, renames }: CareSave) =>
+  read(async (db) => {
+    const others = await care.select(
+      db,
+      'WHERE dogId = ? AND seriesKey IN (?, ?) AND dateGiven BETWEEN ? AND ?',
+      record.dogId,
+      seriesKey(record),
+      renames ?? null,
+      addDays(record.dateGiven, -1),
+      addDays(record.dateGiven, 1),
+    );
+    return isExtraDose(record, others, plan.times);
   });
+
+export const saveCare = ({ record, plan, renames }: CareSave) =>
+  write(['careRecords'], async (db) => {
+    const [{ dogId }, key] = [record, seriesKey(record)];
+    const [before] = await care.select(db, 'WHERE id = ?', record.id);
+    const isRetimed =
+      JSON.stringify((await selectPlan(db, plan))?.repeat) !== JSON.stringify(plan.repeat);
+    if (renames) await moveRecords(db, dogId, renames, record);
+    await care.save(db, record);
+    await plansTable.save(db, plan);
+    await reschedule(db, dogId, key, isRetimed || !!renames);
+    const left = renames ?? (before && seriesKey(before));
+    if (left && left !== key) await reschedule(db, dogId, left);
+  });
+
+async function remove(db: Db, record: CareRecord): Promise<void> {
+  await db.runAsync('DELETE FROM careRecords WHERE id = ?', [record.id]);
+  await reschedule(db, record.dogId, seriesKey(record));
+}
 
 export const deleteCare = (record: CareRecord) =>
-  write(['careRecords'], async (db) => {
-    await db.runAsync('DELETE FROM careRecords WHERE id = ?', [record.id]);
-    await rescheduleCare(db, record.dogId, seriesKey(record));
-  });
+  write(['careRecords'], (db) => remove(db, record));
 
-/** Clears the next-due date of a series' latest record. No older record takes over. */
-export const stopReminding = (latest: CareRecord) =>
-  write(['careRecords'], (db) =>
-    db.runAsync('UPDATE careRecords SET nextDue = NULL, nextDueOverridden = 1 WHERE id = ?', [
-      latest.id,
-    ]),
-  );
+/**
+ * Records, as given now, the dose that a row on Home showed as `due`, and returns the way to undo
+ * it. If that dose is no longer the one that is due, as on a second tap, nothing is recorded.
+ */
+export async function logDose({ key, plan }: Series, due: Due, dog: Dog) {
+  const now = toWallTime(new Date());
+  const identity = newIdentity();
+  await write(['careRecords'], async (db) => {
+    const [series] = await selectSeries(db, dog.id, now.day, { key });
+    const current = series && dueOf(series, dog, now);
+    const isSame = current?.day === due.day && current.time === due.time;
+    if (!series || !isSame || !isRoutineDose(series, due, dog, now)) {
+      throw new Refusal('That dose is no longer the one that is due.');
+    }
+    const record = {
+      ...series.latest,
+      ...identity,
+      dateGiven: now.day,
+      timeGiven: due.time && now.time,
+      lot: null,
+      notes: '',
+      inCourse: null,
+      nextDueOverridden: false,
+    };
+    await care.save(db, schedule(record, series.plan, backgroundOf(series, dog)));
+    if (series.plan.movedTo) await plansTable.save(db, afterNewDose(series.plan));
+  });
+  return () =>
+    write(['careRecords'], async (db) => {
+      const [record] = await care.select(db, 'WHERE id = ?', identity.id);
+      if (!record) return;
+      await remove(db, record);
+      await putPlanChange(db, plan, { movedTo: plan.movedTo, movedOn: plan.movedOn });
+    });
+}

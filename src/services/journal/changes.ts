@@ -1,7 +1,8 @@
 import type { EntryKind } from '../../utils/records';
 
 /** `clock` is sent at midnight and on a return to the foreground. */
-export type Change = EntryKind | 'dogs' | 'photos' | 'settings' | 'permission' | 'clock';
+export type Change =
+  EntryKind | 'dogs' | 'photos' | 'settings' | 'permission' | 'reminders' | 'clock';
 
 const listeners = new Set<(changes: readonly Change[]) => void>();
 

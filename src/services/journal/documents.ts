@@ -2,7 +2,7 @@ import type { DayRange } from '../../utils/dates';
 import { vaccinationCard } from '../../utils/documents/vaccinationCard';
 import { visitSummary } from '../../utils/documents/visitSummary';
 import type { Dog, Settings } from '../../utils/records';
-import { selectCareOverview, selectLatestCare } from './care';
+import { selectSeries } from './series';
 import { selectCheckInReport } from './checkIns';
 import { currentDay } from '../device/clock';
 import { read, type Db } from '../database/connection';
@@ -10,6 +10,9 @@ import { entryTables, within, WITHIN } from '../database/tables';
 import { selectPhoto } from './dogs';
 import { selectWalkTotals } from './walks';
 import { selectWeights } from './weights';
+
+const selectLatestCare = async (db: Db, dogId: string) =>
+  (await selectSeries(db, dogId, currentDay())).map(({ latest }) => latest);
 
 const selectSubject = async (db: Db, dog: Dog) => ({
   dog,
@@ -19,7 +22,12 @@ const selectSubject = async (db: Db, dog: Dog) => ({
 
 export const makeVaccinationCard = (dog: Dog) =>
   read(async (db) => {
-    const { latest, vaccines } = await selectCareOverview(db, dog.id);
+    const latest = await selectLatestCare(db, dog.id);
+    const vaccines = await entryTables.careRecords.select(
+      db,
+      "WHERE dogId = ? AND type = 'vaccine' ORDER BY position DESC",
+      dog.id,
+    );
     return vaccinationCard(await selectSubject(db, dog), latest, vaccines);
   });
 

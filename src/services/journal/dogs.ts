@@ -1,10 +1,11 @@
 import { ENTRY_KINDS } from '../../config/choices';
 import { keysOf } from '../../utils/choices';
 import { photoSchema, type Dog } from '../../utils/records';
-import { rescheduleCare } from './care';
+import { rescheduleCare } from './dueDates';
 import { read, write, type Db } from '../database/connection';
 import { dogsTable, photosTable } from '../database/tables';
 import { toPhotoUris } from '../device/photoFiles';
+import { photoDigest } from '../device/digest';
 import { selectSettings } from './settings';
 
 export const selectDogs = (db: Db) => dogsTable.select(db, 'ORDER BY seq');
@@ -33,7 +34,8 @@ export const saveDog = (dog: Dog, photo?: string | null) =>
       await dogsTable.save(db, dog);
       if (photo !== undefined) {
         const base64 = photoSchema.parse(photo);
-        if (base64) await photosTable.put(db, [{ id: dog.id, base64 }]);
+        if (base64)
+          await photosTable.put(db, [{ id: dog.id, digest: await photoDigest(base64), base64 }]);
         else await db.runAsync('DELETE FROM photos WHERE id = ?', [dog.id]);
       }
       if (before && before.birthDate !== dog.birthDate) await rescheduleCare(db, dog.id);

@@ -1,9 +1,9 @@
 import type { CareType } from '../../config/care';
 import { PAGE_SIZE } from '../../config/limits';
 import type { Entry, EntryKind } from '../../utils/records';
-import { latestInSeries } from './care';
 import { read } from '../database/connection';
 import { entryTables, type Row } from '../database/tables';
+import { inSeries, NEWEST_FIRST } from './series';
 
 /** A null `dogId` means every dog. `careType` narrows the care records. */
 export type LogFilter = {
@@ -12,8 +12,12 @@ export type LogFilter = {
   careType?: CareType | null;
 };
 
-/** `isLatest` marks the care record that drives its series. */
-export type LogEntry = Entry & { position: string; isLatest: boolean };
+/** `isReminded` marks a care record whose next-due date is its series' reminder. */
+export type LogEntry = Entry & { position: string; isReminded: boolean };
+
+const IS_REMINDED = `seq = (SELECT seq FROM ${inSeries('careRecords')} ${NEWEST_FIRST} LIMIT 1) AND EXISTS (
+  SELECT 1 FROM plans WHERE dogId = careRecords.dogId AND seriesKey = careRecords.seriesKey
+  AND NOT stopped AND movedTo IS NULL AND finished IS NOT 1 AND lastDay IS NULL)`;
 
 function selectKind(
   kind: EntryKind,
@@ -30,7 +34,7 @@ function selectKind(
   }).filter((condition): condition is [string, string] => Boolean(condition[1]));
   return {
     sql: `SELECT position, '${kind}' AS kind,
-            ${isCare ? `seq = ${latestInSeries(kind)}` : 0} AS isLatest,
+            ${isCare ? IS_REMINDED : 0} AS isReminded,
             ${columns.map((column) => (fields.includes(column) ? column : `NULL AS ${column}`)).join()}
           FROM ${kind} WHERE ${conditions.map(([test]) => test).join(' AND ')}`,
     values: conditions.map(([, value]) => value),
@@ -60,7 +64,7 @@ export async function readLog(
         kind: row.kind,
         record: entryTables[row.kind].fromRow(row),
         position: row.position,
-        isLatest: row.isLatest === 1,
+        isReminded: row.isReminded === 1,
       }) as LogEntry,
   );
 }

@@ -1,10 +1,17 @@
+import { toDay } from '../../utils/dates';
 import { createQueue } from '../../utils/queue';
-import { planReminders } from '../../utils/reminderPlan';
-import { selectDue } from './care';
+import { planNotifications } from '../../utils/notificationPlan';
 import { announce, onChange } from './changes';
 import { read } from '../database/connection';
 import { selectDogs } from './dogs';
-import { readPermission, replacePending, requestPermission } from '../device/notifications';
+import {
+  readPermission,
+  replacePending,
+  requestPermission,
+  systemSleeps,
+} from '../device/notifications';
+import { usesHour12 } from '../device/region';
+import { selectSeries } from './series';
 import { selectSettings } from './settings';
 
 const enqueue = createQueue();
@@ -13,20 +20,33 @@ const readPlan = () =>
   read(async (db) => {
     const settings = await selectSettings(db);
     if (!settings) return [];
-    return planReminders(await selectDue(db, null), await selectDogs(db), settings, new Date());
+    const phone = { now: new Date(), hour12: usesHour12(), sleeps: systemSleeps() };
+    const series = await selectSeries(db, null, toDay(phone.now));
+    return planNotifications(series, await selectDogs(db), settings, phone);
   });
+
+let failure: { error: unknown } | null = null;
+
+/** Why the last sync left notifications unscheduled, or null if it did not. */
+export const readSyncFailure = async () => failure;
 
 /** Brings the phone's pending notifications in line with the journal, one run at a time. */
 export const syncReminders = () =>
-  enqueue(async () =>
-    replacePending((await readPermission()) === 'granted' ? await readPlan() : []),
-  );
+  enqueue(async () => {
+    const before = failure;
+    try {
+      await replacePending((await readPermission()) === 'granted' ? await readPlan() : []);
+      failure = null;
+    } catch (error) {
+      failure = { error };
+    }
+    if (failure !== before) announce(['reminders']);
+  });
 
 /** Syncs now and after each change that can affect the plan. Returns the way to stop. */
-export function keepRemindersInSync(onFailure: () => void): () => void {
-  const sync = () => void syncReminders().catch(onFailure);
-  sync();
-  return onChange(['dogs', 'careRecords', 'settings', 'permission', 'clock'], sync);
+export function keepRemindersInSync(): () => void {
+  void syncReminders();
+  return onChange(['dogs', 'careRecords', 'settings', 'permission', 'clock'], syncReminders);
 }
 
 export async function askForReminders(): Promise<void> {

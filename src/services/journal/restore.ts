@@ -4,7 +4,8 @@ import { keysOf } from '../../utils/choices';
 import type { Entries, EntryKind } from '../../utils/records';
 import { selectJournalSize, type JournalSize, type Progress } from './backup';
 import { read, write } from '../database/connection';
-import { dogsTable, entryTables, photosTable, settingsTable } from '../database/tables';
+import { dogsTable, entryTables, photosTable, plansTable, settingsTable } from '../database/tables';
+import { photoDigest } from '../device/digest';
 import type { PickedFile } from '../device/files';
 
 const KINDS = keysOf(entryTables);
@@ -53,8 +54,14 @@ export const restore = (backup: Backup, progress: Progress) =>
     await settingsTable.put(db, [backup.settings]);
     for (const dog of backup.dogs) {
       await dogsTable.put(db, [dog]);
-      if (dog.photoBase64) await photosTable.put(db, [{ id: dog.id, base64: dog.photoBase64 }]);
+      if (dog.photoBase64)
+        await photosTable.put(db, [
+          { id: dog.id, digest: await photoDigest(dog.photoBase64), base64: dog.photoBase64 },
+        ]);
       advance(1);
+    }
+    for (let start = 0; start < backup.plans.length; start += BATCH_SIZE) {
+      await plansTable.put(db, backup.plans.slice(start, start + BATCH_SIZE));
     }
     for (const kind of KINDS) await putAll(kind, backup[kind]);
   });

@@ -1,4 +1,3 @@
-import type { Repeat } from '../../config/care';
 import { RATINGS, STOOLS } from '../../config/choices';
 import type { Unit } from '../../config/units';
 import { daysBetween, formatDay, type DayRange } from '../dates';
@@ -31,9 +30,6 @@ export type Visit = {
   exceptions: CheckIn[];
   walks: WalkTotals;
 };
-
-const describeRepeat = ({ every, unit }: Repeat) =>
-  every === 1 ? `Every ${unit.slice(0, -1)}` : `Every ${every} ${unit}`;
 
 const describeCoverage = ({ range, checkInDays }: Visit) =>
   `${formatCount(checkInDays)} of ${plural(daysBetween(range.from, range.to) + 1, 'day')}`;
@@ -76,7 +72,7 @@ const medicationTable = (medications: CareRecord[], { today }: Subject) =>
       formatDay(record.dateGiven),
       own(record.dose),
       dueCell(record, today),
-      record.repeat && describeRepeat(record.repeat),
+      null,
     ]),
     'No current medications recorded.',
   );

@@ -1,29 +1,33 @@
 import { CARE_TYPES, SUBTYPES, VACCINES } from '../../../config/care';
 import { choicesOf } from '../../../utils/choices';
-import { subtypesOf, withInterval, withType, type CareDraft } from '../../../utils/forms/care';
+import { subtypesOf, withKind, withRepeat } from '../../../utils/forms/care/draft';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
 import { PickerField } from '../../ui/fields/PickerField';
+import type { CareFormProps } from './careForm';
 
-type Props = { draft: CareDraft; update: (change: Partial<CareDraft>) => void };
+const TYPE_CHOICES = choicesOf(CARE_TYPES);
+const VACCINE_CHOICES = choicesOf(VACCINES);
 
 /** The type of care and, for a vaccine, which one and how long it lasts. */
-export function CareKindFields({ draft: { type, subtype }, update }: Props) {
+export function CareKindFields({ form: { draft, checked, update } }: CareFormProps) {
+  const { type, subtype } = draft;
   const vaccine = subtype && SUBTYPES[subtype].vaccine;
-  const terms = vaccine ? subtypesOf(vaccine) : [];
+  // While a starting course runs, the dose lasts for neither.
+  const terms = vaccine && checked.suggested.basis !== 'course' ? subtypesOf(vaccine) : [];
   return (
     <>
       <PickerField
         label="Type"
-        choices={choicesOf(CARE_TYPES)}
+        choices={TYPE_CHOICES}
         value={type}
-        onChange={(next) => update(withType(next))}
+        onChange={(next) => update(withKind(draft, next))}
       />
       {vaccine && (
         <PickerField
           label="Which vaccine"
-          choices={choicesOf(VACCINES)}
+          choices={VACCINE_CHOICES}
           value={vaccine}
-          onChange={(next) => update(withType(type, subtypesOf(next)[0]))}
+          onChange={(next) => update(withKind(draft, type, next))}
         />
       )}
       {terms.length > 1 && (
@@ -34,7 +38,10 @@ export function CareKindFields({ draft: { type, subtype }, update }: Props) {
             label: `${SUBTYPES[value].repeat?.every}-year`,
           }))}
           value={subtype}
-          onChange={(next) => update({ subtype: next, ...withInterval(undefined) })}
+          // An old paper's duration says nothing of the interval that the series is on now.
+          onChange={(next) =>
+            update({ subtype: next, ...withRepeat(checked.isLatest ? null : undefined) })
+          }
         />
       )}
     </>

@@ -1,52 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { View } from 'react-native';
 import { readHome } from '../../../services/journal/home';
-import { RestoreButton } from '../../shared/RestoreButton';
 import { DogSwitcher } from '../../shared/DogSwitcher';
-import { NoDogs } from '../../shared/NoDogs';
 import { useJournal } from '../../shared/JournalProvider';
-import { useAddEntry } from '../../shared/useAddEntry';
+import { NoDogs } from '../../shared/NoDogs';
 import { RemindersBanner } from '../../shared/RemindersBanner';
+import { RestoreButton } from '../../shared/RestoreButton';
+import { useAddEntry } from '../../shared/useAddEntry';
+import { useNow } from '../../shared/useNow';
+import { useScreenQuery } from '../../shared/useQuery';
 import { Button } from '../../ui/Button';
+import { layout } from '../../ui/layout';
 import { Pending } from '../../ui/Pending';
 import { Page, TabScreen } from '../../ui/Screen';
-import { useScreenQuery } from '../../shared/useQuery';
-import { DueLists } from './DueLists';
-import { TodaysCheckIns } from './TodaysCheckIns';
+import { Agenda } from './Agenda';
 
-const CHANGES = ['careRecords', 'checkIns'] as const;
+const CHANGES = ['careRecords', 'checkIns', 'dogs'] as const;
+
+function AddButtons() {
+  const navigation = useNavigation();
+  const { shownDogs } = useJournal();
+  const addEntry = useAddEntry();
+  const dogId = shownDogs.length === 1 ? shownDogs[0]?.id : undefined;
+  return (
+    <View style={layout.wrap}>
+      <Button
+        kind="soft"
+        label="Add walk"
+        icon="walks"
+        style={layout.grow}
+        onPress={() => navigation.navigate('EditWalk', { dogId })}
+      />
+      <Button
+        label="Add care"
+        icon="add"
+        style={layout.grow}
+        onPress={() => addEntry('careRecords')}
+      />
+    </View>
+  );
+}
 
 export function HomeScreen() {
-  const { dogs, selectedId, today } = useJournal();
-  const addEntry = useAddEntry();
+  const { shownDogs, selectedId } = useJournal();
+  const now = useNow();
   const home = useScreenQuery(
-    useCallback(() => readHome(selectedId, today), [selectedId, today]),
+    useCallback(() => readHome(selectedId, now.day), [selectedId, now.day]),
     CHANGES,
   );
-  const hasDogs = dogs.length > 0;
 
-  return (
-    <TabScreen
-      title="Home"
-      footer={
-        hasDogs && <Button label="Add care" icon="add" onPress={() => addEntry('careRecords')} />
-      }
-    >
-      {hasDogs && <DogSwitcher />}
-      <Page>
-        <RemindersBanner />
-        {!hasDogs ? (
+  if (shownDogs.length === 0) {
+    return (
+      <TabScreen title="Home">
+        <Page>
+          <RemindersBanner />
           <NoDogs>
             <RestoreButton />
           </NoDogs>
-        ) : home.data ? (
-          <>
-            <DueLists due={home.data.due} />
-            <TodaysCheckIns checkIns={home.data.checkIns} />
-          </>
-        ) : (
-          <Pending query={home} />
-        )}
-      </Page>
+        </Page>
+      </TabScreen>
+    );
+  }
+  return (
+    <TabScreen title="Home" footer={<AddButtons />}>
+      <DogSwitcher />
+      {home.data ? (
+        <Agenda home={home.data} now={now} header={<RemindersBanner />} footer={null} />
+      ) : (
+        <Pending query={home} />
+      )}
     </TabScreen>
   );
 }

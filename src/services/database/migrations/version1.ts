@@ -1,12 +1,11 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+
 /**
- * Append only: migration n takes a database from `user_version` n − 1 to n, and owners' phones have
- * already run the released ones.
- *
  * `seq` is the order of entry. `position` is an entry's place in the Log, as text that sorts by day,
  * then kind, then time of day or order of entry.
  */
-export const MIGRATIONS = [
-  `
+export const toVersion1 = (db: SQLiteDatabase) =>
+  db.execAsync(`
   CREATE TABLE settings (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     weightUnit TEXT NOT NULL,
@@ -96,5 +95,4 @@ export const MIGRATIONS = [
   );
   CREATE INDEX walksByDog ON walks (dogId, position);
   CREATE INDEX walksByPosition ON walks (position);
-  `,
-];
+  `);

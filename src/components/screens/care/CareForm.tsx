@@ -1,0 +1,138 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { newIdentity } from '../../../services/device/identity';
+import { deleteCare, saveCare } from '../../../services/journal/care';
+import {
+  checkCare,
+  clinicOf,
+  type CareContext,
+  type CareSave,
+} from '../../../utils/forms/care/check';
+import { newCareDraft, nextDoseDraft, storedCareDraft } from '../../../utils/forms/care/draft';
+import { describeOutcome } from '../../../utils/forms/care/outcome';
+import { careTitle, needsName, seriesKey } from '../../../utils/series';
+import type { searchable } from '../../../utils/suggestions';
+import { DogHeading } from '../../shared/DogHeading';
+import { useJournal } from '../../shared/JournalProvider';
+import type { DogScreenProps } from '../../shared/routes';
+import { useNow } from '../../shared/useNow';
+import { DateField } from '../../ui/fields/DateField';
+import { TextField } from '../../ui/fields/TextField';
+import { confirmDiscard, deletion, FormScreen } from '../../ui/FormScreen';
+import { Text } from '../../ui/Text';
+import { useForm } from '../../ui/useForm';
+import { CareKindFields } from './CareKindFields';
+import { IntervalFields } from './IntervalFields';
+import { LastDose } from './LastDose';
+import { MedicationFields } from './MedicationFields';
+import { askToRename, confirmSave } from './saveQuestions';
+import { SuggestingField } from './SuggestingField';
+
+type Props = DogScreenProps<'EditCare'> &
+  Pick<CareContext, 'series' | 'storedPlan'> & {
+    used: Record<'medication' | 'vaccine' | 'clinic', ReturnType<typeof searchable>>;
+  };
+
+export function CareForm({ dog, stored, storedPlan, last, type, after, series, used }: Props) {
+  const navigation = useNavigation();
+  const { hour12 } = useJournal();
+  const now = useNow();
+  const [identity] = useState(newIdentity);
+  const context = { ...identity, now, dog, series, stored, storedPlan, last };
+  const form = useForm(
+    stored
+      ? storedCareDraft(stored)
+      : last
+        ? nextDoseDraft(now, last)
+        : {
+            ...newCareDraft(now, after?.type ?? type),
+            ...(after && { dateGiven: after.dateGiven, clinic: after.clinic ?? '' }),
+          },
+    (draft) => checkCare(draft, context),
+  );
+  const { draft, checked } = form;
+  const { recording, next } = describeOutcome(checked, context, hour12);
+  const followed = last && series.get(seriesKey(last));
+
+  async function save(typed: CareSave) {
+    const renames = !typed.renames || (await askToRename(typed, context));
+    if (renames === undefined) return false;
+    const answer = renames ? {} : { separateAs: seriesKey(typed.record) };
+    form.update(answer);
+    // Another series may have more to say first, such as how it is given.
+    const final = checkCare({ ...draft, ...answer }, context);
+    if (!final.value || !(await confirmSave(final.value, context))) return false;
+    await saveCare(final.value);
+    return `Saved. ${describeOutcome(final, context, hour12).next}`;
+  }
+
+  async function mayLeave() {
+    if (form.edited && !(await confirmDiscard())) return false;
+    form.reset(form.clean);
+    return true;
+  }
+
+  const pickName = (product: string) =>
+    form.update({
+      product,
+      dose: draft.dose || (series.get(seriesKey({ ...draft, product }))?.latest.dose ?? ''),
+    });
+
+  const addAnother = ({ record }: CareSave) =>
+    navigation.dispatch(StackActions.replace('EditCare', { dogId: dog.id, after: record }));
+
+  const named = needsName(draft);
+  const isMedication = draft.type === 'medication';
+  const dose = <TextField label="Dose" autoCapitalize="none" {...form.field('dose')} />;
+
+  return (
+    <FormScreen
+      heading={<DogHeading dog={dog} title={stored ? 'Edit care' : 'Add care'} />}
+      form={form}
+      save={save}
+      outcome={[recording, next].filter(Boolean).join('\n')}
+      another={stored ? undefined : { label: 'Save and add another', run: addAnother }}
+      confirmedAction={stored && deletion('record', () => deleteCare(stored))}
+    >
+      {after && (
+        <Text type="label" color="accent" role="alert">
+          Saved {careTitle(after)}. The date and clinic are kept.
+        </Text>
+      )}
+      {followed && <LastDose series={followed} dog={dog} now={now} mayLeave={mayLeave} />}
+      <CareKindFields form={form} />
+      {named && (
+        <>
+          <SuggestingField
+            label="Name"
+            used={used[isMedication ? 'medication' : 'vaccine']}
+            onPick={pickName}
+            {...form.field('product')}
+          />
+          {dose}
+        </>
+      )}
+      <DateField label="Date given" max={now.day} {...form.field('dateGiven')} />
+      {isMedication ? <MedicationFields form={form} dog={dog} /> : <IntervalFields form={form} />}
+      {!named && (
+        <>
+          <TextField label="Product" autoCapitalize="words" {...form.field('product')} />
+          {dose}
+        </>
+      )}
+      <TextField
+        label="Lot number"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        {...form.field('lot')}
+      />
+      <SuggestingField
+        label="Clinic"
+        used={used.clinic}
+        {...form.field('clinic')}
+        value={clinicOf(draft, last)}
+      />
+      <TextField label="Notes" multiline {...form.field('notes')} />
+    </FormScreen>
+  );
+}

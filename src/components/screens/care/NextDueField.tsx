@@ -1,0 +1,27 @@
+import { addDays } from '../../../utils/dates';
+import { Button } from '../../ui/Button';
+import { DateField } from '../../ui/fields/DateField';
+import type { CareFormProps } from './careForm';
+
+export function NextDueField({ form }: CareFormProps) {
+  const { record, interval } = form.checked;
+  return (
+    <>
+      <DateField
+        label="Next due"
+        hint="This date is a suggestion. Your vet’s date comes first."
+        min={addDays(record.dateGiven, 1)}
+        {...form.field('nextDue')}
+        value={record.nextDue}
+        onClear={() => form.update({ nextDue: null })}
+      />
+      {record.nextDueOverridden && interval.repeat && (
+        <Button
+          kind="plain"
+          label="Follow the interval"
+          onPress={() => form.update({ nextDue: undefined })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { checkInAllFine } from '../../../services/journal/home';
+import { describeCheckIn } from '../../../utils/entryText';
+import type { CheckIn, Dog } from '../../../utils/records';
+import { dotted, plural } from '../../../utils/text';
+import { DogAvatar } from '../../shared/DogAvatar';
+import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { Row } from '../../ui/Row';
+import { useTask } from '../../ui/useTask';
+import { offerUndo } from './offerUndo';
+
+export function CheckInRow({ dog, checkIn }: { dog: Dog; checkIn?: CheckIn }) {
+  const navigation = useNavigation();
+  return (
+    <Row
+      leading={<DogAvatar dog={dog} />}
+      title={dotted(checkIn ? 'Checked in' : 'Check in', dog.name)}
+      details={[checkIn ? describeCheckIn(checkIn) : 'Not done yet today']}
+      trailing={checkIn && <Icon name="check" />}
+      onPress={() => navigation.navigate('EditCheckIn', { dogId: dog.id })}
+    />
+  );
+}
+
+/** Checks in each of `dogs` at Good, Good, normal. */
+export function AllFineButton({ dogs }: { dogs: Dog[] }) {
+  const task = useTask();
+  async function checkIn() {
+    const { count, undo } = await checkInAllFine(dogs);
+    offerUndo(`Checked in ${plural(count, 'dog')}`, undo);
+  }
+  return <Button kind="soft" icon="check" label="All fine" onPress={() => task.run(checkIn)} />;
+}

@@ -1,0 +1,12 @@
+import { reportFailure } from '../../ui/failures';
+import { toast } from '../../ui/Toast';
+
+export const offerUndo = (done: string, undo: () => Promise<void>) =>
+  toast(done, {
+    label: 'Undo',
+    run: () =>
+      void undo().then(
+        () => toast('Undone'),
+        (error: unknown) => reportFailure('Couldn’t undo it.', error),
+      ),
+  });
