@@ -1,0 +1,114 @@
+import { expect } from '@playwright/test';
+import { PHONE_WIDTH } from '../../src/config/theme';
+import { aBackup, aDog, aWalk, aWeight } from '../support/records';
+import { test } from './preview';
+
+const dog = aDog();
+
+/** An iPhone SE, less its status bar, and what its keyboard leaves of that. */
+const WHOLE = { width: 375, height: 647 };
+const ABOVE_KEYBOARD = { width: 375, height: 387 };
+
+/** Zoom would also enlarge an input's box, which a phone's text size doesn't. */
+const enlargeText = (page, scale) =>
+  page.addStyleTag({
+    content: `[dir=auto]:not([aria-hidden] *), input, select { zoom: ${scale} }
+      input, textarea, select { min-height: 0 !important; padding: ${12 / scale}px !important }`,
+  });
+
+const FORMS = {
+  Dog: { Name: 'Otis', 'Microchip number': '985112' },
+  Care: { 'Lot number': 'B240', Notes: 'Left leg' },
+  Weight: { 'Weight (kg)': '9' },
+  'Check-in': { Note: 'Ate grass' },
+  Walk: { 'Duration (minutes)': '35' },
+};
+
+for (const [form, values] of Object.entries(FORMS)) {
+  test(`the ${form} form is filled in and saved above a keyboard, with text at 3.57×`, async ({
+    app,
+    page,
+  }, { outputDir }) => {
+    await page.setViewportSize(WHOLE);
+    await app.start(aBackup({ dogs: [dog] }));
+    await app.tab(form === 'Dog' ? 'Dogs' : 'Log');
+    await app.press(form === 'Dog' ? 'Add Dog' : 'Add entry');
+    if (form !== 'Dog') await app.press(form);
+    await enlargeText(page, 3.57);
+    const save = app.button(/^Save(?! and)/);
+    await save.hover();
+    await page.screenshot({ path: `${outputDir}/whole.png` });
+
+    for (const [label, value] of Object.entries(values)) {
+      await page.setViewportSize(WHOLE);
+      await app.field(label).click();
+      await page.setViewportSize(ABOVE_KEYBOARD);
+      await page.keyboard.type(value);
+      await expect(app.field(label)).toHaveValue(value);
+      await app.field(label).evaluate((input) => input.scrollIntoView({ block: 'center' }));
+      await expect(app.field(label)).toBeInViewport({ ratio: 0.99 });
+      await expect(save).toBeInViewport({ ratio: 1 });
+    }
+    await page.screenshot({ path: `${outputDir}/keyboard.png` });
+    await save.click();
+    await expect(save).toBeHidden();
+  });
+}
+
+test('a field keeps its focus when the keyboard makes the header scroll', async ({ app, page }) => {
+  await app.start(aBackup({ dogs: [dog] }));
+  await app.press(/^Check in/);
+  await enlargeText(page, 2);
+  await app.field('Note').click();
+  await expect(app.button('Cancel')).toBeInViewport();
+  await page.setViewportSize(ABOVE_KEYBOARD);
+  await app.field('Note').evaluate((input) => input.scrollIntoView());
+  await expect(app.button('Cancel')).not.toBeInViewport();
+  await expect(app.field('Note')).toBeFocused();
+});
+
+test('in a wide window the app, its dialogs and its toasts stay phone-width and centred', async ({
+  app,
+  page,
+}, { outputDir }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  async function expectCentred(part) {
+    const { x, width } = await part.boundingBox();
+    expect(width).toBeLessThanOrEqual(PHONE_WIDTH);
+    expect(x + width / 2).toBeCloseTo(640, 0);
+  }
+  await expectCentred(app.button('Continue'));
+  await app.start(aBackup({ dogs: [dog] }));
+  await expectCentred(page.getByRole('alert'));
+  await expectCentred(page.getByRole('tablist'));
+  await page.screenshot({ path: `${outputDir}/home.png` });
+  await app.tab('Log');
+  await app.press('Add entry');
+  await expectCentred(page.getByRole('dialog'));
+  await app.press('Weight');
+  await expectCentred(app.button('Save'));
+});
+
+test('tapping the Log’s tab again returns to the top', async ({ app, page }) => {
+  const weights = Array.from({ length: 20 }, (_, day) =>
+    aWeight(dog, `2026-12-${10 + day}`, 10 + day),
+  );
+  await app.start(aBackup({ dogs: [dog], weights }));
+  await app.tab('Log');
+  const newest = app.button(/^29\.0 kg/);
+  await newest.hover();
+  await page.mouse.wheel(0, 1000);
+  await expect(newest).not.toBeInViewport();
+  await app.tab('Log');
+  await expect(newest).toBeInViewport();
+});
+
+test.describe('in American English', () => {
+  test.use({ locale: 'en-US' });
+
+  test('the browser’s times have AM and PM', async ({ app }) => {
+    await app.start(aBackup({ dogs: [dog], walks: [aWalk(dog, '2027-01-04T20:25:00-08:00')] }));
+    await app.tab('Log');
+    await expect(app.button(/8:25\sPM/)).toBeVisible();
+  });
+});
