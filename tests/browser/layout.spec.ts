@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { PHONE_WIDTH } from '../../src/config/theme';
+import { PHONE_WIDTH, TYPE } from '../../src/config/theme';
 import { aBackup, aDog, aWalk, aWeight } from '../support/records';
 import { test } from './preview';
 
@@ -9,12 +9,17 @@ const dog = aDog();
 const WHOLE = { width: 375, height: 647 };
 const ABOVE_KEYBOARD = { width: 375, height: 387 };
 
-/** Zoom would also enlarge an input's box, which a phone's text size doesn't. */
-const enlargeText = (page, scale) =>
-  page.addStyleTag({
-    content: `[dir=auto]:not([aria-hidden] *), input, select { zoom: ${scale} }
-      input, textarea, select { min-height: 0 !important; padding: ${12 / scale}px !important }`,
+/** As a phone's text size does, it enlarges the letters and not the boxes around them. */
+async function enlargeText(page, scale) {
+  await page.evaluate((times) => {
+    for (const { style } of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules]))
+      for (const size of ['fontSize', 'lineHeight'])
+        if (style?.[size].endsWith('px')) style[size] = `${parseFloat(style[size]) * times}px`;
+  }, scale);
+  await page.addStyleTag({
+    content: `input, textarea, select { font-size: ${TYPE.body.fontSize * scale}px !important }`,
   });
+}
 
 const FORMS = {
   Dog: { Name: 'Otis', 'Microchip number': '985112' },
@@ -43,10 +48,9 @@ for (const [form, values] of Object.entries(FORMS)) {
       await page.setViewportSize(WHOLE);
       await app.field(label).click();
       await page.setViewportSize(ABOVE_KEYBOARD);
+      await expect(app.field(label)).toBeInViewport({ ratio: 0.99 });
       await page.keyboard.type(value);
       await expect(app.field(label)).toHaveValue(value);
-      await app.field(label).evaluate((input) => input.scrollIntoView({ block: 'center' }));
-      await expect(app.field(label)).toBeInViewport({ ratio: 0.99 });
       await expect(save).toBeInViewport({ ratio: 1 });
     }
     await page.screenshot({ path: `${outputDir}/keyboard.png` });
@@ -62,7 +66,6 @@ test('a field keeps its focus when the keyboard makes the header scroll', async 
   await app.field('Note').click();
   await expect(app.button('Cancel')).toBeInViewport();
   await page.setViewportSize(ABOVE_KEYBOARD);
-  await app.field('Note').evaluate((input) => input.scrollIntoView());
   await expect(app.button('Cancel')).not.toBeInViewport();
   await expect(app.field('Note')).toBeFocused();
 });

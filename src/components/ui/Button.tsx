@@ -18,7 +18,13 @@ type ButtonProps = {
 };
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', gap: 8, paddingVertical: 10, paddingHorizontal: 18 },
+  button: {
+    flexDirection: 'row',
+    gap: 8,
+    paddingVertical: 10,
+    paddingHorizontal: 18,
+    maxWidth: '100%',
+  },
   filled: { minHeight: 50 },
   soft: {},
   plain: { paddingHorizontal: 8 },

@@ -1,10 +1,10 @@
 import { useNavigation, type NavigationAction } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { confirm } from './dialogs';
-import { RevealContext } from './fields/Field';
+import { FormScroller } from './FormScroller';
 import { layout } from './layout';
 import { Screen } from './Screen';
 import { raiseTapShield } from './TapShield';
@@ -78,8 +78,6 @@ export function FormScreen<T>({
   const task = useTask();
   const { cramped, measure } = useCramped();
   const finished = useRef(false);
-  const scroller = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
 
   useEffect(
     () =>
@@ -90,11 +88,6 @@ export function FormScreen<T>({
       }),
     [navigation, form.edited],
   );
-
-  const reveal = useCallback((field: View) => {
-    if (content.current)
-      field.measureLayout(content.current, (_, y) => scroller.current?.scrollTo({ y: y - 16 }));
-  }, []);
 
   const finish = (work: () => Promise<Saved>, done: string, then: () => void, failure?: string) =>
     task.run(async () => {
@@ -171,27 +164,25 @@ export function FormScreen<T>({
             </>
           }
         >
-          <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
-            <View ref={content} collapsable={false} style={layout.page}>
-              {cramped && header}
-              <RevealContext value={reveal}>{children}</RevealContext>
-              {cramped && outcomeLine}
-              {another && (
-                <Button
-                  kind="soft"
-                  label={another.label}
-                  onPress={() =>
-                    submit((value) => {
-                      another.run(value);
-                      raiseTapShield();
-                      finished.current = false;
-                    })
-                  }
-                />
-              )}
-              {!endBesideSave && endButton}
-            </View>
-          </ScrollView>
+          <FormScroller cramped={cramped}>
+            {cramped && header}
+            {children}
+            {cramped && outcomeLine}
+            {another && (
+              <Button
+                kind="soft"
+                label={another.label}
+                onPress={() =>
+                  submit((value) => {
+                    another.run(value);
+                    raiseTapShield();
+                    finished.current = false;
+                  })
+                }
+              />
+            )}
+            {!endBesideSave && endButton}
+          </FormScroller>
         </Screen>
       </View>
     </KeyboardAvoidingView>

@@ -1,0 +1,40 @@
+import { useCallback, useRef, type ReactNode } from 'react';
+import { Platform, ScrollView, TextInput, View, type LayoutChangeEvent } from 'react-native';
+import { GUTTER } from '../../config/theme';
+import { RevealContext } from './fields/Field';
+import { layout } from './layout';
+
+// react-native-web has only the older name for this, and it gives the same there.
+const focusedInput = () =>
+  Platform.OS === 'web'
+    ? (TextInput.State.currentlyFocusedField() as unknown as View | null)
+    : TextInput.State.currentlyFocusedInput();
+
+/** A form's fields. It scrolls to one in error and, when `cramped`, to the one being typed in. */
+export function FormScroller({ cramped, children }: { cramped: boolean; children: ReactNode }) {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+
+  // A field reveals itself again whenever this changes.
+  const reveal = useCallback((field: View) => {
+    if (content.current)
+      field.measureLayout(content.current, (_, y) => scroller.current?.scrollTo({ y: y - GUTTER }));
+  }, []);
+
+  // The header moves in above an input after the system has scrolled to it.
+  function revealInput({ nativeEvent }: LayoutChangeEvent) {
+    const room = nativeEvent.layout.height;
+    if (!cramped || !content.current) return;
+    focusedInput()?.measureLayout(content.current, (_x, y, _width, height) =>
+      scroller.current?.scrollTo({ y: Math.max(0, y + height + GUTTER - room), animated: false }),
+    );
+  }
+
+  return (
+    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" onLayout={revealInput}>
+      <View ref={content} collapsable={false} style={layout.page}>
+        <RevealContext value={reveal}>{children}</RevealContext>
+      </View>
+    </ScrollView>
+  );
+}
