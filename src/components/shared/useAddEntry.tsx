@@ -1,13 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import { useContext, type ContextType } from 'react';
+import { StyleSheet } from 'react-native';
 import { ENTRY_KINDS } from '../../config/choices';
 import { choicesOf } from '../../utils/choices';
 import type { Dog, EntryKind } from '../../utils/records';
-import { usePhotos } from './PhotosProvider';
-import { Avatar } from './DogAvatar';
+import { PhotosContext } from './PhotosProvider';
+import { DogAvatar } from './DogAvatar';
 import { useJournal } from './JournalProvider';
 import { ENTRY_ROUTES } from './routes';
 import { ask } from '../ui/dialogs';
 import { RoundIcon } from '../ui/Icon';
+import { layout } from '../ui/layout';
+import { LazyList } from '../ui/LazyList';
 import { Row } from '../ui/Row';
 
 const askKind = () =>
@@ -22,24 +26,35 @@ const askKind = () =>
     )),
   );
 
+// Five rows and a half, so that a longer list shows that it scrolls, and Cancel stays in view.
+const styles = StyleSheet.create({ dogs: { maxHeight: 392 } });
+
 // The dialog is drawn outside the journal's providers, so it is handed the photos.
-const askDog = (dogs: Dog[], photos: ReturnType<typeof usePhotos>) =>
-  ask<Dog>({ title: 'Which dog?' }, (answer) =>
-    dogs.map((dog) => (
-      <Row
-        key={dog.id}
-        leading={<Avatar uri={photos?.get(dog.id)} name={dog.name} size={40} />}
-        title={dog.name}
-        onPress={() => answer(dog)}
+const askDog = (dogs: Dog[], photos: ContextType<typeof PhotosContext>) =>
+  ask<Dog>({ title: 'Which dog?' }, (answer) => (
+    <PhotosContext value={photos}>
+      <LazyList
+        style={styles.dogs}
+        contentContainerStyle={layout.stack}
+        screenful={7}
+        items={dogs}
+        renderItem={(dog) => (
+          <Row
+            key={dog.id}
+            leading={<DogAvatar dog={dog} />}
+            title={dog.name}
+            onPress={() => answer(dog)}
+          />
+        )}
       />
-    )),
-  );
+    </PhotosContext>
+  ));
 
 /** Opens the form for a new entry, asking only what is not known: its kind, and which dog. */
 export function useAddEntry() {
   const navigation = useNavigation();
   const { shownDogs } = useJournal();
-  const photos = usePhotos();
+  const photos = useContext(PhotosContext);
   return async (known?: EntryKind) => {
     const kind = known ?? (await askKind());
     if (!kind) return;

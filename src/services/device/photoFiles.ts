@@ -1,15 +1,25 @@
-import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
-/** Gives each JPEG a short URI in the cache, in place of those of the last call. */
-export async function toPhotoUris(photos: string[]): Promise<string[]> {
-  const folder = new Directory(Paths.cache, 'portraits');
-  if (folder.exists) folder.delete();
-  folder.create();
-  return photos.map((base64) => {
-    // Images are cached by URI, so a name is never used twice.
-    const file = new File(folder, `${randomUUID()}.jpg`);
-    file.write(base64, { encoding: 'base64' });
-    return file.uri;
-  });
+const folder = () => new Directory(Paths.cache, 'portraits');
+
+/** Deletes the cached photos that are not among `digests`, and gives the URI of each that is left. */
+export function keepPhotoFiles(digests: ReadonlySet<string>): Map<string, string> {
+  const uris = new Map<string, string>();
+  for (const file of folder().exists ? folder().list() : []) {
+    const digest = file.name.replace(/\.jpg$/, '');
+    if (digests.has(digest)) uris.set(digest, file.uri);
+    else file.delete();
+  }
+  return uris;
+}
+
+/** Gives a JPEG a short URI. Images are cached by URI, so the file is named for what it holds. */
+export async function writePhotoFile(digest: string, base64: string): Promise<string> {
+  folder().create({ idempotent: true });
+  // The file takes its name only once it is whole, since later launches trust the name.
+  const draft = new File(folder(), `${digest}.part`);
+  const file = new File(folder(), `${digest}.jpg`);
+  draft.write(base64, { encoding: 'base64' });
+  await draft.move(file, { overwrite: true });
+  return file.uri;
 }

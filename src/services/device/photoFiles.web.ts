@@ -1,11 +1,19 @@
 import { photoUri } from '../../utils/dogs';
 
-let uris: string[] = [];
+const uris = new Map<string, string>();
 
-export async function toPhotoUris(photos: string[]): Promise<string[]> {
-  const blobs = await Promise.all(
-    photos.map(async (base64) => (await fetch(photoUri(base64))).blob()),
-  );
-  uris.forEach(URL.revokeObjectURL);
-  return (uris = blobs.map((blob) => URL.createObjectURL(blob)));
+export function keepPhotoFiles(digests: ReadonlySet<string>): Map<string, string> {
+  for (const [digest, uri] of uris) {
+    if (digests.has(digest)) continue;
+    URL.revokeObjectURL(uri);
+    uris.delete(digest);
+  }
+  return uris;
+}
+
+export async function writePhotoFile(digest: string, base64: string): Promise<string> {
+  const blob = await (await fetch(photoUri(base64))).blob();
+  const uri = uris.get(digest) ?? URL.createObjectURL(blob);
+  uris.set(digest, uri);
+  return uri;
 }

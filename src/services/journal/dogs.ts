@@ -4,7 +4,6 @@ import { photoSchema, type Dog } from '../../utils/records';
 import { rescheduleCare } from './dueDates';
 import { read, write, type Db } from '../database/connection';
 import { dogsTable, photosTable } from '../database/tables';
-import { toPhotoUris } from '../device/photoFiles';
 import { photoDigest } from '../device/digest';
 import { selectSettings } from './settings';
 
@@ -16,14 +15,6 @@ export const selectPhoto = async (db: Db, dogId: string) =>
 /** What every screen needs. */
 export const readHousehold = () =>
   read(async (db) => ({ settings: await selectSettings(db), dogs: await selectDogs(db) }));
-
-/** Each photo's URI, by its dog's id. A data URI would hand the whole photo to every row that shows it. */
-export const readPhotos = () =>
-  read(async (db) => {
-    const photos = await photosTable.select(db, '');
-    const uris = await toPhotoUris(photos.map(({ base64 }) => base64));
-    return new Map(photos.map(({ id }, index) => [id, uris[index]]));
-  });
 
 /** `photo` is a JPEG in base64, null to remove the photo, or undefined to leave it. */
 export const saveDog = (dog: Dog, photo?: string | null) =>

@@ -1,0 +1,46 @@
+import { photoUri } from '../../utils/dogs';
+import { read } from '../database/connection';
+import { photosTable } from '../database/tables';
+import { keepPhotoFiles, writePhotoFile } from '../device/photoFiles';
+
+/** A photo that is read only once something watches it. Until then, it may have no URI. */
+export type LazyPhoto = {
+  uri: () => string | undefined;
+  watch: (onLoad: () => void) => () => void;
+};
+
+async function loadUri(dogId: string, digest: string) {
+  const [photo] = await read((db) =>
+    photosTable.select(db, 'WHERE id = ? AND digest = ?', dogId, digest),
+  );
+  // A data URI hands the whole photo to every row that shows it, so it is only for a full disk.
+  return photo && writePhotoFile(digest, photo.base64).catch(() => photoUri(photo.base64));
+}
+
+function lazyPhoto(dogId: string, digest: string, uri?: string): LazyPhoto {
+  let loading: Promise<unknown> | undefined;
+  return {
+    uri: () => uri,
+    watch(onLoad) {
+      let watching = true;
+      if (!uri) {
+        loading ??= loadUri(dogId, digest).then(
+          (loaded) => (uri = loaded),
+          // The initial stands in, and the next watcher tries again.
+          () => (loading = undefined),
+        );
+        void loading.then(() => watching && onLoad());
+      }
+      return () => (watching = false);
+    },
+  };
+}
+
+/** Each photo by its dog's id, without reading any. It clears the cache of those that are gone. */
+export async function readPhotos(): Promise<Map<string, LazyPhoto>> {
+  const photos = await read((db) =>
+    db.getAllAsync<{ id: string; digest: string }>('SELECT id, digest FROM photos', []),
+  );
+  const cached = keepPhotoFiles(new Set(photos.map(({ digest }) => digest)));
+  return new Map(photos.map(({ id, digest }) => [id, lazyPhoto(id, digest, cached.get(digest))]));
+}
