@@ -47,6 +47,8 @@ export const EARLY_DOSE_MINUTES = 60;
 /** How many of the names or clinics used before a form offers. */
 export const SUGGESTIONS = 4;
 
+export const OFFERED_CONTACTS = 3;
+
 export const COMMON_WALK_MINUTES = [15, 30, 45, 60] as const;
 
 export const PAGE_SIZE = 30;

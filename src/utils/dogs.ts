@@ -1,6 +1,6 @@
 import { BREEDS, MIXED_BREED } from '../config/breeds';
 import { SEXES } from '../config/choices';
-import { addInterval, daysBetween, type Day } from './dates';
+import { addInterval, daysBetween, formatDay, type Day } from './dates';
 import type { Dog } from './records';
 import { plural } from './text';
 
@@ -14,18 +14,22 @@ export function describeSex({ sex, neutered }: Dog): string | null {
   return neutered ? `${SEXES[sex]}, neutered` : SEXES[sex];
 }
 
-/** In weeks while a puppy's course runs, then in months, and in years from two on. */
-export function describeAge({ birthDate }: Dog, today: Day): string | null {
-  if (birthDate === null || birthDate > today) return null;
-  const days = daysBetween(birthDate, today);
+/** In weeks while a puppy's course runs, then in months, and in years from two on. Archiving stops it. */
+export function describeAge({ birthDate, archivedOn }: Dog, today: Day): string | null {
+  const until = archivedOn ?? today;
+  if (birthDate === null || birthDate > until) return null;
+  const days = daysBetween(birthDate, until);
   if (days < 7) return plural(days, 'day');
   if (days < 17 * 7) return plural(Math.floor(days / 7), 'week');
   const monthOf = (day: Day) => +day.slice(0, 4) * 12 + +day.slice(5, 7);
-  const begun = monthOf(today) - monthOf(birthDate);
+  const begun = monthOf(until) - monthOf(birthDate);
   const months =
-    addInterval(birthDate, { every: begun, unit: 'months' }) > today ? begun - 1 : begun;
+    addInterval(birthDate, { every: begun, unit: 'months' }) > until ? begun - 1 : begun;
   return months < 24 ? plural(months, 'month') : plural(Math.floor(months / 12), 'year');
 }
+
+export const describeArchive = ({ archivedOn }: Dog) =>
+  archivedOn && `Archived · ${formatDay(archivedOn)}`;
 
 export const initialOf = ({ name }: Pick<Dog, 'name'>) => ([...name.trim()][0] ?? '').toUpperCase();
 

@@ -12,6 +12,7 @@ import { CareEditScreen } from '../screens/care/CareEditScreen';
 import { ChangeDateScreen } from '../screens/care/ChangeDateScreen';
 import { RenameSeriesScreen } from '../screens/care/RenameSeriesScreen';
 import { CheckInEditScreen } from '../screens/checkIn/CheckInEditScreen';
+import { ArchiveScreen } from '../screens/dogs/ArchiveScreen';
 import { DogDetailScreen } from '../screens/dogs/DogDetailScreen';
 import { DogEditScreen } from '../screens/dogs/DogEditScreen';
 import { DogsScreen } from '../screens/dogs/DogsScreen';
@@ -35,6 +36,7 @@ const Stack = createStackNavigator<Routes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const EditDog = withDog<Routes['EditDog']>(DogEditScreen);
+const ArchiveDog = withDog<Routes['ArchiveDog']>(ArchiveScreen);
 const DogDetail = withDog<Routes['DogDetail']>(DogDetailScreen);
 const Export = withDog<Routes['Export']>(ExportScreen);
 const EditCare = withDog<Routes['EditCare']>(CareEditScreen);
@@ -98,6 +100,7 @@ export function Navigator({ startOnAddDog }: { startOnAddDog: boolean }) {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="AddDog" component={DogEditScreen} />
         <Stack.Screen name="EditDog" component={EditDog} />
+        <Stack.Screen name="ArchiveDog" component={ArchiveDog} />
         <Stack.Screen name="DogDetail" component={DogDetail} />
         <Stack.Screen name="Export" component={Export} />
         <Stack.Screen name="EditCare" component={EditCare} />

@@ -2,17 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
+import { useJournal } from './JournalProvider';
 
+const NONE = {
+  title: 'Add your first dog.',
+  message: 'A name is enough to start. The rest can wait.',
+};
+
+const ALL_ARCHIVED = {
+  title: 'No reminders for now',
+  message: 'Archived dogs are kept under Dogs, with all of their records.',
+};
+
+/** Stands in for a screen's content while no dog is active. */
 export function NoDogs({ children }: { children?: ReactNode }) {
   const navigation = useNavigation();
+  const { dogs } = useJournal();
   return (
-    <Notice
-      icon="paw"
-      title="Add your first dog."
-      message="A name is enough to start. The rest can wait."
-    >
+    <Notice icon="paw" {...(dogs.length === 0 ? NONE : ALL_ARCHIVED)}>
       <Button label="Add Dog" icon="add" onPress={() => navigation.navigate('AddDog')} />
-      {children}
+      {dogs.length === 0 && children}
     </Notice>
   );
 }

@@ -24,6 +24,7 @@ export type Routes = Omit<EntryRoutes, 'EditWalk'> & {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   AddDog: undefined;
   EditDog: { dogId: string };
+  ArchiveDog: { dogId: string };
   DogDetail: { dogId: string };
   Export: { dogId: string };
   /** `last` asks for the next dose of that record's series, and `after` for more care of its visit. */

@@ -1,14 +1,13 @@
-import { StackActions } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { BREEDS, MIXED_BREED } from '../../../config/breeds';
 import { SEXES } from '../../../config/choices';
-import { deleteDog, saveDog } from '../../../services/journal/dogs';
+import { saveDog } from '../../../services/journal/dogs';
 import { newIdentity } from '../../../services/device/identity';
 import { pickPhoto } from '../../../services/device/photoPicker';
 import { choicesOf } from '../../../utils/choices';
 import { photoUri } from '../../../utils/dogs';
-import { checkDog, dogDraft } from '../../../utils/forms/dog';
+import { checkDog, contactsToOffer, dogDraft } from '../../../utils/forms/dog';
 import type { Dog } from '../../../utils/records';
 import { useJournal } from '../../shared/JournalProvider';
 import { Button } from '../../ui/Button';
@@ -16,13 +15,14 @@ import { ChoiceField } from '../../ui/fields/ChoiceField';
 import { DateField } from '../../ui/fields/DateField';
 import { PickerField } from '../../ui/fields/PickerField';
 import { TextField } from '../../ui/fields/TextField';
-import { deletion, FormScreen } from '../../ui/FormScreen';
+import { FormScreen } from '../../ui/FormScreen';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useForm } from '../../ui/useForm';
 import { useTask } from '../../ui/useTask';
-import { usePhotos } from '../../shared/PhotosProvider';
+import { usePhotoUri } from '../../shared/PhotosProvider';
 import { Avatar } from '../../shared/DogAvatar';
+import { useDogRemoval } from './useDogRemoval';
 
 const BREED_CHOICES = [
   { value: null, label: MIXED_BREED },
@@ -35,15 +35,17 @@ const NEUTERED = [
 ];
 
 export function DogEditScreen({ dog }: { dog?: Dog }) {
-  const { today } = useJournal();
+  const { dogs, today } = useJournal();
   const [identity] = useState(newIdentity);
   const form = useForm(dogDraft(dog), (draft) =>
     checkDog(draft, { ...identity, today, stored: dog }),
   );
-  const { name, photo } = form.draft;
-  const storedUri = usePhotos()?.get(dog?.id ?? identity.id);
+  const { name, photo, contacts } = form.draft;
+  const storedUri = usePhotoUri(dog?.id ?? identity.id);
   const uri = photo === undefined ? storedUri : photo && photoUri(photo);
   const picking = useTask();
+  const edited = form.edited || picking.busy;
+  const removal = useDogRemoval(edited);
   const arriving = useRef<Promise<string | null>>(null);
 
   const choosePhoto = () =>
@@ -66,16 +68,8 @@ export function DogEditScreen({ dog }: { dog?: Dog }) {
           {dog ? 'Edit Dog' : 'Add Dog'}
         </Text>
       }
-      form={form}
+      form={{ ...form, edited: edited && !removal.busy }}
       save={save}
-      confirmedAction={
-        dog && {
-          ...deletion('dog', () => deleteDog(dog.id)),
-          title: `Delete ${dog.name}?`,
-          message: 'All of this dog’s records and reminders go too. This can’t be undone.',
-          leave: StackActions.popToTop(),
-        }
-      }
     >
       <View style={layout.row}>
         <Avatar uri={uri} name={name} size={72} />
@@ -114,6 +108,38 @@ export function DogEditScreen({ dog }: { dog?: Dog }) {
         autoCorrect={false}
         {...form.field('microchip')}
       />
+      <TextField
+        label="Allergies and conditions"
+        hint="Optional. It is printed at the top of both documents."
+        multiline
+        {...form.field('allergies')}
+      />
+      <View style={layout.stack}>
+        <TextField
+          label="Contacts and ID"
+          hint="Optional. Your phone, your vet and tag numbers, for both documents."
+          multiline
+          {...form.field('contacts')}
+        />
+        {!dog &&
+          !contacts &&
+          contactsToOffer(dogs).map(([text, owner]) => (
+            <Button
+              key={owner.id}
+              kind="soft"
+              label={`Use ${owner.name}’s contacts`}
+              onPress={() => form.update({ contacts: text })}
+            />
+          ))}
+      </View>
+      {dog && (
+        <View style={layout.stack}>
+          {!dog.archivedOn && (
+            <Button kind="soft" label="Archive" onPress={() => removal.archive(dog)} />
+          )}
+          <Button kind="soft" label="Delete dog" onPress={() => removal.remove(dog)} />
+        </View>
+      )}
     </FormScreen>
   );
 }

@@ -1,25 +1,48 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { readLatestWeights } from '../../../services/journal/weights';
-import { breedName, describeAge } from '../../../utils/dogs';
+import { breedName, describeAge, describeArchive } from '../../../utils/dogs';
+import type { Dog } from '../../../utils/records';
 import { dotted } from '../../../utils/text';
 import { formatMeasure } from '../../../utils/units';
+import { DogAvatar } from '../../shared/DogAvatar';
 import { useJournal } from '../../shared/JournalProvider';
+import { NoDogs } from '../../shared/NoDogs';
+import { useScreenQuery } from '../../shared/useQuery';
+import { Section } from '../../ui/Block';
 import { Button } from '../../ui/Button';
 import { layout } from '../../ui/layout';
+import { LazyList } from '../../ui/LazyList';
 import { Pending } from '../../ui/Pending';
 import { Row } from '../../ui/Row';
-import { Page, TabScreen } from '../../ui/Screen';
-import { useScreenQuery } from '../../shared/useQuery';
-import { NoDogs } from '../../shared/NoDogs';
-import { DogAvatar } from '../../shared/DogAvatar';
+import { TabScreen } from '../../ui/Screen';
 
 const CHANGES = ['weights'] as const;
 
+const styles = StyleSheet.create({ apart: { paddingTop: 12 } });
+
+function DogRow({ dog, kg }: { dog: Dog; kg?: number | null }) {
+  const navigation = useNavigation();
+  const { settings, today } = useJournal();
+  return (
+    <Row
+      leading={<DogAvatar dog={dog} size={64} />}
+      title={dog.name}
+      details={[
+        breedName(dog),
+        dotted(describeAge(dog, today), kg ? formatMeasure(kg, settings.weightUnit) : null),
+        describeArchive(dog),
+      ]}
+      onPress={() => navigation.navigate('DogDetail', { dogId: dog.id })}
+    />
+  );
+}
+
 export function DogsScreen() {
   const navigation = useNavigation();
-  const { dogs, settings, today } = useJournal();
+  const { dogs, activeDogs } = useJournal();
   const weights = useScreenQuery(readLatestWeights, CHANGES);
+  const archived = dogs.filter(({ archivedOn }) => archivedOn);
   return (
     <TabScreen
       title="Dogs"
@@ -29,30 +52,21 @@ export function DogsScreen() {
         )
       }
     >
-      <Page>
-        {dogs.length === 0 && <NoDogs />}
-        <View style={layout.stack}>
-          {dogs.map((dog) => {
-            const kg = weights.data?.get(dog.id);
-            return (
-              <Row
-                key={dog.id}
-                leading={<DogAvatar dog={dog} size={64} />}
-                title={dog.name}
-                details={[
-                  breedName(dog),
-                  dotted(
-                    describeAge(dog, today),
-                    kg ? formatMeasure(kg, settings.weightUnit) : null,
-                  ),
-                ]}
-                onPress={() => navigation.navigate('DogDetail', { dogId: dog.id })}
-              />
-            );
-          })}
-        </View>
-        {weights.failed && <Pending query={weights} />}
-      </Page>
+      <LazyList
+        contentContainerStyle={[layout.page, layout.stack]}
+        screenful={8}
+        items={[...activeDogs, ...archived]}
+        header={dogs.length === 0 ? <NoDogs /> : weights.failed && <Pending query={weights} />}
+        renderItem={(dog) => {
+          const row = <DogRow key={dog.id} dog={dog} kg={weights.data?.get(dog.id)} />;
+          if (dog !== archived[0]) return row;
+          return (
+            <View key={dog.id} style={styles.apart}>
+              <Section title="Archived">{row}</Section>
+            </View>
+          );
+        }}
+      />
     </TabScreen>
   );
 }

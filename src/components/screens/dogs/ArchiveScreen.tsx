@@ -1,0 +1,36 @@
+import { saveDog } from '../../../services/journal/dogs';
+import { checkArchive } from '../../../utils/forms/dog';
+import { DogHeading } from '../../shared/DogHeading';
+import { useJournal } from '../../shared/JournalProvider';
+import type { DogScreenProps } from '../../shared/routes';
+import { DateField } from '../../ui/fields/DateField';
+import { FormScreen } from '../../ui/FormScreen';
+import { Text } from '../../ui/Text';
+import { useForm } from '../../ui/useForm';
+
+export function ArchiveScreen({ dog }: DogScreenProps<'ArchiveDog'>) {
+  const { today } = useJournal();
+  const form = useForm({ archivedOn: today }, (draft) => checkArchive(draft, { dog, today }));
+  return (
+    <FormScreen
+      heading={<DogHeading dog={dog} title="Archive" />}
+      form={form}
+      saveLabel="Archive"
+      save={async (archived) => {
+        await saveDog(archived);
+        return `${dog.name} is archived`;
+      }}
+    >
+      <Text>
+        {dog.name} leaves Home, and the reminders end. Every record and both documents stay under
+        Dogs, where you can bring {dog.name} back.
+      </Text>
+      <DateField
+        label="Last day with you"
+        hint="The age stops on this day."
+        max={today}
+        {...form.field('archivedOn')}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+import { saveDog } from '../../../services/journal/dogs';
+import { breedName, describeAge, describeArchive, describeSex } from '../../../utils/dogs';
+import type { Dog } from '../../../utils/records';
+import { dotted } from '../../../utils/text';
+import { DogAvatar } from '../../shared/DogAvatar';
+import { useJournal } from '../../shared/JournalProvider';
+import { Block } from '../../ui/Block';
+import { Button } from '../../ui/Button';
+import { layout } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { toast } from '../../ui/Toast';
+import { useTask } from '../../ui/useTask';
+
+const Note = ({ label, text }: { label: string; text: string | null }) =>
+  text && (
+    <View>
+      <Text type="label" color="muted">
+        {label}
+      </Text>
+      <Text selectable>{text}</Text>
+    </View>
+  );
+
+function ArchiveNotice({ dog }: { dog: Dog }) {
+  const task = useTask();
+  const bringBack = () =>
+    task.run(async () => {
+      await saveDog({ ...dog, archivedOn: null });
+      toast(`${dog.name} is back on Home`);
+    });
+  return (
+    <Block>
+      <Text type="strong">{describeArchive(dog)}</Text>
+      <Button kind="soft" label="Bring back" busy={task.busy} onPress={bringBack} />
+    </Block>
+  );
+}
+
+/** Who the dog is, at the top of Dog Detail. */
+export function DogProfile({ dog }: { dog: Dog }) {
+  const { today } = useJournal();
+  return (
+    <>
+      <View style={layout.row}>
+        <DogAvatar dog={dog} size={80} />
+        <View style={layout.fill}>
+          <Text type="title">{dog.name}</Text>
+          <Text type="detail" color="muted">
+            {dotted(breedName(dog), describeSex(dog), describeAge(dog, today))}
+          </Text>
+          {dog.microchip && (
+            <Text type="detail" color="muted" selectable>
+              Microchip {dog.microchip}
+            </Text>
+          )}
+        </View>
+      </View>
+      {dog.archivedOn && <ArchiveNotice dog={dog} />}
+      {(dog.allergies || dog.contacts) && (
+        <Block>
+          <Note label="Allergies and conditions" text={dog.allergies} />
+          <Note label="Contacts and ID" text={dog.contacts} />
+        </Block>
+      )}
+    </>
+  );
+}
