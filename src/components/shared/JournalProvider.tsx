@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { onChange } from '../../services/journal/changes';
 import { currentDay, watchClock } from '../../services/device/clock';
 import { usesHour12 } from '../../services/device/region';
@@ -12,6 +12,7 @@ type Journal = Household & {
   today: Day;
   /** Whether the phone shows times with AM and PM. */
   hour12: boolean;
+  /** Those that are not archived. */
   activeDogs: Dog[];
   /** The dog that Home and the Log show, or null for all. */
   selectedId: string | null;
@@ -42,19 +43,18 @@ export function JournalProvider({ dogs, settings, children }: Household & { chil
     [],
   );
 
-  const journal = useMemo(() => {
-    const selected = dogs.find(({ id }) => id === wantedId);
-    return {
-      dogs,
-      settings,
-      today,
-      hour12,
-      activeDogs: dogs,
-      select,
-      selectedId: selected?.id ?? null,
-      shownDogs: selected ? [selected] : dogs,
-    };
-  }, [dogs, settings, today, hour12, wantedId]);
+  const activeDogs = dogs.filter(({ archivedOn }) => !archivedOn);
+  const selected = activeDogs.find(({ id }) => id === wantedId);
+  const journal = {
+    dogs,
+    settings,
+    today,
+    hour12,
+    activeDogs,
+    select,
+    selectedId: selected?.id ?? null,
+    shownDogs: selected ? [selected] : activeDogs,
+  };
 
   return (
     <JournalContext value={journal}>
