@@ -51,6 +51,8 @@ export const OFFERED_CONTACTS = 3;
 
 export const COMMON_WALK_MINUTES = [15, 30, 45, 60] as const;
 
+export const CHECK_INS_ON_PAGE_ONE = 3;
+
 export const PAGE_SIZE = 30;
 
 /** Rows handled between two reports of progress. The widest table must stay under SQLite's 32,766 parameters. */

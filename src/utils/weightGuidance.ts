@@ -7,7 +7,7 @@ import { decimalsOf, formatMeasure, toShown } from './units';
 
 export type KgRange = { min: number; max: number };
 
-const PUPPY_NOTE = 'Puppy: adult ranges may not apply';
+export const PUPPY_NOTE = 'Puppy: adult ranges may not apply';
 export const GUIDANCE_NOTE = 'This is guidance only, not a diagnosis.';
 
 export const isPuppy = ({ birthDate }: Dog, day: Day) =>

@@ -40,7 +40,7 @@ test('each kind of entry is logged with the network off, and the summary adds th
   await app.press('Export');
   const { text } = await app.print('Print Visit summary');
   expect(text).toContain('5 Jan 2026 to 5 Jan 2027');
-  expect(text).toContain('5 Jan 2027 Dental Tartar on molars');
+  expect(text).toContain('5 Jan 2027 Dental 1 Tartar on molars');
   // 10 kg is 22.046 lb, and 30.1 − 22.0 = 8.1.
   expect(text).toContain('5 Jan 2027 30.1 lb +8.1 lb Above range 5 Jan 2026 22.0 lb In range');
   expect(text).toContain('A check-in was made on 2 of 366 days.');
@@ -49,7 +49,7 @@ test('each kind of entry is logged with the network off, and the summary adds th
   expect(text).toContain(
     'Walks 3 Total time 2 h 5 min Total distance 6.5 mi (recorded on 2 walks)',
   );
-  expect(text).not.toContain('4 Jan 2026');
+  expect(text.split('History, ')[1]).not.toContain('4 Jan 2026');
 
   await app.fill({ From: '2026-08-01', To: '2026-07-01' });
   await app.press('Print Visit summary');

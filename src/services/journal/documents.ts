@@ -1,18 +1,20 @@
+import { CHECK_INS_ON_PAGE_ONE } from '../../config/limits';
 import type { DayRange } from '../../utils/dates';
 import { vaccinationCard } from '../../utils/documents/vaccinationCard';
 import { visitSummary } from '../../utils/documents/visitSummary';
 import type { Dog, Settings } from '../../utils/records';
-import { selectSeries } from './series';
-import { selectCheckInReport } from './checkIns';
-import { currentDay } from '../device/clock';
 import { read, type Db } from '../database/connection';
 import { entryTables, within, WITHIN } from '../database/tables';
+import { currentDay } from '../device/clock';
+import { usesHour12 } from '../device/region';
 import { selectPhoto } from './dogs';
-import { selectWalkTotals } from './walks';
+import { selectSeries } from './series';
+import { selectWalksByDistance } from './walks';
 import { selectWeights } from './weights';
 
-const selectLatestCare = async (db: Db, dogId: string) =>
-  (await selectSeries(db, dogId, currentDay())).map(({ latest }) => latest);
+const { careRecords, checkIns, weights } = entryTables;
+const NEWEST_FIRST = 'ORDER BY position DESC';
+const OF_NOTE = "(appetite = 1 OR energy = 1 OR stool = 'diarrhea' OR note <> '')";
 
 const selectSubject = async (db: Db, dog: Dog) => ({
   dog,
@@ -22,28 +24,34 @@ const selectSubject = async (db: Db, dog: Dog) => ({
 
 export const makeVaccinationCard = (dog: Dog) =>
   read(async (db) => {
-    const latest = await selectLatestCare(db, dog.id);
-    const vaccines = await entryTables.careRecords.select(
-      db,
-      "WHERE dogId = ? AND type = 'vaccine' ORDER BY position DESC",
-      dog.id,
+    const subject = await selectSubject(db, dog);
+    return vaccinationCard(
+      subject,
+      await selectSeries(db, dog.id, subject.today),
+      await careRecords.select(db, `WHERE dogId = ? AND type = 'vaccine' ${NEWEST_FIRST}`, dog.id),
     );
-    return vaccinationCard(await selectSubject(db, dog), latest, vaccines);
   });
 
 export const makeVisitSummary = (dog: Dog, range: DayRange, settings: Settings) =>
   read(async (db) => {
-    const visit = {
-      range,
-      latest: await selectLatestCare(db, dog.id),
-      care: await entryTables.careRecords.select(
+    const subject = await selectSubject(db, dog);
+    const present = {
+      series: await selectSeries(db, dog.id, subject.today),
+      weights: await weights.select(db, `WHERE dogId = ? ${NEWEST_FIRST} LIMIT 2`, dog.id),
+      checkInsOfNote: await checkIns.select(
         db,
-        `${WITHIN} ORDER BY position DESC`,
-        ...within(dog.id, range),
+        `WHERE dogId = ? AND ${OF_NOTE} ${NEWEST_FIRST} LIMIT ?`,
+        dog.id,
+        CHECK_INS_ON_PAGE_ONE,
       ),
-      weights: await selectWeights(db, dog.id, range),
-      ...(await selectCheckInReport(db, dog.id, range)),
-      walks: await selectWalkTotals(db, dog.id, range),
     };
-    return visitSummary(await selectSubject(db, dog), visit, settings);
+    const inRange = within(dog.id, range);
+    const history = {
+      range,
+      care: await careRecords.select(db, `${WITHIN} ORDER BY position`, ...inRange),
+      weights: await selectWeights(db, dog.id, range),
+      checkIns: await checkIns.select(db, `${WITHIN} ${NEWEST_FIRST}`, ...inRange),
+      walks: await selectWalksByDistance(db, dog.id, range),
+    };
+    return visitSummary(subject, present, history, { ...settings, hour12: usesHour12() });
   });

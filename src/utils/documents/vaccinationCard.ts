@@ -1,38 +1,61 @@
-import { formatDay, type Day } from '../dates';
+import type { Day } from '../dates';
+import type { Series } from '../plans';
 import type { CareRecord } from '../records';
-import { careTitle, productOf } from '../series';
-import { markup } from './html';
-import { dueCell, own, page, section, small, table, type Subject } from './page';
+import { productOf } from '../series';
+import { dateCell, dueCell, isMisdated, lotAside, titleCell } from './cells';
+import { page, type Subject } from './page';
+import { ownerText, section, table } from './parts';
 
-/** With no `today`, the doses are past ones and have no due date, so that they do not look lapsed. */
-export const vaccineTable = (doses: CareRecord[], today?: Day) =>
+/** Only a vaccine's latest dose shows a due date, so that the others do not look lapsed. */
+const vaccineTable = (doses: CareRecord[], today: Day, { withDue }: { withDue: boolean }) =>
   table(
     {
-      Vaccine: 21,
-      'Date given': 14,
-      'Product and lot': today ? 21 : 43,
-      ...(today && { 'Next due': 22 }),
-      Clinic: 22,
+      Vaccine: 19,
+      'Date given': 13,
+      'Product and lot': withDue ? 25 : 45,
+      ...(withDue && { 'Next due': 20 }),
+      Clinic: 23,
     },
-    doses.map((dose) => [
-      markup`<b>${own(careTitle(dose))}</b>`,
-      formatDay(dose.dateGiven),
-      [own(productOf(dose)), small(dose.lot && ['Lot ', own(dose.lot)])],
-      ...(today ? [dueCell(dose, today)] : []),
-      own(dose.clinic),
-    ]),
-    'No vaccines recorded.',
+    doses.map((dose) => ({
+      cells: [
+        titleCell(dose),
+        dateCell(dose.dateGiven, today),
+        [ownerText(productOf(dose)), lotAside(dose)],
+        ...(withDue ? [dueCell(dose, today)] : []),
+        ownerText(dose.clinic),
+      ],
+    })),
+    'No vaccine has been entered in this journal.',
   );
 
-/** `latest` has the latest record of each series, and `vaccines` every dose, newest first. */
-export function vaccinationCard(subject: Subject, latest: CareRecord[], vaccines: CareRecord[]) {
-  const latestIds = new Set(latest.map(({ id }) => id));
-  const recent = vaccines.filter(({ id }) => latestIds.has(id));
-  const earlier = vaccines.filter(({ id }) => !latestIds.has(id));
+/** The most recent dose of each vaccine, newest first. */
+export const latestVaccines = (series: Series[], today: Day) =>
+  vaccineTable(
+    series
+      .map(({ latest }) => latest)
+      .filter(({ type }) => type === 'vaccine')
+      .sort((a, b) => b.dateGiven.localeCompare(a.dateGiven)),
+    today,
+    { withDue: true },
+  );
+
+/** `vaccines` has every dose, newest first. */
+export function vaccinationCard(subject: Subject, series: Series[], vaccines: CareRecord[]) {
+  const { today } = subject;
+  const others = vaccines.filter(({ id }) => !series.some(({ latest }) => latest.id === id));
+  const history = (title: string, doses: CareRecord[]) =>
+    doses.length > 0 && section(title, vaccineTable(doses, today, { withDue: false }));
   return page(
     'Vaccination card',
     subject,
-    section('Most recent doses', vaccineTable(recent, subject.today)),
-    earlier.length > 0 && section('Earlier doses', vaccineTable(earlier)),
+    section('Most recent doses', latestVaccines(series, today)),
+    history(
+      'Earlier doses',
+      others.filter(({ dateGiven }) => !isMisdated(dateGiven, today)),
+    ),
+    history(
+      'Dates to check',
+      others.filter(({ dateGiven }) => isMisdated(dateGiven, today)),
+    ),
   );
 }

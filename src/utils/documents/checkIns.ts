@@ -1,0 +1,70 @@
+import { RATINGS, STOOLS } from '../../config/choices';
+import { daysBetween, formatDay, type Day, type DayRange } from '../dates';
+import type { CheckIn, Dog } from '../records';
+import { formatCount, plural } from '../text';
+import { dateCell } from './cells';
+import type { Subject } from './page';
+import { bold, lead, ownerText, paragraph, section, table } from './parts';
+
+/** What fits on two lines of the last column. A longer note takes the page's width. */
+const SHORT_NOTE = 120;
+
+const isException = ({ appetite, energy, stool }: CheckIn) =>
+  appetite === 1 || energy === 1 || stool === 'diarrhea';
+
+export const checkInTable = (checkIns: CheckIn[], today: Day, whenEmpty?: string) =>
+  table(
+    { Date: 13, Appetite: 9, Energy: 9, Stool: 11, Note: 58 },
+    checkIns.map(({ date, appetite, energy, stool, note }) => {
+      const isShort = note !== null && note.length <= SHORT_NOTE;
+      return {
+        cells: [
+          dateCell(date, today),
+          ...[appetite, energy].map((rating) =>
+            rating === 1 ? bold(RATINGS[1]) : RATINGS[rating],
+          ),
+          stool === 'diarrhea' ? bold(STOOLS[stool]) : STOOLS[stool],
+          isShort && ownerText(note),
+        ],
+        note: isShort ? null : note,
+      };
+    }),
+    whenEmpty,
+  );
+
+/** Counts only the days of the dog's life, so that those before its birth do not read as missed. */
+function describeCoverage(checkIns: CheckIn[], range: DayRange, { birthDate, archivedOn }: Dog) {
+  const from = birthDate && birthDate > range.from ? birthDate : range.from;
+  const to = archivedOn && archivedOn < range.to ? archivedOn : range.to;
+  if (from > to) return null;
+  const made = checkIns.filter(({ date }) => date >= from && date <= to).length;
+  const days = daysBetween(from, to) + 1;
+  return [
+    'A check-in was made on ',
+    bold(`${formatCount(made)} of ${plural(days, 'day')}`),
+    from !== range.from && ' since birth',
+    to !== range.to && ` up to ${formatDay(to)}`,
+    made < days ? '. Nothing is known of days without one.' : '.',
+  ];
+}
+
+/** `checkIns` are all those of the range, newest first. */
+export function checkInHistory(checkIns: CheckIn[], range: DayRange, { dog, today }: Subject) {
+  const coverage = describeCoverage(checkIns, range, dog);
+  if (checkIns.length === 0) {
+    return section('Check-ins', paragraph(coverage ?? 'No check-in was made in this period.'));
+  }
+  const noted = checkIns.filter((checkIn) => checkIn.note && !isException(checkIn));
+  return [
+    section(
+      'Check-in exceptions',
+      lead(coverage),
+      checkInTable(
+        checkIns.filter(isException),
+        today,
+        'No check-in was rated as low appetite, low energy or diarrhea.',
+      ),
+    ),
+    noted.length > 0 && section('Other check-in notes', checkInTable(noted, today)),
+  ];
+}

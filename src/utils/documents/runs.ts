@@ -1,0 +1,47 @@
+import { CARE_TYPES } from '../../config/care';
+import { daysBetween } from '../dates';
+import { groupsOf } from '../groups';
+import type { CareRecord } from '../records';
+import { productOf, seriesKey } from '../series';
+
+/** Like doses that follow one another in their series. */
+export type Run = { first: CareRecord; last: CareRecord; count: number };
+
+/** A gap ends a run when it is longer than this many of the series' usual gaps, and than this many days. */
+const LONG_GAP = { usualGaps: 2.5, days: 3 };
+
+/** Routine care only: a vet needs the date of each vaccine, test and visit. */
+const canShareRow = ({ type, notes, lot }: CareRecord) =>
+  (type === 'medication' || type === 'grooming' || CARE_TYPES[type].preventive) && !notes && !lot;
+
+const areAlike = (a: CareRecord, b: CareRecord) =>
+  canShareRow(a) &&
+  canShareRow(b) &&
+  a.dose === b.dose &&
+  a.clinic === b.clinic &&
+  productOf(a) === productOf(b);
+
+function runsOfSeries(doses: CareRecord[]): Run[] {
+  const gaps = doses.map(({ dateGiven }, index) =>
+    daysBetween(doses[index - 1]?.dateGiven ?? dateGiven, dateGiven),
+  );
+  const sorted = gaps.filter((gap) => gap > 0).sort((a, b) => a - b);
+  const usual = sorted[Math.floor((sorted.length - 1) / 2)] ?? 0;
+  const longest = Math.max(usual * LONG_GAP.usualGaps, LONG_GAP.days);
+  const runs: Run[] = [];
+  doses.forEach((dose, index) => {
+    const run = runs.at(-1);
+    if (run && areAlike(run.last, dose) && (gaps[index] ?? 0) <= longest) {
+      run.last = dose;
+      run.count++;
+    } else runs.push({ first: dose, last: dose, count: 1 });
+  });
+  return runs;
+}
+
+/** Shortens one dog's care, given oldest first, to runs. The one that ends latest comes first. */
+export function runsOf(care: CareRecord[]): Run[] {
+  const series = groupsOf(care, seriesKey);
+  const runs = new Map([...series.values()].flatMap(runsOfSeries).map((run) => [run.last, run]));
+  return care.flatMap((record) => runs.get(record) ?? []).reverse();
+}

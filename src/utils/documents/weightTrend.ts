@@ -1,0 +1,73 @@
+import type { Unit } from '../../config/units';
+import { formatDay } from '../dates';
+import type { Dog } from '../records';
+import { formatMeasure } from '../units';
+import { layOutChart, type WeightPoint } from '../weightChart';
+import {
+  breedRange,
+  describeChange,
+  describeRange,
+  GUIDANCE_NOTE,
+  isPuppy,
+  PUPPY_NOTE,
+  weightLabel,
+} from '../weightGuidance';
+import { markup } from './html';
+import { bold, lead, paragraph, table } from './parts';
+
+const SIZE = { width: 760, height: 180 };
+/** A longer table is set in two columns. */
+const SHORT_TABLE = 6;
+
+function draw({
+  band,
+  grid,
+  labels,
+  line,
+  dots,
+  description,
+}: NonNullable<ReturnType<typeof layOutChart>>) {
+  return markup`<svg role="img" aria-label="${description}" viewBox="0 0 ${SIZE.width} ${SIZE.height}">${[
+    band &&
+      markup`<rect x="${band.x}" y="${band.y}" width="${band.width}" height="${band.height}"/>`,
+    markup`<path d="${grid}"/><polyline points="${line}"/>`,
+    dots.map(({ cx, cy, r }) => markup`<circle cx="${cx}" cy="${cy}" r="${r}"/>`),
+    labels.map(
+      ({ x, y, textAnchor, text }) =>
+        markup`<text x="${x}" y="${y}" text-anchor="${textAnchor}">${text}</text>`,
+    ),
+  ]}</svg>`;
+}
+
+/** `weights` run oldest first. */
+export function weightTrend(weights: WeightPoint[], dog: Dog, unit: Unit) {
+  const [first, last] = [weights[0], weights.at(-1)];
+  if (!first || !last) return paragraph('No weight was logged in this period.');
+  // An adult's band would flatten a puppy's line, and make it look underweight.
+  const range = isPuppy(dog, last.date) ? null : breedRange(dog);
+  const chart = first.date !== last.date && layOutChart(weights, range, unit, SIZE);
+  const rows = weights.map((weight, index) => {
+    const before = weights[index - 1];
+    return {
+      cells: [
+        formatDay(weight.date),
+        formatMeasure(weight.kg, unit),
+        before && describeChange(before.kg, weight.kg, unit),
+        isPuppy(dog, weight.date) ? 'Puppy' : weightLabel(weight, dog, unit),
+      ],
+    };
+  });
+  const list = table({ Date: 27, Weight: 22, Change: 24, Guidance: 27 }, rows.reverse());
+  return [
+    lead(
+      chart && [
+        bold(`From ${formatMeasure(first.kg, unit)} to ${formatMeasure(last.kg, unit)}`),
+        ` (${describeChange(first.kg, last.kg, unit)}). `,
+      ],
+      range && `${describeRange(range, unit)} ${GUIDANCE_NOTE} `,
+      isPuppy(dog, first.date) && `${PUPPY_NOTE}.`,
+    ),
+    chart && draw(chart),
+    rows.length > SHORT_TABLE ? markup`<div class="halves">${list}</div>` : list,
+  ];
+}
