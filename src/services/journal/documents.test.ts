@@ -47,7 +47,7 @@ test('the card gives each vaccine’s latest dose, then earlier ones with no due
   });
   const text = await card();
   expect(text).toContain(
-    'Made 5 Jan 2027 · Owner-kept record, not a veterinary certificate Biscuit Breed Beagle Sex Female Microchip 000123 Allergies and conditions Not recorded Contacts and ID Not recorded',
+    'Made 5 Jan 2027 · Owner-kept record, not a veterinary certificate Biscuit Breed Beagle Sex Female Born Not recorded Microchip 000123 Allergies and conditions Not recorded Contacts and ID Not recorded',
   );
   expect(text).toContain(
     'Rabies (3-year) 1 Mar 2025 1 Mar 2028 Lyme 1 Feb 2025 1 Feb 2026 Overdue Influenza 1 Jan 2025 No due date recorded Earlier doses',
