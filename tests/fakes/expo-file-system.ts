@@ -75,9 +75,6 @@ export class File
     const isUnknown = this.uri.startsWith('content://') && phone.pickedFile?.sizeUnknown;
     return isUnknown ? 0 : fs.statSync(this.source).size;
   }
-  async text() {
-    return fs.readFileSync(this.source, 'utf8');
-  }
   create({ overwrite = false }: Real.FileCreateOptions = {}) {
     fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
   }

@@ -6,7 +6,7 @@ import type * as Real from 'expo-sqlite';
 
 type Connection = Pick<
   Real.SQLiteDatabase,
-  'execAsync' | 'runAsync' | 'getFirstAsync' | 'getAllAsync' | 'closeAsync' | 'withTransactionAsync'
+  'execAsync' | 'runAsync' | 'getFirstAsync' | 'getAllAsync' | 'closeAsync'
 >;
 
 export const sqlite = {
@@ -47,25 +47,14 @@ export async function openDatabaseAsync(name: string): Promise<Connection> {
       const values = given.flat();
       return call(sql, values, () => db.prepare(sql)[method](values.map(bind)) ?? null);
     };
-  const execAsync = (sql: string) => call(sql, [], () => void db.exec(sql));
   return {
-    execAsync,
+    execAsync: (sql) => call(sql, [], () => void db.exec(sql)),
     runAsync: statement('run'),
     getFirstAsync: statement('get'),
     getAllAsync: statement('all'),
     async closeAsync() {
       db.close();
       open.delete(db);
-    },
-    async withTransactionAsync(task) {
-      try {
-        await execAsync('BEGIN');
-        await task();
-        await execAsync('COMMIT');
-      } catch (error) {
-        await execAsync('ROLLBACK');
-        throw error;
-      }
     },
   };
 }

@@ -17,8 +17,8 @@ const otherBackup = JSON.stringify(aBackup({ dogs: [aDog({ name: 'Otis' })] }), 
 beforeEach(() => setClock('2027-01-05T10:00'));
 
 test.each([
-  ['fails to open', () => (sqlite.onCall = failOn(/open/)), /free space/],
-  ['is damaged', () => writeFileSync(databasePath(), 'not a database'.repeat(99)), /free space/],
+  ['fails to open', () => (sqlite.onCall = failOn(/open/)), /Cause: disk I\/O error/],
+  ['is damaged', () => writeFileSync(databasePath(), 'not a database'.repeat(99)), /is damaged/],
   [
     'comes from a newer version',
     () => inDatabase((db) => db.pragma('user_version = 99')),
@@ -99,10 +99,11 @@ describe('with a journal on the phone, nothing changes', () => {
     expect(dump()).toBe(before);
   });
 
-  test('when a backup is cut short by a full disk, and that file is not offered', async () => {
+  test('when a full disk stops a backup, and that file is not offered', async () => {
     phone.diskFull = true;
     await press('Backup');
     sees('The backup couldn’t be made');
+    sees(/out of space/);
     expect(phone.shared).toEqual([]);
     expect(rows('dogs')).toHaveLength(1);
   });

@@ -1,11 +1,13 @@
 // Restores a large journal into the folder given, and kills itself with nine tenths of it written.
 import { inspectBackup, restore } from '../../src/services/journal/restore';
 import { sqlite } from '../fakes/expo-sqlite';
+import { asPickedFile } from './pickedFile';
+import { aBackup } from './records';
 import { seededJournal } from './seededJournal';
 
 sqlite.folder = process.argv[2];
-const text = JSON.stringify(seededJournal({ dogs: 8, years: 10 }, '2027-01-05'));
+const text = JSON.stringify(aBackup(seededJournal({ dogs: 8, years: 10 }, '2027-01-05')));
 
-inspectBackup({ size: text.length, text: async () => text }, () => {}).then((backup) =>
+inspectBackup(asPickedFile(text), () => {}).then((backup) =>
   restore(backup, (share) => share > 0.9 && process.kill(process.pid, 'SIGKILL')),
 );

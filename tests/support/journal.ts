@@ -7,6 +7,7 @@ import { closeDatabase } from '../../src/services/database/connection';
 import { inspectBackup, restore } from '../../src/services/journal/restore';
 import { sqlite } from '../fakes/expo-sqlite';
 import { newPhone, phone, removePhone } from '../fakes/phone';
+import { asPickedFile } from './pickedFile';
 import { aBackup, contentsOf } from './records';
 
 const ignore = () => {};
@@ -14,10 +15,7 @@ const ignore = () => {};
 export const databasePath = () => path.join(phone.folder, 'journal.db');
 
 export async function restoreText(text, progress = ignore) {
-  await restore(
-    await inspectBackup({ size: text.length, text: async () => text }, progress),
-    progress,
-  );
+  await restore(await inspectBackup(asPickedFile(text), progress), progress);
 }
 
 export const seed = (contents) => restoreText(JSON.stringify(aBackup(contents)));

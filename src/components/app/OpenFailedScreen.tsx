@@ -1,4 +1,6 @@
 import { Platform } from 'react-native';
+import { BackupButton } from '../shared/BackupButton';
+import { RestoreButton } from '../shared/RestoreButton';
 import { explain } from '../ui/failures';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -21,6 +23,8 @@ export function OpenFailedScreen({ error, retry }: { error: unknown; retry: () =
         >
           {/* The browser's SQLite worker does not recover from a failed start. */}
           <Button label="Retry" onPress={inBrowser ? () => location.reload() : retry} />
+          <BackupButton kind="soft" />
+          <RestoreButton />
         </Notice>
       </Page>
     </Screen>

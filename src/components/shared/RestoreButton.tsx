@@ -1,91 +1,99 @@
 import { View } from 'react-native';
-import type { JournalSize } from '../../services/journal/backup';
 import { pickFile } from '../../services/device/files';
 import {
   inspectBackup,
-  readJournalSize,
+  readReplaced,
   restore,
-  sizeOfBackup,
+  summarize,
+  type Summary,
 } from '../../services/journal/restore';
-import type { Backup } from '../../utils/backupFile';
+import type { Backup } from '../../utils/backup/format';
+import { JournalRemoved } from '../../utils/backup/losses';
 import { formatDay, toDay } from '../../utils/dates';
-import type { Dog } from '../../utils/records';
-import { explain } from '../ui/failures';
 import { dotted, plural } from '../../utils/text';
-import { useJournal } from './JournalProvider';
 import { Block } from '../ui/Block';
 import { Button } from '../ui/Button';
 import { confirm, tell, withProgress } from '../ui/dialogs';
+import { explain } from '../ui/failures';
 import { Text } from '../ui/Text';
 import { toast } from '../ui/Toast';
 import { useTask } from '../ui/useTask';
 
-const describeSize = ({ dogs, records }: JournalSize) =>
-  dotted(plural(dogs, 'dog'), plural(records, 'record'));
+const describeSize = ({ dogs, records }: Summary) =>
+  dotted(plural(dogs.length, 'dog'), plural(records, 'record'));
 
-const Contents = ({ title, size, dogs }: { title: string; size: JournalSize; dogs: Dog[] }) => (
+const Contents = ({ title, summary }: { title: string; summary: Summary | null }) => (
   <Block>
     <View>
       <Text type="label" color="muted">
         {title}
       </Text>
-      <Text type="strong">{describeSize(size)}</Text>
-      {dogs.length > 0 && <Text type="detail">{dogs.map(({ name }) => name).join(', ')}</Text>}
+      <Text type="strong">{summary ? describeSize(summary) : 'A journal that can’t be read'}</Text>
+      {!!summary?.dogs.length && (
+        <Text type="detail" numberOfLines={4}>
+          {summary.dogs.join(', ')}
+        </Text>
+      )}
     </View>
   </Block>
 );
 
-const confirmReplace = async (backup: Backup, dogs: Dog[]) =>
-  confirm(
-    {
-      title: 'Replace everything with this backup?',
-      message:
-        dogs.length > 0
-          ? 'What is on this phone now will be erased. This can’t be undone.'
-          : undefined,
-    },
+const ERASED = 'What is on this phone now will be erased. This can’t be undone.';
+
+function warning(current: Awaited<ReturnType<typeof readReplaced>>) {
+  if (!current) return `${ERASED} Backup may still save part of it first.`;
+  if (current.dogs.length === 0) return undefined;
+  return current.hasNewer ? `This phone has entries newer than the backup. ${ERASED}` : ERASED;
+}
+
+// The dialog is up from the moment of picking, so nothing else can start while a file is arriving.
+const pickAndInspect = () =>
+  withProgress('Checking the file', async (progress) => {
+    const file = await pickFile();
+    if (!file) return null;
+    const backup = await inspectBackup(file, progress);
+    return { backup, current: await readReplaced(backup) };
+  });
+
+const replaceWith = (backup: Backup) =>
+  withProgress('Restoring', (progress) => restore(backup, progress)).then(
+    () => toast(`Restored ${describeSize(summarize(backup))}`),
+    (error: unknown) =>
+      tell(
+        'The restore didn’t finish',
+        error instanceof JournalRemoved
+          ? `${explain(error.reason)} ${error.message} Your backup file is unchanged: restore it again.`
+          : `${explain(error)} Nothing was changed.`,
+      ),
+  );
+
+async function pickAndRestore() {
+  const picked = await pickAndInspect().catch(async (error: unknown) => {
+    await tell("This file can't be restored", explain(error));
+  });
+  if (!picked) return;
+  const { backup, current } = picked;
+  const isConfirmed = await confirm(
+    { title: 'Replace everything with this backup?', message: warning(current) },
     'Replace',
     <>
       <Contents
         title={`Backup of ${formatDay(toDay(new Date(backup.exportedAt)))}`}
-        size={sizeOfBackup(backup)}
-        dogs={backup.dogs}
+        summary={summarize(backup)}
       />
-      <Contents title="On this phone now" size={await readJournalSize()} dogs={dogs} />
+      <Contents title="On this phone now" summary={current} />
     </>,
   );
-
-async function pickAndRestore(dogs: Dog[]) {
-  const file = await pickFile();
-  if (!file) return;
-  let backup: Backup;
-  try {
-    backup = await withProgress('Checking the file', (progress) => inspectBackup(file, progress));
-  } catch (error) {
-    return tell("This file can't be restored", explain(error));
-  }
-  if (!(await confirmReplace(backup, dogs))) return;
-  try {
-    await withProgress('Restoring', (progress) => restore(backup, progress));
-  } catch {
-    return tell(
-      'The restore didn’t finish',
-      'Nothing was changed. Check that the phone has free space, then try again.',
-    );
-  }
-  toast(`Restored ${describeSize(sizeOfBackup(backup))}`);
+  if (isConfirmed) await replaceWith(backup);
 }
 
 export function RestoreButton() {
-  const { dogs } = useJournal();
   const task = useTask();
   return (
     <Button
       kind="soft"
       label="Restore"
-      onPress={() =>
-        task.run(() => pickAndRestore(dogs), 'Couldn’t open that file. Nothing was changed.')
-      }
+      onPress={() => task.run(pickAndRestore, 'Couldn’t restore.')}
     />
   );
 }

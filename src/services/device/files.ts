@@ -2,18 +2,43 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { checkBackupSize } from '../../utils/backup/format';
+import type { Bytes } from '../../utils/backup/scan';
 
-export type PickedFile = { size: number; text: () => Promise<string> };
+export type PickedFile = Bytes & { close: () => void };
 
-/** Null when the owner cancels. */
+/** A copy of the file that the owner picks, until it is closed. Null when the owner cancels. */
 export async function pickFile(): Promise<PickedFile | null> {
+  const isAndroid = Platform.OS === 'android';
   const { assets } = await getDocumentAsync({
     // Android greys out JSON that another app has labelled as something else.
     type: '*/*',
-    // Android can read the file where it is, so a huge one is refused without being copied.
-    copyToCacheDirectory: Platform.OS !== 'android',
+    // In Expo Go on Android, the picker's copy is in a folder that the app may not touch.
+    copyToCacheDirectory: !isAndroid,
   });
-  return assets?.[0] ? new File(assets[0].uri) : null;
+  if (!assets?.[0]) return null;
+  const picked = new File(assets[0].uri);
+  // Android may not know the size of a content:// URI, nor be able to seek in it.
+  const file = isAndroid ? new File(Paths.cache, 'dog-journal-backup-picked') : picked;
+  try {
+    checkBackupSize(assets[0].size ?? 0);
+    if (isAndroid) await picked.copy(file, { overwrite: true });
+    const handle = file.open(FileMode.ReadOnly);
+    return {
+      size: file.size,
+      async slice(start, end) {
+        handle.offset = start;
+        return handle.readBytes(end - start);
+      },
+      close() {
+        handle.close();
+        file.delete();
+      },
+    };
+  } catch (error) {
+    if (file.exists) file.delete();
+    throw error;
+  }
 }
 
 export async function shareJson(name: string, parts: Uint8Array<ArrayBuffer>[]): Promise<void> {

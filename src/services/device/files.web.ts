@@ -3,7 +3,13 @@ import type { PickedFile } from './files';
 
 export async function pickFile(): Promise<PickedFile | null> {
   const { assets } = await getDocumentAsync({ type: '*/*', base64: false });
-  return assets?.[0]?.file ?? null;
+  const file = assets?.[0]?.file;
+  if (!file) return null;
+  return {
+    size: file.size,
+    slice: async (start, end) => new Uint8Array(await file.slice(start, end).arrayBuffer()),
+    close() {},
+  };
 }
 
 export async function shareJson(name: string, parts: Uint8Array<ArrayBuffer>[]): Promise<void> {

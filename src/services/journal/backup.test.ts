@@ -10,16 +10,17 @@ import {
   rows,
   seed,
 } from '../../../tests/support/journal';
-import { aDog, contentsOf, SETTINGS } from '../../../tests/support/records';
+import { aBackup, aDog, contentsOf, SETTINGS } from '../../../tests/support/records';
 import { seededJournal, SIZES } from '../../../tests/support/seededJournal';
 import { BREEDS } from '../../config/breeds';
-import { CARE_TYPES, REPEAT_UNITS, SUBTYPES } from '../../config/care';
-import { checkCare, withType } from '../../utils/forms/care';
+import { CARE_TYPES, REPEAT_UNITS, RHYTHMS, SUBTYPES } from '../../config/care';
+import { checkCare } from '../../utils/forms/care/check';
+import { newCareDraft } from '../../utils/forms/care/draft';
 import { checkCheckIn } from '../../utils/forms/checkIn';
 import { checkDog } from '../../utils/forms/dog';
-import { checkWalk } from '../../utils/forms/walk';
+import { checkWalks } from '../../utils/forms/walk';
 import { checkWeight } from '../../utils/forms/weight';
-import { saveCare } from './care';
+import { readCareContext, saveCare } from './care';
 import { saveEntry } from './dailyEntries';
 import { saveDog } from './dogs';
 import { newIdentity } from '../device/identity';
@@ -39,7 +40,9 @@ const typedDog = fc.record({
     name: typedText,
     breedId: fc.option(oneOf(BREEDS.map(({ id }) => id))),
     sex: oneOf(['male', 'female', 'unknown']),
-    birthDate: fc.option(day),
+    birthDate: fc.option(dayBetween('2010-01-01', '2021-01-01')),
+    allergies: typedText,
+    contacts: typedText,
     neutered: fc.boolean(),
     microchip: fc.stringMatching(/^[0-9A-Z -]{0,20}$/),
     photo: fc.option(fc.constant(photo)),
@@ -51,10 +54,13 @@ const typedDog = fc.record({
     ...Object.fromEntries(
       ['product', 'dose', 'lot', 'clinic', 'notes'].map((field) => [field, typedText]),
     ),
-    repeat: fc.option(
-      fc.record({ every: fc.nat(999).map(String), unit: fc.option(oneOf(REPEAT_UNITS)) }),
-      { nil: undefined, freq: 2 },
-    ),
+    repeat: fc.option(fc.record({ every: fc.nat(999).map(String), unit: oneOf(REPEAT_UNITS) }), {
+      nil: undefined,
+      freq: 2,
+    }),
+    rhythm: oneOf(Object.keys(RHYTHMS)),
+    times: fc.subarray(['08:00', '14:00', '20:00'], { minLength: 1 }),
+    inCourse: oneOf([null, true, false]),
     nextDue: fc.oneof(fc.constant(undefined), fc.constant(null), day),
   }),
   weights: some({ date: day, kg: number(120) }),
@@ -85,25 +91,29 @@ async function typeIn({ draft, care, weights, checkIns, walks }, journal) {
   journal.dogs.push({ ...dog, photoBase64: draft.photo });
   const context = (unit) => ({
     id: newIdentity().id,
-    dogId: dog.id,
+    dog,
     today,
     now: new Date(`${today}T12:00`),
     unit,
   });
 
-  for (const typed of care) {
-    const { type, subtype } = withType(typed.type, typed.subtype);
+  const now = { day: today, time: '12:00' };
+  for (const { type, subtype, ...typed } of care) {
+    const { series } = await readCareContext(dog.id, today);
     const { value } = checkCare(
-      { ...typed, type, subtype },
-      { ...newIdentity(), today, dog, latest: [], vaccines: [] },
+      { ...newCareDraft(now, type), ...typed, subtype: type === 'vaccine' ? subtype : null },
+      { ...newIdentity(), now, dog, series: new Map(series.map((one) => [one.key, one])) },
     );
-    if (value) await saveCare(value);
-    // Its series may since have given it another default interval.
-    if (value)
-      journal.careRecords.push(
-        value.repeatOverridden ? value : { id: value.id, notes: value.notes },
-      );
+    if (!value) continue;
+    await saveCare(value);
+    // Its series may since have given it another due date.
+    const { nextDue, nextDueOverridden, ...record } = value.record;
+    journal.careRecords.push(record);
   }
+  const checkWalk = (typed, { id, ...rest }) => {
+    const [walk] = checkWalks({ ...typed, dogIds: [dog.id] }, { ...rest, dogs: [dog] }).value ?? [];
+    return { value: walk && { ...walk, id } };
+  };
   for (const [kind, drafts, check, unit] of [
     ['weights', weights, checkWeight, 'lb'],
     ['checkIns', checkIns, checkCheckIn],
@@ -153,7 +163,7 @@ test('quotes, markup, emoji and right-to-left names come back unchanged', async 
 });
 
 test('three dogs over ten years, with photos, move to a fresh install whole and with steady progress', async () => {
-  const journal = seededJournal(SIZES.lifetime, today, { photo });
+  const journal = aBackup(seededJournal(SIZES.lifetime, today, { photo }));
   await seed(journal);
   const [writing, reading] = [[], []];
   const text = await backupText((share) => writing.push(share));
@@ -170,10 +180,12 @@ test('three dogs over ten years, with photos, move to a fresh install whole and 
   }
 });
 
-test('a journal too large to restore is not written as a backup', async () => {
+test('a journal that photos make too large to restore is not written, and the message says what to do', async () => {
   await seed();
   const largest = `/9j/${'A'.repeat(1_333_328)}`;
   for (let count = 0; count < 76; count++) await saveDog(aDog(), largest);
-  await expect(backupText()).rejects.toThrow('It is larger than 100 MB');
+  await expect(backupText()).rejects.toThrow(
+    'Photos make it larger than 100 MB, the most that a backup can hold. Remove about 2 photos',
+  );
   expect(phone.shared).toEqual([]);
 });

@@ -1,26 +1,32 @@
 import { readFileSync } from 'node:fs';
 import { sqlite } from '../../../tests/fakes/expo-sqlite';
 import { dump, restoreText, seed } from '../../../tests/support/journal';
-import { aCare, aCheckIn, aDog, aWalk, aWeight } from '../../../tests/support/records';
+import { aCare, aCheckIn, aDog, aPlan, aWalk, aWeight } from '../../../tests/support/records';
 import { seededJournal, SIZES } from '../../../tests/support/seededJournal';
-import { deleteCare, saveCare, stopReminding } from './care';
+import { closeDatabase, read } from '../database/connection';
+import { deleteCare, saveCare } from './care';
 import { onChange } from './changes';
 import { deleteEntry, saveEntry } from './dailyEntries';
 import { deleteDog, readHousehold, saveDog } from './dogs';
+import { changePlan } from './plans';
 import { saveSettings } from './settings';
 
-const text = readFileSync('tests/fixtures/backup-v1.json', 'utf8');
+const text = readFileSync('tests/fixtures/backup-v2.json', 'utf8');
 const {
   dogs: [dog, puppy],
   careRecords,
+  plans,
   walks,
 } = JSON.parse(text);
+const dose = aCare(puppy, 'leptospirosis', '2026-12-01');
 
 /** Makes the database call with this number fail. Returns whether it came to that. */
 function failCall(number) {
   let calls = 0;
-  sqlite.onCall = () => {
-    if (++calls === number) throw new Error('database or disk is full');
+  sqlite.onCall = (sql) => {
+    // The checkpoint follows the commit, and may fail unnoticed.
+    if (!sql.includes('wal_checkpoint') && ++calls === number)
+      throw new Error('database or disk is full');
   };
   return () => calls >= number;
 }
@@ -29,9 +35,9 @@ test.each([
   ['a restore', () => seed(seededJournal(SIZES.small, '2027-01-05', { photo: puppy.photoBase64 }))],
   ['deleting a dog', () => deleteDog(puppy.id)],
   ['saving a dog', () => saveDog({ ...puppy, birthDate: '2020-01-01' }, null)],
-  ['saving care', () => saveCare(aCare(puppy, 'leptospirosis', '2026-12-01'))],
+  ['saving care', () => saveCare({ record: dose, plan: aPlan(dose) })],
   ['deleting care', () => deleteCare(careRecords[0])],
-  ['stopping a reminder', () => stopReminding(careRecords[1])],
+  ['stopping a reminder', () => changePlan(plans[0], { stopped: true })],
   ['saving a weight', () => saveEntry('weights', aWeight(dog, '2027-01-01', 10))],
   ['saving a check-in', () => saveEntry('checkIns', aCheckIn(dog, '2027-01-01'))],
   ['saving a walk', () => saveEntry('walks', aWalk(dog, '2027-01-01T08:00:00Z'))],
@@ -84,4 +90,21 @@ test('a record that could not be restored is never stored', async () => {
   await expect(saveEntry('weights', aWeight(aDog(), '2027-01-01', 10))).rejects.toThrow(
     /FOREIGN KEY/,
   );
+});
+
+test('commits are synced to disk, at the first launch and at later ones', async () => {
+  for (let launch = 0; launch < 2; launch++) {
+    const { synchronous } = await read((db) => db.getFirstAsync('PRAGMA synchronous'));
+    expect(synchronous).toBe(2); // FULL
+    await closeDatabase();
+  }
+});
+
+test('a failed rollback does not hide the error that called for it', async () => {
+  await restoreText(text);
+  sqlite.onCall = (sql) => {
+    if (sql === 'COMMIT') throw new Error('database or disk is full');
+    if (sql === 'ROLLBACK') throw new Error('cannot rollback');
+  };
+  await expect(saveSettings({ leadDays: 7 })).rejects.toThrow('disk is full');
 });

@@ -1,67 +1,104 @@
 import { BATCH_SIZE } from '../../config/limits';
-import { checkBackupSize, readBackup, type Backup } from '../../utils/backupFile';
+import type { Backup } from '../../utils/backup/format';
+import { readBackup } from '../../utils/backup/read';
 import { keysOf } from '../../utils/choices';
+import { toDay } from '../../utils/dates';
 import type { Entries, EntryKind } from '../../utils/records';
-import { selectJournalSize, type JournalSize, type Progress } from './backup';
-import { read, write } from '../database/connection';
+import { Refusal } from '../../utils/refusal';
+import { selectBackupState, updateBackupState } from '../database/backupState';
+import { read, rewrite, type Db } from '../database/connection';
 import { dogsTable, entryTables, photosTable, plansTable, settingsTable } from '../database/tables';
+import { currentDay } from '../device/clock';
 import { photoDigest } from '../device/digest';
 import type { PickedFile } from '../device/files';
+import type { Progress } from './backupContents';
+import { selectDogs } from './dogs';
 
 const KINDS = keysOf(entryTables);
 
 /** The longest that checking may keep the screen still, in milliseconds. */
 const SLICE = 50;
 
-export const sizeOfBackup = (backup: Backup): JournalSize => ({
-  dogs: backup.dogs.length,
+export type Summary = { dogs: string[]; records: number };
+
+export const summarize = (backup: Backup): Summary => ({
+  dogs: backup.dogs.map(({ name }) => name),
   records: KINDS.reduce((sum, kind) => sum + backup[kind].length, 0),
 });
 
-export const readJournalSize = () => read(selectJournalSize);
+async function countEntries(db: Db, clause = '', ...values: string[]) {
+  const counts = KINDS.map((kind) => `(SELECT count(*) FROM ${kind} ${clause})`);
+  const row = await db.getFirstAsync<{ n: number }>(
+    `SELECT ${counts.join(' + ')} AS n`,
+    KINDS.flatMap(() => values),
+  );
+  return row?.n ?? 0;
+}
 
-/** Reads and checks all of a file without changing anything. Throws a Refusal that names the cause. */
+/** What restoring `backup` would erase. Null if the journal can't be read. */
+export const readReplaced = ({ exportedAt }: Backup) =>
+  read(async (db) => {
+    const { lastEntryAt } = await selectBackupState(db);
+    // Entries that came from a backup or an older release have only their dates to go by.
+    const since = [`${toDay(new Date(exportedAt))}~`, `${currentDay()}~`];
+    const datedLater = await countEntries(db, 'WHERE position BETWEEN ? AND ?', ...since);
+    return {
+      dogs: (await selectDogs(db)).map(({ name }) => name),
+      records: await countEntries(db),
+      hasNewer: datedLater > 0 || (lastEntryAt ?? '') > exportedAt,
+    };
+  }).catch(() => null);
+
+/** Reads, checks and closes a file without changing anything. Throws a Refusal that names the cause. */
 export async function inspectBackup(file: PickedFile, progress: Progress): Promise<Backup> {
-  checkBackupSize(file.size);
-  const reader = readBackup(await file.text());
-  for (let rested = performance.now(); ;) {
-    const step = reader.next();
-    if (step.done) return step.value;
-    progress(step.value);
+  let rested = performance.now();
+  async function slice(start: number, end: number) {
     if (performance.now() - rested > SLICE) {
       await new Promise((resume) => setTimeout(resume));
       rested = performance.now();
     }
+    return file.slice(start, end);
   }
+  const backup = await readBackup({ size: file.size, slice }, progress).finally(file.close);
+
+  for (const dog of backup.dogs) {
+    const digest = dog.photoBase64 && (await photoDigest(dog.photoBase64));
+    if (dog.photoSha256 !== undefined && dog.photoSha256 !== digest) {
+      throw new Refusal(`The photo of ${dog.name} is damaged.`);
+    }
+    dog.photoSha256 = digest;
+  }
+  return backup;
 }
 
-/** Replaces the whole journal with a checked backup, in one transaction. */
+/** Replaces the whole journal, even a damaged one, with an inspected backup, in one transaction. */
 export const restore = (backup: Backup, progress: Progress) =>
-  write(['dogs', 'photos', 'settings', ...KINDS], async (db) => {
-    const { dogs, records } = sizeOfBackup(backup);
+  rewrite(['dogs', 'photos', 'settings', ...KINDS], async (db) => {
+    const total = backup.dogs.length + backup.plans.length + summarize(backup).records;
     let done = 0;
-    const advance = (count: number) => progress((done += count) / (dogs + records));
 
-    async function putAll<K extends EntryKind>(kind: K, entries: Entries[K][]) {
-      for (let start = 0; start < entries.length; start += BATCH_SIZE) {
-        const batch = entries.slice(start, start + BATCH_SIZE);
-        await entryTables[kind].put(db, batch);
-        advance(batch.length);
+    async function putAll<T>(put: (db: Db, batch: T[]) => Promise<void>, records: T[]) {
+      for (let start = 0; start < records.length; start += BATCH_SIZE) {
+        const batch = records.slice(start, start + BATCH_SIZE);
+        await put(db, batch);
+        progress((done += batch.length) / total);
       }
     }
+    const putEntries = <K extends EntryKind>(kind: K, entries: Entries[K][]) =>
+      putAll(entryTables[kind].put, entries);
 
     for (const table of [...KINDS, 'dogs']) await db.runAsync(`DELETE FROM ${table}`);
     await settingsTable.put(db, [backup.settings]);
-    for (const dog of backup.dogs) {
-      await dogsTable.put(db, [dog]);
-      if (dog.photoBase64)
-        await photosTable.put(db, [
-          { id: dog.id, digest: await photoDigest(dog.photoBase64), base64: dog.photoBase64 },
-        ]);
-      advance(1);
+    await putAll(dogsTable.put, backup.dogs);
+    for (const { id, photoBase64: base64, photoSha256: digest } of backup.dogs) {
+      if (base64 && digest) await photosTable.put(db, [{ id, digest, base64 }]);
     }
-    for (let start = 0; start < backup.plans.length; start += BATCH_SIZE) {
-      await plansTable.put(db, backup.plans.slice(start, start + BATCH_SIZE));
-    }
-    for (const kind of KINDS) await putAll(kind, backup[kind]);
+    await putAll(plansTable.put, backup.plans);
+    for (const kind of KINDS) await putEntries(kind, backup[kind]);
+    await updateBackupState(db, {
+      madeAt: backup.exportedAt,
+      unbackedSince: null,
+      lastEntryAt: null,
+      putOffOn: null,
+    });
   });

@@ -6,6 +6,7 @@ import { DogSwitcher } from '../../shared/DogSwitcher';
 import { useJournal } from '../../shared/JournalProvider';
 import { NoDogs } from '../../shared/NoDogs';
 import { RemindersBanner } from '../../shared/RemindersBanner';
+import { BackupNudge } from '../../shared/BackupNudge';
 import { RestoreButton } from '../../shared/RestoreButton';
 import { useAddEntry } from '../../shared/useAddEntry';
 import { useNow } from '../../shared/useNow';
@@ -66,7 +67,7 @@ export function HomeScreen() {
     <TabScreen title="Home" footer={<AddButtons />}>
       <DogSwitcher />
       {home.data ? (
-        <Agenda home={home.data} now={now} header={<RemindersBanner />} footer={null} />
+        <Agenda home={home.data} now={now} header={<RemindersBanner />} footer={<BackupNudge />} />
       ) : (
         <Pending query={home} />
       )}

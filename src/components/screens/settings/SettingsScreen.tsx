@@ -1,14 +1,16 @@
-import { LEAD_DAYS } from '../../../config/choices';
+import { Platform } from 'react-native';
+import { LEAD_DAYS, MISSED_CARE } from '../../../config/choices';
 import { DISTANCE_UNITS, WEIGHT_UNITS } from '../../../config/units';
 import { saveSettings } from '../../../services/journal/settings';
-import { asChoices } from '../../../utils/choices';
-import { formatHour } from '../../../utils/dates';
+import { asChoices, choicesOf } from '../../../utils/choices';
+import { formatHour, formatTime } from '../../../utils/dates';
 import type { Settings } from '../../../utils/records';
 import { plural } from '../../../utils/text';
 import { BackupButton } from '../../shared/BackupButton';
 import { RestoreButton } from '../../shared/RestoreButton';
 import { useJournal } from '../../shared/JournalProvider';
 import { RemindersBanner } from '../../shared/RemindersBanner';
+import { LastBackup } from './LastBackup';
 import { SystemSettingsLink } from './SystemSettingsLink';
 import { Section } from '../../ui/Block';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
@@ -21,10 +23,14 @@ const LEADS = LEAD_DAYS.map((value) => ({
   value,
   label: value ? plural(value, 'day') : 'Same day',
 }));
-const HOURS = Array.from({ length: 24 }, (_, value) => ({ value, label: formatHour(value) }));
+const hours = (hour12: boolean) =>
+  Array.from({ length: 24 }, (_, value) => ({
+    value,
+    label: formatTime(formatHour(value), hour12),
+  }));
 
 export function SettingsScreen() {
-  const { settings } = useJournal();
+  const { settings, hour12 } = useJournal();
 
   const setting = <Name extends keyof Settings>(name: Name) => ({
     value: settings[name],
@@ -38,7 +44,18 @@ export function SettingsScreen() {
         <Section title="Reminders" gap={12}>
           <RemindersBanner />
           <ChoiceField label="Lead time" choices={LEADS} {...setting('leadDays')} />
-          <PickerField label="Reminder hour" choices={HOURS} {...setting('reminderHour')} />
+          <PickerField label="Reminder hour" choices={hours(hour12)} {...setting('reminderHour')} />
+          <ChoiceField
+            label="Missed care"
+            choices={choicesOf(MISSED_CARE)}
+            {...setting('missedCare')}
+          />
+          {Platform.OS === 'android' && (
+            <Text type="detail" color="muted">
+              So that reminders keep coming, and on time, turn off “Pause app activity if unused”
+              and allow “Alarms &amp; reminders” in the system settings.
+            </Text>
+          )}
           <SystemSettingsLink />
         </Section>
         <Section title="Units" gap={12}>
@@ -58,6 +75,7 @@ export function SettingsScreen() {
             They are only on this phone. A backup is one file with every dog, record and photo: keep
             it somewhere else.
           </Text>
+          <LastBackup />
           <BackupButton />
           <RestoreButton />
         </Section>

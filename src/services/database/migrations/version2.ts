@@ -35,6 +35,21 @@ const ADD = `
     finished INTEGER
   );
   CREATE INDEX plansBySeries ON plans (dogId, seriesKey);
+
+  CREATE TABLE backupState (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    madeAt TEXT,
+    unbackedSince TEXT,
+    lastEntryAt TEXT,
+    putOffOn TEXT
+  );
+  -- Version 1 kept no record of backups, so none is assumed.
+  INSERT INTO backupState (id, unbackedSince) SELECT 1, min(day) FROM (
+    SELECT substr(createdAt, 1, 10) AS day FROM careRecords
+    UNION ALL SELECT date FROM weights
+    UNION ALL SELECT date FROM checkIns
+    UNION ALL SELECT day FROM walks
+  );
 `;
 
 const DROP = `

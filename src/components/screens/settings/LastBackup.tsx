@@ -1,0 +1,16 @@
+import { formatDay, toDay } from '../../../utils/dates';
+import { useBackupState } from '../../shared/useBackupState';
+import { Text } from '../../ui/Text';
+
+export function LastBackup() {
+  const state = useBackupState();
+  if (!state) return null;
+  // "Made", since the share sheet does not say whether the file was kept.
+  return (
+    <Text type="strong">
+      {state.madeAt
+        ? `Last backup made ${formatDay(toDay(new Date(state.madeAt)))}`
+        : 'No backup on record'}
+    </Text>
+  );
+}

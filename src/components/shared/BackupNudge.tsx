@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { putOffBackup } from '../../services/journal/backup';
+import { isBackupDue } from '../../utils/backup/nudge';
+import { formatDay } from '../../utils/dates';
+import { Button } from '../ui/Button';
+import { layout } from '../ui/layout';
+import { Text } from '../ui/Text';
+import { useTask } from '../ui/useTask';
+import { useJournal } from './JournalProvider';
+import { useBackup } from './useBackup';
+import { useBackupState } from './useBackupState';
+
+const styles = StyleSheet.create({
+  line: { flexWrap: 'wrap', gap: 4 },
+  text: { flexGrow: 1, flexBasis: 160 },
+});
+
+/** Shows nothing until entries have gone without a backup for long. */
+export function BackupNudge() {
+  const { today } = useJournal();
+  const state = useBackupState();
+  const backUp = useBackup();
+  const task = useTask();
+  if (!state?.unbackedSince || !isBackupDue(state, today)) return null;
+  return (
+    <View style={[layout.row, styles.line]}>
+      <Text type="detail" color="muted" style={styles.text}>
+        Entries since {formatDay(state.unbackedSince)} have no backup.
+      </Text>
+      <Button kind="plain" label="Backup" onPress={backUp} />
+      <Button kind="plain" label="Later" onPress={() => task.run(putOffBackup)} />
+    </View>
+  );
+}

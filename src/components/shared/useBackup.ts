@@ -1,0 +1,17 @@
+import { backUp } from '../../services/journal/backup';
+import { tell, withProgress } from '../ui/dialogs';
+import { explain } from '../ui/failures';
+import { useTask } from '../ui/useTask';
+
+// A whole backup gets no message: the share sheet does not say whether the file was kept.
+const makeBackup = () =>
+  withProgress('Preparing the backup', backUp).then(
+    (missing) => missing && tell('Part of the journal is missing', missing),
+    (error: unknown) => tell('The backup couldn’t be made', explain(error)),
+  );
+
+/** What a press on Backup does. */
+export function useBackup() {
+  const task = useTask();
+  return () => task.run(makeBackup);
+}

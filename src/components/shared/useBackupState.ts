@@ -1,0 +1,6 @@
+import { readBackupState } from '../../services/journal/backup';
+import { useScreenQuery } from './useQuery';
+
+const CHANGES = ['settings', 'clock'] as const;
+
+export const useBackupState = () => useScreenQuery(readBackupState, CHANGES).data;

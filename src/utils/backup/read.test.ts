@@ -1,0 +1,152 @@
+import { readFileSync } from 'node:fs';
+import { asPickedFile } from '../../../tests/support/pickedFile';
+import { Refusal } from '../refusal';
+import { readBackup } from './read';
+
+const TEXTS = { 1: 'backup-v1.json', 2: 'backup-v2.json' };
+const textOf = (version) => readFileSync(`tests/fixtures/${TEXTS[version]}`, 'utf8');
+const read = (contents) => readBackup(asPickedFile(contents), () => {});
+
+function edited(version, edit) {
+  const file = JSON.parse(textOf(version));
+  edit(file);
+  return JSON.stringify(file);
+}
+
+async function causeOf(reading) {
+  const error = await reading.catch((thrown) => thrown);
+  expect(error).toBeInstanceOf(Refusal);
+  return error.message;
+}
+
+describe.each([1, 2])('a version %i file', (version) => {
+  const text = textOf(version);
+
+  test.each([
+    [(file) => (file.format = 'cat-journal'), 'It is not a Dog Health Journal backup.'],
+    [(file) => (file.schemaVersion = 3), /newer version/],
+    [(file) => (file.schemaVersion = '1'), 'Its version number is missing or damaged.'],
+    [(file) => delete file.walks, 'In the file, “walks” is missing.'],
+    [(file) => delete file.settings, 'In the file, “settings” is missing.'],
+    [(file) => delete file.exportedAt, 'In the file, “exportedAt” is missing.'],
+    [
+      (file) => (file.settings.leadDays = 2),
+      'In the settings, the lead days 2 is not one that the app knows.',
+    ],
+    [
+      (file) => (file.careRecords[1].dateGiven = '2025-02-29'),
+      'In care record 2, the date given "2025-02-29" must be a real date. Write it like 2024-03-10.',
+    ],
+    [
+      (file) => (file.careRecords[0].nextDue = '2001-01-01'),
+      'In care record 1, the next due date must be after the date given.',
+    ],
+    [
+      (file) => (file.careRecords[0].subtype = null),
+      'In care record 1, the subtype is wrong. A vaccine needs one, and other care has none.',
+    ],
+    [
+      (file) => (file.weights[0].kg = 121),
+      'In weight 1, the weight 121 must be from 0.5 to 120 kg.',
+    ],
+    [(file) => (file.weights[0].kg = null), 'In weight 1, the weight is empty.'],
+    [(file) => (file.walks[0] = null), 'There is no record where walk 1 should be.'],
+    [
+      (file) => (file.dogs[0].photoBase64 = `/9j/${'A'.repeat(1_400_000)}`),
+      'In dog 1, the photo must be under 1 MB.',
+    ],
+    [(file) => (file.walks[0].id = file.weights[0].id), 'The id of walk 1 is used twice.'],
+    [(file) => (file.walks[0].dogId = file.weights[0].id), 'The dog of walk 1 is not in the file.'],
+    [
+      (file) => file.checkIns.push({ ...file.checkIns[0], id: 'again' }),
+      'One dog has two check-ins on 19 Dec 2026.',
+    ],
+  ])('is refused for fault %#, with its cause', async (edit, cause) => {
+    expect(await causeOf(read(edited(version, edit)))).toMatch(cause);
+  });
+
+  test('is refused when it is cut short, runs on, repeats a list or has a bad byte', async () => {
+    expect(await causeOf(read(text.slice(0, -20)))).toMatch(/^It is cut short/);
+    expect(await causeOf(read(text + text))).toMatch(/^It is damaged/);
+    expect(await causeOf(read(text.replace(/}\s*$/, ',"walks":[]}')))).toMatch(/comes twice/);
+    const bytes = Buffer.from(text);
+    bytes[bytes.indexOf('Biscuit') + 2] = 0xff;
+    expect(await causeOf(read(bytes))).toMatch(/^Some of its text is damaged/);
+  });
+
+  test('reads the same in any key order and white space, with unknown fields', async () => {
+    const reversed = JSON.stringify(
+      JSON.parse(text),
+      (_, value) =>
+        value?.constructor?.name === 'Object'
+          ? Object.fromEntries([...Object.entries(value), ['extra', [1, [2]]]].reverse())
+          : value,
+      '\t',
+    );
+    expect(await read(`\uFEFF${reversed.replaceAll('\n', '\r\n')}\r\n`)).toEqual(await read(text));
+  });
+});
+
+test('a version 1 file may leave out what can be empty', async () => {
+  const backup = await read(
+    edited(1, (file) => {
+      for (const field of ['notes', 'lot', 'repeatOverridden']) delete file.careRecords[0][field];
+      delete file.dogs[0].photoBase64;
+      file.weights[0].date = '2099-01-01';
+    }),
+  );
+  expect(backup.careRecords[0]).toMatchObject({ notes: '', lot: null });
+  expect(backup.dogs[0].photoBase64).toBeNull();
+  expect(backup.weights[0].date).toBe('2099-01-01');
+});
+
+test('a version 2 file needs every key, and one plan for each series', async () => {
+  const cause = (edit) => causeOf(read(edited(2, edit)));
+  expect(await causeOf(read(textOf(2).replace('"nextDue"', '"nextDeu"')))).toBe(
+    'In care record 1, “nextDue” is missing.',
+  );
+  expect(await cause((file) => file.plans.shift())).toBe(
+    'There is no care plan for care record 1.',
+  );
+  expect(await cause((file) => file.plans.unshift(file.plans[0]))).toBe(
+    'The same care has both care plan 1 and care plan 2.',
+  );
+  expect(await cause((file) => (file.careRecords = []))).toBe(
+    'There is no care record for care plan 1.',
+  );
+});
+
+test('a character that falls across two pieces of the file is read whole', async () => {
+  const text = edited(2, (file) => (file.dogs[0].name = '小白🐶'));
+  const before = Buffer.from(text).indexOf('小白');
+  for (let shift = 1; shift < 10; shift++) {
+    const { dogs } = await read(' '.repeat(65_536 - before - shift) + text);
+    expect(dogs[0].name).toBe('小白🐶');
+  }
+});
+
+test('a photo, a PDF or an empty file is called what it is', async () => {
+  for (const contents of [readFileSync('tests/fixtures/dog.jpg'), '%PDF-1.7', '{"a":1}', '[]']) {
+    expect(await causeOf(read(contents))).toBe('It is not a Dog Health Journal backup.');
+  }
+  expect(await causeOf(read(''))).toBe('It is empty.');
+});
+
+const HEAD = '{"format":"dog-journal-backup","schemaVersion":2,';
+
+test.each([
+  ['brackets', '', '[', /not a Dog Health Journal backup/],
+  ['brackets in a backup', `${HEAD}"dogs":`, '[', /nested more than 16 deep/],
+  ['empty records', `${HEAD}"dogs":[`, '{},', /^In dog 1, “id” is missing/],
+  ['empty records before the format', '{"dogs":[', '{},', /more than 1,000,000 records/],
+  ['one microchip', `${HEAD}"dogs":[{"microchip":"`, '1', /value far longer/],
+  ['one number', `${HEAD}"dogs":[{"id":`, '1', /value far longer/],
+  ['one record', `${HEAD}"dogs":[{"id":[`, '1,', /far more in it/],
+])('99 MB of %s is refused within the first 5 MB', async (_, head, filler, cause) => {
+  const bytes = Buffer.concat([Buffer.from(head), Buffer.alloc(5e6, filler)]);
+  async function slice(start, end) {
+    if (end > bytes.length) throw new Error('It read on.');
+    return bytes.subarray(start, end);
+  }
+  expect(await causeOf(readBackup({ size: 99e6, slice }, () => {}))).toMatch(cause);
+});

@@ -1,0 +1,217 @@
+import { readdirSync, readFileSync, truncateSync } from 'node:fs';
+import path from 'node:path';
+import { screen } from '@testing-library/react-native';
+import { Image, Platform } from 'react-native';
+import { deleteDog } from '../../src/services/journal/dogs';
+import { pickPhoto } from '../../src/services/device/photoPicker';
+import { phone } from '../fakes/phone';
+import { pagesOf, zeroPages } from '../support/damage';
+import { rows, seed } from '../support/journal';
+import {
+  choose,
+  doesNotSee,
+  lastSharedPdf,
+  launch,
+  launchWith,
+  openDog,
+  pick,
+  pickToRestore,
+  press,
+  quickAdd,
+  quit,
+  returnToApp,
+  sees,
+  tab,
+  type,
+  wait,
+} from '../support/owner';
+import { aBackup, aCare, aDog, aWalk } from '../support/records';
+import { setClock } from '../support/time';
+
+const otherBackup = JSON.stringify(aBackup({ dogs: [aDog({ name: 'Otis' })] }));
+const dog = aDog();
+const cached = () => readdirSync(path.join(phone.folder, 'cache'), { recursive: true }).join();
+const canPress = (name) => screen.queryByRole('button', { name }) !== null;
+
+async function addWeight() {
+  await quickAdd('Weight');
+  type({ 'Weight (kg)': '11' });
+  await press('Save');
+}
+
+async function returnOn(day) {
+  jest.setSystemTime(new Date(`${day}T10:00`));
+  await returnToApp();
+}
+
+beforeEach(() => setClock('2027-01-05T10:00'));
+
+test('a damaged page is named, Backup says what is missing, and that backup mends the journal', async () => {
+  phone.permission = 'granted';
+  await seed({ dogs: [dog], walks: [aWalk(dog, '2027-01-01T08:00:00Z')] });
+  await zeroPages(...pagesOf('walks'));
+  await launch();
+  await tab('Log');
+  sees(/^The journal on this phone is damaged/);
+
+  await tab('Settings');
+  await press('Backup');
+  sees(/Missing: 1 walk\./);
+  await press('OK');
+  await pickToRestore(readFileSync(phone.shared[0].path));
+  await press('Replace');
+  await tab('Log');
+  doesNotSee(/damaged/);
+  expect(rows('dogs')).toHaveLength(1);
+});
+
+test('with its header zeroed, a journal is replaced from the error screen, and only when confirmed', async () => {
+  await seed({ dogs: [dog] });
+  await zeroPages(1);
+  await launch();
+  sees(/^The journal on this phone is damaged/);
+  await press('Backup');
+  sees(/none of it can be read/);
+  await press('OK');
+
+  await pickToRestore(otherBackup);
+  sees('A journal that can’t be read');
+  await press('Cancel');
+  await press('Retry');
+  sees('Your journal couldn’t be opened');
+
+  await press('Restore');
+  await press('Replace');
+  sees('Check in · Otis');
+});
+
+test('photos show after a restore', async () => {
+  await launchWith({ dogs: [dog] });
+  await tab('Settings');
+  const photo = readFileSync('tests/fixtures/dog.jpg', 'base64');
+  await pickToRestore(JSON.stringify(aBackup({ dogs: [aDog({ photoBase64: photo })] })));
+  await press('Replace');
+  await tab('Dogs');
+  const [{ props }] = screen.UNSAFE_getAllByType(Image);
+  expect(readFileSync(new URL(props.source.uri).pathname, 'base64')).toBe(photo);
+});
+
+test('Backup and Restore take turns', async () => {
+  await launchWith({ dogs: [dog] });
+  await tab('Settings');
+  await pickToRestore(otherBackup);
+  await press('Cancel');
+
+  let finish;
+  phone.pickedFile.arrival = new Promise((resolve) => (finish = resolve));
+  await press('Restore');
+  expect(canPress('Backup')).toBe(false);
+  finish();
+  await wait();
+  await press('Cancel');
+
+  phone.shareSheet = new Promise((resolve) => (finish = resolve));
+  await press('Backup');
+  expect(canPress('Restore')).toBe(false);
+  finish();
+  await wait();
+  await press('Restore');
+  await press('Replace');
+  expect(rows('dogs')).toMatchObject([{ name: 'Otis' }]);
+});
+
+test('a file of unknown size restores, or is refused if over the limit, and leaves no copy', async () => {
+  await launchWith({ dogs: [dog] });
+  await tab('Settings');
+  await pickToRestore(otherBackup);
+  await press('Cancel');
+  phone.pickedFile.sizeUnknown = true;
+  await press('Restore');
+  await press('Replace');
+  expect(rows('dogs')).toMatchObject([{ name: 'Otis' }]);
+
+  truncateSync(phone.pickedFile.path, 100_000_001);
+  await press('Restore');
+  sees(/^It is larger than 100 MB/);
+  expect(cached()).not.toMatch(/picked|\.json/);
+});
+
+async function shareCard() {
+  await openDog('Biscuit');
+  await press('Export');
+  await press(/^Share.*card/i);
+}
+
+test('a PDF, a backup and a picked photo are gone from the cache at the next launch', async () => {
+  await launchWith({ dogs: [dog], careRecords: [aCare(dog, 'rabies_1yr', '2026-06-01')] });
+  await tab('Settings');
+  await press('Backup');
+  await shareCard();
+  phone.pickedPhoto = { width: 100, height: 100 };
+  await pickPhoto();
+  for (const kind of ['.pdf', '.json', '.heic', '.jpg']) expect(cached()).toContain(kind);
+  screen.unmount();
+  await deleteDog(dog.id);
+  await quit();
+  await launch();
+  expect(cached()).not.toContain('.');
+});
+
+test('Share, Print and Restore keep within Expo Go’s folders', async () => {
+  phone.expoGo = Platform.OS === 'android';
+  await launchWith({ dogs: [dog], careRecords: [aCare(dog, 'rabies_1yr', '2026-06-01')] });
+  await tab('Settings');
+  await pickToRestore(otherBackup);
+  sees('Otis');
+  await press('Cancel');
+  await shareCard();
+  expect(lastSharedPdf().text).toContain('Rabies');
+  await press(/^Print.*card/i);
+  expect(phone.printed).toHaveLength(1);
+});
+
+test('Home asks for a backup once an entry has gone 90 days without one, and can be put off', async () => {
+  const line = 'Entries since 5 Jan 2027 have no backup.';
+  await launchWith({ dogs: [dog] });
+  await addWeight();
+  await tab('Home');
+  await returnOn('2027-04-05');
+  doesNotSee(line);
+  await returnOn('2027-04-06');
+  sees(line);
+  await press('Later');
+  await returnOn('2027-05-05');
+  doesNotSee(line);
+  await returnOn('2027-05-06');
+  await press('Backup');
+  expect(phone.shared).toHaveLength(1);
+  await returnOn('2028-01-01');
+  doesNotSee(/no backup/);
+  await tab('Settings');
+  sees('Last backup made 6 May 2027');
+});
+
+test('Replace says when the phone has entries newer than the backup', async () => {
+  await launchWith({ dogs: [dog] });
+  await tab('Settings');
+  await press('Backup');
+  const backup = readFileSync(phone.shared[0].path);
+  await pickToRestore(backup);
+  doesNotSee(/newer than the backup/);
+  await press('Cancel');
+
+  await addWeight();
+  await tab('Settings');
+  await pickToRestore(backup);
+  sees(/^This phone has entries newer than the backup/);
+});
+
+test('Settings stores Missed care, lists hours by the phone’s clock, and tells Android of its sleep', async () => {
+  phone.hour12 = true;
+  await launchWith({ dogs: [dog] });
+  await tab('Settings');
+  await choose('Keep reminding', 'Missed care');
+  await pick('Reminder hour', '6:00\u00a0PM');
+  expect(rows('settings')).toMatchObject([{ missedCare: 'keep', reminderHour: 18 }]);
+  expect(screen.queryByText(/Pause app activity/) !== null).toBe(Platform.OS === 'android');
+});
