@@ -27,8 +27,9 @@ export function useLog(filter: LogFilter) {
 
   async function loadMore() {
     if (!first || !pages || pages.ended) return;
+    const after = pages.entries.at(-1)?.position;
     try {
-      const next = await readLog(filter, pages.entries.at(-1)?.position);
+      const next = await readLog(filter, after);
       const grown = {
         first,
         filter,

@@ -34,7 +34,7 @@ export function Chip({ label, chosen, onPress, leading, grow, role = 'radio' }: 
     <Touch
       role={role}
       aria-label={label}
-      {...{ [role === 'tab' ? 'aria-selected' : 'aria-checked']: chosen }}
+      {...(role === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen })}
       onPress={onPress}
       style={[
         layout.round,

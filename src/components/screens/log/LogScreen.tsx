@@ -11,7 +11,7 @@ import { EntryList } from '../../shared/EntryList';
 import { useAddEntry } from '../../shared/useAddEntry';
 
 export function LogScreen() {
-  const { dogs, selectedId } = useJournal();
+  const { dogs, activeDogs, selectedId } = useJournal();
   const addEntry = useAddEntry();
   const filter = useMemo(() => ({ dogId: selectedId, kinds: keysOf(ENTRY_KINDS) }), [selectedId]);
 
@@ -25,7 +25,10 @@ export function LogScreen() {
     );
   }
   return (
-    <TabScreen title="Log" footer={<Button label="Add entry" icon="add" onPress={addEntry} />}>
+    <TabScreen
+      title="Log"
+      footer={activeDogs.length > 0 && <Button label="Add entry" icon="add" onPress={addEntry} />}
+    >
       <DogSwitcher />
       <EntryList
         filter={filter}
