@@ -1,8 +1,11 @@
 import { aCare, aDog } from '../../tests/support/records';
-import { defaultRepeat } from './schedule';
+import { suggestedInterval } from './schedule';
 
 const interval = (what, dateGiven, birthDate = null, firstDose = null) => {
-  const repeat = defaultRepeat(aCare(aDog(), what, dateGiven), { birthDate, firstDose });
+  const { repeat } = suggestedInterval(aCare(aDog(), what, dateGiven), {
+    birthDate,
+    firstDay: firstDose,
+  });
   return repeat && `${repeat.every} ${repeat.unit}`;
 };
 
@@ -14,6 +17,9 @@ test.each([
   ['bordetella', '6 months'],
   ['leptospirosis', '1 years'],
   ['lyme', '1 years'],
+  ['influenza', '1 years'],
+  ['flea_tick', '1 months'],
+  ['vet_visit', null],
   ['other', null],
   ['heartworm_dose', '1 months'],
   ['heartworm_test', '1 years'],
@@ -39,7 +45,9 @@ test.each([
   ['lyme', '2027-01-01', null, '1 years'],
   ['leptospirosis', '2026-04-01', '2026-04-01', '3 weeks'],
   ['leptospirosis', '2026-04-01', '2026-03-31', '1 years'],
-  ['rabies_1yr', '2026-04-01', null, '1 years'],
+  ['influenza', '2026-04-01', null, '3 weeks'],
+  ['rabies_3yr', '2026-12-31', null, '1 years'],
+  ['rabies_3yr', '2027-01-01', null, '3 years'],
 ])(
   'born 2026-01-01: %s on %s, first dosed %s, repeats after %s',
   (what, given, firstDose, expected) => {

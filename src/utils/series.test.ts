@@ -7,6 +7,7 @@ test('case, spacing, accents as typed, duration and brand do not split a series'
   expect(key('medication', '  ÉPI-OTIC   Advanced ')).toBe(
     key('medication', 'e\u0301pi-otic advanced'),
   );
+  expect(key('medication', 'Hill’s i–d 16 mg')).toBe(key('medication', "hill's i-d 16mg"));
   expect(key('rabies_1yr', 'Imrab')).toBe(key('rabies_3yr', 'Defensor'));
   expect(key('dhpp')).toBe(key('dhpp_3yr'));
 });

@@ -91,7 +91,7 @@ test('5: an overdue dose is logged in two taps, and gets a new reminder', async 
     ],
   });
   sees('Overdue');
-  await press('Heartworm dose · 3 days overdue, Biscuit · 2 Jan 2027');
+  await press('Heartworm dose · 3 days overdue, Biscuit · 1 chew · 2 Jan 2027');
   await press('Save');
   doesNotSee('Overdue');
   expect(rows('careRecords')[1]).toMatchObject({

@@ -127,3 +127,25 @@ test('iOS’s provisional permission counts as on, and Android’s muted channel
   await launch();
   expect(screen.queryAllByText('Reminders off')).toHaveLength(ios ? 0 : 1);
 });
+
+test('28: while notifications cannot be scheduled, Home says so and why', async () => {
+  phone.onNotificationCall = () => {
+    throw new Error('Too many alarms');
+  };
+  await launchWith(journal);
+  sees('Reminders couldn’t be set');
+  sees('Cause: Too many alarms.');
+  phone.onNotificationCall = () => {};
+  await press('Retry');
+  doesNotSee('Reminders couldn’t be set');
+  expect(pending()).toHaveLength(2);
+});
+
+test('on Android, one notification comes before the app is put to sleep', async () => {
+  await launchWith({ dogs: [biscuit], careRecords: [aCare(biscuit, 'rabies_1yr', '2026-12-01')] });
+  jest.setSystemTime(new Date('2027-02-01T10:00'));
+  await returnToApp();
+  expect(phone.pending.get('sleep')?.at.toISOString()).toBe(
+    Platform.OS === 'android' ? '2027-04-17T09:00:00.000Z' : undefined,
+  );
+});

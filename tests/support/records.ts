@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { blankPlan, laterDose } from '../../src/utils/plans';
+import { blankPlan, laterDose, recentDays, toSeries } from '../../src/utils/plans';
 import { schedule } from '../../src/utils/schedule';
 import { seriesKey } from '../../src/utils/series';
 
@@ -66,6 +66,14 @@ export function aCare(dog, what, dateGiven, { repeat = null, plan = {}, ...field
 
 /** The plan that a record was made with. */
 export const planOf = (record) => plansById.get(record.id) ?? aPlan(record);
+
+/** The series of which `record` is the only dose. */
+export const seriesOf = (record, today) =>
+  toSeries(
+    { key: seriesKey(record), plan: planOf(record), firstDay: record.dateGiven },
+    [record],
+    recentDays(today),
+  );
 
 /** One plan for each series of `records`: that in `plans`, or else its latest record's. */
 export function plansFor(records, plans = []) {

@@ -1,8 +1,9 @@
+import { sqlite } from '../../../tests/fakes/expo-sqlite';
 import { phone } from '../../../tests/fakes/phone';
 import { pending, seed } from '../../../tests/support/journal';
 import { aCare, aDog, every } from '../../../tests/support/records';
 import { setClock } from '../../../tests/support/time';
-import { syncReminders } from './reminders';
+import { readSyncFailure, syncReminders } from './reminders';
 
 const pills = (dog, count, given = '2027-01-01') =>
   Array.from({ length: count }, (_, index) =>
@@ -58,9 +59,20 @@ test('alarms that a force-stop cleared are set again', async () => {
 });
 
 test('one that cannot be scheduled does not hold up the rest', async () => {
-  phone.onNotificationCall = (_, id) => {
-    if (id.endsWith(' 0')) throw new Error('Refused');
+  let calls = 0;
+  phone.onNotificationCall = () => {
+    if (++calls === 1) throw new Error('Refused');
   };
   await syncWith(3);
   expect(pending()).toHaveLength(2);
+  expect((await readSyncFailure()).error.message).toBe('Refused');
+});
+
+test('two syncs do not overlap', async () => {
+  await syncWith(2);
+  const steps = [];
+  sqlite.onCall = (sql) => sql.includes('FROM settings') && steps.push('read');
+  phone.onNotificationCall = (verb) => steps.push(verb);
+  await Promise.all([syncReminders(), syncReminders()]);
+  expect(steps).toEqual(['read', 'schedule', 'schedule', 'read', 'schedule', 'schedule']);
 });
