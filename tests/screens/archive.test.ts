@@ -48,7 +48,8 @@ test.each([
   sees('No reminders for now');
   doesNotSee(/Heartworm/);
   await tab('Log');
-  expect(screen.queryByRole('button', { name: 'Add entry' })).toBeNull();
+  await press('Add entry');
+  sees('Every dog is archived');
 });
 
 test('an archived dog is listed apart, at its last age, and nothing else offers it', async () => {

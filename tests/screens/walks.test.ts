@@ -39,6 +39,19 @@ test('one dog is not asked who went, and no keyboard is forced', async () => {
   expect(rows('walks')).toMatchObject([{ dogId: biscuit.id, durationMin: 60 }]);
 });
 
+test('four taps from Home save one walk for three dogs, with none chosen beforehand', async () => {
+  await launchWith({ dogs: [...dogs, aDog({ name: 'Rufus', archivedOn: '2026-01-01' })] });
+  await press('Add walk');
+  expect(ticked()).toEqual([]);
+  await tick('All dogs');
+  await choose('30 min');
+  await press('Save');
+  sees('Saved for 3 dogs');
+  expect(rows('walks')).toMatchObject(
+    dogs.map(({ id }) => ({ dogId: id, startedAt: '2027-01-05T10:00:00Z', durationMin: 30 })),
+  );
+});
+
 test('a walk starts with the dog that was given, and each dog that went gets its own', async () => {
   await launchWith({ dogs });
   await startWalkOf('Otis');
