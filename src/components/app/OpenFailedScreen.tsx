@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { Refusal } from '../../utils/refusal';
 import { BackupButton } from '../shared/BackupButton';
 import { RestoreButton } from '../shared/RestoreButton';
 import { explain } from '../ui/failures';
@@ -8,9 +9,12 @@ import { Page, Screen } from '../ui/Screen';
 
 const inBrowser = Platform.OS === 'web';
 
-const ADVICE = inBrowser
-  ? 'It can be open in only one browser tab at a time. Close the other tab, then retry.'
-  : 'Don’t uninstall the app: that would erase it.';
+function describe(error: unknown) {
+  if (!inBrowser) return `${explain(error)} Don’t uninstall the app: that would erase it.`;
+  return error instanceof Refusal
+    ? error.message
+    : 'It can be open in only one browser tab at a time. Close the other tab, then retry.';
+}
 
 export function OpenFailedScreen({ error, retry }: { error: unknown; retry: () => void }) {
   return (
@@ -19,7 +23,7 @@ export function OpenFailedScreen({ error, retry }: { error: unknown; retry: () =
         <Notice
           icon="alert"
           title="Your journal couldn’t be opened"
-          message={`${explain(error)} ${ADVICE} Nothing has been changed.`}
+          message={`${describe(error)} Nothing has been changed.`}
         >
           {/* The browser's SQLite worker does not recover from a failed start. */}
           <Button label="Retry" onPress={inBrowser ? () => location.reload() : retry} />
