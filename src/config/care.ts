@@ -83,7 +83,7 @@ export const COURSE_RULES: readonly CourseRule[] = [
 export const RHYTHMS = {
   once: 'Once',
   daily: 'Every day',
-  interval: 'Every…',
+  interval: 'At intervals',
   asNeeded: 'As needed',
 } as const;
 export type Rhythm = keyof typeof RHYTHMS;

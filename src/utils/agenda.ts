@@ -9,7 +9,7 @@ import { dotted, listed } from './text';
 
 export type AgendaItem = { series: Series; dog: Dog; due: Due | null };
 
-const orderOf = ({ due }: AgendaItem) => (due ? `${due.day} ${due.time ?? ''}` : '~');
+const orderOf = ({ due }: AgendaItem) => (due ? `${due.day} ${due.time ?? '~'}` : '~');
 
 /** Each series of these dogs with its reminder, soonest first, and those with none last. */
 export function agendaOf(all: Series[], dogs: Dog[], now: WallTime): AgendaItem[] {

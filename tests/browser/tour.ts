@@ -1,14 +1,19 @@
 import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
-import { aCare, every } from '../support/records';
+import { aBackup, aCare, every } from '../support/records';
 import { seededJournal } from '../support/seededJournal';
 import { TODAY } from './preview';
 
-/** Two dogs and a year of records, with one dose overdue. */
+/** Two dogs and a year of records, with one dose overdue and a course of pills. */
 export function showcase(name = 'Biscuit') {
   const journal = seededJournal({ dogs: 2, years: 1 }, TODAY, { seed: 11 });
   const [dog] = journal.dogs;
-  Object.assign(dog, { name, photoBase64: readFileSync('tests/fixtures/dog.jpg', 'base64') });
+  Object.assign(dog, {
+    name,
+    photoBase64: readFileSync('tests/fixtures/dog.jpg', 'base64'),
+    allergies: 'Penicillin allergy. Itchy skin in spring.',
+    contacts: 'Example Animal Clinic, 555 0100',
+  });
   journal.careRecords = journal.careRecords.filter(
     (record) =>
       !(record.dogId === dog.id
@@ -19,8 +24,14 @@ export function showcase(name = 'Biscuit') {
     aCare(dog, 'heartworm_dose', '2026-12-02', { dose: '1 chew' }),
     aCare(dog, 'bordetella', '2025-07-20', { lot: 'B118', repeat: every(1, 'years') }),
     aCare(dog, 'bordetella', '2026-07-20', { lot: 'B240', clinic: 'Example Animal Clinic' }),
+    aCare(dog, 'medication', TODAY, {
+      product: 'Apoquel',
+      dose: '5.4 mg',
+      timeGiven: '08:05',
+      plan: { times: ['08:00', '20:00'], lastDay: '2027-01-14' },
+    }),
   );
-  return journal;
+  return aBackup({ ...journal, plans: [] });
 }
 
 /** Visits every screen and dialog from first launch, and calls `look` with the name of each. */
@@ -55,11 +66,31 @@ export async function tour(app, journal, look) {
 
   await app.press(/^Heartworm dose · 3 days overdue/);
   await at('care', app.button('Save'));
+  await app.press(/^Interval/);
+  await at('interval', app.field('Every'));
+  await app.pick('Type', 'Vaccine');
+  await app.pick('Which vaccine', 'Influenza');
+  await at('first-dose', app.field('First dose ever?'));
   await app.pick('Type', 'Medication');
-  await at('medication', app.field('Name'));
+  await app.choose('Every day');
+  await app.choose('2');
+  await app.choose('Number of days');
+  await at('medication', app.field('Days'));
   await app.press('Cancel');
   await at('discard', app.button('Discard'));
   await app.press('Discard');
+  await app.press(/^Done/);
+  await expect(app.button('Undo')).toBeVisible();
+  await look('undo');
+  await app.press('Undo');
+  await app.press(/^Apoquel/);
+  await at('next-dose', app.button('Skip'));
+  await app.press('Stop reminding');
+  await at('stop', app.button('Finished'));
+  await app.press('Cancel');
+  await app.press('Change date');
+  await at('change-date', app.field('New date'));
+  await app.press('Cancel');
   await app
     .button(/^Check in/)
     .first()
@@ -83,6 +114,13 @@ export async function tour(app, journal, look) {
 
   await app.press(/Beagle/);
   await at('dog', app.button(/Next due/));
+  await app.tab('Schedule');
+  await at('schedule', app.button(/^Apoquel/));
+  await app.press(/^Apoquel/);
+  await at('schedule-actions', app.button('Rename'));
+  await app.press('Rename');
+  await at('rename', app.field('List it as'));
+  await app.press('Cancel');
   await app.tab('Weight');
   await at('weight', page.getByRole('img', { name: /^Weight chart/ }));
   await app.press('Add weight');
@@ -90,6 +128,10 @@ export async function tour(app, journal, look) {
   await app.press('Cancel');
   await app.press('Edit');
   await at('edit-dog', app.button('Save'));
+  await app.press('Delete dog');
+  await at('delete-dog', app.button('Delete'));
+  await app.press(/^Archive/);
+  await at('archive', app.field('Last day with you'));
   await app.press('Cancel');
   await app.press('Export');
   await at('export', app.text('Visit summary'));

@@ -48,7 +48,7 @@ test('each medication is its own series, and stopping one keeps its records', as
     await pick('Type', 'Medication');
     type({ Name });
     if (Name !== ' apoquel') {
-      await choose('Every…');
+      await choose('At intervals');
       await choose('weeks');
       type({ Every: '1' });
     }

@@ -10,7 +10,7 @@ import {
 } from '../../../utils/forms/care/check';
 import { newCareDraft, nextDoseDraft, storedCareDraft } from '../../../utils/forms/care/draft';
 import { describeOutcome } from '../../../utils/forms/care/outcome';
-import { careTitle, needsName, seriesKey } from '../../../utils/series';
+import { careTitle, kindKey, needsName, seriesKey } from '../../../utils/series';
 import type { searchable } from '../../../utils/suggestions';
 import { DogHeading } from '../../shared/DogHeading';
 import { useJournal } from '../../shared/JournalProvider';
@@ -25,6 +25,7 @@ import { CareKindFields } from './CareKindFields';
 import { IntervalFields } from './IntervalFields';
 import { LastDose } from './LastDose';
 import { MedicationFields } from './MedicationFields';
+import { NextDueField } from './NextDueField';
 import { askToRename, confirmSave } from './saveQuestions';
 import { SuggestingField } from './SuggestingField';
 
@@ -52,7 +53,7 @@ export function CareForm({ dog, stored, storedPlan, last, type, after, series, u
   );
   const { draft, checked } = form;
   const { recording, next } = describeOutcome(checked, context, hour12);
-  const followed = last && series.get(seriesKey(last));
+  const followed = last && kindKey(last) === kindKey(draft) && series.get(seriesKey(last));
 
   async function save(typed: CareSave) {
     const renames = !typed.renames || (await askToRename(typed, context));
@@ -81,6 +82,7 @@ export function CareForm({ dog, stored, storedPlan, last, type, after, series, u
   const addAnother = ({ record }: CareSave) =>
     navigation.dispatch(StackActions.replace('EditCare', { dogId: dog.id, after: record }));
 
+  const { rhythm } = checked.plan;
   const named = needsName(draft);
   const isMedication = draft.type === 'medication';
   const dose = <TextField label="Dose" autoCapitalize="none" {...form.field('dose')} />;
@@ -112,8 +114,20 @@ export function CareForm({ dog, stored, storedPlan, last, type, after, series, u
           {dose}
         </>
       )}
+      {isMedication && <MedicationFields form={form} dog={dog} />}
       <DateField label="Date given" max={now.day} {...form.field('dateGiven')} />
-      {isMedication ? <MedicationFields form={form} dog={dog} /> : <IntervalFields form={form} />}
+      {rhythm === 'daily' && (
+        <DateField
+          label="Time given"
+          mode="time"
+          {...form.field('timeGiven')}
+          value={draft.timeGiven || null}
+        />
+      )}
+      {!isMedication && <IntervalFields form={form} />}
+      {(!isMedication || rhythm === 'interval' || (!rhythm && checked.record.nextDue)) && (
+        <NextDueField form={form} />
+      )}
       {!named && (
         <>
           <TextField label="Product" autoCapitalize="words" {...form.field('product')} />

@@ -6,7 +6,6 @@ import { Button } from '../../ui/Button';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
 import type { CareFormProps } from './careForm';
 import { FoldedField } from './FoldedField';
-import { NextDueField } from './NextDueField';
 import { RepeatField } from './RepeatField';
 
 const REPEATS = [
@@ -23,7 +22,7 @@ const REASONS: Partial<Record<Interval['basis'], string>> = {
   limit: 'A rabies dose under 12 months of age counts for 1 year, whatever its duration.',
 };
 
-/** The interval of any care but a medication, and the next-due date that follows from it. */
+/** The interval of any care but a medication. */
 export function IntervalFields({ form }: CareFormProps) {
   const [isOpen, setOpen] = useState(false);
   const { draft, checked, update } = form;
@@ -91,7 +90,6 @@ export function IntervalFields({ form }: CareFormProps) {
           onPress={() => update({ inCourse: null })}
         />
       )}
-      <NextDueField form={form} />
     </>
   );
 }

@@ -3,7 +3,6 @@ import { RHYTHMS, USUAL_TIMES } from '../../../config/care';
 import { choicesOf } from '../../../utils/choices';
 import { formatDay } from '../../../utils/dates';
 import type { LastDayDraft } from '../../../utils/forms/care/draft';
-import { hasDueDate } from '../../../utils/forms/care/plan';
 import { describeRhythm } from '../../../utils/plans';
 import type { Dog } from '../../../utils/records';
 import { dotted } from '../../../utils/text';
@@ -13,7 +12,6 @@ import { DateField } from '../../ui/fields/DateField';
 import { TextField } from '../../ui/fields/TextField';
 import type { CareFormProps } from './careForm';
 import { FoldedField } from './FoldedField';
-import { NextDueField } from './NextDueField';
 import { RepeatField } from './RepeatField';
 
 const RHYTHM_CHOICES = choicesOf(RHYTHMS);
@@ -89,43 +87,28 @@ function LastDayFields({ form }: CareFormProps) {
 export function MedicationFields({ form, dog }: CareFormProps & { dog: Dog }) {
   const { hour12 } = useJournal();
   const [wasOpened, setOpened] = useState(false);
-  const { plan, series, record } = form.checked;
+  const { plan, series } = form.checked;
   const { rhythm, lastDay } = plan;
   const isOpen = wasOpened || !rhythm || !series || form.draft.rhythm !== undefined;
+  if (!isOpen) {
+    const text = dotted(
+      describeRhythm(series, dog, hour12),
+      lastDay && `until ${formatDay(lastDay)}`,
+    );
+    return <FoldedField label="How it is given" text={text} onOpen={() => setOpened(true)} />;
+  }
   return (
     <>
-      {rhythm === 'daily' && (
-        <DateField
-          label="Time given"
-          mode="time"
-          {...form.field('timeGiven')}
-          value={form.draft.timeGiven || null}
-        />
-      )}
-      {isOpen ? (
-        <>
-          <ChoiceField
-            label="How it is given"
-            choices={RHYTHM_CHOICES}
-            {...form.field('rhythm')}
-            value={rhythm ?? undefined}
-            onChange={(next) => form.update({ rhythm: next, nextDue: undefined })}
-          />
-          {rhythm === 'daily' && <DoseTimesFields form={form} />}
-          {rhythm === 'interval' && <RepeatField form={form} />}
-          {(rhythm === 'daily' || rhythm === 'interval') && <LastDayFields form={form} />}
-        </>
-      ) : (
-        <FoldedField
-          label="How it is given"
-          text={dotted(
-            describeRhythm(series, dog, hour12),
-            lastDay && `until ${formatDay(lastDay)}`,
-          )}
-          onOpen={() => setOpened(true)}
-        />
-      )}
-      {hasDueDate(plan) && (rhythm || record.nextDue) && <NextDueField form={form} />}
+      <ChoiceField
+        label="How it is given"
+        choices={RHYTHM_CHOICES}
+        {...form.field('rhythm')}
+        value={rhythm ?? undefined}
+        onChange={(next) => form.update({ rhythm: next, nextDue: undefined })}
+      />
+      {rhythm === 'daily' && <DoseTimesFields form={form} />}
+      {rhythm === 'interval' && <RepeatField form={form} />}
+      {(rhythm === 'daily' || rhythm === 'interval') && <LastDayFields form={form} />}
     </>
   );
 }
