@@ -1,4 +1,4 @@
-import { act, renderHook } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
 import { NEVER, useQuery } from '../../src/components/shared/useQuery';
 import * as entryText from '../../src/utils/entryText';
 import { sqlite } from '../fakes/expo-sqlite';
@@ -54,7 +54,8 @@ test('when the dogs can’t be read after a setting was saved, the screen stays,
   expect(button('Backup')).toBeOnTheScreen();
   sees('What is shown may be out of date. Cause: disk I/O error.');
   failOn(null);
-  await press('Retry');
+  // The toast's comes last. The reminders, which failed too, offer their own.
+  fireEvent.press(screen.getAllByRole('button', { name: 'Retry' }).at(-1));
   await tab('Log');
   sees('22.0 lb');
 });

@@ -21,9 +21,6 @@ export type ConfirmedAction = {
   action: string;
   done: string;
   run: () => Promise<void>;
-  leave?: NavigationAction;
-  /** Otherwise it comes after the last field. */
-  besideSave?: true;
 };
 
 type Saved = void | false | string;
@@ -115,15 +112,14 @@ export function FormScreen<T>({
       );
   }
 
-  async function end({ title, message, action, run, done, leave: to }: ConfirmedAction) {
+  async function end({ title, message, action, run, done }: ConfirmedAction) {
     if (await confirm({ title, message }, action))
-      await finish(run, done, () => exit(to), 'Nothing was changed.');
+      await finish(run, done, exit, 'Nothing was changed.');
   }
 
   const endButton = confirmedAction && (
     <Button kind="soft" label={confirmedAction.label} onPress={() => end(confirmedAction)} />
   );
-  const endBesideSave = confirmedAction?.besideSave && !cramped;
 
   const header = (
     <View onLayout={(event) => measure('header', event)} style={[layout.wrap, styles.header]}>
@@ -152,15 +148,12 @@ export function FormScreen<T>({
           footer={
             <>
               {!cramped && outcomeLine}
-              <View style={layout.wrap}>
-                {endBesideSave && endButton}
-                <Button
-                  label={saveLabel}
-                  busy={task.busy}
-                  onPress={() => submit(() => exit(leave))}
-                  style={layout.grow}
-                />
-              </View>
+
+              <Button
+                label={saveLabel}
+                busy={task.busy}
+                onPress={() => submit(() => exit(leave))}
+              />
             </>
           }
         >
@@ -181,7 +174,7 @@ export function FormScreen<T>({
                 }
               />
             )}
-            {!endBesideSave && endButton}
+            {endButton}
           </FormScroller>
         </Screen>
       </View>
