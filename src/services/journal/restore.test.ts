@@ -16,6 +16,7 @@ import { contentsOf } from '../../../tests/support/records';
 import { Refusal } from '../../utils/refusal';
 import { closeDatabase } from '../database/connection';
 import { photoDigest } from '../device/digest';
+import { readBackupState } from './backup';
 import { inspectBackup } from './restore';
 
 const fixture = (version) => readFileSync(`tests/fixtures/backup-v${version}.json`, 'utf8');
@@ -156,4 +157,13 @@ test('killing the process in the middle of a restore leaves the old journal whol
   expect(await backedUp()).toEqual(contentsOf(JSON.parse(text)));
   expect(dump()).toBe(before);
   expect(inDatabase((db) => db.pragma('integrity_check', { simple: true }))).toBe('ok');
+});
+
+test('a version 1 journal counts as never backed up, since its first entry', async () => {
+  copyFileSync('tests/fixtures/journal-v1.db', databasePath());
+  const { careRecords, weights, checkIns, walks } = JSON.parse(fixture(1));
+  const [first] = [...careRecords, ...weights, ...checkIns, ...walks]
+    .map((entry) => (entry.createdAt ?? entry.date ?? entry.startedAt).slice(0, 10))
+    .sort();
+  expect(await readBackupState()).toMatchObject({ madeAt: null, unbackedSince: first });
 });
