@@ -25,12 +25,14 @@ for (const colorScheme of ['light', 'dark']) {
 /** Runs in the page: text that leaves the screen or any box around it, and controls under 44 pt. */
 function findFaults() {
   const faults = [];
+  const textNodes = (node) =>
+    node instanceof Text ? [node] : [...node.childNodes].flatMap(textNodes);
   const shown = (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]');
   for (const text of [...document.querySelectorAll('[dir=auto]:not(input, textarea)')].filter(
     shown,
   )) {
     // A space at the end of a line hangs outside it, so only the words are measured.
-    const words = [...text.childNodes].flatMap((node) =>
+    const words = textNodes(text).flatMap((node) =>
       [...node.textContent.matchAll(/\S+/g)].map((word) => {
         const range = document.createRange();
         range.setStart(node, word.index);

@@ -15,6 +15,7 @@ import {
   sees,
   tab,
   type,
+  wait,
 } from '../support/owner';
 import { aDog, aWeight } from '../support/records';
 import { setClock } from '../support/time';
@@ -56,6 +57,7 @@ test('when the dogs can’t be read after a setting was saved, the screen stays,
   failOn(null);
   // The toast's comes last. The reminders, which failed too, offer their own.
   fireEvent.press(screen.getAllByRole('button', { name: 'Retry' }).at(-1));
+  await wait();
   await tab('Log');
   sees('22.0 lb');
 });

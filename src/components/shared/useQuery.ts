@@ -5,6 +5,20 @@ import { reportFailure } from '../ui/failures';
 
 type Result<T> = { load: unknown; version: number; data?: T; error?: unknown; failed: boolean };
 
+const outdated = new Set<() => void>();
+
+/** Several reads can fail at once and there is one toast, so its Retry serves them all. */
+function reportOutdated(error: unknown, retry: () => void) {
+  outdated.add(retry);
+  reportFailure('What is shown may be out of date.', error, {
+    label: 'Retry',
+    run() {
+      for (const readAgain of outdated) readAgain();
+      outdated.clear();
+    },
+  });
+}
+
 /**
  * Reads with `load`, and again when it or one of `kinds` changes; both must be stable between
  * renders. The last data stays while the next is read, and also, with a message, if reading the
@@ -26,8 +40,7 @@ export function useQuery<T>(load: () => Promise<T>, kinds: readonly Change[], ac
       (error: unknown) => {
         if (!wanted) return;
         // The result stays stale, so it is also read again when its screen comes back into view.
-        if (rereading)
-          reportFailure('What is shown may be out of date.', error, { label: 'Retry', run: retry });
+        if (rereading) reportOutdated(error, retry);
         else setResult({ load, version, error, failed: true });
       },
     );
