@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { PHONE_WIDTH, TYPE } from '../../src/config/theme';
-import { aBackup, aDog, aWalk, aWeight } from '../support/records';
+import { aBackup, aCare, aDog, aWalk, aWeight, every } from '../support/records';
 import { test } from './preview';
 
 const dog = aDog();
@@ -21,26 +21,41 @@ async function enlargeText(page, scale) {
   });
 }
 
+const quickAdd = (kind) => ['Log', 'Add entry', kind];
+const planAction = (action) => ['Dogs', /^Biscuit/, 'Schedule', /^Apoquel/, action];
+
+/** The taps that open each form, and what is typed into it. */
 const FORMS = {
-  Dog: { Name: 'Otis', 'Microchip number': '985112' },
-  Care: { 'Lot number': 'B240', Notes: 'Left leg' },
-  Weight: { 'Weight (kg)': '9' },
-  'Check-in': { Note: 'Ate grass' },
-  Walk: { 'Duration (minutes)': '35' },
+  Dog: [['Dogs', 'Add Dog'], { Name: 'Otis', 'Microchip number': '985112' }],
+  Care: [quickAdd('Care'), { 'Lot number': 'B240', Notes: 'Left leg' }],
+  Medication: [['Home', /^Apoquel/], { Dose: '16 mg' }],
+  Weight: [quickAdd('Weight'), { 'Weight (kg)': '9' }],
+  'Check-in': [quickAdd('Check-in'), { Note: 'Ate grass' }],
+  Walk: [quickAdd('Walk'), { 'Duration (minutes)': '35' }],
+  Rename: [planAction('Rename'), { Name: 'Oclacitinib' }],
+  'Change date': [planAction('Change date'), {}],
+  Archive: [['Dogs', /^Biscuit/, 'Edit', 'Archive'], {}],
 };
 
-for (const [form, values] of Object.entries(FORMS)) {
+const weeklyDose = aCare(dog, 'medication', '2027-01-01', {
+  product: 'Apoquel',
+  repeat: every(1, 'weeks'),
+});
+
+for (const [form, [taps, values]] of Object.entries(FORMS)) {
   test(`the ${form} form is filled in and saved above a keyboard, with text at 3.57×`, async ({
     app,
     page,
   }, { outputDir }) => {
     await page.setViewportSize(WHOLE);
-    await app.start(aBackup({ dogs: [dog] }));
-    await app.tab(form === 'Dog' ? 'Dogs' : 'Log');
-    await app.press(form === 'Dog' ? 'Add Dog' : 'Add entry');
-    if (form !== 'Dog') await app.press(form);
+    await app.start(aBackup({ dogs: [dog], careRecords: [weeklyDose] }));
+    for (const name of taps)
+      await app
+        .button(name)
+        .or(page.getByRole('tab', { name, exact: true }))
+        .click();
     await enlargeText(page, 3.57);
-    const save = app.button(/^Save(?! and)/);
+    const save = app.button(/^(Save(?! and)|Archive$)/);
     await save.hover();
     await page.screenshot({ path: `${outputDir}/whole.png` });
 
@@ -49,13 +64,14 @@ for (const [form, values] of Object.entries(FORMS)) {
       await app.field(label).click();
       await page.setViewportSize(ABOVE_KEYBOARD);
       await expect(app.field(label)).toBeInViewport({ ratio: 0.99 });
+      await page.keyboard.press('ControlOrMeta+a');
       await page.keyboard.type(value);
       await expect(app.field(label)).toHaveValue(value);
       await expect(save).toBeInViewport({ ratio: 1 });
     }
     await page.screenshot({ path: `${outputDir}/keyboard.png` });
     await save.click();
-    await expect(save).toBeHidden();
+    await expect(app.button('Cancel')).toBeHidden();
   });
 }
 
