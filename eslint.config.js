@@ -29,7 +29,6 @@ const zones = [
   {
     target: ['src/services/database', 'src/services/device'],
     from: 'src/services/journal',
-    except: ['./changes.ts'],
     message: 'Imports run services/journal → database and device.',
   },
   { target: 'src/components', from: 'src/services/database', message: 'Ask services/journal.' },

@@ -1,6 +1,7 @@
 import { CARE_TYPES } from '../config/care';
 import { EARLY_DOSE_MINUTES } from '../config/limits';
 import {
+  addDays,
   addInterval,
   daysBetween,
   formatDay,
@@ -55,7 +56,9 @@ export function isRoutineDose(series: Series, due: Due, dog: DogDates, now: Wall
 
 /** Where Skip would put the reminder: the first occurrence after both it and today. */
 export function skippedDay(series: Series, due: Due, dog: DogDates, today: Day): Day | null {
-  const repeat = due.time ? ({ every: 1, unit: 'days' } as const) : intervalOf(series, dog).repeat;
+  // Skipping last night's dose after midnight must not silence today's.
+  if (due.time) return addDays(due.day, 1);
+  const { repeat } = intervalOf(series, dog);
   if (!repeat || series.plan.type === 'vaccine') return null;
   for (let count = 1; ; count++) {
     const day = addInterval(due.day, { ...repeat, every: repeat.every * count });

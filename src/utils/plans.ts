@@ -18,11 +18,14 @@ export type Series = {
   recent: CareRecord[];
 };
 
-type Dated = Pick<CareRecord, 'dateGiven' | 'createdAt'>;
+type Dated = Pick<CareRecord, 'dateGiven' | 'createdAt'> & { timeGiven?: string | null };
 
-/** Of two made in the same instant, the second. */
+const orderOf = ({ dateGiven, timeGiven, createdAt }: Dated) =>
+  `${dateGiven} ${timeGiven ?? ''} ${createdAt}`;
+
+/** By the day and time given, so that a morning's dose typed in at night is not the latest. */
 export const laterDose = <T extends Dated>(first: T, second: T) =>
-  first.dateGiven + first.createdAt > second.dateGiven + second.createdAt ? first : second;
+  orderOf(first) > orderOf(second) ? first : second;
 
 /** The days within which a dose is recent. One dated after them is misdated. */
 export const recentDays = (today: Day) => ({
@@ -90,16 +93,17 @@ export const afterNewDose = (plan: Plan): Plan => ({
 });
 
 /** A plan under another name. As another type of care, it keeps its interval and whether it had ended. */
-function renamed(plan: Plan, to: CareKind): Plan {
+function renamed(plan: Plan, to: CareKind, today: Day): Plan {
   const blank = blankPlan({ ...to, dogId: plan.dogId });
   if (to.type === plan.type) return { ...plan, subtype: blank.subtype, product: blank.product };
-  const { repeat, movedTo, movedOn, stopped, finished } = plan;
-  return { ...blank, repeat, movedTo, movedOn, stopped: stopped || !!finished };
+  const { repeat, movedTo, movedOn, stopped, finished, lastDay } = plan;
+  const hasEnded = finished || (lastDay !== null && lastDay < today);
+  return { ...blank, repeat, movedTo, movedOn, stopped: stopped || hasEnded };
 }
 
 /**
- * The plan of `source` once it is called `to`. If that joins it to a `target`, the plan that
- * reminds wins, and between two alike, the one with the later dose.
+ * The plan of `source` once it is called `to`. If that joins it to a `target`, a plan that
+ * reminds wins, then one that is current, and between two alike, the one with the later dose.
  */
 export function planAfterRename(
   source: Pick<Series, 'plan' | 'latest'>,
@@ -107,13 +111,14 @@ export function planAfterRename(
   target: Series | undefined,
   today: Day,
 ): Plan {
-  const moved = renamed(source.plan, to);
+  const moved = renamed(source.plan, to, today);
   if (!target || seriesKey(source.plan) === target.key) return moved;
   const reminds = (plan: Plan) =>
     isReminding(plan, today) && (!needsName(plan) || !!plan.repeat || plan.times.length > 0);
+  const rank = (plan: Plan) => +reminds(plan) + +isActive(plan, today);
   const sourceIsLater = laterDose(target.latest, source.latest) === source.latest;
   const [later, earlier] = sourceIsLater ? [moved, target.plan] : [target.plan, moved];
-  return reminds(earlier) && !reminds(later) ? { ...earlier, ...NOT_MOVED } : later;
+  return rank(earlier) > rank(later) ? { ...earlier, ...NOT_MOVED } : later;
 }
 
 export const describeRepeat = ({ every, unit }: Repeat) =>

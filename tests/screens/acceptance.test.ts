@@ -1,6 +1,6 @@
 // The specification's acceptance checks, by number.
 import { readFileSync } from 'node:fs';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { phone } from '../fakes/phone';
 import { backedUp, dump, pending, rows } from '../support/journal';
 import {
@@ -189,7 +189,7 @@ test('10: a backup brings back a deleted dog with its photo, records and reminde
     checkIns: [aCheckIn(dog, '2026-12-19')],
     walks: [aWalk(dog, '2026-12-19T20:25:00-08:00')],
   });
-  const before = { journal: await backedUp(), reminders: pending() };
+  const before = { journal: await act(backedUp), reminders: pending() };
   expect(before.reminders).toHaveLength(1);
   await tab('Settings');
   await press('Backup');
@@ -212,7 +212,7 @@ test('10: a backup brings back a deleted dog with its photo, records and reminde
   sees('0 dogs · 0 records');
   await press('Replace');
   sees('Check in · Biscuit');
-  expect({ journal: await backedUp(), reminders: pending() }).toEqual(before);
+  expect({ journal: await act(backedUp), reminders: pending() }).toEqual(before);
 });
 
 test('11: an unrelated JSON file is refused and changes nothing', async () => {

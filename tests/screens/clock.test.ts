@@ -21,7 +21,7 @@ const DAY = 24 * 60 * 60 * 1000;
 const dogs = [aDog()];
 
 // Node follows a change of zone by itself, as Hermes does not, so the restart is what is checked.
-const reload = (globalThis.expo.reloadAppAsync = jest.fn());
+const reload = globalThis.expo.reloadAppAsync;
 
 beforeEach(() => {
   setClock('2027-01-05T10:00');

@@ -53,3 +53,12 @@ test('a double tap on Save doesn’t pick a tab', async () => {
   expect(screen.getByRole('tab', { name: 'Log' })).toBeSelected();
   expect(rows('checkIns')).toHaveLength(1);
 });
+
+test('a double tap on Cancel, in the question that Stop reminding asks, records no shot', async () => {
+  const rex = aDog();
+  await launchWith({ dogs: [rex], careRecords: [aCare(rex, 'rabies_1yr', '2026-01-02')] });
+  await press(/^Rabies/);
+  await press('Stop reminding');
+  await doubleTap(button('Cancel'), () => button('Save'));
+  expect(rows('careRecords')).toHaveLength(1);
+});

@@ -226,3 +226,39 @@ test('three dogs’ day, of a pill, three check-ins and two shared walks, takes 
     2, 3, 6,
   ]);
 });
+
+test('a morning dose that is filled in at night does not become the dose that Done records', async () => {
+  setClock('2027-01-05T21:00');
+  await start({ ...daily('Prednisone', ['08:00', '20:00'], '2027-01-05T20:00'), dose: '5 mg' });
+  await press(/^Prednisone/);
+  type({ Dose: '10 mg' });
+  await setDate('Time given', '08:00');
+  await press('Save');
+  await comeBackAt('2027-01-06T08:00');
+  await press(/^Done/);
+  expect(rows('careRecords').map(({ dose }) => dose)).toEqual(['5 mg', '10 mg', '5 mg']);
+});
+
+test('skipping last night’s dose after midnight leaves today’s', async () => {
+  setClock('2027-01-06T00:20');
+  await start(daily('Apoquel', ['09:00', '21:00'], '2027-01-05T09:00'));
+  await press(/^Apoquel · due yesterday/);
+  await press('Skip');
+  await press('Skip');
+  expect(pending()[0][2]).toBe('2027-01-06T09:00:00.000Z');
+});
+
+test('a course with no day left to move to offers no Change date', async () => {
+  await start(
+    aCare(dog, 'medication', '2027-01-05', {
+      product: 'Pred',
+      repeat: every(2, 'days'),
+      plan: { lastDay: '2027-01-05' },
+    }),
+  );
+  await openDog('Biscuit');
+  await tab('Schedule');
+  await press(/^Pred/);
+  sees('Finished');
+  doesNotSee('Change date');
+});

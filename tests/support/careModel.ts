@@ -27,6 +27,7 @@ export function plus(day, [count, unit], times = 1) {
 }
 
 const isShort = (interval) => /days|weeks/.test(interval?.[1]);
+const byMoment = (a, b) => (a.day + (a.time ?? '')).localeCompare(b.day + (b.time ?? ''));
 const minutes = (moment) => Date.parse(`${moment}Z`) / 60_000;
 
 export class Model {
@@ -38,10 +39,7 @@ export class Model {
   plans = {};
 
   dosesOf = (key) => this.doses.filter((dose) => keyOf(dose) === key);
-  latest = (key) =>
-    this.dosesOf(key)
-      .sort((a, b) => a.day.localeCompare(b.day))
-      .at(-1);
+  latest = (key) => this.dosesOf(key).sort(byMoment).at(-1);
   keys = () => [...new Set(this.doses.map(keyOf))];
 
   intervalAfter(dose) {
@@ -129,25 +127,25 @@ export class Model {
   /** `said` is what the owner set in the form. `how` is their answer if it asks how a medication is given. */
   add(dose, said = {}, how = {}) {
     const key = keyOf(dose);
+    const [plan, before, { time }] = [(this.plans[key] ??= {}), this.latest(key), dose];
+    if (plan.rhythm !== 'daily') dose.time = null;
     this.doses.push(dose);
-    let plan = (this.plans[key] ??= {});
-    const isLatest = this.latest(key) === dose;
-    if (isLatest) delete plan.movedTo;
+    if (isVaccine(dose.kind) && isShort(said.interval)) dose.inCourse = true;
+    if (this.latest(key) !== dose) {
+      if (said.interval) dose.ownDate ??= plus(dose.day, said.interval);
+      return false;
+    }
+    delete plan.movedTo;
     if (dose.kind === 'medication') {
-      const day =
-        plan.rhythm === 'daily'
-          ? this.slotAt(`${dose.day}T${dose.time}`, plan).slice(0, 10)
-          : dose.day;
-      const asks = isLatest && (!plan.rhythm || plan.finished || plan.lastDay < day);
-      if (asks) plan = this.plans[key] = { ...how };
-      if (plan.rhythm !== 'daily') dose.time = null;
+      const day = dose.time ? this.slotAt(`${dose.day}T${time}`, plan).slice(0, 10) : dose.day;
+      const asks = plan.finished ? dose.day > before.day : !plan.rhythm || plan.lastDay < day;
+      if (asks) this.plans[key] = { ...how };
+      if (asks && how.rhythm === 'daily') dose.time = time;
       return asks;
     }
-    dose.time = null;
-    if (isLatest) plan.stopped = false;
+    plan.stopped = false;
     if (said.interval) plan.interval = said.interval;
-    if (isVaccine(dose.kind) && isShort(said.interval)) dose.inCourse = true;
-    if (isLatest && dose.inCourse === false && isShort(plan.interval)) delete plan.interval;
+    if (dose.inCourse === false && isShort(plan.interval)) delete plan.interval;
     return false;
   }
 
@@ -158,16 +156,19 @@ export class Model {
 
   rename(key, name, today) {
     const to = keyOf({ kind: 'medication', name });
-    const reminds = (one) =>
-      this.isReminding(one, today) && /daily|interval/.test(this.plans[one].rhythm);
+    const rank = (one) => {
+      const { rhythm, finished, lastDay, stopped } = this.plans[one];
+      if (finished || rhythm === 'once' || lastDay < today) return 0;
+      return stopped || rhythm === 'asNeeded' ? 1 : 2;
+    };
     let plan = this.plans[key];
     if (to !== key && this.plans[to]) {
       const [earlier, later] = this.doses
         .filter((dose) => dose === this.latest(key) || dose === this.latest(to))
-        .sort((a, b) => a.day.localeCompare(b.day))
+        .sort(byMoment)
         .map(keyOf);
       plan =
-        reminds(earlier) && !reminds(later)
+        rank(earlier) > rank(later)
           ? { ...this.plans[earlier], movedTo: undefined }
           : this.plans[later];
     }

@@ -25,3 +25,5 @@ console.warn = console.error = (...words) => warnings.push(words.join(' '));
 afterEach(() => {
   expect(warnings.splice(0).filter((text) => !text.startsWith('InteractionManager'))).toEqual([]);
 });
+
+globalThis.expo.reloadAppAsync = jest.fn();

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { COLORS } from '../../config/theme';
+import { clearLeftovers } from '../../services/device/files';
 import { followTimeZone } from '../../services/device/timeZone';
 import { ErrorBoundary } from './ErrorBoundary';
 import { JournalGate } from './JournalGate';
@@ -15,6 +16,8 @@ import { ColorsContext } from '../ui/useColors';
 export function App() {
   const colors = useColorScheme() === 'dark' ? COLORS.dark : COLORS.light;
   useEffect(() => followTimeZone(), []);
+  // What can't be deleted now is tried again at the next launch.
+  useEffect(() => void clearLeftovers().catch(() => {}), []);
   return (
     <ColorsContext value={colors}>
       <View style={[layout.fill, { backgroundColor: colors.ground }]}>

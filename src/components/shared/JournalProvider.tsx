@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
-import { onChange } from '../../services/journal/changes';
+import { onChange } from '../../services/changes';
 import { currentDay, watchClock } from '../../services/device/clock';
 import { usesHour12 } from '../../services/device/region';
 import type { Day } from '../../utils/dates';

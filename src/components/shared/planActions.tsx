@@ -1,6 +1,7 @@
 import { changePlan, type PlanChange } from '../../services/journal/plans';
 import { formatDay, type WallTime } from '../../utils/dates';
 import { dueOf, skippedDay } from '../../utils/due';
+import { earliestMove } from '../../utils/forms/planActions';
 import { isReminding, medicationState, NOT_MOVED, type Series } from '../../utils/plans';
 import type { Dog } from '../../utils/records';
 import { careTitle, needsName } from '../../utils/series';
@@ -65,6 +66,7 @@ export function planActions(series: Series, dog: Dog, now: WallTime): PlanAction
   const actions: (PlanAction | false | null | '')[] = [
     isReminding(plan, now.day) &&
       plan.rhythm !== 'asNeeded' &&
+      earliestMove(series, now.day) <= (plan.lastDay ?? '~') &&
       latest !== series.misdated && { label: 'Change date', route: 'ChangeDate' },
     skipTo && skipTo <= (plan.lastDay ?? skipTo) && { label: 'Skip', run: () => skip(skipTo) },
     due && { label: 'Stop reminding', run: stop },

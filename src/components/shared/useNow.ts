@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { onChange } from '../../services/journal/changes';
+import { onChange } from '../../services/changes';
 import { toWallTime } from '../../utils/dates';
 
 const MINUTE = 60_000;

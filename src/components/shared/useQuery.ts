@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useReducer, useState } from 'react';
-import { onChange, type Change } from '../../services/journal/changes';
+import { onChange, type Change } from '../../services/changes';
 import { reportFailure } from '../ui/failures';
 
 type Result<T> = { load: unknown; version: number; data?: T; error?: unknown; failed: boolean };

@@ -11,7 +11,7 @@ type Props = {
   onPress: () => void;
   leading?: ReactNode;
   grow?: boolean;
-  role?: 'radio' | 'tab';
+  role?: 'radio' | 'checkbox' | 'tab';
 };
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { useNavigation, type NavigationAction } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,8 +31,6 @@ type Props<T> = {
   /** Resolves to false if the owner backed out of a question, or to the words for the toast. */
   save: (value: T) => Promise<Saved>;
   saveLabel?: string;
-  /** Where Save leads, if not back. */
-  leave?: NavigationAction;
   /** A second way to save, after the fields, which calls `run` in place of leaving. */
   another?: { label: string; run: (value: T) => void };
   /** What saving will lead to, shown beside Save. It may hold several lines. */
@@ -64,7 +62,6 @@ export function FormScreen<T>({
   form,
   save,
   saveLabel = 'Save',
-  leave,
   another,
   outcome,
   confirmedAction,
@@ -97,9 +94,8 @@ export function FormScreen<T>({
       then();
     }, failure);
 
-  function exit(to?: NavigationAction) {
-    if (to) navigation.dispatch(to);
-    else if (navigation.isFocused()) navigation.goBack();
+  function exit() {
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   function submit(then: (value: T) => void) {
@@ -149,11 +145,7 @@ export function FormScreen<T>({
             <>
               {!cramped && outcomeLine}
 
-              <Button
-                label={saveLabel}
-                busy={task.busy}
-                onPress={() => submit(() => exit(leave))}
-              />
+              <Button label={saveLabel} busy={task.busy} onPress={() => submit(exit)} />
             </>
           }
         >

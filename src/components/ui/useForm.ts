@@ -37,9 +37,9 @@ export function useForm<Draft extends object, Result extends Checked<unknown>>(
       reveal: refused?.field === name ? refused : undefined,
     }),
     /** The checked value, or null after showing what is wrong. */
-    submit(): Result['value'] {
+    submit(latest = draft): Result['value'] {
       Keyboard.dismiss();
-      const { value, errors } = check(draft);
+      const { value, errors } = check(latest);
       if (!value) setRefused({ field: Object.keys(draft).find((name) => errors[name]) });
       return value;
     },

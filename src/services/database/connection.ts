@@ -4,8 +4,7 @@ import { createQueue } from '../../utils/queue';
 import { JournalRemoved } from '../../utils/backup/losses';
 import { Refusal } from '../../utils/refusal';
 import { isDiskFull } from '../device/disk';
-import { clearLeftovers } from '../device/files';
-import { announce, type Change } from '../journal/changes';
+import { announce, type Change } from '../changes';
 import { noteEntry } from './backupState';
 import { Damaged, isDamage, unlessDamaged } from './damage';
 import { MIGRATIONS } from './migrations';
@@ -77,8 +76,6 @@ async function connect(): Promise<SQLiteDatabase> {
     await db.closeAsync();
     throw error;
   }
-  // What can't be deleted now is tried again at the next launch.
-  await clearLeftovers().catch(() => {});
   return (connection = db);
 }
 

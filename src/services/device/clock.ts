@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 import { addDays, toDay, toMoment } from '../../utils/dates';
-import { announce } from '../journal/changes';
+import { announce } from '../changes';
 
 export const currentDay = () => toDay(new Date());
 

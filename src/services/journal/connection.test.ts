@@ -5,7 +5,7 @@ import { aCare, aCheckIn, aDog, aPlan, aWalk, aWeight } from '../../../tests/sup
 import { seededJournal, SIZES } from '../../../tests/support/seededJournal';
 import { closeDatabase, read } from '../database/connection';
 import { deleteCare, saveCare } from './care';
-import { onChange } from './changes';
+import { onChange } from '../changes';
 import { deleteEntry, saveEntry } from './dailyEntries';
 import { deleteDog, readHousehold, saveDog } from './dogs';
 import { changePlan } from './plans';

@@ -226,7 +226,7 @@ async function play({ start, zone, age, steps, ...settings }, seen) {
       const every = due && (due.length > 10 ? [1, 'days'] : model.intervalAfter(model.latest(key)));
       if (!every || isVaccine(model.latest(key).kind)) return false;
       let count = 1;
-      while (plus(due.slice(0, 10), every, count) <= now().day) count++;
+      while (due.length === 10 && plus(due.slice(0, 10), every, count) <= now().day) count++;
       const series = await seriesOf(key);
       const [movedTo, movedOn] = [
         skippedDay(series, dueOf(series, dog, now()), dog, now().day),

@@ -1,7 +1,7 @@
 import { toDay } from '../../utils/dates';
 import { createQueue } from '../../utils/queue';
 import { planNotifications } from '../../utils/notificationPlan';
-import { announce, onChange } from './changes';
+import { announce, onChange } from '../changes';
 import { read } from '../database/connection';
 import { selectDogs } from './dogs';
 import {

@@ -6,7 +6,7 @@ import { entryTables, plansTable, type Row } from '../database/tables';
 
 const care = entryTables.careRecords;
 
-export const NEWEST_FIRST = 'ORDER BY dateGiven DESC, createdAt DESC, seq DESC';
+export const NEWEST_FIRST = 'ORDER BY dateGiven DESC, timeGiven DESC, createdAt DESC, seq DESC';
 
 /** SQL for the records in the series of the row named `outer`. */
 export const inSeries = (outer: string) =>

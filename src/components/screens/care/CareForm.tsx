@@ -5,6 +5,7 @@ import { deleteCare, saveCare } from '../../../services/journal/care';
 import {
   checkCare,
   clinicOf,
+  doseOf,
   type CareContext,
   type CareSave,
 } from '../../../utils/forms/care/check';
@@ -61,10 +62,11 @@ export function CareForm({ dog, stored, storedPlan, last, type, after, series, u
     const answer = renames ? {} : { separateAs: seriesKey(typed.record) };
     form.update(answer);
     // Another series may have more to say first, such as how it is given.
-    const final = checkCare({ ...draft, ...answer }, context);
-    if (!final.value || !(await confirmSave(final.value, context))) return false;
-    await saveCare(final.value);
-    return `Saved. ${describeOutcome(final, context, hour12).next}`;
+    const answered = { ...draft, ...answer };
+    const final = form.submit(answered);
+    if (!final || !(await confirmSave(final, context))) return false;
+    await saveCare(final);
+    return `Saved. ${describeOutcome(checkCare(answered, context), context, hour12).next}`;
   }
 
   async function mayLeave() {
@@ -73,19 +75,20 @@ export function CareForm({ dog, stored, storedPlan, last, type, after, series, u
     return true;
   }
 
-  const pickName = (product: string) =>
-    form.update({
-      product,
-      dose: draft.dose || (series.get(seriesKey({ ...draft, product }))?.latest.dose ?? ''),
-    });
-
   const addAnother = ({ record }: CareSave) =>
     navigation.dispatch(StackActions.replace('EditCare', { dogId: dog.id, after: record }));
 
   const { rhythm } = checked.plan;
   const named = needsName(draft);
   const isMedication = draft.type === 'medication';
-  const dose = <TextField label="Dose" autoCapitalize="none" {...form.field('dose')} />;
+  const dose = (
+    <TextField
+      label="Dose"
+      autoCapitalize="none"
+      {...form.field('dose')}
+      value={doseOf(draft, context)}
+    />
+  );
 
   return (
     <FormScreen
@@ -108,15 +111,14 @@ export function CareForm({ dog, stored, storedPlan, last, type, after, series, u
           <SuggestingField
             label="Name"
             used={used[isMedication ? 'medication' : 'vaccine']}
-            onPick={pickName}
             {...form.field('product')}
           />
           {dose}
         </>
       )}
-      {isMedication && <MedicationFields form={form} dog={dog} />}
+      {isMedication && checked.isLatest && <MedicationFields form={form} dog={dog} />}
       <DateField label="Date given" max={now.day} {...form.field('dateGiven')} />
-      {rhythm === 'daily' && (
+      {checked.asksTime && (
         <DateField
           label="Time given"
           mode="time"
@@ -124,8 +126,13 @@ export function CareForm({ dog, stored, storedPlan, last, type, after, series, u
           value={draft.timeGiven || null}
         />
       )}
-      {!isMedication && <IntervalFields form={form} />}
-      {(!isMedication || rhythm === 'interval' || (!rhythm && checked.record.nextDue)) && (
+      {!checked.isLatest && (
+        <Text type="detail" color="muted">
+          There is a later dose. This one doesn’t change how often it is given.
+        </Text>
+      )}
+      {!isMedication && checked.isLatest && <IntervalFields form={form} />}
+      {(!isMedication || rhythm === 'interval' || (!rhythm && draft.nextDue !== undefined)) && (
         <NextDueField form={form} />
       )}
       {!named && (

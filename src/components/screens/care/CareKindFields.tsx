@@ -13,7 +13,8 @@ export function CareKindFields({ form: { draft, checked, update } }: CareFormPro
   const { type, subtype } = draft;
   const vaccine = subtype && SUBTYPES[subtype].vaccine;
   // While a starting course runs, the dose lasts for neither.
-  const terms = vaccine && checked.suggested.basis !== 'course' ? subtypesOf(vaccine) : [];
+  const isCourse = [checked.suggested.basis, checked.interval.basis].includes('course');
+  const terms = vaccine && !isCourse ? subtypesOf(vaccine) : [];
   return (
     <>
       <PickerField
@@ -38,10 +39,7 @@ export function CareKindFields({ form: { draft, checked, update } }: CareFormPro
             label: `${SUBTYPES[value].repeat?.every}-year`,
           }))}
           value={subtype}
-          // An old paper's duration says nothing of the interval that the series is on now.
-          onChange={(next) =>
-            update({ subtype: next, ...withRepeat(checked.isLatest ? null : undefined) })
-          }
+          onChange={(next) => update({ subtype: next, ...withRepeat(null) })}
         />
       )}
     </>

@@ -48,7 +48,7 @@ export function IntervalFields({ form }: CareFormProps) {
           {...form.field('inCourse')}
         />
       )}
-      {isOpen ? (
+      {isOpen || draft.repeat ? (
         <>
           <ChoiceField
             label="Interval"

@@ -4,7 +4,7 @@ import { DateField } from '../../ui/fields/DateField';
 import type { CareFormProps } from './careForm';
 
 export function NextDueField({ form }: CareFormProps) {
-  const { record, interval } = form.checked;
+  const { record, interval, plan, isLatest } = form.checked;
   return (
     <>
       <DateField
@@ -15,11 +15,11 @@ export function NextDueField({ form }: CareFormProps) {
         value={record.nextDue}
         onClear={() => form.update({ nextDue: null })}
       />
-      {record.nextDueOverridden && interval.repeat && (
+      {(record.nextDueOverridden || (isLatest && plan.stopped)) && interval.repeat && (
         <Button
           kind="plain"
           label="Follow the interval"
-          onPress={() => form.update({ nextDue: undefined })}
+          onPress={() => form.update({ nextDue: undefined, resumes: true })}
         />
       )}
     </>

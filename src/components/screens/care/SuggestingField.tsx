@@ -7,11 +7,10 @@ import { layout } from '../../ui/layout';
 
 type Props = InputProps<string> & {
   used: ReturnType<typeof searchable>;
-  onPick?: (name: string) => void;
 };
 
 /** A name, with the few used most recently a tap away. They narrow as the owner types. */
-export function SuggestingField({ used, onPick, ...field }: Props) {
+export function SuggestingField({ used, ...field }: Props) {
   const names = narrow(used, field.value).filter((name) => name !== field.value);
   return (
     <Field {...field}>
@@ -19,12 +18,7 @@ export function SuggestingField({ used, onPick, ...field }: Props) {
       {names.length > 0 && (
         <View role="radiogroup" aria-label={`${field.label} used before`} style={layout.wrap}>
           {names.map((name) => (
-            <Chip
-              key={name}
-              label={name}
-              chosen={false}
-              onPress={() => (onPick ?? field.onChange)(name)}
-            />
+            <Chip key={name} label={name} chosen={false} onPress={() => field.onChange(name)} />
           ))}
         </View>
       )}

@@ -9,9 +9,6 @@ import { LazyList } from '../../ui/LazyList';
 // Three rows and a half, so that a longer list shows that it scrolls.
 const styles = StyleSheet.create({ list: { maxHeight: 172 } });
 
-// Chip draws and announces any checked role, though its type lists only two.
-const CHECKBOX = 'checkbox' as 'radio';
-
 /** Which of `dogs` went on a walk, by id. */
 export function WalkersField({ dogs, ...field }: InputProps<string[]> & { dogs: Dog[] }) {
   const { label, value, onChange } = field;
@@ -27,7 +24,7 @@ export function WalkersField({ dogs, ...field }: InputProps<string[]> & { dogs: 
         items={dogs}
         header={
           <Chip
-            role={CHECKBOX}
+            role="checkbox"
             label="All dogs"
             chosen={everyone}
             onPress={() => onChange(everyone ? [] : dogs.map(({ id }) => id))}
@@ -38,7 +35,7 @@ export function WalkersField({ dogs, ...field }: InputProps<string[]> & { dogs: 
           return (
             <Chip
               key={dog.id}
-              role={CHECKBOX}
+              role="checkbox"
               label={dog.name}
               leading={<DogAvatar dog={dog} size={32} />}
               chosen={chosen}

@@ -15,6 +15,7 @@ const ADD = `
 
   ALTER TABLE careRecords ADD timeGiven TEXT;
   ALTER TABLE careRecords ADD inCourse INTEGER;
+  DROP INDEX careBySeries;
   CREATE INDEX careByClinic ON careRecords (clinic, dateGiven) WHERE clinic IS NOT NULL;
 
   CREATE TABLE plans (
@@ -52,9 +53,10 @@ const ADD = `
   );
 `;
 
-const DROP = `
+const FINISH = `
   ALTER TABLE careRecords DROP repeat;
   ALTER TABLE careRecords DROP repeatOverridden;
+  CREATE INDEX careBySeries ON careRecords (dogId, seriesKey, dateGiven, timeGiven, createdAt);
 `;
 
 const fromJson = (columns: string) => columns.replace(/\w+/g, "value ->> '$&'");
@@ -106,5 +108,5 @@ export async function toVersion2(db: SQLiteDatabase): Promise<void> {
     const digest = await photoDigest(photo.base64);
     await db.runAsync('UPDATE photos SET digest = ? WHERE id = ?', [digest, dog.id]);
   }
-  await db.execAsync(DROP);
+  await db.execAsync(FINISH);
 }

@@ -54,6 +54,17 @@ test('a new dose leaves a medication’s reminders stopped', () => {
   expect(nextAfter(last).value.plan).toEqual(planOf(last));
 });
 
+test('a forgotten last pill does not reopen a finished course', () => {
+  const last = aCare(dog, 'medication', '2027-01-04', {
+    product: 'Apoquel',
+    timeGiven: '08:00',
+    plan: { times: ['08:00', '20:00'], finished: true },
+  });
+  expect(nextAfter(last, { dateGiven: '2027-01-04', timeGiven: '20:00' }).value.plan).toEqual(
+    planOf(last),
+  );
+});
+
 test('an earlier dose changes nothing of the plan', () => {
   const last = aCare(dog, 'dental', '2026-12-01', {
     plan: { stopped: true, movedTo: '2027-02-01', movedOn: now.day },

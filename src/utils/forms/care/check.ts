@@ -21,7 +21,7 @@ import { kindKey, needsName, seriesKey } from '../../series';
 import { tidy } from '../../text';
 import { checkRecord, entryDateError, IN_THE_FUTURE, textOrNull } from '../check';
 import type { CareDraft } from './draft';
-import { hasDueDate, readPlan, readRepeat } from './plan';
+import { asEarlier, hasDueDate, readPlan, readRepeat } from './plan';
 
 export type CareContext = {
   id: string;
@@ -43,10 +43,11 @@ export type CareSave = { record: CareRecord; plan: Plan; renames?: string };
 export const clinicOf = (draft: CareDraft, last?: CareRecord) =>
   draft.clinic ?? ((last && kindKey(last) === kindKey(draft) && last.clinic) || '');
 
-function readRecord(
-  draft: CareDraft,
-  { id, createdAt, dog, stored, last }: CareContext,
-): CareRecord {
+export const doseOf = (draft: CareDraft, { series }: CareContext) =>
+  draft.dose ?? ((needsName(draft) && series.get(seriesKey(draft))?.latest.dose) || '');
+
+function readRecord(draft: CareDraft, context: CareContext): CareRecord {
+  const { id, createdAt, dog, stored, last } = context;
   const isOwnCourse = draft.repeat && isCourseInterval(draft, readRepeat(draft.repeat));
   return {
     id: stored?.id ?? id,
@@ -56,7 +57,7 @@ function readRecord(
     product: tidy(draft.product) || null,
     dateGiven: draft.dateGiven,
     timeGiven: stored?.timeGiven ?? null,
-    dose: textOrNull(draft.dose),
+    dose: textOrNull(doseOf(draft, context)),
     lot: textOrNull(draft.lot),
     clinic: textOrNull(clinicOf(draft, last)),
     notes: draft.notes.trim(),
@@ -111,9 +112,12 @@ export function checkCare(draft: CareDraft, context: CareContext) {
   const isDated = daySchema.safeParse(draft.dateGiven).success;
   // Until the date is a real one, the rest of the form goes by today's.
   const dated = isDated ? draft : { ...draft, dateGiven: now.day };
-  const typed = readRecord(dated, context);
+  const untimed = readRecord(dated, context);
+  const { key, members, isNew, renames, ...found } = findSeries(untimed, draft, context);
+  const asksTime =
+    untimed.timeGiven !== null || [found.plan.rhythm, draft.rhythm].includes('daily');
+  const typed = asksTime ? { ...untimed, timeGiven: draft.timeGiven || null } : untimed;
 
-  const { key, members, isNew, renames, ...found } = findSeries(typed, draft, context);
   const days = recentDays(now.day);
   const others = [
     ...new Set(members.flatMap((one) => [...one.recent, one.latest, one.misdated ?? one.latest])),
@@ -125,18 +129,20 @@ export function checkCare(draft: CareDraft, context: CareContext) {
   const background = { birthDate, firstDay };
   const isLatest = toSeries({ key, firstDay, ...found }, [...others, typed], days).latest === typed;
   const dateBefore = !isNew && stored?.nextDueOverridden ? stored.nextDue : undefined;
-  const standing = { isLatest, isNew, dateChanged: draft.nextDue !== dateBefore };
-  const { plan, errors: planErrors } = readPlan(found.plan, dated, typed, standing);
+  const lastGiven = members.reduce(
+    (day, { latest }) => (latest.dateGiven > day ? latest.dateGiven : day),
+    '',
+  );
+  const standing = { isNew, lastGiven, dateChanged: draft.nextDue !== dateBefore };
+  const read = isLatest ? readPlan(found.plan, dated, typed, standing) : undefined;
+  const plan = read?.plan ?? found.plan;
 
-  const isTimed = plan.rhythm === 'daily';
-  const isCountable = !planErrors.repeat;
-  const timed = {
-    ...typed,
-    ...(isTimed && { timeGiven: draft.timeGiven || null }),
-    ...(!hasDueDate(plan) &&
-      (isNew || draft.rhythm) && { nextDue: null, nextDueOverridden: false }),
-  };
-  const record = isCountable ? schedule(timed, plan, background) : timed;
+  // A date that the form can't show is kept only while its record stays where it is.
+  const dropsDate =
+    !hasDueDate(plan) && (isNew || draft.rhythm || typed.dateGiven !== stored?.dateGiven);
+  const placed = isLatest ? typed : asEarlier(typed, draft);
+  const unscheduled = dropsDate ? { ...placed, nextDue: null, nextDueOverridden: false } : placed;
+  const record = read?.errors.repeat ? unscheduled : schedule(unscheduled, plan, background);
 
   const asksFirstDose =
     rulesOf(record).some(({ firstDoseOnly }) => firstDoseOnly) &&
@@ -148,16 +154,20 @@ export function checkCare(draft: CareDraft, context: CareContext) {
     careSchema,
     isDated ? record : { ...record, dateGiven: draft.dateGiven },
     {
-      ...planErrors,
+      ...read?.errors,
       dateGiven: isDated
         ? entryDateError(draft.dateGiven, { today: now.day, dog, stored: stored?.dateGiven })
         : undefined,
-      timeGiven: isTimed ? timeError(draft, context) : undefined,
+      timeGiven: asksTime ? timeError(draft, context) : undefined,
       inCourse: asksFirstDose && isNew && record.inCourse === null ? 'Choose one.' : undefined,
     },
   );
 
-  const isSettled = isDated && !errors.inCourse && !Object.values(planErrors).some(Boolean);
+  const isSettled =
+    isDated &&
+    !errors.inCourse &&
+    !errors.nextDue &&
+    !Object.values(read?.errors ?? {}).some(Boolean);
   const settle = (dose: CareRecord) => schedule(dose, plan, background);
   const named = { ...plan, product: needsName(record) ? record.product : null };
   return {
@@ -166,6 +176,7 @@ export function checkCare(draft: CareDraft, context: CareContext) {
     record,
     plan,
     isLatest,
+    asksTime,
     asksFirstDose,
     interval: intervalAfter(record, plan, background),
     suggested: suggestedInterval(record, background),

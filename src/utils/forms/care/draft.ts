@@ -19,7 +19,9 @@ export type LastDayDraft = { by: 'none' | 'days' | 'date'; text: string };
 
 /** What belongs to one type of care or one vaccine. Undefined follows the series' plan. */
 type KindDraft = Pick<CareRecord, 'subtype' | 'inCourse'> &
-  Record<'product' | 'dose' | 'lot', string> & {
+  Record<'product' | 'lot', string> & {
+    /** Undefined until it is typed: a name in use then brings its own. */
+    dose: string | undefined;
     rhythm: Rhythm | undefined;
     times: readonly string[] | undefined;
     /** Null goes back to the suggested interval. */
@@ -27,6 +29,8 @@ type KindDraft = Pick<CareRecord, 'subtype' | 'inCourse'> &
     lastDay: LastDayDraft | undefined;
     /** The owner's own date, or null once cleared. Undefined follows the interval. */
     nextDue: Day | null | undefined;
+    /** Whether the owner has asked for a stopped series' reminders again. */
+    resumes: boolean;
   };
 
 export type CareDraft = KindDraft & {
@@ -48,13 +52,14 @@ export const subtypesOf = (vaccine: Vaccine) =>
 const blankKind = (subtype: Subtype | null): KindDraft => ({
   subtype,
   product: '',
-  dose: '',
+  dose: undefined,
   rhythm: undefined,
   times: undefined,
   lastDay: undefined,
   inCourse: null,
   repeat: undefined,
   nextDue: undefined,
+  resumes: false,
   lot: '',
 });
 

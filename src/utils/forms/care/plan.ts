@@ -1,6 +1,6 @@
 import { USUAL_TIMES } from '../../../config/care';
 import { LIMITS } from '../../../config/limits';
-import { addDays, type Day } from '../../dates';
+import { addDays, addInterval, type Day } from '../../dates';
 import { nearestSlot } from '../../doseTimes';
 import { afterNewDose, blankPlan, NOT_MOVED } from '../../plans';
 import { daySchema, repeatSchema, type CareRecord, type Plan } from '../../records';
@@ -10,8 +10,11 @@ import type { CareDraft, LastDayDraft, RepeatDraft } from './draft';
 
 // What the care form says of a series' plan.
 
-/** How the form's record stands in its series. `dateChanged` is about the next-due date. */
-export type Standing = { isLatest: boolean; isNew: boolean; dateChanged: boolean };
+/**
+ * How the form's record stands in its series. `lastGiven` is the day of the latest other dose, and
+ * `dateChanged` is about the next-due date.
+ */
+type Standing = { isNew: boolean; lastGiven: Day; dateChanged: boolean };
 
 export const readRepeat = ({ every, unit }: RepeatDraft) => ({ every: parseWhole(every), unit });
 
@@ -33,14 +36,18 @@ function readLastDay({ by, text }: LastDayDraft, from: Day): { day: Day | null; 
 function startsOver(
   { rhythm, finished, lastDay, times }: Plan,
   { dateGiven, timeGiven }: CareDraft,
+  lastGiven: Day,
 ) {
+  // A forgotten pill of the last day is no new course.
+  if (finished && dateGiven <= lastGiven) return false;
   const isTimed = times.length > 0 && timeGiven;
   const day = isTimed ? nearestSlot({ day: dateGiven, time: timeGiven }, times).day : dateGiven;
   return rhythm === null || finished !== false || (lastDay !== null && lastDay < day);
 }
 
-function readMedication(before: Plan, draft: CareDraft, isNewLatest: boolean) {
-  const plan = isNewLatest && startsOver(before, draft) ? blankPlan(before) : before;
+function readMedication(before: Plan, draft: CareDraft, { isNew, lastGiven }: Standing) {
+  const isFresh = isNew && startsOver(before, draft, lastGiven);
+  const plan = isFresh ? blankPlan(before) : before;
   const rhythm = draft.rhythm ?? plan.rhythm;
   const repeats = rhythm === 'daily' || rhythm === 'interval';
   const times =
@@ -60,7 +67,7 @@ function readMedication(before: Plan, draft: CareDraft, isNewLatest: boolean) {
       finished: draft.rhythm ? (plan.finished ?? false) : plan.finished,
     } satisfies Plan,
     errors: {
-      rhythm: isNewLatest && !rhythm ? 'Choose one.' : undefined,
+      rhythm: isFresh && !rhythm ? 'Choose one.' : undefined,
       times: times.includes('')
         ? 'Each needs a time.'
         : new Set(times).size < times.length
@@ -71,11 +78,11 @@ function readMedication(before: Plan, draft: CareDraft, isNewLatest: boolean) {
   };
 }
 
-function readInterval(plan: Plan, draft: CareDraft, record: CareRecord, isLatest: boolean): Plan {
+function readInterval(plan: Plan, draft: CareDraft, record: CareRecord): Plan {
   // An interval that is put out of sight by Doesn't repeat is not saved.
   const typed = draft.nextDue === null ? undefined : draft.repeat;
   const repeat = typed === undefined ? plan.repeat : typed && readRepeat(typed);
-  const endsCourse = isLatest && record.inCourse === false && isCourseInterval(record, repeat);
+  const endsCourse = record.inCourse === false && isCourseInterval(record, repeat);
   return { ...plan, repeat: endsCourse ? null : repeat };
 }
 
@@ -83,30 +90,40 @@ function readInterval(plan: Plan, draft: CareDraft, record: CareRecord, isLatest
 function withOwnDate(plan: Plan, record: CareRecord, isCleared: boolean): Plan {
   const repeats =
     plan.repeat ?? suggestedInterval(record, { birthDate: null, firstDay: null }).repeat;
-  const finished = isCleared ? plan.finished || null : (plan.finished ?? false);
   return {
     ...plan,
     ...NOT_MOVED,
     stopped: isCleared && !!repeats,
-    ...(plan.type === 'medication' && { finished }),
+    ...(plan.type === 'medication' && !isCleared && { finished: plan.finished ?? false }),
   };
 }
 
-/** The plan as it will be saved with `record`, and what is wrong with it. */
+/** The plan as it will be saved with the series' latest record, and what is wrong with it. */
 export function readPlan(before: Plan, draft: CareDraft, record: CareRecord, standing: Standing) {
-  const { isLatest, isNew, dateChanged } = standing;
-  const base = isLatest && isNew ? afterNewDose(before) : before;
+  const base = standing.isNew ? afterNewDose(before) : before;
   const read =
     record.type === 'medication'
-      ? readMedication(base, draft, isLatest && isNew)
-      : { plan: readInterval(base, draft, record, isLatest), errors: {} };
+      ? readMedication(base, draft, standing)
+      : { plan: readInterval(base, draft, record), errors: {} };
   let { plan }: { plan: Plan } = read;
-  if (isLatest && (draft.repeat !== undefined || draft.rhythm)) plan = { ...plan, ...NOT_MOVED };
-  if (isLatest && dateChanged && hasDueDate(plan))
+  if (draft.repeat !== undefined || draft.rhythm) plan = { ...plan, ...NOT_MOVED };
+  if ((standing.dateChanged || draft.resumes) && hasDueDate(plan)) {
     plan = withOwnDate(plan, record, draft.nextDue === null);
+  }
   const repeatError = plan.repeat && repeatSchema.safeParse(plan.repeat).error?.issues[0]?.message;
   return { plan, errors: { ...read.errors, repeat: repeatError || undefined } };
 }
 
 /** Whether its records have a next-due date to show and set. */
 export const hasDueDate = ({ rhythm }: Plan) => rhythm === null || rhythm === 'interval';
+
+/**
+ * An earlier record leaves the plan alone: an old paper says nothing of what the dog is on now. An
+ * interval that was typed for it becomes its own date.
+ */
+export function asEarlier(record: CareRecord, { repeat, nextDue }: CareDraft): CareRecord {
+  const own = repeat && nextDue === undefined && repeatSchema.safeParse(readRepeat(repeat)).data;
+  return own
+    ? { ...record, nextDue: addInterval(record.dateGiven, own), nextDueOverridden: true }
+    : record;
+}
