@@ -4,10 +4,15 @@ import path from 'node:path';
 import Database from 'better-sqlite3';
 import type * as Real from 'expo-sqlite';
 
-type Connection = Pick<
-  Real.SQLiteDatabase,
-  'execAsync' | 'runAsync' | 'getFirstAsync' | 'getAllAsync' | 'closeAsync'
->;
+type Connection = Pick<Real.SQLiteDatabase, 'execAsync' | 'getAllAsync' | 'closeAsync'> & {
+  prepareAsync: (sql: string) => Promise<Statement>;
+};
+
+type Statement = Pick<Real.SQLiteStatement, 'finalizeAsync'> & {
+  executeAsync: (
+    values: Real.SQLiteBindValue[],
+  ) => Promise<Pick<Real.SQLiteExecuteAsyncResult<unknown>, 'getAllAsync'>>;
+};
 
 export const sqlite = {
   folder: '',
@@ -41,17 +46,29 @@ export async function openDatabaseAsync(name: string): Promise<Connection> {
   open.add(db);
   // better-sqlite3 turns these on. A phone does not.
   db.pragma('foreign_keys = OFF');
-  const statement =
-    (method: string) =>
-    (sql: string, ...given: unknown[]) => {
-      const values = given.flat();
-      return call(sql, values, () => db.prepare(sql)[method](values.map(bind)) ?? null);
-    };
+  function execute(prepared: ReturnType<typeof db.prepare>, values: unknown[]) {
+    if (prepared.reader) return prepared.all(values.map(bind));
+    prepared.run(values.map(bind));
+    return [];
+  }
   return {
     execAsync: (sql) => call(sql, [], () => void db.exec(sql)),
-    runAsync: statement('run'),
-    getFirstAsync: statement('get'),
-    getAllAsync: statement('all'),
+    getAllAsync: (sql: string, ...given: unknown[]) =>
+      call(sql, given.flat(), () => execute(db.prepare(sql), given.flat())),
+    async prepareAsync(sql) {
+      let prepared: ReturnType<typeof db.prepare> | undefined;
+      let isFinalized = false;
+      return {
+        async executeAsync(values) {
+          if (isFinalized) throw new Error('Access to closed resource');
+          const rows = await call(sql, values, () =>
+            execute((prepared ??= db.prepare(sql)), values),
+          );
+          return { getAllAsync: async () => rows };
+        },
+        finalizeAsync: async () => void (isFinalized = true),
+      };
+    },
     async closeAsync() {
       db.close();
       open.delete(db);

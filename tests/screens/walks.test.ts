@@ -78,9 +78,9 @@ test('a shared walk is saved for all of its dogs or for none', async () => {
   await startWalkOf('Otis');
   await tick('All dogs');
   await choose('30 min');
-  let inserts = 0;
+  let commits = 0;
   sqlite.onCall = (sql) => {
-    if (sql.startsWith('INSERT INTO walks') && ++inserts === 3) throw new Error('disk I/O error');
+    if (sql === 'COMMIT' && ++commits === 1) throw new Error('disk I/O error');
   };
   await press('Save');
   sees(/^Couldn’t save/);

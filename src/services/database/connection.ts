@@ -1,4 +1,4 @@
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { ENTRY_KINDS } from '../../config/choices';
 import { createQueue } from '../../utils/queue';
 import { JournalRemoved } from '../../utils/backup/losses';
@@ -8,9 +8,9 @@ import { announce, type Change } from '../changes';
 import { noteEntry } from './backupState';
 import { Damaged, isDamage, unlessDamaged } from './damage';
 import { MIGRATIONS } from './migrations';
+import { keepingStatements, type Connection, type Db } from './statements';
 
-/** The handle that queued work is given. Calling `read` or `write` from such work would deadlock. */
-export type Db = Pick<SQLiteDatabase, 'getAllAsync' | 'getFirstAsync' | 'runAsync'>;
+export type { Db };
 
 type Work = (db: Db) => Promise<unknown>;
 
@@ -25,14 +25,16 @@ const PRAGMAS = `
 
 // There is one connection, so reads wait their turn too: none may see half of a transaction.
 const queue = createQueue();
-let connection: SQLiteDatabase | null = null;
+let connection: Connection | null = null;
 
 const enqueue = <T>(job: () => Promise<T>) =>
   queue(job).catch((error: unknown): never => {
     throw isDamage(error) && !(error instanceof Damaged) ? new Damaged() : error;
   });
 
-async function transact(db: SQLiteDatabase, work: Work): Promise<void> {
+const open = async () => keepingStatements(await openDatabaseAsync(FILE));
+
+async function transact(db: Connection, work: Work): Promise<void> {
   try {
     await db.execAsync('BEGIN');
     await work(db);
@@ -53,7 +55,7 @@ async function selectVersion(db: Db): Promise<number> {
   return row.user_version;
 }
 
-async function migrate(db: SQLiteDatabase): Promise<void> {
+async function migrate(db: Connection): Promise<void> {
   const version = await selectVersion(db);
   await db.execAsync(PRAGMAS);
   if (version === MIGRATIONS.length) return;
@@ -67,9 +69,9 @@ async function migrate(db: SQLiteDatabase): Promise<void> {
   await db.execAsync('PRAGMA foreign_keys = ON');
 }
 
-async function connect(): Promise<SQLiteDatabase> {
+async function connect(): Promise<Connection> {
   if (connection) return connection;
-  const db = await openDatabaseAsync(FILE);
+  const db = await open();
   try {
     await migrate(db);
   } catch (error) {
@@ -94,7 +96,7 @@ export const readAsFound = <T>(work: (db: Db, version: number) => Promise<T>): P
   enqueue(async () => {
     const migrated = await connect().catch(() => null);
     if (migrated) return work(migrated, MIGRATIONS.length);
-    const db = await openDatabaseAsync(FILE);
+    const db = await open();
     try {
       return await work(db, await selectVersion(db));
     } finally {

@@ -1,5 +1,6 @@
 import type { SQLiteBindValue } from 'expo-sqlite';
 import * as z from 'zod/mini';
+import { BATCH_SIZE } from '../../config/limits';
 import { keysOf } from '../../utils/choices';
 import { dayOf, type DayRange } from '../../utils/dates';
 import {
@@ -74,8 +75,16 @@ export function defineTable<T extends Record<string, unknown>>(
     fields,
     fromRow,
     put,
-    /** Checks a record before writing it, so that all that is stored can be restored from a backup. */
-    save: (db: Db, record: T) => put(db, [schema.parse(record)]),
+    /** Checks records before writing them, so that all that is stored can be restored from a backup. */
+    async save(db: Db, given: T | readonly T[]): Promise<void> {
+      const records = [given].flat() as T[];
+      for (let start = 0; start < records.length; start += BATCH_SIZE) {
+        await put(
+          db,
+          records.slice(start, start + BATCH_SIZE).map((record) => schema.parse(record)),
+        );
+      }
+    },
     select: async (db: Db, clauses: string, ...values: SQLiteBindValue[]) =>
       (await db.getAllAsync<Row>(`SELECT ${fields.join()} FROM ${name} ${clauses}`, values)).map(
         fromRow,

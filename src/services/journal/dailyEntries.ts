@@ -7,13 +7,13 @@ type DailyKind = Exclude<EntryKind, 'careRecords'>;
 
 /** Saves all of the records, or none. */
 export const saveEntries = <K extends DailyKind>(kind: K, records: readonly Entries[K][]) =>
-  write([kind], async (db) => {
-    for (const record of records) await entryTables[kind].save(db, record);
-  });
+  write([kind], (db) => entryTables[kind].save(db, records));
 
 export const deleteEntries = (kind: DailyKind, ids: readonly string[]) =>
   write([kind], (db) =>
-    db.runAsync(`DELETE FROM ${kind} WHERE id IN (${ids.map(() => '?').join()})`, [...ids]),
+    db.runAsync(`DELETE FROM ${kind} WHERE id IN (SELECT value FROM json_each(?))`, [
+      JSON.stringify(ids),
+    ]),
   );
 
 export const saveEntry = <K extends DailyKind>(kind: K, record: Entries[K]) =>

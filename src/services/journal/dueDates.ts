@@ -1,4 +1,3 @@
-import { BATCH_SIZE } from '../../config/limits';
 import type { Day } from '../../utils/dates';
 import { recentDays } from '../../utils/plans';
 import { rulesOf, schedule } from '../../utils/schedule';
@@ -41,9 +40,7 @@ export async function reschedule(db: Db, dogId: string, key: string, whole = fal
     const after = schedule(before, plan, row);
     return after.nextDue === before.nextDue ? [] : after;
   });
-  for (let start = 0; start < changed.length; start += BATCH_SIZE) {
-    await care.put(db, changed.slice(start, start + BATCH_SIZE));
-  }
+  await care.save(db, changed);
 }
 
 /** After a change of birth date, for the care whose intervals go by age. */

@@ -1,10 +1,10 @@
-import type { SQLiteDatabase } from 'expo-sqlite';
+import type { Connection } from '../statements';
 
 /**
  * `seq` is the order of entry. `position` is an entry's place in the Log, as text that sorts by day,
  * then kind, then time of day or order of entry.
  */
-export const toVersion1 = (db: SQLiteDatabase) =>
+export const toVersion1 = (db: Connection) =>
   db.execAsync(`
   CREATE TABLE settings (
     id INTEGER PRIMARY KEY CHECK (id = 1),

@@ -1,4 +1,4 @@
-import type { SQLiteDatabase } from 'expo-sqlite';
+import type { Connection } from '../statements';
 import { seriesKey } from '../../../utils/series';
 import { upgradeCare, type CareRecordV1 } from '../../../utils/version1';
 import { photoDigest } from '../../device/digest';
@@ -64,7 +64,7 @@ const CARE_COLUMNS = 'seriesKey, inCourse, nextDue, nextDueOverridden';
 const PLAN_COLUMNS =
   'id, dogId, seriesKey, type, subtype, product, repeat, stopped, rhythm, finished';
 
-async function planCare(db: SQLiteDatabase, dog: { id: string; birthDate: string | null }) {
+async function planCare(db: Connection, dog: { id: string; birthDate: string | null }) {
   const rows = await db.getAllAsync<CareRecordV1>(
     'SELECT * FROM careRecords WHERE dogId = ? ORDER BY seq',
     [dog.id],
@@ -93,7 +93,7 @@ async function planCare(db: SQLiteDatabase, dog: { id: string; birthDate: string
 }
 
 /** Gives each series a plan and each photo its digest. */
-export async function toVersion2(db: SQLiteDatabase): Promise<void> {
+export async function toVersion2(db: Connection): Promise<void> {
   await db.execAsync(ADD);
   const dogs = await db.getAllAsync<{ id: string; birthDate: string | null }>(
     'SELECT id, birthDate FROM dogs ORDER BY seq',

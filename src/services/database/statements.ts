@@ -1,0 +1,48 @@
+import type { SQLiteBindValue, SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
+
+/** The handle that queued work is given. Calling `read` or `write` from such work would deadlock. */
+export type Db = {
+  getAllAsync: <T>(sql: string, values?: SQLiteBindValue[]) => Promise<T[]>;
+  /** For a query of one row at most. */
+  getFirstAsync: <T>(sql: string, values?: SQLiteBindValue[]) => Promise<T | null>;
+  runAsync: (sql: string, values?: SQLiteBindValue[]) => Promise<unknown>;
+};
+
+/** A statement with more values than this is a batch, whose text changes with its size. */
+const MOST_VALUES = 32;
+
+/** Keeps each statement prepared, which saves two of a query's five crossings to native code. */
+export function keepingStatements(db: SQLiteDatabase) {
+  const kept = new Map<string, SQLiteStatement>();
+
+  // A statement that failed gives its error again when it is finalized.
+  const drop = (statement: SQLiteStatement) => statement.finalizeAsync().catch(() => {});
+
+  // Reading every row lets the statement release its hold on the database.
+  async function getAllAsync<T>(sql: string, values: SQLiteBindValue[] = []): Promise<T[]> {
+    if (values.length > MOST_VALUES) return db.getAllAsync<T>(sql, values);
+    const statement = kept.get(sql) ?? (await db.prepareAsync(sql));
+    kept.set(sql, statement);
+    try {
+      return await (await statement.executeAsync<T>(values)).getAllAsync();
+    } catch (error) {
+      kept.delete(sql);
+      await drop(statement);
+      throw error;
+    }
+  }
+
+  return {
+    getAllAsync,
+    getFirstAsync: async <T>(sql: string, values?: SQLiteBindValue[]) =>
+      (await getAllAsync<T>(sql, values))[0] ?? null,
+    runAsync: getAllAsync,
+    execAsync: (sql: string) => db.execAsync(sql),
+    async closeAsync() {
+      for (const statement of kept.values()) await drop(statement);
+      await db.closeAsync();
+    },
+  };
+}
+
+export type Connection = ReturnType<typeof keepingStatements>;
