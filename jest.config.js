@@ -13,7 +13,7 @@ const screens = (platform) => ({
     '@react-native-community/datetimepicker': '<rootDir>/tests/fakes/datetimepicker.ts',
   }),
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify/flash-list|standard-navigation))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation))',
   ],
   setupFilesAfterEnv: [
     '<rootDir>/tests/support/setupScreens.ts',

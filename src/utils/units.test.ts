@@ -118,6 +118,7 @@ test.each([
     weightUnit,
     distanceUnit,
     leadDays: 3,
+    missedCare: 'once',
     reminderHour: 9,
   });
 });

@@ -48,8 +48,7 @@ test.each([
   sees('No reminders for now');
   doesNotSee(/Heartworm/);
   await tab('Log');
-  await press('Add entry');
-  sees('Every dog is archived');
+  doesNotSee('Add entry');
 });
 
 test('an archived dog is listed apart, at its last age, and nothing else offers it', async () => {

@@ -11,7 +11,7 @@ import {
   tab,
   type,
 } from '../support/owner';
-import { aDog, aWeight } from '../support/records';
+import { aCare, aDog, aWeight } from '../support/records';
 import { setClock } from '../support/time';
 
 const dog = aDog();

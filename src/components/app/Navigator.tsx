@@ -51,8 +51,9 @@ const EditWalk = ({ route: { params } }: { route: { params: Routes['EditWalk'] }
 const STACK_OPTIONS = {
   headerShown: false,
   cardStyle: layout.fill,
-  // In a browser, a detached list measures its rows as empty and loads the whole history to fill itself.
-  ...(Platform.OS === 'web' && { detachPreviousScreen: false }),
+  // In a browser, a detached list measures its rows as empty and loads the whole history to fill
+  // itself, and a card with any other header mode is restyled and laid out a second time.
+  ...(Platform.OS === 'web' && ({ detachPreviousScreen: false, headerMode: 'float' } as const)),
 };
 
 const Tabs = () => (

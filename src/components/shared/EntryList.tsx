@@ -1,7 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { GUTTER } from '../../config/theme';
 import type { LogEntry, LogFilter } from '../../services/journal/log';
 import { entryDay } from '../../utils/entryText';
@@ -17,20 +16,14 @@ const styles = StyleSheet.create({
   header: { gap: 16, paddingTop: 8 },
 });
 
-// Holding the scroll position would hide a new entry above the top of the list.
-const SHOW_NEW_ENTRIES = { disabled: true };
-
-// A screenful in one pass. The default of two rows a pass lays the list out five times over.
-const FIRST_DRAW = { initialDrawBatchSize: 10 };
-
 export function EntryList({ filter, empty, children }: Props) {
   const { query, entries, loadMore } = useLog(filter);
-  const list = useRef<FlashListRef<LogEntry>>(null);
+  const list = useRef<FlatList<LogEntry>>(null);
   useScrollToTop(list);
   // With nothing to show above the entries, there is no list to lay out until they arrive.
   if (!entries && !children) return <Pending query={query} />;
   return (
-    <FlashList
+    <FlatList
       ref={list}
       data={entries}
       keyExtractor={({ record }) => record.id}
@@ -44,11 +37,10 @@ export function EntryList({ filter, empty, children }: Props) {
           />
         );
       }}
-      drawDistance={250}
-      overrideProps={FIRST_DRAW}
+      initialNumToRender={children ? 5 : 9}
+      windowSize={5}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={SHOW_NEW_ENTRIES}
       contentContainerStyle={styles.list}
       ListHeaderComponent={children ? <View style={styles.header}>{children}</View> : null}
       ListEmptyComponent={entries ? empty : <Pending query={query} />}

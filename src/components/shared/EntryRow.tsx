@@ -1,5 +1,4 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LogEntry } from '../../services/journal/log';
 import { formatDay } from '../../utils/dates';
@@ -9,6 +8,7 @@ import { DogAvatar } from './DogAvatar';
 import { useJournal } from './JournalProvider';
 import { ENTRY_ROUTES } from './routes';
 import { RoundIcon } from '../ui/Icon';
+import { memoByValue } from '../ui/memoByValue';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
   day: { paddingTop: 10, paddingBottom: 6, paddingLeft: 4 },
 });
 
-export const EntryRow = memo(function EntryRow({ entry, startsDay, showDog }: Props) {
+function EntryRowView({ entry, startsDay, showDog }: Props) {
   const navigation = useNavigation();
   const { dogs, settings, today, hour12 } = useJournal();
   const dog = dogs.find(({ id }) => id === entry.record.dogId);
@@ -54,4 +54,6 @@ export const EntryRow = memo(function EntryRow({ entry, startsDay, showDog }: Pr
       />
     </View>
   );
-});
+}
+
+export const EntryRow = memoByValue(EntryRowView);

@@ -8,7 +8,7 @@ import { PhotosContext } from './PhotosProvider';
 import { DogAvatar } from './DogAvatar';
 import { useJournal } from './JournalProvider';
 import { ENTRY_ROUTES } from './routes';
-import { ask, tell } from '../ui/dialogs';
+import { ask } from '../ui/dialogs';
 import { RoundIcon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { LazyList } from '../ui/LazyList';
@@ -56,8 +56,6 @@ export function useAddEntry() {
   const { shownDogs } = useJournal();
   const photos = useContext(PhotosContext);
   return async (known?: EntryKind) => {
-    if (shownDogs.length === 0)
-      return void tell('Every dog is archived', 'To add an entry, open the dog under Dogs.');
     const kind = known ?? (await askKind());
     if (!kind) return;
     const dog = shownDogs.length === 1 ? shownDogs[0] : await askDog(shownDogs, photos);

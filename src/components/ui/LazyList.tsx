@@ -15,7 +15,7 @@ type Props<T> = Omit<ScrollViewProps, 'children'> & {
 
 /**
  * Draws a screenful of items, and another whenever the end is near. It measures and recycles
- * nothing, so it opens faster than a FlashList, and suits hundreds of items but not thousands.
+ * nothing, so it opens faster than a FlatList, can lie inside another scroller, and suits hundreds of items but not thousands.
  */
 export function LazyList<T>({
   items,

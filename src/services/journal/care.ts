@@ -13,7 +13,7 @@ import { entryTables, plansTable } from '../database/tables';
 import { newIdentity } from '../device/identity';
 import { reschedule } from './dueDates';
 import { moveRecords, putPlanChange, selectPlan } from './plans';
-import { selectSeries } from './series';
+import { selectSeries, selectSeriesWhere } from './series';
 
 const care = entryTables.careRecords;
 
@@ -34,7 +34,7 @@ async function selectClinics(db: Db): Promise<string[]> {
 /** What the care form needs. The series are as they would be without `stored`, the record being edited. */
 export const readCareContext = (dogId: string, today: Day, stored?: CareRecord) =>
   read(async (db) => ({
-    series: await selectSeries(db, dogId, today, { without: stored?.id }),
+    series: await selectSeries(db, dogId, today, stored?.id),
     storedPlan: stored && (await selectPlan(db, stored)),
     clinics: await selectClinics(db),
   }));
@@ -84,7 +84,12 @@ export async function logDose({ key, plan }: Series, due: Due, dog: Dog) {
   const now = toWallTime(new Date());
   const identity = newIdentity();
   await write(['careRecords'], async (db) => {
-    const [series] = await selectSeries(db, dog.id, now.day, { key });
+    const [series] = await selectSeriesWhere(
+      db,
+      'dogId = ? AND seriesKey = ?',
+      [dog.id, key],
+      now.day,
+    );
     const current = series && dueOf(series, dog, now);
     const isSame = current?.day === due.day && current.time === due.time;
     if (!series || !isSame || !isRoutineDose(series, due, dog, now)) {

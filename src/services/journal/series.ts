@@ -1,3 +1,4 @@
+import type { SQLiteBindValue } from 'expo-sqlite';
 import type { Day } from '../../utils/dates';
 import { groupsOf } from '../../utils/groups';
 import { recentDays, toSeries, type Series } from '../../utils/plans';
@@ -12,39 +13,37 @@ export const NEWEST_FIRST = 'ORDER BY dateGiven DESC, timeGiven DESC, createdAt 
 export const inSeries = (outer: string) =>
   `careRecords AS peer WHERE peer.dogId = ${outer}.dogId AND peer.seriesKey = ${outer}.seriesKey`;
 
-/** `key` narrows to one series, and `without` names a record to leave out. */
-type Narrowing = { key?: string; without?: string };
+/** SQL that picks the plans of one dog, or of all that are not archived. It takes the dog's id, or null. */
+export const plansOf = (dogId: string | null) =>
+  dogId ? 'plans.dogId = ?' : 'plans.dogId IN (SELECT id FROM dogs WHERE archivedOn IS ?)';
 
 /**
- * The series of one dog, or of all that are not archived. Each costs a few steps along an index,
- * however long its history.
+ * The series of the plans that `where` picks, leaving out the record `without`. Each costs a few
+ * steps along an index, however long its history.
  */
-export async function selectSeries(
+export async function selectSeriesWhere(
   db: Db,
-  dogId: string | null,
+  where: string,
+  values: SQLiteBindValue[],
   today: Day,
-  { key, without = '' }: Narrowing = {},
+  without = '',
 ): Promise<Series[]> {
   const days = recentDays(today);
-  const scope = [
-    dogId ? 'plans.dogId = ?' : 'plans.dogId IN (SELECT id FROM dogs WHERE archivedOn IS NULL)',
-    ...(key ? ['plans.seriesKey = ?'] : []),
-  ].join(' AND ');
-  const scoped = [dogId ?? [], key ?? []].flat();
   const peers = `${inSeries('plans')} AND peer.id <> ?`;
-
   const plans = await db.getAllAsync<Row & { id: string; seriesKey: string; firstDay: Day }>(
-    `SELECT *, (SELECT min(dateGiven) FROM ${inSeries('plans')} ${without && 'AND peer.id <> ?'}) AS firstDay
-     FROM plans WHERE ${scope} ORDER BY seq`,
-    without ? [without, ...scoped] : scoped,
+    `SELECT *, (SELECT dateGiven FROM ${peers} ORDER BY dateGiven LIMIT 1) AS firstDay
+     FROM plans WHERE ${where} ORDER BY seq`,
+    [without, ...values],
   );
+  const picked = JSON.stringify(plans.map(({ seq }) => seq));
+  const isPicked = 'plans.seq IN (SELECT value FROM json_each(?))';
   const records = await db.getAllAsync<Row & { dogId: string; seriesKey: string }>(
     `SELECT seriesKey, ${care.fields.join()} FROM careRecords WHERE seq IN (
-       SELECT (SELECT seq FROM ${peers} AND dateGiven <= ? ${NEWEST_FIRST} LIMIT 1) FROM plans WHERE ${scope}
+       SELECT (SELECT seq FROM ${peers} AND dateGiven <= ? ${NEWEST_FIRST} LIMIT 1) FROM plans WHERE ${isPicked}
        UNION ALL
-       SELECT peer.seq FROM plans CROSS JOIN ${peers} AND dateGiven >= ? AND ${scope}
+       SELECT peer.seq FROM plans CROSS JOIN ${peers} AND dateGiven >= ? AND ${isPicked}
      ) ORDER BY seq`,
-    [without, days.to, ...scoped, without, days.from, ...scoped],
+    [without, days.to, picked, without, days.from, picked],
   );
   const doses = groupsOf(records, (row) => `${row.dogId} ${row.seriesKey}`);
   return plans.flatMap((row) => {
@@ -53,6 +52,10 @@ export async function selectSeries(
     return own ? toSeries(known, own, days) : [];
   });
 }
+
+/** The series of one dog, or of all that are not archived. */
+export const selectSeries = (db: Db, dogId: string | null, today: Day, without?: string) =>
+  selectSeriesWhere(db, plansOf(dogId), [dogId], today, without);
 
 export const readSeries = (dogId: string, today: Day) =>
   read((db) => selectSeries(db, dogId, today));

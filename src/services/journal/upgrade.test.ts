@@ -22,7 +22,7 @@ import {
 import { agendaOf } from '../../utils/agenda';
 import { medicationState } from '../../utils/plans';
 import { readHousehold } from './dogs';
-import { readHome } from './home';
+import { readSeries } from './series';
 
 const now = { day: '2027-01-05', time: '10:00' };
 const frozen = JSON.parse(readFileSync('tests/fixtures/backup-v1.json', 'utf8'));
@@ -30,7 +30,7 @@ const useFrozenDatabase = () => copyFileSync('tests/fixtures/journal-v1.db', dat
 const restore = (journal) => restoreText(JSON.stringify(journal));
 
 const agenda = async () =>
-  agendaOf((await readHome(null, now.day)).series, (await readHousehold()).dogs, now);
+  agendaOf(await readSeries(null, now.day), (await readHousehold()).dogs, now);
 
 /** Every record is whole, and each series' reminder is the date that its latest record had. */
 async function expectAsItWas(old) {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { COMING_UP_DAYS } from '../../../config/limits';
 import type { ColorRole } from '../../../config/theme';
 import type { readHome } from '../../../services/journal/home';
@@ -7,10 +7,11 @@ import { saveSettings } from '../../../services/journal/settings';
 import { agendaOf, groupAgenda, type AgendaItem } from '../../../utils/agenda';
 import { formatDay, type WallTime } from '../../../utils/dates';
 import { careTitle } from '../../../utils/series';
+import { BackupNudge } from '../../shared/BackupNudge';
+import { RemindersBanner } from '../../shared/RemindersBanner';
 import { useJournal } from '../../shared/JournalProvider';
 import { Button } from '../../ui/Button';
 import { layout } from '../../ui/layout';
-import { LazyList } from '../../ui/LazyList';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { toast } from '../../ui/Toast';
@@ -21,8 +22,9 @@ import { DueRow, MisdatedRow } from './DueRow';
 type Props = {
   home: Awaited<ReturnType<typeof readHome>>;
   now: WallTime;
-  header: ReactNode;
-  footer: ReactNode;
+  /** How many series after today `home` was read for, and the way to ask for more. */
+  ahead: number;
+  readFurther: () => void;
 };
 
 const styles = StyleSheet.create({
@@ -62,8 +64,8 @@ function CaughtUp({ next }: { next?: AgendaItem }) {
   return <Notice icon="check" title="All caught up." message={message} />;
 }
 
-/** Overdue, Today and Coming up, as one list that draws only as far as it is scrolled. */
-export function Agenda({ home, now, header, footer }: Props) {
+/** Overdue, Today and Coming up, as one list that draws only what is near the screen. */
+export function Agenda({ home, now, ahead, readFurther }: Props) {
   const { shownDogs, settings } = useJournal();
   const { misdated, overdue, today, comingUp, later } = groupAgenda(
     agendaOf(home.series, shownDogs, now),
@@ -106,12 +108,16 @@ export function Agenda({ home, now, header, footer }: Props) {
   ];
 
   return (
-    <LazyList
-      items={lines.filter(Boolean)}
-      renderItem={(line) => line}
-      screenful={12}
-      header={header}
-      footer={footer}
+    <FlatList
+      data={lines.filter((line) => !!line)}
+      keyExtractor={({ key }) => String(key)}
+      renderItem={({ item }) => item}
+      initialNumToRender={10}
+      windowSize={3}
+      onEndReached={() => home.series.length >= ahead && readFurther()}
+      onEndReachedThreshold={1}
+      ListHeaderComponent={RemindersBanner}
+      ListFooterComponent={BackupNudge}
       contentContainerStyle={[layout.page, layout.stack]}
     />
   );

@@ -6,11 +6,12 @@ import { dotted, plural } from '../../../utils/text';
 import { DogAvatar } from '../../shared/DogAvatar';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
+import { memoByValue } from '../../ui/memoByValue';
 import { Row } from '../../ui/Row';
 import { useTask } from '../../ui/useTask';
 import { offerUndo } from './offerUndo';
 
-export function CheckInRow({ dog, checkIn }: { dog: Dog; checkIn?: CheckIn }) {
+function CheckInRowView({ dog, checkIn }: { dog: Dog; checkIn?: CheckIn }) {
   const navigation = useNavigation();
   return (
     <Row
@@ -22,6 +23,8 @@ export function CheckInRow({ dog, checkIn }: { dog: Dog; checkIn?: CheckIn }) {
     />
   );
 }
+
+export const CheckInRow = memoByValue(CheckInRowView);
 
 /** Checks in each of `dogs` at Good, Good, normal. */
 export function AllFineButton({ dogs }: { dogs: Dog[] }) {

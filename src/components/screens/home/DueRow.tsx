@@ -9,11 +9,12 @@ import { dotted } from '../../../utils/text';
 import { DogAvatar } from '../../shared/DogAvatar';
 import { useJournal } from '../../shared/JournalProvider';
 import { Button } from '../../ui/Button';
+import { memoByValue } from '../../ui/memoByValue';
 import { Row } from '../../ui/Row';
 import { useTask } from '../../ui/useTask';
 import { offerUndo } from './offerUndo';
 
-export function DueRow({ item, now }: { item: AgendaItem; now: WallTime }) {
+function DueRowView({ item, now }: { item: AgendaItem; now: WallTime }) {
   const navigation = useNavigation();
   const { hour12 } = useJournal();
   const task = useTask();
@@ -55,6 +56,8 @@ export function DueRow({ item, now }: { item: AgendaItem; now: WallTime }) {
     />
   );
 }
+
+export const DueRow = memoByValue(DueRowView);
 
 /** Points to a dose that is dated well ahead of today. */
 export function MisdatedRow({ record, dog }: { record: CareRecord; dog: Dog }) {

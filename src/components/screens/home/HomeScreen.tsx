@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
+import { PAGE_SIZE } from '../../../config/limits';
 import { readHome } from '../../../services/journal/home';
 import { DogSwitcher } from '../../shared/DogSwitcher';
 import { useJournal } from '../../shared/JournalProvider';
 import { NoDogs } from '../../shared/NoDogs';
 import { RemindersBanner } from '../../shared/RemindersBanner';
-import { BackupNudge } from '../../shared/BackupNudge';
 import { RestoreButton } from '../../shared/RestoreButton';
 import { useAddEntry } from '../../shared/useAddEntry';
 import { useNow } from '../../shared/useNow';
@@ -46,8 +46,9 @@ function AddButtons() {
 export function HomeScreen() {
   const { shownDogs, selectedId } = useJournal();
   const now = useNow();
+  const [ahead, setAhead] = useState(PAGE_SIZE);
   const home = useScreenQuery(
-    useCallback(() => readHome(selectedId, now.day), [selectedId, now.day]),
+    useCallback(() => readHome(selectedId, now.day, ahead), [selectedId, now.day, ahead]),
     CHANGES,
   );
 
@@ -67,7 +68,12 @@ export function HomeScreen() {
     <TabScreen title="Home" footer={<AddButtons />}>
       <DogSwitcher />
       {home.data ? (
-        <Agenda home={home.data} now={now} header={<RemindersBanner />} footer={<BackupNudge />} />
+        <Agenda
+          home={home.data}
+          now={now}
+          ahead={ahead}
+          readFurther={() => setAhead(ahead + PAGE_SIZE)}
+        />
       ) : (
         <Pending query={home} />
       )}
