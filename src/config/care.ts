@@ -58,7 +58,7 @@ export type Subtype = keyof typeof SUBTYPES;
 
 export const ADULT_AGE: Repeat = { every: 12, unit: 'months' };
 
-export type CourseRule = {
+type CourseRule = {
   care: Vaccine | CareType;
   under: Repeat;
   repeat: Repeat;

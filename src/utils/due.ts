@@ -12,7 +12,7 @@ import {
 } from './dates';
 import { minutesOf, missedTimes, nearestSlot, openSlots, slotKey } from './doseTimes';
 import { backgroundOf, intervalOf, isReminding, medicationState, type Series } from './plans';
-import type { CareRecord, Dog } from './records';
+import type { Dog } from './records';
 import { dueAfter } from './schedule';
 import { plural } from './text';
 
@@ -34,10 +34,6 @@ export function dueOf(series: Series, dog: DogDates, now: WallTime): Due | null 
         (latest.nextDue ?? dueAfter(latest, plan, backgroundOf(series, dog)));
   return day !== null && day <= (plan.lastDay ?? day) ? { day, time: null } : null;
 }
-
-/** Whether a record's own date has passed, whatever became of its reminder. */
-export const isOverdue = ({ nextDue }: CareRecord, today: Day) =>
-  nextDue !== null && nextDue < today;
 
 /** A time is late only on its own day: a dose that was not logged never holds up the next. */
 export const isLate = ({ day, time }: Due, now: WallTime) =>

@@ -80,7 +80,7 @@ export function medicationState({ rhythm, finished, lastDay }: Plan, today: Day)
   return finished === null ? 'unknown' : 'current';
 }
 
-export const isActive = (plan: Plan, today: Day) =>
+const isActive = (plan: Plan, today: Day) =>
   plan.type !== 'medication' || medicationState(plan, today) === 'current';
 
 export const isReminding = (plan: Plan, today: Day) => !plan.stopped && isActive(plan, today);

@@ -3,7 +3,7 @@ import { addInterval, type Day } from './dates';
 import type { CareRecord, Plan } from './records';
 
 /** What an interval depends on, apart from the record and its plan. `firstDay` is the series' first. */
-export type Background = { birthDate: Day | null; firstDay: Day | null };
+type Background = { birthDate: Day | null; firstDay: Day | null };
 
 type Dose = Pick<CareRecord, 'type' | 'subtype' | 'dateGiven' | 'inCourse'>;
 type Kind = Pick<Dose, 'type' | 'subtype'>;

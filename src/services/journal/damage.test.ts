@@ -70,8 +70,12 @@ test('the records of dogs that are lost go to stand-ins', async () => {
   await restoreText(text);
   await zeroPages(...pagesOf('dogs'));
   const { missing, file } = await salvaged();
-  expect(missing).toMatch(/the details of 2 dogs\. Their records are under “Unknown dog”/);
-  expect(file.dogs.map(({ name }) => name)).toEqual(['Unknown dog 1', 'Unknown dog 2']);
+  expect(missing).toMatch(/the details of 3 dogs\. Their records are under “Unknown dog”/);
+  expect(file.dogs.map(({ name }) => name)).toEqual([
+    'Unknown dog 1',
+    'Unknown dog 2',
+    'Unknown dog 3',
+  ]);
   expect(file.careRecords).toEqual(JSON.parse(text).careRecords);
 });
 

@@ -22,23 +22,12 @@ import { inspectBackup } from './restore';
 const fixture = (version) => readFileSync(`tests/fixtures/backup-v${version}.json`, 'utf8');
 const text = fixture(2);
 
-// These files stand for what owners have stored. They never change.
+// These files stand for what owners have stored. They never change. Version 1's are in upgrade.test.ts.
 test.each([
-  ['backup', () => restoreText(fixture(1))],
-  ['database', async () => copyFileSync('tests/fixtures/journal-v1.db', databasePath())],
-])('the frozen version 1 %s opens whole', async (_, open) => {
+  ['backup', () => restoreText(text)],
+  ['database', async () => copyFileSync('tests/fixtures/journal-v2.db', databasePath())],
+])('the frozen version 2 %s opens whole', async (_, open) => {
   await open();
-  const { careRecords, schemaVersion, exportedAt, ...rest } = JSON.parse(fixture(1));
-  expect(await backedUp()).toMatchObject({
-    ...rest,
-    careRecords: careRecords.map(
-      ({ repeat, repeatOverridden, nextDueOverridden, ...kept }) => kept,
-    ),
-  });
-});
-
-test('the frozen version 2 backup opens whole', async () => {
-  await restoreText(text);
   expect(await backedUp()).toEqual(contentsOf(JSON.parse(text)));
 });
 
