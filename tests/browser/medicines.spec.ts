@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { daysLater } from '../support/arbitraries';
 import { aBackup, aCare, aDog, every } from '../support/records';
-import { test, TODAY } from './preview';
+import { test, TODAY, travelTo } from './preview';
 
 test('through two weeks on three medicines, Home says what was given and what is next', async ({
   app,
@@ -32,8 +32,7 @@ test('through two weeks on three medicines, Home says what was given and what is
   const give = (name) => app.press(`Done: ${name}, Biscuit`);
   async function at(day, time) {
     await page.emulateMedia({ colorScheme: time > '18:00' || time < '06:00' ? 'dark' : 'light' });
-    await page.clock.setSystemTime(`${daysLater(TODAY, day)}T${time}:00-08:00`);
-    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await travelTo(app, daysLater(TODAY, day), time);
     await page.clock.fastForward(9000); // Past the last toast.
   }
   const look = (name) => page.screenshot({ path: `${outputDir}/${name}.png` });

@@ -104,3 +104,9 @@ export const test = base.extend({
     await provide(await openPreview(page, problems));
   },
 });
+
+/** Sets the clock, and returns to the app as if from the background. */
+export async function travelTo({ page }, day, time = '10:30') {
+  await page.clock.setSystemTime(`${day}T${time}:00-08:00`);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+}

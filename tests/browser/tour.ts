@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { aBackup, aCare, every } from '../support/records';
 import { seededJournal } from '../support/seededJournal';
-import { TODAY } from './preview';
+import { TODAY, travelTo } from './preview';
 
 /** Two dogs and a year of records, with one dose overdue and a course of pills. */
 export function showcase(name = 'Biscuit') {
@@ -59,9 +59,23 @@ export async function tour(app, journal, look) {
   await offer({});
   await at('restore-refused', app.button('OK'));
   await app.press('OK');
+
+  // A wrong clock, then a season with no backup.
+  const [dog] = journal.dogs;
+  await offer(aBackup({ dogs: [dog], careRecords: [aCare(dog, 'dental', '2031-03-01')] }));
+  await app.press('Replace');
+  await app.press('All fine');
+  await at('misdated', app.button(/^Checked in/));
+  await travelTo(app, '2027-05-01');
+  await app.button('Later').scrollIntoViewIfNeeded();
+  await at('no-backup', app.button('Later'));
+  await travelTo(app, TODAY);
+  await app.tab('Settings');
+
   await offer(journal);
   await at('restore', app.button('Replace'));
   await app.press('Replace');
+  await app.tab('Home');
   await at('home', app.text('Overdue'));
 
   await app.press(/^Heartworm dose · 3 days overdue/);
@@ -132,7 +146,12 @@ export async function tour(app, journal, look) {
   await at('delete-dog', app.button('Delete'));
   await app.press(/^Archive/);
   await at('archive', app.field('Last day with you'));
-  await app.press('Cancel');
+  await app.press('Archive');
+  await at('archived-dog', app.button('Bring back'));
+  await app.press('Back');
+  await at('archived-dogs', app.text('Archived'));
+  await app.press(/Beagle/);
+  await app.press('Bring back');
   await app.press('Export');
   await at('export', app.text('Visit summary'));
 }
