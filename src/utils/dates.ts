@@ -1,5 +1,4 @@
 import { add } from 'date-fns/add';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import type { Repeat } from '../config/care';
 
@@ -34,8 +33,8 @@ export const addInterval = (day: Day, { every, unit }: Repeat): Day =>
 
 export const addDays = (day: Day, every: number) => addInterval(day, { every, unit: 'days' });
 
-export const daysBetween = (from: Day, to: Day) =>
-  differenceInCalendarDays(toMoment(to), toMoment(from));
+/** A bare date parses as UTC, where every day is as long as the next. */
+export const daysBetween = (from: Day, to: Day) => (Date.parse(to) - Date.parse(from)) / 86_400_000;
 
 /** The whole months from one day to a later one. */
 export function monthsBetween(from: Day, to: Day): number {

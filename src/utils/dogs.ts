@@ -1,8 +1,8 @@
 import { BREEDS, MIXED_BREED } from '../config/breeds';
 import { SEXES } from '../config/choices';
-import { addInterval, daysBetween, formatDay, type Day } from './dates';
+import { daysBetween, formatDay, monthsBetween, type Day } from './dates';
 import type { Dog } from './records';
-import { plural } from './text';
+import { describeMonths, plural } from './text';
 
 export const breedOf = ({ breedId }: Pick<Dog, 'breedId'>) =>
   BREEDS.find((breed) => breed.id === breedId);
@@ -21,11 +21,7 @@ export function describeAge({ birthDate, archivedOn }: Dog, today: Day): string 
   const days = daysBetween(birthDate, until);
   if (days < 7) return plural(days, 'day');
   if (days < 17 * 7) return plural(Math.floor(days / 7), 'week');
-  const monthOf = (day: Day) => +day.slice(0, 4) * 12 + +day.slice(5, 7);
-  const begun = monthOf(until) - monthOf(birthDate);
-  const months =
-    addInterval(birthDate, { every: begun, unit: 'months' }) > until ? begun - 1 : begun;
-  return months < 24 ? plural(months, 'month') : plural(Math.floor(months / 12), 'year');
+  return describeMonths(monthsBetween(birthDate, until));
 }
 
 export const describeArchive = ({ archivedOn }: Dog) =>

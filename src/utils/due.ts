@@ -14,7 +14,7 @@ import { minutesOf, missedTimes, nearestSlot, openSlots, slotKey } from './doseT
 import { backgroundOf, intervalOf, isReminding, medicationState, type Series } from './plans';
 import type { Dog } from './records';
 import { dueAfter } from './schedule';
-import { plural } from './text';
+import { describeMonths, plural } from './text';
 
 /** When a series is next due. Only a medication given every day has a time. */
 export type Due = { day: Day; time: string | null };
@@ -64,8 +64,7 @@ export function skippedDay(series: Series, due: Due, dog: DogDates, today: Day):
 
 function describeSpan(from: Day, to: Day): string {
   const months = monthsBetween(from, to);
-  if (months < 2) return plural(daysBetween(from, to), 'day');
-  return months < 24 ? plural(months, 'month') : plural(Math.floor(months / 12), 'year');
+  return months < 2 ? plural(daysBetween(from, to), 'day') : describeMonths(months);
 }
 
 /** "3 days overdue", "due tomorrow", "due at 20:00". */

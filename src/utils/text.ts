@@ -23,3 +23,7 @@ export function formatMinutes(minutes: number): string {
 /** "A, B and C". */
 export const listed = (items: string[]) =>
   items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join();
+
+/** In whole years from two on. */
+export const describeMonths = (months: number) =>
+  months < 24 ? plural(months, 'month') : plural(Math.floor(months / 12), 'year');

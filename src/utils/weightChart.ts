@@ -1,5 +1,5 @@
 import { UNITS, type Unit } from '../config/units';
-import { addInterval, formatDay, formatMonth, type Day } from './dates';
+import { addInterval, daysBetween, formatDay, formatMonth, type Day } from './dates';
 import type { Weight } from './records';
 import { plural } from './text';
 import { formatMeasure, round } from './units';
@@ -21,9 +21,6 @@ const MAX_DOTS = 30;
 /** The margins leave room for labels of this size. */
 export const LABEL_SIZE = 12;
 
-/** Days since 1970. A bare date parses as UTC, where every day is as long as the next. */
-const dayNumber = (day: Day) => Date.parse(day) / 86_400_000;
-
 function weightAxis(values: number[]) {
   const [low, high] = [Math.min(...values), Math.max(...values)];
   const margin = Math.max((high - low) * 0.05, high * 0.02);
@@ -39,9 +36,8 @@ function weightAxis(values: number[]) {
 
 /** Ticks fall on days, on the first of a month or on new year, whichever suits the span. */
 function timeAxis(from: Day, to: Day) {
-  const start = dayNumber(from);
-  const span = dayNumber(to) - start;
-  const place = (day: Day) => (span === 0 ? 0.5 : (dayNumber(day) - start) / span);
+  const span = daysBetween(from, to);
+  const place = (day: Day) => (span === 0 ? 0.5 : daysBetween(from, day) / span);
   const [unit, length, origin, label] =
     span > 1100
       ? (['years', 365, `${from.slice(0, 4)}-01-01`, (day: Day) => day.slice(0, 4)] as const)

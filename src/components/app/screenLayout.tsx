@@ -1,12 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout } from '../ui/layout';
 
 /** Takes a screen that is out of view out of a browser's focus order. */
 function InertWhenCovered({ children }: { children: ReactNode }) {
+  const covered = !useIsFocused();
+  // It restyles the whole screen, so it waits until the one above is drawn.
+  const settled = useDeferredValue(covered);
   return (
-    <View style={layout.fill} {...{ inert: !useIsFocused() }}>
+    <View style={layout.fill} {...{ inert: covered && settled }}>
       {children}
     </View>
   );

@@ -5,6 +5,7 @@ import { layout } from './layout';
 import { Text } from './Text';
 import { Touch } from './Touch';
 import { useColors } from './useColors';
+import { useSlow } from './useSlow';
 
 type ButtonProps = {
   label: string;
@@ -40,6 +41,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const colors = useColors();
+  const slow = useSlow(!!busy);
   const color = kind === 'filled' ? 'onAccent' : 'accent';
   const backgroundColor = { filled: colors.accent, soft: colors.accentSoft, plain: undefined }[
     kind
@@ -51,7 +53,7 @@ export function Button({
       onPress={() => onPress()}
       style={[layout.round, styles.button, styles[kind], { backgroundColor }, style]}
     >
-      {busy ? (
+      {slow ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
         icon && <Icon name={icon} color={color} size={20} />

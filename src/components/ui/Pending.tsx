@@ -1,20 +1,13 @@
-import { useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Button } from './Button';
 import { explain } from './failures';
 import { Notice } from './Notice';
 import { useColors } from './useColors';
-
-/** Most reads are done sooner than this many milliseconds, and a spinner would only flicker. */
-const PATIENCE = 300;
+import { useSlow } from './useSlow';
 
 function Spinner() {
   const colors = useColors();
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), PATIENCE);
-    return () => clearTimeout(timer);
-  }, []);
+  const slow = useSlow();
   return (
     slow && <ActivityIndicator aria-label="Loading" color={colors.accent} style={{ padding: 28 }} />
   );

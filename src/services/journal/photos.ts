@@ -1,4 +1,5 @@
 import { photoUri } from '../../utils/dogs';
+import { createQueue } from '../../utils/queue';
 import { read } from '../database/connection';
 import { photosTable } from '../database/tables';
 import { keepPhotoFiles, writePhotoFile } from '../device/photoFiles';
@@ -8,6 +9,9 @@ export type LazyPhoto = {
   uri: () => string | undefined;
   watch: (onLoad: () => void) => () => void;
 };
+
+// A tap's read then waits behind one photo at most, not a screenful.
+const oneAtATime = createQueue();
 
 async function loadUri(dogId: string, digest: string) {
   const [photo] = await read((db) =>
@@ -24,7 +28,7 @@ function lazyPhoto(dogId: string, digest: string, uri?: string): LazyPhoto {
     watch(onLoad) {
       let watching = true;
       if (!uri) {
-        loading ??= loadUri(dogId, digest).then(
+        loading ??= oneAtATime(() => loadUri(dogId, digest)).then(
           (loaded) => (uri = loaded),
           // The initial stands in, and the next watcher tries again.
           () => (loading = undefined),

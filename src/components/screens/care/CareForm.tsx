@@ -61,7 +61,7 @@ export function CareForm({ dog, stored, storedPlan, last, type, after, series, u
     const renames = !typed.renames || (await askToRename(typed, context));
     if (renames === undefined) return false;
     const answer = renames ? {} : { separateAs: seriesKey(typed.record) };
-    form.update(answer);
+    if (!renames) form.update(answer);
     // Another series may have more to say first, such as how it is given.
     const answered = { ...draft, ...answer };
     const final = form.submit(answered);
