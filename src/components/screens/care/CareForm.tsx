@@ -17,7 +17,6 @@ import { DogHeading } from '../../shared/DogHeading';
 import { useJournal } from '../../shared/JournalProvider';
 import type { DogScreenProps } from '../../shared/routes';
 import { useNow } from '../../shared/useNow';
-import { BelowTheFold } from '../../ui/BelowTheFold';
 import { DateField } from '../../ui/fields/DateField';
 import { TextField } from '../../ui/fields/TextField';
 import { confirmDiscard, deletion, FormScreen } from '../../ui/FormScreen';
@@ -136,27 +135,25 @@ export function CareForm({ dog, stored, storedPlan, last, type, after, series, u
       {(!isMedication || rhythm === 'interval' || (!rhythm && draft.nextDue !== undefined)) && (
         <NextDueField form={form} />
       )}
-      <BelowTheFold>
-        {!named && (
-          <>
-            <TextField label="Product" autoCapitalize="words" {...form.field('product')} />
-            {dose}
-          </>
-        )}
-        <TextField
-          label="Lot number"
-          autoCapitalize="characters"
-          autoCorrect={false}
-          {...form.field('lot')}
-        />
-        <SuggestingField
-          label="Clinic"
-          used={used.clinic}
-          {...form.field('clinic')}
-          value={clinicOf(draft, last)}
-        />
-        <TextField label="Notes" multiline {...form.field('notes')} />
-      </BelowTheFold>
+      {!named && (
+        <>
+          <TextField label="Product" autoCapitalize="words" {...form.field('product')} />
+          {dose}
+        </>
+      )}
+      <TextField
+        label="Lot number"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        {...form.field('lot')}
+      />
+      <SuggestingField
+        label="Clinic"
+        used={used.clinic}
+        {...form.field('clinic')}
+        value={clinicOf(draft, last)}
+      />
+      <TextField label="Notes" multiline {...form.field('notes')} />
     </FormScreen>
   );
 }
