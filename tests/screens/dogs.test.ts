@@ -95,7 +95,7 @@ test('a card can be shared twice or printed, and closing the print sheet is no e
   expect(lastSharedPdf()).toMatchObject({
     name: 'A B x - Vaccination card - 5 Jan 2027.pdf',
     width: 612,
-    text: expect.stringContaining('No vaccine has been entered'),
+    text: expect.stringContaining('No vaccines recorded.'),
   });
   await press('Print Vaccination card');
   expect(phone.printed).toHaveLength(1);

@@ -25,7 +25,7 @@ const vaccineTable = (doses: CareRecord[], today: Day, { withDue }: { withDue: b
         ownerText(dose.clinic),
       ],
     })),
-    'No vaccine has been entered in this journal.',
+    'No vaccines recorded.',
   );
 
 /** The most recent dose of each vaccine, newest first. */
