@@ -24,3 +24,11 @@ export const ENTRY_KINDS = {
   checkIns: 'Check-in',
   walks: 'Walk',
 } as const;
+
+/** What a new check-in starts at, and what All fine records. */
+export const FINE = { appetite: 3, energy: 3, stool: 'normal' } as const;
+
+export const YES_OR_NO = [
+  { value: true, label: 'Yes' },
+  { value: false, label: 'No' },
+];

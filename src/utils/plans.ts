@@ -1,4 +1,4 @@
-import type { Repeat } from '../config/care';
+import { RHYTHMS, type Repeat } from '../config/care';
 import { DAYS_AHEAD } from '../config/limits';
 import { addDays, formatTime, type Day } from './dates';
 import type { CareRecord, Dog, Plan } from './records';
@@ -129,8 +129,7 @@ export function describeRhythm(series: Series, dog: Pick<Dog, 'birthDate'>, hour
   const { rhythm, times } = series.plan;
   if (rhythm === 'daily')
     return `Every day at ${listed(times.map((time) => formatTime(time, hour12)))}`;
-  if (rhythm === 'once') return 'Once';
-  if (rhythm === 'asNeeded') return 'As needed';
+  if (rhythm === 'once' || rhythm === 'asNeeded') return RHYTHMS[rhythm];
   const { repeat } = intervalOf(series, dog);
   return repeat && describeRepeat(repeat);
 }

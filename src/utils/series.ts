@@ -23,6 +23,9 @@ export const kindKey = ({ type, subtype }: Omit<CareKind, 'product'>) =>
 export const seriesKey = (care: CareKind) =>
   needsName(care) ? `${kindKey(care)}:${foldName(care.product ?? '')}` : kindKey(care);
 
+/** Tells a series from every other dog's too. It is its plan's id in the database. */
+export const seriesId = (care: CareKind & { dogId: string }) => `${care.dogId} ${seriesKey(care)}`;
+
 export function careTitle(care: CareKind): string {
   if (needsName(care) && care.product) return care.product;
   return care.subtype ? SUBTYPES[care.subtype].label : CARE_TYPES[care.type].label;

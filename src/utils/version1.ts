@@ -13,7 +13,7 @@ import {
   type Plan,
 } from './records';
 import { isCourseInterval, schedule, suggestedInterval } from './schedule';
-import { needsName, seriesKey } from './series';
+import { needsName, seriesId } from './series';
 import { tidy } from './text';
 
 // What release 0.1.0 stored, and the one way from it to version 2, for databases and backups alike.
@@ -92,7 +92,7 @@ export function upgradeCare(dogs: Pick<Dog, 'id' | 'birthDate'>[], care: CareRec
   const birthDates = new Map(dogs.map(({ id, birthDate }) => [id, birthDate]));
   const upgraded = new Map<string, CareRecord>();
   const plans: Plan[] = [];
-  for (const doses of groupsOf(care, (old) => `${old.dogId} ${seriesKey(old)}`).values()) {
+  for (const doses of groupsOf(care, seriesId).values()) {
     const { plan, records } = upgradeSeries(doses, birthDates.get(doses[0].dogId) ?? null);
     plans.push(plan);
     for (const record of records) upgraded.set(record.id, record);

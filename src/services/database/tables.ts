@@ -14,7 +14,7 @@ import {
   type Entries,
   type EntryKind,
 } from '../../utils/records';
-import { seriesKey } from '../../utils/series';
+import { seriesId, seriesKey } from '../../utils/series';
 import type { Db } from './connection';
 
 export type Row = Record<string, SQLiteBindValue>;
@@ -103,7 +103,7 @@ export const photosTable = defineTable(
 export const settingsTable = defineTable('settings', settingsSchema, { id: () => 1 });
 
 export const plansTable = defineTable('plans', planSchema, {
-  id: (plan) => `${plan.dogId} ${seriesKey(plan)}`,
+  id: seriesId,
   seriesKey,
 });
 

@@ -1,3 +1,4 @@
+import { FINE } from '../../config/choices';
 import { PAGE_SIZE } from '../../config/limits';
 import type { Day } from '../../utils/dates';
 import { recentDays } from '../../utils/plans';
@@ -40,8 +41,6 @@ export const readHome = (dogId: string | null, today: Day, ahead = PAGE_SIZE) =>
     checkIns: await selectCheckIns(db, dogId, today),
   }));
 
-const FINE = { appetite: 3, energy: 3, stool: 'normal', note: null } as const;
-
 /** Checks in each of `dogs` that has no check-in today, and gives the way to undo it. */
 export async function checkInAllFine(dogs: Dog[]) {
   const date = currentDay();
@@ -50,7 +49,7 @@ export async function checkInAllFine(dogs: Dog[]) {
   );
   const checkIns = dogs
     .filter(({ id }) => !done.has(id))
-    .map((dog): CheckIn => ({ id: newIdentity().id, dogId: dog.id, date, ...FINE }));
+    .map((dog): CheckIn => ({ id: newIdentity().id, dogId: dog.id, date, ...FINE, note: null }));
   await saveEntries('checkIns', checkIns);
   const ids = checkIns.map(({ id }) => id);
   return { count: ids.length, undo: () => deleteEntries('checkIns', ids) };

@@ -1,10 +1,10 @@
 import { formatDay } from '../dates';
 import { Refusal } from '../refusal';
-import { seriesKey, type CareKind } from '../series';
+import { seriesId, type CareKind } from '../series';
 import { placeOf } from './faults';
 import type { Fields, ListName } from './format';
 
-export const seriesOf = (record: Fields) => `${record.dogId} ${seriesKey(record as CareKind)}`;
+export const seriesOf = (record: Fields) => seriesId(record as CareKind & { dogId: string });
 
 /** Checks how a file's records refer to each other, in whatever order its lists come. */
 export function createLinkCheck(hasPlans: boolean) {

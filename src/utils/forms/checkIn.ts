@@ -1,3 +1,4 @@
+import { FINE } from '../../config/choices';
 import { formatDay, type Day } from '../dates';
 import { checkInSchema, type CheckIn, type Dog } from '../records';
 import { checkRecord, entryDateError, textOrNull } from './check';
@@ -6,9 +7,9 @@ type Context = { id: string; dog: Dog; today: Day; stored?: CheckIn };
 
 export const checkInDraft = (date: Day, stored?: CheckIn) => ({
   date,
-  appetite: stored?.appetite ?? 3,
-  energy: stored?.energy ?? 3,
-  stool: stored?.stool ?? 'normal',
+  appetite: stored?.appetite ?? FINE.appetite,
+  energy: stored?.energy ?? FINE.energy,
+  stool: stored?.stool ?? FINE.stool,
   note: stored?.note ?? '',
 });
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { YES_OR_NO } from '../../../config/choices';
 import { withRepeat } from '../../../utils/forms/care/draft';
 import { describeRepeat } from '../../../utils/plans';
 import type { Interval } from '../../../utils/schedule';
@@ -11,10 +12,6 @@ import { RepeatField } from './RepeatField';
 const REPEATS = [
   { value: true, label: 'Repeats' },
   { value: false, label: 'Doesn’t repeat' },
-];
-const YES_OR_NO = [
-  { value: true, label: 'Yes' },
-  { value: false, label: 'No' },
 ];
 
 const REASONS: Partial<Record<Interval['basis'], string>> = {

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { BREEDS, MIXED_BREED } from '../../../config/breeds';
-import { SEXES } from '../../../config/choices';
+import { SEXES, YES_OR_NO } from '../../../config/choices';
 import { saveDog } from '../../../services/journal/dogs';
 import { newIdentity } from '../../../services/device/identity';
 import { pickPhoto } from '../../../services/device/photoPicker';
@@ -27,11 +27,6 @@ import { useDogRemoval } from './useDogRemoval';
 const BREED_CHOICES = [
   { value: null, label: MIXED_BREED },
   ...BREEDS.map(({ id, name }) => ({ value: id, label: name })),
-];
-
-const NEUTERED = [
-  { value: true, label: 'Yes' },
-  { value: false, label: 'No' },
 ];
 
 export function DogEditScreen({ dog }: { dog?: Dog }) {
@@ -100,7 +95,7 @@ export function DogEditScreen({ dog }: { dog?: Dog }) {
         onClear={() => form.update({ birthDate: null })}
         {...form.field('birthDate')}
       />
-      <ChoiceField label="Neutered" choices={NEUTERED} {...form.field('neutered')} />
+      <ChoiceField label="Neutered" choices={YES_OR_NO} {...form.field('neutered')} />
       <TextField
         label="Microchip number"
         hint="Optional. It is printed on the vaccination card."
