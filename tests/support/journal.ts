@@ -2,9 +2,9 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
-import { backUp } from '../../src/services/journal/backup';
+import { backUp } from '../../src/services/backup/backup';
 import { closeDatabase } from '../../src/services/database/connection';
-import { inspectBackup, restore } from '../../src/services/journal/restore';
+import { inspectBackup, restore } from '../../src/services/backup/restore';
 import { sqlite } from '../fakes/expo-sqlite';
 import { newPhone, phone, removePhone } from '../fakes/phone';
 import { asPickedFile } from './pickedFile';

@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { blankPlan, laterDose, recentDays, toSeries } from '../../src/utils/plans';
-import { schedule } from '../../src/utils/schedule';
-import { seriesKey } from '../../src/utils/series';
+import { blankPlan, laterDose, recentDays, toSeries } from '../../src/utils/care/series';
+import { schedule } from '../../src/utils/care/intervals';
+import { seriesKey } from '../../src/utils/model/careKind';
 
 export const SETTINGS = {
   weightUnit: 'kg',

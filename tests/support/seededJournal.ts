@@ -1,4 +1,4 @@
-import { addDays, addInterval } from '../../src/utils/dates';
+import { addDays, addInterval } from '../../src/utils/basics/dates';
 import { aBackup, aCare, aCheckIn, aDog, aWalk, aWeight, every } from './records';
 
 const DOGS = [

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { Refusal } from '../../utils/refusal';
+import { Refusal } from '../../utils/basics/refusal';
 import { BackupButton } from '../shared/BackupButton';
 import { RestoreButton } from '../shared/RestoreButton';
 import { explain } from '../ui/failures';

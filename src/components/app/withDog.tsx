@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { Dog } from '../../utils/records';
+import type { Dog } from '../../utils/model/records';
 import { useJournal } from '../shared/JournalProvider';
 
 /** Looks up the dog that a route names. A deleted dog's screens are blank as they close. */

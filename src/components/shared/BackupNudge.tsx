@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { putOffBackup } from '../../services/journal/backup';
+import { putOffBackup } from '../../services/backup/backup';
 import { isBackupDue } from '../../utils/backup/nudge';
-import { formatDay } from '../../utils/dates';
+import { formatDay } from '../../utils/basics/dates';
 import { Button } from '../ui/Button';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { initialOf } from '../../utils/dogs';
-import type { Dog } from '../../utils/records';
+import { initialOf } from '../../utils/model/dogText';
+import type { Dog } from '../../utils/model/records';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';

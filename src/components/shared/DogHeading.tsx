@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import type { Dog } from '../../utils/records';
+import type { Dog } from '../../utils/model/records';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { DogAvatar } from './DogAvatar';

@@ -3,7 +3,7 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { GUTTER } from '../../config/theme';
 import type { LogEntry, LogFilter } from '../../services/journal/log';
-import { entryDay } from '../../utils/entryText';
+import { entryDay } from '../../utils/agenda/entryText';
 import { Pending } from '../ui/Pending';
 import { EntryRow } from './EntryRow';
 import { useLog } from './useLog';

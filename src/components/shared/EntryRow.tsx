@@ -1,9 +1,9 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import type { LogEntry } from '../../services/journal/log';
-import { formatDay } from '../../utils/dates';
-import { describeEntry, entryDay } from '../../utils/entryText';
-import { dotted } from '../../utils/text';
+import { formatDay } from '../../utils/basics/dates';
+import { describeEntry, entryDay } from '../../utils/agenda/entryText';
+import { dotted } from '../../utils/basics/text';
 import { DogAvatar } from './DogAvatar';
 import { useJournal } from './JournalProvider';
 import { ENTRY_ROUTES } from './routes';

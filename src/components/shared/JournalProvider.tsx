@@ -2,8 +2,8 @@ import { createContext, useContext, useEffect, useState, type ReactNode } from '
 import { onChange } from '../../services/changes';
 import { currentDay, watchClock } from '../../services/device/clock';
 import { usesHour12 } from '../../services/device/region';
-import type { Day } from '../../utils/dates';
-import type { Dog, Settings } from '../../utils/records';
+import type { Day } from '../../utils/basics/dates';
+import type { Dog, Settings } from '../../utils/model/records';
 import { PhotosProvider } from './PhotosProvider';
 
 type Household = { dogs: Dog[]; settings: Settings };

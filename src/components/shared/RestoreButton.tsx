@@ -6,11 +6,11 @@ import {
   restore,
   summarize,
   type Summary,
-} from '../../services/journal/restore';
+} from '../../services/backup/restore';
 import type { Backup } from '../../utils/backup/format';
 import { JournalRemoved } from '../../utils/backup/losses';
-import { formatDay, toDay } from '../../utils/dates';
-import { dotted, plural } from '../../utils/text';
+import { formatDay, toDay } from '../../utils/basics/dates';
+import { dotted, plural } from '../../utils/basics/text';
 import { Block } from '../ui/Block';
 import { Button } from '../ui/Button';
 import { confirm, tell, withProgress } from '../ui/dialogs';

@@ -1,10 +1,10 @@
 import { changePlan, type PlanChange } from '../../services/journal/plans';
-import { formatDay, type WallTime } from '../../utils/dates';
-import { dueOf, skippedDay } from '../../utils/due';
+import { formatDay, type WallTime } from '../../utils/basics/dates';
+import { dueOf, skippedDay } from '../../utils/care/reminder';
 import { earliestMove } from '../../utils/forms/planActions';
-import { isReminding, medicationState, NOT_MOVED, type Series } from '../../utils/plans';
-import type { Dog } from '../../utils/records';
-import { careTitle, needsName } from '../../utils/series';
+import { isReminding, medicationState, NOT_MOVED, type Series } from '../../utils/care/series';
+import type { Dog } from '../../utils/model/records';
+import { careTitle, needsName } from '../../utils/model/careKind';
 import { Button } from '../ui/Button';
 import { ask, confirm } from '../ui/dialogs';
 import { toast } from '../ui/Toast';

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { CareType } from '../../config/care';
-import type { Series } from '../../utils/plans';
-import type { CareRecord, Dog, Entries, EntryKind } from '../../utils/records';
+import type { Series } from '../../utils/care/series';
+import type { CareRecord, Dog, Entries, EntryKind } from '../../utils/model/records';
 
 export type TabRoutes = Record<'Home' | 'Log' | 'Dogs' | 'Settings', undefined>;
 

@@ -1,4 +1,4 @@
-import { backUp } from '../../services/journal/backup';
+import { backUp } from '../../services/backup/backup';
 import { tell, withProgress } from '../ui/dialogs';
 import { explain } from '../ui/failures';
 import { useTask } from '../ui/useTask';

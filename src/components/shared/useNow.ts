@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { onChange } from '../../services/changes';
-import { toWallTime } from '../../utils/dates';
+import { toWallTime } from '../../utils/basics/dates';
 
 const MINUTE = 60_000;
 

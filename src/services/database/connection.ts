@@ -1,8 +1,8 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { ENTRY_KINDS } from '../../config/choices';
-import { createQueue } from '../../utils/queue';
+import { createQueue } from '../../utils/basics/queue';
 import { JournalRemoved } from '../../utils/backup/losses';
-import { Refusal } from '../../utils/refusal';
+import { Refusal } from '../../utils/basics/refusal';
 import { isDiskFull } from '../device/disk';
 import { announce, type Change } from '../changes';
 import { noteEntry } from './backupState';

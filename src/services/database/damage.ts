@@ -1,4 +1,4 @@
-import { Refusal } from '../../utils/refusal';
+import { Refusal } from '../../utils/basics/refusal';
 
 export class Damaged extends Refusal {
   constructor(

@@ -1,8 +1,8 @@
 import type { SQLiteBindValue } from 'expo-sqlite';
 import * as z from 'zod/mini';
 import { BATCH_SIZE } from '../../config/limits';
-import { keysOf } from '../../utils/choices';
-import { dayOf, type DayRange } from '../../utils/dates';
+import { keysOf } from '../../utils/basics/choices';
+import { dayOf, type DayRange } from '../../utils/basics/dates';
 import {
   careSchema,
   checkInSchema,
@@ -13,8 +13,8 @@ import {
   weightSchema,
   type Entries,
   type EntryKind,
-} from '../../utils/records';
-import { seriesId, seriesKey } from '../../utils/series';
+} from '../../utils/model/records';
+import { seriesId, seriesKey } from '../../utils/model/careKind';
 import type { Db } from './connection';
 
 export type Row = Record<string, SQLiteBindValue>;

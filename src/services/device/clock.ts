@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import { addDays, toDay, toMoment } from '../../utils/dates';
+import { addDays, toDay, toMoment } from '../../utils/basics/dates';
 import { announce } from '../changes';
 
 export const currentDay = () => toDay(new Date());

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { NOTIFICATIONS } from '../../config/limits';
-import type { Notice } from '../../utils/notificationPlan';
+import type { Notice } from '../../utils/agenda/notificationPlan';
 
 /** `unasked` means that the system would still show its prompt. */
 type Permission = 'granted' | 'unasked' | 'denied' | 'unavailable';

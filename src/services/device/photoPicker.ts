@@ -2,8 +2,8 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { LIMITS } from '../../config/limits';
-import { photoSchema } from '../../utils/records';
-import { Refusal } from '../../utils/refusal';
+import { photoSchema } from '../../utils/model/records';
+import { Refusal } from '../../utils/basics/refusal';
 
 const QUALITIES = [0.8, 0.6, 0.4, 0.2];
 

@@ -1,4 +1,4 @@
-import type { Day } from '../../utils/dates';
+import type { Day } from '../../utils/basics/dates';
 import { read, type Db } from '../database/connection';
 import { entryTables } from '../database/tables';
 

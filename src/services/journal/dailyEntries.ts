@@ -1,4 +1,4 @@
-import type { Entries, EntryKind } from '../../utils/records';
+import type { Entries, EntryKind } from '../../utils/model/records';
 import { write } from '../database/connection';
 import { entryTables } from '../database/tables';
 

@@ -14,7 +14,7 @@ import {
   SETTINGS,
 } from '../../../tests/support/records';
 import { setClock } from '../../../tests/support/time';
-import { formatDay } from '../../utils/dates';
+import { formatDay } from '../../utils/basics/dates';
 import { makeVaccinationCard, makeVisitSummary } from './documents';
 
 const dog = aDog({ microchip: '000123' });

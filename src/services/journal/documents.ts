@@ -1,8 +1,8 @@
 import { CHECK_INS_ON_PAGE_ONE } from '../../config/limits';
-import type { DayRange } from '../../utils/dates';
+import type { DayRange } from '../../utils/basics/dates';
 import { vaccinationCard } from '../../utils/documents/vaccinationCard';
 import { visitSummary } from '../../utils/documents/visitSummary';
-import type { Dog, Settings } from '../../utils/records';
+import type { Dog, Settings } from '../../utils/model/records';
 import { read, type Db } from '../database/connection';
 import { entryTables, within, WITHIN } from '../database/tables';
 import { currentDay } from '../device/clock';

@@ -1,6 +1,6 @@
 import { ENTRY_KINDS } from '../../config/choices';
-import { keysOf } from '../../utils/choices';
-import { photoSchema, type Dog } from '../../utils/records';
+import { keysOf } from '../../utils/basics/choices';
+import { photoSchema, type Dog } from '../../utils/model/records';
 import { rescheduleCare } from './dueDates';
 import { read, write, type Db } from '../database/connection';
 import { dogsTable, photosTable } from '../database/tables';

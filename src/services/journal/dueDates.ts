@@ -1,7 +1,7 @@
-import type { Day } from '../../utils/dates';
-import { recentDays } from '../../utils/plans';
-import { rulesOf, schedule } from '../../utils/schedule';
-import { seriesKey } from '../../utils/series';
+import type { Day } from '../../utils/basics/dates';
+import { recentDays } from '../../utils/care/series';
+import { rulesOf, schedule } from '../../utils/care/intervals';
+import { seriesKey } from '../../utils/model/careKind';
 import type { Db } from '../database/connection';
 import { entryTables, plansTable, type Row } from '../database/tables';
 import { currentDay } from '../device/clock';

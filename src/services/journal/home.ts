@@ -1,8 +1,8 @@
 import { FINE } from '../../config/choices';
 import { PAGE_SIZE } from '../../config/limits';
-import type { Day } from '../../utils/dates';
-import { recentDays } from '../../utils/plans';
-import type { CheckIn, Dog } from '../../utils/records';
+import type { Day } from '../../utils/basics/dates';
+import { recentDays } from '../../utils/care/series';
+import type { CheckIn, Dog } from '../../utils/model/records';
 import { read } from '../database/connection';
 import { currentDay } from '../device/clock';
 import { newIdentity } from '../device/identity';

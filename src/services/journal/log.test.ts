@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { dayBetween } from '../../../tests/support/arbitraries';
 import { queriesOf, seed } from '../../../tests/support/journal';
 import { aCare, aCheckIn, aDog, aWalk, aWeight } from '../../../tests/support/records';
-import { entryDay } from '../../utils/entryText';
+import { entryDay } from '../../utils/agenda/entryText';
 import { saveEntry } from './dailyEntries';
 import { readLog } from './log';
 

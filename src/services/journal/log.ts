@@ -1,6 +1,6 @@
 import type { CareType } from '../../config/care';
 import { PAGE_SIZE } from '../../config/limits';
-import type { Entry, EntryKind } from '../../utils/records';
+import type { Entry, EntryKind } from '../../utils/model/records';
 import { read } from '../database/connection';
 import { entryTables, type Row } from '../database/tables';
 import { inSeries, NEWEST_FIRST } from './series';

@@ -1,5 +1,5 @@
-import { photoUri } from '../../utils/dogs';
-import { createQueue } from '../../utils/queue';
+import { photoUri } from '../../utils/model/dogText';
+import { createQueue } from '../../utils/basics/queue';
 import { read } from '../database/connection';
 import { photosTable } from '../database/tables';
 import { keepPhotoFiles, writePhotoFile } from '../device/photoFiles';

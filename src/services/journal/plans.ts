@@ -1,6 +1,6 @@
-import { planAfterRename } from '../../utils/plans';
-import type { Plan } from '../../utils/records';
-import { needsName, seriesKey, type CareKind } from '../../utils/series';
+import { planAfterRename } from '../../utils/care/series';
+import type { Plan } from '../../utils/model/records';
+import { needsName, seriesKey, type CareKind } from '../../utils/model/careKind';
 import { write, type Db } from '../database/connection';
 import { plansTable } from '../database/tables';
 import { currentDay } from '../device/clock';

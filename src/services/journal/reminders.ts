@@ -1,6 +1,6 @@
-import { toDay } from '../../utils/dates';
-import { createQueue } from '../../utils/queue';
-import { planNotifications } from '../../utils/notificationPlan';
+import { toDay } from '../../utils/basics/dates';
+import { createQueue } from '../../utils/basics/queue';
+import { planNotifications } from '../../utils/agenda/notificationPlan';
 import { announce, onChange } from '../changes';
 import { read } from '../database/connection';
 import { selectDogs } from './dogs';

@@ -1,7 +1,7 @@
 import type { SQLiteBindValue } from 'expo-sqlite';
-import type { Day } from '../../utils/dates';
-import { groupsOf } from '../../utils/groups';
-import { recentDays, toSeries, type Series } from '../../utils/plans';
+import type { Day } from '../../utils/basics/dates';
+import { groupsOf } from '../../utils/basics/groups';
+import { recentDays, toSeries, type Series } from '../../utils/care/series';
 import { read, type Db } from '../database/connection';
 import { entryTables, plansTable, type Row } from '../database/tables';
 

@@ -1,4 +1,4 @@
-import type { DayRange } from '../../utils/dates';
+import type { DayRange } from '../../utils/basics/dates';
 import type { WalkGroup } from '../../utils/documents/visitSummary';
 import type { Db } from '../database/connection';
 import { within, WITHIN } from '../database/tables';

@@ -1,5 +1,5 @@
-import type { DayRange } from '../../utils/dates';
-import type { WeightPoint } from '../../utils/weightChart';
+import type { DayRange } from '../../utils/basics/dates';
+import type { WeightPoint } from '../../utils/weight/chart';
 import { read, type Db } from '../database/connection';
 import { within, WITHIN } from '../database/tables';
 

@@ -1,6 +1,6 @@
 import type * as z from 'zod/mini';
-import { Refusal } from '../refusal';
-import { formatCount } from '../text';
+import { Refusal } from '../basics/refusal';
+import { formatCount } from '../basics/text';
 import { NOUNS, type ListName } from './format';
 
 const FIELD_NAMES: Partial<Record<PropertyKey, string>> = {

@@ -14,15 +14,15 @@ import {
   type EntryKind,
   type Plan,
   type Settings,
-} from '../records';
-import { Refusal } from '../refusal';
+} from '../model/records';
+import { Refusal } from '../basics/refusal';
 import {
   careSchemaV1,
   dogSchemaV1,
   settingsSchemaV1,
   upgradeCare,
   type CareRecordV1,
-} from '../version1';
+} from '../care/fromVersion1';
 
 export const BACKUP_HEADER = { format: 'dog-journal-backup', schemaVersion: 2 } as const;
 

@@ -1,6 +1,6 @@
-import { formatDay } from '../dates';
-import { Refusal } from '../refusal';
-import { seriesId, type CareKind } from '../series';
+import { formatDay } from '../basics/dates';
+import { Refusal } from '../basics/refusal';
+import { seriesId, type CareKind } from '../model/careKind';
 import { placeOf } from './faults';
 import type { Fields, ListName } from './format';
 

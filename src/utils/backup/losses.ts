@@ -1,6 +1,6 @@
-import { keysOf } from '../choices';
-import type { Dog } from '../records';
-import { plural } from '../text';
+import { keysOf } from '../basics/choices';
+import type { Dog } from '../model/records';
+import { plural } from '../basics/text';
 import { NOUNS } from './format';
 
 const LOSABLE = { ...NOUNS, photos: 'photo' };

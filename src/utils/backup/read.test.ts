@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { asPickedFile } from '../../../tests/support/pickedFile';
-import { Refusal } from '../refusal';
+import { Refusal } from '../basics/refusal';
 import { readBackup } from './read';
 
 const TEXTS = { 1: 'backup-v1.json', 2: 'backup-v2.json' };

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import { instantSchema } from '../records';
-import { Refusal } from '../refusal';
+import { instantSchema } from '../model/records';
+import { Refusal } from '../basics/refusal';
 import { faultIn, missing, placeOf } from './faults';
 import {
   BACKUP_HEADER,

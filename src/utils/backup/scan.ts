@@ -1,7 +1,7 @@
 import { JSONParser, TokenType } from '@streamparser/json';
 import { BACKUP_LIMITS } from '../../config/limits';
-import { Refusal } from '../refusal';
-import { formatCount } from '../text';
+import { Refusal } from '../basics/refusal';
+import { formatCount } from '../basics/text';
 
 /** A file that is read a piece at a time. */
 export type Bytes = { size: number; slice: (start: number, end: number) => Promise<Uint8Array> };

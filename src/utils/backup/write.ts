@@ -1,6 +1,6 @@
 import { BACKUP_LIMITS, LIMITS } from '../../config/limits';
-import { Refusal } from '../refusal';
-import { plural } from '../text';
+import { Refusal } from '../basics/refusal';
+import { plural } from '../basics/text';
 import { TOO_LARGE, type Fields, type ListName } from './format';
 
 type Size = { bytes: number; records: number; photos: number; photoBytes: number };

@@ -1,8 +1,8 @@
 // How dates and care read in a table, the same in both documents.
-import { formatDay, type Day } from '../dates';
-import { recentDays } from '../plans';
-import type { CareRecord } from '../records';
-import { careTitle } from '../series';
+import { formatDay, type Day } from '../basics/dates';
+import { recentDays } from '../care/series';
+import type { CareRecord } from '../model/records';
+import { careTitle } from '../model/careKind';
 import { aside, bold, flag, ownerText } from './parts';
 
 export const isMisdated = (day: Day, today: Day) => day > recentDays(today).to;

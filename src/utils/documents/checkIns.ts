@@ -1,7 +1,7 @@
 import { RATINGS, STOOLS } from '../../config/choices';
-import { daysBetween, formatDay, type Day, type DayRange } from '../dates';
-import type { CheckIn, Dog } from '../records';
-import { formatCount, plural } from '../text';
+import { daysBetween, formatDay, type Day, type DayRange } from '../basics/dates';
+import type { CheckIn, Dog } from '../model/records';
+import { formatCount, plural } from '../basics/text';
 import { dateCell } from './cells';
 import type { Subject } from './page';
 import { bold, lead, ownerText, paragraph, section, table } from './parts';

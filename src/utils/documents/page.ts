@@ -1,7 +1,7 @@
-import { formatDay, type Day } from '../dates';
-import { breedName, describeAge, describeSex, photoUri } from '../dogs';
-import type { Dog } from '../records';
-import { tidy } from '../text';
+import { formatDay, type Day } from '../basics/dates';
+import { breedName, describeAge, describeSex, photoUri } from '../model/dogText';
+import type { Dog } from '../model/records';
+import { tidy } from '../basics/text';
 import { markup, type Content } from './html';
 import { facts, ownerText } from './parts';
 import { style } from './style';

@@ -1,8 +1,8 @@
 import { CARE_TYPES } from '../../config/care';
-import { daysBetween } from '../dates';
-import { groupsOf } from '../groups';
-import type { CareRecord } from '../records';
-import { productOf, seriesKey } from '../series';
+import { daysBetween } from '../basics/dates';
+import { groupsOf } from '../basics/groups';
+import type { CareRecord } from '../model/records';
+import { productOf, seriesKey } from '../model/careKind';
 
 /** Like doses that follow one another in their series. */
 export type Run = { first: CareRecord; last: CareRecord; count: number };

@@ -1,7 +1,7 @@
-import type { Day } from '../dates';
-import type { Series } from '../plans';
-import type { CareRecord } from '../records';
-import { productOf } from '../series';
+import type { Day } from '../basics/dates';
+import type { Series } from '../care/series';
+import type { CareRecord } from '../model/records';
+import { productOf } from '../model/careKind';
 import { dateCell, dueCell, isMisdated, lotAside, titleCell } from './cells';
 import { page, type Subject } from './page';
 import { ownerText, section, table } from './parts';

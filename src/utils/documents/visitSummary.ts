@@ -1,10 +1,10 @@
 import type { Unit } from '../../config/units';
-import { formatDay, type Day, type DayRange } from '../dates';
-import type { CareRecord, CheckIn, Settings } from '../records';
-import { kindOf, productOf } from '../series';
-import { dotted, formatCount, formatMinutes, plural } from '../text';
-import { formatNumber, round, toShown } from '../units';
-import type { WeightPoint } from '../weightChart';
+import { formatDay, type Day, type DayRange } from '../basics/dates';
+import type { CareRecord, CheckIn, Settings } from '../model/records';
+import { kindOf, productOf } from '../model/careKind';
+import { dotted, formatCount, formatMinutes, plural } from '../basics/text';
+import { formatNumber, round, toShown } from '../basics/units';
+import type { WeightPoint } from '../weight/chart';
 import { lotAside, titleCell } from './cells';
 import { checkInHistory } from './checkIns';
 import { firstPage, type Present } from './firstPage';

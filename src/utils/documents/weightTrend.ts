@@ -1,8 +1,8 @@
 import type { Unit } from '../../config/units';
-import { formatDay } from '../dates';
-import type { Dog } from '../records';
-import { formatMeasure } from '../units';
-import { layOutChart, type WeightPoint } from '../weightChart';
+import { formatDay } from '../basics/dates';
+import type { Dog } from '../model/records';
+import { formatMeasure } from '../basics/units';
+import { layOutChart, type WeightPoint } from '../weight/chart';
 import {
   breedRange,
   describeChange,
@@ -11,7 +11,7 @@ import {
   isPuppy,
   PUPPY_NOTE,
   weightLabel,
-} from '../weightGuidance';
+} from '../weight/guidance';
 import { markup } from './html';
 import { bold, lead, paragraph, table } from './parts';
 

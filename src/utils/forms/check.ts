@@ -1,7 +1,7 @@
 import type * as z from 'zod/mini';
 import type { Unit } from '../../config/units';
-import { formatDay, type Day } from '../dates';
-import type { Dog } from '../records';
+import { formatDay, type Day } from '../basics/dates';
+import type { Dog } from '../model/records';
 import {
   describeLimits,
   formatNumber,
@@ -9,7 +9,7 @@ import {
   parseNumber,
   toShown,
   toStored,
-} from '../units';
+} from '../basics/units';
 
 type FieldErrors = Partial<Record<string, string>>;
 /** `value` is null while any field has an error. */

@@ -1,6 +1,6 @@
 import { FINE } from '../../config/choices';
-import { formatDay, type Day } from '../dates';
-import { checkInSchema, type CheckIn, type Dog } from '../records';
+import { formatDay, type Day } from '../basics/dates';
+import { checkInSchema, type CheckIn, type Dog } from '../model/records';
 import { checkRecord, entryDateError, textOrNull } from './check';
 
 type Context = { id: string; dog: Dog; today: Day; stored?: CheckIn };

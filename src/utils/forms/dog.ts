@@ -1,6 +1,6 @@
 import { OFFERED_CONTACTS } from '../../config/limits';
-import type { Day } from '../dates';
-import { dogSchema, type Dog } from '../records';
+import type { Day } from '../basics/dates';
+import { dogSchema, type Dog } from '../model/records';
 import { checkRecord, entryDateError, futureError, textOrNull } from './check';
 
 export const dogDraft = (dog?: Dog) => ({

@@ -1,11 +1,11 @@
 import * as z from 'zod/mini';
 import { CARE_TYPES, SUBTYPES, type CareType, type Subtype } from '../../config/care';
-import { keysOf, type Choice } from '../choices';
-import { addDays, formatDay, type Day } from '../dates';
-import { daySchema, planSchema } from '../records';
-import { blankPlan, type Series } from '../plans';
-import type { CareKind } from '../series';
-import { tidy } from '../text';
+import { keysOf, type Choice } from '../basics/choices';
+import { addDays, formatDay, type Day } from '../basics/dates';
+import { daySchema, planSchema } from '../model/records';
+import { blankPlan, type Series } from '../care/series';
+import type { CareKind } from '../model/careKind';
+import { tidy } from '../basics/text';
 import { checkRecord } from './check';
 
 /** A reminder can be moved to today or later, and must follow the last dose. */

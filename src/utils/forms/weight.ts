@@ -1,6 +1,6 @@
 import type { Unit } from '../../config/units';
-import type { Day } from '../dates';
-import { weightSchema, type Dog, type Weight } from '../records';
+import type { Day } from '../basics/dates';
+import { weightSchema, type Dog, type Weight } from '../model/records';
 import { checkRecord, entryDateError, measureText, readMeasure } from './check';
 
 type Context = { id: string; dog: Dog; today: Day; unit: Unit; stored?: Weight };

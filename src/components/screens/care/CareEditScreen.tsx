@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 import { currentDay } from '../../../services/device/clock';
 import { readCareContext } from '../../../services/journal/care';
-import type { CareRecord } from '../../../utils/records';
-import { namesInUse, searchable } from '../../../utils/suggestions';
+import type { CareRecord } from '../../../utils/model/records';
+import { namesInUse, searchable } from '../../../utils/forms/suggestions';
 import type { DogScreenProps } from '../../shared/routes';
 import { NEVER, useQuery } from '../../shared/useQuery';
 import { LoadingScreen } from '../../ui/LoadingScreen';

@@ -11,8 +11,8 @@ import {
 } from '../../../utils/forms/care/check';
 import { newCareDraft, nextDoseDraft, storedCareDraft } from '../../../utils/forms/care/draft';
 import { describeOutcome } from '../../../utils/forms/care/outcome';
-import { careTitle, kindKey, needsName, seriesKey } from '../../../utils/series';
-import type { searchable } from '../../../utils/suggestions';
+import { careTitle, kindKey, needsName, seriesKey } from '../../../utils/model/careKind';
+import type { searchable } from '../../../utils/forms/suggestions';
 import { DogHeading } from '../../shared/DogHeading';
 import { useJournal } from '../../shared/JournalProvider';
 import type { DogScreenProps } from '../../shared/routes';

@@ -1,5 +1,5 @@
 import { CARE_TYPES, SUBTYPES, VACCINES } from '../../../config/care';
-import { choicesOf } from '../../../utils/choices';
+import { choicesOf } from '../../../utils/basics/choices';
 import { subtypesOf, withKind, withRepeat } from '../../../utils/forms/care/draft';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
 import { PickerField } from '../../ui/fields/PickerField';

@@ -1,8 +1,8 @@
 import { changePlan } from '../../../services/journal/plans';
-import { formatDay } from '../../../utils/dates';
-import { dueOf } from '../../../utils/due';
+import { formatDay } from '../../../utils/basics/dates';
+import { dueOf } from '../../../utils/care/reminder';
 import { checkMove, earliestMove } from '../../../utils/forms/planActions';
-import { careTitle } from '../../../utils/series';
+import { careTitle } from '../../../utils/model/careKind';
 import { DogHeading } from '../../shared/DogHeading';
 import type { DogScreenProps } from '../../shared/routes';
 import { useNow } from '../../shared/useNow';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { YES_OR_NO } from '../../../config/choices';
 import { withRepeat } from '../../../utils/forms/care/draft';
-import { describeRepeat } from '../../../utils/plans';
-import type { Interval } from '../../../utils/schedule';
+import { describeRepeat } from '../../../utils/care/series';
+import type { Interval } from '../../../utils/care/intervals';
 import { Button } from '../../ui/Button';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
 import type { CareFormProps } from './careForm';

@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { formatDay, formatTime, type WallTime } from '../../../utils/dates';
-import type { Series } from '../../../utils/plans';
-import type { Dog } from '../../../utils/records';
-import { dotted } from '../../../utils/text';
+import { formatDay, formatTime, type WallTime } from '../../../utils/basics/dates';
+import type { Series } from '../../../utils/care/series';
+import type { Dog } from '../../../utils/model/records';
+import { dotted } from '../../../utils/basics/text';
 import { useJournal } from '../../shared/JournalProvider';
 import { planActions, type PlanAction } from '../../shared/planActions';
 import { Button } from '../../ui/Button';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { RHYTHMS, USUAL_TIMES } from '../../../config/care';
-import { choicesOf } from '../../../utils/choices';
-import { formatDay } from '../../../utils/dates';
+import { choicesOf } from '../../../utils/basics/choices';
+import { formatDay } from '../../../utils/basics/dates';
 import type { LastDayDraft } from '../../../utils/forms/care/draft';
-import { describeRhythm } from '../../../utils/plans';
-import type { Dog } from '../../../utils/records';
-import { dotted } from '../../../utils/text';
+import { describeRhythm } from '../../../utils/care/series';
+import type { Dog } from '../../../utils/model/records';
+import { dotted } from '../../../utils/basics/text';
 import { useJournal } from '../../shared/JournalProvider';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
 import { DateField } from '../../ui/fields/DateField';

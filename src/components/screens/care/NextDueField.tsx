@@ -1,4 +1,4 @@
-import { addDays } from '../../../utils/dates';
+import { addDays } from '../../../utils/basics/dates';
 import { Button } from '../../ui/Button';
 import { DateField } from '../../ui/fields/DateField';
 import type { CareFormProps } from './careForm';

@@ -1,7 +1,7 @@
 import { renameSeries } from '../../../services/journal/plans';
 import { readSeries } from '../../../services/journal/series';
 import { checkRename, LISTED_CHOICES, type RenameDraft } from '../../../utils/forms/planActions';
-import { careTitle, seriesKey, type CareKind } from '../../../utils/series';
+import { careTitle, seriesKey, type CareKind } from '../../../utils/model/careKind';
 import { DogHeading } from '../../shared/DogHeading';
 import { useJournal } from '../../shared/JournalProvider';
 import type { DogScreenProps } from '../../shared/routes';

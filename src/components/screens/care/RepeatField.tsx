@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { REPEAT_UNITS } from '../../../config/care';
-import { asChoices } from '../../../utils/choices';
+import { asChoices } from '../../../utils/basics/choices';
 import { withRepeat, type RepeatDraft } from '../../../utils/forms/care/draft';
 import { Choices } from '../../ui/fields/ChoiceField';
 import { Field } from '../../ui/fields/Field';

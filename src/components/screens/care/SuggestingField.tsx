@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { narrow, type searchable } from '../../../utils/suggestions';
+import { narrow, type searchable } from '../../../utils/forms/suggestions';
 import { Chip } from '../../ui/Chip';
 import { Field, type InputProps } from '../../ui/fields/Field';
 import { TextInputBox } from '../../ui/fields/TextField';

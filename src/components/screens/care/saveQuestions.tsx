@@ -1,8 +1,8 @@
 import { readIsExtraDose } from '../../../services/journal/care';
-import { formatDay } from '../../../utils/dates';
+import { formatDay } from '../../../utils/basics/dates';
 import type { CareContext, CareSave } from '../../../utils/forms/care/check';
-import { careTitle, kindKey, seriesKey } from '../../../utils/series';
-import { dotted } from '../../../utils/text';
+import { careTitle, kindKey, seriesKey } from '../../../utils/model/careKind';
+import { dotted } from '../../../utils/basics/text';
 import { Button } from '../../ui/Button';
 import { ask, confirm } from '../../ui/dialogs';
 

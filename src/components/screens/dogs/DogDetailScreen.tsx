@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { CARE_TYPES, type CareType } from '../../../config/care';
-import { choicesOf } from '../../../utils/choices';
+import { choicesOf } from '../../../utils/basics/choices';
 import { EntryList } from '../../shared/EntryList';
 import { ENTRY_ROUTES, type DogScreenProps } from '../../shared/routes';
 import { ScheduleList } from '../../shared/ScheduleList';

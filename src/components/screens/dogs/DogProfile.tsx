@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { saveDog } from '../../../services/journal/dogs';
-import { breedName, describeAge, describeArchive, describeSex } from '../../../utils/dogs';
-import type { Dog } from '../../../utils/records';
-import { dotted } from '../../../utils/text';
+import { breedName, describeAge, describeArchive, describeSex } from '../../../utils/model/dogText';
+import type { Dog } from '../../../utils/model/records';
+import { dotted } from '../../../utils/basics/text';
 import { DogAvatar } from '../../shared/DogAvatar';
 import { useJournal } from '../../shared/JournalProvider';
 import { Block } from '../../ui/Block';

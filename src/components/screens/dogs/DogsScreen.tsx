@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { readLatestWeights } from '../../../services/journal/weights';
-import { breedName, describeAge, describeArchive } from '../../../utils/dogs';
-import type { Dog } from '../../../utils/records';
-import { dotted } from '../../../utils/text';
-import { formatMeasure } from '../../../utils/units';
+import { breedName, describeAge, describeArchive } from '../../../utils/model/dogText';
+import type { Dog } from '../../../utils/model/records';
+import { dotted } from '../../../utils/basics/text';
+import { formatMeasure } from '../../../utils/basics/units';
 import { DogAvatar } from '../../shared/DogAvatar';
 import { useJournal } from '../../shared/JournalProvider';
 import { NoDogs } from '../../shared/NoDogs';

@@ -3,8 +3,8 @@ import { Platform, View } from 'react-native';
 import Svg, { Circle, Path, Polyline, Rect, Text as Label } from 'react-native-svg';
 import { WEB_FONT } from '../../../config/theme';
 import type { Unit } from '../../../config/units';
-import { LABEL_SIZE, layOutChart, type WeightPoint } from '../../../utils/weightChart';
-import type { KgRange } from '../../../utils/weightGuidance';
+import { LABEL_SIZE, layOutChart, type WeightPoint } from '../../../utils/weight/chart';
+import type { KgRange } from '../../../utils/weight/guidance';
 import { useColors } from '../../ui/useColors';
 
 type Props = { weights: WeightPoint[]; range: KgRange | null; unit: Unit };

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 import { View } from 'react-native';
 import { readWeights } from '../../../services/journal/weights';
-import type { Dog } from '../../../utils/records';
-import { breedRange, describeRange, GUIDANCE_NOTE, isPuppy } from '../../../utils/weightGuidance';
+import type { Dog } from '../../../utils/model/records';
+import { breedRange, describeRange, GUIDANCE_NOTE, isPuppy } from '../../../utils/weight/guidance';
 import { useJournal } from '../../shared/JournalProvider';
 import { Block } from '../../ui/Block';
 import { Pending } from '../../ui/Pending';

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { deleteDog } from '../../../services/journal/dogs';
-import type { Dog } from '../../../utils/records';
+import type { Dog } from '../../../utils/model/records';
 import { Button } from '../../ui/Button';
 import { ask } from '../../ui/dialogs';
 import { confirmDiscard } from '../../ui/FormScreen';

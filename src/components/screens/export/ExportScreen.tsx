@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeVaccinationCard, makeVisitSummary } from '../../../services/journal/documents';
 import { printPaper, sharePaper } from '../../../services/device/printing';
-import type { DayRange } from '../../../utils/dates';
+import type { DayRange } from '../../../utils/basics/dates';
 import type { Paper } from '../../../utils/documents/page';
 import { checkRange, defaultRange } from '../../../utils/forms/range';
 import { DogHeading } from '../../shared/DogHeading';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { checkInAllFine } from '../../../services/journal/home';
-import { describeCheckIn } from '../../../utils/entryText';
-import type { CheckIn, Dog } from '../../../utils/records';
-import { dotted, plural } from '../../../utils/text';
+import { describeCheckIn } from '../../../utils/agenda/entryText';
+import type { CheckIn, Dog } from '../../../utils/model/records';
+import { dotted, plural } from '../../../utils/basics/text';
 import { DogAvatar } from '../../shared/DogAvatar';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { logDose } from '../../../services/journal/care';
-import { describeItem, type AgendaItem } from '../../../utils/agenda';
-import { formatDay, formatTime, type WallTime } from '../../../utils/dates';
-import { isRoutineDose, type Due } from '../../../utils/due';
-import type { CareRecord, Dog } from '../../../utils/records';
-import { careTitle } from '../../../utils/series';
-import { dotted } from '../../../utils/text';
+import { describeItem, type AgendaItem } from '../../../utils/agenda/lists';
+import { formatDay, formatTime, type WallTime } from '../../../utils/basics/dates';
+import { isRoutineDose, type Due } from '../../../utils/care/reminder';
+import type { CareRecord, Dog } from '../../../utils/model/records';
+import { careTitle } from '../../../utils/model/careKind';
+import { dotted } from '../../../utils/basics/text';
 import { DogAvatar } from '../../shared/DogAvatar';
 import { useJournal } from '../../shared/JournalProvider';
 import { Button } from '../../ui/Button';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { ENTRY_KINDS } from '../../../config/choices';
-import { keysOf } from '../../../utils/choices';
+import { keysOf } from '../../../utils/basics/choices';
 import { DogSwitcher } from '../../shared/DogSwitcher';
 import { NoDogs } from '../../shared/NoDogs';
 import { useJournal } from '../../shared/JournalProvider';

@@ -1,4 +1,4 @@
-import { formatDay, toDay } from '../../../utils/dates';
+import { formatDay, toDay } from '../../../utils/basics/dates';
 import { useBackupState } from '../../shared/useBackupState';
 import { Text } from '../../ui/Text';
 

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import type { Dog } from '../../../utils/records';
+import type { Dog } from '../../../utils/model/records';
 import { DogAvatar } from '../../shared/DogAvatar';
 import { Chip } from '../../ui/Chip';
 import { Field, type InputProps } from '../../ui/fields/Field';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import type { Choice } from '../../../utils/choices';
+import type { Choice } from '../../../utils/basics/choices';
 import { Chip } from '../Chip';
 import { layout } from '../layout';
 import { Field, type InputProps } from './Field';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import type { Day } from '../../../utils/dates';
+import type { Day } from '../../../utils/basics/dates';
 import { Button } from '../Button';
 import { layout } from '../layout';
 import { DateInput } from './DateInput';

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { Keyboard, Platform } from 'react-native';
 import { currentDay } from '../../../services/device/clock';
 import { usesHour12 } from '../../../services/device/region';
-import { formatDay, formatTime, toDay, toMoment, toTime } from '../../../utils/dates';
+import { formatDay, formatTime, toDay, toMoment, toTime } from '../../../utils/basics/dates';
 import { raiseTapShield } from '../TapShield';
 import type { DateInputProps } from './DateField';
 import { askWithWheel } from './askWithWheel';

@@ -1,6 +1,6 @@
 import type { Connection } from '../statements';
-import { seriesKey } from '../../../utils/series';
-import { upgradeCare, type CareRecordV1 } from '../../../utils/version1';
+import { seriesKey } from '../../../utils/model/careKind';
+import { upgradeCare, type CareRecordV1 } from '../../../utils/care/fromVersion1';
 import { photoDigest } from '../../device/digest';
 
 const ADD = `

@@ -1,5 +1,5 @@
 import { ADULT_AGE } from '../../../config/care';
-import type { WallTime } from '../../dates';
+import type { WallTime } from '../../basics/dates';
 import {
   blankPlan,
   laterDose,
@@ -7,8 +7,8 @@ import {
   recentDays,
   toSeries,
   type Series,
-} from '../../plans';
-import { careSchema, daySchema, type CareRecord, type Dog, type Plan } from '../../records';
+} from '../../care/series';
+import { careSchema, daySchema, type CareRecord, type Dog, type Plan } from '../../model/records';
 import {
   intervalAfter,
   isCourseInterval,
@@ -16,9 +16,9 @@ import {
   rulesOf,
   schedule,
   suggestedInterval,
-} from '../../schedule';
-import { kindKey, needsName, seriesKey } from '../../series';
-import { tidy } from '../../text';
+} from '../../care/intervals';
+import { kindKey, needsName, seriesKey } from '../../model/careKind';
+import { tidy } from '../../basics/text';
 import { checkRecord, entryDateError, IN_THE_FUTURE, textOrNull } from '../check';
 import type { CareDraft } from './draft';
 import { asEarlier, hasDueDate, readPlan, readRepeat } from './plan';

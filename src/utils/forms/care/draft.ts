@@ -6,10 +6,10 @@ import {
   type Subtype,
   type Vaccine,
 } from '../../../config/care';
-import { keysOf } from '../../choices';
-import type { Day, WallTime } from '../../dates';
-import type { CareRecord } from '../../records';
-import { kindKey } from '../../series';
+import { keysOf } from '../../basics/choices';
+import type { Day, WallTime } from '../../basics/dates';
+import type { CareRecord } from '../../model/records';
+import { kindKey } from '../../model/careKind';
 
 /** An interval as typed. */
 export type RepeatDraft = { every: string; unit: Repeat['unit'] };

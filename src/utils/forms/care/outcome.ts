@@ -1,7 +1,7 @@
 import { CARE_TYPES } from '../../../config/care';
-import { formatDay, formatTime } from '../../dates';
-import { nearestSlot } from '../../doseTimes';
-import { describeNext } from '../../due';
+import { formatDay, formatTime } from '../../basics/dates';
+import { nearestSlot } from '../../care/doseTimes';
+import { describeNext } from '../../care/reminder';
 import type { CareContext, CheckedCare } from './check';
 
 /** Says that Save records something as given, for a form that was opened from a reminder. */

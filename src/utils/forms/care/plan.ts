@@ -1,11 +1,11 @@
 import { USUAL_TIMES } from '../../../config/care';
 import { LIMITS } from '../../../config/limits';
-import { addDays, addInterval, type Day } from '../../dates';
-import { nearestSlot } from '../../doseTimes';
-import { afterNewDose, blankPlan, NOT_MOVED } from '../../plans';
-import { daySchema, repeatSchema, type CareRecord, type Plan } from '../../records';
-import { isCourseInterval, suggestedInterval } from '../../schedule';
-import { parseWhole } from '../../units';
+import { addDays, addInterval, type Day } from '../../basics/dates';
+import { nearestSlot } from '../../care/doseTimes';
+import { afterNewDose, blankPlan, NOT_MOVED } from '../../care/series';
+import { daySchema, repeatSchema, type CareRecord, type Plan } from '../../model/records';
+import { isCourseInterval, suggestedInterval } from '../../care/intervals';
+import { parseWhole } from '../../basics/units';
 import type { CareDraft, LastDayDraft, RepeatDraft } from './draft';
 
 // What the care form says of a series' plan.

@@ -1,0 +1,110 @@
+import { readFileSync } from 'node:fs';
+import { sqlite } from '../../../tests/fakes/expo-sqlite';
+import { dump, restoreText, seed } from '../../../tests/support/journal';
+import { aCare, aCheckIn, aDog, aPlan, aWalk, aWeight } from '../../../tests/support/records';
+import { seededJournal, SIZES } from '../../../tests/support/seededJournal';
+import { closeDatabase, read } from './connection';
+import { deleteCare, saveCare } from '../journal/care';
+import { onChange } from '../changes';
+import { deleteEntry, saveEntry } from '../journal/dailyEntries';
+import { deleteDog, readHousehold, saveDog } from '../journal/dogs';
+import { changePlan } from '../journal/plans';
+import { saveSettings } from '../journal/settings';
+
+const text = readFileSync('tests/fixtures/backup-v2.json', 'utf8');
+const {
+  dogs: [dog, puppy],
+  careRecords,
+  plans,
+  walks,
+} = JSON.parse(text);
+const dose = aCare(puppy, 'leptospirosis', '2026-12-01');
+
+/** Makes the database call with this number fail. Returns whether it came to that. */
+function failCall(number) {
+  let calls = 0;
+  sqlite.onCall = (sql) => {
+    // The checkpoint follows the commit, and may fail unnoticed.
+    if (!sql.includes('wal_checkpoint') && ++calls === number)
+      throw new Error('database or disk is full');
+  };
+  return () => calls >= number;
+}
+
+test.each([
+  ['a restore', () => seed(seededJournal(SIZES.small, '2027-01-05', { photo: puppy.photoBase64 }))],
+  ['deleting a dog', () => deleteDog(puppy.id)],
+  ['saving a dog', () => saveDog({ ...puppy, birthDate: '2020-01-01' }, null)],
+  ['saving care', () => saveCare({ record: dose, plan: aPlan(dose) })],
+  ['deleting care', () => deleteCare(careRecords[0])],
+  ['stopping a reminder', () => changePlan(plans[0], { stopped: true })],
+  ['saving a weight', () => saveEntry('weights', aWeight(dog, '2027-01-01', 10))],
+  ['saving a check-in', () => saveEntry('checkIns', aCheckIn(dog, '2027-01-01'))],
+  ['saving a walk', () => saveEntry('walks', aWalk(dog, '2027-01-01T08:00:00Z'))],
+  ['deleting a walk', () => deleteEntry('walks', walks[0].id)],
+  ['saving settings', () => saveSettings({ leadDays: 7 })],
+])('a failure at any step of %s leaves the old journal whole', async (_, change) => {
+  await restoreText(text);
+  const before = dump();
+  const announced = jest.fn();
+  const stop = onChange(
+    ['dogs', 'settings', 'careRecords', 'weights', 'checkIns', 'walks'],
+    announced,
+  );
+
+  let step = 1;
+  for (; ; step++) {
+    const wasReached = failCall(step);
+    const error = await change().catch((thrown) => thrown);
+    if (!wasReached()) break;
+    expect(error).toBeInstanceOf(Error);
+    expect(dump()).toBe(before);
+    expect(announced).not.toHaveBeenCalled();
+  }
+  stop();
+  expect(step).toBeGreaterThan(3);
+  expect(dump()).not.toBe(before);
+  expect(announced).toHaveBeenCalledTimes(1);
+});
+
+test.each([1, 2, 3, 4, 5, 6])(
+  'a first launch that fails at step %i works on the next try',
+  async (step) => {
+    failCall(step);
+    await expect(readHousehold()).rejects.toThrow();
+    expect(await readHousehold()).toEqual({ settings: null, dogs: [] });
+  },
+);
+
+test('a read never sees half of a transaction', async () => {
+  await restoreText(text);
+  const reads = [];
+  sqlite.onCall = (sql) => /^(DELETE|INSERT)/.test(sql) && reads.push(readHousehold());
+  await seed({ dogs: [aDog(), aDog(), aDog()] });
+  expect(new Set((await Promise.all(reads)).map(({ dogs }) => dogs.length))).toEqual(new Set([3]));
+});
+
+test('a record that could not be restored is never stored', async () => {
+  await restoreText(text);
+  await expect(saveEntry('weights', aWeight(dog, '2027-02-30', 10))).rejects.toThrow(/real date/);
+  await expect(saveEntry('weights', aWeight(aDog(), '2027-01-01', 10))).rejects.toThrow(
+    /FOREIGN KEY/,
+  );
+});
+
+test('commits are synced to disk, at the first launch and at later ones', async () => {
+  for (let launch = 0; launch < 2; launch++) {
+    const { synchronous } = await read((db) => db.getFirstAsync('PRAGMA synchronous'));
+    expect(synchronous).toBe(2); // FULL
+    await closeDatabase();
+  }
+});
+
+test('a failed rollback does not hide the error that called for it', async () => {
+  await restoreText(text);
+  sqlite.onCall = (sql) => {
+    if (sql === 'COMMIT') throw new Error('database or disk is full');
+    if (sql === 'ROLLBACK') throw new Error('cannot rollback');
+  };
+  await expect(saveSettings({ leadDays: 7 })).rejects.toThrow('disk is full');
+});

@@ -1,0 +1,65 @@
+import { add } from 'date-fns/add';
+import { formatISO } from 'date-fns/formatISO';
+import type { Repeat } from '../../config/care';
+
+/** A calendar date, YYYY-MM-DD, with no time zone. Days compare as text. */
+export type Day = string;
+/** Both ends are included. */
+export type DayRange = { from: Day; to: Day };
+
+/** A day and its HH:MM, as a clock on the wall shows them. */
+export type WallTime = { day: Day; time: string };
+
+const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+
+export const toDay = (moment: Date): Day => formatISO(moment, { representation: 'date' });
+
+export const toTime = (moment: Date) => formatISO(moment, { representation: 'time' }).slice(0, 5);
+
+export const toWallTime = (moment: Date): WallTime => ({
+  day: toDay(moment),
+  time: toTime(moment),
+});
+
+/** The local moment at HH:MM on a day. Noon is clear of every change to and from summer time. */
+export function toMoment(day: Day, time = '12:00'): Date {
+  const [year, month, date] = [+day.slice(0, 4), +day.slice(5, 7), +day.slice(8, 10)];
+  return new Date(year, month - 1, date, +time.slice(0, 2), +time.slice(3, 5));
+}
+
+/** Months and years stop at the month's end: 31 Jan plus a month is 28 or 29 Feb. */
+export const addInterval = (day: Day, { every, unit }: Repeat): Day =>
+  toDay(add(toMoment(day), { [unit]: every }));
+
+export const addDays = (day: Day, every: number) => addInterval(day, { every, unit: 'days' });
+
+/** A bare date parses as UTC, where every day is as long as the next. */
+export const daysBetween = (from: Day, to: Day) => (Date.parse(to) - Date.parse(from)) / 86_400_000;
+
+/** The whole months from one day to a later one. */
+export function monthsBetween(from: Day, to: Day): number {
+  const monthOf = (day: Day) => +day.slice(0, 4) * 12 + +day.slice(5, 7);
+  const begun = monthOf(to) - monthOf(from);
+  return addInterval(from, { every: begun, unit: 'months' }) > to ? begun - 1 : begun;
+}
+
+export const formatMonth = (day: Day) => `${MONTHS[+day.slice(5, 7) - 1]} ${day.slice(0, 4)}`;
+
+export const formatDay = (day: Day) => `${+day.slice(8, 10)} ${formatMonth(day)}`;
+
+export const formatHour = (hour: number) => `${String(hour).padStart(2, '0')}:00`;
+
+/** HH:MM as the phone's clock shows it. */
+export function formatTime(time: string, hour12: boolean): string {
+  const hour = +time.slice(0, 2);
+  return hour12 ? `${hour % 12 || 12}${time.slice(2)}\u00a0${hour < 12 ? 'AM' : 'PM'}` : time;
+}
+
+/** The local UTC offset at a time of a day: "-08:00" or "Z". */
+export const offsetAt = (day: Day, time: string) => formatISO(toMoment(day, time)).slice(19);
+
+/** A timestamp's day, time and offset as written, wherever it is read. */
+export const dayOf = (timestamp: string): Day => timestamp.slice(0, 10);
+export const timeOf = (timestamp: string) => timestamp.slice(11, 16);
+export const offsetOf = (timestamp: string) =>
+  timestamp.endsWith('Z') ? 'Z' : timestamp.slice(-6);

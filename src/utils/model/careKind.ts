@@ -1,0 +1,38 @@
+import { CARE_TYPES, SUBTYPES, type CareType, type Subtype } from '../../config/care';
+
+/** What tells one series of a dog from another. */
+export type CareKind = { type: CareType; subtype: Subtype | null; product: string | null };
+
+export const needsName = ({ type, subtype }: CareKind) =>
+  type === 'medication' || subtype === 'other';
+
+/** A name without what people type differently: letter case, spaces, and the shape of apostrophes and dashes. */
+export const foldName = (name: string) =>
+  name
+    .replace(/\s/g, '')
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/[`\u00b4\u02bc\u2018\u2019\u201b\u2032]/g, "'")
+    .replace(/[\u2010-\u2015\u2212]/g, '-');
+
+/** The type of care or the vaccine, whatever its name or duration. */
+export const kindKey = ({ type, subtype }: Omit<CareKind, 'product'>) =>
+  subtype ? `vaccine:${SUBTYPES[subtype].vaccine}` : type;
+
+/** Stored with each care record and plan, so a change to its form needs a migration. */
+export const seriesKey = (care: CareKind) =>
+  needsName(care) ? `${kindKey(care)}:${foldName(care.product ?? '')}` : kindKey(care);
+
+/** Tells a series from every other dog's too. It is its plan's id in the database. */
+export const seriesId = (care: CareKind & { dogId: string }) => `${care.dogId} ${seriesKey(care)}`;
+
+export function careTitle(care: CareKind): string {
+  if (needsName(care) && care.product) return care.product;
+  return care.subtype ? SUBTYPES[care.subtype].label : CARE_TYPES[care.type].label;
+}
+
+/** The product, unless it already serves as the title. */
+export const productOf = (care: CareKind) => (needsName(care) ? null : care.product);
+
+/** The type of care, where the title is a name that does not tell it. */
+export const kindOf = (care: CareKind) => (needsName(care) ? CARE_TYPES[care.type].label : null);

@@ -1,0 +1,32 @@
+import { BREEDS, MIXED_BREED } from '../../config/breeds';
+import { SEXES } from '../../config/choices';
+import { daysBetween, formatDay, monthsBetween, type Day } from '../basics/dates';
+import type { Dog } from './records';
+import { describeMonths, plural } from '../basics/text';
+
+export const breedOf = ({ breedId }: Pick<Dog, 'breedId'>) =>
+  BREEDS.find((breed) => breed.id === breedId);
+
+export const breedName = (dog: Dog) => breedOf(dog)?.name ?? MIXED_BREED;
+
+export function describeSex({ sex, neutered }: Dog): string | null {
+  if (sex === 'unknown') return neutered ? 'Neutered' : null;
+  return neutered ? `${SEXES[sex]}, neutered` : SEXES[sex];
+}
+
+/** In weeks while a puppy's course runs, then in months, and in years from two on. Archiving stops it. */
+export function describeAge({ birthDate, archivedOn }: Dog, today: Day): string | null {
+  const until = archivedOn ?? today;
+  if (birthDate === null || birthDate > until) return null;
+  const days = daysBetween(birthDate, until);
+  if (days < 7) return plural(days, 'day');
+  if (days < 17 * 7) return plural(Math.floor(days / 7), 'week');
+  return describeMonths(monthsBetween(birthDate, until));
+}
+
+export const describeArchive = ({ archivedOn }: Dog) =>
+  archivedOn && `Archived · ${formatDay(archivedOn)}`;
+
+export const initialOf = ({ name }: Pick<Dog, 'name'>) => ([...name.trim()][0] ?? '').toUpperCase();
+
+export const photoUri = (base64: string) => `data:image/jpeg;base64,${base64}`;
