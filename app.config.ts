@@ -41,8 +41,6 @@ export default {
   plugins: [
     // Plugins run last to first: this one must follow expo-notifications, which adds the entitlement.
     './plugins/withoutPush',
-    // Built with Xcode 27, an app without the scene life cycle stops at launch.
-    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/paw.png', imageWidth: 200, backgroundColor: plum }],
     ['expo-notifications', { icon: './assets/notification.png', color: plum }],
     [

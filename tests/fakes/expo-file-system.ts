@@ -64,7 +64,7 @@ export class Directory extends Entry implements Pick<Real.Directory, 'create'> {
 
 export class File
   extends Entry
-  implements Pick<Real.File, 'size' | 'create' | 'write' | 'copy' | 'move' | 'open'>
+  implements Pick<Real.File, 'size' | 'create' | 'write' | 'copy' | 'move'>
 {
   private get source() {
     return this.uri.startsWith('content://') && phone.pickedFile
@@ -78,10 +78,14 @@ export class File
   create({ overwrite = false }: Real.FileCreateOptions = {}) {
     fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
   }
-  write(content: string | Uint8Array, { append, encoding }: Real.FileWriteOptions = {}) {
+  async write(
+    content: string | ArrayBuffer | Uint8Array,
+    { append, encoding }: Real.FileWriteOptions = {},
+  ) {
+    await null;
     if (append) throw new Error('On iOS, appending to a full disk ends the app.');
     if (phone.diskFull) throw noSpace();
-    fs.writeFileSync(this.path, content, encoding);
+    fs.writeFileSync(this.path, content as string | Uint8Array, encoding);
   }
   async copy(destination: Place, { overwrite }: Real.RelocationOptions = {}) {
     const target = new File(destination);
@@ -94,7 +98,7 @@ export class File
     target.create({ overwrite });
     fs.renameSync(from, target.path);
   }
-  open(mode?: Real.FileMode): Real.FileHandle {
+  open(mode?: Real.FileMode): Omit<Real.FileHandle, `${string}Sync`> {
     const descriptor = fs.openSync(this.path, mode === FileMode.ReadOnly ? 'r' : 'r+');
     return {
       offset: 0,
@@ -102,14 +106,16 @@ export class File
         return fs.fstatSync(descriptor).size;
       },
       close: () => fs.closeSync(descriptor),
-      readBytes(length) {
+      async readBytes(length) {
+        await null;
         if (length > 8e6) throw new Error('On Android this is one Java array.');
         const bytes = new Uint8Array(length);
         const count = fs.readSync(descriptor, bytes, 0, length, this.offset);
         this.offset = Number(this.offset) + count;
         return bytes.subarray(0, count);
       },
-      writeBytes(bytes) {
+      async writeBytes(bytes) {
+        await null;
         if (phone.diskFull) throw noSpace();
         const count = fs.writeSync(descriptor, bytes, 0, bytes.length, this.offset);
         this.offset = Number(this.offset) + count;

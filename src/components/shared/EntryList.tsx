@@ -42,7 +42,7 @@ export function EntryList({ filter, empty, children }: Props) {
       onEndReached={loadMore}
       onEndReachedThreshold={1}
       contentContainerStyle={styles.list}
-      ListHeaderComponent={children ? <View style={styles.header}>{children}</View> : null}
+      ListHeaderComponent={children ? <View style={styles.header}>{children}</View> : undefined}
       ListEmptyComponent={entries ? empty : <Pending query={query} />}
     />
   );

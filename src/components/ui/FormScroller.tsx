@@ -1,5 +1,13 @@
 import { useCallback, useRef, type ReactNode } from 'react';
-import { Platform, ScrollView, TextInput, View, type LayoutChangeEvent } from 'react-native';
+import {
+  Platform,
+  ScrollView,
+  TextInput,
+  View,
+  type LayoutChangeEvent,
+  type ScrollViewInstance,
+  type ViewInstance,
+} from 'react-native';
 import { GUTTER } from '../../config/theme';
 import { RevealContext } from './fields/Field';
 import { layout } from './layout';
@@ -7,16 +15,16 @@ import { layout } from './layout';
 // react-native-web has only the older name for this, and it gives the same there.
 const focusedInput = () =>
   Platform.OS === 'web'
-    ? (TextInput.State.currentlyFocusedField() as unknown as View | null)
+    ? (TextInput.State.currentlyFocusedField() as unknown as ViewInstance | null)
     : TextInput.State.currentlyFocusedInput();
 
 /** A form's fields. It scrolls to one in error and, when `cramped`, to the one being typed in. */
 export function FormScroller({ cramped, children }: { cramped: boolean; children: ReactNode }) {
-  const scroller = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
+  const scroller = useRef<ScrollViewInstance>(null);
+  const content = useRef<ViewInstance>(null);
 
   // A field reveals itself again whenever this changes.
-  const reveal = useCallback((field: View) => {
+  const reveal = useCallback((field: ViewInstance) => {
     if (content.current)
       field.measureLayout(content.current, (_, y) => scroller.current?.scrollTo({ y: y - GUTTER }));
   }, []);

@@ -1,4 +1,4 @@
-import { Children, useRef, useState, type ReactNode, type Ref } from 'react';
+import { Children, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 
 type Props<T> = Omit<ScrollViewProps, 'children'> & {
@@ -10,7 +10,6 @@ type Props<T> = Omit<ScrollViewProps, 'children'> & {
   footer?: ReactNode;
   /** How many items fill a phone's screen. */
   screenful?: number;
-  ref?: Ref<ScrollView>;
 };
 
 /**

@@ -47,7 +47,7 @@ export async function shareJson(name: string, parts: Uint8Array<ArrayBuffer>[]):
   // A handle throws on a full disk. On iOS, `write` with `append` would end the app.
   const handle = file.open(FileMode.WriteOnly);
   try {
-    for (const part of parts) handle.writeBytes(part);
+    for (const part of parts) await handle.writeBytes(part);
   } finally {
     handle.close();
   }

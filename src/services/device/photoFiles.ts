@@ -19,7 +19,7 @@ export async function writePhotoFile(digest: string, base64: string): Promise<st
   // The file takes its name only once it is whole, since later launches trust the name.
   const draft = new File(folder(), `${digest}.part`);
   const file = new File(folder(), `${digest}.jpg`);
-  draft.write(base64, { encoding: 'base64' });
+  await draft.write(base64, { encoding: 'base64' });
   await draft.move(file, { overwrite: true });
   return file.uri;
 }

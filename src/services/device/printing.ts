@@ -19,7 +19,7 @@ async function makePdf({ name, html }: Paper): Promise<string> {
   });
   if (!base64) throw new Error('The PDF is empty.');
   const file = new File(Paths.cache, `${name}.pdf`);
-  file.write(base64, { encoding: 'base64' });
+  await file.write(base64, { encoding: 'base64' });
   return file.uri;
 }
 

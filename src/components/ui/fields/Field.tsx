@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useRef, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, View, type ViewInstance } from 'react-native';
 import { RADIUS, TYPE } from '../../../config/theme';
 import { Icon } from '../Icon';
 import { layout } from '../layout';
@@ -20,7 +20,7 @@ export type InputProps<T> = FieldProps & {
   onBlur?: () => void;
 };
 
-export const RevealContext = createContext((_field: View) => {});
+export const RevealContext = createContext((_field: ViewInstance) => {});
 
 /** The label, hint and error around a control. */
 export function Field({
@@ -30,7 +30,7 @@ export function Field({
   reveal,
   children,
 }: FieldProps & { children: ReactNode }) {
-  const view = useRef<View>(null);
+  const view = useRef<ViewInstance>(null);
   const scrollTo = useContext(RevealContext);
 
   useEffect(() => {
