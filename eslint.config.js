@@ -3,38 +3,44 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
-const layers = ['components', 'services', 'utils', 'config'];
-const components = ['app', 'screens', 'shared', 'ui'].map((folder) => `components/${folder}`);
 const features = readdirSync(`${__dirname}/src/components/screens`);
 const react = ['react', 'react-dom', '@react-navigation/*'];
 const device = ['expo', 'expo-*', '!expo-status-bar'];
 
-/** Keeps each of `folders` from importing those before it. */
-const oneWay = (folders) =>
-  folders.slice(1).map((folder, index) => ({
-    target: `src/${folder}`,
-    from: folders.slice(0, index + 1).map((above) => `src/${above}`),
-    message: `Imports run ${folders.join(' → ')}.`,
+/** Keeps each rank of folders in `parent` from importing those before it. A rank may be a list. */
+const oneWay = (parent, ...ranks) => {
+  const paths = (folders) => folders.flat().map((folder) => `${parent}/${folder}`);
+  return ranks.slice(1).map((rank, index) => ({
+    target: paths([rank]),
+    from: paths(ranks.slice(0, index + 1)),
+    message: `Imports in ${parent} run ${ranks.join(' → ')}.`,
   }));
+};
 
 const zones = [
-  ...oneWay(layers),
-  ...oneWay(components),
+  ...oneWay('src', 'components', 'services', 'utils', 'config'),
+  ...oneWay('src/components', 'app', 'screens', 'shared', 'ui'),
+  ...oneWay('src/services', ['backup', 'journal'], ['database', 'device']),
+  ...oneWay(
+    'src/utils',
+    ['documents', 'backup', 'forms'],
+    'agenda',
+    ['care', 'prescriptions', 'weight'],
+    'model',
+    'basics',
+  ),
+  ...oneWay('src/utils', 'care', 'prescriptions'),
+  ...oneWay('src/utils', 'prescriptions', 'care'),
   ...features.map((feature) => ({
     target: `src/components/screens/${feature}`,
     from: 'src/components/screens',
     except: [`./${feature}`],
     message: 'What two screens share belongs in components/shared.',
   })),
-  {
-    target: ['src/services/database', 'src/services/device'],
-    from: 'src/services/journal',
-    message: 'Imports run services/journal → database and device.',
-  },
   { target: 'src/components', from: 'src/services/database', message: 'Ask services/journal.' },
   {
     target: 'src/components/ui',
-    from: 'src/services/journal',
+    from: ['src/services/journal', 'src/services/backup'],
     message: 'ui knows nothing of dogs.',
   },
 ];
@@ -58,6 +64,7 @@ module.exports = defineConfig([
   expo,
   {
     files: ['src/**'],
+    ignores: ['**/*.test.*'],
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
@@ -70,7 +77,14 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['**/*.ts', '**/*.tsx'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      // It misses what expo-notifications exports with a star. The type checker does its job.
+      'import/namespace': 'off',
+    },
+  },
   forbid('components', device, 'A service owns each device call.'),
   forbid('services', react, 'React stays in components.'),
   forbid('{utils,config}', [...react, 'react-native*', 'expo*'], 'No React or device here.'),

@@ -5,7 +5,7 @@ import { standInDog } from '../../utils/backup/losses';
 import { createWriter } from '../../utils/backup/write';
 import { blankPlan } from '../../utils/care/series';
 import { photoSchema, type CareRecord } from '../../utils/model/records';
-import { defaultSettings } from '../../utils/basics/units';
+import { defaultSettings } from '../../utils/model/defaultSettings';
 import type { Db } from '../database/connection';
 import { Damaged } from '../database/damage';
 import { createReader } from '../database/salvage';

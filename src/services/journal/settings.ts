@@ -1,5 +1,5 @@
 import type { Settings } from '../../utils/model/records';
-import { defaultSettings } from '../../utils/basics/units';
+import { defaultSettings } from '../../utils/model/defaultSettings';
 import { write, type Db } from '../database/connection';
 import { settingsTable } from '../database/tables';
 import { phoneRegion } from '../device/region';

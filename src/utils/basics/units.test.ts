@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { measureText, readMeasure } from '../forms/check';
-import { defaultSettings, describeLimits, formatMeasure, parseNumber, parseWhole } from './units';
+import { defaultSettings } from '../model/defaultSettings';
+import { describeLimits, formatMeasure, parseNumber, parseWhole } from './units';
 
 test.each([
   ['kg', 5, 1200, 1],

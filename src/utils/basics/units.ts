@@ -1,15 +1,5 @@
-import { DEFAULT_REMINDER } from '../../config/choices';
 import { LIMITS } from '../../config/limits';
-import {
-  DECIMAL_MARKS,
-  MILE_REGIONS,
-  POUND_REGIONS,
-  SMALL_KG,
-  UNITS,
-  ZEROS,
-  type Unit,
-} from '../../config/units';
-import type { Settings } from '../model/records';
+import { DECIMAL_MARKS, SMALL_KG, UNITS, ZEROS, type Unit } from '../../config/units';
 
 /** Rounds as on paper: the nudge keeps 1.005, a hair less in binary, from going down. */
 export const round = (value: number, decimals: number) =>
@@ -69,9 +59,3 @@ export function describeLimits(unit: Unit): string {
   };
   return `${inward(min, 0.1)} to ${inward(max, -0.1)} ${unit}`;
 }
-
-export const defaultSettings = (region: string): Settings => ({
-  weightUnit: POUND_REGIONS.includes(region) ? 'lb' : 'kg',
-  distanceUnit: MILE_REGIONS.includes(region) ? 'mi' : 'km',
-  ...DEFAULT_REMINDER,
-});
