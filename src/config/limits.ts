@@ -11,6 +11,9 @@ export const LIMITS = {
   minutes: { min: 1, max: 600 },
   photoPixels: 1024,
   photoBytes: 1_000_000,
+  photosPerRecord: 6,
+  /** The most that all photos may take in a backup, as the sum of their base64 lengths. */
+  allPhotosBytes: 400_000_000,
   backupBytes: 100_000_000,
 } as const;
 

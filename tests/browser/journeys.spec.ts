@@ -124,9 +124,9 @@ test('a large photo is brought down to 1024 px and under 1 MB', async ({ app, pa
   const image = page.locator('img').first();
   await expect(image).toHaveJSProperty('naturalWidth', 1024);
   await expect(image).toHaveJSProperty('naturalHeight', 768);
-  expect(
-    Buffer.from((await app.backUp()).contents.dogs[0].photoBase64, 'base64').length,
-  ).toBeLessThan(1_000_000);
+  expect(Buffer.from((await app.backUp()).contents.photos[0].base64, 'base64').length).toBeLessThan(
+    1_000_000,
+  );
 });
 
 test('a double tap neither saves a blank form nor confirms a deletion', async ({ app, page }) => {

@@ -15,8 +15,10 @@ export const aDog = (fields = {}) => ({
   id: randomUUID(),
   name: 'Biscuit',
   breedId: 'beagle',
+  breedName: null,
   sex: 'female',
   birthDate: null,
+  birthEstimated: false,
   neutered: false,
   microchip: null,
   allergies: null,
@@ -97,17 +99,25 @@ export const aCheckIn = (dog, date, fields = {}) =>
 export const aWalk = (dog, startedAt, fields = {}) =>
   anEntry(dog, { startedAt, durationMin: 30, distanceKm: null, notes: null, ...fields });
 
-export const aBackup = ({ dogs = [], settings = {}, plans, ...lists } = {}) => ({
+/** The dog's portrait, or with a `record`, a photo of its papers. */
+export const aPhoto = (dog, base64, record = null) => ({
+  id: record ? randomUUID() : dog.id,
+  dogId: dog.id,
+  recordId: record?.id ?? null,
+  digest: createHash('sha256').update(base64).digest('hex'),
+  base64,
+});
+
+/** A dog's `photoBase64` becomes its portrait. */
+export const aBackup = ({ dogs = [], settings = {}, photos = [], plans, ...lists } = {}) => ({
   format: 'dog-journal-backup',
-  schemaVersion: 2,
+  schemaVersion: 3,
   exportedAt: '2026-12-20T12:00:00.000Z',
-  dogs: dogs.map((dog) => ({
-    photoBase64: null,
-    ...dog,
-    photoSha256: dog.photoBase64
-      ? createHash('sha256').update(dog.photoBase64).digest('hex')
-      : null,
-  })),
+  dogs: dogs.map(({ photoBase64, ...dog }) => dog),
+  photos: [
+    ...dogs.flatMap((dog) => (dog.photoBase64 ? aPhoto(dog, dog.photoBase64) : [])),
+    ...photos,
+  ],
   careRecords: [],
   weights: [],
   checkIns: [],

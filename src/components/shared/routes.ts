@@ -1,7 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { CareType } from '../../config/care';
 import type { Series } from '../../utils/care/series';
-import type { CareRecord, Dog, Entries, EntryKind } from '../../utils/model/records';
+import type { CareRecord } from '../../utils/model/care';
+import type { Dog, Entries, EntryKind } from '../../utils/model/records';
 
 export type TabRoutes = Record<'Home' | 'Log' | 'Dogs' | 'Settings', undefined>;
 

@@ -10,14 +10,14 @@ import {
   rows,
   seed,
 } from '../../../tests/support/journal';
-import { aBackup, aDog, contentsOf, SETTINGS } from '../../../tests/support/records';
+import { aBackup, aDog, aPhoto, contentsOf, SETTINGS } from '../../../tests/support/records';
 import { seededJournal, SIZES } from '../../../tests/support/seededJournal';
 import { BREEDS } from '../../config/breeds';
 import { CARE_TYPES, REPEAT_UNITS, RHYTHMS, SUBTYPES } from '../../config/care';
 import { checkCare } from '../../utils/forms/care/check';
 import { newCareDraft } from '../../utils/forms/care/draft';
 import { checkCheckIn } from '../../utils/forms/checkIn';
-import { checkDog } from '../../utils/forms/dog';
+import { checkDog, dogDraft } from '../../utils/forms/dog';
 import { checkWalks } from '../../utils/forms/walk';
 import { checkWeight } from '../../utils/forms/weight';
 import { readCareContext, saveCare } from '../journal/care';
@@ -85,10 +85,11 @@ const typedDog = fc.record({
 
 /** Saves whatever the forms accept, and adds it to `journal`. */
 async function typeIn({ draft, care, weights, checkIns, walks }, journal) {
-  const dog = checkDog(draft, { ...newIdentity(), today }).value;
+  const dog = checkDog({ ...dogDraft(), ...draft }, { ...newIdentity(), today }).value;
   if (!dog) return;
   await saveDog(dog, draft.photo);
-  journal.dogs.push({ ...dog, photoBase64: draft.photo });
+  journal.dogs.push(dog);
+  if (draft.photo) journal.photos.push(aPhoto(dog, draft.photo));
   const context = (unit) => ({
     id: newIdentity().id,
     dog,
@@ -139,6 +140,7 @@ test('any journal that the forms can make survives backup and restore unchanged'
         const typed = {
           settings: { ...SETTINGS, reminderHour },
           dogs: [],
+          photos: [],
           careRecords: [],
           weights: [],
           checkIns: [],

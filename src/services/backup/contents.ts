@@ -1,10 +1,12 @@
-import * as z from 'zod/mini';
 import { BACKUP_HEADER, listsOf, VERSIONS, type Fields } from '../../utils/backup/format';
 import { seriesOf } from '../../utils/backup/links';
 import { standInDog } from '../../utils/backup/losses';
 import { createWriter } from '../../utils/backup/write';
 import { blankPlan } from '../../utils/care/series';
-import { photoSchema, type CareRecord } from '../../utils/model/records';
+import type { CareRecord } from '../../utils/model/care';
+import { photoSchema } from '../../utils/model/records';
+import { photoV1 } from '../../utils/model/version1';
+import { photoV2 } from '../../utils/model/version2';
 import { defaultSettings } from '../../utils/model/defaultSettings';
 import type { Db } from '../database/connection';
 import { Damaged } from '../database/damage';
@@ -14,9 +16,6 @@ import { phoneRegion } from '../device/region';
 
 /** Is told the share of the work that is done, from 0 to 1. */
 export type Progress = (share: number) => void;
-
-const photoRowV1 = z.object({ id: z.string(), base64: photoSchema });
-const photoRow = z.extend(photoRowV1, { digest: z.string() });
 
 export const unreadable = () =>
   new Damaged('The journal is damaged, and none of it can be read. Restore an earlier backup.');
@@ -30,13 +29,17 @@ export async function selectBackup(db: Db, schemaVersion: number, progress: Prog
   if (!version) throw unreadable();
   const exportedAt = new Date().toISOString();
   const names = listsOf(version).map(([name]) => name);
-  const reader = await createReader(db, ['settings', 'photos', ...names], progress);
+  const reader = await createReader(
+    db,
+    ['settings', ...new Set([...names, 'photos' as const])],
+    progress,
+  );
   const writer = createWriter(names);
 
   const owners = new Set<string>();
   const series = new Map<string, Fields>();
   for (const [name, schema] of listsOf(version)) {
-    if (name === 'dogs' || name === 'plans') continue;
+    if (name === 'dogs' || name === 'plans' || name === 'photos') continue;
     await reader.each(name, schema, (records) => {
       for (const record of records) {
         owners.add(String(record.dogId));
@@ -57,12 +60,16 @@ export async function selectBackup(db: Db, schemaVersion: number, progress: Prog
 
   const photos = new Map<unknown, Fields>();
   const hasDigests = schemaVersion > 1;
-  for (const { id, base64, digest } of await reader.all(
+  for (const photo of await reader.all(
     'photos',
-    hasDigests ? photoRow : photoRowV1,
+    schemaVersion > 2 ? photoSchema : hasDigests ? photoV2 : photoV1,
   )) {
+    const { id, base64, digest } = photo;
     if (hasDigests && digest !== (await photoDigest(String(base64)))) reader.lose('photos');
-    else photos.set(id, { photoBase64: base64, photoSha256: digest });
+    else if (version.lists.photos) {
+      owners.add(String(photo.dogId));
+      writer.add('photos', [photo]);
+    } else photos.set(id, { photoBase64: base64, photoSha256: digest });
   }
 
   const dogs = await reader.all('dogs', version.dog);
@@ -70,7 +77,10 @@ export async function selectBackup(db: Db, schemaVersion: number, progress: Prog
   const standIns = [...owners].map((id, index) => standInDog(id, index, exportedAt));
   if (standIns.length > 0) reader.losses.dogs ??= standIns.length;
   for (const dog of [...dogs, ...standIns]) {
-    const none = { photoBase64: null, photoSha256: hasDigests ? null : undefined };
+    const none = !version.lists.photos && {
+      photoBase64: null,
+      photoSha256: hasDigests ? null : undefined,
+    };
     writer.add('dogs', [{ ...version.dog.parse(dog), ...(photos.get(dog.id) ?? none) }]);
   }
 

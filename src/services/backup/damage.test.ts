@@ -12,6 +12,7 @@ import {
   seed,
 } from '../../../tests/support/journal';
 import { contentsOf } from '../../../tests/support/records';
+import { upgraded } from '../../../tests/support/version2';
 import { seededJournal, SIZES } from '../../../tests/support/seededJournal';
 import { JournalRemoved } from '../../utils/backup/losses';
 import { closeDatabase } from '../database/connection';
@@ -91,7 +92,7 @@ test('a photo or a value that was altered in the database is left out, and count
 });
 
 test.each([
-  [2, () => restoreText(text)],
+  [3, () => restoreText(text)],
   [1, async () => copyFileSync('tests/fixtures/journal-v1.db', databasePath())],
 ])(
   'with each page of a version %i database zeroed in turn, nothing is lost unsaid and a backup restores',
@@ -126,7 +127,7 @@ test.each([
       await closeDatabase();
       writeFileSync(databasePath(), spoiled);
       await restoreText(text);
-      expect(await backedUp()).toEqual(contentsOf(JSON.parse(text)));
+      expect(await backedUp()).toEqual(upgraded(JSON.parse(text)));
       expect(inDatabase((db) => db.pragma('integrity_check', { simple: true }))).toBe('ok');
     }
     expect(versions).toContain(version);

@@ -12,7 +12,7 @@ import {
   inDatabase,
   restoreText,
 } from '../../../tests/support/journal';
-import { contentsOf } from '../../../tests/support/records';
+import { upgraded } from '../../../tests/support/version2';
 import { Refusal } from '../../utils/basics/refusal';
 import { closeDatabase } from '../database/connection';
 import { photoDigest } from '../device/digest';
@@ -28,7 +28,7 @@ test.each([
   ['database', async () => copyFileSync('tests/fixtures/journal-v2.db', databasePath())],
 ])('the frozen version 2 %s opens whole', async (_, open) => {
   await open();
-  expect(await backedUp()).toEqual(contentsOf(JSON.parse(text)));
+  expect(await backedUp()).toEqual(upgraded(JSON.parse(text)));
 });
 
 test.each([
@@ -51,7 +51,7 @@ test('a restore keeps the file’s dates, even where the app would suggest other
   const file = JSON.parse(text);
   file.careRecords[1].nextDue = '2028-02-14';
   await restoreText(JSON.stringify(file));
-  expect(await backedUp()).toEqual(contentsOf(file));
+  expect(await backedUp()).toEqual(upgraded(file));
 });
 
 test('a backup whose last record is broken leaves every record and photo as it was', async () => {
@@ -143,7 +143,7 @@ test('killing the process in the middle of a restore leaves the old journal whol
   // Uncommitted pages had already reached the disk.
   expect(statSync(path.join(phone.folder, 'journal.db-wal')).size).toBeGreaterThan(1_000_000);
 
-  expect(await backedUp()).toEqual(contentsOf(JSON.parse(text)));
+  expect(await backedUp()).toEqual(upgraded(JSON.parse(text)));
   expect(dump()).toBe(before);
   expect(inDatabase((db) => db.pragma('integrity_check', { simple: true }))).toBe('ok');
 });

@@ -61,12 +61,12 @@ export async function inspectBackup(file: PickedFile, progress: Progress): Promi
   }
   const backup = await readBackup({ size: file.size, slice }, progress).finally(file.close);
 
-  for (const dog of backup.dogs) {
-    const digest = dog.photoBase64 && (await photoDigest(dog.photoBase64));
-    if (dog.photoSha256 !== undefined && dog.photoSha256 !== digest) {
-      throw new Refusal(`The photo of ${dog.name} is damaged.`);
+  for (const photo of backup.photos) {
+    const digest = await photoDigest(photo.base64);
+    if ((photo.digest ??= digest) !== digest) {
+      const dog = backup.dogs.find(({ id }) => id === photo.dogId);
+      throw new Refusal(`The photo of ${dog?.name} is damaged.`);
     }
-    dog.photoSha256 = digest;
   }
   return backup;
 }
@@ -90,11 +90,10 @@ export const restore = (backup: Backup, progress: Progress) =>
     for (const table of [...KINDS, 'dogs']) await db.runAsync(`DELETE FROM ${table}`);
     await settingsTable.put(db, [backup.settings]);
     await putAll(dogsTable.put, backup.dogs);
-    for (const { id, photoBase64: base64, photoSha256: digest } of backup.dogs) {
-      if (base64 && digest) await photosTable.put(db, [{ id, digest, base64 }]);
-    }
     await putAll(plansTable.put, backup.plans);
     for (const kind of KINDS) await putEntries(kind, backup[kind]);
+    for (const { digest = '', ...photo } of backup.photos)
+      await photosTable.put(db, [{ ...photo, digest }]);
     await updateBackupState(db, {
       madeAt: backup.exportedAt,
       unbackedSince: null,

@@ -34,7 +34,7 @@ function failCall(number) {
 test.each([
   ['a restore', () => seed(seededJournal(SIZES.small, '2027-01-05', { photo: puppy.photoBase64 }))],
   ['deleting a dog', () => deleteDog(puppy.id)],
-  ['saving a dog', () => saveDog({ ...puppy, birthDate: '2020-01-01' }, null)],
+  ['saving a dog', () => saveDog(aDog({ ...puppy, birthDate: '2020-01-01' }), null)],
   ['saving care', () => saveCare({ record: dose, plan: aPlan(dose) })],
   ['deleting care', () => deleteCare(careRecords[0])],
   ['stopping a reminder', () => changePlan(plans[0], { stopped: true })],

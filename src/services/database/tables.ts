@@ -1,13 +1,13 @@
 import type { SQLiteBindValue } from 'expo-sqlite';
-import * as z from 'zod/mini';
+import type * as z from 'zod/mini';
 import { BATCH_SIZE } from '../../config/limits';
 import { keysOf } from '../../utils/basics/choices';
 import { dayOf, type DayRange } from '../../utils/basics/dates';
+import { careSchema, planSchema } from '../../utils/model/care';
 import {
-  careSchema,
   checkInSchema,
   dogSchema,
-  planSchema,
+  photoSchema,
   settingsSchema,
   walkSchema,
   weightSchema,
@@ -95,11 +95,10 @@ export function defineTable<T extends Record<string, unknown>>(
 type Table<T extends Record<string, unknown>> = ReturnType<typeof defineTable<T>>;
 
 export const dogsTable = defineTable('dogs', dogSchema);
-/** A photo has its dog's id. */
-export const photosTable = defineTable(
-  'photos',
-  z.object({ id: z.string(), digest: z.string(), base64: z.string() }),
-);
+/** `size` is what a photo takes in a backup. The index holds all but `base64`. */
+export const photosTable = defineTable('photos', photoSchema, {
+  size: ({ base64 }) => base64.length,
+});
 export const settingsTable = defineTable('settings', settingsSchema, { id: () => 1 });
 
 export const plansTable = defineTable('plans', planSchema, {

@@ -34,7 +34,7 @@ const agenda = async () =>
 
 /** Every record is whole, and each series' reminder is the date that its latest record had. */
 async function expectAsItWas(old) {
-  const { settings, dogs, careRecords, weights, checkIns, walks } = await backedUp();
+  const { settings, dogs, photos, careRecords, weights, checkIns, walks } = await backedUp();
   const expected = old.careRecords.map(
     ({ repeat, repeatOverridden, nextDueOverridden, ...record }) => {
       const { birthDate } = old.dogs.find(({ id }) => id === record.dogId);
@@ -49,7 +49,10 @@ async function expectAsItWas(old) {
     },
   );
   expect(careRecords).toMatchObject(expected);
-  expect(dogs).toMatchObject(old.dogs);
+  expect(dogs).toMatchObject(old.dogs.map(({ photoBase64, ...dog }) => dog));
+  expect(photos.map(({ base64 }) => base64)).toEqual(
+    old.dogs.flatMap((dog) => dog.photoBase64 ?? []),
+  );
   expect(settings).toEqual({ ...old.settings, missedCare: 'once' });
   expect([weights, checkIns, walks]).toEqual([old.weights, old.checkIns, old.walks]);
 

@@ -2,7 +2,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { LIMITS } from '../../config/limits';
-import { photoSchema } from '../../utils/model/records';
+import { jpegSchema } from '../../utils/model/records';
 import { Refusal } from '../../utils/basics/refusal';
 
 const QUALITIES = [0.8, 0.6, 0.4, 0.2];
@@ -28,7 +28,7 @@ export async function pickPhoto(): Promise<string | null> {
   }
   for (const compress of QUALITIES) {
     const { base64 } = await image.saveAsync({ format: SaveFormat.JPEG, compress, base64: true });
-    if (base64 && photoSchema.safeParse(base64).success) return base64;
+    if (base64 && jpegSchema.safeParse(base64).success) return base64;
   }
   throw new Refusal('That photo can’t be made small enough. Choose another.');
 }

@@ -1,6 +1,6 @@
 import { ENTRY_KINDS } from '../../config/choices';
 import { keysOf } from '../../utils/basics/choices';
-import { photoSchema, type Dog } from '../../utils/model/records';
+import { type Dog } from '../../utils/model/records';
 import { rescheduleCare } from './dueDates';
 import { read, write, type Db } from '../database/connection';
 import { dogsTable, photosTable } from '../database/tables';
@@ -10,7 +10,7 @@ import { selectSettings } from './settings';
 export const selectDogs = (db: Db) => dogsTable.select(db, 'ORDER BY seq');
 
 export const selectPhoto = async (db: Db, dogId: string) =>
-  (await photosTable.select(db, 'WHERE id = ?', dogId))[0]?.base64 ?? null;
+  (await photosTable.select(db, 'WHERE recordId IS NULL AND dogId = ?', dogId))[0]?.base64 ?? null;
 
 /** What every screen needs. */
 export const readHousehold = () =>
@@ -24,10 +24,17 @@ export const saveDog = (dog: Dog, photo?: string | null) =>
       const [before] = await dogsTable.select(db, 'WHERE id = ?', dog.id);
       await dogsTable.save(db, dog);
       if (photo !== undefined) {
-        const base64 = photoSchema.parse(photo);
-        if (base64)
-          await photosTable.put(db, [{ id: dog.id, digest: await photoDigest(base64), base64 }]);
-        else await db.runAsync('DELETE FROM photos WHERE id = ?', [dog.id]);
+        await db.runAsync('DELETE FROM photos WHERE recordId IS NULL AND dogId = ?', [dog.id]);
+      }
+      if (photo) {
+        const digest = await photoDigest(photo);
+        await photosTable.save(db, {
+          id: dog.id,
+          dogId: dog.id,
+          recordId: null,
+          digest,
+          base64: photo,
+        });
       }
       if (before && before.birthDate !== dog.birthDate) await rescheduleCare(db, dog.id);
     },

@@ -15,7 +15,7 @@ const oneAtATime = createQueue();
 
 async function loadUri(dogId: string, digest: string) {
   const [photo] = await read((db) =>
-    photosTable.select(db, 'WHERE id = ? AND digest = ?', dogId, digest),
+    photosTable.select(db, 'WHERE recordId IS NULL AND dogId = ? AND digest = ?', dogId, digest),
   );
   // A data URI hands the whole photo to every row that shows it, so it is only for a full disk.
   return photo && writePhotoFile(digest, photo.base64).catch(() => photoUri(photo.base64));
@@ -43,7 +43,10 @@ function lazyPhoto(dogId: string, digest: string, uri?: string): LazyPhoto {
 /** Each photo by its dog's id, without reading any. It clears the cache of those that are gone. */
 export async function readPhotos(): Promise<Map<string, LazyPhoto>> {
   const photos = await read((db) =>
-    db.getAllAsync<{ id: string; digest: string }>('SELECT id, digest FROM photos', []),
+    db.getAllAsync<{ id: string; digest: string }>(
+      'SELECT dogId AS id, digest FROM photos WHERE recordId IS NULL',
+      [],
+    ),
   );
   const cached = keepPhotoFiles(new Set(photos.map(({ digest }) => digest)));
   return new Map(photos.map(({ id, digest }) => [id, lazyPhoto(id, digest, cached.get(digest))]));

@@ -1,5 +1,5 @@
 import { planAfterRename } from '../../utils/care/series';
-import type { Plan } from '../../utils/model/records';
+import type { Plan } from '../../utils/model/care';
 import { needsName, seriesKey, type CareKind } from '../../utils/model/careKind';
 import { write, type Db } from '../database/connection';
 import { plansTable } from '../database/tables';

@@ -1,38 +1,45 @@
 import * as z from 'zod/mini';
 import { LIMITS } from '../../config/limits';
+import { careSchema, planSchema, type Plan } from '../model/care';
 import {
-  careSchema,
   checkInSchema,
   dogSchema,
   photoSchema,
-  planSchema,
   settingsSchema,
   walkSchema,
   weightSchema,
   type Dog,
   type Entries,
   type EntryKind,
-  type Plan,
+  type Photo,
   type Settings,
 } from '../model/records';
 import { Refusal } from '../basics/refusal';
 import {
-  careSchemaV1,
-  dogSchemaV1,
-  settingsSchemaV1,
-  upgradeCare,
+  careV1,
+  checkInV1,
+  dogV1,
+  optional,
+  photoV1,
+  settingsV1,
+  walkV1,
+  weightV1,
   type CareRecordV1,
-} from '../care/fromVersion1';
+} from '../model/version1';
+import { careV2, dogV2, planV2, settingsV2 } from '../model/version2';
+import { upgradeCare } from '../care/fromVersion1';
 
-export const BACKUP_HEADER = { format: 'dog-journal-backup', schemaVersion: 2 } as const;
+export const BACKUP_HEADER = { format: 'dog-journal-backup', schemaVersion: 3 } as const;
 
 /** A version 1 file has no digest. */
-type Photo = { photoBase64: string | null; photoSha256?: string | null };
+type Portrait = { photoBase64: string | null; photoSha256?: string | null };
 
 export type Backup = { [K in EntryKind]: Entries[K][] } & {
   exportedAt: string;
   settings: Settings;
-  dogs: (Dog & Photo)[];
+  dogs: Dog[];
+  /** One from a version 1 file has no digest yet. */
+  photos: (Omit<Photo, 'digest'> & { digest?: string })[];
   plans: Plan[];
 };
 
@@ -43,6 +50,7 @@ export const NOUNS = {
   weights: 'weight',
   checkIns: 'check-in',
   walks: 'walk',
+  photos: 'photo',
 };
 
 export type ListName = keyof typeof NOUNS;
@@ -61,18 +69,37 @@ export type Version = {
   upgrade: (file: Fields) => Backup;
 };
 
-const photo = { photoBase64: photoSchema };
-const daily = { weights: weightSchema, checkIns: checkInSchema, walks: walkSchema };
+const photo = { photoBase64: optional(photoV1.shape.base64) };
+const daily = { weights: weightV1, checkIns: checkInV1, walks: walkV1 };
+
+function fromVersion2(file: Fields): Backup {
+  const old = file as Omit<Backup, 'dogs'> & { dogs: (Dog & Portrait)[] };
+  const photos: Backup['photos'] = [];
+  const dogs = old.dogs.map(({ photoBase64: base64, photoSha256: digest, ...dog }) => {
+    if (base64 ? digest === null : digest)
+      throw new Refusal(`The photo of ${dog.name} is damaged.`);
+    if (base64)
+      photos.push({
+        id: dog.id,
+        dogId: dog.id,
+        recordId: null,
+        digest: digest ?? undefined,
+        base64,
+      });
+    return { ...dog, breedName: null, birthEstimated: false };
+  });
+  return { ...old, dogs, photos };
+}
 
 export const VERSIONS: Partial<Record<number, Version>> = {
   1: {
-    settings: settingsSchemaV1,
-    dog: dogSchemaV1,
-    lists: { dogs: z.extend(dogSchemaV1, photo), careRecords: careSchemaV1, ...daily },
+    settings: settingsV1,
+    dog: dogV1,
+    lists: { dogs: z.extend(dogV1, photo), careRecords: careV1, ...daily },
     needsEveryKey: false,
     upgrade(file) {
       const old = file as Omit<Backup, 'careRecords'> & { careRecords: CareRecordV1[] };
-      return {
+      return fromVersion2({
         ...old,
         ...upgradeCare(old.dogs, old.careRecords),
         settings: { ...old.settings, missedCare: 'once' },
@@ -82,17 +109,32 @@ export const VERSIONS: Partial<Record<number, Version>> = {
           contacts: null,
           archivedOn: null,
         })),
-      };
+      });
     },
   },
   2: {
+    settings: settingsV2,
+    dog: dogV2,
+    lists: {
+      dogs: z.extend(dogV2, { ...photo, photoSha256: z.nullable(z.string()) }),
+      careRecords: careV2,
+      plans: planV2,
+      ...daily,
+    },
+    needsEveryKey: true,
+    upgrade: fromVersion2,
+  },
+  3: {
     settings: settingsSchema,
     dog: dogSchema,
     lists: {
-      dogs: z.extend(dogSchema, { ...photo, photoSha256: z.nullable(z.string()) }),
+      dogs: dogSchema,
       careRecords: careSchema,
       plans: planSchema,
-      ...daily,
+      weights: weightSchema,
+      checkIns: checkInSchema,
+      walks: walkSchema,
+      photos: photoSchema,
     },
     needsEveryKey: true,
     upgrade: (file) => file as Backup,

@@ -17,7 +17,7 @@ export function createLinkCheck(hasPlans: boolean) {
 
   function add(list: ListName, record: Fields, index: number): void {
     const place = () => placeOf(list, index);
-    if ('id' in record) {
+    if ('id' in record && list !== 'photos') {
       if (ids.has(record.id)) throw new Refusal(`The id of ${place()} is used twice.`);
       ids.add(record.id);
     }

@@ -24,7 +24,7 @@ describe.each([1, 2])('a version %i file', (version) => {
 
   test.each([
     [(file) => (file.format = 'cat-journal'), 'It is not a Dog Health Journal backup.'],
-    [(file) => (file.schemaVersion = 3), /newer version/],
+    [(file) => (file.schemaVersion = 4), /newer version/],
     [(file) => (file.schemaVersion = '1'), 'Its version number is missing or damaged.'],
     [(file) => delete file.walks, 'In the file, “walks” is missing.'],
     [(file) => delete file.settings, 'In the file, “settings” is missing.'],
@@ -96,7 +96,7 @@ test('a version 1 file may leave out what can be empty', async () => {
     }),
   );
   expect(backup.careRecords[0]).toMatchObject({ notes: '', lot: null });
-  expect(backup.dogs[0].photoBase64).toBeNull();
+  expect(backup.photos.map(({ id }) => id)).not.toContain(backup.dogs[0].id);
   expect(backup.weights[0].date).toBe('2099-01-01');
 });
 

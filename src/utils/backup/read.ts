@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { instantSchema } from '../model/records';
+import { instantSchema } from '../model/fields';
 import { Refusal } from '../basics/refusal';
 import { faultIn, missing, placeOf } from './faults';
 import {

@@ -31,7 +31,8 @@ export function createWriter(names: ListName[]) {
     const parts = lists.get(name);
     if (!parts || records.length === 0) return;
     size.records += records.length;
-    for (const { photoBase64 } of records) {
+    for (const record of records) {
+      const photoBase64 = record.base64 ?? record.photoBase64;
       if (typeof photoBase64 !== 'string') continue;
       size.photos++;
       size.photoBytes += photoBase64.length;

@@ -1,7 +1,7 @@
 import { NIGHT_ENDS } from '../../config/care';
 import { addDays, type WallTime } from '../basics/dates';
 import type { Series } from './series';
-import type { CareRecord } from '../model/records';
+import type { CareRecord } from '../model/care';
 
 // A slot is one of a medication's times on one day. All of it is by the wall clock, so a dose at
 // 08:00 is the morning's in any time zone and on either side of summer time.

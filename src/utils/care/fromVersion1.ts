@@ -1,35 +1,14 @@
-import * as z from 'zod/mini';
 import { groupsOf } from '../basics/groups';
 import { blankPlan, laterDose } from './series';
-import {
-  careChecks,
-  careFields,
-  dogSchema,
-  optional,
-  repeatSchema,
-  settingsSchema,
-  type CareRecord,
-  type Dog,
-  type Plan,
-} from '../model/records';
+import type { CareRecord, Plan } from '../model/care';
+import type { Dog } from '../model/records';
+import type { CareRecordV1 } from '../model/version1';
 import { isCourseInterval, schedule, suggestedInterval } from './intervals';
 import { needsName, seriesId } from '../model/careKind';
 import { tidy } from '../basics/text';
 
-// What release 0.1.0 stored, and the one way from it to version 2, for databases and backups alike.
+// The one way from version 1 to version 2, for databases and backups alike.
 
-export const dogSchemaV1 = z.omit(dogSchema, { allergies: true, contacts: true, archivedOn: true });
-
-export const settingsSchemaV1 = z.omit(settingsSchema, { missedCare: true });
-
-export const careSchemaV1 = z
-  .extend(z.omit(careFields, { timeGiven: true, inCourse: true }), {
-    repeat: optional(repeatSchema),
-    repeatOverridden: z._default(z.boolean(), false),
-  })
-  .check(...careChecks);
-
-export type CareRecordV1 = z.output<typeof careSchemaV1>;
 type Doses = [CareRecordV1, ...CareRecordV1[]];
 
 /**

@@ -1,6 +1,6 @@
 import { CARE_TYPES, COURSE_RULES, SUBTYPES, type Repeat } from '../../config/care';
 import { addInterval, type Day } from '../basics/dates';
-import type { CareRecord, Plan } from '../model/records';
+import type { CareRecord, Plan } from '../model/care';
 
 /** What an interval depends on, apart from the record and its plan. `firstDay` is the series' first. */
 type Background = { birthDate: Day | null; firstDay: Day | null };

@@ -1,7 +1,8 @@
 import { RHYTHMS, type Repeat } from '../../config/care';
 import { DAYS_AHEAD } from '../../config/limits';
 import { addDays, formatTime, type Day } from '../basics/dates';
-import type { CareRecord, Dog, Plan } from '../model/records';
+import type { CareRecord, Plan } from '../model/care';
+import type { Dog } from '../model/records';
 import { intervalAfter } from './intervals';
 import { needsName, seriesKey, type CareKind } from '../model/careKind';
 import { listed } from '../basics/text';

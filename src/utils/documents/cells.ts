@@ -1,7 +1,7 @@
 // How dates and care read in a table, the same in both documents.
 import { formatDay, type Day } from '../basics/dates';
 import { recentDays } from '../care/series';
-import type { CareRecord } from '../model/records';
+import type { CareRecord } from '../model/care';
 import { careTitle } from '../model/careKind';
 import { aside, bold, flag, ownerText } from './parts';
 

@@ -1,7 +1,7 @@
 import { CARE_TYPES } from '../../config/care';
 import { daysBetween } from '../basics/dates';
 import { groupsOf } from '../basics/groups';
-import type { CareRecord } from '../model/records';
+import type { CareRecord } from '../model/care';
 import { productOf, seriesKey } from '../model/careKind';
 
 /** Like doses that follow one another in their series. */

@@ -1,6 +1,6 @@
 import type { Day } from '../basics/dates';
 import type { Series } from '../care/series';
-import type { CareRecord } from '../model/records';
+import type { CareRecord } from '../model/care';
 import { productOf } from '../model/careKind';
 import { dateCell, dueCell, isMisdated, lotAside, titleCell } from './cells';
 import { page, type Subject } from './page';

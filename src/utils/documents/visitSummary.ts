@@ -1,6 +1,7 @@
 import type { Unit } from '../../config/units';
 import { formatDay, type Day, type DayRange } from '../basics/dates';
-import type { CareRecord, CheckIn, Settings } from '../model/records';
+import type { CareRecord } from '../model/care';
+import type { CheckIn, Settings } from '../model/records';
 import { kindOf, productOf } from '../model/careKind';
 import { dotted, formatCount, formatMinutes, plural } from '../basics/text';
 import { formatNumber, round, toShown } from '../basics/units';

@@ -6,8 +6,10 @@ import { checkRecord, entryDateError, futureError, textOrNull } from './check';
 export const dogDraft = (dog?: Dog) => ({
   name: dog?.name ?? '',
   breedId: dog?.breedId ?? null,
+  breedName: dog?.breedName ?? null,
   sex: dog?.sex ?? 'unknown',
   birthDate: dog?.birthDate ?? null,
+  birthEstimated: dog?.birthEstimated ?? false,
   neutered: dog?.neutered ?? false,
   microchip: dog?.microchip ?? '',
   allergies: dog?.allergies ?? '',

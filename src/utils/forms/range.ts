@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { addInterval, type Day, type DayRange } from '../basics/dates';
-import { daySchema } from '../model/records';
+import { daySchema } from '../model/fields';
 import { checkRecord, futureError } from './check';
 
 const rangeSchema = z.object({ from: daySchema, to: daySchema });

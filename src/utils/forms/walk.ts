@@ -1,7 +1,8 @@
 import * as z from 'zod/mini';
 import type { Unit } from '../../config/units';
 import { dayOf, offsetAt, offsetOf, timeOf, toDay, toTime } from '../basics/dates';
-import { daySchema, walkSchema, type Dog, type Walk } from '../model/records';
+import { daySchema } from '../model/fields';
+import { walkSchema, type Dog, type Walk } from '../model/records';
 import { parseWhole } from '../basics/units';
 import {
   checkRecord,

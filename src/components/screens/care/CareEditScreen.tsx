@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { currentDay } from '../../../services/device/clock';
 import { readCareContext } from '../../../services/journal/care';
-import type { CareRecord } from '../../../utils/model/records';
+import type { CareRecord } from '../../../utils/model/care';
 import { namesInUse, searchable } from '../../../utils/forms/suggestions';
 import type { DogScreenProps } from '../../shared/routes';
 import { NEVER, useQuery } from '../../shared/useQuery';

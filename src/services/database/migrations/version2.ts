@@ -1,6 +1,7 @@
 import type { Connection } from '../statements';
 import { seriesKey } from '../../../utils/model/careKind';
-import { upgradeCare, type CareRecordV1 } from '../../../utils/care/fromVersion1';
+import type { CareRecordV1 } from '../../../utils/model/version1';
+import { upgradeCare } from '../../../utils/care/fromVersion1';
 import { photoDigest } from '../../device/digest';
 
 const ADD = `

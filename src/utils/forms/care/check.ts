@@ -8,7 +8,9 @@ import {
   toSeries,
   type Series,
 } from '../../care/series';
-import { careSchema, daySchema, type CareRecord, type Dog, type Plan } from '../../model/records';
+import { careSchema, type CareRecord, type Plan } from '../../model/care';
+import { daySchema } from '../../model/fields';
+import type { Dog } from '../../model/records';
 import {
   intervalAfter,
   isCourseInterval,

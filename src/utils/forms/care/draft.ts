@@ -8,7 +8,7 @@ import {
 } from '../../../config/care';
 import { keysOf } from '../../basics/choices';
 import type { Day, WallTime } from '../../basics/dates';
-import type { CareRecord } from '../../model/records';
+import type { CareRecord } from '../../model/care';
 import { kindKey } from '../../model/careKind';
 
 /** An interval as typed. */
