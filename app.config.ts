@@ -39,14 +39,15 @@ export default {
   experiments: { reactCompiler: true },
   web: { favicon: './assets/icon.png' },
   plugins: [
-    // Plugins run last to first: this one must follow expo-notifications, which adds the entitlement.
-    './plugins/withoutPush',
     ['expo-splash-screen', { image: './assets/paw.png', imageWidth: 200, backgroundColor: plum }],
-    ['expo-notifications', { icon: './assets/notification.png', color: plum }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification.png', color: plum, enableRemoteNotifications: false },
+    ],
     [
       'expo-image-picker',
       {
-        photosPermission: 'Choose a photo of your dog. It stays on this phone.',
+        photosPermission: 'Choose a photo of your dog or its papers. It stays on this phone.',
         cameraPermission: false,
         microphonePermission: false,
       },

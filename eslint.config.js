@@ -89,7 +89,7 @@ module.exports = defineConfig([
   forbid('services', react, 'React stays in components.'),
   forbid('{utils,config}', [...react, 'react-native*', 'expo*'], 'No React or device here.'),
   {
-    files: ['*.js', '{bench,plugins,scripts,tests}/**', '**/*.test.*'],
+    files: ['*.js', '{bench,scripts,tests}/**', '**/*.test.*'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
 ]);

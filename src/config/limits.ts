@@ -34,7 +34,7 @@ export const BACKUP_NUDGE_DAYS = { after: 90, putOff: 30 } as const;
 export const COMING_UP_DAYS = 30;
 
 /** iOS holds 64 pending notifications for an app. */
-export const NOTIFICATIONS = { planned: 60, systemCap: 64 } as const;
+export const NOTIFICATIONS = { planned: 60, systemCap: 64, aboutToFireMs: 5000 } as const;
 
 /** With less free space than this, a failure is put down to the disk. */
 export const FULL_DISK_BYTES = 10_000_000;

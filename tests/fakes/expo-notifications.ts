@@ -47,6 +47,29 @@ export const setNotificationChannelAsync: typeof Real.setNotificationChannelAsyn
   return phone.channels.get(id) as Real.NotificationChannel;
 };
 
+export const getNotificationChannelAsync: typeof Real.getNotificationChannelAsync = async (id) =>
+  (phone.channels.get(id) as Real.NotificationChannel | undefined) ?? null;
+
+export const deleteNotificationChannelAsync: typeof Real.deleteNotificationChannelAsync = async (
+  id,
+) => void phone.channels.delete(id);
+
+export const getExactAlarmPermissionsAsync: typeof Real.getExactAlarmPermissionsAsync =
+  async () => {
+    const granted = Platform.OS !== 'android' || phone.exactAlarms;
+    const status = (granted ? 'granted' : 'denied') as Real.PermissionStatus;
+    return { status, granted, canAskAgain: true, expires: 'never' };
+  };
+
+export const requestExactAlarmPermissionsAsync: typeof Real.requestExactAlarmPermissionsAsync =
+  async () => {
+    if (Platform.OS === 'android' && !phone.exactAlarms) {
+      phone.exactAlarmsAsked++;
+      phone.exactAlarms = phone.exactAlarmsAnswer;
+    }
+    return getExactAlarmPermissionsAsync();
+  };
+
 export const scheduleNotificationAsync: typeof Real.scheduleNotificationAsync = async ({
   identifier = String(Math.random()),
   content,
@@ -55,12 +78,22 @@ export const scheduleNotificationAsync: typeof Real.scheduleNotificationAsync = 
   phone.onNotificationCall('schedule', identifier);
   if (!trigger || !('type' in trigger) || trigger.type !== 'date')
     throw new Error('Without a type, this would fire at once.');
-  if (!(+trigger.date > Date.now())) throw new Error('The trigger is in the past.');
+  if (!(+trigger.date > Date.now())) {
+    // Android also removes what was pending under that identifier.
+    if (Platform.OS === 'android') phone.pending.delete(identifier);
+    throw new Error('The trigger is in the past.');
+  }
   if (Platform.OS === 'android' && !phone.channels.has(String(trigger.channelId)))
     throw new Error('No such channel.');
   // Past the cap, iOS drops a request without a word.
   if (phone.pending.has(identifier) || phone.pending.size < CAP) {
-    phone.pending.set(identifier, { identifier, content, at: new Date(trigger.date), armed: true });
+    phone.pending.set(identifier, {
+      identifier,
+      content: JSON.parse(JSON.stringify(content)),
+      at: new Date(trigger.date),
+      armed: true,
+      exact: Platform.OS === 'ios' || phone.exactAlarms,
+    });
   }
   return identifier;
 };
@@ -76,6 +109,22 @@ export const getAllScheduledNotificationsAsync: typeof Real.getAllScheduledNotif
     [...phone.pending.values()].map(
       ({ identifier, content }) => ({ identifier, content }) as Real.NotificationRequest,
     );
+
+/** The system delivers what is due by now. An alarm that this isn't called for is late. */
+export function deliver() {
+  for (const { identifier, content, at, armed } of phone.pending.values()) {
+    if (!armed || +at > Date.now()) continue;
+    phone.pending.delete(identifier);
+    const request = { identifier, content, trigger: { type: 'date', date: +at } };
+    phone.showing.set(identifier, request as Real.NotificationRequest);
+  }
+}
+
+export const getPresentedNotificationsAsync: typeof Real.getPresentedNotificationsAsync =
+  async () => [...phone.showing.values()].map((request) => ({ date: Date.now(), request }));
+
+export const dismissNotificationAsync: typeof Real.dismissNotificationAsync = async (identifier) =>
+  void phone.showing.delete(identifier);
 
 export const handler = { current: null as Real.NotificationHandler | null };
 export const setNotificationHandler: typeof Real.setNotificationHandler = (next) =>

@@ -10,6 +10,7 @@ type Pending = {
   content: Notifications.NotificationContentInput;
   at: Date;
   armed: boolean;
+  exact: boolean;
 };
 
 type PickedFile = {
@@ -35,6 +36,12 @@ const fresh = () => ({
   channels: new Map<string, Notifications.NotificationChannelInput>(),
   /** The pending notifications, by identifier. `armed` is false once a force-stop has cleared the alarm. */
   pending: new Map<string, Pending>(),
+  /** The notifications in the tray, by identifier. */
+  showing: new Map<string, Notifications.NotificationRequest>(),
+  /** Whether Android allows exact alarms, and what the owner does on its page for them. */
+  exactAlarms: true,
+  exactAlarmsAnswer: true,
+  exactAlarmsAsked: 0,
   /** Runs before each notification is scheduled or cancelled, and may throw. */
   onNotificationCall: (_verb: 'schedule' | 'cancel', _id: string) => {},
   lastResponse: null as Notifications.NotificationResponse | null,

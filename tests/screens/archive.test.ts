@@ -12,6 +12,8 @@ import {
   sees,
   setDate,
   tab,
+  tabNamed,
+  tabsNamed,
   type,
 } from '../support/owner';
 import { aCare, aDog } from '../support/records';
@@ -64,7 +66,7 @@ test('an archived dog is listed apart, at its last age, and nothing else offers 
   sees('Archived');
   expect(dogRows()).toEqual(['Otis, Beagle', 'Biscuit, Beagle, 10 years, Archived · 30 Dec 2024']);
   await press(/^Biscuit/);
-  expect(screen.queryByRole('tab', { name: 'Schedule' })).toBeNull();
+  expect(tabsNamed('Schedule')).toEqual([]);
   sees('Heartworm dose');
   await press('Export');
   await press('Share Vaccination card');
@@ -96,7 +98,7 @@ test('the day is the owner’s, and not before the birth', async () => {
   await setDate('Last day with you', '2027-01-01');
   await press('Archive');
   sees('Beagle · Female · 12 years');
-  expect(screen.getByRole('tab', { name: 'Care history' })).toBeSelected();
+  expect(tabNamed('Care history')).toBeSelected();
 });
 
 test('unsaved edits are asked about once before Archive, and not after Delete', async () => {

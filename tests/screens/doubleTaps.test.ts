@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { rows } from '../support/journal';
 import {
   button,
@@ -9,6 +8,7 @@ import {
   quickAdd,
   sees,
   tab,
+  tabNamed,
   type,
 } from '../support/owner';
 import { aCare, aDog, aWeight } from '../support/records';
@@ -49,8 +49,8 @@ test('a double tap on Walk doesn’t pick a dog', async () => {
 test('a double tap on Save doesn’t pick a tab', async () => {
   await launchWith({ dogs: [dog] });
   await quickAdd('Check-in');
-  await doubleTap(button('Save'), () => screen.getByRole('tab', { name: 'Dogs' }));
-  expect(screen.getByRole('tab', { name: 'Log' })).toBeSelected();
+  await doubleTap(button('Save'), () => tabNamed('Dogs'));
+  expect(tabNamed('Log')).toBeSelected();
   expect(rows('checkIns')).toHaveLength(1);
 });
 

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { handler } from '../fakes/expo-notifications';
+import { askForExactAlarms } from '../../src/services/journal/reminders';
+import { deliver, handler } from '../fakes/expo-notifications';
 import { phone } from '../fakes/phone';
 import { pending, seed } from '../support/journal';
 import {
@@ -128,7 +129,7 @@ test('iOS’s provisional permission counts as on, and Android’s muted channel
   expect(screen.queryAllByText('Reminders off')).toHaveLength(ios ? 0 : 1);
 });
 
-test('28: while notifications cannot be scheduled, Home says so and why', async () => {
+test('while notifications cannot be scheduled, Home says so and why', async () => {
   phone.onNotificationCall = () => {
     throw new Error('Too many alarms');
   };
@@ -148,4 +149,105 @@ test('on Android, one notification comes before the app is put to sleep', async 
   expect(phone.pending.get('sleep')?.at.toISOString()).toBe(
     Platform.OS === 'android' ? '2027-04-17T09:00:00.000Z' : undefined,
   );
+});
+
+const isAndroid = Platform.OS === 'android';
+const showing = () => [...phone.showing.values()].map(({ content }) => content.title);
+
+async function returnAt(moment) {
+  jest.setSystemTime(new Date(moment));
+  await returnToApp();
+}
+
+test('Android’s channel vibrates, also after an upgrade from one that did not', async () => {
+  if (isAndroid) phone.channels.set('reminders', { importance: 5, enableVibrate: false });
+  await launchWith(journal);
+  expect([...phone.channels.values()]).toEqual(
+    isAndroid ? [{ name: 'Care reminders', importance: 5, enableVibrate: true }] : [],
+  );
+  expect(pending()).toHaveLength(2);
+});
+
+test('a notification stays in the tray until all that it names is logged', async () => {
+  const care = ['heartworm_dose', 'flea_tick'].map((type) => aCare(biscuit, type, '2026-12-20'));
+  await launchWith({ dogs: [biscuit], careRecords: care });
+  jest.setSystemTime(new Date('2027-01-20T10:00'));
+  deliver();
+  await returnToApp();
+  await press(/^Done.*Heartworm/);
+  expect(showing()).toEqual(['Biscuit: Heartworm dose and Flea and tick']);
+  await press(/^Done.*Flea/);
+  expect(showing()).toEqual([]);
+});
+
+test('the tray is cleared of what an earlier release left, but not of Android’s own heading', async () => {
+  const content = { title: 'Earlier', data: { dogId: biscuit.id } };
+  phone.showing.set('earlier', { identifier: 'earlier', content, trigger: { type: 'date' } });
+  phone.showing.set('group', { identifier: 'group', content: { title: 'Group' }, trigger: null });
+  await launchWith(journal);
+  expect(showing()).toEqual(['Group']);
+});
+
+describe('a dose at 08:00', () => {
+  const EIGHT = '2027-01-06T08:00:00.000Z';
+  const withDose = {
+    dogs: [biscuit],
+    careRecords: [
+      aCare(biscuit, 'medication', '2027-01-05', {
+        product: 'Insulin',
+        timeGiven: '08:00',
+        plan: { times: ['08:00'] },
+      }),
+    ],
+  };
+
+  test('whose alarm is late still rings after the app was opened, and Done clears it', async () => {
+    await launchWith(withDose);
+    await returnAt('2027-01-06T08:05');
+    deliver();
+    await returnToApp();
+    expect(showing()).toEqual(['Biscuit: Insulin']);
+    await press(/^Done/);
+    expect(showing()).toEqual([]);
+  });
+
+  test('that is logged before its late alarm never rings', async () => {
+    await launchWith(withDose);
+    await returnAt('2027-01-06T08:05');
+    await press(/^Done/);
+    expect(times()).not.toContain(EIGHT);
+  });
+
+  test('keeps its alarm when the app is opened in the last instant', async () => {
+    await launchWith(withDose);
+    phone.onNotificationCall = () => jest.setSystemTime(new Date('2027-01-06T08:00:01'));
+    await returnAt('2027-01-06T07:59:59');
+    expect(times()).toContain(EIGHT);
+    doesNotSee('Reminders couldn’t be set');
+  });
+
+  test('has Home ask for Android’s exact alarms until they are allowed, and is then set again', async () => {
+    Object.assign(phone, { exactAlarms: false, exactAlarmsAnswer: false });
+    await launchWith(withDose);
+    await act(askForExactAlarms);
+    await wait();
+    expect(phone.exactAlarmsAsked).toBe(isAndroid ? 1 : 0);
+    expect(screen.queryAllByText('Dose reminders may be late')).toHaveLength(isAndroid ? 1 : 0);
+
+    phone.exactAlarmsAnswer = true;
+    if (isAndroid) await press('Allow');
+    doesNotSee('Dose reminders may be late');
+    expect([...phone.pending.values()].filter(({ exact }) => !exact)).toEqual([]);
+  });
+});
+
+test('with no dose at a set time, Home says nothing of exact alarms', async () => {
+  phone.exactAlarms = false;
+  await launchWith(journal);
+  doesNotSee('Dose reminders may be late');
+});
+
+test('VoiceOver hears a tab as a button, and TalkBack as a tab', async () => {
+  await launchWith(journal);
+  expect(screen.getByRole(isAndroid ? 'tab' : 'button', { name: 'Home' })).toBeSelected();
 });

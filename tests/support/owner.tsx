@@ -51,7 +51,22 @@ export async function returnToApp() {
   await wait();
 }
 
-export const button = (name) => screen.getByRole('button', { name });
+/** On iOS a tab is a button that says whether it is selected. */
+const isTab = ({ props }) => props.accessibilityState?.selected !== undefined;
+
+function theOnly(elements, name) {
+  if (elements.length !== 1) throw new Error(`${elements.length} controls are named ${name}.`);
+  return elements[0];
+}
+
+export const tabsNamed = (name) =>
+  screen.queryAllByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name }).filter(isTab);
+export const tabNamed = (name) => theOnly(tabsNamed(name), name);
+export const button = (name) =>
+  theOnly(
+    screen.getAllByRole('button', { name }).filter((element) => !isTab(element)),
+    name,
+  );
 export const field = (label) => screen.getByLabelText(label);
 export const sees = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 export const doesNotSee = (text) => expect(screen.queryByText(text)).toBeNull();
@@ -70,7 +85,7 @@ export async function doubleTap(element, beneath) {
 }
 
 export const press = (name) => tap(button(name));
-export const tab = (name) => tap(screen.getByRole('tab', { name }));
+export const tab = (name) => tap(tabNamed(name));
 export const tick = (name) => tap(screen.getByRole('checkbox', { name }));
 export const choose = (name, group) =>
   tap((group ? within(field(group)) : screen).getByRole('radio', { name }));

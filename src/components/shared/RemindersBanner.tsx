@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { readSyncFailure, syncReminders } from '../../services/journal/reminders';
+import { readReminderTrouble, syncReminders } from '../../services/journal/reminders';
 import { Block } from '../ui/Block';
 import { Button } from '../ui/Button';
 import { explain } from '../ui/failures';
@@ -43,8 +43,8 @@ const Banner = ({
 
 /** Shows nothing while reminders are on and all of them are set. */
 export function RemindersBanner() {
-  const { permission, turnOn } = usePermission();
-  const failure = useScreenQuery(readSyncFailure, CHANGES).data;
+  const { permission, turnOn, allowExact } = usePermission();
+  const trouble = useScreenQuery(readReminderTrouble, CHANGES).data;
   if (permission && permission !== 'granted') {
     return (
       <Banner title="Reminders off" reason={REASONS[permission]}>
@@ -52,9 +52,19 @@ export function RemindersBanner() {
       </Banner>
     );
   }
+  if (trouble?.kind === 'inexact') {
+    return (
+      <Banner
+        title="Dose reminders may be late"
+        reason="Android can hold them back an hour or more until you allow “Alarms & reminders”."
+      >
+        <Button kind="plain" label="Allow" onPress={allowExact} />
+      </Banner>
+    );
+  }
   return (
-    failure && (
-      <Banner title="Reminders couldn’t be set" reason={explain(failure.error)}>
+    trouble && (
+      <Banner title="Reminders couldn’t be set" reason={explain(trouble.error)}>
         <Button kind="plain" label="Retry" onPress={syncReminders} />
       </Banner>
     )

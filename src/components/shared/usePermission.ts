@@ -1,5 +1,5 @@
 import { openSystemSettings, readPermission } from '../../services/device/notifications';
-import { askForReminders } from '../../services/journal/reminders';
+import { allowExactAlarms, askForReminders } from '../../services/journal/reminders';
 import { useScreenQuery } from './useQuery';
 import { useTask } from '../ui/useTask';
 
@@ -13,6 +13,7 @@ export function usePermission() {
   return {
     permission: failed ? 'denied' : data,
     turnOn: () => run(data === 'unasked' ? askForReminders : openSystemSettings),
+    allowExact: () => run(allowExactAlarms),
     openSettings: () => run(openSystemSettings),
   };
 }

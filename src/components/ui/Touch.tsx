@@ -1,4 +1,5 @@
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -15,9 +16,10 @@ const styles = StyleSheet.create({
 });
 
 /** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
-export const Touch = ({ style, ...rest }: Props) => (
+export const Touch = ({ style, role = 'button', ...rest }: Props) => (
   <Pressable
-    role="button"
+    // VoiceOver has no word for a tab, and would read one as plain text.
+    role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
     style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     {...rest}
   />

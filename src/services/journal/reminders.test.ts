@@ -3,7 +3,7 @@ import { phone } from '../../../tests/fakes/phone';
 import { pending, seed } from '../../../tests/support/journal';
 import { aCare, aDog, every } from '../../../tests/support/records';
 import { setClock } from '../../../tests/support/time';
-import { readSyncFailure, syncReminders } from './reminders';
+import { readReminderTrouble, syncReminders } from './reminders';
 
 const pills = (dog, count, given = '2027-01-01') =>
   Array.from({ length: count }, (_, index) =>
@@ -65,7 +65,7 @@ test('one that cannot be scheduled does not hold up the rest', async () => {
   };
   await syncWith(3);
   expect(pending()).toHaveLength(2);
-  expect((await readSyncFailure()).error.message).toBe('Refused');
+  expect((await readReminderTrouble()).error.message).toBe('Refused');
 });
 
 test('two syncs do not overlap', async () => {

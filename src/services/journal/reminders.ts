@@ -1,12 +1,15 @@
 import { toDay } from '../../utils/basics/dates';
 import { createQueue } from '../../utils/basics/queue';
-import { planNotifications } from '../../utils/agenda/notificationPlan';
+import { planNotifications, type NotificationPlan } from '../../utils/agenda/notificationPlan';
 import { announce, onChange } from '../changes';
 import { read } from '../database/connection';
 import { selectDogs } from './dogs';
 import {
+  dismissAnswered,
+  needsExactAlarms,
   readPermission,
   replacePending,
+  requestExactAlarms,
   requestPermission,
   systemSleeps,
 } from '../device/notifications';
@@ -16,31 +19,39 @@ import { selectSettings } from './settings';
 
 const enqueue = createQueue();
 
+const NOTHING: NotificationPlan = { notices: [], stillDue: new Set(), hasDoseTimes: false };
+
 const readPlan = () =>
   read(async (db) => {
     const settings = await selectSettings(db);
-    if (!settings) return [];
+    if (!settings) return NOTHING;
     const phone = { now: new Date(), hour12: usesHour12(), sleeps: systemSleeps() };
     const series = await selectSeries(db, null, toDay(phone.now));
     return planNotifications(series, await selectDogs(db), settings, phone);
   });
 
-let failure: { error: unknown } | null = null;
+/** `error` is why some could not be set. `inexact` means that a dose's may come late. */
+type Trouble = { kind: 'failed'; error: unknown } | { kind: 'inexact' } | null;
 
-/** Why the last sync left notifications unscheduled, or null if it did not. */
-export const readSyncFailure = async () => failure;
+let trouble: Trouble = null;
 
-/** Brings the phone's pending notifications in line with the journal, one run at a time. */
+/** What was wrong with the reminders at the last sync, if anything. */
+export const readReminderTrouble = async () => trouble;
+
+async function sync(): Promise<Trouble> {
+  const plan = (await readPermission()) === 'granted' ? await readPlan() : NOTHING;
+  // A tray that can't be cleared must not keep reminders from being set. The next sync tries again.
+  await dismissAnswered(plan).catch(() => {});
+  await replacePending(plan);
+  return plan.hasDoseTimes && (await needsExactAlarms()) ? { kind: 'inexact' } : null;
+}
+
+/** Brings the phone's notifications in line with the journal, one run at a time. */
 export const syncReminders = () =>
   enqueue(async () => {
-    const before = failure;
-    try {
-      await replacePending((await readPermission()) === 'granted' ? await readPlan() : []);
-      failure = null;
-    } catch (error) {
-      failure = { error };
-    }
-    if (failure !== before) announce(['reminders']);
+    const before = trouble;
+    trouble = await sync().catch((error: unknown) => ({ kind: 'failed', error }) as const);
+    if (trouble || before) announce(['reminders']);
   });
 
 /** Syncs now and after each change that can affect the plan. Returns the way to stop. */
@@ -53,3 +64,15 @@ export async function askForReminders(): Promise<void> {
   await requestPermission();
   announce(['permission']);
 }
+
+/** Alarms that are already set stay inexact, so all are set again afterwards. */
+export async function allowExactAlarms(): Promise<void> {
+  await requestExactAlarms();
+  announce(['permission']);
+}
+
+/** For after a save, so it never fails: Home goes on asking until they are allowed. */
+export const askForExactAlarms = (): Promise<void> =>
+  needsExactAlarms()
+    .then((needed) => (needed ? allowExactAlarms() : undefined))
+    .catch(() => {});

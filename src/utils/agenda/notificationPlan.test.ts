@@ -12,7 +12,7 @@ const plan = (records, settings, now, dogs = [dog]) =>
     dogs,
     { ...SETTINGS, ...settings },
     { now: new Date(now), hour12: false, sleeps: false },
-  );
+  ).notices;
 
 test.each(ZONES)('in %s, the plan is the nearest 60 future moments at the local hour', (zone) => {
   setTimeZone(zone);

@@ -1,22 +1,56 @@
 import { MISSED_CARE_DAYS } from '../../config/choices';
 import { NOTIFICATIONS, SLEEP_WARNING_DAYS } from '../../config/limits';
 import { agendaOf, type AgendaItem } from './lists';
-import { addDays, formatDay, formatHour, formatTime, toMoment, toWallTime } from '../basics/dates';
+import {
+  addDays,
+  formatDay,
+  formatHour,
+  formatTime,
+  toDay,
+  toMoment,
+  toTime,
+  toWallTime,
+} from '../basics/dates';
 import { openSlots } from '../care/doseTimes';
 import { groupsOf } from '../basics/groups';
+import type { Due } from '../care/reminder';
 import type { Series } from '../care/series';
 import type { Dog, Settings } from '../model/records';
 import { careTitle } from '../model/careKind';
 import { dotted, listed } from '../basics/text';
 
-/** With no `dogId`, a tap opens Home for all dogs. */
-export type Notice = { id: string; at: Date; dogId: string | null; title: string; body: string };
+export type Notice = {
+  id: string;
+  at: Date;
+  /** YYYY-MM-DDTHH:MM, which stays the same in another time zone. */
+  wallTime: string;
+  /** A key for each thing that it names. */
+  subjects: string[];
+  /** With none, a tap opens Home for all dogs. */
+  dogId: string | null;
+  title: string;
+  body: string;
+};
+
+export type NotificationPlan = {
+  /** What should be pending now, nearest first. */
+  notices: Notice[];
+  /** The subjects that are still due on Home. */
+  stillDue: Set<string>;
+  /** Whether any medication is reminded of at set times. */
+  hasDoseTimes: boolean;
+};
 
 /** `sleeps` is whether the system drops the alarms of an app that goes unused. */
 type Phone = { now: Date; hour12: boolean; sleeps: boolean };
 
 /** One series' part in a notification. Its words are made only if it is among those that fit. */
-type Alert = { item: AgendaItem; at: Date; isNext: boolean; text: () => string };
+type Alert = { item: AgendaItem; at: Date; due: Due; isNext: boolean; text: () => string };
+
+const wallTimeOf = (at: Date) => `${toDay(at)}T${toTime(at)}`;
+
+const subjectOf = ({ series, dog }: AgendaItem, { day, time }: Due) =>
+  JSON.stringify([dog.id, series.key, day, time]);
 
 const OPEN_THE_APP = 'Open the app to keep reminders coming.';
 
@@ -25,7 +59,7 @@ function* momentsOf({ series, due }: AgendaItem, settings: Settings, { now, hour
   if (due?.time) {
     for (const { day, time } of openSlots(series, toWallTime(now))) {
       const text = () => dotted(`Due at ${formatTime(time, hour12)}`, latest.dose);
-      yield { at: toMoment(day, time), text };
+      yield { at: toMoment(day, time), due: { day, time }, text };
     }
   } else if (due) {
     const ahead = addDays(due.day, -settings.leadDays);
@@ -38,7 +72,7 @@ function* momentsOf({ series, due }: AgendaItem, settings: Settings, { now, hour
     for (const day of new Set(days)) {
       if (day > (plan.lastDay ?? day)) return;
       const text = () => `${day > due.day ? 'Was due' : 'Due'} ${formatDay(due.day)}`;
-      yield { at: toMoment(day, formatHour(settings.reminderHour)), text };
+      yield { at: toMoment(day, formatHour(settings.reminderHour)), due, text };
     }
   }
 }
@@ -60,14 +94,20 @@ function toNotice([id, alerts]: [string, [Alert, ...Alert[]]]): Notice {
   return {
     id,
     at,
+    wallTime: wallTimeOf(at),
+    subjects: alerts.map((alert) => subjectOf(alert.item, alert.due)),
     dogId: item.dog.id,
     title: `${item.dog.name}: ${listed(alerts.map(nameOf))}`,
     body: alerts.length > 1 ? lines.join('\n') : text(),
   };
 }
 
-/** The notifications that should be pending now, nearest first. */
-export function planNotifications(series: Series[], dogs: Dog[], settings: Settings, phone: Phone) {
+export function planNotifications(
+  series: Series[],
+  dogs: Dog[],
+  settings: Settings,
+  phone: Phone,
+): NotificationPlan {
   const now = toWallTime(phone.now);
   const items = agendaOf(series, dogs, now);
   const alerts = items
@@ -83,6 +123,8 @@ export function planNotifications(series: Series[], dogs: Dog[], settings: Setti
           {
             id: 'sleep',
             at: toMoment(sleepDay, formatHour(settings.reminderHour)),
+            wallTime: `${sleepDay}T${formatHour(settings.reminderHour)}`,
+            subjects: [],
             dogId: null,
             title: 'Care is due later on',
             body: `Android will soon put this app to sleep, which drops its reminders. ${OPEN_THE_APP}`,
@@ -91,7 +133,7 @@ export function planNotifications(series: Series[], dogs: Dog[], settings: Setti
       : [];
 
   // One dog's alerts at one moment are one notification, and each series' next comes first.
-  const moments = [...groupsOf(alerts, ({ item, at }) => `${item.dog.id}:${+at}`)];
+  const moments = [...groupsOf(alerts, ({ item, at }) => `${item.dog.id}:${wallTimeOf(at)}`)];
   const hasNext = ([, group]: (typeof moments)[number]) => group.some(({ isNext }) => isNext);
   const ranked = [...moments.filter(hasNext), ...moments.filter((moment) => !hasNext(moment))];
   const fitting = new Set(ranked.slice(0, NOTIFICATIONS.planned - warnings.length));
@@ -100,5 +142,9 @@ export function planNotifications(series: Series[], dogs: Dog[], settings: Setti
   // The last one before the first gap asks for the app to be opened, while there is still time.
   const last = notices[moments.findIndex((moment) => !fitting.has(moment)) - 1];
   if (last) last.body += `\n${OPEN_THE_APP}`;
-  return [...notices, ...warnings].sort((a, b) => +a.at - +b.at);
+  return {
+    notices: [...notices, ...warnings].sort((a, b) => +a.at - +b.at),
+    stillDue: new Set(items.flatMap((item) => (item.due ? subjectOf(item, item.due) : []))),
+    hasDoseTimes: items.some(({ due }) => due?.time),
+  };
 }

@@ -56,6 +56,12 @@ export function SettingsScreen() {
               and allow “Alarms &amp; reminders” in the system settings.
             </Text>
           )}
+          {Platform.OS === 'ios' && (
+            <Text type="detail" color="muted">
+              So that reminders come on time, allow this app in each Focus, and choose Immediate
+              Delivery if you use Scheduled Summary.
+            </Text>
+          )}
           <SystemSettingsLink />
         </Section>
         <Section title="Units" gap={12}>
