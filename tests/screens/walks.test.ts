@@ -89,7 +89,7 @@ test('a shared walk is saved for all of its dogs or for none', async () => {
   expect(rows('walks')).toHaveLength(3);
 });
 
-test('case 25: a walk needs a dog, and can’t be from before any of them was born', async () => {
+test('a walk needs a dog, and can’t be from before any of them was born', async () => {
   await launchWith({ dogs });
   await startWalkOf('Otis');
   await tick('Otis');
@@ -106,16 +106,32 @@ test('case 25: a walk needs a dog, and can’t be from before any of them was bo
   expect(rows('walks')).toMatchObject([{ day: '2026-05-31' }, { day: '2026-05-31' }]);
 });
 
-test('a birth date set after a dog’s entries leaves them open to correction', async () => {
-  await launchWith({
-    dogs: [biscuit],
-    walks: [aWalk(biscuit, '2026-03-01T08:00:00Z')],
-    weights: [aWeight(biscuit, '2026-03-01', 10)],
-  });
-  await openDog('Biscuit');
-  await press('Edit');
-  await setDate('Birth date', '2026-06-01');
+test('a shared walk can be undone, which leaves the dogs’ other walks', async () => {
+  const earlier = aWalk(otis, '2027-01-05T07:00:00Z');
+  await launchWith({ dogs, walks: [earlier] });
+  await press('Add walk');
+  await tick('All dogs');
+  await choose('30 min');
   await press('Save');
+  await press('Undo');
+  expect(rows('walks')).toMatchObject([earlier]);
+});
+
+test('ticking and unticking dogs is no change, so Cancel asks nothing', async () => {
+  await launchWith({ dogs });
+  await startWalkOf('Otis');
+  for (const name of ['Pip', 'Otis', 'Otis', 'Pip']) await tick(name);
+  await press('Cancel');
+  sees('Nothing logged yet');
+});
+
+test('restored entries from before a dog’s birth are open to correction', async () => {
+  await launchWith({
+    dogs: [pip],
+    walks: [aWalk(pip, '2026-03-01T08:00:00Z')],
+    weights: [aWeight(pip, '2026-03-01', 10)],
+  });
+  await openDog('Pip');
   await tab('Walks');
   await press(/^Walk,/);
   await setDate('Time', '09:15');
@@ -131,7 +147,7 @@ test('a birth date set after a dog’s entries leaves them open to correction', 
 });
 
 test.each([
-  ['over the change to summer time (case 26)', '2027-03-13T09:00:00-08:00'],
+  ['over the change to summer time', '2027-03-13T09:00:00-08:00'],
   ['from a zone further west', '2027-03-13T09:00:00-10:00'],
 ])('a walk can be moved to half an hour ago, %s', async (_, startedAt) => {
   setTimeZone('America/Los_Angeles');

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout } from '../ui/layout';
+import { InViewContext } from '../ui/Toast';
 
 /** Takes a screen that is out of view out of a browser's focus order. */
 function InertWhenCovered({ children }: { children: ReactNode }) {
@@ -10,7 +11,7 @@ function InertWhenCovered({ children }: { children: ReactNode }) {
   const settled = useDeferredValue(covered);
   return (
     <View style={layout.fill} {...{ inert: covered && settled }}>
-      {children}
+      <InViewContext value={!covered}>{children}</InViewContext>
     </View>
   );
 }

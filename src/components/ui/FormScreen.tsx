@@ -6,6 +6,7 @@ import { Button } from './Button';
 import { confirm } from './dialogs';
 import { FormScroller } from './FormScroller';
 import { layout } from './layout';
+import { offerUndo } from './offerUndo';
 import { Screen } from './Screen';
 import { raiseTapShield } from './TapShield';
 import { Text } from './Text';
@@ -23,12 +24,12 @@ export type ConfirmedAction = {
   run: () => Promise<void>;
 };
 
-type Saved = void | false | string;
+type Saved = void | false | string | { done: string; undo: () => Promise<void> };
 
 type Props<T> = {
   heading: ReactNode;
   form: { edited: boolean; submit: () => T | null };
-  /** Resolves to false if the owner backed out of a question, or to the words for the toast. */
+  /** Resolves to false if the owner backed out of a question, or to the words for the toast, with any Undo. */
   save: (value: T) => Promise<Saved>;
   saveLabel?: string;
   /** A second way to save, after the fields, which calls `run` in place of leaving. */
@@ -90,7 +91,8 @@ export function FormScreen<T>({
       const saved = await work();
       if (saved === false) return;
       finished.current = true;
-      toast(saved || done);
+      if (typeof saved === 'object') offerUndo(saved.done, saved.undo);
+      else toast(saved || done);
       then();
     }, failure);
 

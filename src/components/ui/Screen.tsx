@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '../../config/theme';
 import { layout } from './layout';
 import { Text } from './Text';
+import { ToastPlace } from './Toast';
 import { useColors } from './useColors';
 
 type Props = {
@@ -12,16 +13,21 @@ type Props = {
   footer?: ReactNode;
   /** Whether the tab bar lies below, and so keeps the content clear of the home bar. */
   inTabs?: boolean;
+  /** Whether the header has nothing to press, so that a toast may take its place and hide no row. */
+  plainHeader?: boolean;
   children: ReactNode;
 };
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: GUTTER, paddingVertical: 8, minHeight: 60 },
+  // With large text, what is beside a title drops to a line of its own.
+  title: { flexWrap: 'wrap', columnGap: GUTTER, rowGap: 4 },
   footer: { paddingHorizontal: GUTTER, paddingVertical: 10, gap: 8 },
+  toastBelow: { marginHorizontal: GUTTER, marginVertical: 6 },
   edge: { borderTopWidth: 1 },
 });
 
-export function Screen({ header, footer, inTabs, children }: Props) {
+export function Screen({ header, footer, inTabs, plainHeader, children }: Props) {
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -31,8 +37,13 @@ export function Screen({ header, footer, inTabs, children }: Props) {
         { backgroundColor: colors.ground, paddingTop: top, paddingBottom: inTabs ? 0 : bottom },
       ]}
     >
-      {header && <View style={[layout.row, styles.header]}>{header}</View>}
+      {header && (
+        <View style={[layout.row, styles.header]}>
+          {plainHeader ? <ToastPlace style={layout.fill}>{header}</ToastPlace> : header}
+        </View>
+      )}
       <View style={layout.fill}>{children}</View>
+      {!plainHeader && <ToastPlace style={styles.toastBelow} />}
       {(footer || inTabs) && (
         <View style={[styles.edge, !!footer && styles.footer, { borderColor: colors.rule }]}>
           {footer}
@@ -42,11 +53,20 @@ export function Screen({ header, footer, inTabs, children }: Props) {
   );
 }
 
-export const TabScreen = ({
-  title,
-  ...rest
-}: Pick<Props, 'footer' | 'children'> & { title: string }) => (
-  <Screen inTabs header={<Text type="title">{title}</Text>} {...rest} />
+type TabProps = Pick<Props, 'footer' | 'children'> & { title: string; besideTitle?: ReactNode };
+
+export const TabScreen = ({ title, besideTitle, ...rest }: TabProps) => (
+  <Screen
+    inTabs
+    plainHeader={!besideTitle}
+    header={
+      <View style={[layout.fill, layout.row, styles.title]}>
+        <Text type="title">{title}</Text>
+        {besideTitle}
+      </View>
+    }
+    {...rest}
+  />
 );
 
 /** The scrolling body of a screen. */

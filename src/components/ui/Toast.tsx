@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { createContext, useContext, useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, PHONE_WIDTH, RADIUS } from '../../config/theme';
 import { Icon } from './Icon';
@@ -13,6 +13,9 @@ import { useColors } from './useColors';
 export type ToastAction = { label: string; run: () => unknown };
 
 type Toast = { message: string; failed: boolean; action?: ToastAction };
+
+/** False in a screen that another one covers. */
+export const InViewContext = createContext(true);
 
 const slot = createSlot<Toast>();
 
@@ -31,47 +34,27 @@ export const dismissToast = () => slot.set(null);
 const CLEARANCE = 136;
 
 const styles = StyleSheet.create({
-  toast: {
+  toast: { borderRadius: RADIUS.input, paddingHorizontal: 14, gap: 10 },
+  floating: {
     position: 'absolute',
     alignSelf: 'center',
     width: '92%',
     maxWidth: PHONE_WIDTH - 2 * GUTTER,
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    padding: 14,
-    borderRadius: RADIUS.input,
+    paddingVertical: 8,
+    pointerEvents: 'none',
   },
-  untouchable: { pointerEvents: 'none' },
-  message: { flexGrow: 1, flexBasis: '50%' },
-  action: { marginVertical: -8, paddingHorizontal: 8 },
+  // With large text, the action drops to a line of its own.
+  withAction: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0, paddingRight: 6 },
+  message: { flexGrow: 1, flexBasis: '50%', paddingVertical: 3 },
+  action: { paddingHorizontal: 8 },
 });
 
-export function ToastHost() {
+function Bar({ message, failed, action, style }: Toast & { style: StyleProp<ViewStyle> }) {
   const colors = useColors();
-  const { bottom } = useSafeAreaInsets();
-  const shown = slot.useValue();
-
-  useEffect(() => {
-    if (!shown) return;
-    AccessibilityInfo.announceForAccessibility(shown.message);
-    const timer = setTimeout(dismissToast, shown.failed || shown.action ? 8000 : 3000);
-    return () => clearTimeout(timer);
-  }, [shown]);
-
-  if (!shown) return null;
-  const { message, failed, action } = shown;
   return (
-    <View
-      role="alert"
-      style={[
-        layout.row,
-        styles.toast,
-        !action && styles.untouchable,
-        { bottom: bottom + CLEARANCE, backgroundColor: colors.text },
-      ]}
-    >
+    <View role="alert" style={[layout.row, styles.toast, style, { backgroundColor: colors.text }]}>
       <Icon name={failed ? 'alert' : 'check'} color="ground" size={20} />
-      <Text color="ground" style={styles.message}>
+      <Text type={action ? 'detail' : 'body'} color="ground" style={styles.message}>
         {message}
       </Text>
       {action && (
@@ -91,4 +74,32 @@ export function ToastHost() {
       )}
     </View>
   );
+}
+
+/** Times every toast, and floats those with no action over the app. Taps pass through them. */
+export function ToastHost() {
+  const { bottom } = useSafeAreaInsets();
+  const shown = slot.useValue();
+
+  useEffect(() => {
+    if (!shown) return;
+    AccessibilityInfo.announceForAccessibility(shown.message);
+    const timer = setTimeout(dismissToast, shown.failed || shown.action ? 8000 : 3000);
+    return () => clearTimeout(timer);
+  }, [shown]);
+
+  if (!shown || shown.action) return null;
+  return <Bar {...shown} style={[styles.floating, { bottom: bottom + CLEARANCE }]} />;
+}
+
+type PlaceProps = { style: StyleProp<ViewStyle>; children?: ReactNode };
+
+/**
+ * A toast with an action takes taps, so it never floats: the screen in view gives it room here, in
+ * place of `children`.
+ */
+export function ToastPlace({ style, children }: PlaceProps) {
+  const shown = slot.useValue();
+  const inView = useContext(InViewContext);
+  return shown?.action && inView ? <Bar {...shown} style={[styles.withAction, style]} /> : children;
 }

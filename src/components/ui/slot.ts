@@ -1,14 +1,14 @@
 import { useSyncExternalStore } from 'react';
 
-/** Holds one value that any code may set and one host component shows. */
+/** Holds one value that any code may set and that lasts while a component shows it. */
 export function createSlot<T>() {
   let value: T | null = null;
-  let notify: (() => void) | undefined;
+  const listeners = new Set<() => void>();
   const subscribe = (listener: () => void) => {
-    notify = listener;
+    listeners.add(listener);
     return () => {
-      notify = undefined;
-      value = null;
+      listeners.delete(listener);
+      if (listeners.size === 0) value = null;
     };
   };
   const get = () => value;
@@ -16,7 +16,7 @@ export function createSlot<T>() {
     get,
     set(next: T | null) {
       value = next;
-      notify?.();
+      for (const listener of listeners) listener();
     },
     useValue: () => useSyncExternalStore(subscribe, get),
   };

@@ -22,7 +22,9 @@ export function useForm<Draft extends object, Result extends Checked<unknown>>(
     draft,
     clean,
     checked,
-    edited: (Object.keys(draft) as (keyof Draft)[]).some((name) => draft[name] !== clean[name]),
+    edited: (Object.keys(draft) as (keyof Draft)[]).some(
+      (name) => JSON.stringify(draft[name]) !== JSON.stringify(clean[name]),
+    ),
     update,
     reset(next: Draft) {
       setClean(next);

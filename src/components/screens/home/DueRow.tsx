@@ -13,7 +13,7 @@ import { Button } from '../../ui/Button';
 import { memoByValue } from '../../ui/memoByValue';
 import { Row } from '../../ui/Row';
 import { useTask } from '../../ui/useTask';
-import { offerUndo } from './offerUndo';
+import { offerUndo } from '../../ui/offerUndo';
 
 function DueRowView({ item, now }: { item: AgendaItem; now: WallTime }) {
   const navigation = useNavigation();

@@ -1,6 +1,6 @@
 import { COMMON_WALK_MINUTES } from '../../../config/limits';
 import { newIdentity } from '../../../services/device/identity';
-import { deleteEntry, saveEntries } from '../../../services/journal/dailyEntries';
+import { deleteEntries, deleteEntry, saveEntries } from '../../../services/journal/dailyEntries';
 import { checkWalks, walkDraft, walkCandidates } from '../../../utils/forms/walk';
 import type { Walk } from '../../../utils/model/records';
 import { formatMinutes, plural } from '../../../utils/basics/text';
@@ -35,11 +35,14 @@ export function WalkEditScreen({ dogId, stored }: Routes['EditWalk']) {
   const duration = { label: 'Duration (minutes)', ...form.field('durationMin') };
 
   async function save(walks: Omit<Walk, 'id'>[]) {
-    await saveEntries(
-      'walks',
-      walks.map((walk) => ({ ...walk, id: stored?.id ?? newIdentity().id })),
-    );
-    return walks.length > 1 ? `Saved for ${plural(walks.length, 'dog')}` : 'Saved';
+    const records = walks.map((walk) => ({ ...walk, id: stored?.id ?? newIdentity().id }));
+    await saveEntries('walks', records);
+    if (records.length === 1) return 'Saved';
+    const ids = records.map(({ id }) => id);
+    return {
+      done: `Saved for ${plural(ids.length, 'dog')}`,
+      undo: () => deleteEntries('walks', ids),
+    };
   }
 
   return (

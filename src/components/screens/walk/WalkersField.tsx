@@ -13,6 +13,9 @@ const styles = StyleSheet.create({ list: { maxHeight: 172 } });
 export function WalkersField({ dogs, ...field }: InputProps<string[]> & { dogs: Dog[] }) {
   const { label, value, onChange } = field;
   const everyone = value.length === dogs.length;
+  // The ids keep the order of the dogs, so that the same choice is always the same value.
+  const toggle = (dog: Dog) =>
+    onChange(dogs.map(({ id }) => id).filter((id) => value.includes(id) !== (id === dog.id)));
   return (
     <Field {...field}>
       <LazyList
@@ -30,21 +33,16 @@ export function WalkersField({ dogs, ...field }: InputProps<string[]> & { dogs: 
             onPress={() => onChange(everyone ? [] : dogs.map(({ id }) => id))}
           />
         }
-        renderItem={(dog) => {
-          const chosen = value.includes(dog.id);
-          return (
-            <Chip
-              key={dog.id}
-              role="checkbox"
-              label={dog.name}
-              leading={<DogAvatar dog={dog} size={32} />}
-              chosen={chosen}
-              onPress={() =>
-                onChange(chosen ? value.filter((id) => id !== dog.id) : [...value, dog.id])
-              }
-            />
-          );
-        }}
+        renderItem={(dog) => (
+          <Chip
+            key={dog.id}
+            role="checkbox"
+            label={dog.name}
+            leading={<DogAvatar dog={dog} size={32} />}
+            chosen={value.includes(dog.id)}
+            onPress={() => toggle(dog)}
+          />
+        )}
       />
     </Field>
   );

@@ -1,5 +1,5 @@
-import { reportFailure } from '../../ui/failures';
-import { toast } from '../../ui/Toast';
+import { reportFailure } from './failures';
+import { toast } from './Toast';
 
 export const offerUndo = (done: string, undo: () => Promise<void>) =>
   toast(done, {
