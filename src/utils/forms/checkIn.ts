@@ -13,10 +13,16 @@ export const checkInDraft = (date: Day, stored?: CheckIn) => ({
   note: stored?.note ?? '',
 });
 
-export const checkCheckIn = (
-  draft: ReturnType<typeof checkInDraft>,
-  { id, dog, today, stored }: Context,
-) =>
+type Draft = ReturnType<typeof checkInDraft>;
+
+const ANSWERS = ['appetite', 'energy', 'stool', 'note'] as const;
+
+export const changedAnswers = (draft: Draft, start: Draft): Partial<Draft> =>
+  Object.fromEntries(
+    ANSWERS.filter((name) => draft[name] !== start[name]).map((name) => [name, draft[name]]),
+  );
+
+export const checkCheckIn = (draft: Draft, { id, dog, today, stored }: Context) =>
   checkRecord(
     checkInSchema,
     { id, dogId: dog.id, ...stored, ...draft, note: textOrNull(draft.note) },

@@ -5,7 +5,12 @@ import { deleteEntry, saveEntry } from '../../../services/journal/dailyEntries';
 import { newIdentity } from '../../../services/device/identity';
 import { choicesOf } from '../../../utils/basics/choices';
 import { formatDay, type Day } from '../../../utils/basics/dates';
-import { checkCheckIn, checkInDraft, checkInOutcome } from '../../../utils/forms/checkIn';
+import {
+  changedAnswers,
+  checkCheckIn,
+  checkInDraft,
+  checkInOutcome,
+} from '../../../utils/forms/checkIn';
 import type { CheckIn } from '../../../utils/model/records';
 import { DogHeading } from '../../shared/DogHeading';
 import { useJournal } from '../../shared/JournalProvider';
@@ -24,8 +29,6 @@ type Props = DogScreenProps<'EditCheckIn'>;
 
 const RATING_CHOICES = ([1, 2, 3] as const).map((value) => ({ value, label: RATINGS[value] }));
 
-const ANSWERS = ['appetite', 'energy', 'stool', 'note'] as const;
-
 const confirmOpen = (date: Day) =>
   confirm(
     {
@@ -37,33 +40,42 @@ const confirmOpen = (date: Day) =>
   );
 
 /**
- * Choosing a day that has a check-in loads that one. To a free day, the ratings and note go along:
- * as a new check-in, or by moving the one that was opened from a list.
+ * Choosing a day that has a check-in loads that one. Choosing a free day moves the check-in that
+ * was opened from a list, or else starts a new one with only what the owner has just changed.
  */
 function CheckInForm({ dog, stored: opened, day, first }: Props & { day: Day; first?: CheckIn }) {
   const { today } = useJournal();
   const [{ id }] = useState(newIdentity);
   const [loaded, setLoaded] = useState(first);
-  const writtenOver = (date: Day) =>
-    date === loaded?.date || loaded?.id === opened?.id ? loaded : undefined;
+  const moving = opened !== undefined && opened.id === loaded?.id;
+  const writtenOver = (date: Day) => (moving || date === loaded?.date ? loaded : undefined);
   const form = useForm(checkInDraft(day, first), (draft) =>
     checkCheckIn(draft, { id, dog, today, stored: writtenOver(draft.date) }),
   );
   const { draft, clean, checked } = form;
   const stored = writtenOver(draft.date);
 
+  function show(start: typeof draft, changes: Partial<typeof draft>) {
+    form.reset(start);
+    form.update(changes);
+  }
+
+  const keepDay = () => show(clean, draft);
+
   async function chooseDay(date: Day) {
-    form.update({ date });
+    if (date === draft.date) return;
+    const changes = changedAnswers(draft, clean);
+    if (moving) form.update({ date });
+    else show(checkInDraft(date), changes);
     const found = await readCheckIn(dog.id, date);
-    if (!found || found.id === loaded?.id) return;
-    const answered = ANSWERS.some((name) => draft[name] !== clean[name]);
-    if (answered && !(await confirmOpen(date))) return form.update({ date: draft.date });
+    if (!found || (moving && found.id === loaded?.id)) return;
+    if (Object.keys(changes).length > 0 && !(await confirmOpen(date))) return keepDay();
     setLoaded(found);
     form.reset(checkInDraft(date, found));
   }
 
-  function keepDay(error: unknown) {
-    form.update({ date: draft.date });
+  function reportUnread(error: unknown) {
+    keepDay();
     reportFailure('That day couldn’t be read.', error);
   }
 
@@ -79,7 +91,7 @@ function CheckInForm({ dog, stored: opened, day, first }: Props & { day: Day; fi
         label="Date"
         max={today}
         {...form.field('date')}
-        onChange={(date) => chooseDay(date).catch(keepDay)}
+        onChange={(date) => chooseDay(date).catch(reportUnread)}
       />
       <ChoiceField label="Appetite" choices={RATING_CHOICES} {...form.field('appetite')} />
       <ChoiceField label="Energy" choices={RATING_CHOICES} {...form.field('energy')} />
