@@ -1,19 +1,42 @@
-import { StyleSheet } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useRef } from 'react';
+import { StyleSheet, View, type ScrollViewInstance, type ViewInstance } from 'react-native';
 import { GUTTER } from '../../config/theme';
 import { Chip } from '../ui/Chip';
 import { LazyList } from '../ui/LazyList';
 import { DogAvatar } from './DogAvatar';
 import { useJournal } from './JournalProvider';
 
+/** How much shows of what comes before the chosen chip. */
+const LEAD_IN = 80;
+
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
   chips: { alignItems: 'center', gap: 8, paddingHorizontal: GUTTER, paddingBottom: 8 },
 });
 
+/** Home and the Log share the choice, so each brings the chosen chip into view. */
 export function DogSwitcher() {
   const { activeDogs, selectedId, select } = useJournal();
+  const focused = useIsFocused();
+  const strip = useRef<ScrollViewInstance>(null);
+  const chosenChip = useRef<ViewInstance>(null);
+  const chosenIndex = activeDogs.findIndex(({ id }) => id === selectedId);
+
+  const showChosen = useCallback(() => {
+    const chips = strip.current?.getInnerViewRef();
+    const scrollTo = (x: number) => strip.current?.scrollTo({ x: Math.max(0, x - LEAD_IN) });
+    if (chips && chosenChip.current) chosenChip.current.measureLayout(chips, scrollTo);
+    else scrollTo(0);
+  }, []);
+
+  useEffect(() => {
+    if (focused) showChosen();
+  }, [focused, chosenIndex, showChosen]);
+
   return (
     <LazyList
+      ref={strip}
       horizontal
       role="radiogroup"
       aria-label="Dog"
@@ -21,17 +44,27 @@ export function DogSwitcher() {
       style={styles.strip}
       contentContainerStyle={styles.chips}
       screenful={6}
+      through={chosenIndex}
       items={activeDogs}
       header={<Chip label="All" chosen={selectedId === null} onPress={() => select(null)} />}
-      renderItem={(dog) => (
-        <Chip
-          key={dog.id}
-          label={dog.name}
-          leading={<DogAvatar dog={dog} size={32} />}
-          chosen={dog.id === selectedId}
-          onPress={() => select(dog.id)}
-        />
-      )}
+      renderItem={(dog) => {
+        const chosen = dog.id === selectedId;
+        return (
+          <View
+            key={dog.id}
+            collapsable={false}
+            ref={chosen ? chosenChip : undefined}
+            onLayout={chosen ? showChosen : undefined}
+          >
+            <Chip
+              label={dog.name}
+              leading={<DogAvatar dog={dog} size={32} />}
+              chosen={chosen}
+              onPress={() => select(dog.id)}
+            />
+          </View>
+        );
+      }}
     />
   );
 }

@@ -45,6 +45,8 @@ export function JournalProvider({ dogs, settings, children }: Household & { chil
 
   const activeDogs = dogs.filter(({ archivedOn }) => !archivedOn);
   const selected = activeDogs.find(({ id }) => id === wantedId);
+  // The choice of a dog ends when it is archived, so that bringing it back hides no other.
+  if (wantedId && !selected) select(null);
   const journal = {
     dogs,
     settings,

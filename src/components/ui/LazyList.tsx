@@ -1,5 +1,5 @@
-import { Children, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, type ScrollViewProps } from 'react-native';
+import { Children, useRef, useState, type ReactNode, type Ref } from 'react';
+import { ScrollView, type ScrollViewInstance, type ScrollViewProps } from 'react-native';
 
 type Props<T> = Omit<ScrollViewProps, 'children'> & {
   items: readonly T[];
@@ -10,6 +10,9 @@ type Props<T> = Omit<ScrollViewProps, 'children'> & {
   footer?: ReactNode;
   /** How many items fill a phone's screen. */
   screenful?: number;
+  /** The index of an item that is drawn however far along it is. */
+  through?: number;
+  ref?: Ref<ScrollViewInstance>;
 };
 
 /**
@@ -22,9 +25,11 @@ export function LazyList<T>({
   header,
   footer,
   screenful = 10,
+  through = 0,
   ...scroller
 }: Props<T>) {
   const [count, setCount] = useState(screenful);
+  if (through >= count) setCount(through + screenful);
   const lengths = useRef({ view: 0, content: Infinity, scrolled: 0 });
   const [side, axis] = scroller.horizontal ? (['width', 'x'] as const) : (['height', 'y'] as const);
   const complete = count >= items.length;
