@@ -13,6 +13,8 @@ export const ICONS = {
   back: 'M15 5l-7 7 7 7',
   next: 'M10 7l5 5-5 5',
   down: 'M7 10l5 5 5-5',
+  search: 'M11 4a7 7 0 1 0 .01 0zM16 16l4 4',
+  clear: 'M7 7l10 10M17 7L7 17',
   check: 'M5 13l4 4L19 7',
   alert: 'M12 3a9 9 0 1 0 .01 0zM12 8v5M12 16.5v.01',
   bell: 'M5 17l1.5-2v-5a5.5 5.5 0 0 1 11 0v5l1.5 2zM10.5 20.5h3',

@@ -13,6 +13,7 @@ const light = {
   overdue: '#AE231B',
   overdueSoft: '#FBE6E2',
   caution: '#7A4A00',
+  cautionSoft: '#FAEBCB',
   scrim: '#1B161A99',
 };
 
@@ -31,6 +32,7 @@ const dark: typeof light = {
   overdue: '#FFB0A5',
   overdueSoft: '#42211F',
   caution: '#F2C572',
+  cautionSoft: '#3A2E1A',
   scrim: '#000000B3',
 };
 

@@ -116,7 +116,7 @@ test('6: 20 kg on a female Beagle is drawn above the band and labelled', async (
   sees(/guidance only, not a diagnosis/);
   expect(screen.getByTestId('point').props.cy).toBeLessThan(screen.getByTestId('band').props.y);
   expect(
-    field('Weight chart. 1 weight, 20.0 kg on 5 Jan 2027. Typical breed range: 6.8–13.6 kg.'),
+    field('Weight chart. 1 weight, 20.0 kg on 5 Jan 2027. Typical breed range: 6.80–13.61 kg.'),
   ).toBeOnTheScreen();
 });
 
@@ -161,11 +161,11 @@ test('8: with no network, a walk and a check-in save and the card opens in the s
 
 test('9: a second check-in on one day edits the first', async () => {
   await launchWith({ dogs: [dog] });
-  await press(/^Check in · Biscuit/);
+  await press(/^Check in,/);
   await press('Save');
   const [first] = rows('checkIns');
   expect(first).toMatchObject({ date: '2027-01-05', appetite: 3, energy: 3, stool: 'normal' });
-  sees('Checked in · Biscuit');
+  sees('Checked in');
 
   await quickAdd('Check-in');
   sees('Edit check-in');
@@ -211,7 +211,7 @@ test('10: a backup brings back a deleted dog with its photo, records and reminde
   sees('1 dog · 5 records');
   sees('0 dogs · 0 records');
   await press('Replace');
-  sees('Check in · Biscuit');
+  sees('Biscuit');
   expect({ journal: await act(backedUp), reminders: pending() }).toEqual(before);
 });
 

@@ -97,7 +97,7 @@ test('the day is the owner’s, and not before the birth', async () => {
   sees('Can’t be before Biscuit was born, on 2 Jan 2014.');
   await setDate('Last day with you', '2027-01-01');
   await press('Archive');
-  sees('Beagle · Female · 12 years');
+  sees('Female · 12 years');
   expect(tabNamed('Care history')).toBeSelected();
 });
 

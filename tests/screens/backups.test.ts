@@ -82,7 +82,7 @@ test('with its header zeroed, a journal is replaced from the error screen, and o
 
   await press('Restore');
   await press('Replace');
-  sees('Check in · Otis');
+  sees('Otis');
 });
 
 test('photos show after a restore', async () => {

@@ -135,7 +135,7 @@ test('pressing Save twice makes one record and leaves one screen', async () => {
   fireEvent.press(save);
   await wait();
   expect(rows('careRecords')).toHaveLength(1);
-  sees('Care history');
+  sees('Care');
 });
 
 test('a failed write shows the toast and keeps the form', async () => {

@@ -131,6 +131,52 @@ test('a sick day’s ratings and note go with the date, and today’s check-in s
   ]);
 });
 
+test('a free day takes only what was just changed, and nothing of the check-in that was loaded', async () => {
+  const todays = aCheckIn(dog, '2027-01-05', { stool: 'diarrhea', note: 'Ate grass' });
+  const older = aCheckIn(dog, '2027-01-01', { appetite: 1, note: 'Fireworks' });
+  await launchWith({ dogs: [dog], checkIns: [todays, older] });
+  await quickAdd('Check-in');
+  await setDate('Date', '2027-01-04');
+  await press('Save');
+  await quickAdd('Check-in');
+  await setDate('Date', '2027-01-01');
+  await choose('Low', 'Energy');
+  await setDate('Date', '2027-01-02');
+  await setDate('Date', '2027-01-03');
+  await press('Save');
+  const fine = { appetite: 3, energy: 3, stool: 'normal', note: null };
+  expect(rows('checkIns')).toMatchObject([
+    todays,
+    older,
+    { ...fine, date: '2027-01-04' },
+    { ...fine, date: '2027-01-03', energy: 1 },
+  ]);
+});
+
+test('coming back from a free day loads the check-in again', async () => {
+  const todays = aCheckIn(dog, '2027-01-05', { stool: 'diarrhea', note: 'Ate grass' });
+  await launchWith({ dogs: [dog], checkIns: [todays] });
+  await press(/^Checked in/);
+  await setDate('Date', '2027-01-04');
+  await setDate('Date', '2027-01-05');
+  await press('Save');
+  expect(rows('checkIns')).toMatchObject([todays]);
+});
+
+test('a weight at its breed’s limit reads the same in the list, its form and the summary', async () => {
+  const collie = aDog({ breedId: 'border-collie' });
+  await launchWith({ dogs: [collie], weights: [aWeight(collie, '2027-01-01', 24.95)] });
+  await openDog('Biscuit');
+  await tab('Weight');
+  await press('24.95 kg, 1 Jan 2027, In range');
+  expect(field('Weight (kg)')).toHaveDisplayValue('24.95');
+  await press('Save');
+  await press('Export');
+  await press('Share Visit summary');
+  expect(lastSharedPdf().text).toContain('1 Jan 2027 24.95 kg In range');
+  expect(lastSharedPdf().text).not.toContain('25.0');
+});
+
 test('choosing a day that has a check-in loads it, after a question if a rating was chosen', async () => {
   const checkIns = [
     aCheckIn(dog, '2027-01-05', { note: 'Today' }),

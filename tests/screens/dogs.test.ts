@@ -64,7 +64,7 @@ test('a new name reaches the notifications, and a breed from a later version is 
     careRecords: [aCare(dog, 'dental', '2026-06-01')],
   });
   await openDog('Biscuit');
-  sees('Mixed/Other · Female');
+  sees('Mixed/Other');
   await press('Edit');
   type({ Name: 'Bisky' });
   await press('Save');
@@ -81,7 +81,7 @@ test('deleting the selected dog shows the others again', async () => {
   await press('Delete');
   await tab('Home');
   expect(screen.getByRole('radio', { name: 'All' })).toBeChecked();
-  sees('Check in · Biscuit');
+  sees('Check in');
 });
 
 test('a card can be shared twice or printed, and closing the print sheet is no error', async () => {

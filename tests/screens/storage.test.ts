@@ -42,7 +42,7 @@ test.each([
     sqlite.onCall = () => {};
     writeFileSync(databasePath(), good);
     await press('Retry');
-    sees('Check in · Biscuit');
+    sees('Biscuit');
   },
 );
 

@@ -6,24 +6,30 @@ import type { LogEntry, LogFilter } from '../../services/journal/log';
 import { entryDay } from '../../utils/agenda/entryText';
 import { Pending } from '../ui/Pending';
 import { EntryRow } from './EntryRow';
+import { SearchAnswer } from './SearchAnswer';
 import { useLog } from './useLog';
 
 /** `children` scroll above the entries. */
-type Props = { filter: LogFilter; empty: ReactElement; children?: ReactNode };
+type Props = { filter: LogFilter; search?: string; empty: ReactElement; children?: ReactNode };
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
   header: { gap: 16, paddingTop: 8 },
 });
 
-export function EntryList({ filter, empty, children }: Props) {
-  const { query, entries, loadMore } = useLog(filter);
+export function EntryList({ filter, search = '', empty, children }: Props) {
+  const { query, pages, loadMore } = useLog(filter, search);
+  const entries = pages?.entries;
+  const searched = !!pages?.search;
+  const header = searched ? <SearchAnswer tally={pages.tally} /> : children;
   const list = useRef<FlatList<LogEntry>>(null);
   useScrollToTop(list);
   // With nothing to show above the entries, there is no list to lay out until they arrive.
   if (!entries && !children) return <Pending query={query} />;
   return (
     <FlatList
+      // Other results start again from the top, with one screenful.
+      key={JSON.stringify(pages?.tally)}
       ref={list}
       data={entries}
       keyExtractor={({ record }) => record.id}
@@ -34,16 +40,19 @@ export function EntryList({ filter, empty, children }: Props) {
             entry={item}
             startsDay={!above || entryDay(above) !== entryDay(item)}
             showDog={filter.dogId === null}
+            inFull={searched}
           />
         );
       }}
-      initialNumToRender={children ? 5 : 9}
+      initialNumToRender={header ? 4 : 6}
       windowSize={5}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
       onEndReached={loadMore}
       onEndReachedThreshold={1}
       contentContainerStyle={styles.list}
-      ListHeaderComponent={children ? <View style={styles.header}>{children}</View> : undefined}
-      ListEmptyComponent={entries ? empty : <Pending query={query} />}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : undefined}
+      ListEmptyComponent={searched ? undefined : entries ? empty : <Pending query={query} />}
     />
   );
 }

@@ -2,24 +2,26 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import type { LogEntry } from '../../services/journal/log';
 import { formatDay } from '../../utils/basics/dates';
-import { describeEntry, entryDay } from '../../utils/agenda/entryText';
+import { describeEntry, describeSource, entryDay } from '../../utils/agenda/entryText';
 import { dotted } from '../../utils/basics/text';
 import { DogAvatar } from './DogAvatar';
 import { useJournal } from './JournalProvider';
 import { ENTRY_ROUTES } from './routes';
-import { RoundIcon } from '../ui/Icon';
+import { checkInLook } from './checkInLook';
+import { Icon, RoundIcon } from '../ui/Icon';
 import { memoByValue } from '../ui/memoByValue';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
-type Props = { entry: LogEntry; startsDay: boolean; showDog: boolean };
+type Props = { entry: LogEntry; startsDay: boolean; showDog: boolean; inFull: boolean };
 
 const styles = StyleSheet.create({
   entry: { paddingTop: 6 },
+  alert: { padding: 4 },
   day: { paddingTop: 10, paddingBottom: 6, paddingLeft: 4 },
 });
 
-function EntryRowView({ entry, startsDay, showDog }: Props) {
+function EntryRowView({ entry, startsDay, showDog, inFull }: Props) {
   const navigation = useNavigation();
   const { dogs, settings, today, hour12 } = useJournal();
   const dog = dogs.find(({ id }) => id === entry.record.dogId);
@@ -29,6 +31,8 @@ function EntryRowView({ entry, startsDay, showDog }: Props) {
   const named = showDog && dogs.length > 1;
   const { title, detail, due, note } = describeEntry(entry, dog, settings, hour12);
   const heading = dotted(title, named && dog.name);
+  const source = inFull ? describeSource(entry) : null;
+  const look = entry.kind === 'checkIns' ? checkInLook(entry.record) : undefined;
   return (
     <View style={styles.entry}>
       {startsDay && (
@@ -37,12 +41,24 @@ function EntryRowView({ entry, startsDay, showDog }: Props) {
         </Text>
       )}
       <Row
-        leading={<RoundIcon name={entry.kind} />}
+        leading={
+          look?.tone ? (
+            <View style={styles.alert}>
+              <Icon name="alert" color="caution" size={32} />
+            </View>
+          ) : (
+            <RoundIcon name={entry.kind} />
+          )
+        }
         title={heading}
-        details={[detail, due]}
+        details={[detail, due, source]}
         note={note}
-        trailing={named ? <DogAvatar dog={dog} size={32} /> : undefined}
-        spokenLabel={[heading, formatDay(day), detail, due, note].filter(Boolean).join(', ')}
+        wholeNote={inFull}
+        {...look}
+        trailing={named && <DogAvatar dog={dog} size={32} />}
+        spokenLabel={[heading, formatDay(day), detail, due, source, note]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() =>
           navigation.dispatch(
             CommonActions.navigate(ENTRY_ROUTES[entry.kind], {

@@ -1,23 +1,33 @@
 import { useCallback, useRef, useState } from 'react';
 import { PAGE_SIZE } from '../../config/limits';
-import { readLog, type LogEntry, type LogFilter } from '../../services/journal/log';
+import { readLog, searchLog, type LogEntry, type LogFilter } from '../../services/journal/log';
+import type { Tally } from '../../utils/agenda/search';
 import { reportFailure } from '../ui/failures';
 import { useScreenQuery } from './useQuery';
 
-type Pages = { filter: LogFilter; entries: LogEntry[]; ended: boolean };
+type Question = { filter: LogFilter; search: string };
+type Pages = Question & { entries: LogEntry[]; tally?: Tally | null; ended: boolean };
 
-/** The entries that match a stable `filter`, a page at a time. A change reads again as many as were shown. */
-export function useLog(filter: LogFilter) {
-  const shown = useRef<Pages>(undefined);
+async function readPages({ filter, search }: Question, size: number, before?: string) {
+  const read = search
+    ? await searchLog(filter, search, before, size)
+    : { entries: await readLog(filter, before, size) };
+  return { ...read, filter, search, ended: read.entries.length < size };
+}
 
-  const load = useCallback(async (): Promise<Pages> => {
-    const size = Math.max(
-      PAGE_SIZE,
-      shown.current?.filter === filter ? shown.current.entries.length : 0,
-    );
-    const entries = await readLog(filter, undefined, size);
-    return { filter, entries, ended: entries.length < size };
-  }, [filter]);
+/**
+ * The entries that match a stable `filter` and any `search`, a page at a time. The last search's
+ * pages stay while the next is read.
+ */
+export function useLog(filter: LogFilter, search: string) {
+  // A change reads again as many as were asked for, which leaves room for a new last entry.
+  const asked = useRef<Question & { size: number }>(undefined);
+
+  const load = useCallback((): Promise<Pages> => {
+    const before = asked.current;
+    const same = before?.filter === filter && before.search === search;
+    return readPages({ filter, search }, same ? before.size : PAGE_SIZE);
+  }, [filter, search]);
   const query = useScreenQuery(load, filter.kinds);
 
   // Later pages belong to the read that they continue, and lapse with it.
@@ -27,21 +37,16 @@ export function useLog(filter: LogFilter) {
 
   async function loadMore() {
     if (!first || !pages || pages.ended) return;
-    const after = pages.entries.at(-1)?.position;
+    const { entries } = pages;
+    const before = entries.at(-1)?.position;
+    asked.current = { filter, search: pages.search, size: entries.length + PAGE_SIZE };
     try {
-      const next = await readLog(filter, after);
-      const grown = {
-        first,
-        filter,
-        entries: [...pages.entries, ...next],
-        ended: next.length < PAGE_SIZE,
-      };
-      shown.current = grown;
-      setLonger(grown);
+      const next = await readPages(pages, PAGE_SIZE, before);
+      setLonger({ ...next, first, entries: [...entries, ...next.entries] });
     } catch (error) {
       reportFailure('Older entries couldn’t be read.', error);
     }
   }
 
-  return { query, entries: pages?.entries, loadMore };
+  return { query, pages, loadMore };
 }

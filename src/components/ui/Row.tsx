@@ -12,11 +12,16 @@ type Props = {
   title: string;
   /** Lines under the title. Empty ones are left out. */
   details?: (string | null | undefined)[];
+  /** What is out of the ordinary, in the colour of `tone`. */
+  finding?: string | null;
   note?: string | null;
+  /** Otherwise a long note is cut after two lines. */
+  wholeNote?: boolean;
+  /** Stands in for the arrow. False leaves that out. */
   trailing?: ReactNode;
   /** A button of its own, beside the part that `onPress` belongs to. */
   action?: ReactNode;
-  tone?: 'overdue' | 'accent';
+  tone?: 'overdue' | 'accent' | 'caution';
   onPress: () => void;
   spokenLabel?: string;
 };
@@ -32,6 +37,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
   },
   besideAction: { flexGrow: 1, flexBasis: '62%' },
+  note: { marginTop: 4, paddingLeft: 8, borderLeftWidth: 3 },
   action: { paddingVertical: 8, paddingRight: 10, maxWidth: '100%' },
 });
 
@@ -40,7 +46,9 @@ export function Row({
   leading,
   title,
   details = [],
+  finding,
   note,
+  wholeNote,
   trailing,
   action,
   tone,
@@ -53,7 +61,7 @@ export function Row({
   const block = [styles.block, { backgroundColor: colors[ground] }];
   const pressable = (
     <Touch
-      aria-label={spokenLabel ?? [title, ...lines, note].filter(Boolean).join(', ')}
+      aria-label={spokenLabel ?? [title, finding, ...lines, note].filter(Boolean).join(', ')}
       onPress={onPress}
       style={[layout.row, styles.row, action ? styles.besideAction : block]}
     >
@@ -62,13 +70,21 @@ export function Row({
         <Text type="strong" color={tone}>
           {title}
         </Text>
+        {finding ? (
+          <Text type="label" color={tone}>
+            {finding}
+          </Text>
+        ) : null}
         {lines.map((line, index) => (
           <Text key={index} type="detail" color="muted">
             {line}
           </Text>
         ))}
         {note ? (
-          <Text type="detail" numberOfLines={2}>
+          <Text
+            numberOfLines={wholeNote ? undefined : 2}
+            style={[styles.note, { borderColor: colors[tone ?? 'accent'] }]}
+          >
             {note}
           </Text>
         ) : null}

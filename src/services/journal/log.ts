@@ -1,8 +1,11 @@
 import type { CareType } from '../../config/care';
 import { PAGE_SIZE } from '../../config/limits';
+import { entryDay } from '../../utils/agenda/entryText';
+import { keysOf } from '../../utils/basics/choices';
 import type { Entry, EntryKind } from '../../utils/model/records';
-import { read } from '../database/connection';
+import { read, type Db } from '../database/connection';
 import { entryTables, type Row } from '../database/tables';
+import { selectMatches } from './search';
 import { inSeries, NEWEST_FIRST } from './series';
 
 /** A null `dogId` means every dog. `careType` narrows the care records. */
@@ -15,6 +18,8 @@ export type LogFilter = {
 /** `isReminded` marks a care record whose next-due date is its series' reminder. */
 export type LogEntry = Entry & { position: string; isReminded: boolean };
 
+type Page = { before?: string; size?: number };
+
 const IS_REMINDED = `seq = (SELECT seq FROM ${inSeries('careRecords')} ${NEWEST_FIRST} LIMIT 1) AND EXISTS (
   SELECT 1 FROM plans WHERE dogId = careRecords.dogId AND seriesKey = careRecords.seriesKey
   AND NOT stopped AND movedTo IS NULL AND finished IS NOT 1 AND lastDay IS NULL)`;
@@ -24,6 +29,7 @@ function selectKind(
   columns: string[],
   { dogId, careType }: LogFilter,
   before: string,
+  seqs?: string,
 ) {
   const { fields } = entryTables[kind];
   const isCare = kind === 'careRecords';
@@ -31,6 +37,8 @@ function selectKind(
     'dogId = ?': dogId,
     'type = ?': isCare ? careType : null,
     'position < ?': before,
+    // The plus keeps SQLite on the index that is in order, so it needn't sort all that was found.
+    '+seq IN (SELECT value FROM json_each(?))': seqs,
   }).filter((condition): condition is [string, string] => Boolean(condition[1]));
   return {
     sql: `SELECT position, '${kind}' AS kind,
@@ -41,22 +49,20 @@ function selectKind(
   };
 }
 
-/**
- * A page of entries, newest first, from just below the position `before`. SQLite merges the
- * tables in the order of their indexes and stops when the page is full.
- */
-export async function readLog(
+/** SQLite merges the tables in the order of their indexes, and stops when the page is full. */
+async function selectPage(
+  db: Db,
   filter: LogFilter,
-  before = '~',
-  size = PAGE_SIZE,
+  { before = '~', size = PAGE_SIZE }: Page,
+  seqsOf?: (kind: EntryKind) => string,
 ): Promise<LogEntry[]> {
   const columns = [...new Set(filter.kinds.flatMap((kind) => entryTables[kind].fields))];
-  const parts = filter.kinds.map((kind) => selectKind(kind, columns, filter, before));
-  const rows = await read((db) =>
-    db.getAllAsync<Row & { kind: EntryKind; position: string }>(
-      `${parts.map(({ sql }) => sql).join(' UNION ALL ')} ORDER BY position DESC LIMIT ?`,
-      [...parts.flatMap(({ values }) => values), size],
-    ),
+  const parts = filter.kinds.map((kind) =>
+    selectKind(kind, columns, filter, before, seqsOf?.(kind)),
+  );
+  const rows = await db.getAllAsync<Row & { kind: EntryKind; position: string }>(
+    `${parts.map(({ sql }) => sql).join(' UNION ALL ')} ORDER BY position DESC LIMIT ?`,
+    [...parts.flatMap(({ values }) => values), size],
   );
   return rows.map(
     (row) =>
@@ -68,3 +74,30 @@ export async function readLog(
       }) as LogEntry,
   );
 }
+
+/** A page of entries, newest first, from just below the position `before`. */
+export const readLog = (filter: LogFilter, before?: string, size?: number) =>
+  read((db) => selectPage(db, filter, { before, size }));
+
+/** The same for what `search` finds, with the tally of all that it does. */
+export const searchLog = (filter: LogFilter, search: string, before?: string, size?: number) =>
+  read(async (db) => {
+    const { tally, seqsOf } = await selectMatches(db, filter.dogId, search);
+    return { tally, entries: tally ? await selectPage(db, filter, { before, size }, seqsOf) : [] };
+  });
+
+/** The dog's earliest entry of any kind. */
+export const readFirstEntry = (dogId: string) =>
+  read(async (db) => {
+    let first: Entry | undefined;
+    for (const kind of keysOf(entryTables)) {
+      const [record] = await entryTables[kind].select(
+        db,
+        'WHERE dogId = ? ORDER BY position LIMIT 1',
+        dogId,
+      );
+      const entry = record && ({ kind, record } as Entry);
+      if (entry && (!first || entryDay(entry) < entryDay(first))) first = entry;
+    }
+    return first;
+  });

@@ -1,23 +1,38 @@
-import { RATINGS, STOOLS } from '../../config/choices';
+import { ENTRY_KINDS, FINE, RATINGS } from '../../config/choices';
 import { dayOf, formatDay, formatTime, timeOf, type Day } from '../basics/dates';
 import type { CheckIn, Dog, Entry, Settings } from '../model/records';
 import { careTitle, kindOf, productOf } from '../model/careKind';
 import { dotted, formatMinutes } from '../basics/text';
 import { formatMeasure } from '../basics/units';
-import { weightLabel } from '../weight/guidance';
+import { formatWeight, weightLabel } from '../weight/guidance';
 
-/** No-break spaces keep each value on the line of its name. */
-export const describeCheckIn = ({ appetite, energy, stool }: CheckIn) =>
-  dotted(
-    `Appetite\u00a0${RATINGS[appetite]}`,
-    `Energy\u00a0${RATINGS[energy]}`,
-    `Stool\u00a0${STOOLS[stool]}`,
-  );
+type Answers = Pick<CheckIn, 'appetite' | 'energy' | 'stool' | 'note'>;
+
+const STOOL_FINDINGS = { normal: null, soft: 'Soft stool', diarrhea: 'Diarrhea', none: 'No stool' };
+
+/** No-break spaces keep a finding on one line. */
+const findingsOf = ({ appetite, energy, stool }: Answers) =>
+  [
+    appetite !== FINE.appetite && `${RATINGS[appetite]} appetite`,
+    energy !== FINE.energy && `${RATINGS[energy]} energy`,
+    STOOL_FINDINGS[stool],
+  ].map((finding) => finding && finding.replace(' ', '\u00a0'));
+
+/** Names only what is not fine. A day with a note is not called fine, whatever its ratings. */
+export const describeCheckIn = (checkIn: Answers) =>
+  dotted(...findingsOf(checkIn)) || (checkIn.note ? null : 'All fine');
+
+/** What a vet would want to hear of. */
+export const isException = ({ appetite, energy, stool }: Answers) =>
+  appetite === 1 || energy === 1 || stool === 'diarrhea';
 
 export function entryDay({ kind, record }: Entry): Day {
   if (kind === 'careRecords') return record.dateGiven;
   return kind === 'walks' ? dayOf(record.startedAt) : record.date;
 }
+
+export const entryName = ({ kind, record }: Entry) =>
+  kind === 'careRecords' ? careTitle(record) : ENTRY_KINDS[kind];
 
 /** The lines of an entry in a list. A next-due date shows only where the reminder follows it. */
 export function describeEntry(
@@ -35,11 +50,11 @@ export function describeEntry(
     }
     case 'weights':
       return {
-        title: formatMeasure(record.kg, weightUnit),
-        detail: weightLabel(record, dog, weightUnit),
+        title: formatWeight(record.kg, dog, weightUnit),
+        detail: weightLabel(record, dog),
       };
     case 'checkIns':
-      return { title: 'Check-in', detail: describeCheckIn(record), note: record.note };
+      return { title: ENTRY_KINDS.checkIns, detail: describeCheckIn(record), note: record.note };
     case 'walks': {
       const distance = record.distanceKm !== null && formatMeasure(record.distanceKm, distanceUnit);
       const detail = dotted(
@@ -47,7 +62,11 @@ export function describeEntry(
         formatMinutes(record.durationMin),
         distance,
       );
-      return { title: 'Walk', detail, note: record.notes };
+      return { title: ENTRY_KINDS.walks, detail, note: record.notes };
     }
   }
 }
+
+/** What a search looks through that a row otherwise leaves out. */
+export const describeSource = ({ kind, record }: Entry) =>
+  kind === 'careRecords' ? dotted(record.clinic, record.lot && `Lot\u00a0${record.lot}`) : null;

@@ -14,6 +14,27 @@ export const dotted = (...parts: (string | null | undefined | false)[]) =>
 
 export const tidy = (text: string) => text.trim().replace(/\s+/g, ' ');
 
+/** Keyboards differ in the shape of their apostrophes and dashes. */
+export const plainPunctuation = (text: string) =>
+  text
+    .replace(/[`\u00b4\u02bc\u2018\u2019\u201b\u2032]/g, "'")
+    .replace(/[\u2010-\u2015\u2212]/g, '-');
+
+/**
+ * Text as a search compares it: without letter case, the shape of quotes, or accents, which Greek
+ * capitals drop. Going down and then up makes ẞ, ß and ss alike, as well as ς and σ, and ı and i.
+ */
+export const foldText = (text: string) =>
+  tidy(
+    plainPunctuation(text)
+      .normalize('NFKD')
+      .replace(/[\u0300-\u036f]/g, '')
+      .replace(/[\u201c-\u201e]/g, '"')
+      .toLowerCase()
+      .toUpperCase()
+      .normalize('NFC'),
+  );
+
 export function formatMinutes(minutes: number): string {
   const hours = Math.floor(minutes / 60);
   if (hours === 0) return `${minutes} min`;

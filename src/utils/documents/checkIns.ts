@@ -1,5 +1,6 @@
 import { RATINGS, STOOLS } from '../../config/choices';
 import { daysBetween, formatDay, type Day, type DayRange } from '../basics/dates';
+import { isException } from '../agenda/entryText';
 import type { CheckIn, Dog } from '../model/records';
 import { formatCount, plural } from '../basics/text';
 import { dateCell } from './cells';
@@ -8,9 +9,6 @@ import { bold, lead, ownerText, paragraph, section, table } from './parts';
 
 /** What fits on two lines of the last column. A longer note takes the page's width. */
 const SHORT_NOTE = 120;
-
-const isException = ({ appetite, energy, stool }: CheckIn) =>
-  appetite === 1 || energy === 1 || stool === 'diarrhea';
 
 export const checkInTable = (checkIns: CheckIn[], today: Day, whenEmpty?: string) =>
   table(

@@ -4,9 +4,8 @@ import { formatDay, formatTime } from '../basics/dates';
 import { describeRhythm, medicationState, type Series } from '../care/series';
 import type { CheckIn } from '../model/records';
 import { productOf } from '../model/careKind';
-import { formatMeasure } from '../basics/units';
 import type { WeightPoint } from '../weight/chart';
-import { describeChange, weightLabel } from '../weight/guidance';
+import { describeChange, formatWeight, weightLabel } from '../weight/guidance';
 import { dateCell, dueCell, titleCell } from './cells';
 import { checkInTable } from './checkIns';
 import { markup, type Content } from './html';
@@ -81,11 +80,11 @@ function medicines(series: Series[], { dog, today }: Subject, hour12: boolean) {
 function latestWeight([last, before]: WeightPoint[], { dog, today }: Subject, unit: Unit) {
   if (!last) return 'No weight has been entered in this journal.';
   return [
-    bold(formatMeasure(last.kg, unit)),
+    bold(formatWeight(last.kg, dog, unit)),
     ' on ',
     dateCell(last.date, today),
-    before && ` (${describeChange(before.kg, last.kg, unit)} since ${formatDay(before.date)})`,
-    aside(weightLabel(last, dog, unit)),
+    before && ` (${describeChange(before.kg, last.kg, dog, unit)} since ${formatDay(before.date)})`,
+    aside(weightLabel(last, dog)),
   ];
 }
 

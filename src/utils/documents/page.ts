@@ -19,12 +19,13 @@ const fileSafe = (name: string) =>
 function identity({ dog, photo, today }: Subject) {
   const age = describeAge(dog, today);
   const ageDay = dog.archivedOn && ` on ${formatDay(dog.archivedOn)}`;
+  const born = dog.birthDate
+    ? [formatDay(dog.birthDate), age && [' (', age, ageDay, ')']]
+    : NOT_RECORDED;
   const details = facts({
-    Breed: breedName(dog),
+    Breed: ownerText(breedName(dog)),
     Sex: describeSex(dog),
-    Born: dog.birthDate
-      ? [formatDay(dog.birthDate), age && [' (', age, ageDay, ')']]
-      : NOT_RECORDED,
+    ...(dog.birthEstimated ? { Age: age ? [age, ageDay] : NOT_RECORDED } : { Born: born }),
     Microchip: dog.microchip ?? NOT_RECORDED,
   });
   const portrait = photo && markup`<img alt="" src="${photoUri(photo)}">`;

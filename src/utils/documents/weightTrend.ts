@@ -1,12 +1,12 @@
 import type { Unit } from '../../config/units';
 import { formatDay } from '../basics/dates';
 import type { Dog } from '../model/records';
-import { formatMeasure } from '../basics/units';
 import { layOutChart, type WeightPoint } from '../weight/chart';
 import {
   breedRange,
   describeChange,
   describeRange,
+  formatWeight,
   GUIDANCE_NOTE,
   isPuppy,
   PUPPY_NOTE,
@@ -45,15 +45,15 @@ export function weightTrend(weights: WeightPoint[], dog: Dog, unit: Unit) {
   if (!first || !last) return paragraph('No weight was logged in this period.');
   // An adult's band would flatten a puppy's line, and make it look underweight.
   const range = isPuppy(dog, last.date) ? null : breedRange(dog);
-  const chart = first.date !== last.date && layOutChart(weights, range, unit, SIZE);
+  const chart = first.date !== last.date && layOutChart(weights, range, dog, unit, SIZE);
   const rows = weights.map((weight, index) => {
     const before = weights[index - 1];
     return {
       cells: [
         formatDay(weight.date),
-        formatMeasure(weight.kg, unit),
-        before && describeChange(before.kg, weight.kg, unit),
-        isPuppy(dog, weight.date) ? 'Puppy' : weightLabel(weight, dog, unit),
+        formatWeight(weight.kg, dog, unit),
+        before && describeChange(before.kg, weight.kg, dog, unit),
+        isPuppy(dog, weight.date) ? 'Puppy' : weightLabel(weight, dog),
       ],
     };
   });
@@ -61,8 +61,8 @@ export function weightTrend(weights: WeightPoint[], dog: Dog, unit: Unit) {
   return [
     lead(
       chart && [
-        bold(`From ${formatMeasure(first.kg, unit)} to ${formatMeasure(last.kg, unit)}`),
-        ` (${describeChange(first.kg, last.kg, unit)}). `,
+        bold(`From ${formatWeight(first.kg, dog, unit)} to ${formatWeight(last.kg, dog, unit)}`),
+        ` (${describeChange(first.kg, last.kg, dog, unit)}). `,
       ],
       range && `${describeRange(range, unit)} ${GUIDANCE_NOTE} `,
       isPuppy(dog, first.date) && `${PUPPY_NOTE}.`,

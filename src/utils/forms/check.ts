@@ -33,13 +33,20 @@ export const IN_THE_FUTURE = 'Can’t be in the future.';
 export const futureError = (day: Day | null, today: Day, stored?: Day | null) =>
   day !== null && day > today && day !== stored ? IN_THE_FUTURE : undefined;
 
-type EntryDateContext = { today: Day; dog: Pick<Dog, 'name' | 'birthDate'>; stored?: Day | null };
+type EntryDateContext = {
+  today: Day;
+  dog: Pick<Dog, 'name' | 'birthDate' | 'birthEstimated'>;
+  stored?: Day | null;
+};
 
 /** An entry lies between its dog's birth and today. A stored day is let through here too. */
 export function entryDateError(day: Day | null, { today, dog, stored }: EntryDateContext) {
-  return day && day !== stored && dog.birthDate && day < dog.birthDate
-    ? `Can’t be before ${dog.name} was born, on ${formatDay(dog.birthDate)}.`
-    : futureError(day, today, stored);
+  const { name, birthDate, birthEstimated } = dog;
+  if (!day || day === stored || !birthDate || day >= birthDate)
+    return futureError(day, today, stored);
+  return birthEstimated
+    ? `Can’t be before ${name}’s estimated birth date, ${formatDay(birthDate)}. Edit the dog to change that.`
+    : `Can’t be before ${name} was born, on ${formatDay(birthDate)}.`;
 }
 
 export const textOrNull = (text: string) => text.trim() || null;

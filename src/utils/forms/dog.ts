@@ -1,12 +1,14 @@
 import { OFFERED_CONTACTS } from '../../config/limits';
-import type { Day } from '../basics/dates';
-import { dogSchema, type Dog } from '../model/records';
-import { checkRecord, entryDateError, futureError, textOrNull } from './check';
+import { entryDay, entryName } from '../agenda/entryText';
+import { formatDay, type Day } from '../basics/dates';
+import { breedOf } from '../model/dogText';
+import { dogSchema, type Dog, type Entry } from '../model/records';
+import { checkRecord, entryDateError, IN_THE_FUTURE, textOrNull } from './check';
 
 export const dogDraft = (dog?: Dog) => ({
   name: dog?.name ?? '',
   breedId: dog?.breedId ?? null,
-  breedName: dog?.breedName ?? null,
+  breedName: dog?.breedName ?? '',
   sex: dog?.sex ?? 'unknown',
   birthDate: dog?.birthDate ?? null,
   birthEstimated: dog?.birthEstimated ?? false,
@@ -18,24 +20,41 @@ export const dogDraft = (dog?: Dog) => ({
   photo: undefined as string | null | undefined,
 });
 
-type Context = { id: string; createdAt: string; today: Day; stored?: Dog };
+/** `firstEntry` is the earliest in the dog's journal. */
+type Context = { id: string; createdAt: string; today: Day; stored?: Dog; firstEntry?: Entry };
 
-export const checkDog = (
-  draft: ReturnType<typeof dogDraft>,
-  { today, stored, ...identity }: Context,
-) =>
-  checkRecord(
+/** A stored birth date is let through, so that the rest of the dog can be corrected. */
+function birthDateError(birthDate: Day | null, { today, stored, firstEntry }: Context) {
+  if (!birthDate || birthDate === stored?.birthDate) return undefined;
+  if (birthDate > today) return IN_THE_FUTURE;
+  if (firstEntry && birthDate > entryDay(firstEntry)) {
+    return `Can’t be after the first entry: ${entryName(firstEntry)} on ${formatDay(entryDay(firstEntry))}.`;
+  }
+  return stored?.archivedOn && birthDate > stored.archivedOn
+    ? `Can’t be after the last day with you, ${formatDay(stored.archivedOn)}.`
+    : undefined;
+}
+
+export function checkDog(draft: ReturnType<typeof dogDraft>, context: Context) {
+  const { id, createdAt, stored } = context;
+  const breedName = breedOf(draft) ? null : textOrNull(draft.breedName);
+  return checkRecord(
     dogSchema,
     {
-      ...identity,
+      id,
+      createdAt,
       ...stored,
       ...draft,
       name: draft.name.trim(),
+      // A typed name replaces the id of a breed that this version doesn't know.
+      breedId: breedName ? null : draft.breedId,
+      breedName,
       allergies: textOrNull(draft.allergies),
       contacts: textOrNull(draft.contacts),
     },
-    { birthDate: futureError(draft.birthDate, today, stored?.birthDate) },
+    { birthDate: birthDateError(draft.birthDate, context) },
   );
+}
 
 /** The contacts that a new dog may take: the last few that differ, each with a dog that has it. */
 export const contactsToOffer = (dogs: Dog[]) =>

@@ -1,20 +1,22 @@
 import type { Unit } from '../../config/units';
 import type { Day } from '../basics/dates';
 import { weightSchema, type Dog, type Weight } from '../model/records';
-import { checkRecord, entryDateError, measureText, readMeasure } from './check';
+import { weightFigure } from '../weight/guidance';
+import { checkRecord, entryDateError, readMeasure } from './check';
 
 type Context = { id: string; dog: Dog; today: Day; unit: Unit; stored?: Weight };
 
-export const weightDraft = ({ today, unit, stored }: Context) => ({
+export const weightDraft = ({ dog, today, unit, stored }: Context) => ({
   date: stored?.date ?? today,
-  kg: measureText(stored?.kg, unit),
+  kg: stored ? weightFigure(stored.kg, dog, unit) : '',
 });
 
 export function checkWeight(
   draft: ReturnType<typeof weightDraft>,
   { id, dog, today, unit, stored }: Context,
 ) {
-  const kg = readMeasure(draft.kg, unit, stored?.kg);
+  const unedited = stored && draft.kg === weightFigure(stored.kg, dog, unit);
+  const kg = unedited ? { value: stored.kg, error: undefined } : readMeasure(draft.kg, unit, null);
   return checkRecord(
     weightSchema,
     { id, dogId: dog.id, ...stored, date: draft.date, kg: kg.value },

@@ -1,4 +1,5 @@
 import { CARE_TYPES, SUBTYPES, type CareType, type Subtype } from '../../config/care';
+import { plainPunctuation } from '../basics/text';
 
 /** What tells one series of a dog from another. */
 export type CareKind = { type: CareType; subtype: Subtype | null; product: string | null };
@@ -8,12 +9,7 @@ export const needsName = ({ type, subtype }: CareKind) =>
 
 /** A name without what people type differently: letter case, spaces, and the shape of apostrophes and dashes. */
 export const foldName = (name: string) =>
-  name
-    .replace(/\s/g, '')
-    .normalize('NFC')
-    .toLowerCase()
-    .replace(/[`\u00b4\u02bc\u2018\u2019\u201b\u2032]/g, "'")
-    .replace(/[\u2010-\u2015\u2212]/g, '-');
+  plainPunctuation(name.replace(/\s/g, '').normalize('NFC').toLowerCase());
 
 /** The type of care or the vaccine, whatever its name or duration. */
 export const kindKey = ({ type, subtype }: Omit<CareKind, 'product'>) =>

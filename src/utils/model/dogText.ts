@@ -7,21 +7,27 @@ import { describeMonths, plural } from '../basics/text';
 export const breedOf = ({ breedId }: Pick<Dog, 'breedId'>) =>
   BREEDS.find((breed) => breed.id === breedId);
 
-export const breedName = (dog: Dog) => breedOf(dog)?.name ?? MIXED_BREED;
+export const breedName = (dog: Dog) => breedOf(dog)?.name ?? dog.breedName ?? MIXED_BREED;
 
 export function describeSex({ sex, neutered }: Dog): string | null {
   if (sex === 'unknown') return neutered ? 'Neutered' : null;
   return neutered ? `${SEXES[sex]}, neutered` : SEXES[sex];
 }
 
-/** In weeks while a puppy's course runs, then in months, and in years from two on. Archiving stops it. */
-export function describeAge({ birthDate, archivedOn }: Dog, today: Day): string | null {
-  const until = archivedOn ?? today;
-  if (birthDate === null || birthDate > until) return null;
-  const days = daysBetween(birthDate, until);
+/** In weeks while a puppy's course runs, then in months, and in years from two on. */
+function ageOn(day: Day, birthDate: Day): string {
+  const days = daysBetween(birthDate, day);
   if (days < 7) return plural(days, 'day');
   if (days < 17 * 7) return plural(Math.floor(days / 7), 'week');
-  return describeMonths(monthsBetween(birthDate, until));
+  return describeMonths(monthsBetween(birthDate, day));
+}
+
+/** Archiving stops it. */
+export function describeAge({ birthDate, birthEstimated, archivedOn }: Dog, today: Day) {
+  const until = archivedOn ?? today;
+  if (birthDate === null || birthDate > until) return null;
+  const age = ageOn(until, birthDate);
+  return birthEstimated ? `about ${age}` : age;
 }
 
 export const describeArchive = ({ archivedOn }: Dog) =>

@@ -1,11 +1,13 @@
 import * as fc from 'fast-check';
 import { daysLater } from '../../../tests/support/arbitraries';
+import { aDog } from '../../../tests/support/records';
 import { LABEL_SIZE, layOutChart } from './chart';
 
 const chartOf = (days) =>
   layOutChart(
     days.map((date) => ({ date, kg: 10 })),
     null,
+    aDog(),
     'kg',
     { width: 354, height: 200 },
   );
@@ -35,7 +37,7 @@ test('any weights and band fit any frame, under labels that differ and keep apar
         const series = taken
           .sort(([a], [b]) => a - b)
           .map(([day, value]) => ({ date: daysLater('2012-01-20', day), kg: value }));
-        const chart = layOutChart(series, range, unit, { width, height: 200 });
+        const chart = layOutChart(series, range, aDog(), unit, { width, height: 200 });
         const { dots, band, labels } = chart;
         const places = [
           ...dots.map(({ cx, cy }) => [cx, cy]),

@@ -1,9 +1,9 @@
 import { UNITS, type Unit } from '../../config/units';
 import { addInterval, daysBetween, formatDay, formatMonth, type Day } from '../basics/dates';
-import type { Weight } from '../model/records';
+import type { Dog, Weight } from '../model/records';
 import { plural } from '../basics/text';
-import { formatMeasure, round } from '../basics/units';
-import { describeRange, type KgRange } from './guidance';
+import { round } from '../basics/units';
+import { describeRange, formatWeight, type KgRange } from './guidance';
 
 export type WeightPoint = Pick<Weight, 'date' | 'kg'>;
 type Size = { width: number; height: number };
@@ -64,6 +64,7 @@ function timeAxis(from: Day, to: Day) {
 export function layOutChart(
   weights: WeightPoint[],
   range: KgRange | null,
+  dog: Dog,
   unit: Unit,
   { width, height }: Size,
 ) {
@@ -100,11 +101,13 @@ export function layOutChart(
       };
     }),
   ];
-  const reading = ({ kg, date }: WeightPoint) => `${formatMeasure(kg, unit)} on ${formatDay(date)}`;
+  const reading = ({ kg, date }: WeightPoint) =>
+    `${formatWeight(kg, dog, unit)} on ${formatDay(date)}`;
   const course =
     first === last
       ? reading(first)
-      : `from ${reading(first)} to ${reading(last)}. Lowest ${formatMeasure(lowest, unit)}, highest ${formatMeasure(highest, unit)}`;
+      : `from ${reading(first)} to ${reading(last)}. Lowest ${formatWeight(lowest, dog, unit)}, highest ${formatWeight(highest, dog, unit)}`;
+  const band = range ? ` ${describeRange(range, unit)}` : '';
   return {
     band: range && {
       x: left,
@@ -119,6 +122,6 @@ export function layOutChart(
     labels,
     line: points.map(({ cx, cy }) => `${cx},${cy}`).join(' '),
     dots: points.length > MAX_DOTS ? points.slice(-1) : points,
-    description: `Weight chart. ${plural(weights.length, 'weight')}, ${course}. ${describeRange(range, unit)}`,
+    description: `Weight chart. ${plural(weights.length, 'weight')}, ${course}.${band}`,
   };
 }

@@ -3,7 +3,7 @@ import { UNITS, type Unit } from '../../config/units';
 import { addInterval, type Day } from '../basics/dates';
 import { breedOf } from '../model/dogText';
 import type { Dog, Weight } from '../model/records';
-import { decimalsOf, formatMeasure, toShown } from '../basics/units';
+import { decimalsOf, round, toShown } from '../basics/units';
 
 export type KgRange = { min: number; max: number };
 
@@ -20,24 +20,58 @@ export function breedRange(dog: Dog): KgRange | null {
   return { min: Math.min(...pounds) * UNITS.lb.factor, max: Math.max(...pounds) * UNITS.lb.factor };
 }
 
-export const describeRange = (range: KgRange | null, unit: Unit) =>
-  range
-    ? `Typical breed range: ${toShown(range.min, unit).toFixed(decimalsOf(range.min, unit))}–${formatMeasure(range.max, unit)}.`
-    : 'No breed range.';
+/** Weights are stored in hundredths of a kg, and their limits are compared and shown as such. */
+const inHundredths = ({ min, max }: KgRange) => ({ min: round(min, 2), max: round(max, 2) });
 
-/** Compares what the owner sees: the shown unit at the shown precision. */
-export function weightLabel({ date, kg }: Pick<Weight, 'date' | 'kg'>, dog: Dog, unit: Unit) {
-  if (isPuppy(dog, date)) return PUPPY_NOTE;
-  const range = breedRange(dog);
-  if (!range) return null;
-  if (toShown(kg, unit) < toShown(range.min, unit)) return 'Below range';
-  return toShown(kg, unit) > toShown(range.max, unit) ? 'Above range' : 'In range';
+/** In pounds, that is the breed standard's own figure. */
+function shownRange(range: KgRange, unit: Unit): KgRange {
+  if (unit === 'kg') return inHundredths(range);
+  return { min: toShown(range.min, unit), max: toShown(range.max, unit) };
 }
 
+export function describeRange(range: KgRange | null, unit: Unit): string {
+  if (!range) return 'No breed range.';
+  const { min, max } = shownRange(range, unit);
+  const decimals = unit === 'kg' ? 2 : 1;
+  return `Typical breed range: ${min.toFixed(decimals)}–${max.toFixed(decimals)} ${unit}.`;
+}
+
+function placeIn({ min, max }: KgRange, value: number) {
+  if (value < min) return 'Below range';
+  return value > max ? 'Above range' : 'In range';
+}
+
+const labelOf = (kg: number, range: KgRange) => placeIn(inHundredths(range), round(kg, 2));
+
+/** It is the same in both units. */
+export function weightLabel({ date, kg }: Pick<Weight, 'date' | 'kg'>, dog: Dog) {
+  if (isPuppy(dog, date)) return PUPPY_NOTE;
+  const range = breedRange(dog);
+  return range && labelOf(kg, range);
+}
+
+/** A weight's figure has a second decimal where one would contradict its label. */
+function figureOf(kg: number, dog: Dog, unit: Unit) {
+  const range = breedRange(dog);
+  const contradicts =
+    range && placeIn(shownRange(range, unit), toShown(kg, unit)) !== labelOf(kg, range);
+  const decimals = contradicts ? 2 : decimalsOf(kg, unit);
+  return { value: round(kg / UNITS[unit].factor, decimals), decimals };
+}
+
+export function weightFigure(kg: number, dog: Dog, unit: Unit): string {
+  const { value, decimals } = figureOf(kg, dog, unit);
+  return value.toFixed(decimals);
+}
+
+export const formatWeight = (kg: number, dog: Dog, unit: Unit) =>
+  `${weightFigure(kg, dog, unit)} ${unit}`;
+
 /** The difference between two weights as they are shown, so that the figures add up on paper. */
-export function describeChange(fromKg: number, toKg: number, unit: Unit): string {
-  const change = toShown(toKg, unit) - toShown(fromKg, unit);
+export function describeChange(fromKg: number, toKg: number, dog: Dog, unit: Unit): string {
+  const [from, to] = [figureOf(fromKg, dog, unit), figureOf(toKg, dog, unit)];
+  const change = to.value - from.value;
   if (change === 0) return 'no change';
-  const decimals = decimalsOf(Math.min(fromKg, toKg), unit);
+  const decimals = Math.max(from.decimals, to.decimals);
   return `${change > 0 ? '+' : '−'}${Math.abs(change).toFixed(decimals)} ${unit}`;
 }

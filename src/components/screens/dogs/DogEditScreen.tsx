@@ -1,27 +1,30 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { BREEDS, MIXED_BREED } from '../../../config/breeds';
 import { SEXES, YES_OR_NO } from '../../../config/choices';
 import { saveDog } from '../../../services/journal/dogs';
+import { readFirstEntry } from '../../../services/journal/log';
 import { newIdentity } from '../../../services/device/identity';
 import { pickPhoto } from '../../../services/device/photoPicker';
 import { choicesOf } from '../../../utils/basics/choices';
-import { photoUri } from '../../../utils/model/dogText';
+import { breedOf, photoUri } from '../../../utils/model/dogText';
 import { checkDog, contactsToOffer, dogDraft } from '../../../utils/forms/dog';
 import type { Dog } from '../../../utils/model/records';
 import { useJournal } from '../../shared/JournalProvider';
+import { NEVER, useQuery } from '../../shared/useQuery';
 import { Button } from '../../ui/Button';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
-import { DateField } from '../../ui/fields/DateField';
 import { PickerField } from '../../ui/fields/PickerField';
 import { TextField } from '../../ui/fields/TextField';
 import { FormScreen } from '../../ui/FormScreen';
 import { layout } from '../../ui/layout';
+import { LoadingScreen } from '../../ui/LoadingScreen';
 import { Text } from '../../ui/Text';
 import { useForm } from '../../ui/useForm';
 import { useTask } from '../../ui/useTask';
 import { usePhotoUri } from '../../shared/PhotosProvider';
 import { Avatar } from '../../shared/DogAvatar';
+import { BirthFields } from './BirthFields';
 import { useDogRemoval } from './useDogRemoval';
 
 const BREED_CHOICES = [
@@ -32,11 +35,17 @@ const BREED_CHOICES = [
 export function DogEditScreen({ dog }: { dog?: Dog }) {
   const { dogs, today } = useJournal();
   const [identity] = useState(newIdentity);
+  const id = dog?.id ?? identity.id;
+  const firstEntry = useQuery(
+    useCallback(() => readFirstEntry(id), [id]),
+    NEVER,
+    !!dog,
+  );
   const form = useForm(dogDraft(dog), (draft) =>
-    checkDog(draft, { ...identity, today, stored: dog }),
+    checkDog(draft, { ...identity, today, stored: dog, firstEntry: firstEntry.data }),
   );
   const { name, photo, contacts } = form.draft;
-  const storedUri = usePhotoUri(dog?.id ?? identity.id);
+  const storedUri = usePhotoUri(id);
   const uri = photo === undefined ? storedUri : photo && photoUri(photo);
   const picking = useTask();
   const edited = form.edited || picking.busy;
@@ -56,6 +65,7 @@ export function DogEditScreen({ dog }: { dog?: Dog }) {
     return picked === false ? false : saveDog(checked, picked ?? photo);
   }
 
+  if (firstEntry.failed) return <LoadingScreen query={firstEntry} />;
   return (
     <FormScreen
       heading={
@@ -87,14 +97,16 @@ export function DogEditScreen({ dog }: { dog?: Dog }) {
       </View>
       <TextField label="Name" autoCapitalize="words" autoCorrect={false} {...form.field('name')} />
       <PickerField label="Breed" choices={BREED_CHOICES} {...form.field('breedId')} />
+      {!breedOf(form.draft) && (
+        <TextField
+          label="Breed name"
+          hint="Optional, such as Lurcher or Collie mix."
+          autoCapitalize="words"
+          {...form.field('breedName')}
+        />
+      )}
       <ChoiceField label="Sex" choices={choicesOf(SEXES)} {...form.field('sex')} />
-      <DateField
-        label="Birth date"
-        hint="Optional. With it, a puppy gets a puppy’s schedule."
-        max={today}
-        onClear={() => form.update({ birthDate: null })}
-        {...form.field('birthDate')}
-      />
+      <BirthFields form={form} />
       <ChoiceField label="Neutered" choices={YES_OR_NO} {...form.field('neutered')} />
       <TextField
         label="Microchip number"

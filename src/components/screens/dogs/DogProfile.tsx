@@ -40,6 +40,7 @@ function ArchiveNotice({ dog }: { dog: Dog }) {
 /** Who the dog is, at the top of Dog Detail. */
 export function DogProfile({ dog }: { dog: Dog }) {
   const { today } = useJournal();
+  const sexAndAge = dotted(describeSex(dog), describeAge(dog, today));
   return (
     <>
       <View style={layout.row}>
@@ -47,8 +48,13 @@ export function DogProfile({ dog }: { dog: Dog }) {
         <View style={layout.fill}>
           <Text type="title">{dog.name}</Text>
           <Text type="detail" color="muted">
-            {dotted(breedName(dog), describeSex(dog), describeAge(dog, today))}
+            {breedName(dog)}
           </Text>
+          {sexAndAge !== '' && (
+            <Text type="detail" color="muted">
+              {sexAndAge}
+            </Text>
+          )}
           {dog.microchip && (
             <Text type="detail" color="muted" selectable>
               Microchip {dog.microchip}

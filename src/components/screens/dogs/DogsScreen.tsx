@@ -4,7 +4,7 @@ import { readLatestWeights } from '../../../services/journal/weights';
 import { breedName, describeAge, describeArchive } from '../../../utils/model/dogText';
 import type { Dog } from '../../../utils/model/records';
 import { dotted } from '../../../utils/basics/text';
-import { formatMeasure } from '../../../utils/basics/units';
+import { formatWeight } from '../../../utils/weight/guidance';
 import { DogAvatar } from '../../shared/DogAvatar';
 import { useJournal } from '../../shared/JournalProvider';
 import { NoDogs } from '../../shared/NoDogs';
@@ -30,7 +30,7 @@ function DogRow({ dog, kg }: { dog: Dog; kg?: number | null }) {
       title={dog.name}
       details={[
         breedName(dog),
-        dotted(describeAge(dog, today), kg ? formatMeasure(kg, settings.weightUnit) : null),
+        dotted(describeAge(dog, today), kg ? formatWeight(kg, dog, settings.weightUnit) : null),
         describeArchive(dog),
       ]}
       onPress={() => navigation.navigate('DogDetail', { dogId: dog.id })}

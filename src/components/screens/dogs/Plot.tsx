@@ -3,20 +3,21 @@ import { Platform, View } from 'react-native';
 import Svg, { Circle, Path, Polyline, Rect, Text as Label } from 'react-native-svg';
 import { WEB_FONT } from '../../../config/theme';
 import type { Unit } from '../../../config/units';
+import type { Dog } from '../../../utils/model/records';
 import { LABEL_SIZE, layOutChart, type WeightPoint } from '../../../utils/weight/chart';
 import type { KgRange } from '../../../utils/weight/guidance';
 import { useColors } from '../../ui/useColors';
 
-type Props = { weights: WeightPoint[]; range: KgRange | null; unit: Unit };
+type Props = { weights: WeightPoint[]; range: KgRange | null; dog: Dog; unit: Unit };
 
 const HEIGHT = 200;
 /** Stands in for the one frame before the view is measured. */
 const USUAL_WIDTH = 326;
 
-export function Plot({ weights, range, unit }: Props) {
+export function Plot({ weights, range, dog, unit }: Props) {
   const colors = useColors();
   const [width, setWidth] = useState(USUAL_WIDTH);
-  const chart = layOutChart(weights, range, unit, { width, height: HEIGHT });
+  const chart = layOutChart(weights, range, dog, unit, { width, height: HEIGHT });
   if (!chart) return null;
 
   return (

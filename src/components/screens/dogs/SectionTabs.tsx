@@ -1,36 +1,54 @@
-import { View } from 'react-native';
-import { Chip } from '../../ui/Chip';
-import { layout } from '../../ui/layout';
+import { StyleSheet, View } from 'react-native';
+import { GUTTER } from '../../../config/theme';
+import { keysOf } from '../../../utils/basics/choices';
+import { Text } from '../../ui/Text';
+import { Touch } from '../../ui/Touch';
+import { useColors } from '../../ui/useColors';
 import { SECTIONS, type SectionName } from './sections';
 
-const ROWS: SectionName[][] = [
-  ['careRecords', 'schedule'],
-  ['weights', 'checkIns', 'walks'],
-];
-
-const ARCHIVED_ROWS: SectionName[][] = [
-  ['careRecords', 'weights'],
-  ['checkIns', 'walks'],
-];
+const styles = StyleSheet.create({
+  // Only large text takes a second row.
+  tabs: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderBottomWidth: 1,
+    marginHorizontal: -GUTTER,
+    paddingHorizontal: 6,
+  },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    borderBottomWidth: 3,
+  },
+});
 
 type Props = { archived: boolean; chosen: SectionName; onChoose: (name: SectionName) => void };
 
-/** The rows are set, so that no chip is left alone on one. */
-export const SectionTabs = ({ archived, chosen, onChoose }: Props) => (
-  <View role="tablist" style={{ gap: layout.chips.gap }}>
-    {(archived ? ARCHIVED_ROWS : ROWS).map((names, row) => (
-      <View key={row} style={layout.chips}>
-        {names.map((name) => (
-          <Chip
+export function SectionTabs({ archived, chosen, onChoose }: Props) {
+  const colors = useColors();
+  const names = keysOf(SECTIONS).filter((name) => !archived || name !== 'schedule');
+  return (
+    <View role="tablist" style={[styles.tabs, { borderColor: colors.rule }]}>
+      {names.map((name) => {
+        const section = SECTIONS[name];
+        const selected = name === chosen;
+        return (
+          <Touch
             key={name}
             role="tab"
-            grow
-            label={SECTIONS[name].label}
-            chosen={name === chosen}
+            aria-label={'spokenLabel' in section ? section.spokenLabel : section.label}
+            aria-selected={selected}
             onPress={() => onChoose(name)}
-          />
-        ))}
-      </View>
-    ))}
-  </View>
-);
+            style={[styles.tab, { borderColor: selected ? colors.accent : 'transparent' }]}
+          >
+            <Text type="label" color={selected ? 'accent' : 'muted'}>
+              {section.label}
+            </Text>
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}

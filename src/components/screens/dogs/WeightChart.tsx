@@ -24,9 +24,10 @@ export function WeightChart({ dog }: { dog: Dog }) {
   const range = breedRange(dog);
 
   if (!weights.data) return <Pending query={weights} />;
+  if (weights.data.length === 0) return null;
   return (
     <Block>
-      <Plot weights={weights.data} range={range} unit={weightUnit} />
+      <Plot weights={weights.data} range={range} dog={dog} unit={weightUnit} />
       <View>
         <Text type="label">{describeRange(range, weightUnit)}</Text>
         {range && (

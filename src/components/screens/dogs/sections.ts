@@ -1,7 +1,8 @@
 /** The words of each section of Dog Detail. */
 export const SECTIONS = {
   careRecords: {
-    label: 'Care history',
+    label: 'Care',
+    spokenLabel: 'Care history',
     add: 'Add care',
     empty: 'No care recorded',
     hint: 'Add a vaccine or a dose, and its next date is worked out for you.',

@@ -1,23 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { checkInAllFine } from '../../../services/journal/home';
-import { describeCheckIn } from '../../../utils/agenda/entryText';
 import type { CheckIn, Dog } from '../../../utils/model/records';
 import { dotted, plural } from '../../../utils/basics/text';
+import { checkInLook } from '../../shared/checkInLook';
 import { DogAvatar } from '../../shared/DogAvatar';
+import { useJournal } from '../../shared/JournalProvider';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { memoByValue } from '../../ui/memoByValue';
 import { Row } from '../../ui/Row';
 import { useTask } from '../../ui/useTask';
-import { offerUndo } from './offerUndo';
+import { offerUndo } from '../../ui/offerUndo';
 
 function CheckInRowView({ dog, checkIn }: { dog: Dog; checkIn?: CheckIn }) {
   const navigation = useNavigation();
+  const { shownDogs } = useJournal();
   return (
     <Row
       leading={<DogAvatar dog={dog} />}
-      title={dotted(checkIn ? 'Checked in' : 'Check in', dog.name)}
-      details={[checkIn ? describeCheckIn(checkIn) : 'Not done yet today']}
+      title={dotted(checkIn ? 'Checked in' : 'Check in', shownDogs.length > 1 && dog.name)}
+      {...(checkIn ? checkInLook(checkIn) : { details: ['Not done yet today'] })}
       trailing={checkIn && <Icon name="check" />}
       onPress={() => navigation.navigate('EditCheckIn', { dogId: dog.id })}
     />

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { ENTRY_KINDS } from '../../../config/choices';
 import { keysOf } from '../../../utils/basics/choices';
 import { DogSwitcher } from '../../shared/DogSwitcher';
@@ -9,10 +9,12 @@ import { Notice } from '../../ui/Notice';
 import { Page, TabScreen } from '../../ui/Screen';
 import { EntryList } from '../../shared/EntryList';
 import { useAddEntry } from '../../shared/useAddEntry';
+import { SearchField } from './SearchField';
 
 export function LogScreen() {
   const { dogs, activeDogs, selectedId } = useJournal();
   const addEntry = useAddEntry();
+  const [typed, setTyped] = useState('');
   const filter = useMemo(() => ({ dogId: selectedId, kinds: keysOf(ENTRY_KINDS) }), [selectedId]);
 
   if (dogs.length === 0) {
@@ -27,11 +29,13 @@ export function LogScreen() {
   return (
     <TabScreen
       title="Log"
+      besideTitle={<SearchField value={typed} onChange={setTyped} />}
       footer={activeDogs.length > 0 && <Button label="Add entry" icon="add" onPress={addEntry} />}
     >
-      <DogSwitcher />
+      {dogs.length > 1 && <DogSwitcher />}
       <EntryList
         filter={filter}
+        search={typed.trim()}
         empty={
           <Notice
             icon="log"

@@ -1,0 +1,58 @@
+import { addTallies, searchableText, SEARCHED } from '../../utils/agenda/search';
+import type { Searched, Tally } from '../../utils/agenda/search';
+import { keysOf } from '../../utils/basics/choices';
+import { foldText } from '../../utils/basics/text';
+import type { EntryKind } from '../../utils/model/records';
+import { read, type Db } from '../database/connection';
+
+// SQLite knows the letter case of ASCII alone. So it only groups the entries that read alike, which
+// in a journal are most, and each group's text is matched here.
+
+/** One dog's entries that read alike. `seqs` lists their rows, with commas. */
+type Group = Tally & { kind: EntryKind; dogId: string; text: string; seqs: string };
+
+const DAY_COLUMNS = { careRecords: 'dateGiven', weights: 'date', checkIns: 'date', walks: 'day' };
+
+async function selectGroupsOf(db: Db, kind: EntryKind): Promise<Group[]> {
+  const columns = [...SEARCHED[kind], 'dogId'].join();
+  const day = DAY_COLUMNS[kind];
+  const rows = await db.getAllAsync<Omit<Group, 'kind' | 'text'> & Searched['record']>(
+    `SELECT ${columns}, count(*) AS count, min(${day}) AS first, max(${day}) AS last,
+       group_concat(seq) AS seqs
+     FROM ${kind} NOT INDEXED GROUP BY ${columns}`,
+  );
+  return rows.map((record) => {
+    const { dogId, count, first, last, seqs } = record;
+    const text = searchableText({ kind, record } as Searched);
+    return { kind, dogId, count, first, last, seqs, text };
+  });
+}
+
+const kept = new WeakMap<Db, { writes?: number; groups: Group[] }>();
+
+/** The groups serve every keystroke until something is written. */
+async function selectGroups(db: Db): Promise<Group[]> {
+  const now = await db.getFirstAsync<{ writes: number }>('SELECT total_changes() AS writes');
+  const before = kept.get(db);
+  if (before && before.writes === now?.writes) return before.groups;
+  let groups: Group[] = [];
+  for (const kind of keysOf(SEARCHED)) groups = groups.concat(await selectGroupsOf(db, kind));
+  kept.set(db, { ...now, groups });
+  return groups;
+}
+
+/** Does the slow part of a search before its first keystroke. */
+export const prepareSearch = () => read(selectGroups);
+
+/** What `search` finds, for one dog or for all: its tally, and each kind's rows as a JSON list. */
+export async function selectMatches(db: Db, dogId: string | null, search: string) {
+  const query = foldText(search);
+  const found = (await selectGroups(db)).filter(
+    (group) => (dogId === null || group.dogId === dogId) && group.text.includes(query),
+  );
+  return {
+    tally: addTallies(found),
+    seqsOf: (kind: EntryKind) =>
+      `[${found.flatMap((group) => (group.kind === kind ? group.seqs : [])).join()}]`,
+  };
+}
