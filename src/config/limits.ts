@@ -9,7 +9,6 @@ export const LIMITS = {
   kg: { min: 0.5, max: 120 },
   km: { min: 0, max: 50 },
   minutes: { min: 1, max: 600 },
-  photoPixels: 1024,
   photoBytes: 1_000_000,
   photosPerRecord: 6,
   /** The most that all photos may take in a backup, as the sum of their base64 lengths. */
@@ -55,6 +54,11 @@ export const OFFERED_CONTACTS = 3;
 export const COMMON_WALK_MINUTES = [15, 30, 45, 60] as const;
 
 export const CHECK_INS_ON_PAGE_ONE = 3;
+
+/** The long side of a stored photo. */
+export const PHOTO_PIXELS = { portrait: 1024, paper: 2000 } as const;
+
+export const PHOTOS_IN_SUMMARY = 12;
 
 export const PAGE_SIZE = 30;
 

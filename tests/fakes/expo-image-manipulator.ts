@@ -1,5 +1,5 @@
 // Makes no real picture: the "JPEG" holds its size as text, and grows with its pixels and quality.
-// `extent` is absent, since only the web has it.
+// The transforms are absent: the app uses only `extent`, which only the web has.
 import { writeFileSync } from 'node:fs';
 import { pathToFileURL } from 'node:url';
 import type * as Real from 'expo-image-manipulator';
@@ -26,19 +26,13 @@ const image = ({ width, height }: Size): Image => ({
   },
 });
 
-const context = ({ width, height }: Size) => ({
-  resize: (to: Parameters<Real.ImageManipulatorContext['resize']>[0]) =>
-    context({
-      width: to.width ?? Math.round((width * Number(to.height)) / height),
-      height: to.height ?? Math.round((height * Number(to.width)) / width),
-    }),
-  renderAsync: async () => image({ width, height }),
-});
-
 export const ImageManipulator = {
-  manipulate(source: string | Image) {
-    const size = typeof source === 'string' ? phone.pickedPhoto : source;
-    if (!size) throw new Error('Could not load the image.');
-    return context(size);
-  },
+  manipulate: (_uri: string, { maxWidth, maxHeight }: Real.ImageLoadOptions = {}) => ({
+    async renderAsync() {
+      if (!phone.pickedPhoto) throw new Error('Could not load the image.');
+      const { width, height } = phone.pickedPhoto;
+      const scale = Math.min(1, (maxWidth ?? width) / width, (maxHeight ?? height) / height);
+      return image({ width: Math.round(width * scale), height: Math.round(height * scale) });
+    },
+  }),
 };

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { screen } from '@testing-library/react-native';
 import { Image, Platform } from 'react-native';
 import { deleteDog } from '../../src/services/journal/dogs';
-import { pickPhoto } from '../../src/services/device/photoPicker';
+import { pickJpeg } from '../../src/services/device/photoPicker';
 import { phone } from '../fakes/phone';
 import { pagesOf, zeroPages } from '../support/damage';
 import { rows, seed } from '../support/journal';
@@ -148,7 +148,7 @@ test('a PDF, a backup and a picked photo are gone from the cache at the next lau
   await press('Backup');
   await shareCard();
   phone.pickedPhoto = { width: 100, height: 100 };
-  await pickPhoto();
+  await pickJpeg(100);
   for (const kind of ['.pdf', '.json', '.heic', '.jpg']) expect(cached()).toContain(kind);
   screen.unmount();
   await deleteDog(dog.id);

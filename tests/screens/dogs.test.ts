@@ -55,7 +55,7 @@ test('a dog keeps every field, and its photo is brought within the limits', asyn
   await press('Remove photo');
   await press('Save');
   expect(rows('photos')).toEqual([]);
-  expect(readdirSync(`${phone.folder}/cache/portraits`)).toEqual([]);
+  expect(readdirSync(`${phone.folder}/cache/photos`)).toEqual([]);
 });
 
 test('a new name reaches the notifications, and a breed from a later version is kept', async () => {

@@ -6,7 +6,7 @@ import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { useColors } from '../ui/useColors';
 import { RoundImage } from './RoundImage';
-import { usePhotoUri } from './PhotosProvider';
+import { usePortraitUri } from './PhotosProvider';
 
 /** A round photo, or failing that an initial. It is decoration: the name is always beside it. */
 export function Avatar({ uri, name, size }: { uri?: string | null; name: string; size: number }) {
@@ -35,5 +35,5 @@ export function Avatar({ uri, name, size }: { uri?: string | null; name: string;
 }
 
 export const DogAvatar = ({ dog, size = 40 }: { dog: Dog; size?: number }) => (
-  <Avatar uri={usePhotoUri(dog.id)} name={dog.name} size={size} />
+  <Avatar uri={usePortraitUri(dog.id)} name={dog.name} size={size} />
 );

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import type { LogEntry } from '../../services/journal/log';
 import { formatDay } from '../../utils/basics/dates';
 import { describeEntry, describeSource, entryDay } from '../../utils/agenda/entryText';
-import { dotted } from '../../utils/basics/text';
+import { dotted, plural } from '../../utils/basics/text';
 import { DogAvatar } from './DogAvatar';
 import { useJournal } from './JournalProvider';
+import { useAlbum } from './PhotosProvider';
 import { ENTRY_ROUTES } from './routes';
 import { checkInLook } from './checkInLook';
 import { Icon, RoundIcon } from '../ui/Icon';
@@ -24,6 +25,7 @@ const styles = StyleSheet.create({
 function EntryRowView({ entry, startsDay, showDog, inFull }: Props) {
   const navigation = useNavigation();
   const { dogs, settings, today, hour12 } = useJournal();
+  const papers = useAlbum()?.papers.get(entry.record.id);
   const dog = dogs.find(({ id }) => id === entry.record.dogId);
   if (!dog) return null;
 
@@ -32,6 +34,7 @@ function EntryRowView({ entry, startsDay, showDog, inFull }: Props) {
   const { title, detail, due, note } = describeEntry(entry, dog, settings, hour12);
   const heading = dotted(title, named && dog.name);
   const source = inFull ? describeSource(entry) : null;
+  const photos = entry.kind === 'careRecords' && papers ? plural(papers.length, 'photo') : null;
   const look = entry.kind === 'checkIns' ? checkInLook(entry.record) : undefined;
   return (
     <View style={styles.entry}>
@@ -51,12 +54,12 @@ function EntryRowView({ entry, startsDay, showDog, inFull }: Props) {
           )
         }
         title={heading}
-        details={[detail, due, source]}
+        details={[detail, due, source, photos]}
         note={note}
         wholeNote={inFull}
         {...look}
         trailing={named && <DogAvatar dog={dog} size={32} />}
-        spokenLabel={[heading, formatDay(day), detail, due, source, note]
+        spokenLabel={[heading, formatDay(day), detail, due, source, photos, note]
           .filter(Boolean)
           .join(', ')}
         onPress={() =>

@@ -1,19 +1,20 @@
 import { createContext, useContext, useSyncExternalStore, type ReactNode } from 'react';
-import { readPhotos, type LazyPhoto } from '../../services/journal/photos';
+import { readAlbum, type Album, type LazyPhoto } from '../../services/journal/album';
 import { useQuery } from './useQuery';
 
 const CHANGES = ['photos'] as const;
 
-const NO_PHOTO: LazyPhoto = { uri: () => undefined, watch: () => () => {} };
+const NO_PHOTO: Omit<LazyPhoto, 'id'> = { uri: () => undefined, watch: () => () => {} };
 
-export const PhotosContext = createContext<Map<string, LazyPhoto> | undefined>(undefined);
+export const PhotosContext = createContext<Album | undefined>(undefined);
 
-/** Photos load apart from their dogs, and initials stand in until they have. */
+/** Photos load apart from their dogs and records, so they hold up neither. */
 export function PhotosProvider({ children }: { children: ReactNode }) {
-  return <PhotosContext value={useQuery(readPhotos, CHANGES).data}>{children}</PhotosContext>;
+  return <PhotosContext value={useQuery(readAlbum, CHANGES).data}>{children}</PhotosContext>;
 }
 
-export function usePhotoUri(dogId: string) {
-  const { watch, uri } = useContext(PhotosContext)?.get(dogId) ?? NO_PHOTO;
-  return useSyncExternalStore(watch, uri);
-}
+export const useAlbum = () => useContext(PhotosContext);
+
+export const usePhotoUri = ({ watch, uri } = NO_PHOTO) => useSyncExternalStore(watch, uri);
+
+export const usePortraitUri = (dogId: string) => usePhotoUri(useAlbum()?.portraits.get(dogId));

@@ -18,8 +18,14 @@ import { raiseTapShield } from './TapShield';
 import { Text } from './Text';
 import { useColors } from './useColors';
 
-/** With no `dismiss`, the dialog stays until its work is done. */
-type Dialog = { title: string; message?: string; body: ReactNode; dismiss?: () => void };
+/** With no `dismiss`, the dialog stays until its work is done. One that is `fullScreen` is only its body. */
+type Dialog = {
+  title: string;
+  message?: string;
+  body: ReactNode;
+  dismiss?: () => void;
+  fullScreen?: boolean;
+};
 
 /** The open dialogs. Only the last is shown; those beneath it are waiting for their work. */
 const slot = createSlot<(Dialog & { id: number })[]>();
@@ -99,17 +105,25 @@ export function DialogHost({ children }: { children: ReactNode }) {
             aria-modal
             aria-label={dialog.title}
             onAccessibilityEscape={dialog.dismiss}
-            style={[
-              layout.column,
-              styles.sheet,
-              { backgroundColor: colors.ground, paddingBottom: bottom },
-            ]}
+            style={
+              dialog.fullScreen
+                ? layout.fill
+                : [
+                    layout.column,
+                    styles.sheet,
+                    { backgroundColor: colors.ground, paddingBottom: bottom },
+                  ]
+            }
           >
-            <ScrollView contentContainerStyle={styles.content}>
-              <Text type="heading">{dialog.title}</Text>
-              {dialog.message && <Text color="muted">{dialog.message}</Text>}
-              {dialog.body}
-            </ScrollView>
+            {dialog.fullScreen ? (
+              dialog.body
+            ) : (
+              <ScrollView contentContainerStyle={styles.content}>
+                <Text type="heading">{dialog.title}</Text>
+                {dialog.message && <Text color="muted">{dialog.message}</Text>}
+                {dialog.body}
+              </ScrollView>
+            )}
           </View>
         </View>
       )}

@@ -60,7 +60,7 @@ export async function shareJson(name: string, parts: Uint8Array<ArrayBuffer>[]):
 
 /** What the app and its libraries leave in the cache. */
 const LEFTOVERS =
-  /\.pdf$|^dog-journal-backup|^(Print|DocumentPicker|ImagePicker|ImageManipulator)$/;
+  /\.(pdf|jpg)$|^portraits$|^dog-journal-backup|^(Print|DocumentPicker|ImagePicker|ImageManipulator)$/;
 
 /**
  * Deletes the copies of documents, backups and picked photos, so that none outlasts its dog. It is

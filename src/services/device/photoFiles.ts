@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 
-const folder = () => new Directory(Paths.cache, 'portraits');
+const folder = () => new Directory(Paths.cache, 'photos');
 
 /** Deletes the cached photos that are not among `digests`, and gives the URI of each that is left. */
 export function keepPhotoFiles(digests: ReadonlySet<string>): Map<string, string> {
@@ -22,4 +23,11 @@ export async function writePhotoFile(digest: string, base64: string): Promise<st
   await draft.write(base64, { encoding: 'base64' });
   await draft.move(file, { overwrite: true });
   return file.uri;
+}
+
+/** Shares a cached photo under `name`. The copy is deleted at the next launch. */
+export async function sharePhotoFile(uri: string, name: string): Promise<void> {
+  const copy = new File(Paths.cache, `${name}.jpg`);
+  await new File(uri).copy(copy, { overwrite: true });
+  await shareAsync(copy.uri, { mimeType: 'image/jpeg', UTI: 'public.jpeg', dialogTitle: name });
 }

@@ -17,3 +17,7 @@ export async function writePhotoFile(digest: string, base64: string): Promise<st
   uris.set(digest, uri);
   return uri;
 }
+
+export async function sharePhotoFile(uri: string, name: string): Promise<void> {
+  Object.assign(document.createElement('a'), { href: uri, download: `${name}.jpg` }).click();
+}

@@ -13,6 +13,7 @@ import { read, write, type Db } from '../database/connection';
 import { entryTables, plansTable } from '../database/tables';
 import { newIdentity } from '../device/identity';
 import { reschedule } from './dueDates';
+import { putPhotos, type PhotoChange } from './photos';
 import { moveRecords, putPlanChange, selectPlan } from './plans';
 import { selectSeries, selectSeriesWhere } from './series';
 
@@ -55,14 +56,15 @@ export const readIsExtraDose = ({ record, plan, renames }: CareSave) =>
     return isExtraDose(record, others, plan.times);
   });
 
-export const saveCare = ({ record, plan, renames }: CareSave) =>
-  write(['careRecords'], async (db) => {
+export const saveCare = ({ record, plan, renames }: CareSave, photos?: PhotoChange) =>
+  write(photos ? ['careRecords', 'photos'] : ['careRecords'], async (db) => {
     const [{ dogId }, key] = [record, seriesKey(record)];
     const [before] = await care.select(db, 'WHERE id = ?', record.id);
     const isRetimed =
       JSON.stringify((await selectPlan(db, plan))?.repeat) !== JSON.stringify(plan.repeat);
     if (renames) await moveRecords(db, dogId, renames, record);
     await care.save(db, record);
+    if (photos) await putPhotos(db, record, photos);
     await plansTable.save(db, plan);
     await reschedule(db, dogId, key, isRetimed || !!renames);
     const left = renames ?? (before && seriesKey(before));
@@ -75,7 +77,7 @@ async function remove(db: Db, record: CareRecord): Promise<void> {
 }
 
 export const deleteCare = (record: CareRecord) =>
-  write(['careRecords'], (db) => remove(db, record));
+  write(['careRecords', 'photos'], (db) => remove(db, record));
 
 /**
  * Records, as given now, the dose that a row on Home showed as `due`, and returns the way to undo

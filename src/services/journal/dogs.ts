@@ -3,14 +3,11 @@ import { keysOf } from '../../utils/basics/choices';
 import { type Dog } from '../../utils/model/records';
 import { rescheduleCare } from './dueDates';
 import { read, write, type Db } from '../database/connection';
-import { dogsTable, photosTable } from '../database/tables';
-import { photoDigest } from '../device/digest';
+import { dogsTable } from '../database/tables';
+import { putPortrait } from './photos';
 import { selectSettings } from './settings';
 
 export const selectDogs = (db: Db) => dogsTable.select(db, 'ORDER BY seq');
-
-export const selectPhoto = async (db: Db, dogId: string) =>
-  (await photosTable.select(db, 'WHERE recordId IS NULL AND dogId = ?', dogId))[0]?.base64 ?? null;
 
 /** What every screen needs. */
 export const readHousehold = () =>
@@ -23,19 +20,7 @@ export const saveDog = (dog: Dog, photo?: string | null) =>
     async (db) => {
       const [before] = await dogsTable.select(db, 'WHERE id = ?', dog.id);
       await dogsTable.save(db, dog);
-      if (photo !== undefined) {
-        await db.runAsync('DELETE FROM photos WHERE recordId IS NULL AND dogId = ?', [dog.id]);
-      }
-      if (photo) {
-        const digest = await photoDigest(photo);
-        await photosTable.save(db, {
-          id: dog.id,
-          dogId: dog.id,
-          recordId: null,
-          digest,
-          base64: photo,
-        });
-      }
+      if (photo !== undefined) await putPortrait(db, dog.id, photo);
       if (before && before.birthDate !== dog.birthDate) await rescheduleCare(db, dog.id);
     },
   );

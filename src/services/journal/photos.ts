@@ -1,53 +1,78 @@
-import { photoUri } from '../../utils/model/dogText';
-import { createQueue } from '../../utils/basics/queue';
-import { read } from '../database/connection';
+// Dogs' portraits and photos of care records: how they are picked, stored and read.
+import { LIMITS } from '../../config/limits';
+import { Refusal } from '../../utils/basics/refusal';
+import type { Photo } from '../../utils/model/records';
+import { read, type Db } from '../database/connection';
+import { unlessDamaged } from '../database/damage';
 import { photosTable } from '../database/tables';
-import { keepPhotoFiles, writePhotoFile } from '../device/photoFiles';
+import { photoDigest } from '../device/digest';
+import { pickJpeg } from '../device/photoPicker';
 
-/** A photo that is read only once something watches it. Until then, it may have no URI. */
-export type LazyPhoto = {
-  uri: () => string | undefined;
-  watch: (onLoad: () => void) => () => void;
-};
+export type NewPhoto = Pick<Photo, 'id' | 'base64'>;
 
-// A tap's read then waits behind one photo at most, not a screenful.
-const oneAtATime = createQueue();
+/** What a form did to its photos. `removed` has the ids of stored ones. */
+export type PhotoChange = { added: NewPhoto[]; removed: string[] };
 
-async function loadUri(dogId: string, digest: string) {
-  const [photo] = await read((db) =>
-    photosTable.select(db, 'WHERE recordId IS NULL AND dogId = ? AND digest = ?', dogId, digest),
+/** All of a photo but its picture. */
+export type PhotoLabel = Omit<Photo, 'base64'>;
+
+const AMONG = 'id IN (SELECT value FROM json_each(?))';
+
+async function checkRoom(db: Db, added: string[], removed: string[]): Promise<void> {
+  const kept = await db.getFirstAsync<{ size: number }>(
+    `SELECT total(size) AS size FROM photos WHERE NOT ${AMONG}`,
+    [JSON.stringify(removed)],
   );
-  // A data URI hands the whole photo to every row that shows it, so it is only for a full disk.
-  return photo && writePhotoFile(digest, photo.base64).catch(() => photoUri(photo.base64));
+  const size = added.reduce((sum, base64) => sum + base64.length, kept?.size ?? 0);
+  if (size > LIMITS.allPhotosBytes) {
+    throw new Refusal(
+      `A backup holds ${LIMITS.allPhotosBytes / 1e6} MB of photos, and there is no room for another. Remove one that you no longer need.`,
+    );
+  }
 }
 
-function lazyPhoto(dogId: string, digest: string, uri?: string): LazyPhoto {
-  let loading: Promise<unknown> | undefined;
-  return {
-    uri: () => uri,
-    watch(onLoad) {
-      let watching = true;
-      if (!uri) {
-        loading ??= oneAtATime(() => loadUri(dogId, digest)).then(
-          (loaded) => (uri = loaded),
-          // The initial stands in, and the next watcher tries again.
-          () => (loading = undefined),
-        );
-        void loading.then(() => watching && onLoad());
-      }
-      return () => (watching = false);
-    },
-  };
+/** A JPEG from the library that there is room for after `unsaved`. Null when the owner cancels. */
+export async function pickPhoto(pixels: number, unsaved: PhotoChange): Promise<string | null> {
+  const picked = await pickJpeg(pixels);
+  if (!picked) return null;
+  const added = [...unsaved.added.map(({ base64 }) => base64), picked];
+  await read((db) => checkRoom(db, added, unsaved.removed));
+  return picked;
 }
 
-/** Each photo by its dog's id, without reading any. It clears the cache of those that are gone. */
-export async function readPhotos(): Promise<Map<string, LazyPhoto>> {
-  const photos = await read((db) =>
-    db.getAllAsync<{ id: string; digest: string }>(
-      'SELECT dogId AS id, digest FROM photos WHERE recordId IS NULL',
-      [],
-    ),
-  );
-  const cached = keepPhotoFiles(new Set(photos.map(({ digest }) => digest)));
-  return new Map(photos.map(({ id, digest }) => [id, lazyPhoto(id, digest, cached.get(digest))]));
+async function addPhoto(db: Db, photo: Omit<Photo, 'digest'>): Promise<void> {
+  await checkRoom(db, [photo.base64], []);
+  await photosTable.save(db, { ...photo, digest: await photoDigest(photo.base64) });
+}
+
+/** For the transaction that saves `record`, once its row is there. It must announce `photos`. */
+export async function putPhotos(
+  db: Db,
+  { id: recordId, dogId }: { id: string; dogId: string },
+  { added, removed }: PhotoChange,
+): Promise<void> {
+  await db.runAsync(`DELETE FROM photos WHERE ${AMONG}`, [JSON.stringify(removed)]);
+  const kept = await db.getAllAsync('SELECT id FROM photos WHERE recordId = ?', [recordId]);
+  if (kept.length + added.length > LIMITS.photosPerRecord) {
+    throw new Refusal(`A record holds up to ${LIMITS.photosPerRecord} photos.`);
+  }
+  for (const { id, base64 } of added) await addPhoto(db, { id, dogId, recordId, base64 });
+}
+
+/** Null removes the dog's portrait. */
+export async function putPortrait(db: Db, dogId: string, base64: string | null): Promise<void> {
+  await db.runAsync('DELETE FROM photos WHERE recordId IS NULL AND dogId = ?', [dogId]);
+  if (base64) await addPhoto(db, { id: dogId, dogId, recordId: null, base64 });
+}
+
+/** In the order added. The plus keeps SQLite to the index, and away from the pictures' pages. */
+export const selectPhotoLabels = (db: Db) =>
+  db.getAllAsync<PhotoLabel>('SELECT id, dogId, recordId, digest FROM photos ORDER BY +seq');
+
+/** A photo's JPEG in base64, or null if it is damaged or gone. */
+export async function selectJpeg(db: Db, { id, digest }: PhotoLabel): Promise<string | null> {
+  const row = await db
+    .getFirstAsync<{ base64: string }>('SELECT base64 FROM photos WHERE id = ?', [id])
+    .catch(unlessDamaged);
+  return row && (await photoDigest(String(row.base64))) === digest ? row.base64 : null;
 }

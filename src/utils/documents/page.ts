@@ -13,7 +13,7 @@ export type Paper = { name: string; html: string };
 const NOT_RECORDED = 'Not recorded';
 
 /** Leaves out ASCII punctuation and direction marks, which file systems and URIs treat as syntax. */
-const fileSafe = (name: string) =>
+export const fileSafe = (name: string) =>
   tidy(name.replace(/[^\w'\u00a0-\uffff-]|[\u202a-\u202e\u2066-\u2069]/g, ' ')) || 'Dog';
 
 function identity({ dog, photo, today }: Subject) {

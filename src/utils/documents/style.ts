@@ -36,6 +36,9 @@ td bdi { white-space: pre-wrap; }
 .flag { padding: 0 2pt; border: 1pt solid; border-radius: 2pt; color: ${OVERDUE}; font-size: 8pt; font-weight: 700; white-space: nowrap; }
 .inline h3 { display: inline-block; margin-right: 8pt; }
 .halves { columns: 2; column-gap: 18pt; }
+/* The photo's page is sized by its width, to fit A4 and Letter at whatever scale a phone prints. */
+figure { display: flex; flex-direction: column; gap: 4pt; aspect-ratio: 100 / 132; margin: 0; overflow: hidden; break-before: page; page-break-before: always; break-inside: avoid; page-break-inside: avoid; }
+figure img { flex: 1 1 0; min-height: 0; width: 100%; object-fit: contain; object-position: top; }
 svg { display: block; width: 100%; margin: 4pt 0 10pt; font-size: ${LABEL_SIZE}px; }
 svg text { fill: ${MUTED}; }
 svg rect { fill: #eee4f1; }

@@ -4,6 +4,7 @@ import type { CareRecord } from '../model/care';
 import { productOf } from '../model/careKind';
 import { dateCell, dueCell, isMisdated, lotAside, titleCell } from './cells';
 import { page, type Subject } from './page';
+import { photoPages, type PhotoPages } from './photoPages';
 import { ownerText, section, table } from './parts';
 
 /** Only a vaccine's latest dose shows a due date, so that the others do not look lapsed. */
@@ -39,8 +40,19 @@ export const latestVaccines = (series: Series[], today: Day) =>
     { withDue: true },
   );
 
+/** The doses whose photos end the card. One certificate often covers all the vaccines of a visit. */
+export function certifiedDoses(series: Series[], vaccines: CareRecord[]) {
+  const latest = series.map((one) => one.latest).filter(({ type }) => type === 'vaccine');
+  return vaccines.filter((dose) => latest.some(({ dateGiven }) => dateGiven === dose.dateGiven));
+}
+
 /** `vaccines` has every dose, newest first. */
-export function vaccinationCard(subject: Subject, series: Series[], vaccines: CareRecord[]) {
+export function vaccinationCard(
+  subject: Subject,
+  series: Series[],
+  vaccines: CareRecord[],
+  photos: PhotoPages,
+) {
   const { today } = subject;
   const others = vaccines.filter(({ id }) => !series.some(({ latest }) => latest.id === id));
   const history = (title: string, doses: CareRecord[]) =>
@@ -57,5 +69,6 @@ export function vaccinationCard(subject: Subject, series: Series[], vaccines: Ca
       'Dates to check',
       others.filter(({ dateGiven }) => isMisdated(dateGiven, today)),
     ),
+    photoPages(photos, subject.dog),
   );
 }

@@ -12,6 +12,7 @@ import { firstPage, type Present } from './firstPage';
 import { markup } from './html';
 import { page, type Subject } from './page';
 import { aside, facts, ownerText, paragraph, section, table } from './parts';
+import { photoPages, type PhotoPages } from './photoPages';
 import { runsOf } from './runs';
 import { weightTrend } from './weightTrend';
 
@@ -25,6 +26,7 @@ type History = {
   weights: WeightPoint[];
   checkIns: CheckIn[];
   walks: WalkGroup[];
+  photos: PhotoPages;
 };
 
 const formatSpan = (from: Day, to: Day) =>
@@ -73,7 +75,7 @@ function walkTotals(groups: WalkGroup[], unit: Unit) {
 export const visitSummary = (
   subject: Subject,
   present: Present,
-  { range, care, weights, checkIns, walks }: History,
+  { range, care, weights, checkIns, walks, photos }: History,
   { weightUnit, distanceUnit, hour12 }: Settings & { hour12: boolean },
 ) =>
   page(
@@ -85,4 +87,5 @@ export const visitSummary = (
     checkInHistory(checkIns, range, subject),
     section('Care records', careTable(care)),
     section('Walk totals', walkTotals(walks, distanceUnit)),
+    photoPages(photos, subject.dog),
   );

@@ -16,7 +16,9 @@ import type { searchable } from '../../../utils/forms/suggestions';
 import { DogHeading } from '../../shared/DogHeading';
 import { useJournal } from '../../shared/JournalProvider';
 import type { DogScreenProps } from '../../shared/routes';
+import { PhotosField } from '../../shared/PhotosField';
 import { useNow } from '../../shared/useNow';
+import { useRecordPhotos } from '../../shared/useRecordPhotos';
 import { DateField } from '../../ui/fields/DateField';
 import { TextField } from '../../ui/fields/TextField';
 import { confirmDiscard, deletion, FormScreen } from '../../ui/FormScreen';
@@ -53,10 +55,14 @@ export function CareForm({ dog, stored, storedPlan, last, type, after, series, u
     (draft) => checkCare(draft, context),
   );
   const { draft, checked } = form;
+  const photos = useRecordPhotos(stored?.id);
+  const edited = form.edited || photos.edited;
   const { recording, next } = describeOutcome(checked, context, hour12);
   const followed = last && kindKey(last) === kindKey(draft) && series.get(seriesKey(last));
 
   async function save(typed: CareSave) {
+    const photoChange = await photos.settle();
+    if (photoChange === false) return false;
     const renames = !typed.renames || (await askToRename(typed, context));
     if (renames === undefined) return false;
     const answer = renames ? {} : { separateAs: seriesKey(typed.record) };
@@ -65,13 +71,14 @@ export function CareForm({ dog, stored, storedPlan, last, type, after, series, u
     const answered = { ...draft, ...answer };
     const final = form.submit(answered);
     if (!final || !(await confirmSave(final, context))) return false;
-    await saveCare(final);
+    await saveCare(final, photoChange);
     return `Saved. ${describeOutcome(checkCare(answered, context), context, hour12).next}`;
   }
 
   async function mayLeave() {
-    if (form.edited && !(await confirmDiscard())) return false;
+    if (edited && !(await confirmDiscard())) return false;
     form.reset(form.clean);
+    photos.reset();
     return true;
   }
 
@@ -93,7 +100,7 @@ export function CareForm({ dog, stored, storedPlan, last, type, after, series, u
   return (
     <FormScreen
       heading={<DogHeading dog={dog} title={stored ? 'Edit care' : 'Add care'} />}
-      form={form}
+      form={{ ...form, edited }}
       save={save}
       outcome={[recording, next].filter(Boolean).join('\n')}
       another={stored ? undefined : { label: 'Save and add another', run: addAnother }}
@@ -154,6 +161,7 @@ export function CareForm({ dog, stored, storedPlan, last, type, after, series, u
         value={clinicOf(draft, last)}
       />
       <TextField label="Notes" multiline {...form.field('notes')} />
+      <PhotosField dog={dog} photos={photos} />
     </FormScreen>
   );
 }

@@ -2,10 +2,10 @@ import { useCallback, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { BREEDS, MIXED_BREED } from '../../../config/breeds';
 import { SEXES, YES_OR_NO } from '../../../config/choices';
+import { PHOTO_PIXELS } from '../../../config/limits';
 import { saveDog } from '../../../services/journal/dogs';
 import { readFirstEntry } from '../../../services/journal/log';
 import { newIdentity } from '../../../services/device/identity';
-import { pickPhoto } from '../../../services/device/photoPicker';
 import { choicesOf } from '../../../utils/basics/choices';
 import { breedOf, photoUri } from '../../../utils/model/dogText';
 import { checkDog, contactsToOffer, dogDraft } from '../../../utils/forms/dog';
@@ -21,8 +21,8 @@ import { layout } from '../../ui/layout';
 import { LoadingScreen } from '../../ui/LoadingScreen';
 import { Text } from '../../ui/Text';
 import { useForm } from '../../ui/useForm';
-import { useTask } from '../../ui/useTask';
-import { usePhotoUri } from '../../shared/PhotosProvider';
+import { usePhotoPicker } from '../../shared/usePhotoPicker';
+import { usePortraitUri } from '../../shared/PhotosProvider';
 import { Avatar } from '../../shared/DogAvatar';
 import { BirthFields } from './BirthFields';
 import { useDogRemoval } from './useDogRemoval';
@@ -45,25 +45,24 @@ export function DogEditScreen({ dog }: { dog?: Dog }) {
     checkDog(draft, { ...identity, today, stored: dog, firstEntry: firstEntry.data }),
   );
   const { name, photo, contacts } = form.draft;
-  const storedUri = usePhotoUri(id);
+  const storedUri = usePortraitUri(id);
   const uri = photo === undefined ? storedUri : photo && photoUri(photo);
-  const picking = useTask();
+  const picking = usePhotoPicker(PHOTO_PIXELS.portrait);
   const edited = form.edited || picking.busy;
   const removal = useDogRemoval(edited);
-  const arriving = useRef<Promise<string | null>>(null);
+  // A Save that waited for a photo needs the one that came.
+  const latestPhoto = useRef(photo);
 
-  const choosePhoto = () =>
-    picking.run(async () => {
-      arriving.current = pickPhoto().finally(() => (arriving.current = null));
-      const picked = await arriving.current;
-      if (picked) form.update({ photo: picked });
-    }, 'That photo couldn’t be read. Choose another.');
-
-  async function save(checked: Dog) {
-    // Save waits for a photo that is on its way. If that fails, the form stays, with its message.
-    const picked = await arriving.current?.catch(() => false as const);
-    return picked === false ? false : saveDog(checked, picked ?? photo);
+  function setPhoto(next: string | null) {
+    latestPhoto.current = next;
+    form.update({ photo: next });
   }
+
+  // A portrait has its dog's id, and the new one takes the room of the old.
+  const choosePhoto = () => picking.pick({ added: [], removed: [id] }, setPhoto);
+
+  const save = async (checked: Dog) =>
+    (await picking.arrived()) && saveDog(checked, latestPhoto.current);
 
   if (firstEntry.failed) return <LoadingScreen query={firstEntry} />;
   return (
@@ -90,7 +89,7 @@ export function DogEditScreen({ dog }: { dog?: Dog }) {
               kind="plain"
               label="Remove"
               spokenLabel="Remove photo"
-              onPress={() => form.update({ photo: null })}
+              onPress={() => setPhoto(null)}
             />
           )}
         </View>

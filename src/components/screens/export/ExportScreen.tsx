@@ -7,6 +7,7 @@ import type { Paper } from '../../../utils/documents/page';
 import { checkRange, defaultRange } from '../../../utils/forms/range';
 import { DogHeading } from '../../shared/DogHeading';
 import { useJournal } from '../../shared/JournalProvider';
+import { useAlbum } from '../../shared/PhotosProvider';
 import { BackButton } from '../../ui/BackButton';
 import type { DogScreenProps } from '../../shared/routes';
 import { Block } from '../../ui/Block';
@@ -14,6 +15,7 @@ import { Button } from '../../ui/Button';
 import { DateField } from '../../ui/fields/DateField';
 import { layout } from '../../ui/layout';
 import { Page, Screen } from '../../ui/Screen';
+import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 import { useForm } from '../../ui/useForm';
 import { useTask } from '../../ui/useTask';
@@ -32,10 +34,12 @@ export function ExportScreen({ dog }: DogScreenProps<'Export'>) {
   // One task serves all four buttons, since the system shows one sheet at a time.
   const task = useTask();
   const [pressed, setPressed] = useState('');
+  const hasPhotos = useAlbum()?.dogsWithPapers.has(dog.id);
+  const [withPhotos, setWithPhotos] = useState(true);
 
   async function makeSummary() {
     const range = form.submit();
-    return range && makeVisitSummary(dog, range, settings);
+    return range && makeVisitSummary(dog, range, settings, withPhotos);
   }
 
   const offer = (
@@ -86,10 +90,18 @@ export function ExportScreen({ dog }: DogScreenProps<'Export'>) {
       }
     >
       <Page>
+        {hasPhotos && (
+          <SwitchRow
+            label="Include photos"
+            hint="Photos of papers go at the end, one to a page."
+            value={withPhotos}
+            onChange={setWithPhotos}
+          />
+        )}
         {offer(
           'Vaccination card',
           'For a kennel or groomer: each vaccine, when it was given and when it is next due.',
-          () => makeVaccinationCard(dog),
+          () => makeVaccinationCard(dog, withPhotos),
         )}
         {offer(
           'Visit summary',

@@ -1,0 +1,27 @@
+// The photos in a document. Damage to one, or to their list, never stops it.
+import { sheetsOf, type PhotoPages } from '../../utils/documents/photoPages';
+import type { CareRecord } from '../../utils/model/care';
+import type { Db } from '../database/connection';
+import { unlessDamaged } from '../database/damage';
+import { selectJpeg, selectPhotoLabels } from './photos';
+
+const selectLabels = async (db: Db) => (await selectPhotoLabels(db).catch(unlessDamaged)) ?? [];
+
+export async function selectPortrait(db: Db, dogId: string): Promise<string | null> {
+  const label = (await selectLabels(db)).find((one) => one.dogId === dogId && !one.recordId);
+  return label ? selectJpeg(db, label) : null;
+}
+
+/** The first `most` photos of `records`. */
+export async function selectPhotoPages(
+  db: Db,
+  records: CareRecord[],
+  most = Infinity,
+): Promise<PhotoPages> {
+  const all = sheetsOf(records, await selectLabels(db));
+  const sheets = [];
+  for (const sheet of all.slice(0, most)) {
+    sheets.push({ ...sheet, photo: await selectJpeg(db, sheet.photo) });
+  }
+  return { sheets, leftOut: all.length - sheets.length };
+}

@@ -1,0 +1,64 @@
+// The photos of papers that a document ends with.
+import { formatDay } from '../basics/dates';
+import { groupsOf } from '../basics/groups';
+import { formatCount, plural } from '../basics/text';
+import type { CareRecord } from '../model/care';
+import { photoUri } from '../model/dogText';
+import type { Dog } from '../model/records';
+import { titleCell } from './cells';
+import { markup } from './html';
+import { ownerText, paragraph, section } from './parts';
+
+/** One picture, and the records that it is on. */
+type Sheet<Photo> = { photo: Photo; records: CareRecord[] };
+
+/** A photo is its JPEG in base64, or null if it is damaged. `leftOut` counts older ones. */
+export type PhotoPages = { sheets: Sheet<string | null>[]; leftOut: number };
+
+/** The photos of `records`, in their order. A picture that is on several comes once. */
+export function sheetsOf<Photo extends { recordId: string | null; digest: string }>(
+  records: CareRecord[],
+  photos: Photo[],
+): Sheet<Photo>[] {
+  const byRecord = groupsOf(photos, ({ recordId }) => recordId ?? '');
+  const uses = records.flatMap(
+    (record) => byRecord.get(record.id)?.map((photo) => ({ photo, record })) ?? [],
+  );
+  return [...groupsOf(uses, ({ photo }) => photo.digest).values()].map((same) => ({
+    photo: same[0].photo,
+    records: [...new Set(same.map(({ record }) => record))],
+  }));
+}
+
+/** More would take the caption's room from the photo. */
+const MOST_NAMED = 4;
+
+const nameRecords = (records: CareRecord[]) => [
+  records
+    .slice(0, MOST_NAMED)
+    .map((record, index) => [
+      index > 0 && '; ',
+      titleCell(record),
+      ', ',
+      formatDay(record.dateGiven),
+    ]),
+  records.length > MOST_NAMED && ` and ${formatCount(records.length - MOST_NAMED)} more`,
+];
+
+export function photoPages({ sheets, leftOut }: PhotoPages, dog: Dog) {
+  const notes = sheets
+    .filter(({ photo }) => photo === null)
+    .map(({ records }) => paragraph('A photo could not be read: ', nameRecords(records), '.'));
+  if (leftOut > 0) {
+    const are = leftOut === 1 ? 'is' : 'are';
+    notes.push(paragraph(`${plural(leftOut, 'earlier photo')} from this period ${are} left out.`));
+  }
+  return [
+    notes.length > 0 && section('Photos', notes),
+    sheets.map(
+      ({ photo, records }) =>
+        photo &&
+        markup`<figure><figcaption>${ownerText(dog.name)} · ${nameRecords(records)}</figcaption><img alt="" src="${photoUri(photo)}"></figure>`,
+    ),
+  ];
+}
