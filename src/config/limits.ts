@@ -13,19 +13,24 @@ export const LIMITS = {
   photosPerRecord: 6,
   /** The most that all photos may take in a backup, as the sum of their base64 lengths. */
   allPhotosBytes: 400_000_000,
-  backupBytes: 100_000_000,
 } as const;
 
-/**
- * Past these, a file is refused without reading on. The app's own files are 4 deep, with under 100
- * tokens to a record, and a photo of 1.4 MB as their longest value.
- */
 export const BACKUP_LIMITS = {
   records: 1_000_000,
+  /** All of a file but its photos. */
+  recordBytes: 100_000_000,
+  seriesToUpgrade: 20_000,
+  // Past these, a file is refused without reading on. The app's own have about a dozen keys, records
+  // a few levels deep, and a photo of 1.4 MB as their longest value.
+  keys: 100,
   depth: 16,
-  tokensPerRecord: 2000,
-  bytesPerToken: 4_000_000,
+  valueLength: 4_000_000,
+  /** A journal takes up to this many times the space of its backup. */
+  roomPerByte: 2,
 } as const;
+
+/** How many dogs the question before a restore names. */
+export const DOGS_NAMED = 50;
 
 /** Home suggests a backup once an entry has gone without one for this long. "Later" puts it off. */
 export const BACKUP_NUDGE_DAYS = { after: 90, putOff: 30 } as const;

@@ -1,7 +1,9 @@
 import { copyFileSync, statSync } from 'node:fs';
+import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import type * as Real from 'expo-document-picker';
 import { Platform } from 'react-native';
+import { INBOX } from './expo-file-system';
 import { libraryFile, phone } from './phone';
 
 export const getDocumentAsync: typeof Real.getDocumentAsync = async ({
@@ -13,14 +15,14 @@ export const getDocumentAsync: typeof Real.getDocumentAsync = async ({
   if (!file || (type !== '*/*' && type !== file.mimeType)) return { canceled: true, assets: null };
   await file.arrival;
 
-  let uri = 'content://documents/picked';
-  if (copyToCacheDirectory) {
-    const copy = libraryFile('DocumentPicker', 'json');
+  const copyTo = (copy: string) => {
     copyFileSync(file.path, copy);
-    uri = pathToFileURL(copy).href;
-  } else if (Platform.OS === 'ios') {
-    throw new Error('The system may remove a file that was not copied.');
-  }
+    return pathToFileURL(copy).href;
+  };
+  // iOS makes a copy of its own, whether or not another is asked for.
+  let uri =
+    Platform.OS === 'ios' ? copyTo(path.join(phone.folder, INBOX)) : 'content://documents/picked';
+  if (copyToCacheDirectory) uri = copyTo(libraryFile('DocumentPicker', 'json'));
   const size = file.sizeUnknown ? undefined : statSync(file.path).size;
   return {
     canceled: false,

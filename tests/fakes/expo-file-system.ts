@@ -21,6 +21,9 @@ export const Paths = {
   },
 };
 
+/** Where iOS puts its copy of a picked file. */
+export const INBOX = 'inbox-copy';
+
 const noSpace = () => new Error('write failed: ENOSPC (No space left on device)');
 
 class Entry implements Pick<Real.File & Real.Directory, 'uri' | 'name' | 'exists' | 'delete'> {
@@ -32,10 +35,10 @@ class Entry implements Pick<Real.File & Real.Directory, 'uri' | 'name' | 'exists
     if (name && /[/\\[\]^|]/.test(name)) throw new Error(`Illegal character in ${name}`);
     this.uri = name ? pathToFileURL(path.join(fileURLToPath(uri), name)).href : uri;
   }
-  /** Only the app's own cache may be touched. A content:// URI has no path. */
+  /** Only the app's own cache and inbox may be touched. A content:// URI has no path. */
   get path() {
     const file = fileURLToPath(this.uri);
-    if (!file.startsWith(path.join(phone.folder, 'cache'))) {
+    if (!['cache', INBOX].some((own) => file.startsWith(path.join(phone.folder, own)))) {
       throw new Error(`Missing permission for accessing ${file}`);
     }
     return file;

@@ -44,8 +44,9 @@ async function call<T>(sql: string, values: unknown[], work: () => T) {
 export async function openDatabaseAsync(name: string): Promise<Connection> {
   const db = await call('(open)', [], () => new Database(path.join(sqlite.folder, name)));
   open.add(db);
-  // better-sqlite3 turns these on. A phone does not.
+  // better-sqlite3 turns on foreign keys and defensive mode. A phone does not.
   db.pragma('foreign_keys = OFF');
+  db.unsafeMode(true);
   function execute(prepared: ReturnType<typeof db.prepare>, values: unknown[]) {
     if (prepared.reader) return prepared.all(values.map(bind));
     prepared.run(values.map(bind));
@@ -76,10 +77,11 @@ export async function openDatabaseAsync(name: string): Promise<Connection> {
   };
 }
 
-/** As on a phone, it refuses an open or missing database, and leaves the write-ahead log behind. */
+/** As on a phone, it refuses an open or missing database, and takes its log with it. */
 export const deleteDatabaseAsync: typeof Real.deleteDatabaseAsync = (name) =>
   call('(delete)', [], () => {
     const file = path.join(sqlite.folder, name);
     if ([...open].some((db) => db.name === file)) throw new Error('It is currently open.');
     rmSync(file);
+    for (const suffix of ['-journal', '-wal', '-shm']) rmSync(file + suffix, { force: true });
   });

@@ -207,7 +207,7 @@ test('10: a backup brings back a deleted dog with its photo, records and reminde
 
   await tab('Home');
   await pickToRestore(file);
-  sees('Backup of 5 Jan 2027');
+  sees(/^Backup of 5 Jan 2027, /);
   sees('1 dog · 5 records');
   sees('0 dogs · 0 records');
   await press('Replace');

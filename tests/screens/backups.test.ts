@@ -130,10 +130,10 @@ test('a file of unknown size restores, or is refused if over the limit, and leav
   await press('Replace');
   expect(rows('dogs')).toMatchObject([{ name: 'Otis' }]);
 
-  truncateSync(phone.pickedFile.path, 100_000_001);
+  truncateSync(phone.pickedFile.path, 500_000_001);
   await press('Restore');
-  sees(/^It is larger than 100 MB/);
-  expect(cached()).not.toMatch(/picked|\.json/);
+  sees(/^It is larger than 500 MB/);
+  expect(readdirSync(phone.folder, { recursive: true }).join()).not.toMatch(/-picked|\.json|inbox/);
 });
 
 async function shareCard() {
@@ -204,6 +204,54 @@ test('Replace says when the phone has entries newer than the backup', async () =
   await tab('Settings');
   await pickToRestore(backup);
   sees(/^This phone has entries newer than the backup/);
+});
+
+test('after restoring the evening’s backup, the morning’s is told apart and called older', async () => {
+  await launchWith({ dogs: [dog] });
+  async function backUpAt(time) {
+    jest.setSystemTime(new Date(`2027-01-05T${time}`));
+    await tab('Settings');
+    await press('Backup');
+    return readFileSync(phone.shared.at(-1).path);
+  }
+  const morning = await backUpAt('11:00');
+  await addWeight();
+  const evening = await backUpAt('19:00');
+  await pickToRestore(evening);
+  await press('Replace');
+
+  await pickToRestore(morning);
+  sees('Backup of 5 Jan 2027, 11:00');
+  sees(/^This phone has entries newer than the backup/);
+  await press('Cancel');
+  await pickToRestore(evening);
+  sees('Backup of 5 Jan 2027, 19:00');
+  doesNotSee(/newer than the backup/);
+});
+
+const sharedDogs = () => JSON.parse(readFileSync(phone.shared.at(-1).path, 'utf8')).dogs;
+
+test('Back up first saves the journal that Replace would erase, and then asks again', async () => {
+  await launchWith({ dogs: [dog] });
+  await tab('Settings');
+  await pickToRestore(otherBackup);
+  await press('Back up first');
+  expect(sharedDogs()).toEqual([dog]);
+  expect(rows('dogs')).toMatchObject([{ name: 'Biscuit' }]);
+  await press('Replace');
+  expect(rows('dogs')).toMatchObject([{ name: 'Otis' }]);
+});
+
+test('Back up first saves the dog that Delete would erase, and then asks again', async () => {
+  await launchWith({ dogs: [dog] });
+  await openDog('Biscuit');
+  await press('Edit');
+  await press(/^Delete/);
+  await press('Back up first');
+  expect(sharedDogs()).toEqual([dog]);
+  expect(rows('dogs')).toHaveLength(1);
+  await press('Delete');
+  expect(rows('dogs')).toEqual([]);
 });
 
 test('Settings stores Missed care, lists hours by the phone’s clock, and tells Android of its sleep', async () => {

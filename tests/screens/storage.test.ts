@@ -3,7 +3,15 @@ import { screen } from '@testing-library/react-native';
 import { closeDatabase } from '../../src/services/database/connection';
 import { sqlite } from '../fakes/expo-sqlite';
 import { phone } from '../fakes/phone';
-import { databasePath, dump, inDatabase, queriesOf, rows, seed } from '../support/journal';
+import {
+  databasePath,
+  journalFiles,
+  dump,
+  inDatabase,
+  queriesOf,
+  rows,
+  seed,
+} from '../support/journal';
 import { doesNotSee, launch, launchWith, pickToRestore, press, sees, tab } from '../support/owner';
 import { aBackup, aDog } from '../support/records';
 import { seededJournal, SIZES } from '../support/seededJournal';
@@ -80,22 +88,43 @@ describe('with a journal on the phone, nothing changes', () => {
     sees('Biscuit');
     await press('Cancel');
     expect(dump()).toBe(before);
+    expect(journalFiles()).toEqual([databasePath()]);
   });
 
   test('when the restore fails halfway', async () => {
-    await pickToRestore(otherBackup);
     sqlite.onCall = failOn(/INSERT INTO dogs/);
-    await press('Replace');
+    await pickToRestore(otherBackup);
     sees('The restore didn’t finish');
     expect(dump()).toBe(before);
   });
 
-  test('when the file is over 100 MB', async () => {
+  test('when the last step of the restore fails', async () => {
+    await pickToRestore(otherBackup);
+    sqlite.onCall = failOn(/user_version = 1/);
+    await press('Replace');
+    sees('Cause: disk I/O error. Nothing was changed.');
+    expect(dump()).toBe(before);
+  });
+
+  test('when the restore lacks room, which it says though cleaning up frees some', async () => {
+    sqlite.onCall = (sql) => {
+      if (sql === '(delete)') phone.diskFull = false;
+      if (!sql.includes('INSERT INTO dogs')) return;
+      phone.diskFull = true;
+      throw new Error('disk I/O error');
+    };
+    await pickToRestore(otherBackup);
+    sees('The restore didn’t finish');
+    sees(/out of space/);
+    expect(dump()).toBe(before);
+  });
+
+  test('when the file is over 500 MB', async () => {
     await pickToRestore('');
     await press('OK');
-    truncateSync(phone.pickedFile.path, 100_000_001);
+    truncateSync(phone.pickedFile.path, 500_000_001);
     await press('Restore');
-    sees(/^It is larger than 100 MB/);
+    sees(/^It is larger than 500 MB/);
     expect(dump()).toBe(before);
   });
 

@@ -1,5 +1,5 @@
 // Restores a large journal into the folder given, and kills itself with nine tenths of it written.
-import { inspectBackup, restore } from '../../src/services/backup/restore';
+import { inspectBackup } from '../../src/services/backup/restore';
 import { sqlite } from '../fakes/expo-sqlite';
 import { asPickedFile } from './pickedFile';
 import { aBackup } from './records';
@@ -8,6 +8,4 @@ import { seededJournal } from './seededJournal';
 sqlite.folder = process.argv[2];
 const text = JSON.stringify(aBackup(seededJournal({ dogs: 8, years: 10 }, '2027-01-05')));
 
-inspectBackup(asPickedFile(text), () => {}).then((backup) =>
-  restore(backup, (share) => share > 0.9 && process.kill(process.pid, 'SIGKILL')),
-);
+inspectBackup(asPickedFile(text), (share) => share > 0.9 && process.kill(process.pid, 'SIGKILL'));

@@ -1,10 +1,11 @@
 // Whole journals in and out of the services.
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { backUp } from '../../src/services/backup/backup';
 import { closeDatabase } from '../../src/services/database/connection';
 import { inspectBackup, restore } from '../../src/services/backup/restore';
+import { LISTS } from '../../src/utils/model/lists';
 import { sqlite } from '../fakes/expo-sqlite';
 import { newPhone, phone, removePhone } from '../fakes/phone';
 import { asPickedFile } from './pickedFile';
@@ -12,10 +13,31 @@ import { aBackup, contentsOf } from './records';
 
 const ignore = () => {};
 
-export const databasePath = () => path.join(phone.folder, 'journal.db');
+export const pointerPath = () => path.join(phone.folder, 'pointer.db');
+
+export function inFile(file, work) {
+  const db = new Database(file);
+  try {
+    return work(db);
+  } finally {
+    db.close();
+  }
+}
+
+/** The file that is the journal now. A restore changes it. */
+export function databasePath() {
+  const slot =
+    existsSync(pointerPath()) &&
+    inFile(pointerPath(), (db) => db.pragma('user_version', { simple: true }));
+  return path.join(phone.folder, slot === 2 ? 'journal-2.db' : 'journal.db');
+}
+
+export const journalFiles = () =>
+  ['journal.db', 'journal-2.db'].map((name) => path.join(phone.folder, name)).filter(existsSync);
 
 export async function restoreText(text, progress = ignore) {
-  await restore(await inspectBackup(asPickedFile(text), progress), progress);
+  await inspectBackup(asPickedFile(text), progress);
+  await restore();
 }
 
 export const seed = (contents) => restoreText(JSON.stringify(aBackup(contents)));
@@ -28,23 +50,11 @@ export async function backupText(progress = ignore) {
 export const backedUp = async () => contentsOf(JSON.parse(await backupText()));
 
 /** Opens the database file apart from the app, to see what was really committed. */
-export function inDatabase(work) {
-  const db = new Database(databasePath());
-  try {
-    return work(db);
-  } finally {
-    db.close();
-  }
-}
+export const inDatabase = (work) => inFile(databasePath(), work);
 
 export const rows = (table) => inDatabase((db) => db.prepare(`SELECT * FROM ${table}`).all());
 
-export const dump = () =>
-  JSON.stringify(
-    ['settings', 'dogs', 'photos', 'plans', 'careRecords', 'weights', 'checkIns', 'walks'].map(
-      rows,
-    ),
-  );
+export const dump = () => JSON.stringify(['settings', ...Object.keys(LISTS)].map(rows));
 
 /** Each pending notification about a dog as [title, body, instant], nearest first. */
 export const pending = () =>

@@ -1,5 +1,4 @@
 import { Platform } from 'react-native';
-import { Refusal } from '../../utils/basics/refusal';
 import { BackupButton } from '../shared/BackupButton';
 import { RestoreButton } from '../shared/RestoreButton';
 import { explain } from '../ui/failures';
@@ -7,14 +6,7 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Page, Screen } from '../ui/Screen';
 
-const inBrowser = Platform.OS === 'web';
-
-function describe(error: unknown) {
-  if (!inBrowser) return `${explain(error)} Don’t uninstall the app: that would erase it.`;
-  return error instanceof Refusal
-    ? error.message
-    : 'It can be open in only one browser tab at a time. Close the other tab, then retry.';
-}
+const KEEP_THE_APP = Platform.OS === 'web' ? '' : ' Don’t uninstall the app: that would erase it.';
 
 export function OpenFailedScreen({ error, retry }: { error: unknown; retry: () => void }) {
   return (
@@ -23,10 +15,9 @@ export function OpenFailedScreen({ error, retry }: { error: unknown; retry: () =
         <Notice
           icon="alert"
           title="Your journal couldn’t be opened"
-          message={`${describe(error)} Nothing has been changed.`}
+          message={`${explain(error)}${KEEP_THE_APP} Nothing has been changed.`}
         >
-          {/* The browser's SQLite worker does not recover from a failed start. */}
-          <Button label="Retry" onPress={inBrowser ? () => location.reload() : retry} />
+          <Button label="Retry" onPress={retry} />
           <BackupButton kind="soft" />
           <RestoreButton />
         </Notice>

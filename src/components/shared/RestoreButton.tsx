@@ -1,26 +1,29 @@
 import { View } from 'react-native';
 import { pickFile } from '../../services/device/files';
+import { usesHour12 } from '../../services/device/region';
+import { NoRoom } from '../../services/device/room';
 import {
+  cancelRestore,
   inspectBackup,
   readReplaced,
   restore,
-  summarize,
+  type Inspected,
   type Summary,
 } from '../../services/backup/restore';
-import type { Backup } from '../../utils/backup/format';
-import { JournalRemoved } from '../../utils/backup/losses';
-import { formatDay, toDay } from '../../utils/basics/dates';
+import { formatDay, formatTime, toWallTime } from '../../utils/basics/dates';
+import { Refusal } from '../../utils/basics/refusal';
 import { dotted, plural } from '../../utils/basics/text';
 import { Block } from '../ui/Block';
 import { Button } from '../ui/Button';
-import { confirm, tell, withProgress } from '../ui/dialogs';
+import { ask, tell, withProgress } from '../ui/dialogs';
 import { explain } from '../ui/failures';
 import { Text } from '../ui/Text';
 import { toast } from '../ui/Toast';
 import { useTask } from '../ui/useTask';
+import { offeringBackup } from './useBackup';
 
 const describeSize = ({ dogs, records }: Summary) =>
-  dotted(plural(dogs.length, 'dog'), plural(records, 'record'));
+  dotted(plural(dogs, 'dog'), plural(records, 'record'));
 
 const Contents = ({ title, summary }: { title: string; summary: Summary | null }) => (
   <Block>
@@ -29,9 +32,9 @@ const Contents = ({ title, summary }: { title: string; summary: Summary | null }
         {title}
       </Text>
       <Text type="strong">{summary ? describeSize(summary) : 'A journal that can’t be read'}</Text>
-      {!!summary?.dogs.length && (
+      {!!summary?.dogs && (
         <Text type="detail" numberOfLines={4}>
-          {summary.dogs.join(', ')}
+          {summary.names.join(', ')}
         </Text>
       )}
     </View>
@@ -40,11 +43,33 @@ const Contents = ({ title, summary }: { title: string; summary: Summary | null }
 
 const ERASED = 'What is on this phone now will be erased. This can’t be undone.';
 
-function warning(current: Awaited<ReturnType<typeof readReplaced>>) {
-  if (!current) return `${ERASED} Backup may still save part of it first.`;
-  if (current.dogs.length === 0) return undefined;
+type Current = Awaited<ReturnType<typeof readReplaced>>;
+
+function warning(current: Current) {
+  if (!current) return `${ERASED} A backup may still save some or all of it.`;
+  if (current.dogs === 0) return undefined;
   return current.hasNewer ? `This phone has entries newer than the backup. ${ERASED}` : ERASED;
 }
+
+function titleOf({ exportedAt }: Inspected) {
+  const { day, time } = toWallTime(new Date(exportedAt));
+  return `Backup of ${formatDay(day)}, ${formatTime(time, usesHour12())}`;
+}
+
+const askReplace = (backup: Inspected, current: Current) =>
+  ask<'replace' | 'backUp'>(
+    { title: 'Replace everything with this backup?', message: warning(current) },
+    (answer) => (
+      <>
+        <Contents title={titleOf(backup)} summary={backup} />
+        <Contents title="On this phone now" summary={current} />
+        <Button label="Replace" onPress={() => answer('replace')} />
+        {current?.dogs !== 0 && (
+          <Button kind="soft" label="Back up first" onPress={() => answer('backUp')} />
+        )}
+      </>
+    ),
+  );
 
 // The dialog is up from the moment of picking, so nothing else can start while a file is arriving.
 const pickAndInspect = () =>
@@ -55,37 +80,19 @@ const pickAndInspect = () =>
     return { backup, current: await readReplaced(backup) };
   });
 
-const replaceWith = (backup: Backup) =>
-  withProgress('Restoring', (progress) => restore(backup, progress)).then(
-    () => toast(`Restored ${describeSize(summarize(backup))}`),
-    (error: unknown) =>
-      tell(
-        'The restore didn’t finish',
-        error instanceof JournalRemoved
-          ? `${explain(error.reason)} ${error.message} Your backup file is unchanged: restore it again.`
-          : `${explain(error)} Nothing was changed.`,
-      ),
-  );
-
 async function pickAndRestore() {
-  const picked = await pickAndInspect().catch(async (error: unknown) => {
-    await tell("This file can't be restored", explain(error));
-  });
+  const picked = await pickAndInspect();
   if (!picked) return;
   const { backup, current } = picked;
-  const isConfirmed = await confirm(
-    { title: 'Replace everything with this backup?', message: warning(current) },
-    'Replace',
-    <>
-      <Contents
-        title={`Backup of ${formatDay(toDay(new Date(backup.exportedAt)))}`}
-        summary={summarize(backup)}
-      />
-      <Contents title="On this phone now" summary={current} />
-    </>,
-  );
-  if (isConfirmed) await replaceWith(backup);
+  if (!(await offeringBackup(() => askReplace(backup, current)))) return cancelRestore();
+  await withProgress('Restoring', restore);
+  toast(`Restored ${describeSize(backup)}`);
 }
+
+const tellFailure = (error: unknown) =>
+  error instanceof Refusal && !(error instanceof NoRoom)
+    ? tell("This file can't be restored", error.message)
+    : tell('The restore didn’t finish', `${explain(error)} Nothing was changed.`);
 
 export function RestoreButton() {
   const task = useTask();
@@ -93,7 +100,7 @@ export function RestoreButton() {
     <Button
       kind="soft"
       label="Restore"
-      onPress={() => task.run(pickAndRestore, 'Couldn’t restore.')}
+      onPress={() => task.run(() => pickAndRestore().catch(tellFailure))}
     />
   );
 }

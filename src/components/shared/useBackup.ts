@@ -10,6 +10,14 @@ const makeBackup = () =>
     (error: unknown) => tell('The backup couldn’t be made', explain(error)),
   );
 
+/** Asks a question that offers "Back up first", and asks it again after that backup. */
+export async function offeringBackup<T>(question: () => Promise<T | 'backUp'>): Promise<T> {
+  const answer = await question();
+  if (answer !== 'backUp') return answer;
+  await makeBackup();
+  return offeringBackup(question);
+}
+
 /** What a press on Backup does. */
 export function useBackup() {
   const task = useTask();

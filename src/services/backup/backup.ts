@@ -1,24 +1,29 @@
-import { describeLosses } from '../../utils/backup/losses';
+import type { Progress } from '../../utils/backup/read';
 import { selectBackupState, updateBackupState } from '../database/backupState';
 import { read, readAsFound, write } from '../database/connection';
 import { isDamage } from '../database/damage';
 import { currentDay } from '../device/clock';
-import { shareJson } from '../device/files';
-import { selectBackup, unreadable, type Progress } from './contents';
+import { createJsonFile } from '../device/files';
+import { blameDisk } from '../device/room';
+import { unreadable, writeBackup } from './contents';
 
 /**
  * Writes the journal to a file and offers it for sharing. One too large to restore is refused.
  * Resolves to what damage kept out of it, or to null if it is whole.
  */
 export async function backUp(progress: Progress): Promise<string | null> {
-  const { parts, losses, exportedAt } = await readAsFound((db, version) =>
-    selectBackup(db, version, progress),
+  // An upgrade that is still to do is done first, if it can be.
+  await read(async () => {}).catch(() => {});
+  const file = createJsonFile();
+  const { exportedAt, missing } = await readAsFound((db, version) =>
+    writeBackup(db, version, file.append, progress),
   ).catch((error: unknown) => {
-    throw isDamage(error) ? unreadable() : error;
+    const cause = isDamage(error) ? unreadable() : blameDisk(error);
+    file.discard();
+    throw cause;
   });
-  const missing = describeLosses(losses);
   // Its own name keeps a partial backup from being saved over a whole one.
-  await shareJson(`dog-journal-backup-${currentDay()}${missing ? '-partial' : ''}.json`, parts);
+  await file.share(`dog-journal-backup-${currentDay()}${missing ? '-partial' : ''}.json`);
   if (!missing) {
     // The backup is made even if a damaged or full database can't note it.
     await write(['settings'], (db) =>

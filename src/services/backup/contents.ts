@@ -1,93 +1,128 @@
-import { BACKUP_HEADER, listsOf, VERSIONS, type Fields } from '../../utils/backup/format';
-import { seriesOf } from '../../utils/backup/links';
-import { standInDog } from '../../utils/backup/losses';
-import { createWriter } from '../../utils/backup/write';
-import { blankPlan } from '../../utils/care/series';
-import type { CareRecord } from '../../utils/model/care';
-import { photoSchema } from '../../utils/model/records';
-import { photoV1 } from '../../utils/model/version1';
-import { photoV2 } from '../../utils/model/version2';
+import { findVersion, FORMAT } from '../../utils/backup/format';
+import { describeLosses, type Losses } from '../../utils/backup/losses';
+import type { Progress } from '../../utils/backup/read';
+import { createSieve, idOf } from '../../utils/backup/sieve';
+import { standInDog, standInPlan } from '../../utils/backup/standIns';
+import { createWriter, type Append } from '../../utils/backup/write';
 import { defaultSettings } from '../../utils/model/defaultSettings';
+import type { Fields, List } from '../../utils/model/lists';
 import type { Db } from '../database/connection';
-import { Damaged } from '../database/damage';
-import { createReader } from '../database/salvage';
+import { Damaged, isSound } from '../database/damage';
+import { countRows, salvage } from '../database/salvage';
 import { photoDigest } from '../device/digest';
 import { phoneRegion } from '../device/region';
-
-/** Is told the share of the work that is done, from 0 to 1. */
-export type Progress = (share: number) => void;
 
 export const unreadable = () =>
   new Damaged('The journal is damaged, and none of it can be read. Restore an earlier backup.');
 
-/**
- * The bytes of a backup of all that can be read, in the database's own version. What the rest
- * depends on is stood in for, so the file always restores.
- */
-export async function selectBackup(db: Db, schemaVersion: number, progress: Progress) {
-  const version = VERSIONS[schemaVersion];
-  if (!version) throw unreadable();
-  const exportedAt = new Date().toISOString();
-  const names = listsOf(version).map(([name]) => name);
-  const reader = await createReader(
-    db,
-    ['settings', ...new Set([...names, 'photos' as const])],
-    progress,
-  );
-  const writer = createWriter(names);
+/** A photo of version 1 has no digest. */
+async function intactPhotos(photos: Fields[]) {
+  const digests = await Promise.all(photos.map(({ base64 }) => photoDigest(String(base64))));
+  return photos.filter(({ digest }, index) => digest === undefined || digest === digests[index]);
+}
 
-  const owners = new Set<string>();
-  const series = new Map<string, Fields>();
-  for (const [name, schema] of listsOf(version)) {
-    if (name === 'dogs' || name === 'plans' || name === 'photos') continue;
-    await reader.each(name, schema, (records) => {
-      for (const record of records) {
-        owners.add(String(record.dogId));
-        if (name === 'careRecords') series.set(seriesOf(record), record);
-      }
-      writer.add(name, records);
+/** Reads tables as far as they can be read and restored, and keeps count of the rest. */
+async function createReader(db: Db, tables: string[], progress: Progress) {
+  const source = { db, isSound: await isSound(db) };
+  const counts = new Map<string, number | null>();
+  for (const table of tables) counts.set(table, await countRows(db, table));
+  const total = [...counts.values()].reduce<number>((sum, count) => sum + (count ?? 0), 0);
+  const sieveFor = createSieve();
+  const losses: Losses = new Map();
+  let done = 0;
+  let isAltered = false;
+
+  async function each(name: string, list: List, take: (records: Fields[]) => unknown) {
+    const sift = sieveFor(name, list);
+    const before = done;
+    const isWhole = await salvage(source, name, list.schema, async (found) => {
+      const intact = name === 'photos' ? await intactPhotos(found) : found;
+      const records = intact.map(sift).filter((record) => record !== null);
+      isAltered ||= found.some((record, index) => record !== records[index]);
+      await take(records);
+      progress((done += records.length) / Math.max(total, done, 1));
     });
+    const lost = (counts.get(name) ?? 0) - (done - before);
+    if (lost > 0) losses.set(list.noun, lost);
+    else if (!isWhole) losses.set(list.noun, null);
   }
 
-  if (version.lists.plans) {
-    const plans = await reader.all('plans', version.lists.plans);
-    // Deleting a key also tells whether the series has a record.
-    const kept = plans.filter((plan) => series.delete(seriesOf(plan)));
-    const blanks = [...series.values()].map((record) => blankPlan(record as CareRecord));
-    if (blanks.length > 0) reader.losses.plans = blanks.length;
-    writer.add('plans', [...kept, ...blanks]);
+  async function all(name: string, list: List) {
+    const found: Fields[] = [];
+    await each(name, list, (records) => found.push(...records));
+    return found;
   }
 
-  const photos = new Map<unknown, Fields>();
-  const hasDigests = schemaVersion > 1;
-  for (const photo of await reader.all(
-    'photos',
-    schemaVersion > 2 ? photoSchema : hasDigests ? photoV2 : photoV1,
-  )) {
-    const { id, base64, digest } = photo;
-    if (hasDigests && digest !== (await photoDigest(String(base64)))) reader.lose('photos');
-    else if (version.lists.photos) {
-      owners.add(String(photo.dogId));
-      writer.add('photos', [photo]);
-    } else photos.set(id, { photoBase64: base64, photoSha256: digest });
-  }
+  return { each, all, losses, isWhole: () => source.isSound && !isAltered && losses.size === 0 };
+}
 
-  const dogs = await reader.all('dogs', version.dog);
-  for (const { id } of dogs) owners.delete(String(id));
-  const standIns = [...owners].map((id, index) => standInDog(id, index, exportedAt));
-  if (standIns.length > 0) reader.losses.dogs ??= standIns.length;
-  for (const dog of [...dogs, ...standIns]) {
-    const none = !version.lists.photos && {
-      photoBase64: null,
-      photoSha256: hasDigests ? null : undefined,
-    };
-    writer.add('dogs', [{ ...version.dog.parse(dog), ...(photos.get(dog.id) ?? none) }]);
-  }
+/**
+ * Writes a backup of all that can be read, in the database's own version. What the rest depends on
+ * is stood in for, so the file always restores. `missing` is null if it is whole.
+ */
+export async function writeBackup(
+  db: Db,
+  schemaVersion: number,
+  append: Append,
+  progress: Progress,
+) {
+  const version = findVersion(schemaVersion);
+  if (!version) throw unreadable();
+  const { dogs: dogList, ...lists } = version.lists;
+  const tables = new Set(['settings', 'photos', ...Object.keys(version.lists)]);
+  const reader = await createReader(db, [...tables], progress);
+  const writer = createWriter(append);
+  const exportedAt = new Date().toISOString();
 
-  const [stored] = await reader.all('settings', version.settings);
+  const [stored] = await reader.all('settings', { noun: 'settings', schema: version.settings });
   const settings = stored ?? version.settings.parse(defaultSettings(phoneRegion()));
-  const { losses } = reader;
-  if (dogs.length + standIns.length === 0 && Object.keys(losses).length > 0) throw unreadable();
-  const parts = writer.finish({ ...BACKUP_HEADER, schemaVersion, exportedAt, settings });
-  return { parts, losses, exportedAt };
+  await writer.begin({ format: FORMAT, schemaVersion, exportedAt, settings });
+
+  const owners = new Set<unknown>();
+  const unplanned = new Map<string, Fields>();
+  const { plans, ...others } = lists;
+  for (const [name, list] of Object.entries(others)) {
+    await writer.list(name, (add) =>
+      reader.each(name, list, (records) => {
+        for (const record of records) {
+          owners.add(record.dogId);
+          if (plans && name === 'careRecords') unplanned.set(idOf(plans, record), record);
+        }
+        return add(records);
+      }),
+    );
+  }
+
+  if (plans) {
+    // Deleting a key also tells whether the series has a record.
+    const kept = (await reader.all('plans', plans)).filter((plan) =>
+      unplanned.delete(idOf(plans, plan)),
+    );
+    const blanks = [...unplanned.values()].map((record) => plans.schema.parse(standInPlan(record)));
+    if (blanks.length > 0) reader.losses.set(plans.noun, blanks.length);
+    await writer.list('plans', (add) => add([...kept, ...blanks]));
+  }
+
+  // The dogs come last, since only now is it known which of them need a stand-in.
+  const dogs = await reader.all('dogs', dogList);
+  for (const { id } of dogs) owners.delete(id);
+  const standIns = [...owners].map((id, index) => standInDog(String(id), index, exportedAt));
+  if (standIns.length > 0 && !reader.losses.get('dog')) reader.losses.set('dog', standIns.length);
+
+  const { portraits } = version;
+  const photos = portraits
+    ? await reader.all('photos', { noun: 'photo', schema: portraits.photo })
+    : [];
+  await writer.list('dogs', async (add) => {
+    for (const dog of [...dogs, ...standIns]) {
+      const { base64 = null, digest = null } = photos.find(({ id }) => id === dog.id) ?? {};
+      const schema = portraits?.dog ?? dogList.schema;
+      await add([schema.parse({ ...dog, photoBase64: base64, photoSha256: digest })]);
+    }
+  });
+  await writer.end();
+
+  if (reader.isWhole()) return { exportedAt, missing: null };
+  if (dogs.length + standIns.length === 0) throw unreadable();
+  return { exportedAt, missing: describeLosses(reader.losses, standIns.length > 0) };
 }

@@ -1,27 +1,27 @@
 import { copyFileSync, readFileSync, statSync, writeFileSync } from 'node:fs';
-import { sqlite } from '../../../tests/fakes/expo-sqlite';
+import * as fc from 'fast-check';
 import { phone } from '../../../tests/fakes/phone';
 import { PAGE, pagesOf, zeroPages } from '../../../tests/support/damage';
 import {
   backedUp,
   databasePath,
-  dump,
   inDatabase,
   restoreText,
   rows,
   seed,
 } from '../../../tests/support/journal';
-import { contentsOf } from '../../../tests/support/records';
+import { aCare, aDog, aPhoto, contentsOf } from '../../../tests/support/records';
 import { upgraded } from '../../../tests/support/version2';
 import { seededJournal, SIZES } from '../../../tests/support/seededJournal';
-import { JournalRemoved } from '../../utils/backup/losses';
+import { Refusal } from '../../utils/basics/refusal';
+import { LISTS as DEFINED } from '../../utils/model/lists';
 import { closeDatabase } from '../database/connection';
 import { Damaged } from '../database/damage';
 import { backUp } from './backup';
 import { readHousehold } from '../journal/dogs';
 
 const text = readFileSync('tests/fixtures/backup-v2.json', 'utf8');
-const LISTS = ['dogs', 'careRecords', 'plans', 'weights', 'checkIns', 'walks'];
+const LISTS = Object.keys(DEFINED);
 
 async function salvaged() {
   const missing = await backUp(() => {});
@@ -113,10 +113,12 @@ test.each([
       const opened = await readHousehold().catch((error) => error);
       if (!opened.settings) expect(opened).toBeInstanceOf(Damaged);
 
-      if (schemaPages.includes(page)) {
-        await expect(salvaged()).rejects.toThrow(/damaged, and none of it can be read/);
+      const made = await salvaged().catch((error) => error);
+      if (made instanceof Error) {
+        expect(schemaPages).toContain(page);
+        expect(made.message).toMatch(/damaged, and none of it can be read/);
       } else {
-        const { missing, saved, file } = await salvaged();
+        const { missing, saved, file } = made;
         versions.add(file.schemaVersion);
         await restoreText(saved);
         const restored = await backedUp();
@@ -142,28 +144,132 @@ test('a bad backup does not cost the damaged journal', async () => {
   expect(readFileSync(databasePath()).equals(spoiled)).toBe(true);
 });
 
-test('a journal that can’t be opened for want of space is not given up', async () => {
-  await restoreText(text);
-  const before = dump();
+const WALKS = seededJournal(SIZES.small, '2027-01-05');
+
+async function spoil(change) {
   await closeDatabase();
-  phone.diskFull = true;
-  sqlite.onCall = (sql) => {
-    if (sql.includes('journal_mode')) throw new Error('disk I/O error');
-  };
-  await expect(restoreText(text)).rejects.toThrow('disk I/O error');
-  expect(dump()).toBe(before);
+  const bytes = readFileSync(databasePath());
+  writeFileSync(databasePath(), change(bytes) ?? bytes);
+}
+
+const pageOf = (bytes, page) => bytes.subarray((page - 1) * PAGE, page * PAGE);
+
+test('a page that was overwritten by another of its table gives a partial backup that restores', async () => {
+  await seed(WALKS);
+  const pages = pagesOf('walks');
+  const lost = rowsIn([pages[5]]);
+  await spoil((bytes) => void pageOf(bytes, pages[2]).copy(pageOf(bytes, pages[5])));
+  const { missing, saved } = await salvaged();
+  expect(missing).toContain(`Missing: ${lost} walks.`);
+  await restoreText(saved);
+  expect(rows('walks')).toHaveLength(WALKS.walks.length - lost);
 });
 
-test('a restore that fails after giving up a damaged journal says so', async () => {
-  await restoreText(text);
-  await zeroPages(1);
-  sqlite.onCall = (sql) => {
-    if (sql.includes('INSERT INTO walks')) throw new Error('disk I/O error');
-  };
-  await expect(restoreText(text)).rejects.toBeInstanceOf(JournalRemoved);
+test('a file whose last page is cut off loses no more than that page’s rows', async () => {
+  await seed(WALKS);
+  const lost = rowsIn([statSync(databasePath()).size / PAGE]);
+  const whole = await backedUp();
+  await spoil((bytes) => bytes.subarray(0, -PAGE));
+  const { missing, file } = await salvaged();
+  const count = (backup) => LISTS.flatMap((list) => backup[list]).length;
+  expect(missing).toMatch(/damaged/);
+  expect(count(file)).toBeGreaterThanOrEqual(count(whole) - lost);
 });
 
-test('after a restore, the write-ahead log gives its space back', async () => {
-  await seed(seededJournal(SIZES.small, '2027-01-05'));
-  expect(statSync(`${databasePath()}-wal`).size).toBe(0);
+test('one flipped bit in a row’s number costs no walk, wherever the row is', async () => {
+  await seed(WALKS);
+  await closeDatabase();
+  const good = readFileSync(databasePath());
+  for (const number of [200, 499, 500, 501, 700]) {
+    // The number's two bytes come before the row's header, whose first byte is its length.
+    const id = good.indexOf(WALKS.walks[number - 1].id + WALKS.dogs[0].id);
+    const at = good.lastIndexOf(Buffer.from([0x80 | (number >> 7), number & 0x7f]), id);
+    expect(id - at).toBeLessThan(15);
+    await spoil(() => Buffer.from(good).fill(good[at] ^ 0x40, at, at + 1));
+    const { missing, file } = await salvaged();
+    expect(missing).toContain('No record is known to be missing.');
+    expect(file.walks).toEqual(WALKS.walks);
+  }
 });
+
+test('walks beyond a long run of lost pages are found, also where many were deleted', async () => {
+  await seed(seededJournal({ dogs: 1, years: 4 }, '2027-01-05'));
+  inDatabase((db) => db.exec('DELETE FROM walks WHERE seq % 3 = 0'));
+  const pages = pagesOf('walks').filter((_, index) => index > 3 && index < 70 && index !== 50);
+  const left = rows('walks').length - rowsIn(pages);
+  await zeroPages(...pages);
+  expect((await salvaged()).file.walks).toHaveLength(left);
+});
+
+test('a damaged photo never costs its record, and a photo whose record is lost is counted', async () => {
+  const dog = aDog();
+  const careRecords = [aCare(dog, 'dhpp', '2026-06-01'), aCare(dog, 'dhpp', '2026-07-01')];
+  const photo = readFileSync('tests/fixtures/dog.jpg', 'base64');
+  const photos = [0, 0, 1].map((index) => aPhoto(dog, photo, careRecords[index]));
+  await seed({ dogs: [dog], careRecords, photos });
+  inDatabase((db) => db.exec(`UPDATE careRecords SET dateGiven = 'x' WHERE seq = 2`));
+  await zeroPages(pagesOf('photos', 'overflow')[0]);
+  const { missing, saved, file } = await salvaged();
+  expect(missing).toContain('Missing: 1 care record, 2 photos.');
+  expect(file).toMatchObject({ careRecords: [careRecords[0]], photos: [photos[1]] });
+  await restoreText(saved);
+});
+
+test('a journal that has lost a table gives the rest', async () => {
+  await seed(WALKS);
+  inDatabase((db) => db.exec('DROP TABLE weights'));
+  const { missing, file } = await salvaged();
+  expect(missing).toContain('Missing: some weights.');
+  expect(file.walks).toEqual(WALKS.walks);
+});
+
+const anyDamage = fc.record({
+  kind: fc.constantFrom('flip', 'flip', 'flipHead', 'zero', 'swap', 'copy', 'cut'),
+  at: fc.noBias(fc.nat()),
+  other: fc.noBias(fc.nat()),
+});
+
+function damage(bytes, { kind, at, other }) {
+  const [one, two] = [at, other].map((number) =>
+    pageOf(bytes, 1 + (number % Math.floor(bytes.length / PAGE))),
+  );
+  if (kind === 'flip') bytes[at % bytes.length] ^= 1 << (other % 8);
+  if (kind === 'flipHead') one[(other >> 3) % 24] ^= 1 << (other % 8);
+  if (kind === 'zero') one.fill(0);
+  if (kind === 'copy') two.copy(one);
+  if (kind === 'swap') {
+    const held = Buffer.from(one);
+    two.copy(one);
+    held.copy(two);
+  }
+  return kind === 'cut' ? bytes.subarray(0, -1 - (at % (4 * PAGE))) : bytes;
+}
+
+test.each([
+  [1, async () => copyFileSync('tests/fixtures/journal-v1.db', databasePath())],
+  [2, async () => copyFileSync('tests/fixtures/journal-v2.db', databasePath())],
+  [3, () => seed(seededJournal({ dogs: 2, years: 0.25 }, '2027-01-05', { photo: '/9j/4AAQ' }))],
+])(
+  'after flipped bits and zeroed, swapped or cut-off pages in version %i, every backup restores, and a whole one has every record',
+  async (_, create) => {
+    await create();
+    await closeDatabase();
+    const good = readFileSync(databasePath());
+    const counts = (backup) => LISTS.map((list) => backup[list].length);
+    const whole = counts(await backedUp());
+    let partial = 0;
+
+    await fc.assert(
+      fc.asyncProperty(fc.array(anyDamage, { minLength: 1, maxLength: 3 }), async (faults) => {
+        await spoil(() => faults.reduce(damage, Buffer.from(good)));
+        const made = await salvaged().catch((error) => expect(error).toBeInstanceOf(Refusal));
+        if (!made) return;
+        await restoreText(made.saved);
+        if (made.missing) partial++;
+        else expect(counts(await backedUp())).toEqual(whole);
+      }),
+      { numRuns: Number(process.env.DAMAGES ?? 80) },
+    );
+    expect(partial).toBeGreaterThan(30);
+  },
+);

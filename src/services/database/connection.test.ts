@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { sqlite } from '../../../tests/fakes/expo-sqlite';
-import { dump, restoreText, seed } from '../../../tests/support/journal';
+import { dump, reinstall, restoreText, seed } from '../../../tests/support/journal';
 import { aCare, aCheckIn, aDog, aPlan, aWalk, aWeight } from '../../../tests/support/records';
-import { seededJournal, SIZES } from '../../../tests/support/seededJournal';
-import { closeDatabase, read } from './connection';
+import { closeDatabase, read, write } from './connection';
+import { dogsTable } from './tables';
 import { deleteCare, saveCare } from '../journal/care';
 import { onChange } from '../changes';
 import { deleteEntry, saveEntry } from '../journal/dailyEntries';
@@ -24,15 +24,12 @@ const dose = aCare(puppy, 'leptospirosis', '2026-12-01');
 function failCall(number) {
   let calls = 0;
   sqlite.onCall = (sql) => {
-    // The checkpoint follows the commit, and may fail unnoticed.
-    if (!sql.includes('wal_checkpoint') && ++calls === number)
-      throw new Error('database or disk is full');
+    if (++calls === number) throw new Error('database or disk is full');
   };
   return () => calls >= number;
 }
 
 test.each([
-  ['a restore', () => seed(seededJournal(SIZES.small, '2027-01-05', { photo: puppy.photoBase64 }))],
   ['deleting a dog', () => deleteDog(puppy.id)],
   ['saving a dog', () => saveDog(aDog({ ...puppy, birthDate: '2020-01-01' }), null)],
   ['saving care', () => saveCare({ record: dose, plan: aPlan(dose) })],
@@ -67,21 +64,24 @@ test.each([
   expect(announced).toHaveBeenCalledTimes(1);
 });
 
-test.each([1, 2, 3, 4, 5, 6])(
-  'a first launch that fails at step %i works on the next try',
-  async (step) => {
-    failCall(step);
-    await expect(readHousehold()).rejects.toThrow();
+test('a first launch that fails at any step works on the next try', async () => {
+  for (let step = 1, wasReached = () => true; wasReached(); step++) {
+    await reinstall();
+    wasReached = failCall(step);
+    await readHousehold().catch(() => {});
+    sqlite.onCall = () => {};
     expect(await readHousehold()).toEqual({ settings: null, dogs: [] });
-  },
-);
+  }
+});
 
 test('a read never sees half of a transaction', async () => {
-  await restoreText(text);
+  await seed();
   const reads = [];
-  sqlite.onCall = (sql) => /^(DELETE|INSERT)/.test(sql) && reads.push(readHousehold());
-  await seed({ dogs: [aDog(), aDog(), aDog()] });
-  expect(new Set((await Promise.all(reads)).map(({ dogs }) => dogs.length))).toEqual(new Set([3]));
+  sqlite.onCall = (sql) => sql.startsWith('INSERT') && reads.push(readHousehold());
+  await write(['dogs'], async (db) => {
+    for (const one of [aDog(), aDog(), aDog()]) await dogsTable.save(db, one);
+  });
+  expect((await Promise.all(reads)).map(({ dogs }) => dogs.length)).toEqual([3, 3, 3]);
 });
 
 test('a record that could not be restored is never stored', async () => {

@@ -1,83 +1,46 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { ENTRY_KINDS } from '../../config/choices';
 import { createQueue } from '../../utils/basics/queue';
-import { JournalRemoved } from '../../utils/backup/losses';
-import { Refusal } from '../../utils/basics/refusal';
-import { isDiskFull } from '../device/disk';
 import { announce, type Change } from '../changes';
 import { noteEntry } from './backupState';
-import { Damaged, isDamage, unlessDamaged } from './damage';
-import { MIGRATIONS } from './migrations';
-import { keepingStatements, type Connection, type Db } from './statements';
+import { Damaged, isDamage } from './damage';
+import { locateJournal, open, setVersion, withFile, type Place } from './files';
+import { CACHE, LATEST, migrate, runMigrations, selectKnownVersion } from './migrate';
+import { transact, type Connection, type Db } from './statements';
 
 export type { Db };
 
-type Work = (db: Db) => Promise<unknown>;
-
-const FILE = 'journal.db';
-
-const PRAGMAS = `
-  PRAGMA foreign_keys = ON;
-  PRAGMA journal_mode = WAL;
-  PRAGMA synchronous = FULL; -- A save that was reported survives a dead battery.
-  PRAGMA cache_size = -16000; -- Up to 16 MB. With the default 2 MB, a large restore keeps rereading its indexes.
-`;
+type Work<T = unknown> = (db: Db) => Promise<T>;
 
 // There is one connection, so reads wait their turn too: none may see half of a transaction.
 const queue = createQueue();
 let connection: Connection | null = null;
+let place: Place | null = null;
 
 const enqueue = <T>(job: () => Promise<T>) =>
   queue(job).catch((error: unknown): never => {
     throw isDamage(error) && !(error instanceof Damaged) ? new Damaged() : error;
   });
 
-const open = async () => keepingStatements(await openDatabaseAsync(FILE));
+const locate = async () => (place ??= await locateJournal());
 
-async function transact(db: Connection, work: Work): Promise<void> {
-  try {
-    await db.execAsync('BEGIN');
-    await work(db);
-    await db.execAsync('COMMIT');
-  } catch (error) {
-    // After a full disk SQLite has already rolled back, and this would hide the cause.
-    await db.execAsync('ROLLBACK').catch(() => {});
-    throw error;
-  }
-}
-
-async function selectVersion(db: Db): Promise<number> {
-  const row = await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
-  if (!row) throw new Error('The database has no version.');
-  if (row.user_version > MIGRATIONS.length) {
-    throw new Refusal('It was saved by a newer version of the app. Update the app to open it.');
-  }
-  return row.user_version;
-}
-
-async function migrate(db: Connection): Promise<void> {
-  const version = await selectVersion(db);
-  await db.execAsync(PRAGMAS);
-  if (version === MIGRATIONS.length) return;
-  // With the keys on, rebuilding `dogs` would delete every record. They can't change in a transaction.
-  await db.execAsync('PRAGMA foreign_keys = OFF');
-  await transact(db, async () => {
-    for (const step of MIGRATIONS.slice(version)) await step(db);
-    if (await db.getFirstAsync('PRAGMA foreign_key_check')) throw new Damaged();
-    await db.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
-  });
-  await db.execAsync('PRAGMA foreign_keys = ON');
+/** Reads the pointer afresh, and so removes the file that it doesn't name. */
+function relocate() {
+  place = null;
+  return locate();
 }
 
 async function connect(): Promise<Connection> {
   if (connection) return connection;
-  const db = await open();
+  const { file, isPointedAt, point } = await locate();
+  const db = await open(file);
   try {
-    await migrate(db);
+    await migrate(db, isPointedAt);
   } catch (error) {
     await db.closeAsync();
     throw error;
   }
+  // The journal is usable without its pointer, as on a full disk.
+  if (!isPointedAt) await point().catch(() => {});
   return (connection = db);
 }
 
@@ -88,21 +51,7 @@ async function disconnect(): Promise<void> {
 }
 
 /** Runs `work` with no write in between. The first use opens the database. */
-export const read = <T>(work: (db: Db) => Promise<T>): Promise<T> =>
-  enqueue(async () => work(await connect()));
-
-/** Like `read`, but a database that can't be migrated is read in the version that it has. */
-export const readAsFound = <T>(work: (db: Db, version: number) => Promise<T>): Promise<T> =>
-  enqueue(async () => {
-    const migrated = await connect().catch(() => null);
-    if (migrated) return work(migrated, MIGRATIONS.length);
-    const db = await open();
-    try {
-      return await work(db, await selectVersion(db));
-    } finally {
-      await db.closeAsync();
-    }
-  });
+export const read = <T>(work: Work<T>): Promise<T> => enqueue(async () => work(await connect()));
 
 /** Runs `work` as one transaction and, once it is committed, announces what changed. */
 export async function write(changes: readonly Change[], work: Work): Promise<void> {
@@ -115,40 +64,67 @@ export async function write(changes: readonly Change[], work: Work): Promise<voi
   announce(changes);
 }
 
-/** Resolves to false, with nothing changed, if the database is damaged or can't be opened. */
-async function rewriteInPlace(work: Work): Promise<boolean> {
-  const db = await connect().catch((error: unknown) => {
-    // A journal that only lacks room may be whole, and a new one would lack room too.
-    if (isDiskFull() && !isDamage(error)) throw error;
+/** Like `read`, but from the disk and not the cache, however damaged, and in the version that it has. */
+export const readAsFound = <T>(work: (db: Db, version: number) => Promise<T>): Promise<T> =>
+  enqueue(async () => {
+    await disconnect();
+    return withFile((await locate()).file, async (db) => {
+      // With the first of these, SQLite reads a file whose end is cut off.
+      await db.execAsync('PRAGMA writable_schema = ON; PRAGMA query_only = ON');
+      return work(db, await selectKnownVersion(db));
+    });
   });
-  if (!db) return false;
-  const check = await db
-    .getFirstAsync<{ quick_check: string }>('PRAGMA quick_check(1)')
-    .catch(unlessDamaged);
-  if (check?.quick_check !== 'ok') return false;
-  return (await transact(db, work).then(() => true, unlessDamaged)) ?? false;
-}
+
+/** Removes what `buildReplacement` made. If that fails, the next launch does. */
+export const dropReplacement = () => enqueue(relocate).catch(() => {});
 
 /**
- * Like `write`, for work that replaces everything. A database that is damaged or can't be opened is
- * given up for a new one, so the owner must have confirmed it.
+ * Builds a journal beside the present one, which it doesn't touch. `fill` is given empty tables of
+ * `version`, and `finish` the same journal once it is in the latest.
  */
-export async function rewrite(changes: readonly Change[], work: Work): Promise<void> {
+export async function buildReplacement<Filled, Result>(
+  version: number,
+  fill: Work<Filled>,
+  finish: (db: Db, filled: Filled) => Promise<Result>,
+): Promise<Result> {
+  const { spare } = await enqueue(async () => {
+    const { isPointedAt, point } = await relocate();
+    if (!isPointedAt) await point();
+    return relocate();
+  });
+  return withFile(spare, async (db) => {
+    await db.execAsync(`PRAGMA foreign_keys = OFF; PRAGMA synchronous = EXTRA; ${CACHE}`);
+    return transact(db, async () => {
+      await runMigrations(db, 0, version);
+      const filled = await fill(db);
+      await runMigrations(db, version);
+      return finish(db, filled);
+    });
+  });
+}
+
+/** Makes the replacement the journal, by one write to the pointer, and then removes the old one. */
+export async function adoptReplacement(changes: readonly Change[]): Promise<void> {
   await enqueue(async () => {
-    if (!(await rewriteInPlace(work))) {
-      await disconnect();
-      await deleteDatabaseAsync(FILE);
-      try {
-        await transact(await connect(), work);
-      } catch (cause) {
-        announce(changes);
-        throw new JournalRemoved(cause);
-      }
-    }
-    // The log has grown to the size of the journal. The work is committed whether or not it shrinks.
-    await connection?.execAsync('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => {});
+    const { spare, pointAtSpare } = await locate();
+    await withFile(spare, async (db) => {
+      if (!(await db.getFirstAsync('SELECT 1 FROM settings')))
+        throw new Error('Nothing was built.');
+      await setVersion(db, LATEST);
+    });
+    await disconnect();
+    place = null;
+    await pointAtSpare().catch(async (error: unknown) => {
+      // A write can fail after it has reached the disk.
+      if ((await locate()).file !== spare) throw error;
+    });
+    await locate().catch(() => {});
   });
   announce(changes);
 }
 
-export const closeDatabase = () => enqueue(disconnect);
+export const closeDatabase = () =>
+  enqueue(async () => {
+    place = null;
+    await disconnect();
+  });

@@ -1,36 +1,45 @@
 import { BATCH_SIZE } from '../../config/limits';
-import type { Fields, Schema } from '../../utils/backup/format';
-import type { Losses } from '../../utils/backup/losses';
+import type { Fields, Schema } from '../../utils/model/lists';
 import type { Db } from './connection';
-import { unlessDamaged } from './damage';
 import { defineTable, type Row } from './tables';
 
-type Numbered = Row & { number: number };
+/** No row that the app has numbered lies beyond this. */
+const LAST_ROW = 10_000_000;
 
 /** Null when damage hides the number. */
-const countRows = async (db: Db, table: string) =>
-  (await db.getFirstAsync<{ n: number }>(`SELECT count(*) AS n FROM ${table}`).catch(unlessDamaged))
+export const countRows = async (db: Db, table: string) =>
+  (await db.getFirstAsync<{ n: number }>(`SELECT count(*) AS n FROM ${table}`).catch(() => null))
     ?.n ?? null;
 
 /**
- * Passes every valid record of a table to `take`, in the order of entry and a batch at a time. It
- * needs no index, and steps over damaged pages. Resolves to whether the table was whole.
+ * Passes every valid record that SQLite can read from a table to `take`, in the order of entry and
+ * a batch at a time. It needs no index. From a database that is not sound, a record may come twice.
+ * Resolves to whether nothing had to be stepped over.
  */
-async function salvage(
-  db: Db,
+export async function salvage(
+  { db, isSound }: { db: Db; isSound: boolean },
   table: string,
   schema: Schema,
-  take: (records: Fields[]) => void,
+  take: (records: Fields[]) => Promise<unknown> | unknown,
 ): Promise<boolean> {
   const { fields, fromRow } = defineTable(table, schema);
-  const select = (clauses: string, ...values: number[]) =>
-    db
-      .getAllAsync<Numbered>(
-        `SELECT rowid AS number, ${fields.join()} FROM ${table} ${clauses}`,
-        values,
-      )
-      .catch(unlessDamaged);
+  // Photos are too large to fetch many at once.
+  const batch = table === 'photos' ? 1 : BATCH_SIZE;
   let isWhole = true;
+
+  /** Undefined if damage is in the way. A `start` of 0 needs no search, so it can't be misled. */
+  const select = (start: number, skip: number, count: number) =>
+    db
+      .getAllAsync<Row>(
+        `SELECT rowid AS number, ${fields.join()} FROM ${table} WHERE ${start ? 'rowid >=' : '0 ='} ?
+         ORDER BY rowid LIMIT ? OFFSET ?`,
+        [start, count, skip],
+      )
+      .catch((error: unknown) => {
+        // A database passes its check without one of its tables.
+        if (isSound && !/no such (table|column)/.test(String(error))) throw error;
+        isWhole = false;
+      });
 
   function toRecord(row: Row): Fields[] {
     try {
@@ -41,58 +50,33 @@ async function salvage(
     }
   }
 
-  // Photos are too large to fetch many at once.
-  const size = table === 'photos' ? 1 : BATCH_SIZE;
-  for (let after = 0; ;) {
-    let rows = await select('WHERE rowid > ? ORDER BY rowid LIMIT ?', after, size);
+  /** The first number from which a row can be read again. The steps lengthen as the gap does. */
+  async function findReadable(from: number): Promise<number | null> {
+    for (let at = from, step = 1; at < LAST_ROW; at += step) {
+      if (await select(at, 0, 1)) return step === 1 ? at : findReadable(at - step + 1);
+      step = Math.ceil((at - from + 1) / 100);
+    }
+    return null;
+  }
+
+  // Damage can alter a row's number, so there the place is kept by counting rows from `start`.
+  let start: number | null = 0;
+  let passed = 0;
+  let count = batch;
+  while (start !== null) {
+    const rows: Row[] | void = await select(start, passed, count);
     if (rows) {
       if (rows.length === 0) break;
-      after = Math.max(after + 1, ...rows.map(({ number }) => number));
+      await take(rows.flatMap(toRecord));
+      if (isSound) start = Number(rows.at(-1)?.number) + 1;
+      else passed += rows.length;
+    } else if (count > 1) {
+      count >>= 1;
     } else {
-      isWhole = false;
-      rows = [];
-      for (const end = after + BATCH_SIZE; after < end;) {
-        rows.push(...((await select('WHERE rowid = ?', ++after)) ?? []));
-      }
-      // When the last page is damaged, so is every search beyond it.
-      if (rows.length === 0 && !(await select('ORDER BY rowid DESC LIMIT 1'))) break;
+      start = await findReadable(start + Math.max(passed, 1));
+      passed = 0;
+      count = batch;
     }
-    take(rows.flatMap(toRecord));
   }
   return isWhole;
-}
-
-/** Reads tables as far as they can be read, and keeps count of the rest. */
-export async function createReader(
-  db: Db,
-  tables: (keyof Losses)[],
-  progress: (share: number) => void,
-) {
-  const counts = new Map<string, number | null>();
-  for (const table of tables) counts.set(table, await countRows(db, table));
-  const total = [...counts.values()].reduce<number>((sum, count) => sum + (count ?? 0), 0);
-  const losses: Losses = {};
-  let done = 0;
-
-  async function each(table: keyof Losses, schema: Schema, take: (records: Fields[]) => void) {
-    const before = done;
-    const isWhole = await salvage(db, table, schema, (records) => {
-      take(records);
-      progress((done += records.length) / Math.max(total, done, 1));
-    });
-    const lost = (counts.get(table) ?? 0) - (done - before);
-    if (lost > 0 || !isWhole) losses[table] = lost > 0 ? lost : null;
-  }
-
-  async function all(table: keyof Losses, schema: Schema) {
-    const found: Fields[] = [];
-    await each(table, schema, (records) => found.push(...records));
-    return found;
-  }
-
-  function lose(table: keyof Losses) {
-    if (losses[table] !== null) losses[table] = (losses[table] ?? 0) + 1;
-  }
-
-  return { each, all, lose, losses };
 }

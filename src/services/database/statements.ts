@@ -46,3 +46,16 @@ export function keepingStatements(db: SQLiteDatabase) {
 }
 
 export type Connection = ReturnType<typeof keepingStatements>;
+
+export async function transact<T>(db: Connection, work: (db: Db) => Promise<T>): Promise<T> {
+  try {
+    await db.execAsync('BEGIN');
+    const result = await work(db);
+    await db.execAsync('COMMIT');
+    return result;
+  } catch (error) {
+    // After a full disk SQLite has already rolled back, and this would hide the cause.
+    await db.execAsync('ROLLBACK').catch(() => {});
+    throw error;
+  }
+}

@@ -2,19 +2,9 @@ import type { SQLiteBindValue } from 'expo-sqlite';
 import type * as z from 'zod/mini';
 import { BATCH_SIZE } from '../../config/limits';
 import { keysOf } from '../../utils/basics/choices';
-import { dayOf, type DayRange } from '../../utils/basics/dates';
-import { careSchema, planSchema } from '../../utils/model/care';
-import {
-  checkInSchema,
-  dogSchema,
-  photoSchema,
-  settingsSchema,
-  walkSchema,
-  weightSchema,
-  type Entries,
-  type EntryKind,
-} from '../../utils/model/records';
-import { seriesId, seriesKey } from '../../utils/model/careKind';
+import type { DayRange } from '../../utils/basics/dates';
+import { LISTS, type Fields, type List, type Schema } from '../../utils/model/lists';
+import { settingsSchema, type Entries, type EntryKind } from '../../utils/model/records';
 import type { Db } from './connection';
 
 export type Row = Record<string, SQLiteBindValue>;
@@ -29,9 +19,9 @@ const encode = (value: unknown) =>
   (value !== null && typeof value === 'object' ? JSON.stringify(value) : value) as SQLiteBindValue;
 
 /** Maps a table to the records of a schema. `derived` gives the columns that exist to be searched. */
-export function defineTable<T extends Record<string, unknown>>(
+export function defineTable<T extends Fields>(
   name: string,
-  schema: z.ZodMiniType<T> & { shape: z.core.$ZodShape },
+  schema: Schema<T>,
   derived: Record<string, (record: T) => SQLiteBindValue> = {},
 ) {
   const fields = keysOf(schema.shape);
@@ -57,8 +47,8 @@ export function defineTable<T extends Record<string, unknown>>(
     return record as T;
   }
 
-  /** Adds or updates one or more records that are already checked, in one statement. */
-  async function put(db: Db, records: readonly T[]): Promise<void> {
+  /** Writes one or more records that are already checked, in one statement. */
+  async function insert(db: Db, records: readonly T[], onConflict: string): Promise<void> {
     const values: SQLiteBindValue[] = [];
     for (const record of records) {
       for (const field of fields) values.push(encode(record[field]));
@@ -66,15 +56,21 @@ export function defineTable<T extends Record<string, unknown>>(
     }
     await db.runAsync(
       `INSERT INTO ${name} (${columns.join()}) VALUES ${records.map(() => slots).join()}
-       ON CONFLICT (id) DO UPDATE SET ${update.join()}`,
+       ON CONFLICT ${onConflict}`,
       values,
     );
   }
+
+  /** Adds or updates. */
+  const put = (db: Db, records: readonly T[]) =>
+    insert(db, records, `(id) DO UPDATE SET ${update.join()}`);
 
   return {
     fields,
     fromRow,
     put,
+    /** Leaves out any record that a unique index forbids. */
+    add: (db: Db, records: readonly T[]) => insert(db, records, 'DO NOTHING'),
     /** Checks records before writing them, so that all that is stored can be restored from a backup. */
     async save(db: Db, given: T | readonly T[]): Promise<void> {
       const records = [given].flat() as T[];
@@ -92,25 +88,25 @@ export function defineTable<T extends Record<string, unknown>>(
   };
 }
 
-type Table<T extends Record<string, unknown>> = ReturnType<typeof defineTable<T>>;
+type Table<T extends Fields> = ReturnType<typeof defineTable<T>>;
 
-export const dogsTable = defineTable('dogs', dogSchema);
-/** `size` is what a photo takes in a backup. The index holds all but `base64`. */
-export const photosTable = defineTable('photos', photoSchema, {
-  size: ({ base64 }) => base64.length,
-});
+type Records = { [Name in keyof typeof LISTS]: z.output<(typeof LISTS)[Name]['schema']> };
+const lists: { [Name in keyof Records]: List<Records[Name]> } = LISTS;
+
+const tableOf = <Name extends keyof Records>(name: Name) =>
+  defineTable(name, lists[name].schema, lists[name].derived);
+
 export const settingsTable = defineTable('settings', settingsSchema, { id: () => 1 });
-
-export const plansTable = defineTable('plans', planSchema, {
-  id: seriesId,
-  seriesKey,
-});
+export const dogsTable = tableOf('dogs');
+/** `size` is what a photo takes in a backup. The index holds all but `base64`. */
+export const photosTable = tableOf('photos');
+export const plansTable = tableOf('plans');
 
 export const entryTables: { [K in EntryKind]: Table<Entries[K]> } = {
-  careRecords: defineTable('careRecords', careSchema, { seriesKey }),
-  weights: defineTable('weights', weightSchema),
-  checkIns: defineTable('checkIns', checkInSchema),
-  walks: defineTable('walks', walkSchema, { day: (walk) => dayOf(walk.startedAt) }),
+  careRecords: tableOf('careRecords'),
+  weights: tableOf('weights'),
+  checkIns: tableOf('checkIns'),
+  walks: tableOf('walks'),
 };
 
 /** Picks a dog's entries within a range of days. A position starts with its day and a space. */

@@ -21,6 +21,7 @@ import {
 } from '../../../tests/support/version1';
 import { agendaOf } from '../../utils/agenda/lists';
 import { medicationState } from '../../utils/care/series';
+import { closeDatabase } from './connection';
 import { readHousehold } from '../journal/dogs';
 import { readSeries } from '../journal/series';
 
@@ -141,7 +142,9 @@ test.each([
 
   await reinstall();
   useFrozenDatabase();
-  for (let step = 1; step <= steps; step++) {
+  // The first steps find the journal, and the migration follows.
+  for (let step = calls.lastIndexOf('(open)', steps) + 1; step <= steps; step++) {
+    await closeDatabase();
     await interrupt(step);
     expect(wholeDatabase()).toEqual(before);
   }

@@ -2,27 +2,32 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { checkBackupSize } from '../../utils/backup/format';
 import type { Bytes } from '../../utils/backup/scan';
+import { checkFileSize } from '../../utils/backup/size';
+import { blameDisk } from './room';
 
 export type PickedFile = Bytes & { close: () => void };
 
 /** A copy of the file that the owner picks, until it is closed. Null when the owner cancels. */
 export async function pickFile(): Promise<PickedFile | null> {
-  const isAndroid = Platform.OS === 'android';
   const { assets } = await getDocumentAsync({
     // Android greys out JSON that another app has labelled as something else.
     type: '*/*',
-    // In Expo Go on Android, the picker's copy is in a folder that the app may not touch.
-    copyToCacheDirectory: !isAndroid,
+    // iOS has made a copy already. In Expo Go on Android, this one would be out of the app's reach.
+    copyToCacheDirectory: false,
   });
   if (!assets?.[0]) return null;
   const picked = new File(assets[0].uri);
-  // Android may not know the size of a content:// URI, nor be able to seek in it.
-  const file = isAndroid ? new File(Paths.cache, 'dog-journal-backup-picked') : picked;
+  const file = new File(Paths.cache, 'dog-journal-backup-picked');
   try {
-    checkBackupSize(assets[0].size ?? 0);
-    if (isAndroid) await picked.copy(file, { overwrite: true });
+    if (Platform.OS === 'android') {
+      // It may not know the size of a content:// URI, nor be able to seek in it.
+      checkFileSize(assets[0].size ?? 0);
+      await picked.copy(file, { overwrite: true });
+    } else {
+      // Where iOS put its copy, it could vanish in mid-read, or outlast its dog.
+      await picked.move(file, { overwrite: true });
+    }
     const handle = file.open(FileMode.ReadOnly);
     return {
       size: file.size,
@@ -36,26 +41,35 @@ export async function pickFile(): Promise<PickedFile | null> {
       },
     };
   } catch (error) {
+    const cause = blameDisk(error, assets[0].size);
     if (file.exists) file.delete();
-    throw error;
+    throw cause;
   }
 }
 
-export async function shareJson(name: string, parts: Uint8Array<ArrayBuffer>[]): Promise<void> {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+/** A file to append to, and then to share or discard. */
+export function createJsonFile() {
+  const draft = new File(Paths.cache, 'dog-journal-backup-draft');
+  draft.create({ overwrite: true });
   // A handle throws on a full disk. On iOS, `write` with `append` would end the app.
-  const handle = file.open(FileMode.WriteOnly);
-  try {
-    for (const part of parts) await handle.writeBytes(part);
-  } finally {
-    handle.close();
-  }
-  await shareAsync(file.uri, {
-    mimeType: 'application/json',
-    UTI: 'public.json',
-    dialogTitle: name,
-  });
+  const handle = draft.open(FileMode.WriteOnly);
+  return {
+    append: (bytes: Uint8Array<ArrayBuffer>) => handle.writeBytes(bytes),
+    discard() {
+      handle.close();
+      draft.delete();
+    },
+    async share(name: string) {
+      handle.close();
+      const file = new File(Paths.cache, name);
+      await draft.move(file, { overwrite: true });
+      await shareAsync(file.uri, {
+        mimeType: 'application/json',
+        UTI: 'public.json',
+        dialogTitle: name,
+      });
+    },
+  };
 }
 
 /** What the app and its libraries leave in the cache. */

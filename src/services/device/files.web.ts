@@ -12,13 +12,21 @@ export async function pickFile(): Promise<PickedFile | null> {
   };
 }
 
-export async function shareJson(name: string, parts: Uint8Array<ArrayBuffer>[]): Promise<void> {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob(parts, { type: 'application/json' }));
-  link.download = name;
-  link.click();
-  // The download starts after this returns.
-  setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
+export function createJsonFile() {
+  // The browser can keep a Blob on disk.
+  const parts: Blob[] = [];
+  return {
+    append: async (bytes: Uint8Array<ArrayBuffer>) => void parts.push(new Blob([bytes])),
+    discard() {},
+    async share(name: string) {
+      const link = document.createElement('a');
+      link.href = URL.createObjectURL(new Blob(parts, { type: 'application/json' }));
+      link.download = name;
+      link.click();
+      // The download starts after this returns.
+      setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
+    },
+  };
 }
 
 export async function clearLeftovers(): Promise<void> {}

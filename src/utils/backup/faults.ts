@@ -1,12 +1,13 @@
 import type * as z from 'zod/mini';
 import { Refusal } from '../basics/refusal';
 import { formatCount } from '../basics/text';
-import { NOUNS, type ListName } from './format';
+import type { List } from '../model/lists';
 
 const FIELD_NAMES: Partial<Record<PropertyKey, string>> = {
   kg: 'weight',
   durationMin: 'duration',
   distanceKm: 'distance',
+  base64: 'picture',
   photoBase64: 'photo',
   photoSha256: 'photo’s digest',
   nextDue: 'next due date',
@@ -23,8 +24,8 @@ const EXAMPLES: Partial<Record<string, string>> = {
 const fieldName = (key: PropertyKey) =>
   FIELD_NAMES[key] ?? String(key).replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
 
-export const placeOf = (list: ListName, index: number) =>
-  `${NOUNS[list]} ${formatCount(index + 1)}`;
+/** Counting from 1. */
+export const placeOf = ({ noun }: List, number: number) => `${noun} ${formatCount(number)}`;
 
 export const missing = (place: string, key: PropertyKey) =>
   new Refusal(`In ${place}, “${String(key)}” is missing.`);

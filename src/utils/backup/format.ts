@@ -1,150 +1,99 @@
 import * as z from 'zod/mini';
-import { LIMITS } from '../../config/limits';
-import { careSchema, planSchema, type Plan } from '../model/care';
-import {
-  checkInSchema,
-  dogSchema,
-  photoSchema,
-  settingsSchema,
-  walkSchema,
-  weightSchema,
-  type Dog,
-  type Entries,
-  type EntryKind,
-  type Photo,
-  type Settings,
-} from '../model/records';
-import { Refusal } from '../basics/refusal';
+import { dayOf } from '../basics/dates';
+import { list, LISTS, ONE_A_DAY, type List, type Schema } from '../model/lists';
+import { settingsSchema } from '../model/records';
 import {
   careV1,
   checkInV1,
   dogV1,
   optional,
   photoV1,
+  seriesKeyV1,
   settingsV1,
   walkV1,
   weightV1,
-  type CareRecordV1,
 } from '../model/version1';
-import { careV2, dogV2, planV2, settingsV2 } from '../model/version2';
-import { upgradeCare } from '../care/fromVersion1';
+import {
+  careV2,
+  dogV2,
+  photoV2,
+  planV2,
+  seriesIdV2,
+  seriesKeyV2,
+  settingsV2,
+} from '../model/version2';
 
-export const BACKUP_HEADER = { format: 'dog-journal-backup', schemaVersion: 3 } as const;
+export const FORMAT = 'dog-journal-backup';
 
-/** A version 1 file has no digest. */
-type Portrait = { photoBase64: string | null; photoSha256?: string | null };
+type Lists = Record<string, List> & { dogs: List };
 
-export type Backup = { [K in EntryKind]: Entries[K][] } & {
-  exportedAt: string;
-  settings: Settings;
-  dogs: Dog[];
-  /** One from a version 1 file has no digest yet. */
-  photos: (Omit<Photo, 'digest'> & { digest?: string })[];
-  plans: Plan[];
-};
-
-export const NOUNS = {
-  dogs: 'dog',
-  careRecords: 'care record',
-  plans: 'care plan',
-  weights: 'weight',
-  checkIns: 'check-in',
-  walks: 'walk',
-  photos: 'photo',
-};
-
-export type ListName = keyof typeof NOUNS;
-export type Fields = Record<string, unknown>;
-export type Schema = z.ZodMiniType<Fields> & { shape: z.core.$ZodShape };
-
-/** One version of the file. A database of the same version has a table for each schema. */
+/** One version of the file, and of the database that has the same number. */
 export type Version = {
+  number: number;
   settings: Schema;
-  /** A dog as it is stored, without its photo. */
-  dog: Schema;
-  lists: Partial<Record<ListName, Schema>>;
+  lists: Lists;
   /** Where a key may be left out, a misspelt one reads as empty. */
   needsEveryKey: boolean;
-  /** Brings a file that has passed its checks up to the latest version. */
-  upgrade: (file: Fields) => Backup;
+  /** Before version 3, a file held each portrait in its `dog`, and the database in a `photo`. */
+  portraits?: { dog: Schema; photo: Schema };
 };
 
-const photo = { photoBase64: optional(photoV1.shape.base64) };
-const daily = { weights: weightV1, checkIns: checkInV1, walks: walkV1 };
+/** Forgets each list's type of record, for code that treats them all alike. */
+const alike = (lists: { dogs: object } & Record<string, object>) => lists as Lists;
 
-function fromVersion2(file: Fields): Backup {
-  const old = file as Omit<Backup, 'dogs'> & { dogs: (Dog & Portrait)[] };
-  const photos: Backup['photos'] = [];
-  const dogs = old.dogs.map(({ photoBase64: base64, photoSha256: digest, ...dog }) => {
-    if (base64 ? digest === null : digest)
-      throw new Refusal(`The photo of ${dog.name} is damaged.`);
-    if (base64)
-      photos.push({
-        id: dog.id,
-        dogId: dog.id,
-        recordId: null,
-        digest: digest ?? undefined,
-        base64,
-      });
-    return { ...dog, breedName: null, birthEstimated: false };
-  });
-  return { ...old, dogs, photos };
-}
+const photoBase64 = optional(photoV1.shape.base64);
 
-export const VERSIONS: Partial<Record<number, Version>> = {
-  1: {
+const daily = {
+  weights: list({ noun: 'weight', schema: weightV1 }),
+  checkIns: list({ noun: 'check-in', schema: checkInV1, quota: ONE_A_DAY }),
+  walks: list({
+    noun: 'walk',
+    schema: walkV1,
+    derived: { day: ({ startedAt }) => dayOf(startedAt) },
+  }),
+};
+
+export const VERSIONS: Version[] = [
+  {
+    number: 1,
     settings: settingsV1,
-    dog: dogV1,
-    lists: { dogs: z.extend(dogV1, photo), careRecords: careV1, ...daily },
-    needsEveryKey: false,
-    upgrade(file) {
-      const old = file as Omit<Backup, 'careRecords'> & { careRecords: CareRecordV1[] };
-      return fromVersion2({
-        ...old,
-        ...upgradeCare(old.dogs, old.careRecords),
-        settings: { ...old.settings, missedCare: 'once' },
-        dogs: old.dogs.map((dog) => ({
-          ...dog,
-          allergies: null,
-          contacts: null,
-          archivedOn: null,
-        })),
-      });
-    },
-  },
-  2: {
-    settings: settingsV2,
-    dog: dogV2,
-    lists: {
-      dogs: z.extend(dogV2, { ...photo, photoSha256: z.nullable(z.string()) }),
-      careRecords: careV2,
-      plans: planV2,
+    lists: alike({
+      dogs: list({ noun: 'dog', schema: dogV1 }),
+      careRecords: list({
+        noun: 'care record',
+        schema: careV1,
+        derived: { seriesKey: seriesKeyV1 },
+      }),
       ...daily,
-    },
-    needsEveryKey: true,
-    upgrade: fromVersion2,
+    }),
+    needsEveryKey: false,
+    portraits: { dog: z.extend(dogV1, { photoBase64 }), photo: photoV1 },
   },
-  3: {
-    settings: settingsSchema,
-    dog: dogSchema,
-    lists: {
-      dogs: dogSchema,
-      careRecords: careSchema,
-      plans: planSchema,
-      weights: weightSchema,
-      checkIns: checkInSchema,
-      walks: walkSchema,
-      photos: photoSchema,
-    },
+  {
+    number: 2,
+    settings: settingsV2,
+    lists: alike({
+      dogs: list({ noun: 'dog', schema: dogV2 }),
+      careRecords: list({
+        noun: 'care record',
+        schema: careV2,
+        derived: { seriesKey: seriesKeyV2 },
+      }),
+      plans: list({
+        noun: 'care plan',
+        schema: planV2,
+        derived: { id: seriesIdV2, seriesKey: seriesKeyV2 },
+      }),
+      ...daily,
+    }),
     needsEveryKey: true,
-    upgrade: (file) => file as Backup,
+    portraits: {
+      dog: z.extend(dogV2, { photoBase64, photoSha256: z.nullable(z.string()) }),
+      photo: photoV2,
+    },
   },
-};
+  { number: 3, settings: settingsSchema, lists: alike(LISTS), needsEveryKey: true },
+];
 
-export const listsOf = (version: Version) => Object.entries(version.lists) as [ListName, Schema][];
-
-export const TOO_LARGE = `larger than ${LIMITS.backupBytes / 1e6} MB, the most that a backup can hold`;
-
-export function checkBackupSize(bytes: number): void {
-  if (bytes > LIMITS.backupBytes) throw new Refusal(`It is ${TOO_LARGE}.`);
-}
+export const findVersion = (number: unknown) =>
+  VERSIONS.find((version) => version.number === number);

@@ -1,88 +1,113 @@
 import * as z from 'zod/mini';
-import { instantSchema } from '../model/fields';
+import { BACKUP_LIMITS } from '../../config/limits';
 import { Refusal } from '../basics/refusal';
+import { formatCount } from '../basics/text';
+import { instantSchema } from '../model/fields';
+import type { Fields, List, Schema } from '../model/lists';
 import { faultIn, missing, placeOf } from './faults';
-import {
-  BACKUP_HEADER,
-  checkBackupSize,
-  listsOf,
-  VERSIONS,
-  type Backup,
-  type Fields,
-  type Schema,
-  type Version,
-} from './format';
-import { createLinkCheck } from './links';
-import { NOT_A_BACKUP, scan, type Bytes } from './scan';
+import { findVersion, FORMAT, VERSIONS, type Version } from './format';
+import { scan, type Bytes } from './scan';
+import { checkFileSize, excessOf, photoBytesIn, type Size } from './size';
+
+export type Progress = (share: number) => void;
+
+/** Is given a list's records a few at a time, with the number of those that came before. */
+type Take = (name: string, list: List, records: Fields[], before: number) => Promise<void>;
 
 const exportSchema = z.object({ exportedAt: instantSchema });
 
+function checkSize(size: Size): void {
+  const excess = excessOf(size);
+  if (excess) throw new Refusal(`It has more than ${excess}, the most that a backup can hold.`);
+}
+
 /** Reads only as far as the two keys that say how to read the rest. The app writes them first. */
-async function readVersion(file: Bytes): Promise<Version> {
+export async function readVersion(file: Bytes): Promise<Version> {
+  checkFileSize(file.size);
+  if (file.size === 0) throw new Refusal('It is empty.');
   const head = new Map<string, unknown>();
+  const isBackup = () => head.get('format') === FORMAT;
+  let records = 0;
   await scan(file, {
-    member: (key, value) => head.set(key, value),
-    isDone: () => head.has('format') && head.has('schemaVersion'),
+    isLenient: true,
+    isList: (key) => VERSIONS.some(({ lists }) => Object.hasOwn(lists, key)),
+    items: (_, values) =>
+      checkSize({ records: (records += values.length), bytes: 0, photoBytes: 0 }),
+    member: (key, value) => head.set(key, value).has('format') && head.has('schemaVersion'),
+  }).catch((error: unknown) => {
+    // What is wrong with a file that is no backup is beside the point.
+    if (isBackup() || !(error instanceof Refusal)) throw error;
   });
-  if (head.get('format') !== BACKUP_HEADER.format) throw new Refusal(NOT_A_BACKUP);
-  const given = head.get('schemaVersion');
-  const number = typeof given === 'number' ? given : 0;
-  const version = VERSIONS[number];
+  if (!isBackup()) throw new Refusal('It is not a Dog Health Journal backup.');
+
+  const number = head.get('schemaVersion');
+  const version = findVersion(number);
   if (version) return version;
   throw new Refusal(
-    number > BACKUP_HEADER.schemaVersion
+    typeof number === 'number' && number > VERSIONS.length
       ? 'It was made by a newer version of the app. Update the app, then try again.'
       : 'Its version number is missing or damaged.',
   );
 }
 
-/** Checks all of a file and returns its contents in the latest version, or throws a Refusal with the cause. */
-export async function readBackup(file: Bytes, progress: (share: number) => void): Promise<Backup> {
-  checkBackupSize(file.size);
-  const version = await readVersion(file);
-  const links = createLinkCheck('plans' in version.lists);
+function checker(schema: Schema, { needsEveryKey }: Version) {
+  const required = needsEveryKey ? Object.keys(schema.shape) : [];
+  return (value: unknown, place: () => string): Fields => {
+    if (typeof value === 'object' && value !== null && !Array.isArray(value)) {
+      for (const key of required) if (!(key in value)) throw missing(place(), key);
+    }
+    const { data } = schema.safeParse(value);
+    if (!data) throw faultIn(place(), schema, value);
+    return data;
+  };
+}
 
-  function checker(schema: Schema) {
-    const required = version.needsEveryKey ? Object.keys(schema.shape) : [];
-    return (value: unknown, place: () => string): Fields => {
-      if (typeof value === 'object' && value !== null && !Array.isArray(value)) {
-        for (const key of required) if (!(key in value)) throw missing(place(), key);
-      }
-      const { data } = schema.safeParse(value);
-      if (!data) throw faultIn(place(), schema, value);
-      return data;
-    };
-  }
+/** An upgrade works series by series, so a file with absurdly many would seem to hang. */
+function createSeriesCount() {
+  const series = new Set<string>();
+  return (list: List, records: Fields[]) => {
+    for (const record of records)
+      series.add(`${record.dogId} ${list.derived?.seriesKey?.(record)}`);
+    if (series.size > BACKUP_LIMITS.seriesToUpgrade) {
+      const most = formatCount(BACKUP_LIMITS.seriesToUpgrade);
+      throw new Refusal(`It has more than ${most} kinds of care, the most that can be upgraded.`);
+    }
+  };
+}
 
-  const members = new Map<string, unknown>();
-  const lists = new Map(
-    listsOf(version).map(([name, schema]) => [
-      name as string,
-      { name, check: checker(schema), records: [] as Fields[] },
-    ]),
-  );
+/** Checks each record by itself and passes it to `take`, or throws a Refusal with the cause. */
+export async function readRecords(file: Bytes, version: Version, take: Take, progress: Progress) {
+  const head = new Map<string, unknown>();
+  const counts = new Map<string, number>();
+  const size = { records: 0, photoBytes: 0 };
+  const countSeries = createSeriesCount();
+
   await scan(file, {
-    progress,
-    member: (key, value) => members.set(key, value),
-    item(key, value, index) {
-      const list = lists.get(key);
-      if (!list) return;
-      const record = list.check(value, () => placeOf(list.name, index));
-      links.add(list.name, record, index);
-      list.records.push(record);
+    isList: (key) => Object.hasOwn(version.lists, key),
+    member: (key, value) => void head.set(key, value),
+    async items(name, values, bytes) {
+      const list = version.lists[name] as List;
+      const before = counts.get(name) ?? 0;
+      const check = checker((name === 'dogs' && version.portraits?.dog) || list.schema, version);
+      const records = values.map((value, index) =>
+        check(value, () => placeOf(list, before + index + 1)),
+      );
+      counts.set(name, before + records.length);
+      size.records += records.length;
+      size.photoBytes += photoBytesIn(records);
+      checkSize({ ...size, bytes });
+      if (name === 'careRecords' && version.number < VERSIONS.length) countSeries(list, records);
+      await take(name, list, records, before);
+      progress(bytes / file.size);
     },
   });
+  checkSize({ ...size, bytes: file.size });
 
-  const head = Object.fromEntries(members);
-  if (!head.settings) throw missing('the file', 'settings');
-  const contents = {
-    ...checker(exportSchema)(head, () => 'the file'),
-    settings: checker(version.settings)(head.settings, () => 'the settings'),
-  } as Fields;
-  for (const { name, records } of lists.values()) {
-    if (!Array.isArray(head[name])) throw missing('the file', name);
-    contents[name] = records;
+  if (!head.get('settings')) throw missing('the file', 'settings');
+  for (const name of Object.keys(version.lists)) {
+    if (!Array.isArray(head.get(name))) throw missing('the file', name);
   }
-  links.finish();
-  return version.upgrade(contents);
+  const { exportedAt } = checker(exportSchema, version)(Object.fromEntries(head), () => 'the file');
+  const settings = checker(version.settings, version)(head.get('settings'), () => 'the settings');
+  return { exportedAt: String(exportedAt), settings };
 }

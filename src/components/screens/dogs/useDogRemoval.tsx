@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { deleteDog } from '../../../services/journal/dogs';
 import type { Dog } from '../../../utils/model/records';
+import { offeringBackup } from '../../shared/useBackup';
 import { Button } from '../../ui/Button';
 import { ask } from '../../ui/dialogs';
 import { confirmDiscard } from '../../ui/FormScreen';
@@ -8,7 +9,7 @@ import { toast } from '../../ui/Toast';
 import { useTask } from '../../ui/useTask';
 
 const askDelete = ({ name, archivedOn }: Dog) =>
-  ask<'archive' | 'delete'>(
+  ask<'archive' | 'delete' | 'backUp'>(
     {
       title: `Delete ${name}?`,
       message: `All of this dog’s records and reminders go too. This can’t be undone.${
@@ -18,6 +19,7 @@ const askDelete = ({ name, archivedOn }: Dog) =>
     (answer) => (
       <>
         {!archivedOn && <Button label="Archive instead" onPress={() => answer('archive')} />}
+        <Button kind="soft" label="Back up first" onPress={() => answer('backUp')} />
         <Button
           kind={archivedOn ? 'filled' : 'soft'}
           label="Delete"
@@ -37,7 +39,7 @@ export function useDogRemoval(edited: boolean) {
 
   const remove = (dog: Dog) =>
     run(async () => {
-      const choice = await askDelete(dog);
+      const choice = await offeringBackup(() => askDelete(dog));
       if (choice === 'archive' && (!edited || (await confirmDiscard()))) archive(dog);
       if (choice !== 'delete') return;
       await deleteDog(dog.id);

@@ -1,11 +1,15 @@
 import { readFileSync } from 'node:fs';
-import { asPickedFile } from '../../../tests/support/pickedFile';
-import { Refusal } from '../basics/refusal';
-import { readBackup } from './read';
+import { backedUp, restoreText, rows } from '../../../tests/support/journal';
+import { aBackup, aCare, aDog, aPhoto, aWalk } from '../../../tests/support/records';
+import { Refusal } from '../../utils/basics/refusal';
+import { inspectBackup } from './restore';
 
-const TEXTS = { 1: 'backup-v1.json', 2: 'backup-v2.json' };
-const textOf = (version) => readFileSync(`tests/fixtures/${TEXTS[version]}`, 'utf8');
-const read = (contents) => readBackup(asPickedFile(contents), () => {});
+const textOf = (version) => readFileSync(`tests/fixtures/backup-v${version}.json`, 'utf8');
+
+async function read(contents) {
+  await restoreText(contents);
+  return backedUp();
+}
 
 function edited(version, edit) {
   const file = JSON.parse(textOf(version));
@@ -132,21 +136,97 @@ test('a photo, a PDF or an empty file is called what it is', async () => {
   expect(await causeOf(read(''))).toBe('It is empty.');
 });
 
-const HEAD = '{"format":"dog-journal-backup","schemaVersion":2,';
+test('quotes, backslashes and brackets in a text don’t end it', async () => {
+  const notes = ['\\', '\\"', '"},{"', '\\\\"]', '[[[[[[[[[[[[[[[[[[[[', '\uFEFF:,'];
+  const dog = aDog();
+  const walks = notes.map((text) => aWalk(dog, '2027-01-01T08:00:00Z', { notes: text }));
+  expect((await read(JSON.stringify(aBackup({ dogs: [dog], walks })))).walks).toEqual(walks);
+});
 
 test.each([
-  ['brackets', '', '[', /not a Dog Health Journal backup/],
-  ['brackets in a backup', `${HEAD}"dogs":`, '[', /nested more than 16 deep/],
-  ['empty records', `${HEAD}"dogs":[`, '{},', /^In dog 1, “id” is missing/],
-  ['empty records before the format', '{"dogs":[', '{},', /more than 1,000,000 records/],
-  ['one microchip', `${HEAD}"dogs":[{"microchip":"`, '1', /value far longer/],
-  ['one number', `${HEAD}"dogs":[{"id":`, '1', /value far longer/],
-  ['one record', `${HEAD}"dogs":[{"id":[`, '1,', /far more in it/],
-])('99 MB of %s is refused within the first 5 MB', async (_, head, filler, cause) => {
-  const bytes = Buffer.concat([Buffer.from(head), Buffer.alloc(5e6, filler)]);
+  ['a comma before a list’s end', '}],"weights"', '},],"weights"'],
+  ['a missing comma', '],"weights"', ']"weights"'],
+  ['a list closed as an object', '],"weights"', '},"weights"'],
+  ['a key that is no text', '"weights"', '7'],
+])('JSON with %s is refused', async (_, from, to) => {
+  const text = JSON.stringify(JSON.parse(textOf(2)));
+  expect(text).toContain(from);
+  expect(await causeOf(read(text.replace(from, to)))).toMatch(/^It is damaged/);
+});
+
+describe('photos', () => {
+  const [dog, other] = [aDog(), aDog()];
+  const record = aCare(dog, 'rabies_1yr', '2026-06-01');
+  const paper = (owner = dog) => aPhoto(owner, '/9j/4AAQ', record);
+  const portrait = aPhoto(dog, '/9j/4AAQ');
+  const withPhotos = (photos) =>
+    read(JSON.stringify(aBackup({ dogs: [dog, other], careRecords: [record], photos })));
+  const six = Array.from({ length: 6 }, () => paper());
+
+  test('a portrait and six of a record’s papers restore', async () => {
+    expect((await withPhotos([portrait, ...six])).photos).toEqual([portrait, ...six]);
+    expect(rows('photos')[0].size).toBe(8);
+  });
+
+  test.each([
+    [[...six, paper()], 'One care record has more than 6 photos.'],
+    [[portrait, { ...portrait, id: 'again' }], 'One dog has two portraits.'],
+    [[six[0], six[0]], 'The id of photo 2 is used twice.'],
+    [
+      [portrait, paper(other)],
+      'The care record of photo 2 is not in the file, or is another dog’s.',
+    ],
+    [[{ ...paper(), recordId: 'gone' }], /^The care record of photo 1 is not in the file/],
+    [[{ ...paper(), base64: '/9j/4AAR' }], 'The picture in photo 1 is damaged.'],
+  ])('are refused for fault %#, with its cause', async (photos, cause) => {
+    expect(await causeOf(withPhotos(photos))).toMatch(cause);
+  });
+});
+
+/** A file of 99 MB that fails the test if more than its first `readable` bytes are read. */
+function causeInLargeFile(head, filler, readable = 9e6) {
+  const pieces = [head];
+  for (let index = 0, length = 0; typeof filler === 'function' && length < readable; index++) {
+    length += pieces[pieces.push(filler(index)) - 1].length;
+  }
+  const rest = typeof filler === 'string' ? Buffer.alloc(readable, filler) : Buffer.alloc(0);
+  const bytes = Buffer.concat([Buffer.from(pieces.join('')), rest]);
   async function slice(start, end) {
     if (end > bytes.length) throw new Error('It read on.');
     return bytes.subarray(start, end);
   }
-  expect(await causeOf(readBackup({ size: 99e6, slice }, () => {}))).toMatch(cause);
+  return causeOf(inspectBackup({ size: 99e6, slice, close() {} }, () => {}));
+}
+
+const headOf = (version) => `{"format":"dog-journal-backup","schemaVersion":${version},`;
+const HEAD = headOf(2);
+const NO_BACKUP = 'It is not a Dog Health Journal backup.';
+const [oldRecord] = JSON.parse(textOf(1)).careRecords;
+
+test.each([
+  ['brackets', '', '[', NO_BACKUP],
+  ['brackets in a backup', `${HEAD}"dogs":`, '[', /nested more than 16 deep/],
+  ['empty records', `${HEAD}"dogs":[`, '{},', /^In dog 1, “id” is missing/],
+  ['empty records before the format', '{"dogs":[', '{},', NO_BACKUP],
+  ['one microchip', `${HEAD}"dogs":[{"microchip":"`, '1', /value far longer/],
+  ['one number', `${HEAD}"dogs":[{"id":`, '1', /value far longer/],
+  ['one record', `${HEAD}"dogs":[{"id":[`, '1,', /value far longer/],
+  ['unknown keys in a backup', HEAD, (index) => `"k${index}":[1],`, /far more parts/],
+  ['unknown keys', '{', (index) => `"k${index}":[1],`, NO_BACKUP],
+  ['a map’s features', '{"type":"Map","features":[', '{"at":[1.5,2.5]},', NO_BACKUP],
+  [
+    'series to upgrade',
+    `${headOf(1)}"careRecords":[`,
+    (index) => `${JSON.stringify({ ...oldRecord, id: `r${index}`, dogId: `d${index}` })},`,
+    /more than 20,000 kinds of care/,
+  ],
+])('99 MB of %s is refused within the first 9 MB', async (_, head, filler, cause) => {
+  expect(await causeInLargeFile(head, filler)).toMatch(cause);
+});
+
+test('a file with over 100 MB outside its photos is refused', async () => {
+  const padding = Array.from({ length: 34 }, (_, key) => `"k${key}":"${'x'.repeat(3e6)}",`);
+  expect(await causeOf(read(`{${padding.join('')}${textOf(2).slice(1)}`))).toBe(
+    'It has more than 100 MB of records, the most that a backup can hold.',
+  );
 });

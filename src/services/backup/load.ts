@@ -1,0 +1,127 @@
+import { ENTRY_KINDS } from '../../config/choices';
+import { LIMITS } from '../../config/limits';
+import { placeOf } from '../../utils/backup/faults';
+import type { Version } from '../../utils/backup/format';
+import { readRecords, type Progress } from '../../utils/backup/read';
+import type { Bytes } from '../../utils/backup/scan';
+import { idOf } from '../../utils/backup/sieve';
+import { Refusal } from '../../utils/basics/refusal';
+import { TOO_MANY_PHOTOS, type Fields, type List } from '../../utils/model/lists';
+import type { Db } from '../database/connection';
+import { defineTable } from '../database/tables';
+import { photoDigest } from '../device/digest';
+
+// A file's records go into empty tables, where each one's row number is its place in its list. The
+// database then checks how they refer to each other, so that nothing has to be kept in memory.
+
+/** The number in the first row of a query, if it has one. */
+const first = async (db: Db, sql: string, ...values: (string | number)[]) =>
+  (await db.getFirstAsync<{ n: number }>(`${sql} LIMIT 1`, values))?.n;
+
+const usedTwice = (place: string) => `The id of ${place} is used twice.`;
+
+async function insert(db: Db, name: string, list: List, records: Fields[], before: number) {
+  await defineTable(name, list.schema, list.derived).add(db, records);
+  if ((await first(db, 'SELECT changes() AS n')) === records.length) return;
+
+  const added = await db.getAllAsync<{ id: string }>(
+    `SELECT id FROM ${name} WHERE rowid > ? ORDER BY rowid`,
+    [before],
+  );
+  const index = records.findIndex((record, at) => idOf(list, record) !== added[at]?.id);
+  const refused = records[index] as Fields;
+  const place = placeOf(list, before + index + 1);
+  const twin = await first(db, `SELECT rowid AS n FROM ${name} WHERE id = ?`, idOf(list, refused));
+  if (list.quota && !twin) throw new Refusal(list.quota.fault(refused));
+  if (twin && list.derived?.id) {
+    throw new Refusal(`The same care has both ${placeOf(list, twin)} and ${place}.`);
+  }
+  throw new Refusal(usedTwice(place));
+}
+
+async function checkDigests(photos: Fields[], list: List, before: number) {
+  for (const [index, { base64, digest }] of photos.entries()) {
+    if (digest !== (await photoDigest(String(base64)))) {
+      throw new Refusal(`The picture in ${placeOf(list, before + index + 1)} is damaged.`);
+    }
+  }
+}
+
+async function insertPortraits(db: Db, schema: List['schema'], dogs: Fields[]) {
+  for (const { id, name, photoBase64: base64, photoSha256: digest } of dogs) {
+    if (digest !== undefined && digest !== (base64 && (await photoDigest(String(base64))))) {
+      throw new Refusal(`The photo of ${name} is damaged.`);
+    }
+    if (base64) await defineTable('photos', schema).put(db, [{ id, base64, digest }]);
+  }
+}
+
+async function checkLinks(db: Db, { lists }: Version) {
+  async function refuseFirst(name: string, condition: string, fault: (place: string) => string) {
+    const number = await first(
+      db,
+      `SELECT rowid AS n FROM ${name} AS one WHERE ${condition} ORDER BY +rowid`,
+    );
+    if (number) throw new Refusal(fault(placeOf(lists[name] as List, number)));
+  }
+  const sameDog = (table: string, condition: string) =>
+    `EXISTS (SELECT 1 FROM ${table} WHERE ${condition} AND dogId = one.dogId)`;
+
+  const kinds = Object.keys(ENTRY_KINDS);
+  for (const [name, { links = {} }] of Object.entries(lists)) {
+    if (name === 'dogs') continue;
+    await refuseFirst(
+      name,
+      'dogId NOT IN (SELECT id FROM dogs)',
+      (place) => `The dog of ${place} is not in the file.`,
+    );
+    for (const [field, { to }] of Object.entries(links)) {
+      await refuseFirst(
+        name,
+        `${field} NOT NULL AND NOT ${sameDog(to, `id = one.${field}`)}`,
+        (place) => `The ${lists[to]?.noun} of ${place} is not in the file, or is another dog’s.`,
+      );
+    }
+    // The Log mixes the kinds of entry, and tells them apart by id.
+    for (const other of name in ENTRY_KINDS ? kinds.slice(0, kinds.indexOf(name)) : []) {
+      await refuseFirst(name, `id IN (SELECT id FROM ${other})`, usedTwice);
+    }
+  }
+
+  if (lists.plans) {
+    const without = (table: string) => `NOT ${sameDog(table, 'seriesKey = one.seriesKey')}`;
+    await refuseFirst(
+      'careRecords',
+      without('plans'),
+      (place) => `There is no care plan for ${place}.`,
+    );
+    await refuseFirst(
+      'plans',
+      without('careRecords'),
+      (place) => `There is no care record for ${place}.`,
+    );
+  }
+  if (lists.photos) {
+    const crowded =
+      'SELECT 1 AS n FROM photos WHERE recordId NOT NULL GROUP BY recordId HAVING count(*) > ?';
+    if (await first(db, crowded, LIMITS.photosPerRecord)) throw new Refusal(TOO_MANY_PHOTOS);
+  }
+}
+
+/** Fills a new database of the file's version, or throws a Refusal. Resolves to the time of export. */
+export async function loadBackup(db: Db, file: Bytes, version: Version, progress: Progress) {
+  const { exportedAt, settings } = await readRecords(
+    file,
+    version,
+    async (name, list, records, before) => {
+      if (name === 'photos') await checkDigests(records, list, before);
+      await insert(db, name, list, records, before);
+      if (name === 'dogs' && version.portraits)
+        await insertPortraits(db, version.portraits.photo, records);
+    },
+    progress,
+  );
+  await defineTable('settings', version.settings, { id: () => 1 }).put(db, [settings]);
+  await checkLinks(db, version);
+  return exportedAt;
+}

@@ -1,0 +1,195 @@
+// Nothing is given up until its replacement is whole.
+import { spawnSync } from 'node:child_process';
+import {
+  copyFileSync,
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
+import path from 'node:path';
+import { sqlite } from '../../../tests/fakes/expo-sqlite';
+import { phone } from '../../../tests/fakes/phone';
+import { bundleForNode } from '../../../tests/support/bundleForNode';
+import { pagesOf, zeroPages } from '../../../tests/support/damage';
+import {
+  backedUp,
+  databasePath,
+  inDatabase,
+  inFile,
+  journalFiles,
+  pointerPath,
+  reinstall,
+  restoreText,
+  seed,
+} from '../../../tests/support/journal';
+import { asPickedFile } from '../../../tests/support/pickedFile';
+import { aBackup, aDog, aWalk, contentsOf } from '../../../tests/support/records';
+import { closeDatabase } from '../database/connection';
+import { Damaged } from '../database/damage';
+import { locateJournal } from '../database/files';
+import { readHousehold } from '../journal/dogs';
+import { inspectBackup, restore } from './restore';
+
+const otis = aDog({ name: 'Otis', photoBase64: '/9j/4AAQ' });
+const backup = aBackup({ dogs: [otis], walks: [aWalk(otis, '2027-01-01T08:00:00Z')] });
+const text = JSON.stringify(backup);
+const seedOld = () => seed({ dogs: [aDog({ name: 'Biscuit' })] });
+const WRITES = /INSERT|UPDATE|CREATE|COMMIT|user_version =/;
+const names = async () => (await readHousehold()).dogs.map(({ name }) => name);
+
+const OLD_JOURNALS = Object.entries({
+  'a healthy journal': seedOld,
+  'a journal with a zeroed index page': async () => {
+    await seedOld();
+    await zeroPages(...pagesOf('walksByDog'));
+  },
+  'a journal with a zeroed header': async () => {
+    await seedOld();
+    await zeroPages(1);
+  },
+  'a journal from 0.2.0 that hasn’t been opened': () =>
+    copyFileSync('tests/fixtures/journal-v2.db', databasePath()),
+  'a newer journal': async () => {
+    await seedOld();
+    inDatabase((db) => db.pragma('user_version = 99'));
+  },
+});
+
+/** The files as they are at this instant, which is all that a kill leaves. */
+const snapshot = () =>
+  readdirSync(phone.folder)
+    .filter((name) => name.includes('.db'))
+    .map((name) => [name, readFileSync(path.join(phone.folder, name))]);
+
+async function relaunchWith(files) {
+  sqlite.onCall = () => {};
+  await reinstall();
+  for (const [name, bytes] of files) writeFileSync(path.join(phone.folder, name), bytes);
+}
+
+describe.each(OLD_JOURNALS)('over %s', (_, create) => {
+  let files, old;
+  beforeEach(async () => {
+    await create();
+    await closeDatabase();
+    files = snapshot();
+    old = readFileSync(databasePath());
+  });
+
+  /** Which journal the next launch finds. It fails the test if that is neither of them. */
+  async function outcome(left = snapshot()) {
+    await relaunchWith(left);
+    const { file, spare, isPointedAt } = await locateJournal();
+    if (isPointedAt) expect(existsSync(path.join(phone.folder, spare))).toBe(false);
+    if (readFileSync(path.join(phone.folder, file)).equals(old)) return 'old';
+    expect(await backedUp()).toEqual(contentsOf(backup));
+    return 'new';
+  }
+
+  test('a kill at any step of a restore leaves the old file or the new journal', async () => {
+    const moments = [];
+    sqlite.onCall = () => moments.push(snapshot());
+    await restoreText(text);
+    const outcomes = [];
+    for (const left of [...moments, snapshot()]) outcomes.push(await outcome(left));
+    expect(outcomes.join()).toMatch(/^(old,){30,}(new,)+new$/);
+  });
+
+  test.each([
+    ['an I/O error', (call, step) => call === step],
+    ['a disk that fills and stays full', (call, step, sql) => call >= step && WRITES.test(sql)],
+    ['a disk that stops answering', (call, step) => call >= step],
+  ])('%s at any step leaves the journal that the owner is told of', async (_, fails) => {
+    const outcomes = new Set();
+    for (let step = 1, calls = Infinity; step <= calls; step++) {
+      await relaunchWith(files);
+      calls = 0;
+      sqlite.onCall = (sql) => {
+        if (fails(++calls, step, sql)) throw new Error('disk I/O error');
+      };
+      const told = await restoreText(text).then(
+        () => 'new',
+        () => 'old',
+      );
+      expect(await outcome()).toBe(told);
+      outcomes.add(told);
+    }
+    expect([...outcomes]).toContain('old');
+  });
+});
+
+test('a journal whose file can’t be opened at all is replaced', async () => {
+  await seedOld();
+  await closeDatabase();
+  const file = databasePath();
+  rmSync(file);
+  mkdirSync(file);
+  await expect(readHousehold()).rejects.toThrow('unable to open');
+  await restoreText(text);
+  expect(await names()).toEqual(['Otis']);
+});
+
+test('a switch that reports an error after it has reached the disk counts as done', async () => {
+  await seedOld();
+  await inspectBackup(asPickedFile(text), () => {});
+  sqlite.onCall = (sql) => {
+    if (!sql.includes('user_version = 1')) return;
+    inFile(pointerPath(), (db) => db.exec(sql));
+    throw new Error('disk I/O error');
+  };
+  await restore();
+  expect(await names()).toEqual(['Otis']);
+});
+
+test('a restore whose new journal has vanished doesn’t give up the old one', async () => {
+  await seedOld();
+  await inspectBackup(asPickedFile(text), () => {});
+  rmSync(journalFiles().find((file) => file !== databasePath()));
+  await expect(restore()).rejects.toThrow();
+  expect(await names()).toEqual(['Biscuit']);
+});
+
+test('killing the process in mid-restore leaves the journal, and the next launch frees the space', async () => {
+  await seedOld();
+  await closeDatabase();
+  const script = bundleForNode('tests/support/dieWhileRestoring.ts');
+  expect(spawnSync(process.execPath, [script, phone.folder]).signal).toBe('SIGKILL');
+  // Uncommitted pages had already reached the disk.
+  expect(statSync(path.join(phone.folder, 'journal.db')).size).toBeGreaterThan(1_000_000);
+  expect(await names()).toEqual(['Biscuit']);
+  expect(journalFiles()).toEqual([databasePath()]);
+});
+
+describe.each([1, 2])('after %i restores', (restores) => {
+  beforeEach(async () => {
+    for (let count = 0; count < restores; count++) await seedOld();
+  });
+
+  test.each([
+    ['lost', () => rmSync(pointerPath())],
+    ['emptied', () => writeFileSync(pointerPath(), '')],
+    ['damaged', () => writeFileSync(pointerPath(), 'not a database'.repeat(99))],
+  ])(
+    'a %s pointer costs nothing, even beside a restore that was never confirmed',
+    async (_, spoil) => {
+      await inspectBackup(asPickedFile(text), () => {});
+      await closeDatabase();
+      spoil();
+      for (let launch = 0; launch < 2; launch++) {
+        expect(await names()).toEqual(['Biscuit']);
+        await closeDatabase();
+      }
+      expect(journalFiles()).toEqual([databasePath()]);
+    },
+  );
+
+  test('a journal that was emptied is not taken for a fresh install', async () => {
+    await closeDatabase();
+    writeFileSync(databasePath(), '');
+    await expect(readHousehold()).rejects.toBeInstanceOf(Damaged);
+  });
+});

@@ -1,0 +1,48 @@
+import { Refusal } from '../../utils/basics/refusal';
+import { Damaged, isSound } from './damage';
+import { selectVersion } from './files';
+import { MIGRATIONS } from './migrations';
+import { transact, type Connection, type Db } from './statements';
+
+export const LATEST = MIGRATIONS.length;
+
+/** Up to 16 MB. With the default 2 MB, a large restore keeps rereading its indexes. */
+export const CACHE = 'PRAGMA cache_size = -16000;';
+
+const PRAGMAS = `
+  PRAGMA foreign_keys = ON;
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL; -- A save that was reported survives a dead battery.
+  ${CACHE}
+`;
+
+export async function selectKnownVersion(db: Db): Promise<number> {
+  const version = await selectVersion(db);
+  if (version > LATEST) {
+    throw new Refusal('It was saved by a newer version of the app. Update the app to open it.');
+  }
+  return version;
+}
+
+/** The caller has turned foreign keys off, and begun a transaction. */
+export async function runMigrations(db: Connection, from: number, to = LATEST): Promise<void> {
+  for (const step of MIGRATIONS.slice(from, to)) await step(db);
+  if (from < to && (await db.getFirstAsync('PRAGMA foreign_key_check'))) throw new Damaged();
+}
+
+/** Readies a journal for use. One that is known to exist is never taken for a fresh install. */
+export async function migrate(db: Connection, isKnownToExist: boolean): Promise<void> {
+  const version = await selectKnownVersion(db);
+  if (version < 0 || (version === 0 && isKnownToExist)) throw new Damaged();
+  // Copying a damaged table would hide that rows are missing from it.
+  if (version > 0 && version < LATEST && !(await isSound(db))) throw new Damaged();
+  await db.execAsync(PRAGMAS);
+  if (version === LATEST) return;
+  // With the keys on, rebuilding `dogs` would delete every record. They can't change in a transaction.
+  await db.execAsync('PRAGMA foreign_keys = OFF');
+  await transact(db, async () => {
+    await runMigrations(db, version);
+    await db.execAsync(`PRAGMA user_version = ${LATEST}`);
+  });
+  await db.execAsync('PRAGMA foreign_keys = ON');
+}

@@ -1,0 +1,3 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+export const openFile = (name: string) => openDatabaseAsync(name);

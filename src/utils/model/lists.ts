@@ -1,0 +1,63 @@
+import type * as z from 'zod/mini';
+import { LIMITS } from '../../config/limits';
+import { dayOf, formatDay } from '../basics/dates';
+import { careSchema, planSchema } from './care';
+import { seriesId, seriesKey } from './careKind';
+import { checkInSchema, dogSchema, photoSchema, walkSchema, weightSchema } from './records';
+
+export type Fields = Record<string, unknown>;
+export type Schema<T = Fields> = z.ZodMiniType<T> & { shape: z.core.$ZodShape };
+
+/** One kind of record: a table in the database, and a list of the same name in a backup. */
+export type List<T = Fields> = {
+  noun: string;
+  schema: Schema<T>;
+  /** Columns that are worked out from a record, and are not in a backup. One may be its `id`. */
+  derived?: Record<string, (record: T) => string | number>;
+  /**
+   * Fields that hold null or the id of one of the same dog's records in an earlier list. If damage
+   * takes that record, this one is changed by `whenLost`, or without it is lost too.
+   */
+  links?: Record<string, { to: string; whenLost?: Partial<T> }>;
+  /** How many records may share a key. Where it is one, the table has a unique index. */
+  quota?: {
+    key: (record: T) => string;
+    most: (record: T) => number;
+    fault: (record: T) => string;
+  };
+};
+
+export const list = <T>(definition: List<T>) => definition;
+
+export const ONE_A_DAY: List<{ dogId: string; date: string }>['quota'] = {
+  key: ({ dogId, date }) => `${dogId} ${date}`,
+  most: () => 1,
+  fault: ({ date }) => `One dog has two check-ins on ${formatDay(date)}.`,
+};
+
+export const TOO_MANY_PHOTOS = `One care record has more than ${LIMITS.photosPerRecord} photos.`;
+
+/** All that a journal holds besides its settings. The tables, Backup and Restore go by this. */
+export const LISTS = {
+  dogs: list({ noun: 'dog', schema: dogSchema }),
+  careRecords: list({ noun: 'care record', schema: careSchema, derived: { seriesKey } }),
+  plans: list({ noun: 'care plan', schema: planSchema, derived: { id: seriesId, seriesKey } }),
+  weights: list({ noun: 'weight', schema: weightSchema }),
+  checkIns: list({ noun: 'check-in', schema: checkInSchema, quota: ONE_A_DAY }),
+  walks: list({
+    noun: 'walk',
+    schema: walkSchema,
+    derived: { day: ({ startedAt }) => dayOf(startedAt) },
+  }),
+  photos: list({
+    noun: 'photo',
+    schema: photoSchema,
+    derived: { size: ({ base64 }) => base64.length },
+    links: { recordId: { to: 'careRecords' } },
+    quota: {
+      key: ({ dogId, recordId }) => `${dogId} ${recordId ?? ''}`,
+      most: ({ recordId }) => (recordId ? LIMITS.photosPerRecord : 1),
+      fault: ({ recordId }) => (recordId ? TOO_MANY_PHOTOS : 'One dog has two portraits.'),
+    },
+  }),
+};
