@@ -1,12 +1,13 @@
-import { readdirSync, readFileSync, rmSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as picker from 'expo-image-picker';
 import { Image } from 'react-native';
 import { LIMITS } from '../../src/config/limits';
+import { closeDatabase } from '../../src/services/database/connection';
 import { sqlite } from '../fakes/expo-sqlite';
 import { phone } from '../fakes/phone';
-import { inDatabase, rows, seed } from '../support/journal';
+import { databasePath, inDatabase, rows, seed } from '../support/journal';
 import {
   button,
   doesNotSee,
@@ -277,6 +278,26 @@ describe('photos of papers', () => {
     await press('Share Vaccination card');
     expect(lastSharedPdf().text).toMatch(/Lot A100.*A photo could not be read: Rabies/);
     expect(printedPhotos()).toEqual([jpeg('b')]);
+  });
+
+  test('a photo whose page of the database is lost doesn’t stop the card', async () => {
+    const photos = papers('lost'.repeat(10_000), 'kept');
+    await seed({ dogs: [dog], careRecords: [rabies], photos });
+    await closeDatabase();
+    const file = readFileSync(databasePath());
+    const page = inDatabase((db) =>
+      db
+        .prepare("SELECT pageno FROM dbstat WHERE name = 'photos' AND pagetype = 'overflow'")
+        .pluck()
+        .get(),
+    );
+    writeFileSync(databasePath(), file.fill(0, (page - 1) * 4096, page * 4096));
+    await launch();
+    await openDog('Biscuit');
+    await press('Export');
+    await press('Share Vaccination card');
+    expect(lastSharedPdf().text).toContain('A photo could not be read: Rabies');
+    expect(printedPhotos()).toEqual([jpeg('kept')]);
   });
 
   test('deleting the record takes its photos from the journal and the cache', async () => {
