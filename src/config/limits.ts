@@ -19,7 +19,8 @@ export const BACKUP_LIMITS = {
   records: 1_000_000,
   /** All of a file but its photos. */
   recordBytes: 100_000_000,
-  seriesToUpgrade: 20_000,
+  /** For a file of an earlier version. Four doses a day for twenty years are under 30,000. */
+  upgrade: { series: 20_000, seriesLength: 50_000 },
   // Past these, a file is refused without reading on. The app's own have about a dozen keys, records
   // a few levels deep, and a photo of 1.4 MB as their longest value.
   keys: 100,

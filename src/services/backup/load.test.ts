@@ -224,6 +224,13 @@ test.each([
   expect(await causeInLargeFile(head, filler)).toMatch(cause);
 });
 
+test('a series too long to upgrade is refused', async () => {
+  const dose = (index) => `${JSON.stringify({ ...oldRecord, id: `r${index}` })},`;
+  expect(await causeInLargeFile(`${headOf(1)}"careRecords":[`, dose, 25e6)).toMatch(
+    /more than 50,000 records of one kind of care/,
+  );
+});
+
 test('a file with over 100 MB outside its photos is refused', async () => {
   const padding = Array.from({ length: 34 }, (_, key) => `"k${key}":"${'x'.repeat(3e6)}",`);
   expect(await causeOf(read(`{${padding.join('')}${textOf(2).slice(1)}`))).toBe(

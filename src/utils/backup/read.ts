@@ -62,15 +62,19 @@ function checker(schema: Schema, { needsEveryKey }: Version) {
   };
 }
 
-/** An upgrade works series by series, so a file with absurdly many would seem to hang. */
+/** An upgrade takes a series at a time, so absurdly many would seem to hang, and a huge one to crash. */
 function createSeriesCount() {
-  const series = new Set<string>();
+  const lengths = new Map<string, number>();
+  const { series, seriesLength } = BACKUP_LIMITS.upgrade;
+  const tooMany = (most: number, what: string) =>
+    new Refusal(`It has more than ${formatCount(most)} ${what}, the most that can be upgraded.`);
+
   return (list: List, records: Fields[]) => {
-    for (const record of records)
-      series.add(`${record.dogId} ${list.derived?.seriesKey?.(record)}`);
-    if (series.size > BACKUP_LIMITS.seriesToUpgrade) {
-      const most = formatCount(BACKUP_LIMITS.seriesToUpgrade);
-      throw new Refusal(`It has more than ${most} kinds of care, the most that can be upgraded.`);
+    for (const record of records) {
+      const key = `${record.dogId} ${list.derived?.seriesKey?.(record)}`;
+      const length = (lengths.get(key) ?? 0) + 1;
+      if (length > seriesLength) throw tooMany(seriesLength, 'records of one kind of care');
+      if (lengths.set(key, length).size > series) throw tooMany(series, 'kinds of care');
     }
   };
 }

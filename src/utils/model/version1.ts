@@ -93,6 +93,7 @@ export const repeatV1 = z.object({
   unit: z.enum(['days', 'weeks', 'months', 'years']),
 });
 
+/** With the kinds that 0.2.0 added, since it accepted them in a version 1 file too. */
 export const seriesV1 = z.object({
   dogId: id,
   type: z.enum([
