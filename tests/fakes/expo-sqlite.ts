@@ -42,7 +42,7 @@ async function call<T>(sql: string, values: unknown[], work: () => T) {
 }
 
 export async function openDatabaseAsync(name: string): Promise<Connection> {
-  const db = await call('(open)', [], () => new Database(path.join(sqlite.folder, name)));
+  const db = await call('(open)', [name], () => new Database(path.join(sqlite.folder, name)));
   open.add(db);
   // better-sqlite3 turns on foreign keys and defensive mode. A phone does not.
   db.pragma('foreign_keys = OFF');

@@ -41,6 +41,7 @@ const seedOld = () => seed({ dogs: [aDog({ name: 'Biscuit' })] });
 const WRITES = /INSERT|UPDATE|CREATE|COMMIT|user_version =/;
 const names = async () => (await readHousehold()).dogs.map(({ name }) => name);
 
+const UNOPENABLE = 'a journal that fails to open';
 const OLD_JOURNALS = Object.entries({
   'a healthy journal': seedOld,
   'a journal with a zeroed index page': async () => {
@@ -53,6 +54,7 @@ const OLD_JOURNALS = Object.entries({
   },
   'a journal from 0.2.0 that hasn’t been opened': () =>
     copyFileSync('tests/fixtures/journal-v2.db', databasePath()),
+  [UNOPENABLE]: seedOld,
   'a newer journal': async () => {
     await seedOld();
     inDatabase((db) => db.pragma('user_version = 99'));
@@ -71,14 +73,22 @@ async function relaunchWith(files) {
   for (const [name, bytes] of files) writeFileSync(path.join(phone.folder, name), bytes);
 }
 
-describe.each(OLD_JOURNALS)('over %s', (_, create) => {
-  let files, old;
+describe.each(OLD_JOURNALS)('over %s', (state, create) => {
+  let files, old, oldName;
   beforeEach(async () => {
     await create();
     await closeDatabase();
     files = snapshot();
     old = readFileSync(databasePath());
+    oldName = path.basename(databasePath());
   });
+
+  function onEachCall(react) {
+    sqlite.onCall = (sql, [name]) => {
+      react(sql);
+      if (state === UNOPENABLE && name === oldName) throw new Error('database is locked');
+    };
+  }
 
   /** Which journal the next launch finds. It fails the test if that is neither of them. */
   async function outcome(left = snapshot()) {
@@ -92,7 +102,7 @@ describe.each(OLD_JOURNALS)('over %s', (_, create) => {
 
   test('a kill at any step of a restore leaves the old file or the new journal', async () => {
     const moments = [];
-    sqlite.onCall = () => moments.push(snapshot());
+    onEachCall(() => moments.push(snapshot()));
     await restoreText(text);
     const outcomes = [];
     for (const left of [...moments, snapshot()]) outcomes.push(await outcome(left));
@@ -108,9 +118,9 @@ describe.each(OLD_JOURNALS)('over %s', (_, create) => {
     for (let step = 1, calls = Infinity; step <= calls; step++) {
       await relaunchWith(files);
       calls = 0;
-      sqlite.onCall = (sql) => {
+      onEachCall((sql) => {
         if (fails(++calls, step, sql)) throw new Error('disk I/O error');
-      };
+      });
       const told = await restoreText(text).then(
         () => 'new',
         () => 'old',
@@ -118,7 +128,7 @@ describe.each(OLD_JOURNALS)('over %s', (_, create) => {
       expect(await outcome()).toBe(told);
       outcomes.add(told);
     }
-    expect([...outcomes]).toContain('old');
+    expect([...outcomes]).toEqual(['old', 'new']);
   });
 });
 

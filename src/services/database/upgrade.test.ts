@@ -5,6 +5,7 @@ import * as fc from 'fast-check';
 import { sqlite } from '../../../tests/fakes/expo-sqlite';
 import { phone } from '../../../tests/fakes/phone';
 import { bundleForNode } from '../../../tests/support/bundleForNode';
+import { pagesOf, zeroPages } from '../../../tests/support/damage';
 import { plus } from '../../../tests/support/careModel';
 import {
   backedUp,
@@ -150,6 +151,15 @@ test.each([
   }
   sqlite.onCall = () => {};
   await expectAsItWas(frozen);
+});
+
+test('a damaged journal is not upgraded, and is backed up in its own version', async () => {
+  useFrozenDatabase();
+  await zeroPages(...pagesOf('walksByDog'));
+  const before = readFileSync(databasePath());
+  await expect(readHousehold()).rejects.toThrow(/is damaged/);
+  expect(readFileSync(databasePath()).equals(before)).toBe(true);
+  expect(await backedUp()).toMatchObject({ schemaVersion: 1, walks: frozen.walks });
 });
 
 test('a migration runs with foreign keys off, checks them, and turns them on again', async () => {
