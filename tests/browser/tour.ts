@@ -114,6 +114,11 @@ export async function tour(app, journal, look) {
 
   await app.tab('Log');
   await at('log', app.button(/^Check-in/));
+  await app.fill({ Search: 'breakfast' });
+  await at('search', page.getByRole('status'));
+  await app.fill({ Search: 'no such word' });
+  await at('search-empty', app.text('Nothing found'));
+  await app.press('Clear search');
   await app.press('Add entry');
   await at('quick-add', app.button('Walk'));
   await app.press('Walk');

@@ -21,6 +21,7 @@ export function DogSwitcher() {
   const focused = useIsFocused();
   const strip = useRef<ScrollViewInstance>(null);
   const chosenChip = useRef<ViewInstance>(null);
+  const drawn = useRef(false);
   const chosenIndex = activeDogs.findIndex(({ id }) => id === selectedId);
 
   const showChosen = useCallback(() => {
@@ -31,7 +32,9 @@ export function DogSwitcher() {
   }, []);
 
   useEffect(() => {
-    if (focused) showChosen();
+    // A new strip starts at All, and a chosen chip in it shows itself once it is laid out.
+    if (focused && drawn.current) showChosen();
+    drawn.current = true;
   }, [focused, chosenIndex, showChosen]);
 
   return (

@@ -44,8 +44,9 @@ export function EntryList({ filter, search = '', empty, children }: Props) {
           />
         );
       }}
-      initialNumToRender={header ? 4 : 6}
-      windowSize={5}
+      initialNumToRender={header ? 3 : 5}
+      maxToRenderPerBatch={6}
+      windowSize={3}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       onEndReached={loadMore}

@@ -10,7 +10,7 @@ type Pages = Question & { entries: LogEntry[]; tally?: Tally | null; ended: bool
 
 async function readPages({ filter, search }: Question, size: number, before?: string) {
   const read = search
-    ? await searchLog(filter, search, before, size)
+    ? await searchLog(filter.dogId, search, before, size)
     : { entries: await readLog(filter, before, size) };
   return { ...read, filter, search, ended: read.entries.length < size };
 }

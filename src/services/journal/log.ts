@@ -79,11 +79,12 @@ async function selectPage(
 export const readLog = (filter: LogFilter, before?: string, size?: number) =>
   read((db) => selectPage(db, filter, { before, size }));
 
-/** The same for what `search` finds, with the tally of all that it does. */
-export const searchLog = (filter: LogFilter, search: string, before?: string, size?: number) =>
+/** A page of what `search` finds among a dog's entries of every kind, and the tally of it all. */
+export const searchLog = (dogId: string | null, search: string, before?: string, size?: number) =>
   read(async (db) => {
-    const { tally, seqsOf } = await selectMatches(db, filter.dogId, search);
-    return { tally, entries: tally ? await selectPage(db, filter, { before, size }, seqsOf) : [] };
+    const { tally, kinds, seqsOf } = await selectMatches(db, dogId, search);
+    const entries = tally ? await selectPage(db, { dogId, kinds }, { before, size }, seqsOf) : [];
+    return { tally, entries };
   });
 
 /** The dog's earliest entry of any kind. */

@@ -8,7 +8,6 @@ import { readLog, searchLog } from './log';
 
 const KINDS = ['careRecords', 'weights', 'checkIns', 'walks'];
 const dogs = [aDog(), aDog()];
-const ALL = { dogId: null, kinds: KINDS };
 
 /** The spellings of one word. No word is part of another, or of an entry's name. */
 const WORDS = [
@@ -75,7 +74,7 @@ test('a search finds what a plain scan finds, in any script, through paging and 
         const waiting = [...added];
         for (let before = '~'; before;) {
           const expected = await scan(filter, query);
-          const { entries, tally } = await searchLog(filter, query, before, size);
+          const { entries, tally } = await searchLog(dogId, query, before, size);
           expect(entries).toEqual(
             expected.filter(({ position }) => position < before).slice(0, size),
           );
@@ -125,12 +124,12 @@ test.each([
     walks: [outing],
     checkIns: [fine, sick, noted],
   });
-  const { entries } = await searchLog(ALL, query);
+  const { entries } = await searchLog(null, query);
   expect(entries.map(({ record }) => record.id)).toEqual(names.map((name) => named[name].id));
 });
 
 test('a search follows an edit, a deletion and a restore', async () => {
-  const count = async () => (await searchLog(ALL, 'limp')).tally?.count;
+  const count = async () => (await searchLog(null, 'limp')).tally?.count;
   await seed({ dogs, walks: [named.walk], checkIns: [named.noted] });
   expect(await count()).toBe(1);
   await saveEntry('walks', { ...named.walk, notes: 'Limped home' });
@@ -145,10 +144,11 @@ test.each([null, dogs[0].id])(
   'a further keystroke reads no table whole, and sorts nothing',
   async (dogId) => {
     await seed({ dogs, walks: [named.walk] });
-    await searchLog(ALL, 'w');
-    const queries = await queriesOf(() => searchLog({ dogId, kinds: KINDS }, 'wa'));
+    await searchLog(null, 'w');
+    const queries = await queriesOf(() => searchLog(dogId, 'wa'));
     const plans = queries.map(({ plan }) => plan).join('\n');
     expect(plans).toMatch(/walks USING INDEX/);
+    expect(plans).not.toMatch(/careRecords|checkIns|weights/);
     expect(plans).not.toMatch(/SCAN (?!json_each|CONSTANT)|TEMP B-TREE/);
   },
 );

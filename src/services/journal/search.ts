@@ -44,15 +44,19 @@ async function selectGroups(db: Db): Promise<Group[]> {
 /** Does the slow part of a search before its first keystroke. */
 export const prepareSearch = () => read(selectGroups);
 
-/** What `search` finds, for one dog or for all: its tally, and each kind's rows as a JSON list. */
+/** What `search` finds, for one dog or for all: its tally, its kinds, and a kind's rows as JSON. */
 export async function selectMatches(db: Db, dogId: string | null, search: string) {
   const query = foldText(search);
   const found = (await selectGroups(db)).filter(
     (group) => (dogId === null || group.dogId === dogId) && group.text.includes(query),
   );
+  const groupsOf = (kind: EntryKind) => found.filter((group) => group.kind === kind);
   return {
     tally: addTallies(found),
+    kinds: keysOf(SEARCHED).filter((kind) => groupsOf(kind).length > 0),
     seqsOf: (kind: EntryKind) =>
-      `[${found.flatMap((group) => (group.kind === kind ? group.seqs : [])).join()}]`,
+      `[${groupsOf(kind)
+        .map(({ seqs }) => seqs)
+        .join()}]`,
   };
 }

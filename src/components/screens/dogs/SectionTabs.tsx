@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { GUTTER } from '../../../config/theme';
 import { keysOf } from '../../../utils/basics/choices';
 import { Text } from '../../ui/Text';
 import { Touch } from '../../ui/Touch';
@@ -8,20 +7,8 @@ import { SECTIONS, type SectionName } from './sections';
 
 const styles = StyleSheet.create({
   // Only large text takes a second row.
-  tabs: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    borderBottomWidth: 1,
-    marginHorizontal: -GUTTER,
-    paddingHorizontal: 6,
-  },
-  tab: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 2,
-    borderBottomWidth: 3,
-  },
+  tabs: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 2, borderBottomWidth: 1 },
+  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderBottomWidth: 3 },
 });
 
 type Props = { archived: boolean; chosen: SectionName; onChoose: (name: SectionName) => void };
