@@ -24,8 +24,9 @@ export function EntryList({ filter, search = '', empty, children }: Props) {
   const header = searched ? <SearchAnswer tally={pages.tally} /> : children;
   const list = useRef<FlatList<LogEntry>>(null);
   useScrollToTop(list);
-  // With nothing to show above the entries, there is no list to lay out until they arrive.
-  if (!entries && !children) return <Pending query={query} />;
+  // The list is laid out once, with its first entries. From then on, what is above them stays.
+  const hasAnswered = query.data !== undefined || query.failed;
+  if (!entries && !(children && hasAnswered)) return <Pending query={query} />;
   return (
     <FlatList
       // Other results start again from the top, with one screenful.
