@@ -29,6 +29,16 @@ const careTypes = {
 export type CareType = keyof typeof careTypes;
 export const CARE_TYPES: Record<CareType, CareKind> = careTypes;
 
+/** What people call the listed vaccines. An "other" vaccine with such a name is the listed one. */
+export const VACCINE_NAMES = {
+  rabies: ['Rabies'],
+  dhpp: ['DHPP', 'DHP', 'DAPP', 'DA2PP', 'C3'],
+  bordetella: ['Bordetella', 'Kennel cough'],
+  leptospirosis: ['Leptospirosis', 'Lepto'],
+  lyme: ['Lyme'],
+  influenza: ['Influenza'],
+} as const;
+
 /** As the picker lists them, with the names that papers use. */
 export const VACCINES = {
   rabies: 'Rabies',
@@ -49,6 +59,7 @@ export const SUBTYPES = {
   dhpp: { vaccine: 'dhpp', label: 'DHPP', repeat: YEARLY },
   dhpp_3yr: { vaccine: 'dhpp', label: 'DHPP (3-year)', repeat: THREE_YEARLY },
   bordetella: { vaccine: 'bordetella', label: 'Bordetella', repeat: { every: 6, unit: 'months' } },
+  bordetella_1yr: { vaccine: 'bordetella', label: 'Bordetella (1-year)', repeat: YEARLY },
   leptospirosis: { vaccine: 'leptospirosis', label: 'Leptospirosis', repeat: YEARLY },
   lyme: { vaccine: 'lyme', label: 'Lyme', repeat: YEARLY },
   influenza: { vaccine: 'influenza', label: 'Influenza', repeat: YEARLY },
@@ -56,10 +67,24 @@ export const SUBTYPES = {
 } as const;
 export type Subtype = keyof typeof SUBTYPES;
 
+/** What the form calls the subtypes of a vaccine that has more than one. */
+export const DURATIONS: Partial<Record<Subtype, string>> = {
+  rabies_1yr: '1-year',
+  rabies_3yr: '3-year',
+  dhpp: '1-year',
+  dhpp_3yr: '3-year',
+  bordetella: '6 months',
+  bordetella_1yr: '1 year',
+};
+
+/** A vaccine's interval that is shorter than this belongs to a starting course. */
+export const COURSE_INTERVALS_UNDER = { days: 90, weeks: 13, months: 3, years: 1 } as const;
+
 export const ADULT_AGE: Repeat = { every: 12, unit: 'months' };
 
 type CourseRule = {
-  care: Vaccine | CareType;
+  /** A vaccine of any duration, one duration of it, or a type of care. */
+  care: Vaccine | Subtype | CareType;
   under: Repeat;
   repeat: Repeat;
   /** For the first dose ever: any with none before it under that age, and one that the owner says is. */
@@ -75,18 +100,17 @@ export const COURSE_RULES: readonly CourseRule[] = [
   { care: 'lyme', under: ADULT_AGE, repeat: THREE_WEEKLY, firstDoseOnly: true },
   { care: 'influenza', under: ADULT_AGE, repeat: THREE_WEEKLY, firstDoseOnly: true },
   { care: 'rabies', under: ADULT_AGE, repeat: YEARLY, isLimit: true },
+  { care: 'dhpp_3yr', under: ADULT_AGE, repeat: YEARLY, isLimit: true },
   { care: 'deworming', under: { every: 12, unit: 'weeks' }, repeat: { every: 2, unit: 'weeks' } },
   { care: 'deworming', under: { every: 6, unit: 'months' }, repeat: MONTHLY },
 ];
 
-/** How a medication is given. */
-export const RHYTHMS = {
-  once: 'Once',
-  daily: 'Every day',
+/** How a step of a prescription is given. */
+export const STEP_KINDS = {
+  times: 'At set times',
   interval: 'At intervals',
   asNeeded: 'As needed',
 } as const;
-export type Rhythm = keyof typeof RHYTHMS;
 
 /** The times of day that the form starts from, for one to four doses a day. */
 export const USUAL_TIMES = [
@@ -95,6 +119,3 @@ export const USUAL_TIMES = [
   ['07:00', '15:00', '23:00'],
   ['07:00', '12:00', '17:00', '22:00'],
 ] as const;
-
-/** Until this time of night, a dose can still be the evening's. */
-export const NIGHT_ENDS = '04:00';

@@ -16,7 +16,7 @@ export const MISSED_CARE = { once: 'Remind once', keep: 'Keep reminding' } as co
 /** With Keep reminding, the days after the due date on which missed care notifies. */
 export const MISSED_CARE_DAYS = [0, 1, 7, 30] as const;
 
-export const DEFAULT_REMINDER = { leadDays: 3, reminderHour: 9, missedCare: 'once' } as const;
+export const DEFAULT_REMINDER = { leadDays: 3, reminderHour: 9, missedCare: null } as const;
 
 export const ENTRY_KINDS = {
   careRecords: 'Care',

@@ -6,6 +6,9 @@ export const LIMITS = {
   years: { min: 1900, max: 2999 },
   repeatEvery: { min: 1, max: 999 },
   doseTimes: 4,
+  /** Of one prescription, where each Change at set times adds one. */
+  steps: 200,
+  skippedDoses: 200,
   kg: { min: 0.5, max: 120 },
   km: { min: 0, max: 50 },
   minutes: { min: 1, max: 600 },
@@ -49,8 +52,14 @@ export const SLEEP_WARNING_DAYS = 75;
 /** A flight over the date line can put a true dose this many days ahead. Any further is a mistake. */
 export const DAYS_AHEAD = 2;
 
-/** After a missed time, Done waits until the next is this near, so that a late tap can't answer it. */
-export const EARLY_DOSE_MINUTES = 60;
+/**
+ * Done is offered from `hoursBefore` a dose's time until `hoursAfter` it at most. Before its time,
+ * it opens the form if the last dose is less than `hoursApart` old.
+ */
+export const DOSE_WINDOW = { hoursBefore: 2, hoursAfter: 12, hoursApart: 2 } as const;
+
+/** How much of a prescription's instructions Home and a notification show, in characters. */
+export const INSTRUCTIONS_SHOWN = 60;
 
 /** How many of the names or clinics used before a form offers. */
 export const SUGGESTIONS = 4;
@@ -59,7 +68,8 @@ export const OFFERED_CONTACTS = 3;
 
 export const COMMON_WALK_MINUTES = [15, 30, 45, 60] as const;
 
-export const CHECK_INS_ON_PAGE_ONE = 3;
+/** How many check-ins of note the summary opens with, and how far back it looks for them and for treatment. */
+export const PAGE_ONE = { checkIns: 3, checkInDays: 30, careDays: 14 } as const;
 
 /** The long side of a stored photo. */
 export const PHOTO_PIXELS = { portrait: 1024, paper: 2000 } as const;

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
-import { aBackup, aCare, every } from '../support/records';
+import { aBackup, aCare, aDose, aPrescription, atTimes, every } from '../support/records';
 import { seededJournal } from '../support/seededJournal';
 import { TODAY, travelTo } from './preview';
 
@@ -20,18 +20,15 @@ export function showcase(name = 'Biscuit') {
         ? record.type === 'heartworm_dose' && record.dateGiven > '2026-11-20'
         : /medication|grooming/.test(record.type)),
   );
+  const twice = atTimes({ '08:00': '5.4 mg', '20:00': '5.4 mg' }, { end: { length: 10 } });
+  const apoquel = aPrescription(dog, 'Apoquel', TODAY, [twice], { instructions: 'With food' });
   journal.careRecords.push(
     aCare(dog, 'heartworm_dose', '2026-12-02', { dose: '1 chew' }),
     aCare(dog, 'bordetella', '2025-07-20', { lot: 'B118', repeat: every(1, 'years') }),
     aCare(dog, 'bordetella', '2026-07-20', { lot: 'B240', clinic: 'Example Animal Clinic' }),
-    aCare(dog, 'medication', TODAY, {
-      product: 'Apoquel',
-      dose: '5.4 mg',
-      timeGiven: '08:05',
-      plan: { times: ['08:00', '20:00'], lastDay: '2027-01-14' },
-    }),
+    aDose(apoquel, `${TODAY}T08:05`, { answers: `${TODAY}T08:00` }),
   );
-  return aBackup({ ...journal, plans: [] });
+  return aBackup({ ...journal, prescriptions: [journal.prescriptions[0], apoquel] });
 }
 
 /** Visits every screen and dialog from first launch, and calls `look` with the name of each. */

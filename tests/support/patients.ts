@@ -1,7 +1,19 @@
 // Whole journals of the dogs that a vet's papers must serve. Today is 5 Jan 2027.
 import { readFileSync } from 'node:fs';
 import { daysLater } from './arbitraries';
-import { aCare, aCheckIn, aDog, aPlan, aWalk, aWeight, every } from './records';
+import {
+  aCare,
+  aCheckIn,
+  aDog,
+  aDose,
+  aPrescription,
+  asNeeded,
+  atIntervals,
+  atTimes,
+  aWalk,
+  aWeight,
+  every,
+} from './records';
 
 const TODAY = '2027-01-05';
 const clinic = 'Riverside Animal Hospital';
@@ -13,14 +25,14 @@ export function daysFrom(from, step = 1, to = TODAY) {
   return days;
 }
 
-/** The doses and the plan of a medication that is given at `times` on each of `days`. */
-export function dailyMedication(dog, product, doseOn, times, days, plan = {}) {
+/** A prescription at set times with today's amounts, and its doses on each of `days`. `doseOn` takes a day and a time. */
+export function dailyMedication(dog, name, doseOn, times, days, step = {}) {
+  const amounts = Object.fromEntries(times.map((time) => [time, doseOn(TODAY, time)]));
+  const prescription = aPrescription(dog, name, days[0], [atTimes(amounts, step)]);
   const doses = days.flatMap((day) =>
-    times.map((timeGiven) =>
-      aCare(dog, 'medication', day, { product, dose: doseOn(day), timeGiven }),
-    ),
+    times.map((time) => aDose(prescription, `${day}T${time}`, { dose: doseOn(day, time) })),
   );
-  return { doses, plan: aPlan(doses[0], { times, ...plan }) };
+  return { doses, prescription };
 }
 
 export function puppy() {
@@ -94,21 +106,14 @@ export function senior() {
       () => '75 mg',
       ['08:00'],
       [...daysFrom('2026-03-02', 1, '2026-03-15'), ...daysFrom('2026-12-30')],
-      { lastDay: '2027-01-12' },
+      { end: { until: '2027-01-12T23:59' } },
     ),
   ];
-  const librela = daysFrom('2026-02-12', 30).map((day) =>
-    aCare(dog, 'medication', day, {
-      product: 'Librela',
-      dose: '20 mg',
-      clinic,
-      repeat: every(1, 'months'),
-    }),
-  );
-  const trazodone = aCare(dog, 'medication', '2026-12-31', {
-    product: 'Trazodone',
-    dose: '100 mg',
-    notes: 'For the fireworks.',
+  const librela = aPrescription(dog, 'Librela', '2026-02-12', [
+    atIntervals(every(1, 'months'), '20 mg'),
+  ]);
+  const trazodone = aPrescription(dog, 'Trazodone', '2026-12-31', [asNeeded('100 mg')], {
+    instructions: 'An hour before fireworks',
   });
   const vaccines = [
     ['rabies_3yr', 'Imrab 3 TF', 1095, '2018-04-02'],
@@ -133,11 +138,11 @@ export function senior() {
   };
   return {
     dogs: [dog],
-    plans: [...medicines.map(({ plan }) => plan), aPlan(trazodone, { rhythm: 'asNeeded' })],
+    prescriptions: [...medicines.map(({ prescription }) => prescription), librela, trazodone],
     careRecords: [
       ...medicines.flatMap(({ doses }) => doses),
-      ...librela,
-      trazodone,
+      ...daysFrom('2026-02-12', 30).map((day) => aDose(librela, day, { clinic })),
+      aDose(trazodone, '2026-12-31', { notes: 'For the fireworks.' }),
       ...vaccines.flatMap(([what, product, step, from]) =>
         daysFrom(from, step).map((day, index) =>
           aCare(dog, what, day, { product, lot: `A${4471 + index * 13}`, clinic }),

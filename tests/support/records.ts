@@ -1,7 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { blankPlan, laterDose, recentDays, toSeries } from '../../src/utils/care/series';
-import { schedule } from '../../src/utils/care/intervals';
-import { seriesKey } from '../../src/utils/model/careKind';
+import { withNextDue } from '../../src/utils/care/intervals';
+import { doseOf } from '../../src/utils/prescriptions/medicine';
 
 export const SETTINGS = {
   weightUnit: 'kg',
@@ -28,63 +27,104 @@ export const aDog = (fields = {}) => ({
   ...fields,
 });
 
-const plansById = new Map();
-
-/** A plan for the series of `record`. A medication's is current, and given as its interval or times say. */
-export function aPlan(record, fields = {}) {
-  const rhythm = fields.times ? 'daily' : fields.repeat ? 'interval' : null;
-  const medication = record.type === 'medication' &&
-    (rhythm || fields.rhythm) && { rhythm, finished: false };
-  return { ...blankPlan(record), ...medication, ...fields };
-}
+const CREATED = '2020-01-01T00:00:00.000Z';
 
 /**
- * `what` is a care type or a vaccine's subtype. A `nextDue` given here is the owner's own. A `repeat`,
- * and the fields under `plan`, go to the series' plan if this is its latest record.
+ * `what` is a care type or a vaccine's subtype, and 'medication' is a single dose. A `nextDue` or a
+ * `repeat` given here is the owner's own.
  */
-export function aCare(dog, what, dateGiven, { repeat = null, plan = {}, ...fields } = {}) {
+export function aCare(dog, what, dateGiven, fields = {}) {
   const isVaccine = /^(rabies|dhpp|bordetella|leptospirosis|lyme|influenza|other)/.test(what);
   const record = {
     id: randomUUID(),
     dogId: dog.id,
     type: isVaccine ? 'vaccine' : what,
     subtype: isVaccine ? what : null,
+    product: null,
     dateGiven,
     timeGiven: null,
-    product: null,
     dose: null,
     lot: null,
     clinic: null,
     notes: '',
     inCourse: null,
+    repeat: null,
     nextDue: null,
     nextDueOverridden: 'nextDue' in fields,
-    createdAt: '2020-01-01T00:00:00.000Z',
+    prescriptionId: null,
+    answers: null,
+    createdAt: CREATED,
     ...fields,
   };
-  plansById.set(record.id, aPlan(record, { repeat, stopped: fields.nextDue === null, ...plan }));
-  return schedule(record, { repeat }, { birthDate: dog.birthDate, firstDay: null });
+  return withNextDue(record, { birthDate: dog.birthDate, firstDay: null });
 }
 
-/** The plan that a record was made with. */
-export const planOf = (record) => plansById.get(record.id) ?? aPlan(record);
+/** Marks on the series of `record`. */
+export const marksOn = ({ dogId, type, subtype, product }, marks) => ({
+  dogId,
+  type,
+  subtype,
+  product: subtype === 'other' ? product : null,
+  moved: null,
+  stoppedAfter: null,
+  ...marks,
+});
 
-/** The series of which `record` is the only dose. */
-export const seriesOf = (record, today) =>
-  toSeries(
-    { key: seriesKey(record), plan: planOf(record), firstDay: record.dateGiven },
-    [record],
-    recentDays(today),
-  );
+export const stoppedAt = (record) => marksOn(record, { stoppedAfter: record.dateGiven });
 
-/** One plan for each series of `records`: that in `plans`, or else its latest record's. */
-export function plansFor(records, plans = []) {
-  const idOf = (care) => `${care.dogId} ${seriesKey(care)}`;
-  const latest = new Map();
-  for (const record of records)
-    latest.set(idOf(record), laterDose(latest.get(idOf(record)) ?? record, record));
-  const given = new Map(plans.map((plan) => [idOf(plan), plan]));
-  return [...latest].map(([id, record]) => given.get(id) ?? planOf(record));
+/** A step at set times. `amounts` is like { '08:00': '8 units', '20:00': '6 units' }. */
+export const atTimes = (amounts, fields = {}) => ({
+  kind: 'times',
+  everyDays: 1,
+  times: Object.entries(amounts).map(([time, amount]) => ({ time, amount })),
+  start: null,
+  end: null,
+  ...fields,
+});
+
+export const atIntervals = (repeat, amount, fields = {}) => ({
+  kind: 'interval',
+  repeat,
+  amount,
+  moved: null,
+  start: null,
+  end: null,
+  ...fields,
+});
+
+export const asNeeded = (amount, fields = {}) => ({
+  kind: 'asNeeded',
+  amount,
+  start: null,
+  end: null,
+  ...fields,
+});
+
+/** `start` is a day, or a day and a time, for the first of `steps`. */
+export const aPrescription = (dog, name, start, steps, fields = {}) => ({
+  id: randomUUID(),
+  dogId: dog.id,
+  name,
+  instructions: null,
+  steps: steps.map((step, index) =>
+    index ? step : { ...step, start: `${start}T00:00`.slice(0, 16) },
+  ),
+  state: 'reminding',
+  pause: null,
+  skipped: [],
+  amountsToCheck: false,
+  ...fields,
+});
+
+/** A dose given at `moment`, a day or a day and a time. By default it answers just that, with the first step's amount. */
+export function aDose(prescription, moment, fields = {}) {
+  const [dateGiven, timeGiven = null] = moment.split('T');
+  const [step] = prescription.steps;
+  const answers = { times: moment, interval: dateGiven }[step?.kind] ?? null;
+  const timeDue = (fields.answers ?? moment).slice(11);
+  const amount = (step?.times?.find(({ time }) => time === timeDue) ?? step)?.amount ?? null;
+  const given = { id: randomUUID(), createdAt: CREATED, dateGiven, timeGiven };
+  return { ...doseOf(prescription, given, { amount, answers }), ...fields };
 }
 
 export const every = (count, unit) => ({ every: count, unit });
@@ -109,7 +149,7 @@ export const aPhoto = (dog, base64, record = null) => ({
 });
 
 /** A dog's `photoBase64` becomes its portrait. */
-export const aBackup = ({ dogs = [], settings = {}, photos = [], plans, ...lists } = {}) => ({
+export const aBackup = ({ dogs = [], settings = {}, photos = [], ...lists } = {}) => ({
   format: 'dog-journal-backup',
   schemaVersion: 3,
   exportedAt: '2026-12-20T12:00:00.000Z',
@@ -118,13 +158,14 @@ export const aBackup = ({ dogs = [], settings = {}, photos = [], plans, ...lists
     ...dogs.flatMap((dog) => (dog.photoBase64 ? aPhoto(dog, dog.photoBase64) : [])),
     ...photos,
   ],
+  prescriptions: [],
   careRecords: [],
+  marks: [],
   weights: [],
   checkIns: [],
   walks: [],
   settings: { ...SETTINGS, ...settings },
   ...lists,
-  plans: plansFor(lists.careRecords ?? [], plans),
 });
 
 /** A backup without the moment it was made. */

@@ -1,5 +1,15 @@
 import { addDays, addInterval } from '../../src/utils/basics/dates';
-import { aBackup, aCare, aCheckIn, aDog, aWalk, aWeight, every } from './records';
+import {
+  aBackup,
+  aCare,
+  aCheckIn,
+  aDog,
+  aPrescription,
+  atIntervals,
+  aWalk,
+  aWeight,
+  every,
+} from './records';
 
 const DOGS = [
   { name: 'Biscuit', breedId: 'beagle', sex: 'female', kg: 11.5 },
@@ -11,7 +21,7 @@ const clinic = 'Example Animal Clinic';
 /** Forty records a year: what is given, how many times, and its other fields. */
 const YEAR_OF_CARE = [
   ['heartworm_dose', 12, { dose: '1 chew' }],
-  ['medication', 12, { product: 'Cytopoint', dose: '20 mg', repeat: every(1, 'months') }],
+  ['medication', 12, { product: 'Cytopoint', dose: '20 mg' }],
   ['grooming', 6, { repeat: every(2, 'months') }],
   ['deworming', 4, {}],
   ['rabies_1yr', 1, { product: 'Imrab 1', lot: 'A4471', clinic }],
@@ -56,10 +66,15 @@ export function seededJournal({ dogs, years }, today, { seed = 1, photo = null }
     });
     journal.dogs.push({ ...dog, photoBase64: photo });
 
+    const monthly = atIntervals(every(1, 'months'), '20 mg');
+    const injection = aPrescription(dog, 'Cytopoint', days[0], [monthly], { id: id() });
+    journal.prescriptions.push(injection);
     for (const [what, times, fields] of YEAR_OF_CARE) {
       const gap = days.length / (times * years);
       for (let at = random() * gap; at < days.length; at += gap) {
-        journal.careRecords.push(aCare(dog, what, days[Math.floor(at)], { id: id(), ...fields }));
+        const day = days[Math.floor(at)];
+        const prescribed = what === 'medication' && { prescriptionId: injection.id, answers: day };
+        journal.careRecords.push(aCare(dog, what, day, { id: id(), ...fields, ...prescribed }));
       }
     }
     days.forEach((day, count) => {
@@ -87,5 +102,5 @@ export function seededJournal({ dogs, years }, today, { seed = 1, photo = null }
       }
     });
   }
-  return aBackup({ ...journal, plans: [] });
+  return aBackup(journal);
 }

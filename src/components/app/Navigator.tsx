@@ -9,7 +9,6 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { CareEditScreen } from '../screens/care/CareEditScreen';
-import { ChangeDateScreen } from '../screens/care/ChangeDateScreen';
 import { RenameSeriesScreen } from '../screens/care/RenameSeriesScreen';
 import { CheckInEditScreen } from '../screens/checkIn/CheckInEditScreen';
 import { ArchiveScreen } from '../screens/dogs/ArchiveScreen';
@@ -19,6 +18,10 @@ import { DogsScreen } from '../screens/dogs/DogsScreen';
 import { ExportScreen } from '../screens/export/ExportScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { LogScreen } from '../screens/log/LogScreen';
+import { DoseEditScreen } from '../screens/medication/DoseEditScreen';
+import { MoveDosesScreen } from '../screens/medication/MoveDosesScreen';
+import { PrescriptionEditScreen } from '../screens/medication/PrescriptionEditScreen';
+import { PutOffScreen } from '../screens/reminder/PutOffScreen';
 import { useReminders } from './useReminders';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { layout } from '../ui/layout';
@@ -40,7 +43,10 @@ const ArchiveDog = withDog<Routes['ArchiveDog']>(ArchiveScreen);
 const DogDetail = withDog<Routes['DogDetail']>(DogDetailScreen);
 const Export = withDog<Routes['Export']>(ExportScreen);
 const EditCare = withDog<Routes['EditCare']>(CareEditScreen);
-const ChangeDate = withDog<Routes['ChangeDate']>(ChangeDateScreen);
+const EditDose = withDog<Routes['EditDose']>(DoseEditScreen);
+const EditPrescription = withDog<Routes['EditPrescription']>(PrescriptionEditScreen);
+const MoveDoses = withDog<Routes['MoveDoses']>(MoveDosesScreen);
+const PutOff = withDog<Routes['PutOff']>(PutOffScreen);
 const RenameSeries = withDog<Routes['RenameSeries']>(RenameSeriesScreen);
 const EditWeight = withDog<Routes['EditWeight']>(WeightEditScreen);
 const EditCheckIn = withDog<Routes['EditCheckIn']>(CheckInEditScreen);
@@ -105,7 +111,10 @@ export function Navigator({ startOnAddDog }: { startOnAddDog: boolean }) {
         <Stack.Screen name="DogDetail" component={DogDetail} />
         <Stack.Screen name="Export" component={Export} />
         <Stack.Screen name="EditCare" component={EditCare} />
-        <Stack.Screen name="ChangeDate" component={ChangeDate} />
+        <Stack.Screen name="EditDose" component={EditDose} />
+        <Stack.Screen name="EditPrescription" component={EditPrescription} />
+        <Stack.Screen name="MoveDoses" component={MoveDoses} />
+        <Stack.Screen name="PutOff" component={PutOff} />
         <Stack.Screen name="RenameSeries" component={RenameSeries} />
         <Stack.Screen name="EditWeight" component={EditWeight} />
         <Stack.Screen name="EditCheckIn" component={EditCheckIn} />

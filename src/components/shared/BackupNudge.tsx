@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { putOffBackup } from '../../services/backup/backup';
 import { isBackupDue } from '../../utils/backup/nudge';
 import { formatDay } from '../../utils/basics/dates';
+import { Block } from '../ui/Block';
 import { Button } from '../ui/Button';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
@@ -11,7 +12,7 @@ import { useBackup } from './useBackup';
 import { useBackupState } from './useBackupState';
 
 const styles = StyleSheet.create({
-  line: { flexWrap: 'wrap', gap: 4 },
+  line: { flexWrap: 'wrap', justifyContent: 'flex-end', gap: 4, marginVertical: -8 },
   text: { flexGrow: 1, flexBasis: 160 },
 });
 
@@ -23,12 +24,14 @@ export function BackupNudge() {
   const task = useTask();
   if (!state?.unbackedSince || !isBackupDue(state, today)) return null;
   return (
-    <View style={[layout.row, styles.line]}>
-      <Text type="detail" color="muted" style={styles.text}>
-        Entries since {formatDay(state.unbackedSince)} have no backup.
-      </Text>
-      <Button kind="plain" label="Backup" onPress={backUp} />
-      <Button kind="plain" label="Later" onPress={() => task.run(putOffBackup)} />
-    </View>
+    <Block>
+      <View style={[layout.row, styles.line]}>
+        <Text type="label" style={styles.text}>
+          Entries since {formatDay(state.unbackedSince)} have no backup.
+        </Text>
+        <Button kind="plain" label="Backup" onPress={backUp} />
+        <Button kind="plain" label="Later" onPress={() => task.run(putOffBackup)} />
+      </View>
+    </Block>
   );
 }

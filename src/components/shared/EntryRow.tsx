@@ -1,4 +1,3 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import type { LogEntry } from '../../services/journal/log';
 import { formatDay } from '../../utils/basics/dates';
@@ -7,7 +6,8 @@ import { dotted, plural } from '../../utils/basics/text';
 import { DogAvatar } from './DogAvatar';
 import { useJournal } from './JournalProvider';
 import { useAlbum } from './PhotosProvider';
-import { ENTRY_ROUTES } from './routes';
+import { editEntry } from './routes';
+import { useOpen } from './useOpen';
 import { checkInLook } from './checkInLook';
 import { Icon, RoundIcon } from '../ui/Icon';
 import { memoByValue } from '../ui/memoByValue';
@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
 });
 
 function EntryRowView({ entry, startsDay, showDog, inFull }: Props) {
-  const navigation = useNavigation();
+  const { open } = useOpen();
   const { dogs, settings, today, hour12 } = useJournal();
   const papers = useAlbum()?.papers.get(entry.record.id);
   const dog = dogs.find(({ id }) => id === entry.record.dogId);
@@ -62,14 +62,7 @@ function EntryRowView({ entry, startsDay, showDog, inFull }: Props) {
         spokenLabel={[heading, formatDay(day), detail, due, source, photos, note]
           .filter(Boolean)
           .join(', ')}
-        onPress={() =>
-          navigation.dispatch(
-            CommonActions.navigate(ENTRY_ROUTES[entry.kind], {
-              dogId: dog.id,
-              stored: entry.record,
-            }),
-          )
-        }
+        onPress={() => open(editEntry(entry))}
       />
     </View>
   );

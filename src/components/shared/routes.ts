@@ -1,8 +1,15 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { CareType } from '../../config/care';
+import type { AgendaItem } from '../../utils/agenda/items';
 import type { Series } from '../../utils/care/series';
-import type { CareRecord } from '../../utils/model/care';
-import type { Dog, Entries, EntryKind } from '../../utils/model/records';
+import {
+  isDose,
+  type Care,
+  type CareRecord,
+  type Dose,
+  type ScheduledType,
+} from '../../utils/model/care';
+import type { Prescription } from '../../utils/model/prescription';
+import type { Dog, Entries, Entry, EntryKind } from '../../utils/model/records';
 
 export type TabRoutes = Record<'Home' | 'Log' | 'Dogs' | 'Settings', undefined>;
 
@@ -19,7 +26,7 @@ type EntryRoutes = {
   [K in EntryKind as (typeof ENTRY_ROUTES)[K]]: { dogId: string; stored?: Entries[K] };
 };
 
-export type Routes = Omit<EntryRoutes, 'EditWalk'> & {
+export type Routes = Omit<EntryRoutes, 'EditWalk' | 'EditCare'> & {
   /** With no `dogId`, the form asks which dogs went. */
   EditWalk: Partial<EntryRoutes['EditWalk']>;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
@@ -29,10 +36,35 @@ export type Routes = Omit<EntryRoutes, 'EditWalk'> & {
   DogDetail: { dogId: string };
   Export: { dogId: string };
   /** `last` asks for the next dose of that record's series, and `after` for more care of its visit. */
-  EditCare: { last?: CareRecord; after?: CareRecord; type?: CareType };
-  ChangeDate: { dogId: string; series: Series };
+  EditCare: { dogId: string; stored?: Care; last?: Care; after?: Care; type?: ScheduledType };
+  /** With neither `stored` nor `prescriptionId`, it is a single dose. */
+  EditDose: { dogId: string; stored?: Dose; prescriptionId?: string };
+  EditPrescription: { dogId: string; prescriptionId?: string };
+  MoveDoses: { dogId: string; prescription: Prescription };
+  /** Change date, or Pause. */
+  PutOff: { dogId: string; item: AgendaItem };
   RenameSeries: { dogId: string; series: Series };
 };
+
+/** A screen to open, and its parameters. */
+export type Destination = {
+  [Name in keyof Routes]: [name: Name, params: Routes[Name]];
+}[keyof Routes];
+
+export const editRecord = (stored: CareRecord): Destination =>
+  isDose(stored)
+    ? ['EditDose', { dogId: stored.dogId, stored }]
+    : ['EditCare', { dogId: stored.dogId, stored }];
+
+export const editEntry = ({ kind, record }: Entry) =>
+  kind === 'careRecords'
+    ? editRecord(record)
+    : ([ENTRY_ROUTES[kind], { dogId: record.dogId, stored: record }] as Destination);
+
+export const logNextDose = (item: AgendaItem): Destination =>
+  item.kind === 'care'
+    ? ['EditCare', { dogId: item.dog.id, last: item.series.latest }]
+    : ['EditDose', { dogId: item.dog.id, prescriptionId: item.id }];
 
 /** What a screen about one dog is given: its route's parameters, and the dog. */
 export type DogScreenProps<Name extends keyof Routes> = Routes[Name] & { dog: Dog };

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { PAGE_SIZE } from '../../config/limits';
 import { readLog, searchLog, type LogEntry, type LogFilter } from '../../services/journal/log';
 import type { Tally } from '../../utils/agenda/search';
@@ -28,7 +28,9 @@ export function useLog(filter: LogFilter, search: string) {
     const same = before?.filter === filter && before.search === search;
     return readPages({ filter, search }, same ? before.size : PAGE_SIZE);
   }, [filter, search]);
-  const query = useScreenQuery(load, filter.kinds);
+  // Archiving a dog ends its reminders, and so does the clock for a course.
+  const changes = useMemo(() => [...filter.kinds, 'dogs', 'clock'] as const, [filter.kinds]);
+  const query = useScreenQuery(load, changes);
 
   // Later pages belong to the read that they continue, and lapse with it.
   const [longer, setLonger] = useState<Pages & { first: Pages }>();

@@ -32,7 +32,7 @@ type Props<T> = {
   /** Resolves to false if the owner backed out of a question, or to the words for the toast, with any Undo. */
   save: (value: T) => Promise<Saved>;
   saveLabel?: string;
-  /** A second way to save, after the fields, which calls `run` in place of leaving. */
+  /** A second way to save, which calls `run` in place of leaving. */
   another?: { label: string; run: (value: T) => void };
   /** What saving will lead to, shown beside Save. It may hold several lines. */
   outcome?: string;
@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
   // With large text, Cancel drops to a line of its own.
   header: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'flex-end' },
   heading: { flexGrow: 1, flexBasis: '62%' },
+  save: { flexGrow: 4 },
 });
 
 export const deletion = (noun: string, run: ConfirmedAction['run']): ConfirmedAction => ({
@@ -119,6 +120,21 @@ export function FormScreen<T>({
     <Button kind="soft" label={confirmedAction.label} onPress={() => end(confirmedAction)} />
   );
 
+  function saveAndStay(value: T) {
+    another?.run(value);
+    raiseTapShield();
+    finished.current = false;
+  }
+
+  const anotherButton = another && (
+    <Button
+      kind="soft"
+      label={another.label}
+      style={layout.grow}
+      onPress={() => submit(saveAndStay)}
+    />
+  );
+
   const header = (
     <View onLayout={(event) => measure('header', event)} style={[layout.wrap, styles.header]}>
       <View style={[layout.row, styles.heading]}>{heading}</View>
@@ -146,8 +162,15 @@ export function FormScreen<T>({
           footer={
             <>
               {!cramped && outcomeLine}
-
-              <Button label={saveLabel} busy={task.busy} onPress={() => submit(exit)} />
+              <View style={layout.wrap}>
+                {!cramped && anotherButton}
+                <Button
+                  label={saveLabel}
+                  busy={task.busy}
+                  style={styles.save}
+                  onPress={() => submit(exit)}
+                />
+              </View>
             </>
           }
         >
@@ -155,19 +178,7 @@ export function FormScreen<T>({
             {cramped && header}
             {children}
             {cramped && outcomeLine}
-            {another && (
-              <Button
-                kind="soft"
-                label={another.label}
-                onPress={() =>
-                  submit((value) => {
-                    another.run(value);
-                    raiseTapShield();
-                    finished.current = false;
-                  })
-                }
-              />
-            )}
+            {cramped && anotherButton}
             {endButton}
           </FormScroller>
         </Screen>

@@ -40,7 +40,7 @@ export function FormScroller({ cramped, children }: { cramped: boolean; children
 
   return (
     <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" onLayout={revealInput}>
-      <View ref={content} collapsable={false} style={layout.page}>
+      <View ref={content} collapsable={false} style={[layout.page, layout.fields]}>
         <RevealContext value={reveal}>{children}</RevealContext>
       </View>
     </ScrollView>

@@ -9,7 +9,9 @@ import { useColors } from './useColors';
 
 type Props = {
   leading: ReactNode;
-  title: string;
+  title?: string;
+  /** In place of the title and lines. It needs a `spokenLabel`. */
+  children?: ReactNode;
   /** Lines under the title. Empty ones are left out. */
   details?: (string | null | undefined)[];
   /** What is out of the ordinary, in the colour of `tone`. */
@@ -45,6 +47,7 @@ const styles = StyleSheet.create({
 export function Row({
   leading,
   title,
+  children,
   details = [],
   finding,
   note,
@@ -67,9 +70,11 @@ export function Row({
     >
       {leading}
       <View style={layout.fill}>
-        <Text type="strong" color={tone}>
-          {title}
-        </Text>
+        {children ?? (
+          <Text type="strong" color={tone}>
+            {title}
+          </Text>
+        )}
         {finding ? (
           <Text type="label" color={tone}>
             {finding}

@@ -11,6 +11,7 @@ export const layout = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   stack: { gap: 8 },
   page: { padding: GUTTER, paddingTop: 8, gap: 20 },
+  fields: { gap: 14 },
   round: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
   centered: { textAlign: 'center' },
 });

@@ -18,6 +18,13 @@ export function useForm<Draft extends object, Result extends Checked<unknown>>(
 
   useEffect(() => holdReload(), []);
 
+  /** For a control whose error is under `name`. Leaving it empty is no error until Save. */
+  const status = (name: string, value?: unknown) => ({
+    onBlur: () => setLeft((names) => [...names, name]),
+    error: refused || (left.includes(name) && value !== '') ? checked.errors[name] : undefined,
+    reveal: refused?.field === name ? refused : undefined,
+  });
+
   return {
     draft,
     clean,
@@ -30,19 +37,20 @@ export function useForm<Draft extends object, Result extends Checked<unknown>>(
       setClean(next);
       setDraft(next);
     },
+    status,
     field: <Name extends keyof Draft & string>(name: Name) => ({
       value: draft[name],
       onChange: (value: Draft[Name]) => setDraft((before) => ({ ...before, [name]: value })),
-      onBlur: () => setLeft((names) => [...names, name]),
-      error:
-        refused || (left.includes(name) && draft[name] !== '') ? checked.errors[name] : undefined,
-      reveal: refused?.field === name ? refused : undefined,
+      ...status(name, draft[name]),
     }),
     /** The checked value, or null after showing what is wrong. */
-    submit(latest = draft): Result['value'] {
+    submit(): Result['value'] {
       Keyboard.dismiss();
-      const { value, errors } = check(latest);
-      if (!value) setRefused({ field: Object.keys(draft).find((name) => errors[name]) });
+      const { value, errors } = check(draft);
+      if (!value)
+        setRefused({
+          field: [...Object.keys(draft), ...Object.keys(errors)].find((name) => errors[name]),
+        });
       return value;
     },
   };

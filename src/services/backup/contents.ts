@@ -75,7 +75,8 @@ export async function writeBackup(
   const exportedAt = new Date().toISOString();
 
   const [stored] = await reader.all('settings', { noun: 'settings', schema: version.settings });
-  const settings = stored ?? version.settings.parse(defaultSettings(phoneRegion()));
+  const defaults = { ...defaultSettings(phoneRegion()), missedCare: 'once' };
+  const settings = stored ?? version.settings.parse(defaults);
   await writer.begin({ format: FORMAT, schemaVersion, exportedAt, settings });
 
   const owners = new Set<unknown>();

@@ -100,7 +100,8 @@ export const settingsTable = defineTable('settings', settingsSchema, { id: () =>
 export const dogsTable = tableOf('dogs');
 /** `size` is what a photo takes in a backup. The index holds all but `base64`. */
 export const photosTable = tableOf('photos');
-export const plansTable = tableOf('plans');
+export const prescriptionsTable = tableOf('prescriptions');
+export const marksTable = tableOf('marks');
 
 export const entryTables: { [K in EntryKind]: Table<Entries[K]> } = {
   careRecords: tableOf('careRecords'),

@@ -1,13 +1,16 @@
-import { CHECK_INS_ON_PAGE_ONE, PHOTOS_IN_SUMMARY } from '../../config/limits';
-import type { DayRange } from '../../utils/basics/dates';
+import { PAGE_ONE, PHOTOS_IN_SUMMARY } from '../../config/limits';
+import { addDays, toWallTime, type DayRange } from '../../utils/basics/dates';
+import type { Present } from '../../utils/documents/firstPage';
+import type { Subject } from '../../utils/documents/page';
 import { certifiedDoses, vaccinationCard } from '../../utils/documents/vaccinationCard';
 import { visitSummary } from '../../utils/documents/visitSummary';
+import { lastLikelyDay } from '../../utils/model/doseOrder';
 import type { Dog, Settings } from '../../utils/model/records';
 import { read, type Db } from '../database/connection';
 import { entryTables, within, WITHIN } from '../database/tables';
-import { currentDay } from '../device/clock';
 import { usesHour12 } from '../device/region';
 import { selectPhotoPages, selectPortrait } from './documentPhotos';
+import { selectMedicines } from './medicines';
 import { selectSeries } from './series';
 import { selectWalksByDistance } from './walks';
 import { selectWeights } from './weights';
@@ -16,16 +19,42 @@ const { careRecords, checkIns, weights } = entryTables;
 const NEWEST_FIRST = 'ORDER BY position DESC';
 const OF_NOTE = "(appetite = 1 OR energy = 1 OR stool = 'diarrhea' OR note <> '')";
 
-const selectSubject = async (db: Db, dog: Dog) => ({
-  dog,
-  photo: await selectPortrait(db, dog.id),
-  today: currentDay(),
-});
+async function selectSubject(db: Db, dog: Dog): Promise<Subject> {
+  const now = toWallTime(new Date());
+  const asOf = dog.archivedOn ? { day: dog.archivedOn, time: '23:59' } : now;
+  return { dog, photo: await selectPortrait(db, dog.id), today: now.day, asOf };
+}
+
+async function selectPresent(db: Db, { dog, today, asOf }: Subject): Promise<Present> {
+  // What a wrong clock dated ahead is never the latest.
+  const to = dog.archivedOn ?? lastLikelyDay(today);
+  const lastDays = (count: number) => within(dog.id, { from: addDays(asOf.day, -count), to });
+  return {
+    series: await selectSeries(db, [dog.id], today),
+    medicines: await selectMedicines(db, [dog.id], asOf.day),
+    weights: await weights.select(
+      db,
+      `${WITHIN} ${NEWEST_FIRST} LIMIT 2`,
+      ...within(dog.id, { from: '', to }),
+    ),
+    checkInsOfNote: await checkIns.select(
+      db,
+      `${WITHIN} AND ${OF_NOTE} ${NEWEST_FIRST} LIMIT ?`,
+      ...lastDays(PAGE_ONE.checkInDays),
+      PAGE_ONE.checkIns,
+    ),
+    recentCare: await careRecords.select(
+      db,
+      `${WITHIN} ORDER BY position`,
+      ...lastDays(PAGE_ONE.careDays),
+    ),
+  };
+}
 
 export const makeVaccinationCard = (dog: Dog, withPhotos = true) =>
   read(async (db) => {
     const subject = await selectSubject(db, dog);
-    const series = await selectSeries(db, dog.id, subject.today);
+    const series = await selectSeries(db, [dog.id], subject.today);
     const vaccines = await careRecords.select(
       db,
       `WHERE dogId = ? AND type = 'vaccine' ${NEWEST_FIRST}`,
@@ -43,16 +72,7 @@ export const makeVisitSummary = (
 ) =>
   read(async (db) => {
     const subject = await selectSubject(db, dog);
-    const present = {
-      series: await selectSeries(db, dog.id, subject.today),
-      weights: await weights.select(db, `WHERE dogId = ? ${NEWEST_FIRST} LIMIT 2`, dog.id),
-      checkInsOfNote: await checkIns.select(
-        db,
-        `WHERE dogId = ? AND ${OF_NOTE} ${NEWEST_FIRST} LIMIT ?`,
-        dog.id,
-        CHECK_INS_ON_PAGE_ONE,
-      ),
-    };
+    const present = await selectPresent(db, subject);
     const inRange = within(dog.id, range);
     const care = await careRecords.select(db, `${WITHIN} ORDER BY position`, ...inRange);
     const history = {

@@ -1,10 +1,10 @@
 import { ENTRY_KINDS } from '../../config/choices';
 import { keysOf } from '../../utils/basics/choices';
 import { type Dog } from '../../utils/model/records';
-import { rescheduleCare } from './dueDates';
 import { read, write, type Db } from '../database/connection';
 import { dogsTable } from '../database/tables';
 import { putPortrait } from './photos';
+import { suggestDatesAgain } from './series';
 import { selectSettings } from './settings';
 
 export const selectDogs = (db: Db) => dogsTable.select(db, 'ORDER BY seq');
@@ -21,7 +21,7 @@ export const saveDog = (dog: Dog, photo?: string | null) =>
       const [before] = await dogsTable.select(db, 'WHERE id = ?', dog.id);
       await dogsTable.save(db, dog);
       if (photo !== undefined) await putPortrait(db, dog.id, photo);
-      if (before && before.birthDate !== dog.birthDate) await rescheduleCare(db, dog.id);
+      if (before && before.birthDate !== dog.birthDate) await suggestDatesAgain(db, dog.id);
     },
   );
 

@@ -1,12 +1,13 @@
 import type { CareType } from '../../config/care';
 import { PAGE_SIZE } from '../../config/limits';
 import { entryDay } from '../../utils/agenda/entryText';
+import type { Due } from '../../utils/agenda/items';
 import { keysOf } from '../../utils/basics/choices';
 import type { Entry, EntryKind } from '../../utils/model/records';
 import { read, type Db } from '../database/connection';
 import { entryTables, type Row } from '../database/tables';
+import { selectReminders } from './schedule';
 import { selectMatches } from './search';
-import { inSeries, NEWEST_FIRST } from './series';
 
 /** A null `dogId` means every dog. `careType` narrows the care records. */
 export type LogFilter = {
@@ -15,14 +16,10 @@ export type LogFilter = {
   careType?: CareType | null;
 };
 
-/** `isReminded` marks a care record whose next-due date is its series' reminder. */
-export type LogEntry = Entry & { position: string; isReminded: boolean };
+/** The latest record of a series or a prescription has its reminder, as Home shows it. */
+export type LogEntry = Entry & { position: string; nextDue?: Due };
 
 type Page = { before?: string; size?: number };
-
-const IS_REMINDED = `seq = (SELECT seq FROM ${inSeries('careRecords')} ${NEWEST_FIRST} LIMIT 1) AND EXISTS (
-  SELECT 1 FROM plans WHERE dogId = careRecords.dogId AND seriesKey = careRecords.seriesKey
-  AND NOT stopped AND movedTo IS NULL AND finished IS NOT 1 AND lastDay IS NULL)`;
 
 function selectKind(
   kind: EntryKind,
@@ -42,7 +39,6 @@ function selectKind(
   }).filter((condition): condition is [string, string] => Boolean(condition[1]));
   return {
     sql: `SELECT position, '${kind}' AS kind,
-            ${isCare ? IS_REMINDED : 0} AS isReminded,
             ${columns.map((column) => (fields.includes(column) ? column : `NULL AS ${column}`)).join()}
           FROM ${kind} WHERE ${conditions.map(([test]) => test).join(' AND ')}`,
     values: conditions.map(([, value]) => value),
@@ -64,14 +60,20 @@ async function selectPage(
     `${parts.map(({ sql }) => sql).join(' UNION ALL ')} ORDER BY position DESC LIMIT ?`,
     [...parts.flatMap(({ values }) => values), size],
   );
-  return rows.map(
+  const entries = rows.map(
     (row) =>
       ({
         kind: row.kind,
         record: entryTables[row.kind].fromRow(row),
         position: row.position,
-        isReminded: row.isReminded === 1,
       }) as LogEntry,
+  );
+  const dogIds = entries.flatMap(({ kind, record }) =>
+    kind === 'careRecords' ? record.dogId : [],
+  );
+  const reminders = await selectReminders(db, [...new Set(dogIds)]);
+  return entries.map((entry) =>
+    entry.kind === 'careRecords' ? { ...entry, nextDue: reminders.get(entry.record.id) } : entry,
   );
 }
 

@@ -14,7 +14,7 @@ import {
   systemSleeps,
 } from '../device/notifications';
 import { usesHour12 } from '../device/region';
-import { selectSeries } from './series';
+import { selectSchedule } from './schedule';
 import { selectSettings } from './settings';
 
 const enqueue = createQueue();
@@ -26,8 +26,14 @@ const readPlan = () =>
     const settings = await selectSettings(db);
     if (!settings) return NOTHING;
     const phone = { now: new Date(), hour12: usesHour12(), sleeps: systemSleeps() };
-    const series = await selectSeries(db, null, toDay(phone.now));
-    return planNotifications(series, await selectDogs(db), settings, phone);
+    const dogs = (await selectDogs(db)).filter(({ archivedOn }) => !archivedOn);
+    const dogIds = dogs.map(({ id }) => id);
+    return planNotifications(
+      await selectSchedule(db, dogIds, toDay(phone.now)),
+      dogs,
+      settings,
+      phone,
+    );
   });
 
 /** `error` is why some could not be set. `inexact` means that a dose's may come late. */

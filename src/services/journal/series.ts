@@ -1,61 +1,110 @@
 import type { SQLiteBindValue } from 'expo-sqlite';
 import type { Day } from '../../utils/basics/dates';
 import { groupsOf } from '../../utils/basics/groups';
-import { recentDays, toSeries, type Series } from '../../utils/care/series';
-import { read, type Db } from '../database/connection';
-import { entryTables, plansTable, type Row } from '../database/tables';
+import { backgroundOf, keepingDate, rulesOf, withSuggestedDates } from '../../utils/care/intervals';
+import { toSeries, type Series } from '../../utils/care/series';
+import { NO_MARKS, type Care, type Marks } from '../../utils/model/care';
+import { needsName, seriesId, seriesKey } from '../../utils/model/careKind';
+import { lastLikelyDay } from '../../utils/model/doseOrder';
+import { write, type Db } from '../database/connection';
+import { entryTables, marksTable } from '../database/tables';
 
-const care = entryTables.careRecords;
+const { careRecords } = entryTables;
 
-export const NEWEST_FIRST = 'ORDER BY dateGiven DESC, timeGiven DESC, createdAt DESC, seq DESC';
+export const LATEST = 'ORDER BY dateGiven DESC, timeGiven DESC, createdAt DESC, seq DESC LIMIT 1';
 
-/** SQL for the records in the series of the row named `outer`. */
-export const inSeries = (outer: string) =>
-  `careRecords AS peer WHERE peer.dogId = ${outer}.dogId AND peer.seriesKey = ${outer}.seriesKey`;
+/** The index of series leaves medication out, and SQLite uses it only for a query that does too. */
+const IS_CARE = "type <> 'medication'";
 
-/** SQL that picks the plans of one dog, or of all that are not archived. It takes the dog's id, or null. */
-export const plansOf = (dogId: string | null) =>
-  dogId ? 'plans.dogId = ?' : 'plans.dogId IN (SELECT id FROM dogs WHERE archivedOn IS ?)';
+export const selectCare = async (db: Db, where: string, ...values: SQLiteBindValue[]) =>
+  (await careRecords.select(db, `WHERE ${IS_CARE} AND ${where}`, ...values)) as Care[];
 
-/**
- * The series of the plans that `where` picks, leaving out the record `without`. Each costs a few
- * steps along an index, however long its history.
- */
-export async function selectSeriesWhere(
-  db: Db,
-  where: string,
-  values: SQLiteBindValue[],
-  today: Day,
-  without = '',
-): Promise<Series[]> {
-  const days = recentDays(today);
-  const peers = `${inSeries('plans')} AND peer.id <> ?`;
-  const plans = await db.getAllAsync<Row & { id: string; seriesKey: string; firstDay: Day }>(
-    `SELECT *, (SELECT dateGiven FROM ${peers} ORDER BY dateGiven LIMIT 1) AS firstDay
-     FROM plans WHERE ${where} ORDER BY seq`,
-    [without, ...values],
-  );
-  const picked = JSON.stringify(plans.map(({ seq }) => seq));
-  const isPicked = 'plans.seq IN (SELECT value FROM json_each(?))';
-  const records = await db.getAllAsync<Row & { dogId: string; seriesKey: string }>(
-    `SELECT seriesKey, ${care.fields.join()} FROM careRecords WHERE seq IN (
-       SELECT (SELECT seq FROM ${peers} AND dateGiven <= ? ${NEWEST_FIRST} LIMIT 1) FROM plans WHERE ${isPicked}
-       UNION ALL
-       SELECT peer.seq FROM plans CROSS JOIN ${peers} AND dateGiven >= ? AND ${isPicked}
+const selectDosesOf = (db: Db, care: Care) =>
+  selectCare(db, 'dogId = ? AND seriesKey = ? ORDER BY seq', care.dogId, seriesKey(care));
+
+export const OF_DOGS = 'dogId IN (SELECT value FROM json_each(?))';
+
+/** Every series of these dogs. The query hops along an index, so a long history costs nothing. */
+export async function selectSeries(db: Db, dogIds: string[], today: Day): Promise<Series[]> {
+  const dogs = JSON.stringify(dogIds);
+  const ofDog = `careRecords WHERE ${IS_CARE} AND dogId = dog`;
+  const records = await careRecords.select(
+    db,
+    `WHERE seq IN (
+       WITH RECURSIVE series (dog, name) AS (
+         SELECT value, '' FROM json_each(?) UNION ALL
+         SELECT dog, (SELECT min(seriesKey) FROM ${ofDog} AND seriesKey > name) FROM series WHERE name NOT NULL
+       )
+       SELECT (SELECT seq FROM ${ofDog} AND seriesKey = name AND dateGiven <= limits.value ${LATEST})
+       FROM series, json_each(?) AS limits WHERE name > ''
      ) ORDER BY seq`,
-    [without, days.to, picked, without, days.from, picked],
+    dogs,
+    JSON.stringify([lastLikelyDay(today), '~']),
   );
-  const doses = groupsOf(records, (row) => `${row.dogId} ${row.seriesKey}`);
-  return plans.flatMap((row) => {
-    const own = doses.get(row.id)?.map(care.fromRow);
-    const known = { key: row.seriesKey, plan: plansTable.fromRow(row), firstDay: row.firstDay };
-    return own ? toSeries(known, own, days) : [];
-  });
+  const stored = await marksTable.select(db, `WHERE ${OF_DOGS}`, dogs);
+  const marks = new Map(stored.map((one) => [seriesId(one), one]));
+  return Array.from(groupsOf(records as Care[], seriesId), ([id, doses]) =>
+    toSeries(doses, marks.get(id) ?? NO_MARKS, today),
+  );
 }
 
-/** The series of one dog, or of all that are not archived. */
-export const selectSeries = (db: Db, dogId: string | null, today: Day, without?: string) =>
-  selectSeriesWhere(db, plansOf(dogId), [dogId], today, without);
+export async function putMarks(db: Db, care: Care, { moved, stoppedAfter }: Marks) {
+  const { dogId, type, subtype } = care;
+  if (!moved && !stoppedAfter)
+    return db.runAsync('DELETE FROM marks WHERE id = ?', [seriesId(care)]);
+  const product = needsName(care) ? care.product : null;
+  await marksTable.save(db, { dogId, type, subtype, product, moved, stoppedAfter });
+}
 
-export const readSeries = (dogId: string, today: Day) =>
-  read((db) => selectSeries(db, dogId, today));
+async function putSuggestedDates(db: Db, dogId: string, records: Care[]) {
+  const birthDate = await selectBirthDate(db, dogId);
+  const changed = [...groupsOf(records, seriesKey).values()].flatMap((doses) =>
+    withSuggestedDates(doses, birthDate).filter(
+      ({ nextDue }, index) => nextDue !== doses[index]?.nextDue,
+    ),
+  );
+  await careRecords.save(db, changed);
+}
+
+export async function selectBirthDate(db: Db, dogId: string) {
+  const dog = await db.getFirstAsync<{ birthDate: Day | null }>(
+    'SELECT birthDate FROM dogs WHERE id = ?',
+    [dogId],
+  );
+  return dog?.birthDate ?? null;
+}
+
+/** After a change of birth date, for the care whose suggested dates go by age. */
+export const suggestDatesAgain = async (db: Db, dogId: string) =>
+  putSuggestedDates(db, dogId, await selectCare(db, 'dogId = ?', dogId));
+
+/** After `care` has joined or left its series, whose first dose may now be another. Marks end with the series. */
+export async function settleSeries(db: Db, care: Care): Promise<void> {
+  if (rulesOf(care).some(({ firstDoseOnly }) => firstDoseOnly)) {
+    await putSuggestedDates(db, care.dogId, await selectDosesOf(db, care));
+  }
+  await db.runAsync(
+    `DELETE FROM marks WHERE id = ? AND NOT EXISTS (
+       SELECT 1 FROM careRecords WHERE ${IS_CARE} AND dogId = ? AND seriesKey = ?)`,
+    [seriesId(care), care.dogId, seriesKey(care)],
+  );
+}
+
+/** Makes every record of a series the care that `to` is, with the date that it has. A join drops both series' marks. */
+export const renameSeries = ({ latest, marks }: Series, to: Care) =>
+  write(['careRecords'], async (db) => {
+    const doses = await selectDosesOf(db, latest);
+    const joined = seriesKey(to) === seriesKey(latest) ? [] : await selectDosesOf(db, to);
+    const background = backgroundOf([...doses, ...joined], await selectBirthDate(db, to.dogId));
+    const { type, subtype } = to;
+    const renamed = doses.map((dose) =>
+      keepingDate(
+        { ...dose, type, subtype, product: needsName(to) ? to.product : dose.product },
+        background,
+      ),
+    );
+    await careRecords.save(db, renamed);
+    await putMarks(db, latest, NO_MARKS);
+    await putMarks(db, to, joined.length > 0 ? NO_MARKS : marks);
+    await settleSeries(db, to);
+  });

@@ -1,10 +1,12 @@
 import { ENTRY_KINDS, FINE, RATINGS } from '../../config/choices';
-import { dayOf, formatDay, formatTime, timeOf, type Day } from '../basics/dates';
+import { dayOf, formatTime, timeOf, type Day } from '../basics/dates';
 import type { CheckIn, Dog, Entry, Settings } from '../model/records';
 import { careTitle, kindOf, productOf } from '../model/careKind';
 import { dotted, formatMinutes } from '../basics/text';
 import { formatMeasure } from '../basics/units';
 import { formatWeight, weightLabel } from '../weight/guidance';
+import { describeNextDue } from './dueText';
+import type { Due } from './items';
 
 type Answers = Pick<CheckIn, 'appetite' | 'energy' | 'stool' | 'note'>;
 
@@ -34,16 +36,16 @@ export function entryDay({ kind, record }: Entry): Day {
 export const entryName = ({ kind, record }: Entry) =>
   kind === 'careRecords' ? careTitle(record) : ENTRY_KINDS[kind];
 
-/** The lines of an entry in a list. A next-due date shows only where the reminder follows it. */
+/** The lines of an entry in a list. `nextDue` is the reminder that follows from it. */
 export function describeEntry(
-  { kind, record, isReminded }: Entry & { isReminded: boolean },
+  { kind, record, nextDue }: Entry & { nextDue?: Due },
   dog: Dog,
   { weightUnit, distanceUnit }: Settings,
   hour12: boolean,
 ): { title: string; detail: string | null; due?: string | null; note?: string | null } {
   switch (kind) {
     case 'careRecords': {
-      const due = isReminded && record.nextDue ? `Next due ${formatDay(record.nextDue)}` : null;
+      const due = nextDue && describeNextDue(nextDue, hour12);
       const time = record.timeGiven && formatTime(record.timeGiven, hour12);
       const detail = dotted(kindOf(record), productOf(record), record.dose, time);
       return { title: careTitle(record), detail, due, note: record.notes };

@@ -1,36 +1,24 @@
 import { COMING_UP_DAYS } from '../../config/limits';
-import { addDays, formatDay, formatTime, type WallTime } from '../basics/dates';
-import { missedTimes } from '../care/doseTimes';
-import { describeDue, describeNext, dueOf, isLate, type Due } from '../care/reminder';
-import { isReminding, type Series } from '../care/series';
-import type { Dog } from '../model/records';
-import { careTitle } from '../model/careKind';
-import { dotted, listed } from '../basics/text';
+import { CARE_TYPES } from '../../config/care';
+import { addDays, daysBetween, type WallTime } from '../basics/dates';
+import { missedDoses, phasesAhead } from '../prescriptions/dueDoses';
+import { minuteGiven } from '../prescriptions/medicine';
+import { DAY, minuteOf } from '../prescriptions/wallClock';
+import type { AgendaItem, MedicineItem } from './items';
 
-export type AgendaItem = { series: Series; dog: Dog; due: Due | null };
-
-const orderOf = ({ due }: AgendaItem) => (due ? `${due.day} ${due.time ?? '~'}` : '~');
-
-/** Each series of these dogs with its reminder, soonest first, and those with none last. */
-export function agendaOf(all: Series[], dogs: Dog[], now: WallTime): AgendaItem[] {
-  const dogById = new Map(dogs.map((dog) => [dog.id, dog]));
-  return all
-    .flatMap((series) => {
-      const dog = dogById.get(series.plan.dogId);
-      if (!dog) return [];
-      const item = { series, dog, due: dueOf(series, dog, now) };
-      return { item, order: orderOf(item) };
-    })
-    .sort((a, b) => (a.order < b.order ? -1 : +(a.order > b.order)))
-    .map(({ item }) => item);
+/** Whether a medicine with nothing due today still has something to say of the last hours. */
+function isTodays({ medicine, due }: MedicineItem, now: WallTime): boolean {
+  const { prescription, latest } = medicine;
+  if (prescription.state !== 'reminding') return false;
+  if (due && !due.time) return false;
+  if (latest?.dateGiven === now.day || missedDoses(medicine, now).length > 0) return true;
+  const isRecent = latest !== null && minuteOf(now) - minuteGiven(latest) < DAY;
+  return isRecent && phasesAhead(medicine, now)[0]?.kind === 'asNeeded';
 }
 
-const givenOn = ({ recent }: Series, day: string) =>
-  recent.filter(({ dateGiven }) => dateGiven === day);
-
-/** Home's lists. A medication with times stays under Today, to show what was given. */
-export function groupAgenda(items: AgendaItem[], { day: today }: WallTime) {
-  const horizon = addDays(today, COMING_UP_DAYS);
+/** Home's lists. A dose at set times is never under Overdue: it lapses when the next draws near. */
+export function groupAgenda(items: AgendaItem[], now: WallTime) {
+  const horizon = addDays(now.day, COMING_UP_DAYS);
   const lists: Record<'overdue' | 'today' | 'comingUp' | 'later', AgendaItem[]> = {
     overdue: [],
     today: [],
@@ -38,37 +26,20 @@ export function groupAgenda(items: AgendaItem[], { day: today }: WallTime) {
     later: [],
   };
   for (const item of items) {
-    const { series, due } = item;
-    const isTimed = series.plan.rhythm === 'daily' && isReminding(series.plan, today);
-    if (isTimed && ((series.plan.movedTo ?? today) <= today || givenOn(series, today).length > 0)) {
-      lists.today.push(item);
-    } else if (due) {
-      if (due.day <= today) lists[due.day < today ? 'overdue' : 'today'].push(item);
-      else lists[due.day <= horizon ? 'comingUp' : 'later'].push(item);
-    }
+    const { due } = item;
+    if (due && due.day <= now.day)
+      lists[due.day < now.day && !due.time ? 'overdue' : 'today'].push(item);
+    else if (item.kind === 'medicine' && isTodays(item, now)) lists.today.push(item);
+    else if (due) lists[due.day <= horizon ? 'comingUp' : 'later'].push(item);
   }
-  return { ...lists, misdated: items.filter(({ series }) => series.misdated) };
+  return { ...lists, misdated: items.filter(({ misdated }) => misdated) };
 }
 
-/** The lines of a series in a list. */
-export function describeItem({ series, dog, due }: AgendaItem, now: WallTime, hour12: boolean) {
-  const { plan, latest } = series;
-  const atTimes = (times: string[]) => listed(times.map((time) => formatTime(time, hour12)));
-  const given = givenOn(series, now.day);
-  const times = given.flatMap(({ timeGiven }) => timeGiven ?? []).sort();
-  const isTimed = plan.rhythm === 'daily' && isReminding(plan, now.day);
-  const missed = isTimed ? missedTimes(series, now) : [];
-  const status = due
-    ? describeDue(due, now, hour12)
-    : isTimed
-      ? 'no more doses'
-      : describeNext(series, dog, now, hour12).toLowerCase();
-  return {
-    title: dotted(careTitle(latest), status),
-    date: due && !due.time ? formatDay(due.day) : null,
-    given:
-      given.length > 0 ? `Given today${times.length > 0 ? ` at ${atTimes(times)}` : ''}` : null,
-    missed: missed.length > 0 ? `${atTimes(missed)} not logged` : null,
-    late: due !== null && isLate(due, now),
-  };
+/** Whether it is a reason to offer more than one reminder: a monthly preventive, or anything overdue. */
+export function isEasyToMiss(item: AgendaItem, now: WallTime): boolean {
+  if (!item.due || item.due.time) return false;
+  if (item.due.day < now.day) return true;
+  if (item.kind !== 'care' || !CARE_TYPES[item.series.latest.type].preventive) return false;
+  const { dateGiven, nextDue } = item.series.latest;
+  return nextDue !== null && daysBetween(dateGiven, nextDue) <= 31;
 }

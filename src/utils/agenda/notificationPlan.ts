@@ -1,23 +1,32 @@
 import { MISSED_CARE_DAYS } from '../../config/choices';
 import { NOTIFICATIONS, SLEEP_WARNING_DAYS } from '../../config/limits';
-import { agendaOf, type AgendaItem } from './lists';
 import {
   addDays,
+  firstMomentFrom,
   formatDay,
   formatHour,
   formatTime,
-  toDay,
-  toMoment,
-  toTime,
   toWallTime,
+  type Day,
+  type WallTime,
 } from '../basics/dates';
-import { openSlots } from '../care/doseTimes';
 import { groupsOf } from '../basics/groups';
-import type { Due } from '../care/reminder';
-import type { Series } from '../care/series';
-import type { Dog, Settings } from '../model/records';
-import { careTitle } from '../model/careKind';
 import { dotted, listed } from '../basics/text';
+import { moveOf } from '../care/reminder';
+import type { Dog, Settings } from '../model/records';
+import { openDoses, pendingInterval, phasesAhead, type DueDose } from '../prescriptions/dueDoses';
+import { phasesOf } from '../prescriptions/phases';
+import { midnightOf } from '../prescriptions/wallClock';
+import { briefInstructions } from '../prescriptions/wording';
+import {
+  agendaOf,
+  type AgendaItem,
+  type CareItem,
+  type Due,
+  type MedicineItem,
+  type Schedule,
+} from './items';
+import { CHECK_THE_AMOUNTS } from './rowText';
 
 export type Notice = {
   id: string;
@@ -44,96 +53,148 @@ export type NotificationPlan = {
 /** `sleeps` is whether the system drops the alarms of an app that goes unused. */
 type Phone = { now: Date; hour12: boolean; sleeps: boolean };
 
-/** One series' part in a notification. Its words are made only if it is among those that fit. */
-type Alert = { item: AgendaItem; at: Date; due: Due; isNext: boolean; text: () => string };
+/** When to tell of something that is due. The words are made only if it is among those that fit. */
+type Occasion = WallTime & { due: Due; text: () => string };
 
-const wallTimeOf = (at: Date) => `${toDay(at)}T${toTime(at)}`;
+/** One item's part in a notification. */
+type Alert = Occasion & { item: AgendaItem; at: Date; wallTime: string; isNext: boolean };
 
-const subjectOf = ({ series, dog }: AgendaItem, { day, time }: Due) =>
-  JSON.stringify([dog.id, series.key, day, time]);
+const subjectOf = ({ id }: AgendaItem, { day, time }: Due) => JSON.stringify([id, day, time]);
 
 const OPEN_THE_APP = 'Open the app to keep reminders coming.';
 
-function* momentsOf({ series, due }: AgendaItem, settings: Settings, { now, hour12 }: Phone) {
-  const { plan, latest } = series;
-  if (due?.time) {
-    for (const { day, time } of openSlots(series, toWallTime(now))) {
-      const text = () => dotted(`Due at ${formatTime(time, hour12)}`, latest.dose);
-      yield { at: toMoment(day, time), due: { day, time }, text };
-    }
-  } else if (due) {
-    const ahead = addDays(due.day, -settings.leadDays);
-    const setOn = (due.day === plan.movedTo && plan.movedOn) || latest.dateGiven;
-    const after = settings.missedCare === 'keep' ? MISSED_CARE_DAYS : [];
-    const days = [
-      ahead > setOn ? ahead : due.day,
-      ...after.map((count) => addDays(due.day, count)),
-    ];
-    for (const day of new Set(days)) {
-      if (day > (plan.lastDay ?? day)) return;
-      const text = () => `${day > due.day ? 'Was due' : 'Due'} ${formatDay(due.day)}`;
-      yield { at: toMoment(day, formatHour(settings.reminderHour)), due, text };
+/** The days that tell of a date. The lead time's is left out if it isn't after `setOn`, when the date was set. */
+function daysToTell(day: Day, setOn: Day, { leadDays, missedCare }: Settings): Day[] {
+  const ahead = addDays(day, -leadDays);
+  const after = missedCare === 'keep' ? MISSED_CARE_DAYS : [];
+  return [ahead > setOn ? ahead : day, ...after.map((count) => addDays(day, count))];
+}
+
+const onDays = (
+  days: Day[],
+  due: Due,
+  settings: Settings,
+  details: (string | null | false)[] = [],
+): Occasion[] =>
+  [...new Set(days)].sort().map((day) => ({
+    day,
+    time: formatHour(settings.reminderHour),
+    due,
+    text: () => dotted(`${day > due.day ? 'Was due' : 'Due'} ${formatDay(due.day)}`, ...details),
+  }));
+
+function careOccasions({ series, due }: CareItem, settings: Settings): Occasion[] {
+  if (!due) return [];
+  const setOn = moveOf(series)?.on ?? series.latest.dateGiven;
+  return onDays(daysToTell(due.day, setOn, settings), due, settings);
+}
+
+function* medicineOccasions(
+  { medicine }: MedicineItem,
+  settings: Settings,
+  now: WallTime,
+  hour12: boolean,
+): Generator<Occasion> {
+  const { prescription, latest } = medicine;
+  const details = ({ amount }: DueDose) => [
+    amount,
+    prescription.amountsToCheck && CHECK_THE_AMOUNTS,
+    briefInstructions(prescription),
+  ];
+  for (const due of openDoses(medicine, now)) {
+    const { day, time } = due;
+    if (time) {
+      yield {
+        day,
+        time,
+        due,
+        text: () => dotted(`Due at ${formatTime(time, hour12)}`, ...details(due)),
+      };
+    } else {
+      const moved = pendingInterval(phasesOf(medicine, now.day))?.step.moved;
+      const setOn = moved?.to === day ? moved.on : (latest?.dateGiven ?? '');
+      yield* onDays([day, ...daysToTell(day, setOn, settings)], due, settings, details(due));
     }
   }
 }
 
-/** A series' future alerts, up to one more than could fit. */
-function alertsOf(item: AgendaItem, settings: Settings, phone: Phone): Alert[] {
+/** An item's future alerts, up to one more than could fit. */
+function alertsOf(item: AgendaItem, settings: Settings, phone: Phone, now: WallTime): Alert[] {
+  if (!item.due) return [];
+  const occasions =
+    item.kind === 'care'
+      ? careOccasions(item, settings)
+      : medicineOccasions(item, settings, now, phone.hour12);
   const alerts: Alert[] = [];
-  for (const moment of momentsOf(item, settings, phone)) {
-    if (moment.at > phone.now) alerts.push({ ...moment, item, isNext: alerts.length === 0 });
+  for (const occasion of occasions) {
+    const { day, time } = occasion;
+    const at = firstMomentFrom(day, time);
+    if (at > phone.now)
+      alerts.push({
+        ...occasion,
+        item,
+        at,
+        wallTime: `${day}T${time}`,
+        isNext: alerts.length === 0,
+      });
     if (alerts.length > NOTIFICATIONS.planned) break;
   }
   return alerts;
 }
 
 function toNotice([id, alerts]: [string, [Alert, ...Alert[]]]): Notice {
-  const [{ at, item, text }] = alerts;
-  const nameOf = ({ item: { series } }: Alert) => careTitle(series.latest);
-  const lines = alerts.map((alert) => `${nameOf(alert)}: ${alert.text()}`);
+  const [{ at, wallTime, item, text }] = alerts;
+  const lines = alerts.map((alert) => `${alert.item.name}: ${alert.text()}`);
   return {
     id,
     at,
-    wallTime: wallTimeOf(at),
+    wallTime,
     subjects: alerts.map((alert) => subjectOf(alert.item, alert.due)),
     dogId: item.dog.id,
-    title: `${item.dog.name}: ${listed(alerts.map(nameOf))}`,
+    title: `${item.dog.name}: ${listed([...new Set(alerts.map((alert) => alert.item.name))])}`,
     body: alerts.length > 1 ? lines.join('\n') : text(),
   };
 }
 
+/** Android's warning that it will put the app to sleep, if anything is due after that. */
+function sleepWarnings(items: AgendaItem[], { reminderHour }: Settings, now: WallTime): Notice[] {
+  const [day, time] = [addDays(now.day, SLEEP_WARNING_DAYS), formatHour(reminderHour)];
+  const outlasts = (item: AgendaItem) =>
+    item.due !== null &&
+    (item.due.day > day ||
+      (item.kind === 'medicine' &&
+        phasesAhead(item.medicine, now).some(
+          ({ kind, last }) => kind === 'times' && last > midnightOf(day),
+        )));
+  if (!items.some(outlasts)) return [];
+  return [
+    {
+      id: 'sleep',
+      at: firstMomentFrom(day, time),
+      wallTime: `${day}T${time}`,
+      subjects: [],
+      dogId: null,
+      title: 'Care is due later on',
+      body: `Android will soon put this app to sleep, which drops its reminders. ${OPEN_THE_APP}`,
+    },
+  ];
+}
+
 export function planNotifications(
-  series: Series[],
+  schedule: Schedule,
   dogs: Dog[],
   settings: Settings,
   phone: Phone,
 ): NotificationPlan {
   const now = toWallTime(phone.now);
-  const items = agendaOf(series, dogs, now);
+  const items = agendaOf(schedule, dogs, now);
   const alerts = items
-    .flatMap((item) => alertsOf(item, settings, phone))
+    .flatMap((item) => alertsOf(item, settings, phone, now))
     .sort((a, b) => +a.at - +b.at);
+  const warnings = phone.sleeps ? sleepWarnings(items, settings, now) : [];
 
-  const sleepDay = addDays(now.day, SLEEP_WARNING_DAYS);
-  const outlastsSleep = ({ series: { plan }, due }: AgendaItem) =>
-    due && (due.time ? (plan.lastDay ?? '~') : due.day) > sleepDay;
-  const warnings: Notice[] =
-    phone.sleeps && items.some(outlastsSleep)
-      ? [
-          {
-            id: 'sleep',
-            at: toMoment(sleepDay, formatHour(settings.reminderHour)),
-            wallTime: `${sleepDay}T${formatHour(settings.reminderHour)}`,
-            subjects: [],
-            dogId: null,
-            title: 'Care is due later on',
-            body: `Android will soon put this app to sleep, which drops its reminders. ${OPEN_THE_APP}`,
-          },
-        ]
-      : [];
-
-  // One dog's alerts at one moment are one notification, and each series' next comes first.
-  const moments = [...groupsOf(alerts, ({ item, at }) => `${item.dog.id}:${wallTimeOf(at)}`)];
+  // One dog's alerts at one moment are one notification, and each item's next comes first.
+  const moments = [...groupsOf(alerts, ({ item, wallTime }) => `${item.dog.id}:${wallTime}`)];
   const hasNext = ([, group]: (typeof moments)[number]) => group.some(({ isNext }) => isNext);
   const ranked = [...moments.filter(hasNext), ...moments.filter((moment) => !hasNext(moment))];
   const fitting = new Set(ranked.slice(0, NOTIFICATIONS.planned - warnings.length));

@@ -19,7 +19,7 @@ export const describeLosses = (losses: Losses, hasStandIns: boolean) =>
       : 'No record is known to be missing.',
     hasStandIns && `Their records are under “${STAND_IN}”.`,
     'Restore this backup, or an earlier one, to mend the journal.',
-    ['care plan', 'prescription'].some((noun) => losses.has(noun)) &&
+    ['care plan', 'prescription', 'reminder mark'].some((noun) => losses.has(noun)) &&
       'Then check each dog’s Schedule.',
   ]
     .filter(Boolean)

@@ -27,11 +27,36 @@ export function toMoment(day: Day, time = '12:00'): Date {
   return new Date(year, month - 1, date, +time.slice(0, 2), +time.slice(3, 5));
 }
 
+/** A local time as an instant. One that the clocks skip comes as soon as they have. */
+export function firstMomentFrom(day: Day, time: string): Date {
+  let moment = toMoment(day, time);
+  while (toTime(moment) !== time) {
+    const earlier = new Date(+moment - 60_000);
+    if (`${toDay(earlier)} ${toTime(earlier)}` < `${day} ${time}`) break;
+    moment = earlier;
+  }
+  return moment;
+}
+
 /** Months and years stop at the month's end: 31 Jan plus a month is 28 or 29 Feb. */
-export const addInterval = (day: Day, { every, unit }: Repeat): Day =>
-  toDay(add(toMoment(day), { [unit]: every }));
+export const addInterval = (day: Day, { every, unit }: Repeat, times = 1): Day =>
+  toDay(add(toMoment(day), { [unit]: every * times }));
 
 export const addDays = (day: Day, every: number) => addInterval(day, { every, unit: 'days' });
+
+/** How many whole intervals fit between one day and another. */
+export function countIntervals(from: Day, to: Day, { every, unit }: Repeat): number {
+  const span =
+    unit === 'days' || unit === 'weeks' ? daysBetween(from, to) : monthsBetween(from, to);
+  return Math.max(0, Math.floor(span / every / { days: 1, weeks: 7, months: 1, years: 12 }[unit]));
+}
+
+/** The first day after `day` that is a whole number of intervals after `from`. */
+export const firstOccurrenceAfter = (day: Day, from: Day, repeat: Repeat) =>
+  addInterval(from, repeat, countIntervals(from, day, repeat) + 1);
+
+export const describeRepeat = ({ every, unit }: Repeat) =>
+  every === 1 ? `Every ${unit.slice(0, -1)}` : `Every ${every} ${unit}`;
 
 /** A bare date parses as UTC, where every day is as long as the next. */
 export const daysBetween = (from: Day, to: Day) => (Date.parse(to) - Date.parse(from)) / 86_400_000;
@@ -46,6 +71,9 @@ export function monthsBetween(from: Day, to: Day): number {
 export const formatMonth = (day: Day) => `${MONTHS[+day.slice(5, 7) - 1]} ${day.slice(0, 4)}`;
 
 export const formatDay = (day: Day) => `${+day.slice(8, 10)} ${formatMonth(day)}`;
+
+export const formatSpan = (from: Day, to: Day) =>
+  from === to ? formatDay(from) : `${formatDay(from)} to ${formatDay(to)}`;
 
 export const formatHour = (hour: number) => `${String(hour).padStart(2, '0')}:00`;
 

@@ -1,26 +1,37 @@
-import { CARE_TYPES, COURSE_RULES, SUBTYPES, type Repeat } from '../../config/care';
+import {
+  CARE_TYPES,
+  COURSE_INTERVALS_UNDER,
+  COURSE_RULES,
+  SUBTYPES,
+  type Repeat,
+} from '../../config/care';
 import { addInterval, type Day } from '../basics/dates';
-import type { CareRecord, Plan } from '../model/care';
+import type { Care } from '../model/care';
 
-/** What an interval depends on, apart from the record and its plan. `firstDay` is the series' first. */
-type Background = { birthDate: Day | null; firstDay: Day | null };
+/** What a suggested interval depends on, apart from the record. `firstDay` is its series' first dose's. */
+export type Background = { birthDate: Day | null; firstDay: Day | null };
 
-type Dose = Pick<CareRecord, 'type' | 'subtype' | 'dateGiven' | 'inCourse'>;
-type Kind = Pick<Dose, 'type' | 'subtype'>;
+type Kind = Pick<Care, 'type' | 'subtype'>;
+type Given = Kind & Pick<Care, 'dateGiven' | 'inCourse'>;
 
-/** `limit` is a puppy's rabies. A course that the owner times is still a `course`. */
-export type Interval = { repeat: Repeat | null; basis: 'adult' | 'course' | 'limit' | 'owner' };
+export type Interval = {
+  repeat: Repeat | null;
+  /** `puppyLimit` is the year that a puppy's dose counts for, whatever the vaccine's duration. */
+  basis: 'usual' | 'course' | 'puppyLimit' | 'owner';
+};
 
 export const rulesOf = ({ type, subtype }: Kind) =>
-  COURSE_RULES.filter(({ care }) => care === (subtype ? SUBTYPES[subtype].vaccine : type));
+  COURSE_RULES.filter(({ care }) =>
+    subtype ? care === subtype || care === SUBTYPES[subtype].vaccine : care === type,
+  );
 
 export const isUnder = (age: Repeat, day: Day, birthDate: Day | null) =>
   birthDate !== null && day < addInterval(birthDate, age);
 
-export const isCourseInterval = ({ type }: Kind, repeat: Repeat | null) =>
-  type === 'vaccine' && (repeat?.unit === 'days' || repeat?.unit === 'weeks');
+const isCourseInterval = ({ type }: Kind, { every, unit }: Repeat) =>
+  type === 'vaccine' && every < COURSE_INTERVALS_UNDER[unit];
 
-export function suggestedInterval(dose: Dose, { birthDate, firstDay }: Background): Interval {
+export function suggestedInterval(dose: Given, { birthDate, firstDay }: Background): Interval {
   const { type, subtype, dateGiven, inCourse } = dose;
   const rule = rulesOf(dose).find(({ under, firstDoseOnly, isLimit }) => {
     const isYoung = isUnder(under, dateGiven, birthDate);
@@ -28,32 +39,56 @@ export function suggestedInterval(dose: Dose, { birthDate, firstDay }: Backgroun
     if (firstDoseOnly) return dateGiven <= (firstDay ?? dateGiven) && (inCourse ?? isYoung);
     return isYoung && inCourse !== false;
   });
-  if (rule) return { repeat: rule.repeat, basis: rule.isLimit ? 'limit' : 'course' };
-  return { repeat: (subtype ? SUBTYPES[subtype] : CARE_TYPES[type]).repeat, basis: 'adult' };
+  if (rule) return { repeat: rule.repeat, basis: rule.isLimit ? 'puppyLimit' : 'course' };
+  return { repeat: (subtype ? SUBTYPES[subtype] : CARE_TYPES[type]).repeat, basis: 'usual' };
 }
 
-/** The interval that follows a dose: the owner's, unless it belongs to a course that has ended. */
-export function intervalAfter(
-  dose: Dose,
-  { repeat }: Pick<Plan, 'repeat'>,
-  background: Background,
-): Interval {
-  if (repeat && !isCourseInterval(dose, repeat)) return { repeat, basis: 'owner' };
-  const suggested = suggestedInterval(dose, background);
-  if (!repeat) return suggested;
+/** The owner's interval for a record, or else the suggested one. */
+export function intervalOf(dose: Given & Pick<Care, 'repeat'>, background: Background): Interval {
+  const { repeat } = dose;
+  if (!repeat) return suggestedInterval(dose, background);
+  return { repeat, basis: isCourseInterval(dose, repeat) ? 'course' : 'owner' };
+}
+
+/** The owner's interval that a new dose takes from the one `before` it. A course's ends with the course. */
+export function carriedInterval(dose: Given, before: Care | undefined, background: Background) {
+  const repeat = before?.repeat ?? null;
+  if (!repeat || !isCourseInterval(dose, repeat)) return repeat;
   // Where no rule can tell when the course ends, it runs until the owner marks its last dose.
-  const rulesEndIt = rulesOf(dose).some(
+  const hasKnownEnd = rulesOf(dose).some(
     ({ isLimit, firstDoseOnly }) => !isLimit && (firstDoseOnly || background.birthDate !== null),
   );
-  const goesOn = dose.inCourse ?? (suggested.basis === 'course' || !rulesEndIt);
-  return goesOn ? { repeat, basis: 'course' } : suggested;
-}
-
-export function dueAfter(dose: Dose, plan: Pick<Plan, 'repeat'>, background: Background) {
-  const { repeat } = intervalAfter(dose, plan, background);
-  return repeat && addInterval(dose.dateGiven, repeat);
+  const goesOn = hasKnownEnd
+    ? suggestedInterval(dose, background).basis === 'course'
+    : dose.inCourse !== false;
+  return goesOn ? repeat : null;
 }
 
 /** Works out a record's next-due date, unless the owner has set or cleared it. */
-export const schedule = (record: CareRecord, plan: Pick<Plan, 'repeat'>, background: Background) =>
-  record.nextDueOverridden ? record : { ...record, nextDue: dueAfter(record, plan, background) };
+export function withNextDue(record: Care, background: Background): Care {
+  if (record.nextDueOverridden) return record;
+  const { repeat } = intervalOf(record, background);
+  return { ...record, nextDue: repeat && addInterval(record.dateGiven, repeat) };
+}
+
+export const backgroundOf = (
+  doses: readonly Pick<Care, 'dateGiven'>[],
+  birthDate: Day | null,
+): Background => ({
+  birthDate,
+  firstDay: doses.map(({ dateGiven }) => dateGiven).sort()[0] ?? null,
+});
+
+/** All of a series' records, with the dates that go by age or by its first dose worked out again. */
+export function withSuggestedDates(doses: readonly Care[], birthDate: Day | null): Care[] {
+  const background = backgroundOf(doses, birthDate);
+  return doses.map((dose) =>
+    dose.repeat || rulesOf(dose).length === 0 ? dose : withNextDue(dose, background),
+  );
+}
+
+/** For a record that becomes other care: a date that its interval no longer gives becomes the owner's. */
+export const keepingDate = (record: Care, background: Background): Care =>
+  withNextDue(record, background).nextDue === record.nextDue
+    ? record
+    : { ...record, nextDueOverridden: true };

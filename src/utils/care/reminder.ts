@@ -1,99 +1,65 @@
 import { CARE_TYPES } from '../../config/care';
-import { EARLY_DOSE_MINUTES } from '../../config/limits';
-import {
-  addDays,
-  addInterval,
-  daysBetween,
-  formatDay,
-  formatTime,
-  monthsBetween,
-  type Day,
-  type WallTime,
-} from '../basics/dates';
-import { minutesOf, missedTimes, nearestSlot, openSlots, slotKey } from './doseTimes';
-import { backgroundOf, intervalOf, isReminding, medicationState, type Series } from './series';
-import type { Dog } from '../model/records';
-import { dueAfter } from './intervals';
-import { describeMonths, plural } from '../basics/text';
+import { addDays, firstOccurrenceAfter, type Day } from '../basics/dates';
+import type { Care, Marks } from '../model/care';
+import { carriedInterval, intervalOf, withNextDue } from './intervals';
+import type { Series } from './series';
 
-/** When a series is next due. Only a medication given every day has a time. */
-export type Due = { day: Day; time: string | null };
+/** Stop reminding holds until there is a later dose. */
+export const isStopped = ({ latest, marks: { stoppedAfter } }: Series) =>
+  stoppedAfter !== null && latest.dateGiven <= stoppedAfter;
 
-type DogDates = Pick<Dog, 'birthDate' | 'archivedOn'>;
-
-/** The reminder of a series. Home, the notifications and the line beside Save all ask here. */
-export function dueOf(series: Series, dog: DogDates, now: WallTime): Due | null {
-  const { plan, latest, misdated } = series;
-  if (dog.archivedOn || !isReminding(plan, now.day)) return null;
-  if (plan.rhythm === 'daily') return openSlots(series, now).next().value ?? null;
-  if (latest === misdated || plan.rhythm === 'asNeeded') return null;
-  const day =
-    plan.movedTo !== null && plan.movedTo > latest.dateGiven
-      ? plan.movedTo
-      : // A resumed series whose latest date was cleared goes by its interval.
-        (latest.nextDue ?? dueAfter(latest, plan, backgroundOf(series, dog)));
-  return day !== null && day <= (plan.lastDay ?? day) ? { day, time: null } : null;
+/** Change date and Skip hold while the date that they moved is still the latest record's. */
+export function moveOf({ latest, marks: { moved } }: Series) {
+  if (!moved || moved.from !== latest.nextDue || moved.to <= latest.dateGiven) return null;
+  // One record with no date is told from the next only by when it was given.
+  return moved.from !== null || latest.dateGiven <= moved.on ? moved : null;
 }
 
-/** A time is late only on its own day: a dose that was not logged never holds up the next. */
-export const isLate = ({ day, time }: Due, now: WallTime) =>
-  time === null ? day < now.day : day === now.day && time < now.time;
-
-/** Whether a dose given now is plainly the one that is due, so that one tap may record it. */
-export function isRoutineDose(series: Series, due: Due, dog: DogDates, now: WallTime): boolean {
-  const { plan, misdated } = series;
-  if (misdated || (plan.type !== 'medication' && !CARE_TYPES[plan.type].preventive)) return false;
-  if (due.time === null) return due.day <= now.day && intervalOf(series, dog).repeat !== null;
-  if (slotKey(nearestSlot(now, plan.times)) !== slotKey({ day: due.day, time: due.time }))
-    return false;
-  const wait = daysBetween(now.day, due.day) * 24 * 60 + minutesOf(due.time) - minutesOf(now.time);
-  return wait <= EARLY_DOSE_MINUTES || missedTimes(series, now).length === 0;
+/** The day on which a series is next due. Everything that shows or sends a reminder asks here. */
+export function reminderOf(series: Series): Day | null {
+  const { latest, misdated } = series;
+  if (latest === misdated || isStopped(series)) return null;
+  return moveOf(series)?.to ?? latest.nextDue;
 }
 
-/** Where Skip would put the reminder: the first occurrence after both it and today. */
-export function skippedDay(series: Series, due: Due, dog: DogDates, today: Day): Day | null {
-  // Skipping last night's dose after midnight must not silence today's.
-  if (due.time) return addDays(due.day, 1);
-  const { repeat } = intervalOf(series, dog);
-  if (!repeat || series.plan.type === 'vaccine') return null;
-  for (let count = 1; ; count++) {
-    const day = addInterval(due.day, { ...repeat, every: repeat.every * count });
-    if (day > today) return day;
-  }
+/** A series' interval, for care that has no rule about the first dose ever. */
+export const repeatOf = ({ latest }: Series, birthDate: Day | null) =>
+  intervalOf(latest, { birthDate, firstDay: null }).repeat;
+
+/** A reminder can be moved to today or later, and must follow the last dose. */
+export const earliestMove = ({ latest }: Series, today: Day) =>
+  latest.dateGiven >= today ? addDays(latest.dateGiven, 1) : today;
+
+export const movedMarks = ({ latest, marks }: Series, to: Day, today: Day): Marks => ({
+  ...marks,
+  moved: { from: latest.nextDue, to, on: today },
+});
+
+/** Where Skip puts the reminder: the first occurrence after both it and today. Not for vaccines. */
+export function skippedDay(series: Series, birthDate: Day | null, today: Day): Day | null {
+  const due = reminderOf(series);
+  const repeat = series.latest.type === 'vaccine' ? null : repeatOf(series, birthDate);
+  if (!due || !repeat) return null;
+  return firstOccurrenceAfter(due > today ? due : today, series.latest.dateGiven, repeat);
 }
 
-function describeSpan(from: Day, to: Day): string {
-  const months = monthsBetween(from, to);
-  return months < 2 ? plural(daysBetween(from, to), 'day') : describeMonths(months);
+/** Whether one tap on Done may record the next dose. */
+export function isRoutine(series: Series, today: Day): boolean {
+  const due = reminderOf(series);
+  return due !== null && due <= today && !!CARE_TYPES[series.latest.type].preventive;
 }
 
-/** "3 days overdue", "due tomorrow", "due at 20:00". */
-export function describeDue(due: Due, now: WallTime, hour12: boolean): string {
-  const { day } = due;
-  const nearDay = ['yesterday', 'today', 'tomorrow'][daysBetween(now.day, day) + 1];
-  if (due.time) {
-    const time = formatTime(due.time, hour12);
-    if (isLate(due, now)) return `overdue since ${time}`;
-    return day === now.day ? `due at ${time}` : `due ${nearDay ?? formatDay(day)} at ${time}`;
-  }
-  if (day < now.day) return `${describeSpan(day, now.day)} overdue`;
-  return `due ${nearDay ?? `in ${describeSpan(now.day, day)}`}`;
-}
-
-/** What a series does next, in a sentence. */
-export function describeNext(
-  series: Series,
-  dog: DogDates,
-  now: WallTime,
-  hour12: boolean,
-): string {
-  const due = dueOf(series, dog, now);
-  if (due) {
-    return `Next due ${formatDay(due.day)}${due.time ? ` at ${formatTime(due.time, hour12)}` : ''}`;
-  }
-  const { plan } = series;
-  const state = plan.type === 'medication' ? medicationState(plan, now.day) : 'current';
-  if (state === 'unknown') return 'Not known if still taken';
-  if (state === 'ended' && plan.rhythm !== 'once') return 'Finished';
-  return plan.stopped && state === 'current' ? 'Reminders stopped' : 'No further reminder';
+/** The record that Done makes: the last dose again, without what belonged to that day alone. */
+export function repeatedDose({ latest }: Series, birthDate: Day | null, today: Day): Care {
+  const background = { birthDate, firstDay: latest.dateGiven };
+  const dose = {
+    ...latest,
+    dateGiven: today,
+    timeGiven: null,
+    lot: null,
+    notes: '',
+    inCourse: null,
+    nextDueOverridden: false,
+  };
+  return withNextDue({ ...dose, repeat: carriedInterval(dose, latest, background) }, background);
 }

@@ -1,80 +1,82 @@
-import { CARE_TYPES } from '../../config/care';
+import { CARE_TYPES, type CareType } from '../../config/care';
+import { PAGE_ONE } from '../../config/limits';
 import type { Unit } from '../../config/units';
-import { formatDay, formatTime } from '../basics/dates';
-import { describeRhythm, medicationState, type Series } from '../care/series';
-import type { CheckIn } from '../model/records';
+import type { Schedule } from '../agenda/items';
+import { describeRepeat, formatDay } from '../basics/dates';
+import { isStopped, reminderOf, repeatOf } from '../care/reminder';
+import type { Series } from '../care/series';
+import type { CareRecord } from '../model/care';
 import { productOf } from '../model/careKind';
+import type { CheckIn } from '../model/records';
+import { isCurrent } from '../prescriptions/dueDoses';
 import type { WeightPoint } from '../weight/chart';
 import { describeChange, formatWeight, weightLabel } from '../weight/guidance';
+import { careTable } from './careTable';
 import { dateCell, dueCell, titleCell } from './cells';
 import { checkInTable } from './checkIns';
-import { markup, type Content } from './html';
+import { markup } from './html';
 import type { Subject } from './page';
-import { aside, bold, lead, ownerText, paragraph, section, table } from './parts';
+import { aside, bold, ownerText, section, table } from './parts';
+import { currentPrescriptions, unknownMedications } from './prescriptions';
 import { latestVaccines } from './vaccinationCard';
 
-/** How the dog is now, whatever the range. `weights`, the last two, and `checkInsOfNote` run newest first. */
-export type Present = { series: Series[]; weights: WeightPoint[]; checkInsOfNote: CheckIn[] };
+/** How the dog is now, whatever the range. */
+export type Present = Schedule & {
+  /** The last two, newest first. */
+  weights: WeightPoint[];
+  /** Newest first. */
+  checkInsOfNote: CheckIn[];
+  /** Of the last two weeks, oldest first. */
+  recentCare: CareRecord[];
+};
 
-const nameCell = ({ latest }: Series) => [titleCell(latest), aside(ownerText(productOf(latest)))];
+const TREATMENTS: CareType[] = [
+  'medication',
+  'heartworm_treatment',
+  'vet_visit',
+  'checkup',
+  'dental',
+];
 
-function medicines(series: Series[], { dog, today }: Subject, hour12: boolean) {
-  const inState = (state: ReturnType<typeof medicationState>) =>
-    series.filter(
-      ({ plan }) => plan.type === 'medication' && medicationState(plan, today) === state,
-    );
-  const preventives = series.filter(({ plan }) => CARE_TYPES[plan.type].preventive);
-  const unknown = inState('unknown');
+function recentTreatment({ recentCare, medicines }: Present, { asOf }: Subject, hour12: boolean) {
+  const current = medicines
+    .filter((medicine) => isCurrent(medicine, asOf))
+    .map(({ prescription }) => prescription.id);
+  const others = recentCare.filter(
+    ({ type, prescriptionId }) =>
+      TREATMENTS.includes(type) && !current.includes(prescriptionId ?? ''),
+  );
+  const title = `Other medication, treatment and visits, last ${PAGE_ONE.careDays} days`;
+  return others.length > 0 && section(title, careTable(others, hour12));
+}
 
-  const current = inState('current');
-  const courseTable = (list: Series[], heading: string, ahead: (one: Series) => Content) =>
-    table(
-      { Name: 22, Dose: 12, 'How often': 29, 'Last logged': 18, [heading]: 19 },
-      list.map((one) => ({
-        cells: [
-          nameCell(one),
-          ownerText(one.latest.dose),
-          describeRhythm(one, dog, hour12),
-          lastLogged(one),
-          ahead(one),
-        ],
-      })),
-    );
-  const lastLogged = ({ latest, misdated }: Series) => [
-    dateCell(latest.dateGiven, today),
-    aside(latest.timeGiven && formatTime(latest.timeGiven, hour12)),
-    misdated && misdated.id !== latest.id && aside(['Also ', dateCell(misdated.dateGiven, today)]),
-  ];
-  return [
-    section(
-      'Current medications',
-      current.length > 0
-        ? courseTable(current, 'Until', ({ plan }) =>
-            plan.lastDay ? formatDay(plan.lastDay) : 'No end date',
-          )
-        : paragraph(
-            'No medication is marked as current in this journal.',
-            unknown.length > 0 && ' See below for those that may be.',
-          ),
-    ),
-    preventives.length > 0 &&
-      section(
-        'Preventives',
-        courseTable(preventives, 'Next due', ({ latest }) => dueCell(latest, today)),
-      ),
-    unknown.length > 0 &&
-      section(
-        'Medications of unknown state',
-        lead('The journal does not say whether these are still given. Ask the owner.'),
-        table(
-          { Name: 22, Dose: 41, 'Last logged': 37 },
-          unknown.map((one) => ({
-            cells: [nameCell(one), ownerText(one.latest.dose), lastLogged(one)],
-            note: one.latest.notes,
-          })),
-        ),
-      ),
-  ];
+function preventiveRow(series: Series, subject: Subject) {
+  const { latest, misdated } = series;
+  const { dog, today } = subject;
+  const stopped = isStopped(series);
+  const repeat = !stopped && repeatOf(series, dog.birthDate);
+  const reminder = reminderOf(series);
+  const moved = reminder && reminder !== latest.nextDue && aside(`Moved to ${formatDay(reminder)}`);
+  return {
+    cells: [
+      [titleCell(latest), aside(ownerText(productOf(latest)))],
+      ownerText(latest.dose),
+      repeat && describeRepeat(repeat),
+      [
+        dateCell(latest.dateGiven, today),
+        misdated && misdated !== latest && aside(['Also ', dateCell(misdated.dateGiven, today)]),
+      ],
+      stopped ? 'Stopped' : [dueCell(latest, subject), moved],
+    ],
+  };
+}
+
+function preventives(all: Series[], subject: Subject) {
+  const rows = all
+    .filter(({ latest }) => CARE_TYPES[latest.type].preventive)
+    .map((series) => preventiveRow(series, subject));
+  const columns = { Name: 30, Dose: 14, 'How often': 17, 'Last logged': 17, 'Next due': 22 };
+  return rows.length > 0 && section('Preventives', table(columns, rows));
 }
 
 function latestWeight([last, before]: WeightPoint[], { dog, today }: Subject, unit: Unit) {
@@ -88,15 +90,20 @@ function latestWeight([last, before]: WeightPoint[], { dog, today }: Subject, un
   ];
 }
 
-export const firstPage = (
-  subject: Subject,
-  { series, weights, checkInsOfNote }: Present,
-  unit: Unit,
-  hour12: boolean,
-) => [
-  medicines(series, subject, hour12),
-  section('Latest vaccines', latestVaccines(series, subject.today)),
-  markup`<div class="inline">${section('Latest weight', ' ', latestWeight(weights, subject, unit))}</div>`,
-  checkInsOfNote.length > 0 &&
-    section('Most recent check-ins of note', checkInTable(checkInsOfNote, subject.today)),
-];
+/** The most urgent comes first, so that only the least urgent can spill onto a second page. */
+export function firstPage(subject: Subject, present: Present, unit: Unit, hour12: boolean) {
+  const { series, medicines, weights, checkInsOfNote } = present;
+  return [
+    checkInsOfNote.length > 0 &&
+      section(
+        `Latest check-ins of note, last ${PAGE_ONE.checkInDays} days`,
+        checkInTable(checkInsOfNote, subject.today),
+      ),
+    currentPrescriptions(medicines, subject, hour12),
+    recentTreatment(present, subject, hour12),
+    markup`<div class="inline">${section('Latest weight', ' ', latestWeight(weights, subject, unit))}</div>`,
+    preventives(series, subject),
+    section('Latest vaccines', latestVaccines(series, subject)),
+    unknownMedications(medicines, subject, hour12),
+  ];
+}

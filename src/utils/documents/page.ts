@@ -1,4 +1,4 @@
-import { formatDay, type Day } from '../basics/dates';
+import { formatDay, type Day, type WallTime } from '../basics/dates';
 import { breedName, describeAge, describeSex, photoUri } from '../model/dogText';
 import type { Dog } from '../model/records';
 import { tidy } from '../basics/text';
@@ -6,7 +6,8 @@ import { markup, type Content } from './html';
 import { facts, ownerText } from './parts';
 import { style } from './style';
 
-export type Subject = { dog: Dog; photo: string | null; today: Day };
+/** `asOf` is now or, for an archived dog, the end of its last day. */
+export type Subject = { dog: Dog; photo: string | null; today: Day; asOf: WallTime };
 /** `name` is the file's, without its extension. */
 export type Paper = { name: string; html: string };
 
@@ -41,7 +42,7 @@ export function page(title: string, subject: Subject, ...body: Content[]): Paper
   const html = markup`<!DOCTYPE html>
 <html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width">
 <title>${name}</title><style>${{ markup: style(dog.name) }}</style></head><body>
-<header><b>${title}</b><small>Made ${formatDay(today)} · Owner-kept record, not a veterinary certificate</small></header>
+<header><b>${title}</b><small>Made ${formatDay(today)}${dog.archivedOn && `, as of ${formatDay(dog.archivedOn)}`} · Owner-kept record, not a veterinary certificate</small></header>
 ${identity(subject)}
 <div class="panels">${panel('Allergies and conditions', dog.allergies, 'alert')}${panel('Contacts and ID', dog.contacts)}</div>
 ${body}</body></html>`;

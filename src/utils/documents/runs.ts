@@ -1,11 +1,16 @@
 import { CARE_TYPES } from '../../config/care';
-import { daysBetween } from '../basics/dates';
+import { daysBetween, timeOf } from '../basics/dates';
 import { groupsOf } from '../basics/groups';
 import type { CareRecord } from '../model/care';
 import { productOf, seriesKey } from '../model/careKind';
 
-/** Like doses that follow one another in their series. */
-export type Run = { first: CareRecord; last: CareRecord; count: number };
+/** Like doses that follow one another in their series. `amounts` are by the part of the day. */
+export type Run = {
+  first: CareRecord;
+  last: CareRecord;
+  count: number;
+  amounts: Map<string, string | null>;
+};
 
 /** A gap ends a run when it is longer than this many of the series' usual gaps, and than this many days. */
 const LONG_GAP = { usualGaps: 2.5, days: 3 };
@@ -14,12 +19,22 @@ const LONG_GAP = { usualGaps: 2.5, days: 3 };
 const canShareRow = ({ type, notes, lot }: CareRecord) =>
   (type === 'medication' || type === 'grooming' || CARE_TYPES[type].preventive) && !notes && !lot;
 
-const areAlike = (a: CareRecord, b: CareRecord) =>
-  canShareRow(a) &&
-  canShareRow(b) &&
-  a.dose === b.dose &&
-  a.clinic === b.clinic &&
-  productOf(a) === productOf(b);
+/** The time that a dose answers or, failing that, its half of the day. */
+function partOfDay({ answers, timeGiven }: CareRecord): string {
+  const timeDue = answers && timeOf(answers);
+  if (timeDue || !timeGiven) return timeDue || '';
+  return timeGiven < '12:00' ? 'before noon' : 'from noon on';
+}
+
+/** Morning and evening may differ, as long as each stays what it was on the run's first day. */
+function continues({ last, amounts, count }: Run, dose: CareRecord): boolean {
+  if (!canShareRow(last) || !canShareRow(dose)) return false;
+  if (last.clinic !== dose.clinic || productOf(last) !== productOf(dose)) return false;
+  const when = partOfDay(dose);
+  if (amounts.has(when)) return amounts.get(when) === dose.dose;
+  const isFirstRound = when !== '' && count === amounts.size && !amounts.has('');
+  return isFirstRound || [...amounts.values()].every((amount) => amount === dose.dose);
+}
 
 function runsOfSeries(doses: CareRecord[]): Run[] {
   const gaps = doses.map(({ dateGiven }, index) =>
@@ -31,10 +46,17 @@ function runsOfSeries(doses: CareRecord[]): Run[] {
   const runs: Run[] = [];
   doses.forEach((dose, index) => {
     const run = runs.at(-1);
-    if (run && areAlike(run.last, dose) && (gaps[index] ?? 0) <= longest) {
+    if (run && continues(run, dose) && (gaps[index] ?? 0) <= longest) {
       run.last = dose;
       run.count++;
-    } else runs.push({ first: dose, last: dose, count: 1 });
+      run.amounts.set(partOfDay(dose), dose.dose);
+    } else
+      runs.push({
+        first: dose,
+        last: dose,
+        count: 1,
+        amounts: new Map([[partOfDay(dose), dose.dose]]),
+      });
   });
   return runs;
 }

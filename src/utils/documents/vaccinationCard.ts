@@ -1,14 +1,14 @@
-import type { Day } from '../basics/dates';
 import type { Series } from '../care/series';
 import type { CareRecord } from '../model/care';
 import { productOf } from '../model/careKind';
-import { dateCell, dueCell, isMisdated, lotAside, titleCell } from './cells';
+import { isMisdated } from '../model/doseOrder';
+import { dateCell, dueCell, lotAside, titleCell } from './cells';
 import { page, type Subject } from './page';
 import { photoPages, type PhotoPages } from './photoPages';
 import { ownerText, section, table } from './parts';
 
 /** Only a vaccine's latest dose shows a due date, so that the others do not look lapsed. */
-const vaccineTable = (doses: CareRecord[], today: Day, { withDue }: { withDue: boolean }) =>
+const vaccineTable = (doses: CareRecord[], subject: Subject, { withDue }: { withDue: boolean }) =>
   table(
     {
       Vaccine: 19,
@@ -20,9 +20,9 @@ const vaccineTable = (doses: CareRecord[], today: Day, { withDue }: { withDue: b
     doses.map((dose) => ({
       cells: [
         titleCell(dose),
-        dateCell(dose.dateGiven, today),
+        dateCell(dose.dateGiven, subject.today),
         [ownerText(productOf(dose)), lotAside(dose)],
-        ...(withDue ? [dueCell(dose, today)] : []),
+        ...(withDue ? [dueCell(dose, subject)] : []),
         ownerText(dose.clinic),
       ],
     })),
@@ -30,13 +30,13 @@ const vaccineTable = (doses: CareRecord[], today: Day, { withDue }: { withDue: b
   );
 
 /** The most recent dose of each vaccine, newest first. */
-export const latestVaccines = (series: Series[], today: Day) =>
+export const latestVaccines = (series: Series[], subject: Subject) =>
   vaccineTable(
     series
       .map(({ latest }) => latest)
       .filter(({ type }) => type === 'vaccine')
       .sort((a, b) => b.dateGiven.localeCompare(a.dateGiven)),
-    today,
+    subject,
     { withDue: true },
   );
 
@@ -56,11 +56,11 @@ export function vaccinationCard(
   const { today } = subject;
   const others = vaccines.filter(({ id }) => !series.some(({ latest }) => latest.id === id));
   const history = (title: string, doses: CareRecord[]) =>
-    doses.length > 0 && section(title, vaccineTable(doses, today, { withDue: false }));
+    doses.length > 0 && section(title, vaccineTable(doses, subject, { withDue: false }));
   return page(
     'Vaccination card',
     subject,
-    section('Most recent doses', latestVaccines(series, today)),
+    section('Most recent doses', latestVaccines(series, subject)),
     history(
       'Earlier doses',
       others.filter(({ dateGiven }) => !isMisdated(dateGiven, today)),

@@ -1,19 +1,17 @@
 import type { Unit } from '../../config/units';
-import { formatDay, type Day, type DayRange } from '../basics/dates';
+import { formatSpan, type DayRange } from '../basics/dates';
 import type { CareRecord } from '../model/care';
 import type { CheckIn, Settings } from '../model/records';
-import { kindOf, productOf } from '../model/careKind';
-import { dotted, formatCount, formatMinutes, plural } from '../basics/text';
+import { formatCount, formatMinutes, plural } from '../basics/text';
 import { formatNumber, round, toShown } from '../basics/units';
 import type { WeightPoint } from '../weight/chart';
-import { lotAside, titleCell } from './cells';
+import { careTable } from './careTable';
 import { checkInHistory } from './checkIns';
 import { firstPage, type Present } from './firstPage';
 import { markup } from './html';
 import { page, type Subject } from './page';
-import { aside, facts, ownerText, paragraph, section, table } from './parts';
+import { facts, paragraph, section } from './parts';
 import { photoPages, type PhotoPages } from './photoPages';
-import { runsOf } from './runs';
 import { weightTrend } from './weightTrend';
 
 /** The walks of one distance, or of none. */
@@ -28,25 +26,6 @@ type History = {
   walks: WalkGroup[];
   photos: PhotoPages;
 };
-
-const formatSpan = (from: Day, to: Day) =>
-  from === to ? formatDay(from) : `${formatDay(from)} to ${formatDay(to)}`;
-
-const careTable = (care: CareRecord[]) =>
-  table(
-    { Date: 25, Care: 24, Times: 7, 'Product, dose and lot': 22, Clinic: 22 },
-    runsOf(care).map(({ first, last, count }) => ({
-      cells: [
-        formatSpan(first.dateGiven, last.dateGiven),
-        [titleCell(last), aside(kindOf(last))],
-        formatCount(count),
-        [ownerText(dotted(productOf(last), last.dose)), lotAside(last)],
-        ownerText(last.clinic),
-      ],
-      note: last.notes,
-    })),
-    'No care was logged in this period.',
-  );
 
 function walkTotals(groups: WalkGroup[], unit: Unit) {
   const sum = (of: (group: WalkGroup) => number) =>
@@ -85,7 +64,7 @@ export const visitSummary = (
     markup`<h2>History, ${formatSpan(range.from, range.to)}</h2>`,
     section('Weight trend', weightTrend(weights, subject.dog, weightUnit)),
     checkInHistory(checkIns, range, subject),
-    section('Care records', careTable(care)),
+    section('Care records', careTable(care, hour12)),
     section('Walk totals', walkTotals(walks, distanceUnit)),
     photoPages(photos, subject.dog),
   );

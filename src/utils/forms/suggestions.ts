@@ -1,9 +1,12 @@
 import { SUGGESTIONS } from '../../config/limits';
-import type { Series } from '../care/series';
-import { foldName, type CareKind } from '../model/careKind';
+import type { Care } from '../model/care';
+import { foldName } from '../model/careKind';
+import { byTimeGiven } from '../model/doseOrder';
+
+export type Suggestions = { name: string; folded: string }[];
 
 /** The few of `names` that hold what has been typed, in their order. */
-export function narrow(names: { name: string; folded: string }[], typed: string): string[] {
+export function narrow(names: Suggestions, typed: string): string[] {
   const wanted = foldName(typed);
   const found: string[] = [];
   for (const { name, folded } of names) {
@@ -16,10 +19,11 @@ export function narrow(names: { name: string; folded: string }[], typed: string)
 export const searchable = (names: string[]) =>
   names.map((name) => ({ name, folded: foldName(name) }));
 
-/** The names of a dog's medications or of its other vaccines, the most recently given first. */
-export const namesInUse = (all: Series[], type: CareKind['type']) =>
-  all
-    .filter(({ plan }) => plan.type === type && plan.product)
-    .map(({ latest }) => ({ name: latest.product ?? '', at: latest.dateGiven + latest.createdAt }))
-    .sort((a, b) => (a.at < b.at ? 1 : -1))
-    .map(({ name }) => name);
+/** The names of a dog's "other" vaccines, the most recently given first. */
+export const otherVaccineNames = (series: Iterable<Care[]>) =>
+  [...series]
+    .flatMap((doses) =>
+      doses[0]?.subtype === 'other' ? [...doses].sort(byTimeGiven).slice(-1) : [],
+    )
+    .sort((a, b) => byTimeGiven(b, a))
+    .flatMap(({ product }) => product ?? []);

@@ -1,5 +1,13 @@
-import { CARE_TYPES, SUBTYPES, type CareType, type Subtype } from '../../config/care';
 import { plainPunctuation } from '../basics/text';
+import {
+  CARE_TYPES,
+  SUBTYPES,
+  VACCINE_NAMES,
+  type CareType,
+  type Subtype,
+  type Vaccine,
+} from '../../config/care';
+import { keysOf } from '../basics/choices';
 
 /** What tells one series of a dog from another. */
 export type CareKind = { type: CareType; subtype: Subtype | null; product: string | null };
@@ -11,15 +19,27 @@ export const needsName = ({ type, subtype }: CareKind) =>
 export const foldName = (name: string) =>
   plainPunctuation(name.replace(/\s/g, '').normalize('NFC').toLowerCase());
 
+export const isSameName = (one: string, other: string) => foldName(one) === foldName(other);
+
+/** The listed vaccine that goes by a name, if one does. */
+export const vaccineCalled = (name: string) =>
+  keysOf(VACCINE_NAMES).find((vaccine) =>
+    VACCINE_NAMES[vaccine].some((listed) => isSameName(listed, name)),
+  );
+
+/** The usual one comes first. */
+export const subtypesOf = (vaccine: Vaccine) =>
+  keysOf(SUBTYPES).filter((subtype) => SUBTYPES[subtype].vaccine === vaccine);
+
 /** The type of care or the vaccine, whatever its name or duration. */
 export const kindKey = ({ type, subtype }: Omit<CareKind, 'product'>) =>
   subtype ? `vaccine:${SUBTYPES[subtype].vaccine}` : type;
 
-/** Stored with each care record and plan, so a change to its form needs a migration. */
+/** Stored with each care record and with a series' marks, so a change to its form needs a migration. */
 export const seriesKey = (care: CareKind) =>
   needsName(care) ? `${kindKey(care)}:${foldName(care.product ?? '')}` : kindKey(care);
 
-/** Tells a series from every other dog's too. It is its plan's id in the database. */
+/** Tells a series from every other dog's too. It is the id of its marks in the database. */
 export const seriesId = (care: CareKind & { dogId: string }) => `${care.dogId} ${seriesKey(care)}`;
 
 export function careTitle(care: CareKind): string {

@@ -1,8 +1,9 @@
 import type * as z from 'zod/mini';
 import { LIMITS } from '../../config/limits';
 import { dayOf, formatDay } from '../basics/dates';
-import { careSchema, planSchema } from './care';
+import { careSchema, marksSchema, NO_PRESCRIPTION } from './care';
 import { seriesId, seriesKey } from './careKind';
+import { prescriptionSchema } from './prescription';
 import { checkInSchema, dogSchema, photoSchema, walkSchema, weightSchema } from './records';
 
 export type Fields = Record<string, unknown>;
@@ -40,8 +41,14 @@ export const TOO_MANY_PHOTOS = `One care record has more than ${LIMITS.photosPer
 /** All that a journal holds besides its settings. The tables, Backup and Restore go by this. */
 export const LISTS = {
   dogs: list({ noun: 'dog', schema: dogSchema }),
-  careRecords: list({ noun: 'care record', schema: careSchema, derived: { seriesKey } }),
-  plans: list({ noun: 'care plan', schema: planSchema, derived: { id: seriesId, seriesKey } }),
+  prescriptions: list({ noun: 'prescription', schema: prescriptionSchema }),
+  careRecords: list({
+    noun: 'care record',
+    schema: careSchema,
+    derived: { seriesKey },
+    links: { prescriptionId: { to: 'prescriptions', whenLost: NO_PRESCRIPTION } },
+  }),
+  marks: list({ noun: 'reminder mark', schema: marksSchema, derived: { id: seriesId } }),
   weights: list({ noun: 'weight', schema: weightSchema }),
   checkIns: list({ noun: 'check-in', schema: checkInSchema, quota: ONE_A_DAY }),
   walks: list({

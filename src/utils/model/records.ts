@@ -15,7 +15,7 @@ import {
   wholeBetween,
 } from './fields';
 
-// With `care.ts`, the one statement of what a record may hold. Forms, saves and the backup reader all check against it.
+// With `care.ts` and `prescription.ts`, the one statement of what a record may hold. Forms, saves and the backup reader all check against it.
 
 const microchip = z.pipe(
   z.string().check(
@@ -113,7 +113,8 @@ export const settingsSchema = z.object({
   distanceUnit: z.enum(DISTANCE_UNITS),
   leadDays: z.literal(LEAD_DAYS),
   reminderHour: wholeBetween({ min: 0, max: 23 }),
-  missedCare: z.enum(keysOf(MISSED_CARE)),
+  /** Null reminds once, and means that the owner has yet to choose. */
+  missedCare: z.nullable(z.enum(keysOf(MISSED_CARE))),
 });
 
 export type Dog = z.output<typeof dogSchema>;

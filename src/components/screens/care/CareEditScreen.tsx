@@ -1,30 +1,25 @@
 import { useCallback } from 'react';
-import { currentDay } from '../../../services/device/clock';
-import { readCareContext } from '../../../services/journal/care';
-import type { CareRecord } from '../../../utils/model/care';
-import { namesInUse, searchable } from '../../../utils/forms/suggestions';
+import { readCareHistory } from '../../../services/journal/care';
+import { otherVaccineNames, searchable } from '../../../utils/forms/suggestions';
 import type { DogScreenProps } from '../../shared/routes';
 import { NEVER, useQuery } from '../../shared/useQuery';
 import { LoadingScreen } from '../../ui/LoadingScreen';
 import { CareForm } from './CareForm';
 
-async function readBackground(dogId: string, stored?: CareRecord) {
-  const { series, storedPlan, clinics } = await readCareContext(dogId, currentDay(), stored);
+async function readBackground(dogId: string, storedId?: string) {
+  const { clinics, ...history } = await readCareHistory(dogId, storedId);
   return {
-    storedPlan,
-    series: new Map(series.map((one) => [one.key, one])),
-    used: {
-      medication: searchable(namesInUse(series, 'medication')),
-      vaccine: searchable(namesInUse(series, 'vaccine')),
-      clinic: searchable(clinics),
-    },
+    history,
+    names: searchable(otherVaccineNames(history.records.values())),
+    clinics: searchable(clinics),
   };
 }
 
 export function CareEditScreen(props: DogScreenProps<'EditCare'>) {
-  const { dogId, stored } = props;
+  const { dogId } = props;
+  const storedId = props.stored?.id;
   const query = useQuery(
-    useCallback(() => readBackground(dogId, stored), [dogId, stored]),
+    useCallback(() => readBackground(dogId, storedId), [dogId, storedId]),
     NEVER,
   );
   return query.data ? <CareForm {...props} {...query.data} /> : <LoadingScreen query={query} />;

@@ -1,166 +1,133 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { newIdentity } from '../../../services/device/identity';
-import { deleteCare, saveCare } from '../../../services/journal/care';
+import { deleteRecord } from '../../../services/journal/care';
+import { describeNext } from '../../../utils/agenda/dueText';
+import { careItem } from '../../../utils/agenda/items';
+import { dotted } from '../../../utils/basics/text';
+import { checkCare, seriesIn, type CareHistory } from '../../../utils/forms/care/check';
 import {
-  checkCare,
-  clinicOf,
-  doseOf,
-  type CareContext,
-  type CareSave,
-} from '../../../utils/forms/care/check';
-import { newCareDraft, nextDoseDraft, storedCareDraft } from '../../../utils/forms/care/draft';
-import { describeOutcome } from '../../../utils/forms/care/outcome';
-import { careTitle, kindKey, needsName, seriesKey } from '../../../utils/model/careKind';
-import type { searchable } from '../../../utils/forms/suggestions';
+  newCareDraft,
+  nextDoseDraft,
+  sameVisitDraft,
+  storedCareDraft,
+} from '../../../utils/forms/care/draft';
+import { describeRecording, linesOf } from '../../../utils/forms/outcome';
+import type { Suggestions } from '../../../utils/forms/suggestions';
+import type { Care } from '../../../utils/model/care';
+import { careTitle } from '../../../utils/model/careKind';
 import { DogHeading } from '../../shared/DogHeading';
 import { useJournal } from '../../shared/JournalProvider';
-import type { DogScreenProps } from '../../shared/routes';
+import { LastDose } from '../../shared/LastDose';
 import { PhotosField } from '../../shared/PhotosField';
+import type { DogScreenProps } from '../../shared/routes';
 import { useNow } from '../../shared/useNow';
-import { useRecordPhotos } from '../../shared/useRecordPhotos';
+import { useOpen } from '../../shared/useOpen';
+import { confirmSecond, useRecordForm } from '../../shared/useRecordForm';
+import { confirm } from '../../ui/dialogs';
 import { DateField } from '../../ui/fields/DateField';
-import { TextField } from '../../ui/fields/TextField';
-import { confirmDiscard, deletion, FormScreen } from '../../ui/FormScreen';
+import { deletion, FormScreen } from '../../ui/FormScreen';
 import { Text } from '../../ui/Text';
 import { useForm } from '../../ui/useForm';
-import { CareKindFields } from './CareKindFields';
+import { CareKindFields, DurationField } from './CareKindFields';
+import { DetailFields } from './DetailFields';
 import { IntervalFields } from './IntervalFields';
-import { LastDose } from './LastDose';
-import { MedicationFields } from './MedicationFields';
 import { NextDueField } from './NextDueField';
-import { askToRename, confirmSave } from './saveQuestions';
-import { SuggestingField } from './SuggestingField';
 
-type Props = DogScreenProps<'EditCare'> &
-  Pick<CareContext, 'series' | 'storedPlan'> & {
-    used: Record<'medication' | 'vaccine' | 'clinic', ReturnType<typeof searchable>>;
-  };
+type Props = DogScreenProps<'EditCare'> & {
+  history: CareHistory;
+  names: Suggestions;
+  clinics: Suggestions;
+};
 
-export function CareForm({ dog, stored, storedPlan, last, type, after, series, used }: Props) {
+function initialDraft({ stored, last, after, type }: Props, today: string) {
+  if (stored) return storedCareDraft(stored);
+  if (last) return nextDoseDraft(today, last);
+  return after ? sameVisitDraft(after) : newCareDraft(today, type);
+}
+
+/** Asks before a change of type drops stored details. */
+async function confirmRetyping(record: Care, stored?: Care) {
+  if (!stored || stored.type === record.type) return true;
+  const dropped = dotted(
+    ...(['product', 'dose', 'lot'] as const).map((name) => !record[name] && stored[name]),
+  );
+  const title = `Change it to ${careTitle(record)}?`;
+  return (
+    !dropped || confirm({ title, message: `These details will be dropped: ${dropped}` }, 'Change')
+  );
+}
+
+export function CareForm(props: Props) {
+  const { dog, stored, last, after, history, names, clinics } = props;
   const navigation = useNavigation();
+  const { replace } = useOpen();
   const { hour12 } = useJournal();
   const now = useNow();
+  const today = now.day;
   const [identity] = useState(newIdentity);
-  const context = { ...identity, now, dog, series, stored, storedPlan, last };
-  const form = useForm(
-    stored
-      ? storedCareDraft(stored)
-      : last
-        ? nextDoseDraft(now, last)
-        : {
-            ...newCareDraft(now, after?.type ?? type),
-            ...(after && { dateGiven: after.dateGiven, clinic: after.clinic ?? '' }),
-          },
-    (draft) => checkCare(draft, context),
+  const form = useForm(initialDraft(props, today), (draft) =>
+    checkCare(draft, { ...history, ...identity, today, dog, stored }),
   );
-  const { draft, checked } = form;
-  const photos = useRecordPhotos(stored?.id);
-  const edited = form.edited || photos.edited;
-  const { recording, next } = describeOutcome(checked, context, hour12);
-  const followed = last && kindKey(last) === kindKey(draft) && series.get(seriesKey(last));
+  const { photos, edited, save: store, mayLeave } = useRecordForm(form, stored?.id);
+  const { record, series } = form.checked;
+  const followed = last && seriesIn(history, last, today);
+  const isIdle = after && !edited;
 
-  async function save(typed: CareSave) {
-    const photoChange = await photos.settle();
-    if (photoChange === false) return false;
-    const renames = !typed.renames || (await askToRename(typed, context));
-    if (renames === undefined) return false;
-    const answer = renames ? {} : { separateAs: seriesKey(typed.record) };
-    if (!renames) form.update(answer);
-    // Another series may have more to say first, such as how it is given.
-    const answered = { ...draft, ...answer };
-    const final = form.submit(answered);
-    if (!final || !(await confirmSave(final, context))) return false;
-    await saveCare(final, photoChange);
-    return `Saved. ${describeOutcome(checkCare(answered, context), context, hour12).next}`;
+  const place = series && series.latest.id !== record.id ? 'Earlier record. ' : '';
+  const next = series && `${place}${describeNext(careItem(series, dog), now, hour12)}`;
+  const outcome = isIdle
+    ? 'Nothing more is recorded. Save closes this form.'
+    : linesOf(series && !stored && describeRecording(record, today), next);
+
+  async function save(care: Care) {
+    const isConfirmed =
+      (await confirmRetyping(care, stored)) && (await confirmSecond(care, stored, today));
+    return isConfirmed && (await store(care)) && `Saved ${careTitle(care)}. ${next}`;
   }
 
-  async function mayLeave() {
-    if (edited && !(await confirmDiscard())) return false;
-    form.reset(form.clean);
-    photos.reset();
-    return true;
+  function submit() {
+    if (!isIdle) return form.submit();
+    navigation.goBack();
+    return null;
   }
 
-  const addAnother = ({ record }: CareSave) =>
-    navigation.dispatch(StackActions.replace('EditCare', { dogId: dog.id, after: record }));
-
-  const { rhythm } = checked.plan;
-  const named = needsName(draft);
-  const isMedication = draft.type === 'medication';
-  const dose = (
-    <TextField
-      label="Dose"
-      autoCapitalize="none"
-      {...form.field('dose')}
-      value={doseOf(draft, context)}
-    />
-  );
+  const addAnother = (saved: Care) => replace(['EditCare', { dogId: dog.id, after: saved }]);
+  const title = followed ? careTitle(record) : stored ? 'Edit care' : 'Add care';
 
   return (
     <FormScreen
-      heading={<DogHeading dog={dog} title={stored ? 'Edit care' : 'Add care'} />}
-      form={{ ...form, edited }}
+      heading={<DogHeading dog={dog} title={title} />}
+      form={{ edited, submit }}
       save={save}
-      outcome={[recording, next].filter(Boolean).join('\n')}
+      outcome={outcome}
       another={stored ? undefined : { label: 'Save and add another', run: addAnother }}
-      confirmedAction={stored && deletion('record', () => deleteCare(stored))}
+      confirmedAction={stored && deletion('record', () => deleteRecord(stored.id))}
     >
       {after && (
         <Text type="label" color="accent" role="alert">
           Saved {careTitle(after)}. The date and clinic are kept.
         </Text>
       )}
-      {followed && <LastDose series={followed} dog={dog} now={now} mayLeave={mayLeave} />}
-      <CareKindFields form={form} />
-      {named && (
+      {followed ? (
+        <LastDose item={careItem(followed, dog)} now={now} mayLeave={mayLeave} />
+      ) : (
+        <CareKindFields form={form} dogId={dog.id} isNew={!stored} names={names} />
+      )}
+      <DurationField form={form} />
+      <DateField label="Date given" max={today} {...form.field('dateGiven')} />
+      {!form.checked.errors.vaccine && (
         <>
-          <SuggestingField
-            label="Name"
-            used={used[isMedication ? 'medication' : 'vaccine']}
-            {...form.field('product')}
-          />
-          {dose}
+          <IntervalFields form={form} />
+          <NextDueField form={form} />
         </>
       )}
-      {isMedication && checked.isLatest && <MedicationFields form={form} dog={dog} />}
-      <DateField label="Date given" max={now.day} {...form.field('dateGiven')} />
-      {checked.asksTime && (
-        <DateField
-          label="Time given"
-          mode="time"
-          {...form.field('timeGiven')}
-          value={draft.timeGiven || null}
-        />
-      )}
-      {!checked.isLatest && (
-        <Text type="detail" color="muted">
-          There is a later dose. This one doesn’t change how often it is given.
-        </Text>
-      )}
-      {!isMedication && checked.isLatest && <IntervalFields form={form} />}
-      {(!isMedication || rhythm === 'interval' || (!rhythm && draft.nextDue !== undefined)) && (
-        <NextDueField form={form} />
-      )}
-      {!named && (
-        <>
-          <TextField label="Product" autoCapitalize="words" {...form.field('product')} />
-          {dose}
-        </>
-      )}
-      <TextField
-        label="Lot number"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        {...form.field('lot')}
+      <DetailFields
+        key={form.draft.type}
+        form={form}
+        clinics={clinics}
+        isWanted={!!(after?.lot || after?.product)}
       />
-      <SuggestingField
-        label="Clinic"
-        used={used.clinic}
-        {...form.field('clinic')}
-        value={clinicOf(draft, last)}
-      />
-      <TextField label="Notes" multiline {...form.field('notes')} />
       <PhotosField dog={dog} photos={photos} />
     </FormScreen>
   );

@@ -1,47 +1,84 @@
-import { CARE_TYPES, SUBTYPES, VACCINES } from '../../../config/care';
+import { CARE_TYPES, DURATIONS, SUBTYPES, VACCINES, type CareType } from '../../../config/care';
 import { choicesOf } from '../../../utils/basics/choices';
-import { subtypesOf, withKind, withRepeat } from '../../../utils/forms/care/draft';
+import { withDuration, withType, withVaccine } from '../../../utils/forms/care/draft';
+import type { Suggestions } from '../../../utils/forms/suggestions';
+import { careTitle, subtypesOf } from '../../../utils/model/careKind';
+import { askMedication } from '../../shared/askMedication';
+import { SuggestingField } from '../../shared/SuggestingField';
+import { useOpen } from '../../shared/useOpen';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
 import { PickerField } from '../../ui/fields/PickerField';
+import { useTask } from '../../ui/useTask';
 import type { CareFormProps } from './careForm';
 
-const TYPE_CHOICES = choicesOf(CARE_TYPES);
-const VACCINE_CHOICES = choicesOf(VACCINES);
+const ALL_TYPES = choicesOf(CARE_TYPES);
+const SCHEDULED_TYPES = ALL_TYPES.filter(({ value }) => value !== 'medication');
+const VACCINE_CHOICES = [{ value: null, label: 'Choose…' }, ...choicesOf(VACCINES)];
 
-/** The type of care and, for a vaccine, which one and how long it lasts. */
-export function CareKindFields({ form: { draft, checked, update } }: CareFormProps) {
-  const { type, subtype } = draft;
-  const vaccine = subtype && SUBTYPES[subtype].vaccine;
-  // While a starting course runs, the dose lasts for neither.
-  const isCourse = [checked.suggested.basis, checked.interval.basis].includes('course');
-  const terms = vaccine && !isCourse ? subtypesOf(vaccine) : [];
+type Props = CareFormProps & { dogId: string; isNew: boolean; names: Suggestions };
+
+/** The type of care and, for a vaccine, which one. Medication leads to forms of its own. */
+export function CareKindFields({ form, dogId, isNew, names }: Props) {
+  const { draft, checked, update } = form;
+  const { replace } = useOpen();
+  const task = useTask();
+
+  function chooseType(type: CareType) {
+    if (type !== 'medication') return update(withType(draft, type));
+    void task.run(async () => {
+      const destination = await askMedication(dogId);
+      if (destination) replace(destination);
+    }, 'The prescriptions couldn’t be read.');
+  }
+
+  const isListed = checked.record.subtype !== 'other';
   return (
     <>
       <PickerField
         label="Type"
-        choices={TYPE_CHOICES}
-        value={type}
-        onChange={(next) => update(withKind(draft, next))}
+        choices={isNew ? ALL_TYPES : SCHEDULED_TYPES}
+        value={draft.type}
+        onChange={chooseType}
       />
-      {vaccine && (
+      {draft.type === 'vaccine' && (
         <PickerField
           label="Which vaccine"
           choices={VACCINE_CHOICES}
-          value={vaccine}
-          onChange={(next) => update(withKind(draft, type, next))}
+          {...form.field('vaccine')}
+          onChange={(vaccine) => update(withVaccine(vaccine))}
         />
       )}
-      {terms.length > 1 && (
-        <ChoiceField
-          label="Duration"
-          choices={terms.map((value) => ({
-            value,
-            label: `${SUBTYPES[value].repeat?.every}-year`,
-          }))}
-          value={subtype}
-          onChange={(next) => update({ subtype: next, ...withRepeat(null) })}
+      {draft.vaccine === 'other' && (
+        <SuggestingField
+          label="Name"
+          hint={
+            isListed
+              ? `That is a listed vaccine, so it is saved as ${careTitle(checked.record)}.`
+              : undefined
+          }
+          used={names}
+          {...form.field('product')}
         />
       )}
     </>
+  );
+}
+
+/** How long a vaccine lasts, where it comes in more than one kind. A dose of a starting course lasts for neither. */
+export function DurationField({ form: { checked, update } }: CareFormProps) {
+  const { record, interval } = checked;
+  const subtypes =
+    record.subtype && interval.basis !== 'course'
+      ? subtypesOf(SUBTYPES[record.subtype].vaccine)
+      : [];
+  if (subtypes.length < 2) return null;
+  return (
+    <ChoiceField
+      label="Duration"
+      choices={subtypes.map((value) => ({ value, label: DURATIONS[value] ?? '' }))}
+      // With the owner's interval in use, neither applies, and either can be chosen in its place.
+      value={record.repeat ? null : record.subtype}
+      onChange={(subtype) => subtype && update(withDuration(subtype))}
+    />
   );
 }

@@ -1,13 +1,13 @@
-import { useState } from 'react';
 import { YES_OR_NO } from '../../../config/choices';
-import { withRepeat } from '../../../utils/forms/care/draft';
-import { describeRepeat } from '../../../utils/care/series';
+import { describeRepeat } from '../../../utils/basics/dates';
 import type { Interval } from '../../../utils/care/intervals';
+import { AS_LAST_OF_COURSE, withInterval } from '../../../utils/forms/care/draft';
+import { repeatDraft } from '../../../utils/forms/repeat';
 import { Button } from '../../ui/Button';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
+import { Folded } from '../../ui/fields/Folded';
+import { RepeatField } from '../../ui/fields/RepeatField';
 import type { CareFormProps } from './careForm';
-import { FoldedField } from './FoldedField';
-import { RepeatField } from './RepeatField';
 
 const REPEATS = [
   { value: true, label: 'Repeats' },
@@ -16,24 +16,59 @@ const REPEATS = [
 
 const REASONS: Partial<Record<Interval['basis'], string>> = {
   course: 'This dose is part of a starting course.',
-  limit: 'A rabies dose under 12 months of age counts for 1 year, whatever its duration.',
+  puppyLimit: 'Under 12 months of age, this dose counts for 1 year, whatever its duration.',
 };
 
-/** The interval of any care but a medication. */
-export function IntervalFields({ form }: CareFormProps) {
-  const [isOpen, setOpen] = useState(false);
+function IntervalChoice({ form, hint }: CareFormProps & { hint?: string }) {
   const { draft, checked, update } = form;
-  const { interval, suggested, plan, asksFirstDose } = checked;
-  const repeat = draft.nextDue === null ? null : interval.repeat;
-  const hint = repeat ? REASONS[interval.basis] : undefined;
+  const { interval, suggested, record } = checked;
+  const typed =
+    draft.interval.by === 'owner'
+      ? draft.interval
+      : interval.repeat && repeatDraft(interval.repeat);
+  const shown = draft.nextDue.by === 'none' ? null : typed;
 
   // Doesn't repeat only clears the date, so that Repeats brings back the interval that was there.
   function setRepeats(repeats: boolean) {
-    if (!repeats) return update({ nextDue: null });
-    update(
-      withRepeat(interval.repeat || draft.repeat ? draft.repeat : { every: '1', unit: 'months' }),
-    );
+    if (!repeats) return update({ nextDue: { by: 'none' } });
+    update(withInterval(typed ? draft.interval : { by: 'owner', every: '1', unit: 'months' }));
   }
+
+  return (
+    <>
+      <ChoiceField
+        label="Interval"
+        hint={hint}
+        choices={REPEATS}
+        value={shown !== null}
+        onChange={setRepeats}
+      />
+      {shown && (
+        <RepeatField
+          label="Every"
+          {...form.status('interval', shown.every)}
+          value={shown}
+          onChange={(repeat) => update(withInterval({ by: 'owner', ...repeat }))}
+        />
+      )}
+      {record.repeat && suggested.repeat && (
+        <Button
+          kind="plain"
+          label="Use the suggested interval"
+          onPress={() => update(withInterval({ by: 'suggestion' }))}
+        />
+      )}
+    </>
+  );
+}
+
+export function IntervalFields({ form }: CareFormProps) {
+  const { draft, checked, update } = form;
+  const { interval, asksFirstDose, errors } = checked;
+  const repeat = draft.nextDue.by === 'none' ? null : interval.repeat;
+  const hint = repeat ? REASONS[interval.basis] : undefined;
+  // A visit has an appointment, not an interval, unless an earlier release gave it one.
+  if (draft.type === 'vet_visit' && !repeat && draft.interval.by !== 'owner') return null;
 
   return (
     <>
@@ -45,46 +80,32 @@ export function IntervalFields({ form }: CareFormProps) {
           {...form.field('inCourse')}
         />
       )}
-      {isOpen || draft.repeat ? (
-        <>
-          <ChoiceField
-            label="Interval"
-            hint={hint}
-            choices={REPEATS}
-            value={repeat !== null}
-            onChange={setRepeats}
-          />
-          {repeat && <RepeatField form={form} />}
-          {repeat && plan.repeat && suggested.repeat && (
-            <Button
-              kind="plain"
-              label="Use the suggested interval"
-              onPress={() => update(withRepeat(null))}
-            />
-          )}
-        </>
-      ) : (
-        !checked.errors.inCourse && (
-          <FoldedField
-            label="Interval"
-            text={repeat ? describeRepeat(repeat) : 'Doesn’t repeat'}
-            hint={hint}
-            onOpen={() => setOpen(true)}
-          />
-        )
-      )}
+      <Folded
+        label="Interval"
+        summary={
+          errors.inCourse
+            ? 'Depends on your answer'
+            : repeat
+              ? describeRepeat(repeat)
+              : 'Doesn’t repeat'
+        }
+        hint={hint}
+        isNeeded={!!errors.interval}
+      >
+        <IntervalChoice form={form} hint={hint} />
+      </Folded>
       {!asksFirstDose && repeat && interval.basis === 'course' && (
         <Button
           kind="soft"
           label="Last dose of the course"
-          onPress={() => update({ inCourse: false, ...withRepeat(undefined) })}
+          onPress={() => update(AS_LAST_OF_COURSE)}
         />
       )}
       {!asksFirstDose && draft.inCourse === false && (
         <Button
           kind="plain"
           label="The course goes on"
-          onPress={() => update({ inCourse: null })}
+          onPress={() => update({ inCourse: null, ...withInterval({ by: 'doseBefore' }) })}
         />
       )}
     </>

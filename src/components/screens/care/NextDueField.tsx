@@ -4,22 +4,24 @@ import { DateField } from '../../ui/fields/DateField';
 import type { CareFormProps } from './careForm';
 
 export function NextDueField({ form }: CareFormProps) {
-  const { record, interval, plan, isLatest } = form.checked;
+  const { record, interval } = form.checked;
+  const isSuggested = record.nextDue !== null && !record.nextDueOverridden;
   return (
     <>
       <DateField
-        label="Next due"
-        hint="This date is a suggestion. Your vet’s date comes first."
+        label={record.type === 'vet_visit' ? 'Next appointment' : 'Next due'}
+        hint={isSuggested ? 'A suggestion. Your vet’s date comes first.' : undefined}
         min={addDays(record.dateGiven, 1)}
-        {...form.field('nextDue')}
+        {...form.status('nextDue', record.nextDue)}
         value={record.nextDue}
-        onClear={() => form.update({ nextDue: null })}
+        onChange={(day) => form.update({ nextDue: { by: 'owner', day } })}
+        onClear={() => form.update({ nextDue: { by: 'none' } })}
       />
-      {(record.nextDueOverridden || (isLatest && plan.stopped)) && interval.repeat && (
+      {form.draft.nextDue.by !== 'interval' && interval.repeat && (
         <Button
           kind="plain"
           label="Follow the interval"
-          onPress={() => form.update({ nextDue: undefined, resumes: true })}
+          onPress={() => form.update({ nextDue: { by: 'interval' } })}
         />
       )}
     </>

@@ -1,7 +1,9 @@
-import { renameSeries } from '../../../services/journal/plans';
-import { readSeries } from '../../../services/journal/series';
-import { checkRename, LISTED_CHOICES, type RenameDraft } from '../../../utils/forms/planActions';
-import { careTitle, seriesKey, type CareKind } from '../../../utils/model/careKind';
+import { readSchedule } from '../../../services/journal/schedule';
+import { renameSeries } from '../../../services/journal/series';
+import { LISTED_VACCINES } from '../../../utils/forms/listedCare';
+import { checkRename, type RenameDraft } from '../../../utils/forms/rename';
+import type { Care } from '../../../utils/model/care';
+import { careTitle, seriesKey } from '../../../utils/model/careKind';
 import { DogHeading } from '../../shared/DogHeading';
 import { useJournal } from '../../shared/JournalProvider';
 import type { DogScreenProps } from '../../shared/routes';
@@ -12,27 +14,32 @@ import { FormScreen } from '../../ui/FormScreen';
 import { Text } from '../../ui/Text';
 import { useForm } from '../../ui/useForm';
 
+const CHOICES = [{ value: null, label: 'A name of its own' }, ...LISTED_VACCINES];
+
 export function RenameSeriesScreen({ dog, series }: DogScreenProps<'RenameSeries'>) {
   const { today } = useJournal();
-  const name = careTitle(series.latest);
+  const { latest } = series;
+  const name = careTitle(latest);
   const initial: RenameDraft = { product: name, listedAs: null };
-  const form = useForm(initial, (draft) => checkRename(draft, series));
+  const form = useForm(initial, (draft) => checkRename(draft, latest));
 
-  async function save(to: CareKind) {
-    const all = await readSeries(dog.id, today);
-    const target = all.find(({ key }) => key === seriesKey(to) && key !== series.key);
+  async function save(to: Care) {
+    const others = (await readSchedule(dog.id, today)).series.map((one) => one.latest);
+    const target = others.find(
+      (other) => other.id !== latest.id && seriesKey(other) === seriesKey(to),
+    );
     const question = target && {
-      title: `Join ${name} to ${careTitle(target.latest)}?`,
-      message: 'They become one series, with all of their doses and one reminder.',
+      title: `Join ${name} to ${careTitle(target)}?`,
+      message: 'They become one series, which is due when its latest dose runs out.',
     };
     if (question && !(await confirm(question, 'Join'))) return false;
-    await renameSeries(series.plan, to);
+    await renameSeries(series, to);
     return `Renamed to ${careTitle(to)}`;
   }
 
   return (
     <FormScreen heading={<DogHeading dog={dog} title="Rename" />} form={form} save={save}>
-      <Text>This renames every dose of {name}.</Text>
+      <Text>This renames every dose of {name}. Each keeps its dates.</Text>
       {!form.draft.listedAs && (
         <TextField
           label="Name"
@@ -43,8 +50,8 @@ export function RenameSeriesScreen({ dog, series }: DogScreenProps<'RenameSeries
       )}
       <PickerField
         label="List it as"
-        hint="As listed care, it keeps its present name as the product."
-        choices={LISTED_CHOICES}
+        hint="As a listed vaccine, it keeps its present name as the product."
+        choices={CHOICES}
         {...form.field('listedAs')}
       />
     </FormScreen>

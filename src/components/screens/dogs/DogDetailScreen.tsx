@@ -3,15 +3,18 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { CARE_TYPES, type CareType } from '../../../config/care';
 import { choicesOf } from '../../../utils/basics/choices';
+import { askMedication } from '../../shared/askMedication';
 import { EntryList } from '../../shared/EntryList';
 import { ENTRY_ROUTES, type DogScreenProps } from '../../shared/routes';
 import { ScheduleList } from '../../shared/ScheduleList';
+import { useOpen } from '../../shared/useOpen';
 import { BackButton } from '../../ui/BackButton';
 import { Button } from '../../ui/Button';
 import { PickerField } from '../../ui/fields/PickerField';
 import { layout } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
+import { useTask } from '../../ui/useTask';
 import { DogProfile } from './DogProfile';
 import { SECTIONS, type SectionName } from './sections';
 import { SectionTabs } from './SectionTabs';
@@ -21,6 +24,8 @@ const CARE_FILTERS = [{ value: null, label: 'All types' }, ...choicesOf(CARE_TYP
 
 export function DogDetailScreen({ dog }: DogScreenProps<'DogDetail'>) {
   const navigation = useNavigation();
+  const { open } = useOpen();
+  const task = useTask();
   const [wanted, setWanted] = useState<SectionName>('careRecords');
   const [careType, setCareType] = useState<CareType | null>(null);
   const dogId = dog.id;
@@ -32,10 +37,12 @@ export function DogDetailScreen({ dog }: DogScreenProps<'DogDetail'>) {
   const filter = useMemo(() => ({ dogId, kinds: [kind], careType: type }), [dogId, kind, type]);
   const section = SECTIONS[kind];
 
-  const add = () =>
-    kind === 'careRecords'
-      ? navigation.navigate('EditCare', { dogId, type: type ?? undefined })
-      : navigation.navigate(ENTRY_ROUTES[kind], { dogId });
+  async function add() {
+    if (kind !== 'careRecords') return open([ENTRY_ROUTES[kind], { dogId }]);
+    if (type !== 'medication') return open(['EditCare', { dogId, type: type ?? undefined }]);
+    const destination = await askMedication(dogId);
+    if (destination) open(destination);
+  }
 
   const top = (
     <>
@@ -63,7 +70,13 @@ export function DogDetailScreen({ dog }: DogScreenProps<'DogDetail'>) {
           />
         </>
       }
-      footer={<Button label={section.add} icon="add" onPress={add} />}
+      footer={
+        <Button
+          label={section.add}
+          icon="add"
+          onPress={() => task.run(add, 'The prescriptions couldn’t be read.')}
+        />
+      }
     >
       {shown === 'schedule' ? (
         <ScheduleList dog={dog}>{top}</ScheduleList>

@@ -1,59 +1,51 @@
-import { useNavigation } from '@react-navigation/native';
-import { logDose } from '../../../services/journal/care';
-import { describeItem, type AgendaItem } from '../../../utils/agenda/lists';
-import { formatDay, formatTime, type WallTime } from '../../../utils/basics/dates';
-import { isRoutineDose, type Due } from '../../../utils/care/reminder';
-import type { CareRecord } from '../../../utils/model/care';
-import type { Dog } from '../../../utils/model/records';
-import { careTitle } from '../../../utils/model/careKind';
+import { logDone } from '../../../services/journal/schedule';
+import { doneOf, type AgendaItem } from '../../../utils/agenda/items';
+import { describeOnHome } from '../../../utils/agenda/rowText';
+import { formatDay, type WallTime } from '../../../utils/basics/dates';
 import { dotted } from '../../../utils/basics/text';
+import type { CareRecord } from '../../../utils/model/care';
+import { careTitle } from '../../../utils/model/careKind';
+import type { Dog } from '../../../utils/model/records';
 import { DogAvatar } from '../../shared/DogAvatar';
+import { ItemRow } from '../../shared/ItemRow';
 import { useJournal } from '../../shared/JournalProvider';
+import { editRecord, logNextDose } from '../../shared/routes';
+import { useOpen } from '../../shared/useOpen';
 import { Button } from '../../ui/Button';
 import { memoByValue } from '../../ui/memoByValue';
+import { offerUndo } from '../../ui/offerUndo';
 import { Row } from '../../ui/Row';
 import { useTask } from '../../ui/useTask';
-import { offerUndo } from '../../ui/offerUndo';
 
 function DueRowView({ item, now }: { item: AgendaItem; now: WallTime }) {
-  const navigation = useNavigation();
-  const { hour12 } = useJournal();
+  const { open } = useOpen();
+  const { hour12, shownDogs } = useJournal();
   const task = useTask();
-  const { series, dog, due } = item;
-  const { latest } = series;
-  const name = careTitle(latest);
-  const { title, date, given, missed, late } = describeItem(item, now, hour12);
-  const isRoutine = due && isRoutineDose(series, due, dog, now);
-
-  async function log(dose: Due) {
-    const undo = await logDose(series, dose, dog);
-    offerUndo(
-      `Logged ${dotted(name, latest.dose, dose.time && formatTime(dose.time, hour12))}`,
-      undo,
+  const { name, dog } = item;
+  const text = describeOnHome(item, now, hour12);
+  const done = doneOf(item, now);
+  const openForm = () => open(logNextDose(item));
+  const log = () =>
+    task.run(async () =>
+      offerUndo(`Logged ${dotted(name, text.what.at(-1))}`, await logDone(item)),
     );
-  }
 
   return (
-    <Row
+    <ItemRow
       leading={<DogAvatar dog={dog} />}
-      title={title}
-      details={[
-        dotted(dog.name, (isRoutine || latest.type === 'medication') && latest.dose, date),
-        given,
-        missed,
-      ]}
-      tone={late ? 'overdue' : undefined}
+      text={text}
+      dogName={shownDogs.length > 1 ? dog.name : undefined}
       action={
-        isRoutine && (
+        done && (
           <Button
             kind="soft"
             label="Done"
             spokenLabel={`Done: ${name}, ${dog.name}`}
-            onPress={() => task.run(() => log(due))}
+            onPress={done === 'log' ? log : openForm}
           />
         )
       }
-      onPress={() => navigation.navigate('EditCare', { dogId: dog.id, last: latest })}
+      onPress={openForm}
     />
   );
 }
@@ -62,14 +54,14 @@ export const DueRow = memoByValue(DueRowView);
 
 /** Points to a dose that is dated well ahead of today. */
 export function MisdatedRow({ record, dog }: { record: CareRecord; dog: Dog }) {
-  const navigation = useNavigation();
+  const { open } = useOpen();
   return (
     <Row
       leading={<DogAvatar dog={dog} />}
       title={dotted(careTitle(record), 'check the date')}
       details={[dotted(dog.name, `A dose is dated ${formatDay(record.dateGiven)}, in the future`)]}
       tone="accent"
-      onPress={() => navigation.navigate('EditCare', { dogId: dog.id, stored: record })}
+      onPress={() => open(editRecord(record))}
     />
   );
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { View } from 'react-native';
-import { PAGE_SIZE } from '../../../config/limits';
 import { readHome } from '../../../services/journal/home';
 import { DogSwitcher } from '../../shared/DogSwitcher';
 import { useJournal } from '../../shared/JournalProvider';
@@ -17,7 +16,7 @@ import { Pending } from '../../ui/Pending';
 import { Page, TabScreen } from '../../ui/Screen';
 import { Agenda } from './Agenda';
 
-const CHANGES = ['careRecords', 'checkIns', 'dogs'] as const;
+const CHANGES = ['careRecords', 'checkIns'] as const;
 
 function AddButtons() {
   const navigation = useNavigation();
@@ -44,11 +43,10 @@ function AddButtons() {
 }
 
 export function HomeScreen() {
-  const { shownDogs, selectedId } = useJournal();
+  const { shownDogs } = useJournal();
   const now = useNow();
-  const [ahead, setAhead] = useState(PAGE_SIZE);
   const home = useScreenQuery(
-    useCallback(() => readHome(selectedId, now.day, ahead), [selectedId, now.day, ahead]),
+    useCallback(() => readHome(shownDogs, now.day), [shownDogs, now.day]),
     CHANGES,
   );
 
@@ -67,16 +65,7 @@ export function HomeScreen() {
   return (
     <TabScreen title="Home" footer={<AddButtons />}>
       <DogSwitcher />
-      {home.data ? (
-        <Agenda
-          home={home.data}
-          now={now}
-          ahead={ahead}
-          readFurther={() => setAhead(ahead + PAGE_SIZE)}
-        />
-      ) : (
-        <Pending query={home} />
-      )}
+      {home.data ? <Agenda home={home.data} now={now} /> : <Pending query={home} />}
     </TabScreen>
   );
 }

@@ -49,6 +49,7 @@ export function SettingsScreen() {
             label="Missed care"
             choices={choicesOf(MISSED_CARE)}
             {...setting('missedCare')}
+            value={settings.missedCare ?? 'once'}
           />
           {Platform.OS === 'android' && (
             <Text type="detail" color="muted">

@@ -1,8 +1,10 @@
-import type { Connection } from '../statements';
-import { seriesKey } from '../../../utils/model/careKind';
-import type { CareRecordV1 } from '../../../utils/model/version1';
-import { upgradeCare } from '../../../utils/care/fromVersion1';
+import { BATCH_SIZE } from '../../../config/limits';
+import { seriesToVersion2, type GivenV1 } from '../../../utils/model/upgrades/toVersion2';
+import type { KindV1 } from '../../../utils/model/version1';
+import { seriesIdV2, seriesKeyV2 } from '../../../utils/model/version2';
 import { photoDigest } from '../../device/digest';
+import type { Connection } from '../statements';
+import { eachBatchOfSeries, insertRows, updateCare } from './eachSeries';
 
 const ADD = `
   ALTER TABLE settings ADD missedCare TEXT NOT NULL DEFAULT 'once';
@@ -54,60 +56,75 @@ const ADD = `
   );
 `;
 
-const FINISH = `
-  ALTER TABLE careRecords DROP repeat;
-  ALTER TABLE careRecords DROP repeatOverridden;
+const INDEX = `
   CREATE INDEX careBySeries ON careRecords (dogId, seriesKey, dateGiven, timeGiven, createdAt);
 `;
 
-const fromJson = (columns: string) => columns.replace(/\w+/g, "value ->> '$&'");
-const CARE_COLUMNS = 'seriesKey, inCourse, nextDue, nextDueOverridden';
-const PLAN_COLUMNS =
-  'id, dogId, seriesKey, type, subtype, product, repeat, stopped, rhythm, finished';
+const FINISH = `
+  ALTER TABLE careRecords DROP repeat;
+  ALTER TABLE careRecords DROP repeatOverridden;
+`;
 
-async function planCare(db: Connection, dog: { id: string; birthDate: string | null }) {
-  const rows = await db.getAllAsync<CareRecordV1>(
-    'SELECT * FROM careRecords WHERE dogId = ? ORDER BY seq',
-    [dog.id],
-  );
-  const { careRecords, plans } = upgradeCare(
-    [dog],
-    rows.map((row) => ({ ...row, repeat: JSON.parse(String(row.repeat)) })),
-  );
-  const changes = careRecords.map((record) => {
-    const { id, inCourse, nextDue, nextDueOverridden } = record;
-    return { id, inCourse, nextDue, nextDueOverridden, seriesKey: seriesKey(record) };
+const GIVEN =
+  'id, type, subtype, product, dateGiven, repeat, repeatOverridden, nextDue, nextDueOverridden, createdAt';
+const PLAN =
+  'id, dogId, seriesKey, type, subtype, product, repeat, movedTo, movedOn, stopped, rhythm, finished';
+
+/** Version 2 takes more spellings for one name. */
+async function joinNames(db: Connection): Promise<void> {
+  for (let after = 0; after < Infinity;) {
+    const rows = await db.getAllAsync<KindV1 & { seq: number; id: string }>(
+      `SELECT seq, id, type, subtype, product FROM careRecords
+       WHERE seq > ? AND (type = 'medication' OR subtype = 'other') ORDER BY seq LIMIT ?`,
+      [after, BATCH_SIZE],
+    );
+    await updateCare(
+      db,
+      'seriesKey',
+      rows.map((row) => ({ id: row.id, seriesKey: seriesKeyV2(row) })),
+    );
+    after = rows.at(-1)?.seq ?? Infinity;
+  }
+}
+
+const planCare = (db: Connection) =>
+  eachBatchOfSeries<GivenV1 & { birthDate: string | null }>(db, GIVEN, async (batch) => {
+    const upgraded = batch.map((doses) => {
+      for (const dose of doses) dose.repeat = JSON.parse(String(dose.repeat));
+      return seriesToVersion2(doses, doses[0].birthDate);
+    });
+    const plans = upgraded.map(({ plan }) => ({
+      ...plan,
+      id: seriesIdV2(plan),
+      seriesKey: seriesKeyV2(plan),
+    }));
+    await insertRows(db, 'plans', PLAN, plans);
+    await updateCare(
+      db,
+      'inCourse, nextDue, nextDueOverridden',
+      upgraded.flatMap(({ changes }) => changes),
+    );
   });
-  await db.runAsync(
-    `UPDATE careRecords SET (${CARE_COLUMNS}) = (${fromJson(CARE_COLUMNS)})
-     FROM json_each(?) WHERE careRecords.id = value ->> 'id'`,
-    [JSON.stringify(changes)],
-  );
-  const keyed = plans.map((plan) => {
-    const key = seriesKey(plan);
-    return { ...plan, id: `${dog.id} ${key}`, seriesKey: key };
-  });
-  await db.runAsync(
-    `INSERT INTO plans (${PLAN_COLUMNS}) SELECT ${fromJson(PLAN_COLUMNS)} FROM json_each(?)`,
-    [JSON.stringify(keyed)],
-  );
+
+async function digestPhotos(db: Connection): Promise<void> {
+  for (const { id } of await db.getAllAsync<{ id: string }>('SELECT id FROM photos')) {
+    const photo = await db.getFirstAsync<{ base64: string }>(
+      'SELECT base64 FROM photos WHERE id = ?',
+      [id],
+    );
+    await db.runAsync('UPDATE photos SET digest = ? WHERE id = ?', [
+      await photoDigest(photo?.base64 ?? ''),
+      id,
+    ]);
+  }
 }
 
 /** Gives each series a plan and each photo its digest. */
 export async function toVersion2(db: Connection): Promise<void> {
   await db.execAsync(ADD);
-  const dogs = await db.getAllAsync<{ id: string; birthDate: string | null }>(
-    'SELECT id, birthDate FROM dogs ORDER BY seq',
-  );
-  for (const dog of dogs) {
-    await planCare(db, dog);
-    const photo = await db.getFirstAsync<{ base64: string }>(
-      'SELECT base64 FROM photos WHERE id = ?',
-      [dog.id],
-    );
-    if (!photo) continue;
-    const digest = await photoDigest(photo.base64);
-    await db.runAsync('UPDATE photos SET digest = ? WHERE id = ?', [digest, dog.id]);
-  }
+  await joinNames(db);
+  await db.execAsync(INDEX);
+  await planCare(db);
+  await digestPhotos(db);
   await db.execAsync(FINISH);
 }

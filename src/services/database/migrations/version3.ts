@@ -1,4 +1,5 @@
 import type { Connection } from '../statements';
+import { replacePlans } from './version3Care';
 
 const DOGS = `
   ALTER TABLE dogs ADD breedName TEXT;
@@ -23,7 +24,8 @@ const PHOTOS = `
   CREATE UNIQUE INDEX onePortrait ON photos (dogId) WHERE recordId IS NULL;
 `;
 
-/** Gives dogs two more details, and lets care records have photos. */
+/** Gives dogs two more details, lets care records have photos, and brings in prescriptions. */
 export async function toVersion3(db: Connection): Promise<void> {
   await db.execAsync(DOGS + PHOTOS);
+  await replacePlans(db);
 }

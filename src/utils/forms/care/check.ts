@@ -1,191 +1,161 @@
-import { ADULT_AGE } from '../../../config/care';
-import type { WallTime } from '../../basics/dates';
+import { ADULT_AGE, SUBTYPES } from '../../../config/care';
+import type { Day } from '../../basics/dates';
+import { tidy } from '../../basics/text';
 import {
-  blankPlan,
-  laterDose,
-  planAfterRename,
-  recentDays,
-  toSeries,
-  type Series,
-} from '../../care/series';
-import { careSchema, type CareRecord, type Plan } from '../../model/care';
-import { daySchema } from '../../model/fields';
-import type { Dog } from '../../model/records';
-import {
-  intervalAfter,
-  isCourseInterval,
+  backgroundOf,
+  carriedInterval,
+  intervalOf,
   isUnder,
   rulesOf,
-  schedule,
   suggestedInterval,
+  withNextDue,
+  withSuggestedDates,
 } from '../../care/intervals';
-import { kindKey, needsName, seriesKey } from '../../model/careKind';
-import { tidy } from '../../basics/text';
-import { checkRecord, entryDateError, IN_THE_FUTURE, textOrNull } from '../check';
+import { reminderOf } from '../../care/reminder';
+import { toSeries } from '../../care/series';
+import { careSchema, NO_MARKS, NO_PRESCRIPTION, type Care, type Marks } from '../../model/care';
+import { seriesKey, subtypesOf, vaccineCalled, type CareKind } from '../../model/careKind';
+import { byTimeGiven } from '../../model/doseOrder';
+import { daySchema } from '../../model/fields';
+import type { Dog } from '../../model/records';
+import { checkRecord, entryDateError, textOrNull } from '../check';
+import { readRepeat } from '../repeat';
 import type { CareDraft } from './draft';
-import { asEarlier, hasDueDate, readPlan, readRepeat } from './plan';
 
-export type CareContext = {
+/** A dog's records and marks, by series key. The record being edited is not among them. */
+export type CareHistory = { records: Map<string, [Care, ...Care[]]>; marks: Map<string, Marks> };
+
+export type CareContext = CareHistory & {
   id: string;
   createdAt: string;
-  now: WallTime;
+  today: Day;
   dog: Dog;
-  /** The dog's series by their keys, as they would be without `stored`. */
-  series: Map<string, Series>;
-  /** The record being edited, and its series' plan. */
-  stored?: CareRecord;
-  storedPlan?: Plan;
-  /** The dose that this one follows, if the form was opened as a series' next. */
-  last?: CareRecord;
+  stored?: Care;
 };
 
-/** `renames` is the key of a series whose other records take this one's name. */
-export type CareSave = { record: CareRecord; plan: Plan; renames?: string };
+export function seriesIn({ records, marks }: CareHistory, care: CareKind, today: Day) {
+  const key = seriesKey(care);
+  const doses = records.get(key);
+  return doses && toSeries(doses, marks.get(key) ?? NO_MARKS, today);
+}
 
-export const clinicOf = (draft: CareDraft, last?: CareRecord) =>
-  draft.clinic ?? ((last && kindKey(last) === kindKey(draft) && last.clinic) || '');
+/** An "other" vaccine with a listed vaccine's name is that one, unless the dog already has it as its own. */
+function readKind(
+  { type, vaccine, product: typed }: CareDraft,
+  { records, stored }: CareContext,
+): CareKind {
+  const product = tidy(typed) || null;
+  const kind = { type, subtype: (vaccine && subtypesOf(vaccine)[0]) ?? null, product };
+  const listed = vaccine === 'other' && vaccineCalled(typed);
+  const isOwn = records.has(seriesKey(kind)) || (stored && seriesKey(stored) === seriesKey(kind));
+  return listed && !isOwn ? { type, subtype: subtypesOf(listed)[0] ?? null, product: null } : kind;
+}
 
-export const doseOf = (draft: CareDraft, { series }: CareContext) =>
-  draft.dose ?? ((needsName(draft) && series.get(seriesKey(draft))?.latest.dose) || '');
+/** An appointment that is still ahead outlasts a visit that comes before it. */
+function appointmentAhead(kind: CareKind, dateGiven: Day, context: CareContext) {
+  const series =
+    kind.type === 'vet_visit' && !context.stored && seriesIn(context, kind, context.today);
+  const day = series && dateGiven >= series.latest.dateGiven && reminderOf(series);
+  return day && day > dateGiven && day >= context.today ? day : null;
+}
 
-function readRecord(draft: CareDraft, context: CareContext): CareRecord {
-  const { id, createdAt, dog, stored, last } = context;
-  const isOwnCourse = draft.repeat && isCourseInterval(draft, readRepeat(draft.repeat));
-  return {
-    id: stored?.id ?? id,
+function readRecord(draft: CareDraft, context: CareContext) {
+  const { dog, stored } = context;
+  const { dateGiven, interval, nextDue, inCourse } = draft;
+  const kind = readKind(draft, context);
+  const others: Care[] = context.records.get(seriesKey(kind)) ?? [];
+  const place = {
+    dateGiven,
+    timeGiven: stored?.dateGiven === dateGiven ? stored.timeGiven : null,
+    createdAt: stored?.createdAt ?? context.createdAt,
+  };
+  const before = others
+    .filter((other) => byTimeGiven(other, place) <= 0)
+    .sort(byTimeGiven)
+    .at(-1);
+  const isOfKind =
+    kind.subtype &&
+    draft.duration &&
+    SUBTYPES[draft.duration].vaccine === SUBTYPES[kind.subtype].vaccine;
+  const subtype = isOfKind ? draft.duration : (before?.subtype ?? kind.subtype);
+  const given = { type: draft.type, subtype, dateGiven, inCourse };
+  const background = backgroundOf([...others, given], dog.birthDate);
+
+  // An interval that Doesn't repeat has put out of sight is not saved.
+  const isShown = nextDue.by !== 'none';
+  const typed = isShown && interval.by === 'owner' ? readRepeat(interval) : undefined;
+  const carried =
+    isShown && interval.by === 'doseBefore' ? carriedInterval(given, before, background) : null;
+  const appointment =
+    nextDue.by === 'interval' && !typed ? appointmentAhead(kind, dateGiven, context) : null;
+  const record: Care = {
+    id: stored?.id ?? context.id,
     dogId: dog.id,
-    type: draft.type,
-    subtype: draft.subtype,
-    product: tidy(draft.product) || null,
-    dateGiven: draft.dateGiven,
-    timeGiven: stored?.timeGiven ?? null,
-    dose: textOrNull(doseOf(draft, context)),
+    ...given,
+    ...place,
+    product: kind.product,
+    dose: textOrNull(draft.dose),
     lot: textOrNull(draft.lot),
-    clinic: textOrNull(clinicOf(draft, last)),
+    clinic: textOrNull(draft.clinic),
     notes: draft.notes.trim(),
-    inCourse: isOwnCourse || draft.inCourse,
-    nextDue: draft.nextDue ?? null,
-    nextDueOverridden: draft.nextDue !== undefined,
-    createdAt: stored?.createdAt ?? createdAt,
+    repeat: typed ? typed.repeat : carried,
+    nextDue: nextDue.by === 'owner' ? nextDue.day : appointment,
+    nextDueOverridden: nextDue.by !== 'interval' || appointment !== null,
+    ...NO_PRESCRIPTION,
   };
-}
-
-/**
- * The series that a record will be in: its plan so far, and the series that its other doses are in
- * now. A changed name is taken for a correction of the whole series until the owner says otherwise.
- */
-function findSeries(record: CareRecord, draft: CareDraft, context: CareContext) {
-  const { series, stored, storedPlan, last, now } = context;
-  const key = seriesKey(record);
-  const target = series.get(key);
-  const origin = stored ?? last;
-  const from = origin && seriesKey(origin);
-  const source = from ? series.get(from) : undefined;
-  const sourcePlan = storedPlan ?? source?.plan;
-  const isCorrected =
-    origin &&
-    from !== key &&
-    kindKey(origin) === kindKey(record) &&
-    !(source && draft.separateAs === key);
-  if (!isCorrected || !sourcePlan) {
-    const plan = (from === key ? sourcePlan : target?.plan) ?? blankPlan(record);
-    return { key, plan, members: target ? [target] : [], isNew: !stored || from !== key };
-  }
-  const latest = source ? laterDose(source.latest, origin) : origin;
   return {
-    key,
-    plan: planAfterRename({ plan: sourcePlan, latest }, record, target, now.day),
-    members: [source ?? [], target ?? []].flat(),
-    isNew: !stored,
-    renames: source && from,
+    record: withNextDue(record, background),
+    others,
+    background,
+    intervalError: typed?.error,
   };
-}
-
-function timeError({ dateGiven, timeGiven }: CareDraft, { now, stored }: CareContext) {
-  if (dateGiven === stored?.dateGiven && timeGiven === (stored.timeGiven ?? '')) return;
-  if (!timeGiven) return stored && !stored.timeGiven ? undefined : 'A time is needed.';
-  return dateGiven === now.day && timeGiven > now.time ? IN_THE_FUTURE : undefined;
 }
 
 /** Checks the form, and works out what it should show, down to the series as Save will leave it. */
 export function checkCare(draft: CareDraft, context: CareContext) {
-  const { dog, stored, now } = context;
-  const { birthDate } = dog;
+  const { dog, stored, today } = context;
   const isDated = daySchema.safeParse(draft.dateGiven).success;
   // Until the date is a real one, the rest of the form goes by today's.
-  const dated = isDated ? draft : { ...draft, dateGiven: now.day };
-  const untimed = readRecord(dated, context);
-  const { key, members, isNew, renames, ...found } = findSeries(untimed, draft, context);
-  const asksTime =
-    untimed.timeGiven !== null || [found.plan.rhythm, draft.rhythm].includes('daily');
-  const typed = asksTime ? { ...untimed, timeGiven: draft.timeGiven || null } : untimed;
-
-  const days = recentDays(now.day);
-  const others = [
-    ...new Set(members.flatMap((one) => [...one.recent, one.latest, one.misdated ?? one.latest])),
-  ];
-  const firstDay = members.reduce(
-    (day, one) => (one.firstDay < day ? one.firstDay : day),
-    typed.dateGiven,
+  const { record, others, background, intervalError } = readRecord(
+    isDated ? draft : { ...draft, dateGiven: today },
+    context,
   );
-  const background = { birthDate, firstDay };
-  const isLatest = toSeries({ key, firstDay, ...found }, [...others, typed], days).latest === typed;
-  const dateBefore = !isNew && stored?.nextDueOverridden ? stored.nextDue : undefined;
-  const lastGiven = members.reduce(
-    (day, { latest }) => (latest.dateGiven > day ? latest.dateGiven : day),
-    '',
-  );
-  const standing = { isNew, lastGiven, dateChanged: draft.nextDue !== dateBefore };
-  const read = isLatest ? readPlan(found.plan, dated, typed, standing) : undefined;
-  const plan = read?.plan ?? found.plan;
-
-  // A date that the form can't show is kept only while its record stays where it is.
-  const dropsDate =
-    !hasDueDate(plan) && (isNew || draft.rhythm || typed.dateGiven !== stored?.dateGiven);
-  const placed = isLatest ? typed : asEarlier(typed, draft);
-  const unscheduled = dropsDate ? { ...placed, nextDue: null, nextDueOverridden: false } : placed;
-  const record = read?.errors.repeat ? unscheduled : schedule(unscheduled, plan, background);
 
   const asksFirstDose =
     rulesOf(record).some(({ firstDoseOnly }) => firstDoseOnly) &&
-    !isUnder(ADULT_AGE, record.dateGiven, birthDate) &&
-    members.length === 0 &&
+    !isUnder(ADULT_AGE, record.dateGiven, dog.birthDate) &&
+    others.length === 0 &&
     !record.nextDueOverridden &&
-    !plan.repeat;
+    !record.repeat;
+  const isNewHere = !stored || seriesKey(stored) !== seriesKey(record);
+  const isUnchosen = draft.type === 'vaccine' && !draft.vaccine;
   const { value, errors } = checkRecord(
     careSchema,
-    isDated ? record : { ...record, dateGiven: draft.dateGiven },
+    { ...record, dateGiven: draft.dateGiven },
     {
-      ...read?.errors,
+      vaccine: isUnchosen ? 'Choose one.' : undefined,
       dateGiven: isDated
-        ? entryDateError(draft.dateGiven, { today: now.day, dog, stored: stored?.dateGiven })
+        ? entryDateError(draft.dateGiven, { today, dog, stored: stored?.dateGiven })
         : undefined,
-      timeGiven: asksTime ? timeError(draft, context) : undefined,
-      inCourse: asksFirstDose && isNew && record.inCourse === null ? 'Choose one.' : undefined,
+      inCourse: asksFirstDose && isNewHere && record.inCourse === null ? 'Choose one.' : undefined,
+      interval: intervalError,
     },
   );
 
   const isSettled =
     isDated &&
-    !errors.inCourse &&
-    !errors.nextDue &&
-    !Object.values(read?.errors ?? {}).some(Boolean);
-  const settle = (dose: CareRecord) => schedule(dose, plan, background);
-  const named = { ...plan, product: needsName(record) ? record.product : null };
+    !(errors.vaccine || errors.product || errors.inCourse || errors.interval || errors.nextDue);
+  const marks = context.marks.get(seriesKey(record)) ?? NO_MARKS;
+  const doses = withSuggestedDates([...others, record], dog.birthDate) as [Care, ...Care[]];
   return {
-    value: value && ({ record: value, plan: named, renames } satisfies CareSave),
+    value: value as Care | null,
     errors,
     record,
-    plan,
-    isLatest,
-    asksTime,
     asksFirstDose,
-    interval: intervalAfter(record, plan, background),
+    interval: intervalOf(record, background),
     suggested: suggestedInterval(record, background),
-    /** Undefined while the form leaves that open. */
-    series: isSettled
-      ? toSeries({ key, plan, firstDay }, [...others.map(settle), record], days)
-      : undefined,
+    /** Null while the form leaves that open. */
+    series: isSettled ? toSeries(doses, marks, today) : null,
   };
 }
 

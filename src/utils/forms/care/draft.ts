@@ -1,110 +1,109 @@
-import {
-  SUBTYPES,
-  type CareType,
-  type Repeat,
-  type Rhythm,
-  type Subtype,
-  type Vaccine,
-} from '../../../config/care';
-import { keysOf } from '../../basics/choices';
-import type { Day, WallTime } from '../../basics/dates';
-import type { CareRecord } from '../../model/care';
-import { kindKey } from '../../model/careKind';
+import { SUBTYPES, type Subtype, type Vaccine } from '../../../config/care';
+import type { Day } from '../../basics/dates';
+import type { Care, ScheduledType } from '../../model/care';
+import { repeatDraft, type RepeatDraft } from '../repeat';
 
-/** An interval as typed. */
-export type RepeatDraft = { every: string; unit: Repeat['unit'] };
+/** `doseBefore` is the owner's interval on the dose before this one, if it has one, and else the suggestion. */
+type IntervalDraft = { by: 'doseBefore' } | { by: 'suggestion' } | ({ by: 'owner' } & RepeatDraft);
 
-/** No last day, a number of days as typed, or a date. */
-export type LastDayDraft = { by: 'none' | 'days' | 'date'; text: string };
+type NextDueDraft = { by: 'interval' } | { by: 'owner'; day: Day } | { by: 'none' };
 
-/** What belongs to one type of care or one vaccine. Undefined follows the series' plan. */
-type KindDraft = Pick<CareRecord, 'subtype' | 'inCourse'> &
-  Record<'product' | 'lot', string> & {
-    /** Undefined until it is typed: a name in use then brings its own. */
-    dose: string | undefined;
-    rhythm: Rhythm | undefined;
-    times: readonly string[] | undefined;
-    /** Null goes back to the suggested interval. */
-    repeat: RepeatDraft | null | undefined;
-    lastDay: LastDayDraft | undefined;
-    /** The owner's own date, or null once cleared. Undefined follows the interval. */
-    nextDue: Day | null | undefined;
-    /** Whether the owner has asked for a stopped series' reminders again. */
-    resumes: boolean;
-  };
-
-export type CareDraft = KindDraft & {
-  type: CareType;
-  dateGiven: Day;
-  timeGiven: string;
-  /** Undefined until it is typed: the last dose's clinic then shows, but not for other care. */
-  clinic: string | undefined;
-  notes: string;
-  /** The key of a new name that the owner has said is another series, not a correction. */
-  separateAs: string | null;
-  /** What was typed for each other kind of care, kept for a change of mind. */
-  setAside: Partial<Record<string, KindDraft>>;
+/** What belongs to one type of care, and is never carried into another. */
+type TypeDraft = {
+  /** Null for other care, and until one is chosen. */
+  vaccine: Vaccine | null;
+  /** Null goes by the dose before. */
+  duration: Subtype | null;
+  product: string;
+  inCourse: boolean | null;
+  interval: IntervalDraft;
+  nextDue: NextDueDraft;
+  dose: string;
+  lot: string;
 };
 
-export const subtypesOf = (vaccine: Vaccine) =>
-  keysOf(SUBTYPES).filter((subtype) => SUBTYPES[subtype].vaccine === vaccine);
+export type CareDraft = TypeDraft & {
+  type: ScheduledType;
+  dateGiven: Day;
+  clinic: string;
+  notes: string;
+  /** What was typed for each other type, kept for a change of mind. */
+  setAside: Partial<Record<ScheduledType, TypeDraft>>;
+};
 
-const blankKind = (subtype: Subtype | null): KindDraft => ({
-  subtype,
+const BLANK: TypeDraft = {
+  vaccine: null,
+  duration: null,
   product: '',
-  dose: undefined,
-  rhythm: undefined,
-  times: undefined,
-  lastDay: undefined,
   inCourse: null,
-  repeat: undefined,
-  nextDue: undefined,
-  resumes: false,
+  interval: { by: 'doseBefore' },
+  nextDue: { by: 'interval' },
+  dose: '',
   lot: '',
-});
+};
 
-export const newCareDraft = (now: WallTime, type: CareType = 'vaccine'): CareDraft => ({
+export const newCareDraft = (dateGiven: Day, type: ScheduledType = 'vaccine'): CareDraft => ({
   type,
-  dateGiven: now.day,
-  timeGiven: now.time,
-  ...blankKind(type === 'vaccine' ? 'rabies_1yr' : null),
-  clinic: undefined,
+  dateGiven,
+  ...BLANK,
+  clinic: '',
   notes: '',
-  separateAs: null,
   setAside: {},
 });
 
-export const nextDoseDraft = (now: WallTime, last: CareRecord): CareDraft => ({
-  ...newCareDraft(now, last.type),
-  subtype: last.subtype,
+/** For more care from the same visit as `saved`. */
+export const sameVisitDraft = (saved: Care): CareDraft => ({
+  ...newCareDraft(saved.dateGiven, saved.type),
+  clinic: saved.clinic ?? '',
+});
+
+export const nextDoseDraft = (today: Day, last: Care): CareDraft => ({
+  ...newCareDraft(today, last.type),
+  vaccine: last.subtype && SUBTYPES[last.subtype].vaccine,
   product: last.product ?? '',
   dose: last.dose ?? '',
+  clinic: last.clinic ?? '',
 });
 
-export const storedCareDraft = (record: CareRecord): CareDraft => ({
-  ...nextDoseDraft({ day: record.dateGiven, time: record.timeGiven ?? '' }, record),
-  inCourse: record.inCourse,
-  nextDue: record.nextDueOverridden ? record.nextDue : undefined,
-  lot: record.lot ?? '',
-  clinic: record.clinic ?? '',
-  notes: record.notes,
-});
-
-/** Another type or vaccine starts from its own values, and going back brings the old ones back. */
-export function withKind(draft: CareDraft, type: CareType, vaccine?: Vaccine): Partial<CareDraft> {
-  const { type: _, dateGiven, timeGiven, clinic, notes, separateAs, setAside, ...own } = draft;
-  const subtype = type === 'vaccine' ? (subtypesOf(vaccine ?? 'rabies')[0] ?? null) : null;
-  // Under the bare type is the vaccine that was chosen last.
-  const kept = setAside[vaccine ? kindKey({ type, subtype }) : type];
+export function storedCareDraft(record: Care): CareDraft {
+  const { repeat, nextDue, nextDueOverridden } = record;
+  const ownDate: NextDueDraft = nextDue ? { by: 'owner', day: nextDue } : { by: 'none' };
   return {
-    type,
-    ...(kept ?? blankKind(subtype)),
-    setAside: { ...setAside, [draft.type]: own, [kindKey(draft)]: own },
+    ...nextDoseDraft(record.dateGiven, record),
+    duration: record.subtype,
+    inCourse: record.inCourse,
+    interval: repeat ? { by: 'owner', ...repeatDraft(repeat) } : { by: 'suggestion' },
+    nextDue: nextDueOverridden ? ownDate : { by: 'interval' },
+    lot: record.lot ?? '',
+    notes: record.notes,
   };
 }
 
-/** A new interval takes over from a date that was set or cleared by hand. */
-export const withRepeat = (repeat: CareDraft['repeat']): Partial<CareDraft> => ({
-  repeat,
-  nextDue: undefined,
+/** Another type starts from its own values, and going back brings the old ones back. */
+export function withType(draft: CareDraft, type: ScheduledType): Partial<CareDraft> {
+  const { type: left, dateGiven, clinic, notes, setAside, ...own } = draft;
+  return { type, ...(setAside[type] ?? BLANK), setAside: { ...setAside, [left]: own } };
+}
+
+/** Correcting the vaccine keeps what the owner typed and the date that they set. */
+export const withVaccine = (vaccine: Vaccine | null): Partial<CareDraft> => ({
+  vaccine,
+  duration: null,
+  inCourse: null,
 });
+
+export const withDuration = (duration: Subtype): Partial<CareDraft> => ({
+  duration,
+  interval: { by: 'suggestion' },
+});
+
+/** A new interval takes over from a date that was set or cleared by hand. */
+export const withInterval = (interval: IntervalDraft): Partial<CareDraft> => ({
+  interval,
+  nextDue: { by: 'interval' },
+});
+
+export const AS_LAST_OF_COURSE: Partial<CareDraft> = {
+  inCourse: false,
+  ...withInterval({ by: 'suggestion' }),
+};

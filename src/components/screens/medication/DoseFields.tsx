@@ -1,0 +1,94 @@
+import { describeWhen } from '../../../utils/agenda/dueText';
+import { CHECK_THE_AMOUNTS } from '../../../utils/agenda/rowText';
+import type { Day } from '../../../utils/basics/dates';
+import { byOwner, moved, type CheckedDose, type DoseDraft } from '../../../utils/forms/dose';
+import { homesFor } from '../../../utils/forms/listedCare';
+import type { Suggestions } from '../../../utils/forms/suggestions';
+import type { Prescription } from '../../../utils/model/prescription';
+import type { Medicine } from '../../../utils/prescriptions/medicine';
+import { useJournal } from '../../shared/JournalProvider';
+import { SuggestingField } from '../../shared/SuggestingField';
+import { useOpen } from '../../shared/useOpen';
+import { ChoiceField } from '../../ui/fields/ChoiceField';
+import { Folded } from '../../ui/fields/Folded';
+import { PickerField } from '../../ui/fields/PickerField';
+import { TextField } from '../../ui/fields/TextField';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import type { Form } from '../../ui/useForm';
+
+type FormProps = { form: Form<DoseDraft, CheckedDose> };
+
+/** What to know before giving a dose. */
+export function PrescribedNotes({ prescription }: { prescription: Prescription }) {
+  const { replace } = useOpen();
+  const { id, dogId, instructions, amountsToCheck } = prescription;
+  return (
+    <>
+      {amountsToCheck && (
+        <Row
+          leading={null}
+          tone="caution"
+          title={CHECK_THE_AMOUNTS}
+          details={['They were taken from earlier doses. Compare them with the label, and Save.']}
+          onPress={() => replace(['EditPrescription', { dogId, prescriptionId: id }])}
+        />
+      )}
+      {instructions && <Text>{instructions}</Text>}
+    </>
+  );
+}
+
+export function WhichDoseField({ form, today }: FormProps & { today: Day }) {
+  const { hour12 } = useJournal();
+  const { choices, dose } = form.checked;
+  if (choices.length === 0) return null;
+  const due = choices.map((choice) => ({
+    value: choice.answers,
+    label: `${choice.time ? '' : 'Due '}${describeWhen(choice, today, hour12)}`,
+  }));
+  return (
+    <ChoiceField
+      label="Which dose"
+      choices={[...due, { value: null, label: 'Extra dose' }]}
+      value={dose.answers}
+      onChange={(answers) => form.update({ answers: byOwner(answers) })}
+    />
+  );
+}
+
+/** With null `medicines`, the dose's prescription is settled. */
+export function DoseDetailFields({
+  form,
+  clinics,
+  medicines,
+}: FormProps & { clinics: Suggestions; medicines: Medicine[] | null }) {
+  const { clean, checked, update } = form;
+  const { errors } = checked;
+  return (
+    <Folded
+      label="More"
+      summary={`${medicines ? 'prescription, ' : ''}lot, clinic and notes`}
+      isNeeded={
+        !!(clean.lot || clean.clinic || clean.notes || errors.lot || errors.clinic || errors.notes)
+      }
+    >
+      {medicines && (
+        <PickerField
+          label="Belongs to"
+          choices={[{ value: null, label: 'No prescription' }, ...homesFor(medicines)]}
+          value={form.draft.belongsTo}
+          onChange={(belongsTo) => update(moved({ belongsTo }))}
+        />
+      )}
+      <TextField
+        label="Lot number"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        {...form.field('lot')}
+      />
+      <SuggestingField label="Clinic" used={clinics} {...form.field('clinic')} />
+      <TextField label="Notes" multiline {...form.field('notes')} />
+    </Folded>
+  );
+}

@@ -1,0 +1,160 @@
+import { useState } from 'react';
+import { newIdentity } from '../../../services/device/identity';
+import { deleteRecord } from '../../../services/journal/care';
+import { describeNext, describeWhen } from '../../../utils/agenda/dueText';
+import { medicineItem } from '../../../utils/agenda/items';
+import type { Day } from '../../../utils/basics/dates';
+import { dotted } from '../../../utils/basics/text';
+import {
+  byOwner,
+  checkDose,
+  moved,
+  newDoseDraft,
+  storedDoseDraft,
+  type CheckedDose,
+} from '../../../utils/forms/dose';
+import { describeRecording, linesOf } from '../../../utils/forms/outcome';
+import { careTitle, isSameName } from '../../../utils/model/careKind';
+import { daySchema } from '../../../utils/model/fields';
+import { isCurrent } from '../../../utils/prescriptions/dueDoses';
+import { DogHeading } from '../../shared/DogHeading';
+import { useJournal } from '../../shared/JournalProvider';
+import { LastDose } from '../../shared/LastDose';
+import { PhotosField } from '../../shared/PhotosField';
+import type { DogScreenProps } from '../../shared/routes';
+import { SuggestingField } from '../../shared/SuggestingField';
+import { useNow } from '../../shared/useNow';
+import { confirmSecond, useRecordForm } from '../../shared/useRecordForm';
+import { Button } from '../../ui/Button';
+import { ask } from '../../ui/dialogs';
+import { DateField } from '../../ui/fields/DateField';
+import { Pair } from '../../ui/fields/Pair';
+import { TextField } from '../../ui/fields/TextField';
+import { deletion, FormScreen } from '../../ui/FormScreen';
+import { useForm } from '../../ui/useForm';
+import { DoseDetailFields, PrescribedNotes, WhichDoseField } from './DoseFields';
+import type { MedicineContext } from './useMedicineContext';
+
+type Props = DogScreenProps<'EditDose'> & MedicineContext & { onDay: (day: Day) => void };
+
+const askWhetherPrescribed = (name: string) =>
+  ask<boolean>(
+    { title: `${name} has a prescription`, message: 'Is this one of its doses?' },
+    (answer) => (
+      <>
+        <Button label="Yes, one of its doses" onPress={() => answer(true)} />
+        <Button kind="soft" label="No, a separate dose" onPress={() => answer(false)} />
+      </>
+    ),
+  );
+
+export function DoseForm({ dog, stored, prescriptionId, medicines, names, clinics, onDay }: Props) {
+  const { hour12 } = useJournal();
+  const now = useNow();
+  const [identity] = useState(newIdentity);
+  const context = { ...identity, now, dog, medicines, stored };
+  const form = useForm(
+    stored ? storedDoseDraft(stored) : newDoseDraft(now.day, prescriptionId ?? null),
+    (draft) => checkDose(draft, context),
+  );
+  const { photos, edited, save: store, mayLeave } = useRecordForm(form, stored?.id);
+  const { draft, checked, update } = form;
+  const { dose, value } = checked;
+  const opened = medicines.find(({ prescription }) => prescription.id === prescriptionId);
+
+  const nextOf = ({ after }: CheckedDose) =>
+    after && describeNext(medicineItem(after, dog, now), now, hour12);
+  const due = checked.choices.find(({ answers }) => answers === dose.answers);
+  const which = due?.time
+    ? `the dose of ${describeWhen(due, now.day, hour12)}`
+    : careTitle(value ?? dose);
+  const what = dose.dose ? `${which} (${dose.dose})` : which;
+
+  /** A single dose with the name of a current prescription may well be one of its doses. */
+  async function settle() {
+    const isNamedAnew =
+      draft.belongsTo === null && !(stored && isSameName(stored.product, dose.product));
+    const match = medicines.find(
+      (one) => isSameName(one.prescription.name, dose.product) && isCurrent(one, now),
+    );
+    if (!isNamedAnew || !match) return checked;
+    const isPrescribed = await askWhetherPrescribed(match.prescription.name);
+    if (isPrescribed === undefined) return null;
+    return isPrescribed
+      ? checkDose({ ...draft, ...moved({ belongsTo: match.prescription.id }) }, context)
+      : checked;
+  }
+
+  async function save() {
+    const final = await settle();
+    const record = final?.value;
+    if (!record) return false;
+    // One that answers a time, or is given as needed, is expected to share its day.
+    const isExpected =
+      final.isAsNeeded ||
+      final.choices.some(({ time, answers }) => time && answers === record.answers);
+    if (!isExpected && !(await confirmSecond(record, stored, now.day))) return false;
+    return (
+      (await store(record)) &&
+      [`Saved ${careTitle(record)}`, nextOf(final)].filter(Boolean).join('. ')
+    );
+  }
+
+  function chooseDay(dateGiven: Day) {
+    update(moved({ dateGiven }));
+    if (daySchema.safeParse(dateGiven).success) onDay(dateGiven);
+  }
+
+  return (
+    <FormScreen
+      heading={
+        <DogHeading
+          dog={dog}
+          title={
+            stored
+              ? dotted('Edit dose', dose.prescriptionId && dose.product)
+              : (opened?.prescription.name ?? 'Single dose')
+          }
+        />
+      }
+      form={{ edited, submit: form.submit }}
+      save={save}
+      outcome={linesOf(
+        value && !stored && describeRecording(value, now.day, what),
+        nextOf(checked),
+      )}
+      confirmedAction={stored && deletion('dose', () => deleteRecord(stored.id))}
+    >
+      {opened && <LastDose item={medicineItem(opened, dog, now)} now={now} mayLeave={mayLeave} />}
+      {opened && <PrescribedNotes prescription={opened.prescription} />}
+      {!dose.prescriptionId && (
+        <SuggestingField label="Name" used={names} {...form.field('product')} />
+      )}
+      <WhichDoseField form={form} today={now.day} />
+      <TextField
+        label="Amount"
+        autoCapitalize="none"
+        {...form.status('dose', checked.amount)}
+        value={checked.amount}
+        onChange={(amount) => update({ dose: byOwner(amount) })}
+      />
+      <Pair>
+        <DateField
+          label="Date given"
+          max={now.day}
+          {...form.field('dateGiven')}
+          onChange={chooseDay}
+        />
+        <DateField
+          label="Time given"
+          mode="time"
+          {...form.status('timeGiven', dose.timeGiven)}
+          value={dose.timeGiven}
+          onChange={(time) => update({ timeGiven: byOwner(time || null) })}
+        />
+      </Pair>
+      <DoseDetailFields form={form} clinics={clinics} medicines={opened ? null : medicines} />
+      <PhotosField dog={dog} photos={photos} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,44 @@
+import { moveDoses } from '../../../services/journal/prescriptions';
+import { homesFor } from '../../../utils/forms/listedCare';
+import { DogHeading } from '../../shared/DogHeading';
+import type { DogScreenProps } from '../../shared/routes';
+import { confirm } from '../../ui/dialogs';
+import { PickerField } from '../../ui/fields/PickerField';
+import { FormScreen } from '../../ui/FormScreen';
+import { LoadingScreen } from '../../ui/LoadingScreen';
+import { Text } from '../../ui/Text';
+import { useForm } from '../../ui/useForm';
+import { useMedicineContext } from './useMedicineContext';
+
+export function MoveDosesScreen({ dog, prescription }: DogScreenProps<'MoveDoses'>) {
+  const { id, name } = prescription;
+  const query = useMedicineContext(dog.id);
+  const form = useForm({ to: null as string | null }, ({ to }) => ({
+    value: to,
+    errors: { to: to ? undefined : 'Choose one.' },
+  }));
+  if (!query.data) return <LoadingScreen query={query} />;
+  const homes = homesFor(query.data.medicines).filter(({ value }) => value !== id);
+
+  async function save(to: string) {
+    const label = homes.find(({ value }) => value === to)?.label;
+    const message = `The prescription for ${name} is removed. This can’t be undone.`;
+    if (!(await confirm({ title: `Move the doses to ${label}?`, message }, 'Move'))) return false;
+    await moveDoses(prescription, to);
+    return `Moved to ${label}`;
+  }
+
+  return (
+    <FormScreen heading={<DogHeading dog={dog} title="Move its doses" />} form={form} save={save}>
+      <Text>
+        If {name} was entered twice, or is really listed care such as Flea and tick, move its doses
+        there. The reminders then come from there too.
+      </Text>
+      <PickerField
+        label="Move to"
+        choices={[{ value: null, label: 'Choose…' }, ...homes]}
+        {...form.field('to')}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,137 @@
+import { useState } from 'react';
+import { newIdentity } from '../../../services/device/identity';
+import { deletePrescription, savePrescription } from '../../../services/journal/prescriptions';
+import { askForExactAlarms } from '../../../services/journal/reminders';
+import { describeNext } from '../../../utils/agenda/dueText';
+import { medicineItem } from '../../../utils/agenda/items';
+import { dotted } from '../../../utils/basics/text';
+import { describeRecording, linesOf } from '../../../utils/forms/outcome';
+import { checkPrescription, type PrescriptionSave } from '../../../utils/forms/prescription/check';
+import {
+  changeDraft,
+  NEW_PRESCRIPTION,
+  withNextStep,
+} from '../../../utils/forms/prescription/draft';
+import { isSameName } from '../../../utils/model/careKind';
+import { isCurrent } from '../../../utils/prescriptions/dueDoses';
+import { DogHeading } from '../../shared/DogHeading';
+import { useJournal } from '../../shared/JournalProvider';
+import type { DogScreenProps } from '../../shared/routes';
+import { SuggestingField } from '../../shared/SuggestingField';
+import { useNow } from '../../shared/useNow';
+import { useOpen } from '../../shared/useOpen';
+import { Button } from '../../ui/Button';
+import { ask } from '../../ui/dialogs';
+import { Folded } from '../../ui/fields/Folded';
+import { TextField } from '../../ui/fields/TextField';
+import { deletion, FormScreen } from '../../ui/FormScreen';
+import { useForm } from '../../ui/useForm';
+import { StartFields } from './StartFields';
+import { StepFields } from './StepFields';
+import type { MedicineContext } from './useMedicineContext';
+
+const askAboutTwin = (name: string) =>
+  ask<'open' | 'save'>(
+    {
+      title: `${name} already has a prescription`,
+      message: 'If the vet has changed it, change that one. Two would both remind you.',
+    },
+    (answer) => (
+      <>
+        <Button label="Open that one" onPress={() => answer('open')} />
+        <Button kind="soft" label="Keep both" onPress={() => answer('save')} />
+      </>
+    ),
+  );
+
+export function PrescriptionForm({
+  dog,
+  prescriptionId,
+  medicines,
+  names,
+}: DogScreenProps<'EditPrescription'> & MedicineContext) {
+  const { replace } = useOpen();
+  const { hour12 } = useJournal();
+  const now = useNow();
+  const [{ id, doseIdentity, openedAt }] = useState(() => ({
+    id: newIdentity().id,
+    doseIdentity: newIdentity(),
+    openedAt: now,
+  }));
+  const medicine = medicines.find(({ prescription }) => prescription.id === prescriptionId);
+  const stored = medicine && { medicine, openedAt };
+  const form = useForm(medicine ? changeDraft(medicine, openedAt) : NEW_PRESCRIPTION, (draft) =>
+    checkPrescription(draft, { id, doseIdentity, dog, now, stored }),
+  );
+  const { draft, checked } = form;
+  const { after, firstDose } = checked;
+  const item = after && medicineItem(after, dog, now);
+  const next = item && dotted(describeNext(item, now, hour12), item.due?.amount);
+  const lastStep = draft.steps.at(-1);
+
+  async function save(value: PrescriptionSave) {
+    const { name } = value.prescription;
+    const isNamedAnew = !medicine || !isSameName(medicine.prescription.name, name);
+    const twin =
+      isNamedAnew &&
+      medicines.find((other) => isSameName(other.prescription.name, name) && isCurrent(other, now));
+    const choice = twin ? await askAboutTwin(twin.prescription.name) : 'save';
+    if (twin && choice === 'open') {
+      replace(['EditPrescription', { dogId: dog.id, prescriptionId: twin.prescription.id }]);
+    }
+    if (choice !== 'save') return false;
+    await savePrescription(value);
+    if (draft.steps.some(({ kind }) => kind === 'times')) void askForExactAlarms();
+    return `Saved ${name}. ${next}`;
+  }
+
+  return (
+    <FormScreen
+      heading={
+        <DogHeading dog={dog} title={medicine ? 'Change prescription' : 'New prescription'} />
+      }
+      form={form}
+      save={save}
+      outcome={linesOf(
+        item && firstDose && describeRecording(firstDose, now.day, 'the first dose'),
+        next,
+      )}
+      confirmedAction={
+        medicine && {
+          ...deletion('prescription', () => deletePrescription(medicine.prescription.id)),
+          message: 'Its reminders end. The doses that were given stay in the history.',
+        }
+      }
+    >
+      <SuggestingField label="Name" used={medicine ? [] : names} {...form.field('name')} />
+      {draft.steps.map((_, index) => (
+        <StepFields key={index} form={form} index={index} />
+      ))}
+      {lastStep?.end.by !== 'ongoing' && (
+        <Button
+          kind="soft"
+          icon="add"
+          label={lastStep ? 'Then…' : 'Say how it is given'}
+          onPress={() => form.update(withNextStep(draft, medicine?.latest?.dose ?? ''))}
+        />
+      )}
+      <StartFields form={form} now={now} />
+      <Folded
+        label="Instructions"
+        summary="such as “with food”"
+        isNeeded={draft.instructions !== ''}
+      >
+        <TextField label="Instructions" multiline {...form.field('instructions')} />
+      </Folded>
+      {medicine?.latest && (
+        <Button
+          kind="soft"
+          label="Move its doses"
+          onPress={() =>
+            replace(['MoveDoses', { dogId: dog.id, prescription: medicine.prescription }])
+          }
+        />
+      )}
+    </FormScreen>
+  );
+}

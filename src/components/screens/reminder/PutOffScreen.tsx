@@ -1,0 +1,47 @@
+import { saveReminder } from '../../../services/journal/schedule';
+import { daysOffered, putOff } from '../../../utils/agenda/actions';
+import { describeNext } from '../../../utils/agenda/dueText';
+import { checkPutOff } from '../../../utils/forms/putOff';
+import { DogHeading } from '../../shared/DogHeading';
+import { useJournal } from '../../shared/JournalProvider';
+import type { DogScreenProps } from '../../shared/routes';
+import { useNow } from '../../shared/useNow';
+import { DateField } from '../../ui/fields/DateField';
+import { FormScreen } from '../../ui/FormScreen';
+import { Text } from '../../ui/Text';
+import { useForm } from '../../ui/useForm';
+
+/** Change date or, for a prescription at set times, Pause. */
+export function PutOffScreen({ dog, item }: DogScreenProps<'PutOff'>) {
+  const { hour12 } = useJournal();
+  const now = useNow();
+  const { name, due, latest } = item;
+  const days = daysOffered(item, now);
+  const form = useForm({ day: due && due.day > days.min ? due.day : days.min }, (draft) =>
+    checkPutOff(draft, days),
+  );
+  const { value } = form.checked;
+  const card = latest?.type === 'vaccine' ? ', and the vaccination card keeps its date' : '';
+  const { title, label, effect } = due?.time
+    ? {
+        title: 'Pause',
+        label: 'Start again on',
+        effect: `No dose of ${name} is due until this day. A course still ends when it would have.`,
+      }
+    : {
+        title: 'Change date',
+        label: 'New date',
+        effect: `This moves the reminder for ${name} until the next dose is logged. No dose is recorded${card}.`,
+      };
+  return (
+    <FormScreen
+      heading={<DogHeading dog={dog} title={title} />}
+      form={form}
+      save={({ day }) => saveReminder(putOff(item, day, now))}
+      outcome={value ? describeNext(putOff(item, value.day, now), now, hour12) : undefined}
+    >
+      <Text>{effect}</Text>
+      <DateField label={label} {...days} {...form.field('day')} />
+    </FormScreen>
+  );
+}

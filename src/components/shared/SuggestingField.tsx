@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+import { narrow, type Suggestions } from '../../utils/forms/suggestions';
+import { Chip } from '../ui/Chip';
+import { Field, type InputProps } from '../ui/fields/Field';
+import { TextInputBox } from '../ui/fields/TextField';
+import { layout } from '../ui/layout';
+
+type Props = InputProps<string> & {
+  used: Suggestions;
+};
+
+/** A name, with the few used most recently a tap away. They narrow as the owner types. */
+export function SuggestingField({ used, ...field }: Props) {
+  const names = narrow(used, field.value).filter((name) => name !== field.value);
+  return (
+    <Field {...field}>
+      <TextInputBox autoCapitalize="words" autoCorrect={false} {...field} />
+      {names.length > 0 && (
+        <View role="radiogroup" aria-label={`${field.label} used before`} style={layout.wrap}>
+          {names.map((name) => (
+            <Chip key={name} label={name} chosen={false} onPress={() => field.onChange(name)} />
+          ))}
+        </View>
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,40 @@
+import { readMedicines } from '../../services/journal/medicines';
+import { toWallTime } from '../../utils/basics/dates';
+import { isCurrent } from '../../utils/prescriptions/dueDoses';
+import { ask } from '../ui/dialogs';
+import { RoundIcon } from '../ui/Icon';
+import { Row } from '../ui/Row';
+import type { Destination } from './routes';
+
+/** Asks what medication to add: a dose of a current prescription, a new prescription or a single dose. */
+export async function askMedication(dogId: string) {
+  const now = toWallTime(new Date());
+  const current = (await readMedicines(dogId, now.day)).filter((medicine) =>
+    isCurrent(medicine, now),
+  );
+  return ask<Destination>({ title: 'Medication' }, (answer) => (
+    <>
+      {current.map(({ prescription: { id, name } }) => (
+        <Row
+          key={id}
+          leading={<RoundIcon name="check" />}
+          title={name}
+          details={['Log a dose']}
+          onPress={() => answer(['EditDose', { dogId, prescriptionId: id }])}
+        />
+      ))}
+      <Row
+        leading={<RoundIcon name="bell" />}
+        title="New prescription"
+        details={['What the vet asked for, with reminders']}
+        onPress={() => answer(['EditPrescription', { dogId }])}
+      />
+      <Row
+        leading={<RoundIcon name="careRecords" />}
+        title="Single dose"
+        details={['Given once, such as an injection at the clinic']}
+        onPress={() => answer(['EditDose', { dogId }])}
+      />
+    </>
+  ));
+}

@@ -1,0 +1,42 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../Icon';
+import { layout } from '../layout';
+import { Text } from '../Text';
+import { Touch } from '../Touch';
+
+type Props = {
+  label: string;
+  summary: string;
+  hint?: string;
+  isNeeded?: boolean;
+  children: ReactNode;
+};
+
+/** One line in place of fields that are usually left alone. They open on a tap, or once they are needed. */
+export function Folded({ label, summary, hint, isNeeded = false, children }: Props) {
+  const [isOpen, setOpen] = useState(isNeeded);
+  if (isNeeded && !isOpen) setOpen(true);
+  if (isOpen) return children;
+  return (
+    <Touch
+      aria-label={`${label}: ${summary}`}
+      aria-expanded={false}
+      onPress={() => setOpen(true)}
+      style={layout.row}
+    >
+      <View style={layout.fill}>
+        <Text>
+          <Text type="label">{label}: </Text>
+          {summary}
+        </Text>
+        {hint && (
+          <Text type="detail" color="muted">
+            {hint}
+          </Text>
+        )}
+      </View>
+      <Icon name="down" />
+    </Touch>
+  );
+}

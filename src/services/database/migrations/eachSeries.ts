@@ -1,0 +1,52 @@
+import { BATCH_SIZE } from '../../../config/limits';
+import { groupsOf } from '../../../utils/basics/groups';
+import type { Db } from '../statements';
+
+type Keyed = { dogId: string; seriesKey: string };
+
+/** Passes the care records to `work` by series, a few hundred at a time, so that memory stays flat. */
+export async function eachBatchOfSeries<Row>(
+  db: Db,
+  columns: string,
+  work: (series: [Row & Keyed, ...(Row & Keyed)[]][]) => Promise<void>,
+): Promise<void> {
+  const after = 'careRecords WHERE (dogId, seriesKey) > (?, ?)';
+  let from: Keyed | null = { dogId: '', seriesKey: '' };
+  while (from) {
+    const to: Keyed | null = await db.getFirstAsync<Keyed>(
+      `SELECT dogId, seriesKey FROM ${after} ORDER BY dogId, seriesKey LIMIT 1 OFFSET ?`,
+      [from.dogId, from.seriesKey, BATCH_SIZE],
+    );
+    const rows = await db.getAllAsync<Row & Keyed>(
+      `SELECT dogId, seriesKey, (SELECT birthDate FROM dogs WHERE id = dogId) AS birthDate, ${columns}
+       FROM ${after} AND (dogId, seriesKey) <= (?, ?) ORDER BY +seq`,
+      [from.dogId, from.seriesKey, to?.dogId ?? '~', to?.seriesKey ?? ''],
+    );
+    await work([...groupsOf(rows, ({ dogId, seriesKey }) => `${dogId} ${seriesKey}`).values()]);
+    from = to;
+  }
+}
+
+const fromJson = (columns: string) => columns.replace(/\w+/g, "value ->> '$&'");
+
+async function runInBatches(db: Db, sql: string, rows: object[]) {
+  for (let start = 0; start < rows.length; start += BATCH_SIZE) {
+    await db.runAsync(sql, [JSON.stringify(rows.slice(start, start + BATCH_SIZE))]);
+  }
+}
+
+/** Sets `columns` of each care record that `changes` names by its id. */
+export const updateCare = (db: Db, columns: string, changes: { id: string }[]) =>
+  runInBatches(
+    db,
+    `UPDATE careRecords SET (${columns}) = (${fromJson(columns)})
+     FROM json_each(?) WHERE careRecords.id = value ->> 'id'`,
+    changes,
+  );
+
+export const insertRows = (db: Db, table: string, columns: string, rows: object[]) =>
+  runInBatches(
+    db,
+    `INSERT INTO ${table} (${columns}) SELECT ${fromJson(columns)} FROM json_each(?)`,
+    rows,
+  );

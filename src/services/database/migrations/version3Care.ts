@@ -1,0 +1,144 @@
+import type { Day } from '../../../utils/basics/dates';
+import { careToVersion3, type GivenV2 } from '../../../utils/model/upgrades/careToVersion3';
+import { medicationToVersion3 } from '../../../utils/model/upgrades/medicationToVersion3';
+import type { PlanV2 } from '../../../utils/model/version2';
+import { currentDay } from '../../device/clock';
+import type { Connection } from '../statements';
+import { eachBatchOfSeries, insertRows, updateCare } from './eachSeries';
+
+const ADD = `
+  CREATE TABLE prescriptions (
+    seq INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    dogId TEXT NOT NULL REFERENCES dogs (id) ON DELETE CASCADE,
+    name TEXT NOT NULL,
+    instructions TEXT,
+    steps TEXT NOT NULL,
+    state TEXT NOT NULL,
+    pause TEXT,
+    skipped TEXT NOT NULL,
+    amountsToCheck INTEGER NOT NULL
+  );
+  CREATE INDEX prescriptionsByDog ON prescriptions (dogId);
+
+  CREATE TABLE marks (
+    seq INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    dogId TEXT NOT NULL REFERENCES dogs (id) ON DELETE CASCADE,
+    type TEXT NOT NULL,
+    subtype TEXT,
+    product TEXT,
+    moved TEXT,
+    stoppedAfter TEXT
+  );
+  CREATE INDEX marksByDog ON marks (dogId);
+
+  ALTER TABLE careRecords ADD repeat TEXT;
+  ALTER TABLE careRecords ADD prescriptionId TEXT REFERENCES prescriptions (id);
+  ALTER TABLE careRecords ADD answers TEXT;
+
+  -- A day's care sorts by the time given, where it has one.
+  DROP INDEX careByType;
+  DROP INDEX careByDog;
+  DROP INDEX careByPosition;
+  ALTER TABLE careRecords DROP position;
+  ALTER TABLE careRecords ADD position TEXT AS (printf('%s 4 %5s %09d', dateGiven, timeGiven, seq));
+
+  -- Null had no meaning yet. Now it is an owner who has still to choose.
+  ALTER TABLE settings RENAME missedCare TO missedCareV2;
+  ALTER TABLE settings ADD missedCare TEXT;
+  UPDATE settings SET missedCare = nullif(missedCareV2, 'once');
+  ALTER TABLE settings DROP missedCareV2;
+`;
+
+const FINISH = `
+  DROP TABLE plans;
+  DROP INDEX careBySeries;
+  UPDATE careRecords SET inCourse = NULL, nextDue = NULL, nextDueOverridden = 0
+    WHERE type = 'medication' AND (inCourse NOT NULL OR nextDue NOT NULL OR nextDueOverridden);
+  CREATE INDEX careByType ON careRecords (dogId, type, position);
+  CREATE INDEX careByDog ON careRecords (dogId, position);
+  CREATE INDEX careByPosition ON careRecords (position);
+  CREATE INDEX careBySeries ON careRecords (dogId, seriesKey, dateGiven, timeGiven, createdAt)
+    WHERE type <> 'medication';
+  CREATE INDEX dosesByTime ON careRecords (prescriptionId, dateGiven, timeGiven, createdAt)
+    WHERE prescriptionId IS NOT NULL;
+  CREATE INDEX dosesByAnswer ON careRecords (prescriptionId, answers) WHERE answers IS NOT NULL;
+  CREATE INDEX singleDoses ON careRecords (dogId, dateGiven)
+    WHERE type = 'medication' AND prescriptionId IS NULL;
+`;
+
+const GIVEN =
+  'id, type, subtype, product, dateGiven, timeGiven, dose, inCourse, nextDue, nextDueOverridden, createdAt';
+
+type GivenRow = GivenV2 & { birthDate: Day | null; seriesKey: string };
+type PlanRow = Omit<PlanV2, 'repeat' | 'times'> & {
+  seq: number;
+  id: string;
+  repeat: string | null;
+  times: string;
+};
+
+/** SQLite has no booleans, and gives them back as 0 and 1. */
+const toFlag = (value: unknown) => (value === null ? null : Boolean(value));
+
+async function selectPlans(db: Connection, ids: string[]) {
+  const rows = await db.getAllAsync<PlanRow>(
+    'SELECT * FROM plans WHERE id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(ids)],
+  );
+  const toPlan = (row: PlanRow) => ({
+    ...row,
+    repeat: JSON.parse(String(row.repeat)) as PlanV2['repeat'],
+    times: JSON.parse(row.times) as string[],
+    finished: toFlag(row.finished),
+  });
+  return new Map(rows.map((row) => [row.id, toPlan(row)]));
+}
+
+async function upgradeBatch(db: Connection, batch: [GivenRow, ...GivenRow[]][], today: Day) {
+  const idOf = ([{ dogId, seriesKey }]: (typeof batch)[number]) => `${dogId} ${seriesKey}`;
+  const plans = await selectPlans(db, batch.map(idOf));
+  const care = [];
+  const medications = [];
+  for (const doses of batch) {
+    const plan = plans.get(idOf(doses));
+    if (!plan || plan.rhythm === 'once') continue;
+    for (const dose of doses) dose.inCourse = toFlag(dose.inCourse);
+    if (plan.type === 'medication') {
+      medications.push(medicationToVersion3(doses, plan, `prescription-${plan.seq}`, today));
+    } else care.push({ plan, ...careToVersion3(doses, plan, doses[0].birthDate, today) });
+  }
+
+  const marked = care.filter(({ marks }) => marks.moved || marks.stoppedAfter);
+  await insertRows(
+    db,
+    'marks',
+    'id, dogId, type, subtype, product, moved, stoppedAfter',
+    marked.map(({ plan, marks }) => ({ ...plan, ...marks })),
+  );
+  await updateCare(
+    db,
+    'repeat, nextDue, nextDueOverridden',
+    care.flatMap(({ changes }) => changes),
+  );
+  await insertRows(
+    db,
+    'prescriptions',
+    'id, dogId, name, steps, state, pause, skipped, amountsToCheck',
+    medications.map(({ prescription }) => prescription),
+  );
+  await updateCare(
+    db,
+    'prescriptionId, answers',
+    medications.flatMap(({ changes }) => changes),
+  );
+}
+
+/** Replaces the plans: records own their intervals, series get marks, and medications become prescriptions. */
+export async function replacePlans(db: Connection): Promise<void> {
+  const today = currentDay();
+  await db.execAsync(ADD);
+  await eachBatchOfSeries<GivenRow>(db, GIVEN, (batch) => upgradeBatch(db, batch, today));
+  await db.execAsync(FINISH);
+}

@@ -1,0 +1,89 @@
+import { SUGGESTIONS } from '../../config/limits';
+import { addDays, type Day } from '../../utils/basics/dates';
+import { groupsOf } from '../../utils/basics/groups';
+import type { Dose } from '../../utils/model/care';
+import { lastLikelyDay } from '../../utils/model/doseOrder';
+import type { Prescription } from '../../utils/model/prescription';
+import {
+  daysAround,
+  historyNeededFrom,
+  toMedicine,
+  type Medicine,
+} from '../../utils/prescriptions/medicine';
+import { read, type Db } from '../database/connection';
+import { entryTables, prescriptionsTable } from '../database/tables';
+import { selectClinics } from './care';
+import { LATEST, OF_DOGS } from './series';
+
+/** For a dose's form: the day that it is about, and the dose itself, which is left out. */
+type Focus = { day: Day; withoutId?: string };
+
+/** Each prescription with the doses that its reminder depends on. That is a few, however long its history. */
+async function withDoses(
+  db: Db,
+  prescriptions: Prescription[],
+  today: Day,
+  focus?: Focus,
+): Promise<Medicine[]> {
+  if (prescriptions.length === 0) return [];
+  const recent = addDays(today, -2);
+  const ranges = prescriptions.flatMap((prescription) => {
+    const { id } = prescription;
+    const [from] = [recent, historyNeededFrom(prescription) ?? recent].sort();
+    return [
+      { id, from, to: '~' },
+      ...(focus ? [{ id, ...daysAround(prescription, focus.day) }] : []),
+    ];
+  });
+  const ofOne = 'careRecords WHERE prescriptionId = owner AND id <> excluded';
+  const doses = await entryTables.careRecords.select(
+    db,
+    `WHERE seq IN (
+       WITH wanted (owner, since, until, excluded, likely) AS MATERIALIZED (
+         SELECT value ->> 'id', value ->> 'from', value ->> 'to', ?, ? FROM json_each(?))
+       SELECT seq FROM wanted CROSS JOIN ${ofOne} AND answers BETWEEN since AND until
+       UNION ALL SELECT (SELECT seq FROM ${ofOne} ${LATEST}) FROM wanted
+       UNION ALL SELECT (SELECT seq FROM ${ofOne} AND dateGiven <= likely ${LATEST}) FROM wanted
+       UNION ALL SELECT (SELECT seq FROM ${ofOne} AND dateGiven <= likely AND +answers NOT NULL ${LATEST}) FROM wanted
+     ) ORDER BY seq`,
+    focus?.withoutId ?? '',
+    lastLikelyDay(today),
+    JSON.stringify(ranges),
+  );
+  const byPrescription = groupsOf(doses as Dose[], ({ prescriptionId }) => String(prescriptionId));
+  return prescriptions.map((one) => toMedicine(one, byPrescription.get(one.id) ?? [], today));
+}
+
+export async function selectMedicines(db: Db, dogIds: string[], today: Day, focus?: Focus) {
+  const prescriptions = await prescriptionsTable.select(
+    db,
+    `WHERE ${OF_DOGS} ORDER BY seq`,
+    JSON.stringify(dogIds),
+  );
+  return withDoses(db, prescriptions, today, focus);
+}
+
+export async function selectMedicine(
+  db: Db,
+  id: string,
+  today: Day,
+): Promise<Medicine | undefined> {
+  return (await withDoses(db, await prescriptionsTable.select(db, 'WHERE id = ?', id), today))[0];
+}
+
+export const readMedicines = (dogId: string, today: Day) =>
+  read((db) => selectMedicines(db, [dogId], today));
+
+/** What the forms of a dose and of a prescription need. `names` are those used before, the most recent first. */
+export const readMedicineContext = (dogId: string, today: Day, focus?: Focus) =>
+  read(async (db) => {
+    const medicines = await selectMedicines(db, [dogId], today, focus);
+    const singles = await db.getAllAsync<{ product: string }>(
+      `SELECT product FROM careRecords WHERE type = 'medication' AND prescriptionId IS NULL AND dogId = ?
+       ORDER BY dateGiven DESC LIMIT ?`,
+      [dogId, SUGGESTIONS * 100],
+    );
+    const prescribed = medicines.map(({ prescription }) => prescription.name).reverse();
+    const names = [...new Set([...prescribed, ...singles.map(({ product }) => product)])];
+    return { medicines, names, clinics: await selectClinics(db) };
+  });

@@ -1,0 +1,93 @@
+import {
+  agendaOf,
+  careItem,
+  doneOf,
+  medicineItem,
+  type AgendaItem,
+  type Due,
+  type Schedule,
+} from '../../utils/agenda/items';
+import { toWallTime, type Day, type WallTime } from '../../utils/basics/dates';
+import { Refusal } from '../../utils/basics/refusal';
+import { repeatedDose } from '../../utils/care/reminder';
+import type { CareRecord } from '../../utils/model/care';
+import { seriesId } from '../../utils/model/careKind';
+import { doseOf } from '../../utils/prescriptions/medicine';
+import { read, write, type Db } from '../database/connection';
+import { dogsTable, entryTables, prescriptionsTable } from '../database/tables';
+import { newIdentity } from '../device/identity';
+import { deleteRecord } from './care';
+import { selectMedicine, selectMedicines } from './medicines';
+import { putMarks, selectSeries } from './series';
+
+export const selectSchedule = async (db: Db, dogIds: string[], today: Day): Promise<Schedule> => ({
+  series: await selectSeries(db, dogIds, today),
+  medicines: await selectMedicines(db, dogIds, today),
+});
+
+export const readSchedule = (dogId: string, today: Day) =>
+  read((db) => selectSchedule(db, [dogId], today));
+
+/** The reminders of these dogs, by the id of the record that each follows. */
+export async function selectReminders(db: Db, dogIds: string[]): Promise<Map<string, Due>> {
+  if (dogIds.length === 0) return new Map();
+  const now = toWallTime(new Date());
+  const dogs = await dogsTable.select(
+    db,
+    'WHERE id IN (SELECT value FROM json_each(?))',
+    JSON.stringify(dogIds),
+  );
+  const items = agendaOf(await selectSchedule(db, dogIds, now.day), dogs, now);
+  return new Map(
+    items.flatMap(({ latest, due }) => (latest && due ? [[latest.id, due] as const] : [])),
+  );
+}
+
+/** Stores what an action has made of a series' marks or of a prescription. No record is touched. */
+export const saveReminder = (item: AgendaItem) =>
+  write(['careRecords'], (db) =>
+    item.kind === 'care'
+      ? putMarks(db, item.series.latest, item.series.marks)
+      : prescriptionsTable.save(db, item.medicine.prescription),
+  );
+
+/** An item as the journal has it now. */
+async function selectAgain(db: Db, { kind, id, dog }: AgendaItem, now: WallTime) {
+  if (kind === 'medicine') {
+    const medicine = await selectMedicine(db, id, now.day);
+    return medicine && medicineItem(medicine, dog, now);
+  }
+  const series = (await selectSeries(db, [dog.id], now.day)).find(
+    ({ latest }) => seriesId(latest) === id,
+  );
+  return series && careItem(series, dog);
+}
+
+function recordOfDone(
+  item: AgendaItem,
+  identity: ReturnType<typeof newIdentity>,
+  now: WallTime,
+): CareRecord | null {
+  if (item.kind === 'care')
+    return { ...repeatedDose(item.series, item.dog.birthDate, now.day), ...identity };
+  const given = { ...identity, dateGiven: now.day, timeGiven: now.time };
+  return item.due && doseOf(item.medicine.prescription, given, item.due);
+}
+
+/**
+ * Records, as given now, the dose that a row on Home showed, and returns the way to undo it. If that
+ * dose is no longer the one that is due, as on a second tap, nothing is recorded.
+ */
+export async function logDone(shown: AgendaItem) {
+  const now = toWallTime(new Date());
+  const identity = newIdentity();
+  await write(['careRecords'], async (db) => {
+    const item = await selectAgain(db, shown, now);
+    const isAsShown =
+      item && JSON.stringify(item.due) === JSON.stringify(shown.due) && doneOf(item, now) === 'log';
+    const record = isAsShown && recordOfDone(item, identity, now);
+    if (!record) throw new Refusal('That dose is no longer the one that is due.');
+    await entryTables.careRecords.save(db, record);
+  });
+  return () => deleteRecord(identity.id);
+}

@@ -1,0 +1,79 @@
+import { addDays, type Day, type WallTime } from '../basics/dates';
+import { earliestMove, isStopped, movedMarks, skippedDay } from '../care/reminder';
+import type { Marks } from '../model/care';
+import type { Prescription } from '../model/prescription';
+import { daysToMoveTo, movedTo, paused, resumed, skipped } from '../prescriptions/actions';
+import { isCurrent } from '../prescriptions/dueDoses';
+import { careItem, medicineItem, type AgendaItem, type CareItem, type MedicineItem } from './items';
+
+/** Something to do to a reminder in place of logging a dose. `to` is the item as it would leave it. */
+export type Action =
+  | { name: 'Change date' | 'Pause' | 'Rename' | 'Change' }
+  | { name: 'Skip' | 'Resume' | 'Finished' | 'Still taking it'; to: AgendaItem }
+  /** With `finished`, the owner is asked which of the two it is. */
+  | { name: 'Stop reminding'; to: AgendaItem; finished?: AgendaItem };
+
+type Offered = Action | false | null;
+
+const withMarks = ({ series, dog }: CareItem, marks: Marks) => careItem({ ...series, marks }, dog);
+
+const withPrescription = (
+  { medicine, dog }: MedicineItem,
+  prescription: Prescription,
+  now: WallTime,
+) => medicineItem({ ...medicine, prescription }, dog, now);
+
+function careActions(item: CareItem, { day: today }: WallTime): Offered[] {
+  const { series, dog, due } = item;
+  const { latest, misdated, marks } = series;
+  const skipTo = skippedDay(series, dog.birthDate, today);
+  return [
+    !isStopped(series) && latest !== misdated && { name: 'Change date' },
+    skipTo !== null && { name: 'Skip', to: withMarks(item, movedMarks(series, skipTo, today)) },
+    due && {
+      name: 'Stop reminding',
+      to: withMarks(item, { ...marks, stoppedAfter: latest.dateGiven }),
+    },
+    isStopped(series) && { name: 'Resume', to: withMarks(item, { ...marks, stoppedAfter: null }) },
+    latest.subtype === 'other' && { name: 'Rename' },
+  ];
+}
+
+function medicineActions(item: MedicineItem, now: WallTime): Offered[] {
+  const { medicine, due } = item;
+  const { prescription } = medicine;
+  const inState = (state: Prescription['state']) =>
+    withPrescription(item, { ...prescription, state }, now);
+  const isUnknown = prescription.state === 'unknown';
+  const undone = resumed(medicine, now);
+  const afterResume = undone && withPrescription(item, undone, now);
+  return [
+    { name: 'Change' },
+    due && { name: 'Skip', to: withPrescription(item, skipped(medicine, now), now) },
+    due && (due.time ? { name: 'Pause' } : daysToMoveTo(medicine, now) && { name: 'Change date' }),
+    due && { name: 'Stop reminding', to: inState('silent'), finished: inState('finished') },
+    afterResume && isCurrent(afterResume.medicine, now) && { name: 'Resume', to: afterResume },
+    isUnknown && { name: 'Still taking it', to: inState('reminding') },
+    !due &&
+      (isUnknown || isCurrent(medicine, now)) && { name: 'Finished', to: inState('finished') },
+  ];
+}
+
+/** What can be done to an item as it stands. None of it records a dose or changes one. */
+export function actionsOf(item: AgendaItem, now: WallTime): Action[] {
+  const offered = item.kind === 'care' ? careActions(item, now) : medicineActions(item, now);
+  return offered.flatMap((action) => action || []);
+}
+
+/** The days that Change date or Pause can choose from. */
+export function daysOffered(item: AgendaItem, now: WallTime): { min: Day; max?: Day } {
+  if (item.kind === 'care') return { min: earliestMove(item.series, now.day) };
+  return daysToMoveTo(item.medicine, now) ?? { min: addDays(now.day, 1) };
+}
+
+/** An item once Change date has moved it to `day` or, at set times, once it is paused until then. */
+export function putOff(item: AgendaItem, day: Day, now: WallTime): AgendaItem {
+  if (item.kind === 'care') return withMarks(item, movedMarks(item.series, day, now.day));
+  const change = item.due?.time ? paused : movedTo;
+  return withPrescription(item, change(item.medicine, day, now), now);
+}

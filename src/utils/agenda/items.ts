@@ -1,0 +1,80 @@
+import type { Day, WallTime } from '../basics/dates';
+import { isRoutine, reminderOf } from '../care/reminder';
+import type { Series } from '../care/series';
+import type { CareRecord } from '../model/care';
+import { careTitle, seriesId } from '../model/careKind';
+import type { Dog } from '../model/records';
+import { doneAction, nextDose, type DueDose } from '../prescriptions/dueDoses';
+import type { Medicine } from '../prescriptions/medicine';
+
+/** When something is next due. Only a prescription at set times has a time. */
+export type Due = { day: Day; time: string | null };
+
+/** All that can fall due. */
+export type Schedule = { series: Series[]; medicines: Medicine[] };
+
+type Common = {
+  id: string;
+  name: string;
+  dog: Dog;
+  latest: CareRecord | null;
+  misdated: CareRecord | null;
+};
+
+export type CareItem = Common & { kind: 'care'; series: Series; due: Due | null };
+export type MedicineItem = Common & { kind: 'medicine'; medicine: Medicine; due: DueDose | null };
+
+/** A series or a prescription with its reminder. `due` is null where there is none. */
+export type AgendaItem = CareItem | MedicineItem;
+
+export function careItem(series: Series, dog: Dog): CareItem {
+  const { latest, misdated } = series;
+  const day = dog.archivedOn ? null : reminderOf(series);
+  const due = day ? { day, time: null } : null;
+  return {
+    kind: 'care',
+    id: seriesId(latest),
+    name: careTitle(latest),
+    dog,
+    latest,
+    misdated,
+    series,
+    due,
+  };
+}
+
+export function medicineItem(medicine: Medicine, dog: Dog, now: WallTime): MedicineItem {
+  const { prescription, latest, misdated } = medicine;
+  const { id, name, state } = prescription;
+  const due = dog.archivedOn || state !== 'reminding' ? null : nextDose(medicine, now);
+  return { kind: 'medicine', id, name, dog, latest, misdated, medicine, due };
+}
+
+/** The series and prescriptions of these dogs, soonest first, and those with no reminder last. */
+export function agendaOf(
+  { series, medicines }: Schedule,
+  dogs: Dog[],
+  now: WallTime,
+): AgendaItem[] {
+  const dogById = new Map(dogs.map((dog) => [dog.id, dog]));
+  const items: AgendaItem[] = [];
+  for (const medicine of medicines) {
+    const dog = dogById.get(medicine.prescription.dogId);
+    if (dog) items.push(medicineItem(medicine, dog, now));
+  }
+  for (const one of series) {
+    const dog = dogById.get(one.latest.dogId);
+    if (dog) items.push(careItem(one, dog));
+  }
+  return items
+    .map((item) => ({ item, order: item.due ? `${item.due.day} ${item.due.time ?? '~'}` : '~' }))
+    .sort((a, b) => (a.order < b.order ? -1 : +(a.order > b.order)))
+    .map(({ item }) => item);
+}
+
+/** What Done does: log the dose that the row shows, or open its form. Null where it isn't offered. */
+export function doneOf(item: AgendaItem, now: WallTime): 'log' | 'form' | null {
+  if (!item.due) return null;
+  if (item.kind === 'medicine') return doneAction(item.medicine, item.due, now);
+  return isRoutine(item.series, now.day) ? 'log' : null;
+}

@@ -1,0 +1,73 @@
+import { formatDay, formatTime } from '../basics/dates';
+import { pausedUntil } from '../prescriptions/actions';
+import { isCurrent, nextDose, phasesAhead } from '../prescriptions/dueDoses';
+import type { Medicine } from '../prescriptions/medicine';
+import { describePhase } from '../prescriptions/wording';
+import { dateCell } from './cells';
+import { markup } from './html';
+import type { Subject } from './page';
+import { aside, bold, flag, lead, ownerText, paragraph, section, table } from './parts';
+
+function lastLogged({ latest, misdated }: Medicine, { today }: Subject, hour12: boolean) {
+  const time = latest?.timeGiven && `, ${formatTime(latest.timeGiven, hour12)}`;
+  return [
+    latest ? [formatDay(latest.dateGiven), time, aside(ownerText(latest.dose))] : 'No dose logged',
+    misdated && aside(['Also ', dateCell(misdated.dateGiven, today)]),
+  ];
+}
+
+/** The steps still to come, as the vet wrote them, and whatever a sitter must know besides. */
+function directions(medicine: Medicine, { asOf }: Subject, hour12: boolean) {
+  const { prescription } = medicine;
+  const phases = phasesAhead(medicine, asOf);
+  const next = nextDose(medicine, asOf);
+  const paused = pausedUntil(prescription, asOf);
+  const lines = [
+    ...phases.map((phase, index) => ownerText(describePhase(phase, index, asOf, hour12))),
+    phases.length === 0 && 'How it is given is not recorded.',
+    next &&
+      !next.time && [`Next due ${formatDay(next.day)}`, next.day < asOf.day && flag('Not logged')],
+    paused && flag(`Paused until ${formatDay(paused)}`),
+    prescription.amountsToCheck && flag('Amounts not confirmed by the owner'),
+    prescription.instructions && markup`<i>${ownerText(prescription.instructions)}</i>`,
+  ];
+  return lines.map((line) => line && markup`<div>${line}</div>`);
+}
+
+const isUnknown = ({ prescription }: Medicine) => prescription.state === 'unknown';
+
+export function currentPrescriptions(medicines: Medicine[], subject: Subject, hour12: boolean) {
+  const rows = medicines
+    .filter((medicine) => isCurrent(medicine, subject.asOf))
+    .map((medicine) => ({
+      cells: [
+        bold(ownerText(medicine.prescription.name)),
+        directions(medicine, subject, hour12),
+        lastLogged(medicine, subject, hour12),
+      ],
+    }));
+  return section(
+    'Current prescriptions',
+    rows.length > 0
+      ? table({ Name: 19, 'As prescribed': 54, 'Last logged': 27 }, rows)
+      : paragraph(
+          'No prescription is current in this journal.',
+          medicines.some(isUnknown) && ' See below for medications that may be.',
+        ),
+  );
+}
+
+export function unknownMedications(medicines: Medicine[], subject: Subject, hour12: boolean) {
+  const rows = medicines.filter(isUnknown).map((medicine) => ({
+    cells: [bold(ownerText(medicine.prescription.name)), lastLogged(medicine, subject, hour12)],
+    note: medicine.latest?.notes,
+  }));
+  return (
+    rows.length > 0 &&
+    section(
+      'Medications of unknown state',
+      lead('The journal does not say whether these are still given. Ask the owner.'),
+      table({ Name: 40, 'Last logged': 60 }, rows),
+    )
+  );
+}

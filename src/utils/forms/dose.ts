@@ -1,0 +1,155 @@
+import { dayOf, timeOf, type Day, type WallTime } from '../basics/dates';
+import { tidy } from '../basics/text';
+import { careSchema, NO_NEXT_DUE, type Dose } from '../model/care';
+import { daySchema } from '../model/fields';
+import type { Dog } from '../model/records';
+import { answersFor, type Answers } from '../prescriptions/answers';
+import { phasesAhead, type DueDose } from '../prescriptions/dueDoses';
+import { toMedicine, type Medicine } from '../prescriptions/medicine';
+import { checkRecord, entryDateError, IN_THE_FUTURE, textOrNull } from './check';
+import { asListedCare, isListed } from './listedCare';
+
+/** What the form fills in by itself until the owner says otherwise. */
+type Guess<T> = { by: 'form' } | { by: 'owner'; value: T };
+
+export const byOwner = <T>(value: T): Guess<T> => ({ by: 'owner', value });
+const GUESSED = { by: 'form' } as const;
+
+export type DoseDraft = {
+  product: string;
+  /** The due time that it answers, or null for an extra dose. */
+  answers: Guess<string | null>;
+  dose: Guess<string>;
+  dateGiven: Day;
+  timeGiven: Guess<string | null>;
+  /** A prescription's id, the listed care that it really is, or null for neither. */
+  belongsTo: string | null;
+  lot: string;
+  clinic: string;
+  notes: string;
+};
+
+/** `medicines` are the dog's, as they would be without `stored`. */
+export type DoseContext = {
+  id: string;
+  createdAt: string;
+  now: WallTime;
+  dog: Dog;
+  medicines: Medicine[];
+  stored?: Dose;
+};
+
+export const newDoseDraft = (today: Day, prescriptionId: string | null): DoseDraft => ({
+  product: '',
+  answers: GUESSED,
+  dose: GUESSED,
+  dateGiven: today,
+  timeGiven: GUESSED,
+  belongsTo: prescriptionId,
+  lot: '',
+  clinic: '',
+  notes: '',
+});
+
+export const storedDoseDraft = (dose: Dose): DoseDraft => ({
+  product: dose.product,
+  answers: byOwner(dose.answers),
+  dose: byOwner(dose.dose ?? ''),
+  dateGiven: dose.dateGiven,
+  timeGiven: byOwner(dose.timeGiven),
+  belongsTo: dose.prescriptionId,
+  lot: dose.lot ?? '',
+  clinic: dose.clinic ?? '',
+  notes: dose.notes,
+});
+
+/** On another day, or in another prescription, a dose answers another due time. */
+export const moved = (
+  change: Partial<Pick<DoseDraft, 'dateGiven' | 'belongsTo'>>,
+): Partial<DoseDraft> => ({ ...change, answers: GUESSED });
+
+/** The due time that the owner chose stays among the choices, whatever time is then typed. */
+function withChosen({ choices }: Answers, chosen: string | null): DueDose[] {
+  if (!chosen || choices.some(({ answers }) => answers === chosen)) return choices;
+  const time = timeOf(chosen) || null;
+  const others = choices.filter((choice) => time || choice.time);
+  return [...others, { day: dayOf(chosen), time, amount: null, answers: chosen }].sort((a, b) =>
+    a.answers < b.answers ? -1 : 1,
+  );
+}
+
+function readAnswer(draft: DoseDraft, medicine: Medicine, timeGiven: string | null, now: WallTime) {
+  const found = answersFor(medicine, { day: draft.dateGiven, time: timeGiven }, now.day);
+  const answers =
+    draft.answers.by === 'owner' ? draft.answers.value : (found.likeliest?.answers ?? null);
+  const choices = withChosen(found, answers);
+  const step = phasesAhead(medicine, now)[0]?.step;
+  // The amount of an extra dose at set times is not for the form to guess, unless all are alike.
+  const amounts = new Set(
+    step?.kind === 'times'
+      ? step.times.map(({ amount }) => amount)
+      : [step?.amount ?? medicine.latest?.dose],
+  );
+  const usual = amounts.size === 1 ? [...amounts][0] : null;
+  const amount = choices.find((choice) => choice.answers === answers)?.amount ?? usual ?? '';
+  return { answers, choices, amount, isAsNeeded: step?.kind === 'asNeeded' };
+}
+
+function timeError({ dateGiven, timeGiven }: Dose, { now, stored }: DoseContext) {
+  const isAsStored = dateGiven === stored?.dateGiven && timeGiven === stored.timeGiven;
+  return !isAsStored && dateGiven === now.day && timeGiven && timeGiven > now.time
+    ? IN_THE_FUTURE
+    : undefined;
+}
+
+/** Checks the form, and works out what it should show, down to the prescription as Save will leave it. */
+export function checkDose(draft: DoseDraft, context: DoseContext) {
+  const { dog, now, stored } = context;
+  const { dateGiven, belongsTo } = draft;
+  const isDated = daySchema.safeParse(dateGiven).success;
+  // The clock says nothing of a dose on another day.
+  const timeByClock = dateGiven === now.day ? now.time : null;
+  const timeGiven = draft.timeGiven.by === 'owner' ? draft.timeGiven.value : timeByClock;
+  const medicine = context.medicines.find(({ prescription }) => prescription.id === belongsTo);
+  const due = medicine && isDated ? readAnswer(draft, medicine, timeGiven || null, now) : undefined;
+  const amount = draft.dose.by === 'owner' ? draft.dose.value : (due?.amount ?? '');
+
+  const dose: Dose = {
+    id: stored?.id ?? context.id,
+    dogId: dog.id,
+    type: 'medication',
+    subtype: null,
+    product: medicine?.prescription.name ?? tidy(draft.product),
+    dateGiven,
+    timeGiven,
+    dose: textOrNull(amount),
+    lot: textOrNull(draft.lot),
+    clinic: textOrNull(draft.clinic),
+    notes: draft.notes.trim(),
+    ...NO_NEXT_DUE,
+    prescriptionId: medicine?.prescription.id ?? null,
+    answers: due?.answers ?? null,
+    createdAt: stored?.createdAt ?? context.createdAt,
+  };
+  const record =
+    isDated && isListed(belongsTo) ? asListedCare(dose, belongsTo, dog.birthDate) : dose;
+  const checked = checkRecord(careSchema, record, {
+    dateGiven: isDated
+      ? entryDateError(dateGiven, { today: now.day, dog, stored: stored?.dateGiven })
+      : undefined,
+    timeGiven: timeError(dose, context),
+  });
+  return {
+    ...checked,
+    dose,
+    amount,
+    choices: due?.choices ?? [],
+    isAsNeeded: due?.isAsNeeded ?? false,
+    after:
+      medicine && checked.value
+        ? toMedicine(medicine.prescription, [...medicine.doses, dose], now.day)
+        : null,
+  };
+}
+
+export type CheckedDose = ReturnType<typeof checkDose>;

@@ -1,0 +1,59 @@
+import { CARE_TYPES, SUBTYPES, type Repeat, type Subtype } from '../../config/care';
+import { keysOf, type Choice } from '../basics/choices';
+import { formatDay, type Day } from '../basics/dates';
+import { groupsOf } from '../basics/groups';
+import { withNextDue } from '../care/intervals';
+import { NO_PRESCRIPTION, type Care, type Dose, type ScheduledType } from '../model/care';
+import { foldName } from '../model/careKind';
+import type { Medicine } from '../prescriptions/medicine';
+
+/** A vaccine's subtype or a preventive's type: what something entered by name may really be. */
+export type Listed = Subtype | ScheduledType;
+
+export const LISTED_VACCINES: Choice<Listed>[] = keysOf(SUBTYPES)
+  .filter((subtype) => subtype !== 'other')
+  .map((value) => ({ value, label: SUBTYPES[value].label }));
+
+const LISTED_CARE: Choice<Listed>[] = [
+  ...keysOf(CARE_TYPES).flatMap((value) =>
+    value !== 'medication' && CARE_TYPES[value].preventive
+      ? { value, label: CARE_TYPES[value].label }
+      : [],
+  ),
+  ...LISTED_VACCINES,
+];
+
+/** Where a dose can be moved to: a prescription, by its id, or listed care. Two of one name are told apart by their starts. */
+export function homesFor(medicines: Medicine[]): Choice<string>[] {
+  const byName = groupsOf(
+    medicines.map(({ prescription }) => prescription),
+    ({ name }) => foldName(name),
+  );
+  const prescriptions = [...byName.values()].flatMap((namesakes) =>
+    namesakes.map(({ id, name, steps }) => {
+      const start = namesakes.length > 1 && steps[0]?.start;
+      return { value: id, label: start ? `${name}, from ${formatDay(start)}` : name };
+    }),
+  );
+  return [...prescriptions, ...LISTED_CARE];
+}
+
+export const isListed = (value: string | null): value is Listed =>
+  LISTED_CARE.some((choice) => choice.value === value);
+
+const isSubtype = (listed: Listed): listed is Subtype => listed in SUBTYPES;
+
+export const kindListedAs = (listed: Listed): Pick<Care, 'type' | 'subtype'> =>
+  isSubtype(listed) ? { type: 'vaccine', subtype: listed } : { type: listed, subtype: null };
+
+/** A dose as listed care. Its name becomes the product. */
+export const asListedCare = (
+  dose: Dose,
+  listed: Listed,
+  birthDate: Day | null,
+  repeat: Repeat | null = null,
+): Care =>
+  withNextDue(
+    { ...dose, ...kindListedAs(listed), ...NO_PRESCRIPTION, repeat },
+    { birthDate, firstDay: null },
+  );

@@ -1,0 +1,97 @@
+import * as z from 'zod/mini';
+import { LIMITS } from '../../config/limits';
+import { checkWhole, momentSchema, moveSchema, repeatSchema } from './care';
+import { id, text, timeSchema, wholeBetween } from './fields';
+
+const amount = z.nullable(text(LIMITS.line));
+const count = wholeBetween(LIMITS.repeatEvery);
+
+const span = {
+  /** Null starts it after the last dose of the step before. */
+  start: z.nullable(momentSchema),
+  /** Null is ongoing. A `length` is in logged doses for a step at intervals, and else in days. */
+  end: z.nullable(
+    z.union(
+      [z.object({ until: momentSchema }), z.object({ length: count })],
+      'Must be a last day or a length.',
+    ),
+  ),
+};
+
+const doseTime = z.object({ time: timeSchema, amount });
+
+const timedStep = z.object({
+  kind: z.literal('times'),
+  everyDays: count,
+  times: z.tuple([doseTime], doseTime).check(
+    z.maxLength(LIMITS.doseTimes, `Must be ${LIMITS.doseTimes} or fewer.`),
+    z.refine(
+      (times) => times.every(({ time }, index) => time > (times[index - 1]?.time ?? '')),
+      'Must all differ, earliest first.',
+    ),
+  ),
+  ...span,
+});
+
+const intervalStep = z.object({
+  kind: z.literal('interval'),
+  repeat: repeatSchema,
+  amount,
+  /** It applies while the interval still gives the day that it moved. */
+  moved: z.nullable(moveSchema),
+  ...span,
+});
+
+const asNeededStep = z.object({ kind: z.literal('asNeeded'), amount, ...span });
+
+export const stepSchema = z.discriminatedUnion('kind', [timedStep, intervalStep, asNeededStep]);
+
+/** What the vet asked for. */
+export const prescriptionSchema = z
+  .object({
+    id,
+    dogId: id,
+    name: text(LIMITS.line).check(z.regex(/\S/, 'A name is needed.')),
+    instructions: z.nullable(text(LIMITS.notes)),
+    steps: z
+      .array(stepSchema)
+      .check(
+        z.maxLength(
+          LIMITS.steps,
+          `Must be ${LIMITS.steps} or fewer. Finish this prescription, and add it anew.`,
+        ),
+      ),
+    /** `silent` is still taken, with no reminders. `unknown` comes only from an earlier release. */
+    state: z.enum(['reminding', 'silent', 'finished', 'unknown']),
+    /** No dose at set times is due from `from` until just before `to`. */
+    pause: z.nullable(z.object({ from: momentSchema, to: momentSchema })),
+    /** The due times that Skip left out. */
+    skipped: z
+      .array(momentSchema)
+      .check(z.maxLength(LIMITS.skippedDoses, `Must be ${LIMITS.skippedDoses} or fewer.`)),
+    /** An upgrade took the amounts from doses that didn't agree, and the owner has yet to look. */
+    amountsToCheck: z.boolean(),
+  })
+  .check(
+    checkWhole(({ steps, state }) => {
+      if (state === 'unknown' && steps.length > 0)
+        return ['steps', 'One of unknown state has none.'];
+      if (steps[0]?.start === null) return ['steps', 'The first needs a start.'];
+      if (steps.slice(0, -1).some(({ end }) => !end))
+        return ['steps', 'Only the last can be ongoing.'];
+    }),
+  );
+
+export type Prescription = z.output<typeof prescriptionSchema>;
+export type Step = z.output<typeof stepSchema>;
+export type TimedStep = z.output<typeof timedStep>;
+export type IntervalStep = z.output<typeof intervalStep>;
+export type AsNeededStep = z.output<typeof asNeededStep>;
+
+/** Of a prescription that has only just been written. */
+export const UNTOUCHED = {
+  state: 'reminding',
+  pause: null,
+  skipped: [],
+  amountsToCheck: false,
+} satisfies Partial<Prescription>;

@@ -1,0 +1,20 @@
+import type { Day, WallTime } from '../basics/dates';
+
+// Due times go by the clock on the wall, counted here in minutes. Every day has as many as the
+// next, so neither summer time nor travel moves a due time or repeats one.
+
+export const HOUR = 60;
+export const DAY = 24 * HOUR;
+
+export const minutesIntoDay = (time: string) => +time.slice(0, 2) * HOUR + +time.slice(3, 5);
+
+/** `moment` is YYYY-MM-DDTHH:MM. */
+export const toMinute = (moment: string) => Date.parse(`${moment}Z`) / 60_000;
+
+export const minuteOf = ({ day, time }: WallTime) => toMinute(`${day}T${time}`);
+
+export const midnightOf = (day: Day) => toMinute(`${day}T00:00`);
+
+export const momentAt = (minute: number) => new Date(minute * 60_000).toISOString().slice(0, 16);
+
+export const dayAt = (minute: number): Day => momentAt(minute).slice(0, 10);
