@@ -93,3 +93,11 @@ test('with no chart, nothing is said of a breed range', async () => {
   sees('No weights yet');
   doesNotSee('No breed range.');
 });
+
+test('the summary says that a puppy’s days are counted from an estimate', async () => {
+  await launchWith({ dogs: [{ ...dog, birthDate: '2026-12-01', birthEstimated: true }] });
+  await openDog('Biscuit');
+  await press('Export');
+  await press('Share Visit summary');
+  expect(lastSharedPdf().text).toContain('since the estimated birth');
+});

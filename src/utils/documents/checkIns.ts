@@ -31,7 +31,11 @@ export const checkInTable = (checkIns: CheckIn[], today: Day, whenEmpty?: string
   );
 
 /** Counts only the days of the dog's life, so that those before its birth do not read as missed. */
-function describeCoverage(checkIns: CheckIn[], range: DayRange, { birthDate, archivedOn }: Dog) {
+function describeCoverage(
+  checkIns: CheckIn[],
+  range: DayRange,
+  { birthDate, birthEstimated, archivedOn }: Dog,
+) {
   const from = birthDate && birthDate > range.from ? birthDate : range.from;
   const to = archivedOn && archivedOn < range.to ? archivedOn : range.to;
   if (from > to) return null;
@@ -40,7 +44,7 @@ function describeCoverage(checkIns: CheckIn[], range: DayRange, { birthDate, arc
   return [
     'A check-in was made on ',
     bold(`${formatCount(made)} of ${plural(days, 'day')}`),
-    from !== range.from && ' since birth',
+    from !== range.from && (birthEstimated ? ' since the estimated birth' : ' since birth'),
     to !== range.to && ` up to ${formatDay(to)}`,
     made < days ? '. Nothing is known of days without one.' : '.',
   ];
