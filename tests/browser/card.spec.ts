@@ -18,6 +18,8 @@ test('from first launch to the vaccination card, through a reload', async ({ app
   await expect(app.text('Reminders off')).toBeVisible();
 
   await app.press('Add care');
+  await app.pick('Which vaccine', 'Rabies');
+  await app.press(/^More/);
   await app.fill({
     'Date given': '2026-01-02',
     Product: 'Imrab 1',

@@ -1,8 +1,16 @@
 // What a vet finds on which page of the real PDFs.
 import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
-import { dailyMedication, daysFrom, puppy, rescue, senior } from '../support/patients';
-import { aBackup, aCare, aDog, aWalk, aWeight } from '../support/records';
+import {
+  dailyMedication,
+  daysFrom,
+  diabeticInVersion2,
+  puppy,
+  rescue,
+  senior,
+  seniorOnTenMedicines,
+} from '../support/patients';
+import { aBackup, aCare, aCheckIn, aDog, aWalk, aWeight, stoppedAt } from '../support/records';
 import { test } from './preview';
 
 const FORMATS = ['A4', 'Letter'];
@@ -29,24 +37,101 @@ test('page one holds all that an emergency needs of a senior', async ({ app }) =
           '985112003456789',
           'Allergic to penicillin',
           'Licence 88213',
-          'Levothyroxine 0.7 mg Every day at 08:00 and 20:00 4 Jan 2027 20:00 No end date',
+          'on an empty stomach',
+          'Left half of his dinner',
+          'Drinking more than usual',
+          'Levothyroxine 0.7 mg every day at 08:00 and 20:00 4 Jan 2027, 20:00',
           'Gabapentin',
-          'Carprofen 75 mg Every day at 08:00 5 Jan 2027 08:00 12 Jan 2027',
+          'Carprofen 75 mg every day at 08:00, until 12 Jan 2027 at 08:00 5 Jan 2027, 08:00',
           'Librela',
-          'Trazodone 100 mg As needed',
+          'Trazodone 100 mg as needed An hour before fireworks',
+          'Latest weight [\\d.]+ kg on',
           'Heartgard',
           'NexGard',
           'Drontal',
           'Latest vaccines',
-          'Latest weight [\\d.]+ kg on',
-          'on an empty stomach',
-          'Left half of his dinner',
-          'Drinking more than usual',
         ].join('.*'),
       ),
     );
     expect(pages[0].match(/Lot A\d+/g)).toHaveLength(6);
   }
+});
+
+test('ten medicines push neither yesterday’s note nor any of themselves off page one', async ({
+  app,
+}) => {
+  const journal = seniorOnTenMedicines();
+  await openExport(app, aBackup(journal));
+  for (const format of FORMATS) {
+    const { pages } = await app.print('Print Visit summary', format);
+    expect(pages[0]).toMatch(/4 Jan 2027 Good Good Normal Vomited blood Current prescriptions/);
+    for (const { name } of journal.prescriptions) expect(pages[0]).toContain(name);
+    expect(pages[0]).toMatch(/Then: 20 mg every day.*Then: 10 mg every 2 days.*With food/);
+    expect(pages[0]).toContain('Furosemide Paused until 12 Jan 2027');
+    expect(pages[0]).toContain('Latest weight');
+  }
+});
+
+function diabetic() {
+  const dog = aDog();
+  const { doses, prescription } = dailyMedication(
+    dog,
+    'Insulin',
+    (_, time) => (time === '08:00' ? '8 units' : '6 units'),
+    ['08:00', '20:00'],
+    daysFrom('2026-01-05', 1, '2027-01-04'),
+  );
+  return aBackup({ dogs: [dog], prescriptions: [prescription], careRecords: doses });
+}
+
+for (const [source, backup] of Object.entries({
+  'this release': diabetic,
+  '0.2.0': diabeticInVersion2,
+})) {
+  test(`a year of insulin from ${source} keeps its morning and evening amounts, in one row`, async ({
+    app,
+  }) => {
+    await openExport(app, backup());
+    for (const format of FORMATS) {
+      const { pages, text } = await app.print('Print Visit summary', format);
+      expect(pages).toHaveLength(1);
+      expect(text).toContain('Insulin 8 units at 08:00 and 6 units at 20:00, every day 4 Jan 2027');
+      expect(text).toContain(
+        '5 Jan 2026 to 4 Jan 2027 Insulin Medication 730 8 units at 08:00, 6 units at 20:00',
+      );
+    }
+  });
+}
+
+test('page one calls a stopped preventive stopped, and passes over what a wrong clock dated', async ({
+  app,
+}) => {
+  const dog = aDog();
+  const fleas = aCare(dog, 'flea_tick', '2022-06-01');
+  await openExport(
+    app,
+    aBackup({
+      dogs: [dog],
+      careRecords: [fleas],
+      marks: [stoppedAt(fleas)],
+      weights: [aWeight(dog, '2026-12-01', 11.4), aWeight(dog, '2031-01-01', 20)],
+      checkIns: ['2027-01-04', ...daysFrom('2031-01-01', 1, '2031-01-03')].map((day) =>
+        aCheckIn(dog, day, { note: `Off colour on ${day}` }),
+      ),
+    }),
+  );
+  for (const format of FORMATS) {
+    const { pages, text } = await app.print('Print Visit summary', format);
+    expect(pages[0]).toMatch(/colour on 2027-01-04.*11.4 kg on 1 Dec 2026.*1 Jun 2022 Stopped/);
+    expect(text).not.toMatch(/2031|Overdue|Every month/);
+  }
+});
+
+test('an archived dog’s summary starts from its last year, not from this one', async ({ app }) => {
+  const dog = aDog({ archivedOn: '2024-03-10' });
+  const backup = aBackup({ dogs: [dog], weights: [aWeight(dog, '2024-03-01', 9)] });
+  const { text } = await summaryOf(app, backup);
+  expect(text).toMatch(/History, 10 Mar 2023 to 10 Mar 2024 Weight trend .* 1 Mar 2024 9.0 kg/);
 });
 
 test('four years of six vaccines, with allergies and contacts, are a card of one page', async ({
@@ -120,7 +205,7 @@ test('medications and walks that 0.1.0 stored are all on page one, and add up', 
   });
   const [present] = pages[0].split('History, ');
   expect(present).toContain('Heartworm dose Every month 20 Dec 2026 20 Jan 2027');
-  expect(present).toMatch(/unknown state .* Apoquel 16 mg 5 Jan 2027/);
+  expect(present).toMatch(/unknown state .* Apoquel 5 Jan 2027 16 mg/);
   expect(present).toMatch(/unknown state .* Levothyroxine 5 Nov 2025 Twice a day for life/);
   expect(text).toContain('Walks 30 Total time 15 h Total distance 30.0 mi');
 });
@@ -146,7 +231,7 @@ test('a year of three twice-daily drugs, weekly weights and two check-ups is at 
         ...drugs.flatMap(({ doses }) => doses),
         ...['2026-03-01', '2026-09-01'].map((day) => aCare(dog, 'checkup', day)),
       ],
-      plans: drugs.map(({ plan }) => plan),
+      prescriptions: drugs.map(({ prescription }) => prescription),
       weights: daysFrom('2026-01-05', 7).map((day) => aWeight(dog, day, 11.4)),
     }),
   );

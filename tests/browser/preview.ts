@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { test as base, expect } from '@playwright/test';
 import { extractText } from 'unpdf';
 
@@ -75,7 +75,7 @@ export async function openPreview(page, problems = []) {
       await app.tab('Dogs');
       await app.press(new RegExp(`^${name}`));
     },
-    /** Presses a button that prints, and turns the document into a PDF. */
+    /** Presses a button that prints, and turns the document into a PDF, which is kept to look at. */
     async print(button, format = 'A4') {
       await page.evaluate(() => delete window.printed);
       await app.press(button);
@@ -84,6 +84,7 @@ export async function openPreview(page, problems = []) {
       await sheet.setContent(html);
       const [title, pdf] = [await sheet.title(), await sheet.pdf({ format })];
       await sheet.close();
+      writeFileSync(base.info().outputPath(`${format}.pdf`), pdf);
       const { text } = await extractText(new Uint8Array(pdf));
       const pages = text.map((words) => words.replace(/\s+/g, ' '));
       return { title, pdf, pages, text: pages.join(' ') };

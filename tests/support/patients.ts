@@ -174,3 +174,53 @@ export function senior() {
     walks: daysFrom(start).map((day) => aWalk(dog, `${day}T07:30:00-08:00`, { distanceKm: 1.609 })),
   };
 }
+
+/** A year of insulin, 8 units in the morning and 6 at night, as release 0.2.0 backed it up. */
+export function diabeticInVersion2() {
+  const backup = JSON.parse(readFileSync('tests/fixtures/backup-v2.json', 'utf8'));
+  const [dog] = backup.dogs;
+  const dose = backup.careRecords.find(({ timeGiven }) => timeGiven);
+  const insulin = { dogId: dog.id, type: 'medication', subtype: null, product: 'Insulin' };
+  const times = ['08:00', '20:00'];
+  const careRecords = daysFrom('2026-01-05', 1, '2027-01-04').flatMap((dateGiven, index) =>
+    times.map((time) => ({
+      ...dose,
+      ...insulin,
+      id: `${dateGiven}-${time.slice(0, 2)}`,
+      dateGiven,
+      timeGiven: `${time.slice(0, 3)}${10 + (index % 40)}`,
+      dose: time === '08:00' ? '8 units' : '6 units',
+      createdAt: `${dateGiven}T${time}:00.000Z`,
+    })),
+  );
+  const plans = [{ ...backup.plans[0], ...insulin, rhythm: 'daily', times, finished: false }];
+  return { ...backup, dogs: [dog], careRecords, plans, weights: [], checkIns: [], walks: [] };
+}
+
+/** The senior on ten medicines, among them a taper, insulin at two amounts and a paused one. */
+export function seniorOnTenMedicines() {
+  const journal = senior();
+  const [dog] = journal.dogs;
+  const twice = (morning, evening, step) => atTimes({ '08:00': morning, '20:00': evening }, step);
+  const taper = [
+    twice('20 mg', '20 mg', { end: { length: 5 } }),
+    atTimes({ '08:00': '20 mg' }, { end: { length: 5 } }),
+    atTimes({ '08:00': '10 mg' }, { everyDays: 2, end: { length: 10 } }),
+  ];
+  const prescribe = (name, steps, fields) => aPrescription(dog, name, '2027-01-04', steps, fields);
+  const more = [
+    prescribe('Prednisone', taper, { instructions: 'With food' }),
+    prescribe('Insulin', [twice('8 units', '6 units')], { instructions: 'Only if he has eaten' }),
+    prescribe('Vetmedin', [twice('5 mg', '5 mg')]),
+    prescribe('Omeprazole', [twice('20 mg', '20 mg')]),
+    prescribe('Furosemide', [twice('40 mg', '40 mg')], {
+      pause: { from: '2027-01-04T12:00', to: '2027-01-12T00:00' },
+    }),
+  ];
+  return {
+    ...journal,
+    prescriptions: [...journal.prescriptions, ...more],
+    careRecords: [...journal.careRecords, ...more.map((one) => aDose(one, '2027-01-04T08:00'))],
+    checkIns: [aCheckIn(dog, '2027-01-04', { note: 'Vomited blood' })],
+  };
+}

@@ -3,6 +3,7 @@ import { sheetsOf, type PhotoPages } from '../../utils/documents/photoPages';
 import type { CareRecord } from '../../utils/model/care';
 import type { Db } from '../database/connection';
 import { unlessDamaged } from '../database/damage';
+import { entryTables, WITHIN } from '../database/tables';
 import { selectJpeg, selectPhotoLabels } from './photos';
 
 const selectLabels = async (db: Db) => (await selectPhotoLabels(db).catch(unlessDamaged)) ?? [];
@@ -11,6 +12,16 @@ export async function selectPortrait(db: Db, dogId: string): Promise<string | nu
   const label = (await selectLabels(db)).find((one) => one.dogId === dogId && !one.recordId);
   return label ? selectJpeg(db, label) : null;
 }
+
+/** The records in a range that have a photo, newest first. */
+export const selectPhotographed = async (db: Db, inRange: string[]) =>
+  entryTables.careRecords.select(
+    db,
+    `${WITHIN} AND seq IN (SELECT seq FROM careRecords WHERE id IN (SELECT value FROM json_each(?)))
+     ORDER BY position DESC`,
+    ...inRange,
+    JSON.stringify((await selectLabels(db)).map(({ recordId }) => recordId)),
+  );
 
 /** The first `most` photos of `records`. */
 export async function selectPhotoPages(

@@ -7,11 +7,17 @@ import {
   aCare,
   aCheckIn,
   aDog,
-  aPlan,
+  aDose,
+  aPrescription,
+  asNeeded,
+  atIntervals,
+  atTimes,
   aWalk,
   aWeight,
   every,
+  marksOn,
   SETTINGS,
+  stoppedAt,
 } from '../../../tests/support/records';
 import { setClock } from '../../../tests/support/time';
 import { formatDay } from '../../utils/basics/dates';
@@ -32,6 +38,9 @@ async function summary(days = range, { of = dog, ...settings } = {}) {
   return { present, history };
 }
 
+const inOrder = (...phrases) =>
+  new RegExp(phrases.map((phrase) => phrase.replace(/[().]/g, '\\$&')).join('.*'));
+
 beforeEach(() => setClock('2027-01-05T10:00'));
 
 test('the card gives each vaccine’s latest dose, then earlier ones with no due date', async () => {
@@ -41,7 +50,7 @@ test('the card gives each vaccine’s latest dose, then earlier ones with no due
       aCare(dog, 'rabies_3yr', '2025-03-01'),
       aCare(dog, 'rabies_1yr', '2024-03-10'),
       aCare(dog, 'lyme', '2025-02-01'),
-      aCare(dog, 'other', '2025-01-01', { product: 'Influenza' }),
+      aCare(dog, 'other', '2025-01-01', { product: 'Leishmania' }),
       aCare(dog, 'dental', '2025-01-01'),
     ],
   });
@@ -50,7 +59,7 @@ test('the card gives each vaccine’s latest dose, then earlier ones with no due
     'Made 5 Jan 2027 · Owner-kept record, not a veterinary certificate Biscuit Breed Beagle Sex Female Born Not recorded Microchip 000123 Allergies and conditions Not recorded Contacts and ID Not recorded',
   );
   expect(text).toContain(
-    'Rabies (3-year) 1 Mar 2025 1 Mar 2028 Lyme 1 Feb 2025 1 Feb 2026 Overdue Influenza 1 Jan 2025 No due date recorded Earlier doses',
+    'Rabies (3-year) 1 Mar 2025 1 Mar 2028 Lyme 1 Feb 2025 1 Feb 2026 Overdue Leishmania 1 Jan 2025 No due date recorded Earlier doses',
   );
   expect(text).toMatch(/Rabies \(1-year\) 10 Mar 2024 $/);
 });
@@ -80,9 +89,9 @@ test('a moved or stopped reminder leaves a lapsed vaccine overdue on the card', 
   await seed({
     dogs: [dog],
     careRecords: [rabies, bordetella],
-    plans: [
-      aPlan(rabies, { movedTo: '2027-01-15', movedOn: '2027-01-05' }),
-      aPlan(bordetella, { stopped: true }),
+    marks: [
+      marksOn(rabies, { moved: { from: rabies.nextDue, to: '2027-01-15', on: '2027-01-05' } }),
+      stoppedAt(bordetella),
     ],
   });
   expect(await card()).toMatch(
@@ -109,36 +118,124 @@ test('a dose dated well ahead is flagged, and never passes for protection', asyn
   expect(present).toContain('1 Oct 2025 Also 1 Jan 2031 Future date 1 Nov 2025 Overdue');
 });
 
-test('page one tells how the dog is now, whatever the range', async () => {
-  const medication = (product, plan) =>
-    dailyMedication(dog, product, () => '16 mg', ['08:00', '20:00'], ['2025-12-01'], plan);
-  const medications = [
-    medication('Apoquel', { stopped: true, lastDay: '2027-01-05' }),
-    medication('Carprofen', { lastDay: '2027-01-04' }),
-    medication('Cephalexin', { finished: true }),
+test('page one tells how the dog is now, the most urgent first, whatever the range', async () => {
+  const twice = atTimes({ '08:00': '16 mg', '20:00': '16 mg' });
+  const prescribe = (name, step, fields) =>
+    aPrescription(dog, name, '2026-12-01', [{ ...twice, ...step }], fields);
+  const prescriptions = [
+    prescribe('Apoquel', { end: { until: '2027-01-05T23:59' } }, { state: 'silent' }),
+    prescribe('Carprofen', { end: { until: '2027-01-04T23:59' } }),
+    prescribe('Cephalexin', {}, { state: 'finished' }),
+    aPrescription(dog, 'Thyroxine', '2025-01-01', [], { state: 'unknown' }),
   ];
+  const [apoquel, carprofen, cephalexin] = prescriptions;
   await seed({
     dogs: [dog],
+    prescriptions,
     careRecords: [
       aCare(dog, 'rabies_3yr', '2024-06-01'),
-      ...medications.flatMap(({ doses }) => doses),
+      aCare(dog, 'heartworm_dose', '2026-12-30'),
+      aCare(dog, 'vet_visit', '2027-01-02', { notes: 'Ear infection' }),
+      aDose(apoquel, '2027-01-04T20:00'),
+      aDose(carprofen, '2027-01-04T20:00'),
+      aDose(cephalexin, '2026-12-01T20:00'),
     ],
-    plans: medications.map(({ plan }) => plan),
     weights: [aWeight(dog, '2025-01-01', 12), aWeight(dog, '2025-06-01', 11.4)],
-    checkIns: [aCheckIn(dog, '2026-12-01', { note: 'Limping' }), aCheckIn(dog, '2026-12-02')],
+    checkIns: [
+      aCheckIn(dog, '2026-12-01', { note: 'Too long ago' }),
+      aCheckIn(dog, '2026-12-10', { note: 'Limping' }),
+      aCheckIn(dog, '2026-12-11'),
+    ],
   });
   phone.hour12 = true;
   const { present, history } = await summary();
-  expect(present).toContain(
-    'Apoquel 16 mg Every day at 8:00 AM and 8:00 PM 1 Dec 2025 8:00 PM 5 Jan 2027',
+  expect(present).toMatch(
+    inOrder(
+      'Note 10 Dec 2026 Good Good Normal Limping Current prescriptions',
+      'Apoquel 16 mg every day at 8:00 AM and 8:00 PM, until 5 Jan 2027 at 8:00 PM 4 Jan 2027, 8:00 PM',
+      'Other medication, treatment and visits, last 14 days',
+      'Clinic 4 Jan 2027 Carprofen Medication 1 16 mg 2 Jan 2027 Vet visit 1 Ear infection',
+      'Latest weight 11.4 kg on 1 Jun 2025 (−0.6 kg since 1 Jan 2025) In range',
+      'Heartworm dose Every month 30 Dec 2026 30 Jan 2027',
+      'Rabies (3-year) 1 Jun 2024 1 Jun 2027',
+      'Medications of unknown state',
+      'Thyroxine No dose logged',
+    ),
   );
-  expect(present).not.toMatch(/Carprofen|Cephalexin/);
-  expect(present).toContain('Rabies (3-year) 1 Jun 2024 1 Jun 2027');
-  expect(present).toContain(
-    'Latest weight 11.4 kg on 1 Jun 2025 (−0.6 kg since 1 Jan 2025) In range',
-  );
-  expect(present).toMatch(/Note 1 Dec 2026 Good Good Normal Limping $/);
+  expect(present).not.toMatch(/Cephalexin|Too long ago/);
   expect(history).toContain('A check-in was made on 0 of 31 days');
+});
+
+test('a taper lists the steps still to come, and none that is over', async () => {
+  const taper = aPrescription(
+    dog,
+    'Prednisone',
+    '2026-12-28T20:00',
+    [
+      atTimes({ '08:00': '20 mg', '20:00': '20 mg' }, { end: { length: 5 } }),
+      atTimes({ '08:00': '20 mg' }, { end: { length: 5 } }),
+      atTimes({ '08:00': '10 mg' }, { everyDays: 2, end: { length: 10 } }),
+    ],
+    { instructions: 'With food' },
+  );
+  await seed({ dogs: [dog], prescriptions: [taper] });
+  expect((await summary()).present).toContain(
+    'Prednisone 20 mg every day at 08:00, until 7 Jan 2027 at 08:00 Then: 10 mg every 2 days at 08:00, from 9 Jan 2027 at 08:00, until 17 Jan 2027 at 08:00 With food No dose logged',
+  );
+});
+
+test('a sitter is told of a pause, a skip, the next of doses days apart and doubtful amounts', async () => {
+  const daily = [atTimes({ '20:00': '5 mg' })];
+  const librela = aPrescription(dog, 'Librela', '2026-12-01', [
+    atIntervals(every(1, 'months'), '20 mg'),
+  ]);
+  await seed({
+    dogs: [dog],
+    prescriptions: [
+      aPrescription(dog, 'Paused', '2026-12-01', daily, {
+        pause: { from: '2027-01-03T10:00', to: '2027-01-12T00:00' },
+      }),
+      aPrescription(dog, 'Resumed', '2026-12-01', daily, {
+        pause: { from: '2026-12-03T10:00', to: '2026-12-12T00:00' },
+      }),
+      aPrescription(dog, 'Skipped', '2026-12-01', daily, {
+        skipped: ['2027-01-02T20:00', '2027-01-05T20:00'],
+      }),
+      aPrescription(dog, 'Alternate', '2027-01-04', [{ ...daily[0], everyDays: 2 }]),
+      aPrescription(dog, 'Doubtful', '2026-12-01', daily, { amountsToCheck: true }),
+      aPrescription(dog, 'Trazodone', '2026-12-01', [asNeeded('100 mg')]),
+      librela,
+    ],
+    careRecords: [aDose(librela, '2026-12-01')],
+  });
+  const { present } = await summary();
+  for (const row of [
+    'Paused Paused until 12 Jan 2027 5 mg every day at 20:00 No dose logged',
+    'Resumed 5 mg every day at 20:00 No dose logged',
+    'Skipped 5 mg every day at 20:00 Skipped: 5 Jan 2027, 20:00 No dose logged',
+    'Alternate 5 mg every 2 days at 20:00 Next due 6 Jan 2027, 20:00',
+    'Doubtful 5 mg every day at 20:00 Amounts not confirmed by the owner',
+    'Trazodone 100 mg as needed No dose logged',
+    'Librela 20 mg every month Next due 1 Jan 2027 Not logged 1 Dec 2026',
+  ])
+    expect(present).toContain(row);
+});
+
+test('what a wrong clock dated ahead is never the latest, and a stopped preventive is not overdue', async () => {
+  const fleas = aCare(dog, 'flea_tick', '2022-06-01');
+  const apoquel = aPrescription(dog, 'Apoquel', '2027-01-01', [atTimes({ '08:00': '16 mg' })]);
+  await seed({
+    dogs: [dog],
+    prescriptions: [apoquel],
+    careRecords: [fleas, ...['2027', '2031'].map((year) => aDose(apoquel, `${year}-01-04T08:00`))],
+    marks: [stoppedAt(fleas)],
+    weights: [aWeight(dog, '2031-01-01', 20)],
+  });
+  const { present } = await summary();
+  expect(present).toContain('4 Jan 2027, 08:00 16 mg Also 4 Jan 2031 Future date');
+  expect(present).toContain('Latest weight Not known');
+  expect(present).toContain('Flea and tick 1 Jun 2022 Stopped');
+  expect(present).not.toContain('Overdue');
 });
 
 test.each([
@@ -153,6 +250,7 @@ test.each([
       aCheckIn(dog, '2026-03-03', { appetite: 2, energy: 2, stool: 'soft' }),
     ],
   });
+  setClock('2026-03-31T10:00');
   const { present, history } = await summary();
   for (const text of [present, history]) {
     expect(text).toContain(`Note 2 Mar 2026 ${row}`);
@@ -160,15 +258,71 @@ test.each([
   }
 });
 
-test('an archived dog’s age and days stop on the day that the owner gave', async () => {
+test('an archived dog’s documents stand as of the day that the owner gave', async () => {
   const archived = { ...dog, birthDate: '2014-06-01', archivedOn: '2026-03-10' };
+  const course = atTimes({ '08:00': '5 mg' }, { end: { length: 20 } });
   await seed({
     dogs: [archived],
-    checkIns: [aCheckIn(dog, '2026-03-02'), aCheckIn(dog, '2026-03-20')],
+    prescriptions: [aPrescription(dog, 'Vetmedin', '2026-03-01', [course])],
+    careRecords: [aCare(dog, 'rabies_1yr', '2025-06-01'), aCare(dog, 'flea_tick', '2026-03-01')],
+    checkIns: [aCheckIn(dog, '2026-03-02', { note: 'Coughing' }), aCheckIn(dog, '2026-03-20')],
   });
   const { present, history } = await summary(range, { of: archived });
-  expect(present).toContain('Born 1 Jun 2014 (11 years on 10 Mar 2026)');
+  expect(present).toMatch(
+    inOrder(
+      'Made 5 Jan 2027, as of 10 Mar 2026',
+      'Born 1 Jun 2014 (11 years on 10 Mar 2026)',
+      'Coughing',
+      'Vetmedin 5 mg every day at 08:00, until 20 Mar 2026',
+    ),
+  );
+  expect(present + textOf((await makeVaccinationCard(archived)).html)).not.toContain('Overdue');
   expect(history).toContain('1 of 10 days up to 10 Mar 2026');
+});
+
+describe('where morning and evening differ', () => {
+  const usual = (_, time) => (time === '08:00' ? '8 units' : '6 units');
+  const insulin = (doseOn = usual) =>
+    dailyMedication(dog, 'Insulin', doseOn, ['08:00', '20:00'], daysFrom(range.from, 1, range.to));
+
+  async function rowsOf({ doses, prescription }) {
+    await seed({ dogs: [dog], careRecords: doses, prescriptions: [prescription] });
+    const { history } = await summary();
+    return history.split(/Clinic | Walk totals/)[1].replace(/ Mar 2026| Insulin Medication/g, '');
+  }
+
+  test('a month is one row, however late a dose was and though one was missed', async () => {
+    const month = insulin();
+    month.doses[8].timeGiven = '12:30';
+    month.doses.splice(2, 1);
+    expect(await rowsOf(month)).toBe('1 to 31 61 8 units at 08:00, 6 units at 20:00');
+  });
+
+  test('a change of either starts a new row', async () => {
+    const raised = (day, time) =>
+      day > '2026-03-10' && time === '20:00' ? '7 units' : usual(day, time);
+    expect(await rowsOf(insulin(raised))).toBe(
+      '11 to 31 41 8 units at 08:00, 7 units at 20:00 1 to 11 21 8 units at 08:00, 6 units at 20:00',
+    );
+  });
+
+  test('an odd amount or an extra dose is not passed off as the routine', async () => {
+    const month = insulin();
+    month.doses[19].dose = '3 units';
+    month.doses.push(
+      aDose(month.prescription, '2026-03-20T22:00', { answers: null, dose: '1 unit' }),
+    );
+    const routine = '8 units at 08:00, 6 units at 20:00';
+    expect(await rowsOf(month)).toBe(
+      `21 to 31 22 ${routine} 20 1 1 unit 11 to 20 20 ${routine} 10 1 3 units 1 to 10 19 ${routine}`,
+    );
+  });
+
+  test('doses with no prescription go by their half of the day', async () => {
+    const month = insulin();
+    for (const dose of month.doses) Object.assign(dose, { prescriptionId: null, answers: null });
+    expect(await rowsOf(month)).toBe('1 to 31 62 8 units before noon, 6 units from noon on');
+  });
 });
 
 test('a change of dose, a note and a long gap each end a run', async () => {
@@ -176,7 +330,7 @@ test('a change of dose, a note and a long gap each end a run', async () => {
     ...daysFrom('2026-03-01', 1, '2026-03-10'),
     ...daysFrom('2026-03-25', 2, '2026-03-31'),
   ];
-  const { doses, plan } = dailyMedication(
+  const { doses, prescription } = dailyMedication(
     dog,
     'Prednisone',
     (day) => (day < '2026-03-04' ? '10 mg' : '5 mg'),
@@ -184,7 +338,7 @@ test('a change of dose, a note and a long gap each end a run', async () => {
     days,
   );
   doses[5].notes = 'Spat out';
-  await seed({ dogs: [dog], careRecords: doses, plans: [plan] });
+  await seed({ dogs: [dog], careRecords: doses, prescriptions: [prescription] });
   expect((await summary()).history).toContain(
     [
       '25 Mar 2026 to 31 Mar 2026 Prednisone Medication 4 5 mg',
@@ -207,7 +361,6 @@ test('nothing is lost in the shortening', async () => {
   const course = fc.record({
     start: fc.nat(300),
     doses: fc.array(dose, { minLength: 1, maxLength: 25, size: 'max' }),
-    finished: fc.constantFrom(true, false, null),
   });
   const checkIns = fc.array(fc.record({ appetite: fc.constantFrom(1, 3), words: fc.nat(40) }));
   await fc.assert(
@@ -235,14 +388,12 @@ test('nothing is lost in the shortening', async () => {
       await seed({
         dogs: [dog],
         careRecords: series.flat(),
-        plans: series.map(([first], drug) => aPlan(first, { finished: courses[drug].finished })),
         checkIns: notes,
       });
-      const { present, history } = await summary(YEAR);
+      const { history } = await summary(YEAR);
 
       for (const { note } of notes) expect(history).toContain(note);
       series.forEach((all, drug) => {
-        expect(present.includes(`Drug${drug}`)).toBe(courses[drug].finished !== true);
         const doses = all.filter(({ dateGiven }) => dateGiven >= YEAR.from);
         const day = String.raw`\d+ \w{3} \d{4}`;
         const row = new RegExp(
@@ -279,9 +430,11 @@ test('the owner’s text stays text in both documents and their names', async ()
         lot: evil,
         clinic: evil,
         notes: evil,
-        repeat: every(1, 'days'),
       }),
     ),
+    prescriptions: [
+      aPrescription(dog, evil, '2027-01-01', [atTimes({ '08:00': evil })], { instructions: evil }),
+    ],
     checkIns: [aCheckIn(dog, '2026-03-02', { energy: 1, note: evil })],
   });
   for (const { name, html } of [

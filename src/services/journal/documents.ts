@@ -1,7 +1,9 @@
 import { PAGE_ONE, PHOTOS_IN_SUMMARY } from '../../config/limits';
 import { addDays, toWallTime, type DayRange } from '../../utils/basics/dates';
+import type { CheckInHistory } from '../../utils/documents/checkIns';
 import type { Present } from '../../utils/documents/firstPage';
 import type { Subject } from '../../utils/documents/page';
+import type { LikeCare } from '../../utils/documents/runs';
 import { certifiedDoses, vaccinationCard } from '../../utils/documents/vaccinationCard';
 import { visitSummary } from '../../utils/documents/visitSummary';
 import { lastLikelyDay } from '../../utils/model/doseOrder';
@@ -9,7 +11,7 @@ import type { Dog, Settings } from '../../utils/model/records';
 import { read, type Db } from '../database/connection';
 import { entryTables, within, WITHIN } from '../database/tables';
 import { usesHour12 } from '../device/region';
-import { selectPhotoPages, selectPortrait } from './documentPhotos';
+import { selectPhotographed, selectPhotoPages, selectPortrait } from './documentPhotos';
 import { selectMedicines } from './medicines';
 import { selectSeries } from './series';
 import { selectWalksByDistance } from './walks';
@@ -17,12 +19,35 @@ import { selectWeights } from './weights';
 
 const { careRecords, checkIns, weights } = entryTables;
 const NEWEST_FIRST = 'ORDER BY position DESC';
+const LIKENESS = 'product, dose, type, subtype, lot, clinic, notes, prescriptionId';
 const OF_NOTE = "(appetite = 1 OR energy = 1 OR stool = 'diarrhea' OR note <> '')";
 
 async function selectSubject(db: Db, dog: Dog): Promise<Subject> {
   const now = toWallTime(new Date());
   const asOf = dog.archivedOn ? { day: dog.archivedOn, time: '23:59' } : now;
   return { dog, photo: await selectPortrait(db, dog.id), today: now.day, asOf };
+}
+
+async function selectLikeCare(db: Db, inRange: string[]): Promise<LikeCare[]> {
+  const groups = await db.getAllAsync<Omit<LikeCare, 'positions'> & { positions: string }>(
+    `SELECT ${LIKENESS}, group_concat(position) AS positions,
+       CASE WHEN length(answers) > 10 THEN substr(answers, 12)
+         WHEN timeGiven < '12:00' THEN 'am' WHEN timeGiven NOT NULL THEN 'pm' END AS partOfDay
+     FROM careRecords ${WITHIN} GROUP BY partOfDay, ${LIKENESS}`,
+    inRange,
+  );
+  return groups.map((group) => ({ ...group, positions: group.positions.split(',') }));
+}
+
+async function selectCheckIns(db: Db, inRange: string[]): Promise<CheckInHistory> {
+  const all = await db.getFirstAsync<{ days: string | null }>(
+    `SELECT group_concat(date) AS days FROM checkIns ${WITHIN}`,
+    inRange,
+  );
+  return {
+    days: all?.days?.split(',') ?? [],
+    ofNote: await checkIns.select(db, `${WITHIN} AND ${OF_NOTE} ${NEWEST_FIRST}`, ...inRange),
+  };
 }
 
 async function selectPresent(db: Db, { dog, today, asOf }: Subject): Promise<Present> {
@@ -43,11 +68,7 @@ async function selectPresent(db: Db, { dog, today, asOf }: Subject): Promise<Pre
       ...lastDays(PAGE_ONE.checkInDays),
       PAGE_ONE.checkIns,
     ),
-    recentCare: await careRecords.select(
-      db,
-      `${WITHIN} ORDER BY position`,
-      ...lastDays(PAGE_ONE.careDays),
-    ),
+    recentCare: await selectLikeCare(db, lastDays(PAGE_ONE.careDays)),
   };
 }
 
@@ -74,13 +95,13 @@ export const makeVisitSummary = (
     const subject = await selectSubject(db, dog);
     const present = await selectPresent(db, subject);
     const inRange = within(dog.id, range);
-    const care = await careRecords.select(db, `${WITHIN} ORDER BY position`, ...inRange);
+    const photographed = withPhotos ? await selectPhotographed(db, inRange) : [];
     const history = {
       range,
-      care,
-      photos: await selectPhotoPages(db, withPhotos ? [...care].reverse() : [], PHOTOS_IN_SUMMARY),
+      care: await selectLikeCare(db, inRange),
+      photos: await selectPhotoPages(db, photographed, PHOTOS_IN_SUMMARY),
       weights: await selectWeights(db, dog.id, range),
-      checkIns: await checkIns.select(db, `${WITHIN} ${NEWEST_FIRST}`, ...inRange),
+      checkIns: await selectCheckIns(db, inRange),
       walks: await selectWalksByDistance(db, dog.id, range),
     };
     return visitSummary(subject, present, history, { ...settings, hour12: usesHour12() });

@@ -1,37 +1,39 @@
-import { formatSpan, formatTime } from '../basics/dates';
+import { dayOf, formatSpan, formatTime } from '../basics/dates';
 import { dotted, formatCount } from '../basics/text';
-import type { CareRecord } from '../model/care';
 import { kindOf, productOf } from '../model/careKind';
 import { lotAside, titleCell } from './cells';
 import { aside, ownerText, table } from './parts';
-import { runsOf, type Run } from './runs';
+import { runsOf, type LikeCare, type Run } from './runs';
+
+const HALVES: Record<string, string> = { am: 'before noon', pm: 'from noon on' };
 
 /** "8 units at 08:00, 6 units at 20:00", or the one amount that all of a run's doses had. */
-function describeAmounts({ amounts, last }: Run, hour12: boolean) {
-  if (new Set(amounts.values()).size === 1) return last.dose;
-  return [...amounts]
+function describeAmounts({ kinds, last }: Run, hour12: boolean) {
+  if (kinds.every(({ dose }) => dose === last.care.dose)) return last.care.dose;
+  return [...new Map(kinds.map(({ partOfDay, dose }) => [String(partOfDay), dose]))]
     .sort()
-    .map(([when, amount]) =>
-      `${amount ?? 'Amount not recorded'} ${when.includes(':') ? `at ${formatTime(when, hour12)}` : when}`.trim(),
-    )
+    .map(([part, dose]) => {
+      const when = HALVES[part] ?? `at ${formatTime(part, hour12)}`;
+      return `${dose ?? 'Amount not recorded'} ${when}`;
+    })
     .join(', ');
 }
 
-/** One dog's care, given oldest first, with like doses in one row. */
-export const careTable = (care: CareRecord[], hour12: boolean) =>
+/** One dog's care, newest first, with like doses in one row. */
+export const careTable = (all: LikeCare[], hour12: boolean) =>
   table(
-    { Date: 25, Care: 24, Times: 7, 'Product, dose and lot': 22, Clinic: 22 },
-    runsOf(care).map((run) => {
-      const { first, last, count } = run;
+    { Date: 25, Care: 23, Times: 7, 'Product, dose and lot': 24, Clinic: 21 },
+    runsOf(all).map((run) => {
+      const { care, position } = run.last;
       return {
         cells: [
-          formatSpan(first.dateGiven, last.dateGiven),
-          [titleCell(last), aside(kindOf(last))],
-          formatCount(count),
-          [ownerText(dotted(productOf(last), describeAmounts(run, hour12))), lotAside(last)],
-          ownerText(last.clinic),
+          formatSpan(run.from, dayOf(position)),
+          [titleCell(care), aside(kindOf(care))],
+          formatCount(run.count),
+          [ownerText(dotted(productOf(care), describeAmounts(run, hour12))), lotAside(care)],
+          ownerText(care.clinic),
         ],
-        note: last.notes,
+        note: care.notes,
       };
     }),
     'No care was logged in this period.',

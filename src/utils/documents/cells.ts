@@ -1,7 +1,7 @@
 // How dates and care read in a table, the same in both documents.
 import { formatDay, type Day } from '../basics/dates';
 import type { CareRecord } from '../model/care';
-import { careTitle } from '../model/careKind';
+import { careTitle, type CareKind } from '../model/careKind';
 import { isMisdated } from '../model/doseOrder';
 import type { Subject } from './page';
 import { aside, bold, flag, ownerText } from './parts';
@@ -12,9 +12,10 @@ export const dateCell = (day: Day, today: Day) => [
   isMisdated(day, today) && flag('Future date'),
 ];
 
-export const titleCell = (record: CareRecord) => bold(ownerText(careTitle(record)));
+export const titleCell = (care: CareKind) => bold(ownerText(careTitle(care)));
 
-export const lotAside = ({ lot }: CareRecord) => aside(lot && ['Lot ', ownerText(lot)]);
+export const lotAside = ({ lot }: Pick<CareRecord, 'lot'>) =>
+  aside(lot && ['Lot ', ownerText(lot)]);
 
 /** The record's own date. Moving or stopping a reminder does not make a dose last longer. */
 export function dueCell({ dateGiven, nextDue }: CareRecord, { today, asOf }: Subject) {

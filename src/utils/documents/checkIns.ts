@@ -30,16 +30,19 @@ export const checkInTable = (checkIns: CheckIn[], today: Day, whenEmpty?: string
     whenEmpty,
   );
 
+/** The days of all of a range's check-ins, and the exceptions and those with a note, newest first. */
+export type CheckInHistory = { days: Day[]; ofNote: CheckIn[] };
+
 /** Counts only the days of the dog's life, so that those before its birth do not read as missed. */
 function describeCoverage(
-  checkIns: CheckIn[],
+  checkedIn: Day[],
   range: DayRange,
   { birthDate, birthEstimated, archivedOn }: Dog,
 ) {
   const from = birthDate && birthDate > range.from ? birthDate : range.from;
   const to = archivedOn && archivedOn < range.to ? archivedOn : range.to;
   if (from > to) return null;
-  const made = checkIns.filter(({ date }) => date >= from && date <= to).length;
+  const made = checkedIn.filter((day) => day >= from && day <= to).length;
   const days = daysBetween(from, to) + 1;
   return [
     'A check-in was made on ',
@@ -50,19 +53,22 @@ function describeCoverage(
   ];
 }
 
-/** `checkIns` are all those of the range, newest first. */
-export function checkInHistory(checkIns: CheckIn[], range: DayRange, { dog, today }: Subject) {
-  const coverage = describeCoverage(checkIns, range, dog);
-  if (checkIns.length === 0) {
+export function checkInHistory(
+  { days, ofNote }: CheckInHistory,
+  range: DayRange,
+  { dog, today }: Subject,
+) {
+  const coverage = describeCoverage(days, range, dog);
+  if (days.length === 0) {
     return section('Check-ins', paragraph(coverage ?? 'No check-in was made in this period.'));
   }
-  const noted = checkIns.filter((checkIn) => checkIn.note && !isException(checkIn));
+  const noted = ofNote.filter((checkIn) => !isException(checkIn));
   return [
     section(
       'Check-in exceptions',
       lead(coverage),
       checkInTable(
-        checkIns.filter(isException),
+        ofNote.filter(isException),
         today,
         'No check-in was rated as low appetite, low energy or diarrhea.',
       ),

@@ -5,7 +5,6 @@ import type { Schedule } from '../agenda/items';
 import { describeRepeat, formatDay } from '../basics/dates';
 import { isStopped, reminderOf, repeatOf } from '../care/reminder';
 import type { Series } from '../care/series';
-import type { CareRecord } from '../model/care';
 import { productOf } from '../model/careKind';
 import type { CheckIn } from '../model/records';
 import { isCurrent } from '../prescriptions/dueDoses';
@@ -18,6 +17,7 @@ import { markup } from './html';
 import type { Subject } from './page';
 import { aside, bold, ownerText, section, table } from './parts';
 import { currentPrescriptions, unknownMedications } from './prescriptions';
+import type { LikeCare } from './runs';
 import { latestVaccines } from './vaccinationCard';
 
 /** How the dog is now, whatever the range. */
@@ -26,8 +26,8 @@ export type Present = Schedule & {
   weights: WeightPoint[];
   /** Newest first. */
   checkInsOfNote: CheckIn[];
-  /** Of the last two weeks, oldest first. */
-  recentCare: CareRecord[];
+  /** Of the last two weeks. */
+  recentCare: LikeCare[];
 };
 
 const TREATMENTS: CareType[] = [
@@ -80,7 +80,7 @@ function preventives(all: Series[], subject: Subject) {
 }
 
 function latestWeight([last, before]: WeightPoint[], { dog, today }: Subject, unit: Unit) {
-  if (!last) return 'No weight has been entered in this journal.';
+  if (!last) return 'Not known';
   return [
     bold(formatWeight(last.kg, dog, unit)),
     ' on ',

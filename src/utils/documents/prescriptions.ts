@@ -1,4 +1,4 @@
-import { formatDay, formatTime } from '../basics/dates';
+import { dayOf, formatDay, formatTime, timeOf, type Day } from '../basics/dates';
 import { pausedUntil } from '../prescriptions/actions';
 import { isCurrent, nextDose, phasesAhead } from '../prescriptions/dueDoses';
 import type { Medicine } from '../prescriptions/medicine';
@@ -8,10 +8,14 @@ import { markup } from './html';
 import type { Subject } from './page';
 import { aside, bold, flag, lead, ownerText, paragraph, section, table } from './parts';
 
+const formatWhen = (day: Day, time: string | null, hour12: boolean) =>
+  time ? `${formatDay(day)}, ${formatTime(time, hour12)}` : formatDay(day);
+
 function lastLogged({ latest, misdated }: Medicine, { today }: Subject, hour12: boolean) {
-  const time = latest?.timeGiven && `, ${formatTime(latest.timeGiven, hour12)}`;
   return [
-    latest ? [formatDay(latest.dateGiven), time, aside(ownerText(latest.dose))] : 'No dose logged',
+    latest
+      ? [formatWhen(latest.dateGiven, latest.timeGiven, hour12), aside(ownerText(latest.dose))]
+      : 'No dose logged',
     misdated && aside(['Also ', dateCell(misdated.dateGiven, today)]),
   ];
 }
@@ -22,12 +26,21 @@ function directions(medicine: Medicine, { asOf }: Subject, hour12: boolean) {
   const phases = phasesAhead(medicine, asOf);
   const next = nextDose(medicine, asOf);
   const paused = pausedUntil(prescription, asOf);
+  const [current] = phases;
+  const isDaily = current?.kind === 'times' && current.step.everyDays === 1;
+  const skipped = prescription.skipped.filter((moment) => dayOf(moment) >= asOf.day);
   const lines = [
+    paused && flag(`Paused until ${formatDay(paused)}`),
     ...phases.map((phase, index) => ownerText(describePhase(phase, index, asOf, hour12))),
     phases.length === 0 && 'How it is given is not recorded.',
     next &&
-      !next.time && [`Next due ${formatDay(next.day)}`, next.day < asOf.day && flag('Not logged')],
-    paused && flag(`Paused until ${formatDay(paused)}`),
+      !isDaily && [
+        `Next due ${formatWhen(next.day, next.time, hour12)}`,
+        next.day < asOf.day && flag('Not logged'),
+      ],
+    ...skipped.map((moment) =>
+      flag(`Skipped: ${formatWhen(dayOf(moment), timeOf(moment), hour12)}`),
+    ),
     prescription.amountsToCheck && flag('Amounts not confirmed by the owner'),
     prescription.instructions && markup`<i>${ownerText(prescription.instructions)}</i>`,
   ];

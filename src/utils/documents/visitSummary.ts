@@ -1,28 +1,28 @@
 import type { Unit } from '../../config/units';
 import { formatSpan, type DayRange } from '../basics/dates';
-import type { CareRecord } from '../model/care';
-import type { CheckIn, Settings } from '../model/records';
+import type { Settings } from '../model/records';
 import { formatCount, formatMinutes, plural } from '../basics/text';
 import { formatNumber, round, toShown } from '../basics/units';
 import type { WeightPoint } from '../weight/chart';
 import { careTable } from './careTable';
-import { checkInHistory } from './checkIns';
+import { checkInHistory, type CheckInHistory } from './checkIns';
 import { firstPage, type Present } from './firstPage';
 import { markup } from './html';
 import { page, type Subject } from './page';
 import { facts, paragraph, section } from './parts';
 import { photoPages, type PhotoPages } from './photoPages';
+import type { LikeCare } from './runs';
 import { weightTrend } from './weightTrend';
 
 /** The walks of one distance, or of none. */
 export type WalkGroup = { km: number | null; count: number; minutes: number };
 
-/** What lies within the range. Check-ins run newest first, and care and weights oldest first. */
+/** What lies within the range. Weights run oldest first. */
 type History = {
   range: DayRange;
-  care: CareRecord[];
+  care: LikeCare[];
   weights: WeightPoint[];
-  checkIns: CheckIn[];
+  checkIns: CheckInHistory;
   walks: WalkGroup[];
   photos: PhotoPages;
 };

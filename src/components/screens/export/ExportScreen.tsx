@@ -28,7 +28,10 @@ const OUTLETS = [
 export function ExportScreen({ dog }: DogScreenProps<'Export'>) {
   const { today, settings } = useJournal();
   // The draft holds only the ends that the owner chose, so the others move on at midnight.
-  const rangeOf = (chosen: Partial<DayRange>) => ({ ...defaultRange(today), ...chosen });
+  const rangeOf = (chosen: Partial<DayRange>) => ({
+    ...defaultRange(dog.archivedOn ?? today),
+    ...chosen,
+  });
   const form = useForm({} as Partial<DayRange>, (chosen) => checkRange(rangeOf(chosen), today));
   const { from, to } = rangeOf(form.draft);
   // One task serves all four buttons, since the system shows one sheet at a time.
