@@ -100,6 +100,6 @@ export function describeOnSchedule(item: AgendaItem, now: WallTime, hour12: bool
       briefInstructions(prescription),
       given,
     ),
-    warnings: present(prescription.amountsToCheck && CHECK_THE_AMOUNTS),
+    warnings: present(phases.length > 0 && prescription.amountsToCheck && CHECK_THE_AMOUNTS),
   };
 }

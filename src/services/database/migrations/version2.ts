@@ -2,6 +2,7 @@ import { BATCH_SIZE } from '../../../config/limits';
 import { seriesToVersion2, type GivenV1 } from '../../../utils/model/upgrades/toVersion2';
 import type { KindV1 } from '../../../utils/model/version1';
 import { seriesIdV2, seriesKeyV2 } from '../../../utils/model/version2';
+import { currentDay } from '../../device/clock';
 import { photoDigest } from '../../device/digest';
 import type { Connection } from '../statements';
 import { eachBatchOfSeries, insertRows, updateCare } from './eachSeries';
@@ -91,7 +92,7 @@ const planCare = (db: Connection) =>
   eachBatchOfSeries<GivenV1 & { birthDate: string | null }>(db, GIVEN, async (batch) => {
     const upgraded = batch.map((doses) => {
       for (const dose of doses) dose.repeat = JSON.parse(String(dose.repeat));
-      return seriesToVersion2(doses, doses[0].birthDate);
+      return seriesToVersion2(doses, doses[0].birthDate, currentDay());
     });
     const plans = upgraded.map(({ plan }) => ({
       ...plan,

@@ -1,9 +1,12 @@
+import { standInPlan } from '../../../utils/backup/standIns';
 import type { Day } from '../../../utils/basics/dates';
 import { careToVersion3, type GivenV2 } from '../../../utils/model/upgrades/careToVersion3';
 import { medicationToVersion3 } from '../../../utils/model/upgrades/medicationToVersion3';
-import type { PlanV2 } from '../../../utils/model/version2';
+import { planV2, seriesIdV2, type PlanV2 } from '../../../utils/model/version2';
 import { currentDay } from '../../device/clock';
+import { Damaged } from '../damage';
 import type { Connection } from '../statements';
+import { defineTable, type Row } from '../tables';
 import { eachBatchOfSeries, insertRows, updateCare } from './eachSeries';
 
 const ADD = `
@@ -72,42 +75,34 @@ const GIVEN =
   'id, type, subtype, product, dateGiven, timeGiven, dose, inCourse, nextDue, nextDueOverridden, createdAt';
 
 type GivenRow = GivenV2 & { birthDate: Day | null; seriesKey: string };
-type PlanRow = Omit<PlanV2, 'repeat' | 'times'> & {
-  seq: number;
-  id: string;
-  repeat: string | null;
-  times: string;
-};
 
-/** SQLite has no booleans, and gives them back as 0 and 1. */
-const toFlag = (value: unknown) => (value === null ? null : Boolean(value));
+const plansTable = defineTable('plans', planV2);
 
-async function selectPlans(db: Connection, ids: string[]) {
-  const rows = await db.getAllAsync<PlanRow>(
-    'SELECT * FROM plans WHERE id IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(ids)],
-  );
-  const toPlan = (row: PlanRow) => ({
-    ...row,
-    repeat: JSON.parse(String(row.repeat)) as PlanV2['repeat'],
-    times: JSON.parse(row.times) as string[],
-    finished: toFlag(row.finished),
-  });
-  return new Map(rows.map((row) => [row.id, toPlan(row)]));
+/** A plan that can't be read may have held a reminder, so the owner has to be told. */
+function toPlan(row: Row): PlanV2 {
+  try {
+    return planV2.parse(plansTable.fromRow(row));
+  } catch {
+    throw new Damaged();
+  }
 }
 
 async function upgradeBatch(db: Connection, batch: [GivenRow, ...GivenRow[]][], today: Day) {
   const idOf = ([{ dogId, seriesKey }]: (typeof batch)[number]) => `${dogId} ${seriesKey}`;
-  const plans = await selectPlans(db, batch.map(idOf));
+  const rows = await db.getAllAsync<Row>(
+    'SELECT * FROM plans WHERE id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(batch.map(idOf))],
+  );
+  const plans = new Map(rows.map((row) => [row.id, toPlan(row)]));
   const care = [];
   const medications = [];
   for (const doses of batch) {
-    const plan = plans.get(idOf(doses));
-    if (!plan || plan.rhythm === 'once') continue;
-    for (const dose of doses) dose.inCourse = toFlag(dose.inCourse);
-    if (plan.type === 'medication') {
-      medications.push(medicationToVersion3(doses, plan, `prescription-${plan.seq}`, today));
-    } else care.push({ plan, ...careToVersion3(doses, plan, doses[0].birthDate, today) });
+    const plan = plans.get(idOf(doses)) ?? planV2.parse(standInPlan(doses[0]));
+    // SQLite has no booleans, and gives them back as 0 and 1.
+    for (const dose of doses) dose.inCourse = dose.inCourse === null ? null : !!dose.inCourse;
+    if (plan.type !== 'medication') {
+      care.push({ plan, ...careToVersion3(doses, plan, doses[0].birthDate, today) });
+    } else if (plan.rhythm !== 'once') medications.push(medicationToVersion3(doses, plan, today));
   }
 
   const marked = care.filter(({ marks }) => marks.moved || marks.stoppedAfter);
@@ -115,7 +110,7 @@ async function upgradeBatch(db: Connection, batch: [GivenRow, ...GivenRow[]][], 
     db,
     'marks',
     'id, dogId, type, subtype, product, moved, stoppedAfter',
-    marked.map(({ plan, marks }) => ({ ...plan, ...marks })),
+    marked.map(({ plan, marks }) => ({ ...plan, ...marks, id: seriesIdV2(plan) })),
   );
   await updateCare(
     db,

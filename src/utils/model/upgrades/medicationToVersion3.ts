@@ -1,13 +1,16 @@
-import { addDays, daysBetween, type Day } from '../../basics/dates';
+import { addDays, dayOf, daysBetween, type Day } from '../../basics/dates';
 import type { Prescription, Step, TimedStep } from '../prescription';
 import type { PlanV2 } from '../version2';
 import { readSeriesV2, type GivenV2 } from './careToVersion3';
 import { dayAfter, dueDay, nearestDueTime } from './rulesOfVersion2';
 
 type Doses = [GivenV2, ...GivenV2[]];
+type SeriesV2 = ReturnType<typeof readSeriesV2>;
 
 /** `answers` gives each dose's due time or day by its id. */
 type Upgraded = { steps: Step[]; answers: Map<string, string>; amountsToCheck: boolean };
+
+const noSteps = (): Upgraded => ({ steps: [], answers: new Map(), amountsToCheck: false });
 
 const endOf = ({ lastDay }: PlanV2) => (lastDay ? { until: `${lastDay}T23:59` } : null);
 
@@ -25,37 +28,39 @@ function answeredTimes(doses: GivenV2[], times: string[]): Map<string, GivenV2> 
   return answered;
 }
 
-/** The amount last given at a time, and whether it had been the same for a week. */
-function amountAt(time: string, answered: Map<string, GivenV2>) {
-  const dueTimes = [...answered.keys()].filter((due) => due.endsWith(time)).sort();
-  const last = dueTimes.at(-1);
-  const amount = (last && answered.get(last)?.dose) || null;
-  if (!last || !amount) return { time, amount, isSteady: false };
-  const weekStart = addDays(last.slice(0, 10), -6);
-  const isSteady = dueTimes.every((due) => due < weekStart || answered.get(due)?.dose === amount);
-  return { time, amount, isSteady };
-}
-
 function atSetTimes(given: GivenV2[], plan: PlanV2, today: Day): Upgraded {
   const answered = answeredTimes(given, plan.times);
-  const amounts = plan.times.map((time) => amountAt(time, answered));
-  const times = amounts.map(({ time, amount }) => ({ time, amount })) as TimedStep['times'];
-  const [start = `${today}T00:00`] = [...answered.keys()].sort();
+  const dueTimes = [...answered.keys()].sort();
+  const amountsAt = (time: string, since = '') =>
+    dueTimes
+      .filter((due) => due >= since && due.endsWith(time))
+      .map((due) => answered.get(due)?.dose);
+  const times = plan.times.map((time) => ({ time, amount: amountsAt(time).at(-1) ?? null }));
+
+  // The week is the medication's last, so an amount from an earlier course is never taken on trust.
+  const weekStart = addDays(dayOf(dueTimes.at(-1) ?? today), -6);
+  const isSteady = ({ time, amount }: (typeof times)[number]) => {
+    const recent = amountsAt(time, weekStart);
+    return amount !== null && recent.length > 0 && recent.every((one) => one === amount);
+  };
+
+  const [start = `${today}T00:00`] = dueTimes;
   return {
-    steps: [{ kind: 'times', everyDays: 1, times, start, end: endOf(plan) }],
+    steps: [
+      { kind: 'times', everyDays: 1, times: times as TimedStep['times'], start, end: endOf(plan) },
+    ],
     answers: new Map([...answered].map(([due, { id }]) => [id, due])),
-    amountsToCheck: amounts.some(({ isSteady }) => !isSteady),
+    amountsToCheck: !times.every(isSteady),
   };
 }
 
-function stepsOf(doses: Doses, plan: PlanV2, today: Day): Upgraded {
-  const { given, latest, background } = readSeriesV2(doses, null, today);
+function stepsOf({ given, latest, background }: SeriesV2, plan: PlanV2, today: Day): Upgraded {
   if (plan.rhythm === 'daily') return atSetTimes(given, plan, today);
 
   const amount = latest.dose;
   const start = `${background.firstDay}T00:00`;
   const due = dueDay(latest, plan, background);
-  const upgraded: Upgraded = { steps: [], answers: new Map(), amountsToCheck: false };
+  const upgraded = noSteps();
   if (plan.rhythm === 'asNeeded') {
     upgraded.steps.push({ kind: 'asNeeded', amount, start, end: endOf(plan) });
   } else if (plan.repeat && due) {
@@ -69,7 +74,7 @@ function stepsOf(doses: Doses, plan: PlanV2, today: Day): Upgraded {
       start,
       end: endOf(plan),
     });
-    upgraded.answers = new Map(doses.map(({ id, dateGiven }) => [id, dateGiven]));
+    upgraded.answers = new Map(given.map(({ id, dateGiven }) => [id, dateGiven]));
   } else if (due) {
     // Only Skip goes by this interval.
     const repeat = {
@@ -94,30 +99,37 @@ function stateOf({ finished, lastDay, stopped }: PlanV2, today: Day): Prescripti
   return stopped ? 'silent' : 'reminding';
 }
 
-/** The prescription that a medication's plan becomes, and what each of its doses answers. */
-export function medicationToVersion3(doses: Doses, plan: PlanV2, id: string, today: Day) {
+/** Version 2 didn't store where a pause began. Just after midnight, it could be the night before. */
+function pauseOf({ rhythm, movedTo, movedOn }: PlanV2, today: Day): Prescription['pause'] {
+  if (rhythm !== 'daily' || movedTo === null) return null;
+  const firstDay = addDays(movedOn && movedOn < today ? movedOn : today, -1);
+  return firstDay < movedTo ? { from: `${firstDay}T00:00`, to: `${movedTo}T00:00` } : null;
+}
+
+/**
+ * The prescription that a medication's plan becomes, and what each of its doses answers. It takes
+ * the id of its first record, so a database and its backup upgrade alike.
+ */
+export function medicationToVersion3(doses: Doses, plan: PlanV2, today: Day) {
+  const series = readSeriesV2(doses, null, today);
   const state = stateOf(plan, today);
-  const { steps, answers, amountsToCheck } = stepsOf(doses, plan, today);
-  const isKnown = state !== 'unknown';
-  const { movedTo, movedOn } = plan;
-  const isPaused = isKnown && plan.rhythm === 'daily' && movedTo !== null;
+  const { steps, answers, amountsToCheck } =
+    state === 'unknown' ? noSteps() : stepsOf(series, plan, today);
   const prescription: Prescription = {
-    id,
+    id: doses[0].id,
     dogId: plan.dogId,
-    name: readSeriesV2(doses, null, today).latest.product ?? '',
+    name: series.latest.product ?? '',
     instructions: null,
-    steps: isKnown ? steps : [],
+    steps,
     state,
-    pause: isPaused
-      ? { from: `${addDays(movedOn ?? today, -1)}T00:00`, to: `${movedTo}T00:00` }
-      : null,
+    pause: state === 'unknown' ? null : pauseOf(plan, today),
     skipped: [],
-    amountsToCheck: amountsToCheck && isKnown && state !== 'finished',
+    amountsToCheck,
   };
-  const changes = doses.map((dose) => ({
-    id: dose.id,
-    prescriptionId: id,
-    answers: (isKnown && answers.get(dose.id)) || null,
+  const changes = doses.map(({ id }) => ({
+    id,
+    prescriptionId: prescription.id,
+    answers: answers.get(id) ?? null,
   }));
   return { prescription, changes };
 }

@@ -1,6 +1,6 @@
 import { addDays, type Day } from '../../basics/dates';
 import { groupsOf } from '../../basics/groups';
-import { byTimeGiven } from '../doseOrder';
+import { byTimeGiven, isMisdated } from '../doseOrder';
 import { seriesKeyV1, type CareRecordV1 } from '../version1';
 import type { PlanV2 } from '../version2';
 import {
@@ -17,15 +17,21 @@ export type GivenV1 = Omit<CareRecordV1, 'dose' | 'lot' | 'clinic' | 'notes'>;
 const lastOf = (doses: GivenV1[]) =>
   doses.reduce((last, dose) => (byTimeGiven(last, dose) > 0 ? last : dose));
 
+/** Passes over a dose that a wrong clock dated ahead, unless there is no other. */
+function latestOf(doses: GivenV1[], today: Day) {
+  const likely = doses.filter(({ dateGiven }) => !isMisdated(dateGiven, today));
+  return lastOf(likely.length > 0 ? likely : doses);
+}
+
 /**
  * The record whose reminder the series goes on with. Version 2 joins spellings that version 1 kept
  * apart, and one of them that was running wins over a later one that wasn't.
  */
-function leaderOf(doses: GivenV1[]): GivenV1 {
+function leaderOf(doses: GivenV1[], today: Day): GivenV1 {
   const running = [...groupsOf(doses, seriesKeyV1).values()]
     .map(lastOf)
     .filter(({ nextDue }) => nextDue);
-  return lastOf(running.length > 0 ? running : doses);
+  return running.length > 0 ? latestOf(running, today) : lastOf(doses);
 }
 
 /** The leader's date. A reminder has to follow the last dose, so one that doesn't is counted from it. */
@@ -35,8 +41,9 @@ function joinedReminder(leader: GivenV1, latest: GivenV1): Day {
 }
 
 /** Takes the records of what is one series in version 2. Gives its plan, and what changes in each. */
-export function seriesToVersion2(doses: GivenV1[], birthDate: Day | null) {
-  const [latest, leader] = [lastOf(doses), leaderOf(doses)];
+export function seriesToVersion2(doses: GivenV1[], birthDate: Day | null, today: Day) {
+  const [latest, leader] = [latestOf(doses, today), leaderOf(doses, today)];
+  const isOvertaken = leader !== latest && !isMisdated(leader.dateGiven, today);
   const repeat = leader.repeatOverridden ? leader.repeat : null;
   const firstDay = doses.reduce((day, { dateGiven }) => (dateGiven < day ? dateGiven : day), '~');
   const background = { birthDate, firstDay };
@@ -69,8 +76,8 @@ export function seriesToVersion2(doses: GivenV1[], birthDate: Day | null) {
     subtype,
     product: isMedication || subtype === 'other' ? product : null,
     repeat,
-    movedTo: leader === latest ? null : joinedReminder(leader, latest),
-    movedOn: leader === latest ? null : latest.dateGiven,
+    movedTo: isOvertaken ? joinedReminder(leader, latest) : null,
+    movedOn: isOvertaken ? latest.dateGiven : null,
     stopped: !isRunning && couldRepeat,
     rhythm: isMedication && repeat ? 'interval' : null,
     times: [],
