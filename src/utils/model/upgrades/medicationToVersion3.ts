@@ -54,7 +54,8 @@ function atSetTimes(given: GivenV2[], plan: PlanV2, today: Day): Upgraded {
   };
 }
 
-function stepsOf({ given, latest, background }: SeriesV2, plan: PlanV2, today: Day): Upgraded {
+function stepsOf(doses: Doses, series: SeriesV2, plan: PlanV2, today: Day): Upgraded {
+  const { given, latest, background } = series;
   if (plan.rhythm === 'daily') return atSetTimes(given, plan, today);
 
   const amount = latest.dose;
@@ -74,7 +75,7 @@ function stepsOf({ given, latest, background }: SeriesV2, plan: PlanV2, today: D
       start,
       end: endOf(plan),
     });
-    upgraded.answers = new Map(given.map(({ id, dateGiven }) => [id, dateGiven]));
+    upgraded.answers = new Map(doses.map(({ id, dateGiven }) => [id, dateGiven]));
   } else if (due) {
     // Only Skip goes by this interval.
     const repeat = {
@@ -114,7 +115,7 @@ export function medicationToVersion3(doses: Doses, plan: PlanV2, today: Day) {
   const series = readSeriesV2(doses, null, today);
   const state = stateOf(plan, today);
   const { steps, answers, amountsToCheck } =
-    state === 'unknown' ? noSteps() : stepsOf(series, plan, today);
+    state === 'unknown' ? noSteps() : stepsOf(doses, series, plan, today);
   const prescription: Prescription = {
     id: doses[0].id,
     dogId: plan.dogId,
