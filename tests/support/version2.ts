@@ -1,9 +1,24 @@
-import { aBackup, aDog, contentsOf } from './records';
+// Backups as release 0.2.0 wrote them. Today’s builders serve for records, since new fields are ignored.
+import { backupV1 } from './version1';
 
-/** What a backup holds after this version 2 file is restored. */
-export const upgraded = (file) =>
-  contentsOf({
-    ...aBackup({ ...file, dogs: file.dogs.map(({ photoSha256, ...dog }) => aDog(dog)) }),
-    schemaVersion: 3,
-    plans: file.plans,
-  });
+/** The plan of the series that `record` is in. */
+export const aPlanV2 = ({ dogId, type, subtype, product }, fields = {}) => ({
+  dogId,
+  type,
+  subtype,
+  product,
+  repeat: null,
+  movedTo: null,
+  movedOn: null,
+  stopped: false,
+  rhythm: null,
+  times: [],
+  lastDay: null,
+  finished: type === 'medication' ? false : null,
+  ...fields,
+});
+
+export function backupV2(dog, careRecords, plans) {
+  const older = backupV1({ ...dog, photoBase64: null, photoSha256: null }, careRecords);
+  return { ...older, schemaVersion: 2, settings: { ...older.settings, missedCare: 'once' }, plans };
+}

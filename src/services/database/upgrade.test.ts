@@ -1,178 +1,191 @@
-// What release 0.1.0 stored opens whole.
-import { spawnSync } from 'node:child_process';
-import { copyFileSync, readFileSync } from 'node:fs';
-import * as fc from 'fast-check';
-import { sqlite } from '../../../tests/fakes/expo-sqlite';
+// What the real code of earlier releases stored opens whole, and shows what they showed.
+import { readFileSync, writeFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
 import { phone } from '../../../tests/fakes/phone';
-import { bundleForNode } from '../../../tests/support/bundleForNode';
-import { pagesOf, zeroPages } from '../../../tests/support/damage';
-import { plus } from '../../../tests/support/careModel';
+import { daysLater } from '../../../tests/support/arbitraries';
 import {
   backedUp,
+  backupText,
   databasePath,
-  inDatabase,
   reinstall,
   restoreText,
 } from '../../../tests/support/journal';
-import {
-  anyJournalV1,
-  journalV1,
-  seriesKeyV1,
-  writeDatabaseV1,
-} from '../../../tests/support/version1';
-import { agendaOf } from '../../utils/agenda/lists';
-import { medicationState } from '../../utils/care/series';
-import { closeDatabase } from './connection';
+import { setClock } from '../../../tests/support/time';
+import { actionsOf } from '../../utils/agenda/actions';
+import { agendaOf } from '../../utils/agenda/items';
+import { addInterval } from '../../utils/basics/dates';
+import { backgroundOf, withNextDue } from '../../utils/care/intervals';
+import { seriesId } from '../../utils/model/careKind';
+import { isCurrent, missedDoses, openDoses } from '../../utils/prescriptions/dueDoses';
 import { readHousehold } from '../journal/dogs';
-import { readSeries } from '../journal/series';
+import { readHome } from '../journal/home';
 
-const now = { day: '2027-01-05', time: '10:00' };
-const frozen = JSON.parse(readFileSync('tests/fixtures/backup-v1.json', 'utf8'));
-const useFrozenDatabase = () => copyFileSync('tests/fixtures/journal-v1.db', databasePath());
-const restore = (journal) => restoreText(JSON.stringify(journal));
+const now = { day: '2027-01-05', time: '12:30' };
+beforeEach(() => setClock(`${now.day}T${now.time}`));
 
-const agenda = async () =>
-  agendaOf(await readSeries(null, now.day), (await readHousehold()).dogs, now);
+const fixture = (name) => readFileSync(`tests/fixtures/${name}`);
+const history = (name) => gunzipSync(fixture(`histories/${name}.gz`));
+const RELEASES = ['0.1.0', '0.1.0-then-0.2.0', '0.2.0'];
 
-/** Every record is whole, and each series' reminder is the date that its latest record had. */
-async function expectAsItWas(old) {
-  const { settings, dogs, photos, careRecords, weights, checkIns, walks } = await backedUp();
-  const expected = old.careRecords.map(
-    ({ repeat, repeatOverridden, nextDueOverridden, ...record }) => {
-      const { birthDate } = old.dogs.find(({ id }) => id === record.dogId);
-      const isPuppy = birthDate && record.dateGiven < plus(birthDate, [12, 'months']);
-      const isCut =
-        record.subtype === 'rabies_3yr' && isPuppy && !repeatOverridden && !nextDueOverridden;
-      return {
-        ...record,
-        ...(nextDueOverridden && { nextDueOverridden }),
-        ...(isCut && { nextDue: plus(record.dateGiven, [1, 'years']) }),
-      };
-    },
-  );
-  expect(careRecords).toMatchObject(expected);
-  expect(dogs).toMatchObject(old.dogs.map(({ photoBase64, ...dog }) => dog));
-  expect(photos.map(({ base64 }) => base64)).toEqual(
-    old.dogs.flatMap((dog) => dog.photoBase64 ?? []),
-  );
-  expect(settings).toEqual({ ...old.settings, missedCare: 'once' });
-  expect([weights, checkIns, walks]).toEqual([old.weights, old.checkIns, old.walks]);
+const JOURNALS = [
+  ...[1, 2].map((version) => ({
+    name: `the example of version ${version}`,
+    database: fixture(`journal-v${version}.db`),
+    backup: fixture(`backup-v${version}.json`),
+  })),
+  ...RELEASES.map((release) => ({
+    name: `the histories of ${release}`,
+    database: history(`${release}.db`),
+    backup: history(`${release}.backup.json`),
+  })),
+];
 
-  const inOrder = expected.sort((a, b) =>
-    (a.dateGiven + a.createdAt).localeCompare(b.dateGiven + b.createdAt),
-  );
-  const latest = new Map(inOrder.map((record) => [record.dogId + seriesKeyV1(record), record]));
-  const items = await agenda();
-  expect(items.map(({ series, due }) => [series.latest.id, due?.day ?? null]).sort()).toEqual(
-    [...latest.values()].map(({ id, nextDue }) => [id, nextDue]).sort(),
-  );
-  for (const { series, due } of items.filter((item) => item.series.plan.type === 'medication')) {
-    expect(medicationState(series.plan, now.day)).toBe(due ? 'current' : 'unknown');
-  }
+/** A record's date as stored, unless it was a puppy's suggested three years. */
+function keptDate(record, { dogs }) {
+  const { birthDate } = dogs.find(({ id }) => id === record.dogId);
+  const aYearAfter = (day) => addInterval(day, { every: 1, unit: 'years' });
+  const isOwners = record.nextDueOverridden || record.repeatOverridden;
+  const isLimited =
+    /_3yr$/.test(record.subtype) &&
+    birthDate !== null &&
+    record.dateGiven < aYearAfter(birthDate) &&
+    record.nextDue === addInterval(record.dateGiven, { every: 3, unit: 'years' });
+  return isLimited && !isOwners ? aYearAfter(record.dateGiven) : record.nextDue;
 }
 
-test.each([
-  ['backup', () => restore(frozen)],
-  ['database', useFrozenDatabase],
-])('the frozen version 1 %s opens as it was', async (_, open) => {
-  await open();
-  await expectAsItWas(frozen);
-});
+describe.each(JOURNALS)('$name', ({ database, backup }) => {
+  const old = JSON.parse(backup);
+  beforeEach(() => writeFileSync(databasePath(), database));
 
-test('any version 1 journal opens as it was, and alike from its database and its backup', async () => {
-  await fc.assert(
-    fc.asyncProperty(anyJournalV1, async (old) => {
+  test('every record, date and photo is kept', async () => {
+    const upgraded = await backedUp();
+    const { dogs, weights, checkIns, walks } = old;
+    expect(upgraded).toMatchObject({
+      schemaVersion: 3,
+      settings: { ...old.settings, missedCare: old.settings.missedCare === 'keep' ? 'keep' : null },
+      dogs: dogs.map(({ photoBase64, photoSha256, ...dog }) => dog),
+      photos: dogs.flatMap(({ id, photoBase64: base64 }) => (base64 ? { dogId: id, base64 } : [])),
+      careRecords: old.careRecords.map((record) => {
+        const { repeat, repeatOverridden, nextDue, nextDueOverridden, inCourse, ...given } = record;
+        if (record.type === 'medication') return given;
+        return {
+          ...given,
+          nextDue: keptDate(record, old),
+          ...(nextDueOverridden && { nextDueOverridden }),
+          ...(inCourse !== undefined && { inCourse }),
+        };
+      }),
+    });
+    expect(upgraded).toMatchObject({ weights, checkIns, walks });
+  });
+
+  test('no date would change if its record were saved again', async () => {
+    const { dogs, careRecords } = await backedUp();
+    for (const record of careRecords) {
+      const series = careRecords.filter((other) => seriesId(other) === seriesId(record));
+      const { birthDate } = dogs.find(({ id }) => id === record.dogId);
+      expect(withNextDue(record, backgroundOf(series, birthDate))).toEqual(record);
+    }
+  });
+
+  test('it backs up whole and restores, and its old backup gives the same journal', async () => {
+    const upgraded = await backedUp();
+    expect(phone.shared.at(-1).path).not.toMatch(/partial/);
+    for (const file of [await backupText(), backup]) {
       await reinstall();
-      writeDatabaseV1(old);
-      await expectAsItWas(old);
-      const migrated = await backedUp();
-      await restore(old);
-      expect(await backedUp()).toEqual(migrated);
-    }),
-    { numRuns: 200 },
-  );
+      await restoreText(file);
+      expect(await backedUp()).toEqual(upgraded);
+    }
+  });
 });
 
-test('names that the wider rule joins are one series, and its reminder goes on', async () => {
-  writeDatabaseV1(
-    journalV1(null, [
-      { what: 'medication', product: 'Apoquel 16 mg', dateGiven: '2027-01-01', own: [1, 'weeks'] },
-      { what: 'medication', product: 'apoquel 16mg', dateGiven: '2027-01-03' },
-    ]),
-  );
-  expect((await agenda()).map(({ due }) => due.day)).toEqual(['2027-01-10']);
-});
+const dueOf = (item) => (item?.due?.time ? item.due.answers : (item?.due?.day ?? null));
 
-const wholeDatabase = () =>
-  inDatabase((db) => [
-    db.pragma('user_version'),
-    db
-      .prepare('SELECT * FROM sqlite_master')
-      .all()
-      .map((entry) => [
-        entry.sql,
-        entry.type === 'table' && db.prepare(`SELECT * FROM ${entry.name}`).all(),
-      ]),
-  ]);
-
-function failAt(step) {
-  let calls = 0;
-  sqlite.onCall = () => {
-    if (++calls === step) throw new Error('disk I/O error');
-  };
-  return expect(readHousehold()).rejects.toThrow();
+/** Each series that a release showed, with its record then and now, and its item on today's agenda. */
+async function compare(release) {
+  writeFileSync(databasePath(), history(`${release}.db`));
+  const { dogs } = await readHousehold();
+  const items = agendaOf(await readHome(dogs, now.day), dogs, now);
+  const { careRecords } = await backedUp();
+  const old = JSON.parse(history(`${release}.backup.json`));
+  const series = JSON.parse(history(`${release}.shown.json`)).map((shown) => {
+    const isLatest = ({ id }) => id === shown.latest;
+    const [before, record] = [old.careRecords.find(isLatest), careRecords.find(isLatest)];
+    const item = items.find(({ id }) => id === (record.prescriptionId ?? seriesId(record)));
+    const asToday = (day) => (day && day === before.nextDue ? keptDate(before, old) : day);
+    return { shown, record, item, asToday };
+  });
+  return { series, items, careRecords };
 }
 
-let script;
-function killAt(step) {
-  script ??= bundleForNode('tests/support/dieWhileMigrating.ts');
-  expect(spawnSync(process.execPath, [script, phone.folder, step]).signal).toBe('SIGKILL');
-}
+test('every reminder of 0.1.0 goes on, and no other begins', async () => {
+  const { series, items } = await compare('0.1.0');
+  // Since 0.2.0, a dose that a wrong clock dated ahead is passed over.
+  const likely = series.filter(({ record }) => record.dateGiven <= daysLater(now.day, 2));
+  expect(likely.length).toBeGreaterThan(50);
 
-test.each([
-  ['failure', failAt],
-  ['kill', killAt],
-])('a %s at any step of the migration leaves version 1 intact', async (_, interrupt) => {
-  useFrozenDatabase();
-  const before = wholeDatabase();
-  const calls = [];
-  sqlite.onCall = (sql) => calls.push(sql);
-  await readHousehold();
-  const steps = calls.indexOf('COMMIT') + 1;
-  expect(steps).toBeGreaterThan(10);
-
-  await reinstall();
-  useFrozenDatabase();
-  // The first steps find the journal, and the migration follows.
-  for (let step = calls.lastIndexOf('(open)', steps) + 1; step <= steps; step++) {
-    await closeDatabase();
-    await interrupt(step);
-    expect(wholeDatabase()).toEqual(before);
+  for (const { item } of likely) {
+    const spellings = likely.filter((other) => other.item === item);
+    const lastDay = spellings
+      .map(({ record }) => record.dateGiven)
+      .sort()
+      .at(-1);
+    const dates = spellings
+      .filter(({ record }) => record.dateGiven === lastDay)
+      .map(({ shown, asToday }) => asToday(shown.due));
+    const { dateGiven } = item.latest;
+    // A dose under another spelling may have been given since it fell due.
+    if (dates.some((day) => day <= dateGiven)) expect(dueOf(item) > dateGiven).toBe(true);
+    else expect(dates).toContain(dueOf(item));
   }
-  sqlite.onCall = () => {};
-  await expectAsItWas(frozen);
+  const unshown = items.filter(
+    (item) => !item.misdated && !series.some((one) => one.item === item),
+  );
+  expect(unshown.filter(({ due }) => due)).toEqual([]);
 });
 
-test('a damaged journal is not upgraded, and is backed up in its own version', async () => {
-  useFrozenDatabase();
-  await zeroPages(...pagesOf('walksByDog'));
-  const before = readFileSync(databasePath());
-  await expect(readHousehold()).rejects.toThrow(/is damaged/);
-  expect(readFileSync(databasePath()).equals(before)).toBe(true);
-  expect(await backedUp()).toMatchObject({ schemaVersion: 1, walks: frozen.walks });
-});
+describe.each(RELEASES.slice(1))('as %s showed them', (release) => {
+  test('reminders are due when they were, also once resumed', async () => {
+    const { series } = await compare(release);
+    expect(series.map(({ item }) => dueOf(item))).toEqual(
+      series.map(({ shown, asToday }) => asToday(shown.due)),
+    );
 
-test('a migration runs with foreign keys off, checks them, and turns them on again', async () => {
-  useFrozenDatabase();
-  const calls = [];
-  sqlite.onCall = (sql) =>
-    calls.push(...(sql.match(/foreign_key\w+( = \w+)?|^BEGIN|^COMMIT/g) ?? []));
-  await readHousehold();
-  expect(calls.slice(-5)).toEqual([
-    'foreign_keys = OFF',
-    'BEGIN',
-    'foreign_key_check',
-    'COMMIT',
-    'foreign_keys = ON',
-  ]);
+    const stopped = series.filter(({ shown }) => shown.resumed && !shown.due);
+    expect(stopped.length).toBeGreaterThan(5);
+    for (const { shown, item, asToday } of stopped) {
+      const resume = actionsOf(item, now).find(({ name }) => name === 'Resume');
+      expect(resume.to.due.day).toBe(asToday(shown.resumed));
+    }
+  });
+
+  test('a medication is current, ended or unknown as it was, until its last dose is logged', async () => {
+    const { series } = await compare(release);
+    const medications = series.filter(({ shown }) => shown.state);
+    expect(medications.length).toBeGreaterThan(10);
+    for (const { shown, item } of medications) {
+      const { state, steps } = item?.medicine.prescription ?? {};
+      const current = !!item && isCurrent(item.medicine, now);
+      expect(state === 'unknown').toBe(shown.state === 'unknown');
+      if (shown.state !== 'current') expect(current).toBe(false);
+      else if (shown.resumed || !steps[0]?.end) expect(current).toBe(true);
+    }
+  });
+
+  test('daily doses answer the same times, and the same ones are missed and still to come', async () => {
+    const { series, careRecords } = await compare(release);
+    const daily = series.filter(({ shown }) => shown.answered.length > 0);
+    expect(daily).not.toEqual([]);
+    for (const { shown, item } of daily) {
+      const doses = careRecords.filter(({ prescriptionId }) => prescriptionId === item.id);
+      expect(doses.flatMap(({ answers }) => answers ?? []).sort()).toEqual(shown.answered);
+      if (!shown.due) continue;
+
+      const open = openDoses(item.medicine, now);
+      const next = Array.from({ length: 6 }, () => open.next().value?.answers ?? []).flat();
+      expect(next).toEqual(shown.next);
+      const missed = missedDoses(item.medicine, now).filter(({ day }) => day === now.day);
+      expect(missed.map(({ time }) => time)).toEqual(shown.missed);
+    }
+  });
 });
