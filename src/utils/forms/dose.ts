@@ -34,6 +34,7 @@ export type DoseContext = {
   id: string;
   createdAt: string;
   now: WallTime;
+  openedAt: WallTime;
   dog: Dog;
   medicines: Medicine[];
   stored?: Dose;
@@ -63,10 +64,28 @@ export const storedDoseDraft = (dose: Dose): DoseDraft => ({
   notes: dose.notes,
 });
 
-/** On another day, or in another prescription, a dose answers another due time. */
-export const moved = (
+/** The draft, and the form as it opened. */
+type Drafts = { draft: DoseDraft; clean: DoseDraft };
+
+/** Elsewhere, a dose answers another due time. Put back, it answers what it did. */
+export function moved(
+  { draft, clean }: Drafts,
   change: Partial<Pick<DoseDraft, 'dateGiven' | 'belongsTo'>>,
-): Partial<DoseDraft> => ({ ...change, answers: GUESSED });
+): DoseDraft {
+  const after = { ...draft, ...change };
+  const isBack = after.dateGiven === clean.dateGiven && after.belongsTo === clean.belongsTo;
+  return { ...after, answers: isBack ? clean.answers : GUESSED };
+}
+
+/** The owner's choice of dose stays if it is one of that day's, or an extra one. */
+export function withDateGiven(drafts: Drafts, dateGiven: Day): DoseDraft {
+  const { draft, clean } = drafts;
+  const { answers } = draft;
+  const isChosen = answers.by === 'owner' && answers !== clean.answers;
+  return isChosen && (answers.value === null || dayOf(answers.value) === dateGiven)
+    ? { ...draft, dateGiven }
+    : moved(drafts, { dateGiven });
+}
 
 /** The due time that the owner chose stays among the choices, whatever time is then typed. */
 function withChosen({ choices }: Answers, chosen: string | null): DueDose[] {
@@ -104,11 +123,11 @@ function timeError({ dateGiven, timeGiven }: Dose, { now, stored }: DoseContext)
 
 /** Checks the form, and works out what it should show, down to the prescription as Save will leave it. */
 export function checkDose(draft: DoseDraft, context: DoseContext) {
-  const { dog, now, stored } = context;
+  const { dog, now, openedAt, stored } = context;
   const { dateGiven, belongsTo } = draft;
   const isDated = daySchema.safeParse(dateGiven).success;
-  // The clock says nothing of a dose on another day.
-  const timeByClock = dateGiven === now.day ? now.time : null;
+  // The clock says nothing of another day, and a form that is left open stays with its dose.
+  const timeByClock = [openedAt, now].find(({ day }) => day === dateGiven)?.time ?? null;
   const timeGiven = draft.timeGiven.by === 'owner' ? draft.timeGiven.value : timeByClock;
   const medicine = context.medicines.find(({ prescription }) => prescription.id === belongsTo);
   const due = medicine && isDated ? readAnswer(draft, medicine, timeGiven || null, now) : undefined;

@@ -78,7 +78,7 @@ export function DoseDetailFields({
           label="Belongs to"
           choices={[{ value: null, label: 'No prescription' }, ...homesFor(medicines)]}
           value={form.draft.belongsTo}
-          onChange={(belongsTo) => update(moved({ belongsTo }))}
+          onChange={(belongsTo) => update(moved(form, { belongsTo }))}
         />
       )}
       <TextField

@@ -11,6 +11,7 @@ import {
   moved,
   newDoseDraft,
   storedDoseDraft,
+  withDateGiven,
   type CheckedDose,
 } from '../../../utils/forms/dose';
 import { describeRecording, linesOf } from '../../../utils/forms/outcome';
@@ -52,7 +53,8 @@ export function DoseForm({ dog, stored, prescriptionId, medicines, names, clinic
   const { hour12 } = useJournal();
   const now = useNow();
   const [identity] = useState(newIdentity);
-  const context = { ...identity, now, dog, medicines, stored };
+  const [openedAt] = useState(now);
+  const context = { ...identity, now, openedAt, dog, medicines, stored };
   const form = useForm(
     stored ? storedDoseDraft(stored) : newDoseDraft(now.day, prescriptionId ?? null),
     (draft) => checkDose(draft, context),
@@ -81,7 +83,7 @@ export function DoseForm({ dog, stored, prescriptionId, medicines, names, clinic
     const isPrescribed = await askWhetherPrescribed(match.prescription.name);
     if (isPrescribed === undefined) return null;
     return isPrescribed
-      ? checkDose({ ...draft, ...moved({ belongsTo: match.prescription.id }) }, context)
+      ? checkDose(moved(form, { belongsTo: match.prescription.id }), context)
       : checked;
   }
 
@@ -101,7 +103,7 @@ export function DoseForm({ dog, stored, prescriptionId, medicines, names, clinic
   }
 
   function chooseDay(dateGiven: Day) {
-    update(moved({ dateGiven }));
+    update(withDateGiven(form, dateGiven));
     if (daySchema.safeParse(dateGiven).success) onDay(dateGiven);
   }
 
