@@ -1,3 +1,4 @@
+import { toWallTime } from '../../utils/basics/dates';
 import { asListedCare, isListed, type Listed } from '../../utils/forms/listedCare';
 import type { PrescriptionSave } from '../../utils/forms/prescription/check';
 import { NO_MARKS, type Dose } from '../../utils/model/care';
@@ -5,6 +6,7 @@ import { seriesKey } from '../../utils/model/careKind';
 import { byTimeGiven } from '../../utils/model/doseOrder';
 import type { Prescription } from '../../utils/model/prescription';
 import { adoptedBy } from '../../utils/prescriptions/answers';
+import { isCurrent } from '../../utils/prescriptions/dueDoses';
 import { write, type Db } from '../database/connection';
 import { entryTables, prescriptionsTable } from '../database/tables';
 import { currentDay } from '../device/clock';
@@ -40,10 +42,10 @@ async function remove(db: Db, id: string): Promise<void> {
 /** Its doses stay, with no prescription. */
 export const deletePrescription = (id: string) => write(['careRecords'], (db) => remove(db, id));
 
-/** The doses keep the prescription's interval, and a new series is stopped if the prescription was. */
+/** The doses keep the prescription's interval, and a new series is stopped if the prescription was, or is over. */
 async function listDoses(
   db: Db,
-  { dogId, steps, state }: Prescription,
+  { id, dogId, steps, state }: Prescription,
   doses: Dose[],
   listed: Listed,
 ) {
@@ -61,8 +63,11 @@ async function listDoses(
     dogId,
     seriesKey(latest),
   );
+  const now = toWallTime(new Date());
+  const medicine = await selectMedicine(db, id, now.day);
+  const isRunning = state === 'reminding' && medicine && isCurrent(medicine, now);
   await careRecords.save(db, records);
-  if (!joined && state !== 'reminding')
+  if (!joined && !isRunning)
     await putMarks(db, latest, { ...NO_MARKS, stoppedAfter: latest.dateGiven });
   await settleSeries(db, latest);
 }
