@@ -8,12 +8,14 @@ import { DateField } from '../../ui/fields/DateField';
 import { Folded } from '../../ui/fields/Folded';
 import { Pair } from '../../ui/fields/Pair';
 import type { PrescriptionFormProps } from './prescriptionForm';
+import { useSetAside } from './useSetAside';
 
 /** When a prescription that has not begun starts. */
 export function StartFields({ form, now }: PrescriptionFormProps & { now: WallTime }) {
   const { hour12 } = useJournal();
   const { start, steps } = form.draft;
   const { phases, errors } = form.checked;
+  const switchTo = useSetAside(start);
   const [step] = steps;
   if (!step || start.by === 'underWay') return null;
 
@@ -38,7 +40,7 @@ export function StartFields({ form, now }: PrescriptionFormProps & { now: WallTi
         label="Starts"
         choices={choicesOf({ next: soonest, chosen: 'Pick a start', given: 'Already given' })}
         value={start.by}
-        onChange={(by) => form.update({ start: blank[by] })}
+        onChange={(by) => form.update({ start: switchTo(blank[by]) })}
       />
       {start.by === 'chosen' && (
         <>

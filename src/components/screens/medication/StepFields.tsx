@@ -15,6 +15,7 @@ import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/useColors';
 import type { PrescriptionFormProps, StepProps } from './prescriptionForm';
 import { TimesFields } from './TimesFields';
+import { useSetAside } from './useSetAside';
 
 const KINDS = choicesOf(STEP_KINDS);
 
@@ -27,6 +28,7 @@ const styles = StyleSheet.create({
 function EndFields({ step, change, status, count }: StepProps & { count?: string }) {
   const { today } = useJournal();
   const { end } = step;
+  const switchTo = useSetAside(end);
   const unit = step.kind === 'interval' ? 'Doses' : 'Days';
   const blank = {
     ongoing: { by: 'ongoing' },
@@ -44,7 +46,7 @@ function EndFields({ step, change, status, count }: StepProps & { count?: string
         })}
         {...(end.by === 'ongoing' && status('end'))}
         value={end.by}
-        onChange={(by) => change({ end: blank[by] })}
+        onChange={(by) => change({ end: switchTo(blank[by]) })}
       />
       {end.by === 'length' && (
         <TextField

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { USUAL_TIMES } from '../../../config/care';
-import { withTimesADay } from '../../../utils/forms/prescription/stepDraft';
+import { withAmounts, withTimesADay } from '../../../utils/forms/prescription/stepDraft';
 import { Button } from '../../ui/Button';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
 import { DateField } from '../../ui/fields/DateField';
@@ -47,7 +47,7 @@ export function TimesFields({ step, change, status }: StepProps) {
               autoCapitalize="none"
               {...(index === 0 && status('amount'))}
               value={amounts[index] ?? ''}
-              onChange={(next) => change({ amounts: replaced(amounts, index, next) })}
+              onChange={(next) => change(withAmounts(replaced(amounts, index, next)))}
             />
           ),
         ])}
@@ -65,11 +65,7 @@ export function TimesFields({ step, change, status }: StepProps) {
       )}
       <View style={layout.wrap}>
         {amounts ? (
-          <Button
-            kind="plain"
-            label="Same amount"
-            onPress={() => change({ amount: amounts[0], amounts: null })}
-          />
+          <Button kind="plain" label="Same amount" onPress={() => change({ amounts: null })} />
         ) : (
           times.length > 1 && (
             <Button

@@ -71,7 +71,10 @@ function placeSteps(
   if (isSame([draft.steps[0], draft.start], [clean.steps[0], clean.start])) {
     return [...steps.slice(0, steps.length - clean.steps.length + 1), ...later];
   }
-  return draft.start.by === 'underWay' ? changedSteps(medicine, head, later, openedAt) : started();
+  if (draft.start.by !== 'underWay') return started();
+  // A form that was left open may show a step that has ended since.
+  const isStillUnderWay = changeDraft(medicine, now).steps.length === clean.steps.length;
+  return changedSteps(medicine, head, later, isStillUnderWay ? now : openedAt);
 }
 
 function firstDoseOf(

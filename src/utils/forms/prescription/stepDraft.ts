@@ -68,6 +68,12 @@ export function withTimesADay({ times, amounts }: StepDraft, count: number): Par
   };
 }
 
+/** The first time's amount is the one that is left if a single amount is wanted after all. */
+export const withAmounts = (amounts: string[]): Partial<StepDraft> => ({
+  amounts,
+  amount: amounts[0] ?? '',
+});
+
 function readEnd(end: EndDraft): { end: Step['end']; error?: string } {
   if (end.by === 'ongoing') return { end: null };
   if (end.by === 'date') {
