@@ -209,6 +209,7 @@ describe('photos of papers', () => {
 
   test('a picture that can’t be read gets a message, and the form keeps its contents', async () => {
     await openRecord();
+    await press(/^More/);
     type({ 'Lot number': 'A100' });
     await addPhoto();
     const arrive = await pickSlowly();
@@ -231,6 +232,7 @@ describe('photos of papers', () => {
 
   test('a save that fails stores neither the record nor its photo', async () => {
     await openRecord();
+    await press(/^More/);
     type({ 'Lot number': 'A100' });
     await addPhoto();
     sqlite.onCall = (sql) => {
@@ -271,6 +273,7 @@ describe('photos of papers', () => {
     await press('Photo 1 of 2, can’t be read');
     sees(/^This photo can’t be read/);
     await press('Close');
+    await press(/^More/);
     type({ 'Lot number': 'A100' });
     await press('Save');
     await openDog('Biscuit');

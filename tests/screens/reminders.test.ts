@@ -1,9 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { askForExactAlarms } from '../../src/services/journal/reminders';
 import { deliver, handler } from '../fakes/expo-notifications';
 import { phone } from '../fakes/phone';
-import { pending, seed } from '../support/journal';
+import {
+  addCare,
+  addMedication,
+  alarms,
+  isNotOffered,
+  returnAt,
+  seesRow,
+} from '../support/errands';
+import { pending, rows, seed } from '../support/journal';
 import {
   choose,
   doesNotSee,
@@ -17,9 +24,10 @@ import {
   returnToApp,
   sees,
   tab,
+  type,
   wait,
 } from '../support/owner';
-import { aCare, aDog } from '../support/records';
+import { aCare, aDog, aDose, aPrescription, atTimes } from '../support/records';
 import { setClock, setTimeZone } from '../support/time';
 
 const [biscuit, otis] = [aDog(), aDog({ name: 'Otis' })];
@@ -68,9 +76,71 @@ test.each([
 ])('left %s over midnight, what was due yesterday is overdue', async (_, passMidnight) => {
   setClock('2027-01-20T23:59');
   await launchWith(journal);
-  sees('Heartworm dose · due today');
+  seesRow(/^Heartworm dose, Due today/);
   await passMidnight();
-  sees('Heartworm dose · 1 day overdue');
+  seesRow(/^Heartworm dose, 1 day overdue/);
+});
+
+test('of 70 series ahead and 5 overdue, the nearest 60 ahead are pending', async () => {
+  const dayAfter = (days) => new Date(Date.UTC(2027, 0, 5 + days)).toISOString().slice(0, 10);
+  const dueIn = (days) =>
+    aCare(biscuit, 'other', '2026-01-01', { product: `Vaccine ${days}`, nextDue: dayAfter(days) });
+  const ahead = Array.from({ length: 70 }, (_, n) => n + 4);
+  await launchWith({ dogs: [biscuit], careRecords: [-5, -4, -3, -2, -1, ...ahead].map(dueIn) });
+  expect(pending().map(([title]) => title)).toEqual(
+    ahead.slice(0, 60).map((days) => `Biscuit: Vaccine ${days}`),
+  );
+});
+
+test('six doses a day leave room for a rabies shot two months off', async () => {
+  const prescriptions = [
+    ['07:00', '19:00'],
+    ['09:00', '21:00'],
+    ['11:00', '23:00'],
+  ].map(([first, second]) =>
+    aPrescription(biscuit, `Drug of ${first}`, '2027-01-05', [
+      atTimes({ [first]: null, [second]: null }),
+    ]),
+  );
+  await launchWith({
+    dogs: [biscuit],
+    prescriptions,
+    careRecords: [aCare(biscuit, 'rabies_1yr', '2026-03-06')],
+  });
+  expect(phone.pending.size).toBe(60);
+  expect(pending().at(-1)).toEqual([
+    'Biscuit: Rabies (1-year)',
+    'Due 6 Mar 2027',
+    '2027-03-03T09:00:00.000Z',
+  ]);
+  expect(pending().at(-2)[1]).toMatch(/Open the app/);
+});
+
+describe('the offer of more reminders', () => {
+  const launchWithCare = (care) =>
+    launchWith({ dogs: [biscuit], careRecords: [care], settings: { missedCare: null } });
+
+  test('comes with overdue care, and accepting it notifies 7 and 30 days after', async () => {
+    await launchWithCare(aCare(biscuit, 'dental', '2026-01-04'));
+    expect(pending()).toEqual([]);
+    await press('Keep reminding');
+    expect(pending().map(([, body, at]) => `${body} ${at}`)).toEqual([
+      'Was due 4 Jan 2027 2027-01-11T09:00:00.000Z',
+      'Was due 4 Jan 2027 2027-02-03T09:00:00.000Z',
+    ]);
+    isNotOffered('Keep reminding');
+  });
+
+  test('comes with a monthly preventive, and never again once it is declined', async () => {
+    await launchWithCare(aCare(biscuit, 'dental', '2026-06-01'));
+    isNotOffered('Keep reminding');
+    await addCare('Flea and tick');
+    await press('Save');
+    await press('Remind once');
+    await relaunch();
+    isNotOffered('Keep reminding');
+    expect(alarms()).toEqual(['2027-02-02T09:00', '2027-05-29T09:00']);
+  });
 });
 
 test('a tapped notification opens Home for its dog, also when it starts the app', async () => {
@@ -79,7 +149,7 @@ test('a tapped notification opens Home for its dog, also when it starts the app'
   await openDog('Biscuit');
   act(() => tapNotification(forOtis));
   await wait();
-  sees('Deworming · due in 20 days');
+  seesRow(/^Deworming, Due in 20 days/);
   doesNotSee(/^Heartworm dose/);
 
   await quit();
@@ -154,11 +224,6 @@ test('on Android, one notification comes before the app is put to sleep', async 
 const isAndroid = Platform.OS === 'android';
 const showing = () => [...phone.showing.values()].map(({ content }) => content.title);
 
-async function returnAt(moment) {
-  jest.setSystemTime(new Date(moment));
-  await returnToApp();
-}
-
 test('Android’s channel vibrates, also after an upgrade from one that did not', async () => {
   if (isAndroid) phone.channels.set('reminders', { importance: 5, enableVibrate: false });
   await launchWith(journal);
@@ -190,15 +255,13 @@ test('the tray is cleared of what an earlier release left, but not of Android’
 
 describe('a dose at 08:00', () => {
   const EIGHT = '2027-01-06T08:00:00.000Z';
+  const insulin = aPrescription(biscuit, 'Insulin', '2027-01-05', [
+    atTimes({ '08:00': '8 units' }),
+  ]);
   const withDose = {
     dogs: [biscuit],
-    careRecords: [
-      aCare(biscuit, 'medication', '2027-01-05', {
-        product: 'Insulin',
-        timeGiven: '08:00',
-        plan: { times: ['08:00'] },
-      }),
-    ],
+    prescriptions: [insulin],
+    careRecords: [aDose(insulin, '2027-01-05T08:00')],
   };
 
   test('whose alarm is late still rings after the app was opened, and Done clears it', async () => {
@@ -226,11 +289,23 @@ describe('a dose at 08:00', () => {
     doesNotSee('Reminders couldn’t be set');
   });
 
-  test('has Home ask for Android’s exact alarms until they are allowed, and is then set again', async () => {
-    Object.assign(phone, { exactAlarms: false, exactAlarmsAnswer: false });
+  test('that is skipped leaves the tray', async () => {
     await launchWith(withDose);
-    await act(askForExactAlarms);
-    await wait();
+    await returnAt('2027-01-06T08:05');
+    deliver();
+    await press(/^Insulin/);
+    await press('Skip');
+    expect(showing()).toEqual(['Biscuit: Insulin']);
+    await press('Skip');
+    expect(showing()).toEqual([]);
+  });
+
+  test('asks for Android’s exact alarms on Save and on Home until they are allowed, and is then set again', async () => {
+    Object.assign(phone, { exactAlarms: false, exactAlarmsAnswer: false });
+    await launchWith({ dogs: [biscuit] });
+    await addMedication('New prescription');
+    type({ Name: 'Insulin' });
+    await press('Save');
     expect(phone.exactAlarmsAsked).toBe(isAndroid ? 1 : 0);
     expect(screen.queryAllByText('Dose reminders may be late')).toHaveLength(isAndroid ? 1 : 0);
 
@@ -241,9 +316,15 @@ describe('a dose at 08:00', () => {
   });
 });
 
-test('with no dose at a set time, Home says nothing of exact alarms', async () => {
+test('with no dose at a set time, neither Save nor Home asks for exact alarms', async () => {
   phone.exactAlarms = false;
-  await launchWith(journal);
+  await launchWith({ dogs: [biscuit] });
+  await addMedication('New prescription');
+  type({ Name: 'Meloxicam' });
+  await choose('As needed');
+  await press('Save');
+  expect(rows('prescriptions')).toHaveLength(1);
+  expect(phone.exactAlarmsAsked).toBe(0);
   doesNotSee('Dose reminders may be late');
 });
 

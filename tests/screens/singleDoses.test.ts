@@ -1,0 +1,177 @@
+// A dose with no prescription, and moving doses to where they belong.
+import {
+  addCare,
+  addMedication,
+  doses,
+  goHome,
+  isNotOffered,
+  openRecord,
+  openSchedule,
+  seesRow,
+} from '../support/errands';
+import { pending, rows } from '../support/journal';
+import { choose, launchWith, pick, press, sees, setDate, type } from '../support/owner';
+import { aCare, aDog, aDose, aPrescription, atIntervals, atTimes, every } from '../support/records';
+import { setClock } from '../support/time';
+
+const dog = aDog();
+const start = (prescription, ...careRecords) =>
+  launchWith({ dogs: [dog], prescriptions: [prescription], careRecords });
+
+const weekly = (name, day, fields) =>
+  aPrescription(dog, name, day, [atIntervals(every(1, 'weeks'), '75 mg')], fields);
+const carprofen = weekly('Carprofen', '2026-12-25');
+const firstDose = aDose(carprofen, '2026-12-25');
+const single = (product, day) => aCare(dog, 'medication', day, { product });
+
+async function moveDosesOf(row, to) {
+  await openSchedule();
+  await press(row);
+  await press('Change');
+  await press('Move its doses');
+  await pick('Move to', to);
+  await press('Save');
+  await press('Move');
+}
+
+beforeEach(() => setClock('2027-01-05T10:00'));
+
+test('a single dose needs a name, offers those already used, and has no reminder', async () => {
+  await launchWith({ dogs: [dog], careRecords: [single('Cerenia', '2026-01-01')] });
+  await addMedication('Single dose');
+  await press('Save');
+  sees('A name is needed.');
+  await choose('Cerenia');
+  await press('Save');
+  expect(rows('careRecords')[1]).toMatchObject({
+    product: 'Cerenia',
+    nextDue: null,
+    prescriptionId: null,
+  });
+  expect(pending()).toEqual([]);
+});
+
+test.each([
+  ['Yes, one of its doses', carprofen.id, /^Carprofen, 75 mg, Due in 7 days/],
+  ['No, a separate dose', null, /^Carprofen, 75 mg, 4 days overdue/],
+])(
+  'a single dose with a current prescription’s name asks, and takes “%s”',
+  async (answer, prescriptionId, row) => {
+    await start(carprofen, firstDose);
+    await addMedication('Single dose');
+    type({ Name: ' carprofen', Amount: '50 mg' });
+    await press('Save');
+    await press('Cancel');
+    expect(doses()).toHaveLength(1);
+    await press('Save');
+    await press(answer);
+    expect(rows('careRecords')[1]).toMatchObject({ prescriptionId, dose: '50 mg' });
+    seesRow(row);
+  },
+);
+
+test('Medication offers only current prescriptions, each with its own amount', async () => {
+  const apoquel = aPrescription(dog, 'Apoquel', '2027-01-05', [atTimes({ '08:00': '16 mg' })]);
+  await launchWith({
+    dogs: [dog],
+    prescriptions: [carprofen, apoquel, weekly('Adequan', '2026-06-01', { state: 'finished' })],
+  });
+  await addCare('Medication');
+  isNotOffered(/^Adequan/);
+  await press('Apoquel, Log a dose');
+  await press('Save');
+  await addMedication('Carprofen');
+  await press('Save');
+  expect(doses().map(([, amount]) => amount)).toEqual(['16 mg', '75 mg']);
+});
+
+test('a misspelt dose that is corrected joins the running prescription', async () => {
+  await start(carprofen, firstDose, single('Carprofin', '2027-01-01'));
+  await openRecord(/^Carprofin/);
+  type({ Name: 'Carprofen' });
+  await press('Save');
+  await press('Yes, one of its doses');
+  sees('Saved Carprofen. Next due 8 Jan 2027');
+  await goHome();
+  seesRow(/^Carprofen, 75 mg, Due in 3 days/);
+});
+
+test('an old paper’s dose leaves a running prescription alone', async () => {
+  await start(carprofen, firstDose, aDose(carprofen, '2027-01-01'));
+  const before = [rows('prescriptions'), pending()];
+  await addMedication('Carprofen');
+  await setDate('Date given', '2022-10-01');
+  await press('Save');
+  expect(doses()).toHaveLength(3);
+  expect([rows('prescriptions'), pending()]).toEqual(before);
+});
+
+test('a dose that was logged under the wrong prescription moves, and that one is due again', async () => {
+  const adequan = weekly('Adequan', '2027-01-01');
+  await launchWith({
+    dogs: [dog],
+    prescriptions: [carprofen, adequan],
+    careRecords: [firstDose, aDose(carprofen, '2027-01-01')],
+  });
+  await openRecord(/^Carprofen, 1 Jan/);
+  await press(/^More/);
+  await pick('Belongs to', 'Adequan');
+  await press('Save');
+  await goHome();
+  seesRow(/^Carprofen, 75 mg, 4 days overdue/);
+  seesRow(/^Adequan, 75 mg, Due in 3 days/);
+});
+
+test('a single dose that is really listed care becomes it, and is due when that runs out', async () => {
+  await launchWith({ dogs: [dog], careRecords: [single('NexGard', '2026-12-20')] });
+  await openRecord(/^NexGard/);
+  await press(/^More/);
+  await pick('Belongs to', 'Flea and tick');
+  await press('Save');
+  await goHome();
+  seesRow('Flea and tick, NexGard, Due in 15 days, 20 Jan 2027');
+});
+
+test('a prescription that was entered twice hands its doses to the other', async () => {
+  const twin = weekly('Carprofin', '2027-01-01');
+  await launchWith({
+    dogs: [dog],
+    prescriptions: [carprofen, twin],
+    careRecords: [firstDose, aDose(twin, '2027-01-01')],
+  });
+  await moveDosesOf(/^Carprofin/, 'Carprofen');
+  seesRow(/^Carprofen, Due in 3 days/);
+  isNotOffered(/^Carprofin/);
+  expect(rows('careRecords')).toMatchObject(
+    Array(2).fill({ product: 'Carprofen', prescriptionId: carprofen.id }),
+  );
+});
+
+test.each([
+  ['its interval', {}, /^Flea and tick, Bravecto, Due in 3 days/],
+  [
+    'no reminder if it was finished',
+    { state: 'finished' },
+    /^Flea and tick, Bravecto, Reminders stopped/,
+  ],
+  [
+    'no reminder if its course was over',
+    { end: { length: 1 } },
+    /^Flea and tick, Bravecto, Reminders stopped/,
+  ],
+])(
+  'a prescription becomes listed care, with %s',
+  async (_, { state = 'reminding', end = null }, row) => {
+    const bravecto = aPrescription(
+      dog,
+      'Bravecto',
+      '2026-10-16',
+      [atIntervals(every(12, 'weeks'), '1 chew', { end })],
+      { state },
+    );
+    await start(bravecto, aDose(bravecto, '2026-10-16'));
+    await moveDosesOf(/^Bravecto/, 'Flea and tick');
+    seesRow(row);
+    expect(rows('prescriptions')).toEqual([]);
+  },
+);
