@@ -1,7 +1,7 @@
 // Saves a picture of every screen, and both PDFs, under .cache/screens, and the README's under docs/images.
 import { copyFileSync, mkdirSync, writeFileSync } from 'node:fs';
 import { test } from '../tests/browser/preview';
-import { showcase, tour } from '../tests/browser/tour';
+import { showcase, tour, TOURS } from '../tests/browser/tour';
 
 const FOR_README = ['light-home', 'light-care', 'dark-weight', 'dark-log'];
 
@@ -9,20 +9,22 @@ for (const colorScheme of ['light', 'dark']) {
   test.describe(colorScheme, () => {
     test.use({ colorScheme, deviceScaleFactor: 1.5 });
 
-    test('takes the pictures', async ({ app }) => {
-      mkdirSync('docs/images', { recursive: true });
-      await tour(app, showcase(), async (screen) => {
-        const name = `${colorScheme}-${screen}`;
-        const path = `.cache/screens/${name}.png`;
-        await app.page.screenshot({ path });
-        if (FOR_README.includes(name)) copyFileSync(path, `docs/images/${screen}.png`);
+    for (const route of Object.keys(TOURS))
+      test(`takes the ${route} pictures`, async ({ app }) => {
+        mkdirSync('docs/images', { recursive: true });
+        await tour(route, app, showcase(), async (screen) => {
+          const name = `${colorScheme}-${screen}`;
+          const path = `.cache/screens/${name}.png`;
+          await app.page.screenshot({ path });
+          if (FOR_README.includes(name)) copyFileSync(path, `docs/images/${screen}.png`);
+        });
+        if (route !== 'everyday') return;
+        for (const paper of ['Vaccination card', 'Visit summary']) {
+          writeFileSync(
+            `.cache/screens/${colorScheme}-${paper}.pdf`,
+            (await app.print(`Print ${paper}`)).pdf,
+          );
+        }
       });
-      for (const paper of ['Vaccination card', 'Visit summary']) {
-        writeFileSync(
-          `.cache/screens/${colorScheme}-${paper}.pdf`,
-          (await app.print(`Print ${paper}`)).pdf,
-        );
-      }
-    });
   });
 }

@@ -1,15 +1,18 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { test } from './preview';
-import { showcase, tour } from './tour';
+import { showcase, tour, TOURS } from './tour';
 
-for (const colorScheme of ['light', 'dark']) {
-  test(`no screen has a serious or critical axe violation in ${colorScheme}`, async ({
+const onEveryTour = (variants) =>
+  Object.keys(TOURS).flatMap((route) => variants.map((variant) => [route, variant]));
+
+for (const [route, colorScheme] of onEveryTour(['light', 'dark'])) {
+  test(`no ${route} screen has a serious or critical axe violation in ${colorScheme}`, async ({
     app,
     page,
   }) => {
     await page.emulateMedia({ colorScheme });
-    await tour(app, showcase(), async (screen) => {
+    await tour(route, app, showcase(), async (screen) => {
       const { violations } = await new AxeBuilder({ page }).analyze();
       const grave = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
       expect
@@ -65,16 +68,25 @@ function findFaults() {
   return faults;
 }
 
-for (const scale of [1, 1.5]) {
-  test(`nothing clips at 320 pt with a 40-character name and text at ${scale}×`, async ({
+for (const [route, scale] of onEveryTour([1, 1.5])) {
+  test(`no ${route} screen clips at 320 pt with a 40-character name and text at ${scale}×`, async ({
     app,
     page,
   }, { outputDir }) => {
     await page.setViewportSize({ width: 320, height: 568 });
-    await page.addStyleTag({
-      content: `[dir=auto]:not([aria-hidden] *), input, select { zoom: ${scale} }`,
-    });
-    await tour(app, showcase('W'.repeat(40)), async (screen) => {
+    const enlarge = (content) =>
+      addEventListener('DOMContentLoaded', () =>
+        document.head.append(
+          Object.assign(document.createElement('style'), { textContent: content }),
+        ),
+      );
+    // A tour may reload the page.
+    await page.addInitScript(
+      enlarge,
+      `[dir=auto]:not([aria-hidden] *), input, select { zoom: ${scale} }`,
+    );
+    await page.reload();
+    await tour(route, app, showcase('W'.repeat(40)), async (screen) => {
       await page.screenshot({ path: `${outputDir}/${screen}.png` });
       expect.soft(await page.evaluate(findFaults), screen).toEqual([]);
     });

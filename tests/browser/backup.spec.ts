@@ -41,11 +41,7 @@ test('a second tab is told why it cannot open the journal, and can once the firs
 
 async function offer(app, backup) {
   await app.tab('Settings');
-  await app.giveFile('Restore', {
-    name: 'backup.json',
-    mimeType: 'application/json',
-    buffer: Buffer.from(JSON.stringify(backup)),
-  });
+  await app.offerBackup(backup);
 }
 
 async function replaceWith(app, name) {

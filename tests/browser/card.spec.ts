@@ -28,7 +28,7 @@ test('from first launch to the vaccination card, through a reload', async ({ app
   });
   await app.save();
   await page.reload();
-  await app.press(/^Rabies \(1-year\) · 3 days overdue/);
+  await app.press(/^Rabies \(1-year\), Imrab 1, 3 days overdue/);
   await app.button('Save').dblclick();
   await expect(app.text('All caught up.')).toBeVisible();
 

@@ -19,13 +19,13 @@ test('a puppy’s course moves on to yearly boosters by itself', async ({ app })
     ['2027-03-09', '9 Mar 2028'],
   ]) {
     await travelTo(app, day);
-    await app.press(/^DHPP · due today/);
+    await app.press(/^DHPP, Due today/);
     await expect(app.text(new RegExp(`Next due ${next}$`))).toBeVisible();
     await app.save();
   }
   await addVaccine(app, 'Leptospirosis', '2027-03-09');
   await travelTo(app, '2027-03-30');
-  await app.press(/^Leptospirosis · due today/);
+  await app.press(/^Leptospirosis, Due today/);
   await expect(app.text(/Next due 30 Mar 2028$/)).toBeVisible();
 });
 
@@ -35,32 +35,38 @@ test('a rescue’s papers can be typed in any order', async ({ app }) => {
   await expect(app.text('Overdue')).toBeVisible();
   await addVaccine(app, 'Rabies', '2024-01-20', '3-year');
   await addVaccine(app, 'Rabies', '2022-01-10');
-  await expect(app.button(/^Rabies/)).toHaveText(/Rabies \(3-year\) · due in 15 days/);
+  await expect(app.button(/^Rabies/)).toHaveAccessibleName(/Rabies \(3-year\), Due in 15 days/);
   await expect(app.text('Overdue')).toBeHidden();
 });
 
 test('one of a senior’s two medications ends', async ({ app }) => {
   await app.start(aBackup({ dogs: [aDog({ birthDate: '2014-03-01' })] }));
   for (const [Name, Every] of [
-    ['Librela', '28'],
+    ['Librela', '4'],
     ['Carprofen', '1'],
   ]) {
     await app.press('Add care');
     await app.pick('Type', 'Medication');
+    await app.press(/^New prescription/);
     await app.choose('At intervals');
-    await app.fill({ Name, Every, Dose: '20 mg' });
+    await app.fill({ Name, Every, Amount: '20 mg' });
+    await app.choose('weeks');
+    await app.press(/^Starts/);
+    await app.choose('Already given');
     await app.save();
   }
-  await app.press(/^Carprofen · due tomorrow/);
+  await app.press(/^Carprofen, 20 mg, Due/);
   await app.press('Stop reminding');
   await app.press('Finished');
-  await expect(app.button(/^Librela · due in 28 days/)).toBeVisible();
+  await expect(app.button(/^Librela, 20 mg, Due in 28 days/)).toBeVisible();
   await expect(app.button(/^Carprofen/)).toBeHidden();
 
   await app.openDog('Biscuit');
   await app.press('Export');
-  const [current, history] = (await app.print('Print Visit summary')).text.split('Latest vaccines');
-  expect(current).toMatch(/Librela 20 mg Every 28 days/);
+  const [current, history] = (await app.print('Print Visit summary')).text.split(
+    'Other medication',
+  );
+  expect(current).toMatch(/Librela 20 mg every 4 weeks/);
   expect(current).not.toContain('Carprofen');
   expect(history).toContain('Carprofen');
 });

@@ -1,6 +1,17 @@
 import { expect } from '@playwright/test';
 import { PHONE_WIDTH, TYPE } from '../../src/config/theme';
-import { aBackup, aCare, aDog, aWalk, aWeight, every } from '../support/records';
+import {
+  aBackup,
+  aCare,
+  aDog,
+  aDose,
+  aPrescription,
+  atIntervals,
+  atTimes,
+  aWalk,
+  aWeight,
+  every,
+} from '../support/records';
 import { test } from './preview';
 
 const dog = aDog();
@@ -22,24 +33,61 @@ async function enlargeText(page, scale) {
 }
 
 const quickAdd = (kind) => ['Log', 'Add entry', kind];
-const planAction = (action) => ['Dogs', /^Biscuit/, 'Schedule', /^Apoquel/, action];
+const onSchedule = (row, ...taps) => ['Dogs', /^Biscuit/, 'Schedule', row, ...taps];
+const pick = (label, choice) => (app) => app.pick(label, choice);
+const choose = (name) => (app) => app.choose(name);
+const medication = (...taps) => ['Add care', pick('Type', 'Medication'), ...taps];
 
 /** The taps that open each form, and what is typed into it. */
 const FORMS = {
   Dog: [['Dogs', 'Add Dog'], { Name: 'Otis', 'Microchip number': '985112' }],
-  Care: [quickAdd('Care'), { 'Lot number': 'B240', Notes: 'Left leg' }],
-  Medication: [['Home', /^Apoquel/], { Dose: '16 mg' }],
+  Care: [
+    ['Add care', pick('Which vaccine', 'Rabies'), /^More/],
+    { 'Lot number': 'B240', Notes: 'Left leg' },
+  ],
+  Prescription: [
+    medication(
+      /^New prescription/,
+      choose('2'),
+      'Amounts differ',
+      'Not every day',
+      choose('Number of days'),
+      /^Instructions/,
+    ),
+    {
+      Name: 'Insulin',
+      'Amount 1': '8 units',
+      'Amount 2': '6 units',
+      'Every how many days': '3',
+      Days: '10',
+      Instructions: 'With food',
+    },
+  ],
+  Change: [onSchedule(/^Librela/, 'Change'), { Amount: '30 mg', Every: '2' }],
+  Dose: [[/^Apoquel/, /^More/], { Amount: '8 mg', Notes: 'Spat half out' }],
+  'Single dose': [medication(/^Single dose/), { Name: 'Cerenia', Amount: '1 ml' }],
+  Pause: [onSchedule(/^Apoquel/, 'Pause'), {}],
   Weight: [quickAdd('Weight'), { 'Weight (kg)': '9' }],
   'Check-in': [quickAdd('Check-in'), { Note: 'Ate grass' }],
   Walk: [quickAdd('Walk'), { 'Duration (minutes)': '35' }],
-  Rename: [planAction('Rename'), { Name: 'Oclacitinib' }],
-  'Change date': [planAction('Change date'), {}],
+  Rename: [onSchedule(/^Leish/, 'Rename'), { Name: 'Leishmania' }],
+  'Change date': [onSchedule(/^Librela/, 'Change date'), {}],
   Archive: [['Dogs', /^Biscuit/, 'Edit', 'Archive'], {}],
 };
 
-const weeklyDose = aCare(dog, 'medication', '2027-01-01', {
-  product: 'Apoquel',
-  repeat: every(1, 'weeks'),
+const librela = aPrescription(dog, 'Librela', '2026-12-20', [
+  atIntervals(every(1, 'months'), '20 mg'),
+]);
+const journal = aBackup({
+  dogs: [dog],
+  prescriptions: [
+    aPrescription(dog, 'Apoquel', '2027-01-05', [atTimes({ '08:00': '16 mg' })]),
+    librela,
+  ],
+  careRecords: [
+    aDose(librela, '2026-12-20'),
+    aCare(dog, 'other', '2026-06-01', { product: 'Leish' }),
+  ],
 });
 
 for (const [form, [taps, values]] of Object.entries(FORMS)) {
@@ -48,12 +96,15 @@ for (const [form, [taps, values]] of Object.entries(FORMS)) {
     page,
   }, { outputDir }) => {
     await page.setViewportSize(WHOLE);
-    await app.start(aBackup({ dogs: [dog], careRecords: [weeklyDose] }));
-    for (const name of taps)
-      await app
-        .button(name)
-        .or(page.getByRole('tab', { name, exact: true }))
-        .click();
+    await app.start(journal);
+    for (const tap of taps) {
+      if (typeof tap === 'function') await tap(app);
+      else
+        await app
+          .button(tap)
+          .or(page.getByRole('tab', { name: tap, exact: true }))
+          .click();
+    }
     await enlargeText(page, 3.57);
     const save = app.button(/^(Save(?! and)|Archive$)/);
     await save.hover();
@@ -74,6 +125,23 @@ for (const [form, [taps, values]] of Object.entries(FORMS)) {
     await expect(app.button('Cancel')).toBeHidden();
   });
 }
+
+test('an ordinary vaccine’s form fits the screen, with nothing to scroll', async ({ app }) => {
+  await app.start(aBackup({ dogs: [aDog({ birthDate: '2021-05-14' })] }));
+  await app.press('Add care');
+  for (const vaccine of ['Rabies', 'DHPP (DHP, DAPP, DA2PP, C3)']) {
+    await app.pick('Which vaccine', vaccine);
+    await expect(app.text(/Next due 5 Jan 2028$/)).toBeVisible();
+    for (const name of ['Cancel', 'Add photo', 'Save and add another', 'Save'])
+      await expect(app.button(name)).toBeInViewport({ ratio: 1 });
+    const hidden = await app.field('Date given').evaluate((field) => {
+      let box = field;
+      while (getComputedStyle(box).overflowY !== 'auto') box = box.parentElement;
+      return box.scrollHeight - box.clientHeight;
+    });
+    expect(hidden).toBe(0);
+  }
+});
 
 test('a field keeps its focus when the keyboard makes the header scroll', async ({ app, page }) => {
   await app.start(aBackup({ dogs: [dog] }));

@@ -1,76 +1,182 @@
 import { expect } from '@playwright/test';
 import { daysLater } from '../support/arbitraries';
-import { aBackup, aCare, aDog, every } from '../support/records';
+import { aBackup, aDog } from '../support/records';
 import { test, TODAY, travelTo } from './preview';
 
-test('through two weeks on three medicines, Home says what was given and what is next', async ({
+async function prescribe(app, values) {
+  await app.press('Add care');
+  await app.pick('Type', 'Medication');
+  await app.press(/^New prescription/);
+  await app.fill(values);
+}
+
+/** 20 mg twice a day for 2 days, then each morning for 3, then 10 mg every other day for 4. */
+async function prescribeTaper(app) {
+  await prescribe(app, { Name: 'Prednisone', Amount: '20 mg' });
+  await app.choose('2', 'Times a day');
+  await app.choose('Number of days');
+  await app.fill({ Days: '2' });
+  for (const [number, Amount, Days] of [
+    [2, '20 mg', '3'],
+    [3, '10 mg', '4'],
+  ]) {
+    await app.press('Then…');
+    const step = app.step(number);
+    await step.choose('1');
+    await step.choose('Number of days');
+    await step.fill({ Amount, Days });
+  }
+  await app.step(3).press('Not every day');
+}
+
+async function prescribeInsulin(app) {
+  await prescribe(app, { Name: 'Insulin' });
+  await app.choose('2', 'Times a day');
+  await app.press('Amounts differ');
+  await app.fill({ 'Amount 1': '8 units', 'Amount 2': '6 units' });
+  await app.press(/^Instructions/);
+  await app.fill({ Instructions: 'After a meal' });
+}
+
+async function prescribeInjection(app) {
+  await prescribe(app, { Name: 'Librela', Amount: '20 mg' });
+  await app.choose('At intervals');
+  await app.fill({ Every: '1' });
+  await app.choose('months');
+  await app.press(/^Starts/);
+  await app.choose('Already given');
+  await app.fill({ 'Date given': '2026-12-09' });
+}
+
+test('through a taper that the vet changes, beside insulin and an injection, only what was given is stored', async ({
   app,
   page,
 }, { outputDir }) => {
   test.slow();
-  const dog = aDog();
-  const medicine = (product, dose, fields) =>
-    aCare(dog, 'medication', TODAY, { product, dose, ...fields });
-  await app.start(
-    aBackup({
-      dogs: [dog],
-      careRecords: [
-        medicine('Amoxicillin', '250 mg', {
-          timeGiven: '08:00',
-          plan: { times: ['08:00', '20:00'], lastDay: daysLater(TODAY, 9) },
-        }),
-        medicine('Gabapentin', '100 mg', {
-          dateGiven: daysLater(TODAY, -1),
-          timeGiven: '21:00',
-          plan: { times: ['21:00'] },
-        }),
-        medicine('Prednisone', '5 mg', { repeat: every(2, 'days') }),
-      ],
-    }),
-  );
-  const shows = (row) => expect(app.button(row)).toBeVisible();
-  const give = (name) => app.press(`Done: ${name}, Biscuit`);
+  let pictures = 0;
+  async function look(name) {
+    const number = String(++pictures).padStart(2, '0');
+    await page.screenshot({ path: `${outputDir}/${number}-${name}.png` });
+  }
   async function at(day, time) {
-    await page.emulateMedia({ colorScheme: time > '18:00' || time < '06:00' ? 'dark' : 'light' });
-    await travelTo(app, daysLater(TODAY, day), time);
+    await page.emulateMedia({ colorScheme: time > '18:00' ? 'dark' : 'light' });
     await page.clock.fastForward(9000); // Past the last toast.
+    await travelTo(app, daysLater(TODAY, day), time);
   }
-  const look = (name) => page.screenshot({ path: `${outputDir}/${name}.png` });
+  const shows = (row) => expect(app.button(row)).toBeVisible();
+  async function give(name, amount) {
+    await shows(new RegExp(`^${name}, ${amount}, `));
+    await app.press(`Done: ${name}, Biscuit`);
+    await expect(app.text(`Logged ${name} · ${amount}`)).toBeVisible();
+    await expect(app.button(`Done: ${name}, Biscuit`)).toBeHidden();
+  }
 
-  for (let day = 0; day < 14; day++) {
-    const isOnCourse = day < 10;
-    const skipsMorning = day === 3;
-    if (day > 0) {
-      await at(day, '08:20');
-      if (!isOnCourse) await expect(app.button(/^Amoxicillin/)).toBeHidden();
-      else await shows(/^Amoxicillin · overdue since 08:00/);
-      if (day % 2 === 0) await shows(/^Prednisone · due today/);
-      await look(`${day}-morning`);
-      if (isOnCourse && !skipsMorning) await give('Amoxicillin');
-      if (day % 2 === 0) await give('Prednisone');
-    }
-    await at(day, '19:30');
-    await shows(/^Gabapentin · due at 21:00/);
-    if (isOnCourse) {
-      await shows(
-        skipsMorning ? /due at 20:00.*08:00 not logged$/ : /due at 20:00.*Given today at 08:\d0$/,
-      );
-      await look(`${day}-evening`);
-      await give('Amoxicillin');
-      await shows(
-        day < 9 ? /^Amoxicillin · due tomorrow at 08:00.*19:30/ : /^Amoxicillin · no more doses/,
-      );
-    }
-    await (day === 5 ? at(6, '00:20') : at(day, '21:05'));
-    await shows(
-      day === 5 ? /^Gabapentin · due yesterday at 21:00/ : /^Gabapentin · overdue since 21:00/,
-    );
-    await look(`${day}-night`);
-    await give('Gabapentin');
-    await shows(/^Gabapentin · due (tomorrow )?at 21:00.*Given today/);
+  await app.start(aBackup({ dogs: [aDog()] }));
+  await at(0, '15:00');
+  for (const fillIn of [prescribeTaper, prescribeInsulin, prescribeInjection]) {
+    await fillIn(app);
+    await look(fillIn.name);
+    await app.save();
   }
+  await shows(/^Librela, 20 mg, Due in 4 days/);
+  await at(0, '19:45');
+  await shows(/^Insulin, 6 units, Due at 20:00, After a meal$/);
+  await look('first-evening');
+  await give('Prednisone', '20 mg');
+  await give('Insulin', '6 units');
+
+  // The morning's prednisone is missed.
+  await at(1, '08:10');
+  await give('Insulin', '8 units');
+  await at(1, '20:05');
+  await shows(/^Prednisone, 20 mg, Was due at 20:00, 08:00 not logged/);
+  await look('missed');
+  await give('Prednisone', '20 mg');
+
+  // The evening's insulin is given after midnight, and still answers the evening.
+  await at(2, '00:30');
+  await shows(/^Insulin, 6 units, Was due at 20:00 yesterday/);
+  await app.press(/^Insulin/);
+  await look('late');
+  await app.save();
+  await at(2, '08:00');
+  await give('Insulin', '8 units');
+  await give('Prednisone', '20 mg');
+  await shows(/^Prednisone, 20 mg, Due at 08:00 tomorrow/);
+
+  // He won't eat his supper, so there is no insulin.
+  await at(2, '19:50');
+  await app.press(/^Insulin/);
+  await app.press('Skip');
+  await look('skip');
+  await app.press('Skip');
+  await shows(/^Insulin, 8 units, Due at 08:00 tomorrow/);
+  await look('skipped');
+  await at(3, '08:00');
+  await expect(app.button(/not logged/)).toBeHidden();
+  await give('Insulin', '8 units');
+  await give('Prednisone', '20 mg');
+
+  // At noon the vet lowers the rest of this step.
+  await at(3, '12:00');
+  await app.press(/^Prednisone/);
+  await app.press('Change');
+  await app.step(1).fill({ Amount: '15 mg' });
+  await look('change');
+  await app.save();
+  await shows(/^Prednisone, 15 mg, Due at 08:00 tomorrow/);
+  await app.openDog('Biscuit');
+  await app.tab('Schedule');
+  await shows(/^Prednisone.*15 mg every day.*until 10 Jan 2027.*Then: 10 mg every 2 days/);
+  await look('schedule');
+  await app.press('Back');
+  await app.tab('Home');
+
+  const taper = { 4: '15 mg', 5: '15 mg', 7: '10 mg', 9: '10 mg' };
+  for (let day = 4; day <= 9; day++) {
+    await at(day - 1, '20:00');
+    await give('Insulin', '6 units');
+    await at(day, '08:00');
+    await shows(/^Insulin, 8 units, Due at 08:00,/);
+    if (day === 5 || day === 6) await look(`day-${day}`);
+    await give('Insulin', '8 units');
+    if (day === 5) await give('Librela', '20 mg');
+    if (taper[day]) await give('Prednisone', taper[day]);
+    else await expect(app.button('Done: Prednisone, Biscuit')).toBeHidden();
+  }
+  await look('last-dose');
+  await at(10, '08:00');
+  await expect(app.button(/^Prednisone.*[Dd]ue/)).toBeHidden();
+  await shows(/^Librela, 20 mg, Due in 26 days, 10 Feb 2027/);
+  await app.tab('Log');
+  await shows(/^Prednisone.*14 Jan 2027/);
+  await look('log');
 
   const { careRecords } = (await app.backUp()).contents;
-  const count = (name) => careRecords.filter(({ product }) => product === name).length;
-  expect(['Amoxicillin', 'Gabapentin', 'Prednisone'].map(count)).toEqual([19, 15, 7]);
+  const given = (name) =>
+    careRecords
+      .filter(({ product }) => product === name)
+      .map(({ answers, dose }) => `${answers.slice(8)} ${dose}`);
+  expect(given('Prednisone')).toEqual([
+    ...['05T20:00', '06T20:00', '07T08:00', '08T08:00'].map((due) => `${due} 20 mg`),
+    ...['09T08:00 15 mg', '10T08:00 15 mg', '12T08:00 10 mg', '14T08:00 10 mg'],
+  ]);
+  expect(given('Insulin')).toHaveLength(17);
+  expect(given('Insulin').slice(2, 5)).toEqual([
+    '06T20:00 6 units',
+    '07T08:00 8 units',
+    '08T08:00 8 units',
+  ]);
+  expect(given('Librela')).toHaveLength(2);
+
+  await app.openDog('Biscuit');
+  await app.press('Export');
+  const [current, finished] = (await app.print('Print Visit summary')).text.split(
+    'Other medication',
+  );
+  expect(current).toContain(
+    'Insulin 8 units at 08:00 and 6 units at 20:00, every day After a meal',
+  );
+  expect(current).not.toContain('Prednisone');
+  expect(finished).toMatch(/2 10 mg .* 2 15 mg .* 4 20 mg/);
 });

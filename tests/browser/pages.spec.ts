@@ -154,7 +154,7 @@ test('a puppy’s note is on page one, with its small weights and its days since
   app,
 }) => {
   const { pages, text } = await summaryOf(app, aBackup(puppy()));
-  expect(pages[0]).toMatch(/of note .* 5 Jan 2027 Good Good Normal Vomited three times/);
+  expect(pages[0]).toMatch(/of note.* 5 Jan 2027 Good Good Normal Vomited three times/);
   expect(text).toContain('5 Jan 2027 0.55 kg −0.09 kg Puppy 29 Dec 2026 0.64 kg');
   expect(text).toContain('1 of 71 days since birth');
   expect(text).not.toContain('0 exceptions');

@@ -123,6 +123,7 @@ test('a photo is stored the right way up, and without its location', async ({ ap
 
 test('a file that is no picture gets a plain message', async ({ app }) => {
   await openRabies(app);
+  await app.press(/^More/);
   await app.fill({ 'Lot number': 'A100' });
   await addPhoto(app, Buffer.from('Not a picture'));
   await expect(

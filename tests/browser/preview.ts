@@ -4,6 +4,9 @@ import { extractText } from 'unpdf';
 
 export const TODAY = '2027-01-05';
 
+/** The message of an error that a test throws on purpose. */
+export const PLANTED = 'A fault planted by the test';
+
 /** Drives the browser preview by roles and labels, and notes every console error and outside request. */
 export async function openPreview(page, problems = []) {
   page.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
@@ -39,6 +42,18 @@ export async function openPreview(page, problems = []) {
     async fill(values) {
       for (const [label, value] of Object.entries(values)) await field(label).fill(value);
     },
+    /** The controls of one step of a prescription. */
+    step(number) {
+      const group = control('group', `Step ${number}`);
+      return {
+        press: (name) => group.getByRole('button', { name, exact: true }).click(),
+        choose: (name) => group.getByRole('radio', { name, exact: true }).click(),
+        async fill(values) {
+          for (const [label, value] of Object.entries(values))
+            await group.getByLabel(label, { exact: true }).fill(value);
+        },
+      };
+    },
     async save() {
       await app.press('Save');
       await expect(app.button('Save')).toBeHidden();
@@ -48,14 +63,16 @@ export async function openPreview(page, problems = []) {
       await app.press(button);
       await (await chooser).setFiles(file);
     },
-    /** From first launch to Home, with a backup restored. */
-    async start(backup) {
-      await app.press('I have a backup');
-      await app.giveFile('Restore', {
+    offerBackup: (backup) =>
+      app.giveFile('Restore', {
         name: 'backup.json',
         mimeType: 'application/json',
         buffer: Buffer.from(JSON.stringify(backup)),
-      });
+      }),
+    /** From first launch to Home, with a backup restored. */
+    async start(backup) {
+      await app.press('I have a backup');
+      await app.offerBackup(backup);
       await app.press('Replace');
       await expect(page.getByText(/^Restored /)).toBeVisible({ timeout: 120_000 });
     },
@@ -98,7 +115,7 @@ export const test = base.extend({
   problems: async ({}, provide) => {
     const problems = [];
     await provide(problems);
-    expect(problems).toEqual([]);
+    expect(problems.filter((problem) => !problem.includes(PLANTED))).toEqual([]);
   },
   app: async ({ page, problems }, provide) => {
     await page.clock.install({ time: `${TODAY}T10:30:00-08:00` });

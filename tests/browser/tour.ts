@@ -1,7 +1,17 @@
 import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
-import { aBackup, aCare, aDose, aPrescription, atTimes, every } from '../support/records';
+import {
+  aBackup,
+  aCare,
+  aDose,
+  aPrescription,
+  atIntervals,
+  atTimes,
+  aWalk,
+  every,
+} from '../support/records';
 import { seededJournal } from '../support/seededJournal';
+import { breakSettings, failReminders, zeroPages } from './faults';
 import { TODAY, travelTo } from './preview';
 
 /** Two dogs and a year of records, with one dose overdue and a course of pills. */
@@ -26,82 +36,84 @@ export function showcase(name = 'Biscuit') {
     aCare(dog, 'heartworm_dose', '2026-12-02', { dose: '1 chew' }),
     aCare(dog, 'bordetella', '2025-07-20', { lot: 'B118', repeat: every(1, 'years') }),
     aCare(dog, 'bordetella', '2026-07-20', { lot: 'B240', clinic: 'Example Animal Clinic' }),
+    aCare(dog, 'other', '2026-07-20', { product: 'Leishmania', repeat: every(1, 'years') }),
     aDose(apoquel, `${TODAY}T08:05`, { answers: `${TODAY}T08:00` }),
   );
-  return aBackup({ ...journal, prescriptions: [journal.prescriptions[0], apoquel] });
+  const prescriptions = [journal.prescriptions[0], apoquel];
+  return aBackup({ ...journal, prescriptions, settings: { missedCare: null } });
 }
 
-/** Visits every screen and dialog from first launch, and calls `look` with the name of each. */
-export async function tour(app, journal, look) {
-  const { page } = app;
-  const at = async (name, landmark) => {
-    await expect(landmark.first()).toBeVisible();
-    await page.clock.fastForward(10_000); // Past any toast.
-    await expect(page.getByLabel('Loading')).toHaveCount(0);
-    await look(name);
-  };
-  const offer = (contents) =>
-    app.giveFile('Restore', {
-      name: 'backup.json',
-      mimeType: 'application/json',
-      buffer: Buffer.from(JSON.stringify(contents)),
-    });
+/** A list draws only the rows near the screen. */
+async function scrollTo({ page }, row) {
+  await page.mouse.move(160, 350);
+  await expect(async () => {
+    if (!(await row.isVisible())) await page.mouse.wheel(0, 300);
+    await expect(row).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [50], timeout: 15_000 });
+}
 
+async function everyday(app, journal, at) {
+  const { page } = app;
   await at('onboarding', app.button('Continue'));
   await app.press('Continue');
   await app.press('Save');
   await at('add-dog', app.text('A name is needed.'));
   await app.press('Cancel');
   await at('home-empty', app.text('Add your first dog.'));
-  await offer({});
+  await app.offerBackup({});
   await at('restore-refused', app.button('OK'));
   await app.press('OK');
 
   // A wrong clock, then a season with no backup.
   const [dog] = journal.dogs;
-  await offer(aBackup({ dogs: [dog], careRecords: [aCare(dog, 'dental', '2031-03-01')] }));
+  await app.offerBackup(
+    aBackup({ dogs: [dog], careRecords: [aCare(dog, 'dental', '2031-03-01')] }),
+  );
   await app.press('Replace');
   await app.press('All fine');
   await at('misdated', app.button(/^Checked in/));
   await travelTo(app, '2027-05-01');
-  await app.button('Later').scrollIntoViewIfNeeded();
   await at('no-backup', app.button('Later'));
   await travelTo(app, TODAY);
   await app.tab('Settings');
 
-  await offer(journal);
-  await at('restore', app.button('Replace'));
+  await app.offerBackup(journal);
+  await at('restore', app.button('Back up first'));
   await app.press('Replace');
   await app.tab('Home');
   await at('home', app.text('Overdue'));
 
-  await app.press(/^Heartworm dose · 3 days overdue/);
+  await scrollTo(app, app.button('Keep reminding'));
+  await at('more-reminders', app.button('Keep reminding'));
+  await app.press('Remind once');
+  await app.press(/^Heartworm dose.*3 days overdue/);
   await at('care', app.button('Save'));
-  await app.press(/^Interval/);
-  await at('interval', app.field('Every'));
-  await app.pick('Type', 'Vaccine');
-  await app.pick('Which vaccine', 'Influenza');
-  await at('first-dose', app.field('First dose ever?'));
-  await app.pick('Type', 'Medication');
-  await app.choose('Every day');
-  await app.choose('2');
-  await app.choose('Number of days');
-  await at('medication', app.field('Days'));
-  await app.press('Cancel');
-  await at('discard', app.button('Discard'));
-  await app.press('Discard');
-  await app.press(/^Done/);
-  await expect(app.button('Undo')).toBeVisible();
-  await look('undo');
-  await app.press('Undo');
-  await app.press(/^Apoquel/);
-  await at('next-dose', app.button('Skip'));
-  await app.press('Stop reminding');
-  await at('stop', app.button('Finished'));
-  await app.press('Cancel');
   await app.press('Change date');
   await at('change-date', app.field('New date'));
   await app.press('Cancel');
+  await app.press(/^Done/);
+  await at('undo', app.button('Undo'), { withToast: true });
+  await app.press('Undo');
+  await app.press('Add care');
+  await app.press(new RegExp(`^${dog.name}`));
+  await at('add-care', app.field('Which vaccine'));
+  await app.pick('Which vaccine', 'Influenza');
+  await at('first-dose', app.field('First dose ever?'));
+  await app.press(/^Interval/);
+  await app.press(/^More/);
+  await at('interval', app.field('Every'));
+  await app.giveFile('Add photo', 'tests/fixtures/dog.jpg');
+  await at('photo-field', app.button('Photo 1 of 1'));
+  await app.press('Photo 1 of 1');
+  await at('photo-viewer', app.button('Zoom in'));
+  await app.press('Close');
+  await app.press('Cancel');
+  await at('discard', app.button('Discard'));
+  await app.press('Keep editing');
+  await app.choose('Yes');
+  await app.press('Save and add another');
+  await at('add-another', app.text(/^Nothing more is recorded/));
+  await app.save();
   await app
     .button(/^Check in/)
     .first()
@@ -131,8 +143,9 @@ export async function tour(app, journal, look) {
   await app.press(/Beagle/);
   await at('dog', app.button(/Next due/));
   await app.tab('Schedule');
-  await at('schedule', app.button(/^Apoquel/));
-  await app.press(/^Apoquel/);
+  await at('schedule', app.button(/Last given/));
+  await scrollTo(app, app.button(/^Leishmania/));
+  await app.press(/^Leishmania/);
   await at('schedule-actions', app.button('Rename'));
   await app.press('Rename');
   await at('rename', app.field('List it as'));
@@ -145,7 +158,7 @@ export async function tour(app, journal, look) {
   await app.press('Edit');
   await at('edit-dog', app.button('Save'));
   await app.press('Delete dog');
-  await at('delete-dog', app.button('Delete'));
+  await at('delete-dog', app.button('Back up first'));
   await app.press(/^Archive/);
   await at('archive', app.field('Last day with you'));
   await app.press('Archive');
@@ -155,5 +168,133 @@ export async function tour(app, journal, look) {
   await app.press(/Beagle/);
   await app.press('Bring back');
   await app.press('Export');
-  await at('export', app.text('Visit summary'));
+  await at('export', page.getByRole('switch', { name: 'Include photos' }));
 }
+
+async function medication(app, { dogs: [dog] }, at) {
+  const twice = atTimes({ '08:00': '8 units', '20:00': '6 units' });
+  const insulin = aPrescription(dog, 'Insulin', '2027-01-04', [twice], { amountsToCheck: true });
+  const librela = aPrescription(dog, 'Librela', '2026-12-02', [
+    atIntervals(every(1, 'months'), '20 mg'),
+  ]);
+  const careRecords = [aDose(insulin, '2027-01-04T08:00'), aDose(librela, '2026-12-02')];
+  await app.start(aBackup({ dogs: [dog], prescriptions: [insulin, librela], careRecords }));
+  async function openSheet() {
+    await app.press('Add care');
+    await app.pick('Type', 'Medication');
+  }
+
+  await at('check-amounts', app.text('Check the amounts'));
+  await app.press(/^Insulin/);
+  await at('dose', app.field('Which dose'));
+  await app.press('Skip');
+  await at('skip', app.page.getByRole('dialog'));
+  await app.press('Cancel');
+  await app.press('Stop reminding');
+  await at('stop', app.button('Finished'));
+  await app.press('Cancel');
+  await app.press('Pause');
+  await at('pause', app.field('Start again on'));
+  await app.press('Cancel');
+  await app.press(/^Insulin/);
+  await app.press(/^Check the amounts/);
+  await at('differing-amounts', app.field('Amount 2'));
+  await app.press('Move its doses');
+  await at('move-doses', app.field('Move to'));
+  await app.pick('Move to', 'Librela');
+  await app.press('Save');
+  await at('confirm-move', app.button('Move'));
+  await app.press('Cancel');
+  await app.press('Cancel');
+  await app.press('Discard');
+
+  await openSheet();
+  await at('medication', app.button(/^New prescription/));
+  await app.press(/^Single dose/);
+  await app.fill({ Name: 'Librela', Amount: '20 mg' });
+  await app.press(/^More/);
+  await at('single-dose', app.field('Name'));
+  await app.press('Save');
+  await at('has-prescription', app.button('No, a separate dose'));
+  await app.press('Yes, one of its doses');
+
+  await openSheet();
+  await app.press(/^New prescription/);
+  await at('prescription', app.field('Name'));
+  await app.fill({ Name: 'Prednisone', Amount: '20 mg' });
+  await app.choose('2', 'Times a day');
+  await app.press(/^Starts/);
+  await at('start-next', app.field('Starts'));
+  await app.choose('Already given');
+  await at('start-given', app.field('Time given'));
+  await app.choose('Pick a start');
+  await app.choose('20:00', 'First dose');
+  await at('start-chosen', app.field('First dose'));
+  await app.choose('Number of days');
+  await app.fill({ Days: '5' });
+  await app.press('Then…');
+  const then = app.step(2);
+  await then.press('Not every day');
+  await then.choose('Until a date');
+  await then.fill({ Amount: '10 mg', 'Last day': '2027-01-25' });
+  await at('taper', app.field('Every how many days'));
+  await app.press('Then…');
+  await app.step(3).choose('At intervals');
+  await at('at-intervals', app.field('Every'));
+  await app.step(3).choose('As needed');
+  await app.press(/^Instructions/);
+  await app.fill({ Instructions: 'With food, and never with carprofen' });
+  await at('as-needed', app.field('Instructions'));
+  await app.save();
+  await app.openDog(dog.name);
+  await app.tab('Schedule');
+  await scrollTo(app, app.button(/^Prednisone/));
+  await at('schedule-taper', app.button(/^Prednisone/));
+  await app.press(/^Prednisone/);
+  await at('prescription-actions', app.button('Log a dose'));
+}
+
+async function trouble(app, { dogs: [dog] }, at) {
+  const { page } = app;
+  const walk = aWalk(dog, `${TODAY}T08:00:00-08:00`, { notes: 'On the page that is lost' });
+  const backup = aBackup({ dogs: [dog], walks: [walk] });
+  await app.start(backup);
+
+  await failReminders(page);
+  await at('reminders-failed', app.text('Reminders couldn’t be set'));
+  const mend = await breakSettings(page);
+  await app.tab('Settings');
+  await at('screen-failed', app.text('Something went wrong'));
+  await mend();
+  await app.press('Back to Home');
+  await expect(app.button('Add care')).toBeVisible();
+
+  await zeroPages(page, walk.notes);
+  await app.tab('Log');
+  await at('log-failed', app.button('Retry'));
+  await app.tab('Settings');
+  await app.press('Backup');
+  await at('partial-backup', app.text('Part of the journal is missing'));
+  await zeroPages(page, 'CREATE TABLE');
+  await at('damaged', app.text('Your journal couldn’t be opened'));
+  await app.press('Backup');
+  await at('backup-failed', app.text('The backup couldn’t be made'));
+  await app.press('OK');
+  await app.offerBackup(backup);
+  await at('restore-over-damage', app.text('A journal that can’t be read'));
+  await app.press('Replace');
+  await expect(app.button('Add care')).toBeVisible();
+}
+
+/** Between them, they visit every screen and dialog. Each starts at first launch. */
+export const TOURS = { everyday, medication, trouble };
+
+/** Takes one of the tours, and calls `look` with the name of each stop. */
+export const tour = (route, app, journal, look) =>
+  TOURS[route](app, journal, async (name, landmark, { withToast = false } = {}) => {
+    await landmark.first().scrollIntoViewIfNeeded();
+    await expect(landmark.first()).toBeVisible();
+    if (!withToast) await app.page.clock.fastForward(10_000);
+    await expect(app.page.getByLabel('Loading')).toHaveCount(0);
+    await look(name);
+  });
