@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { GUTTER } from '../../config/theme';
 import type { LogEntry, LogFilter } from '../../services/journal/log';
 import { entryDay } from '../../utils/agenda/entryText';
-import { Pending } from '../ui/Pending';
+import { Pending, PendingPage } from '../ui/Pending';
 import { EntryRow } from './EntryRow';
 import { SearchAnswer } from './SearchAnswer';
 import { useLog } from './useLog';
@@ -26,7 +26,7 @@ export function EntryList({ filter, search = '', empty, children }: Props) {
   useScrollToTop(list);
   // The list is laid out once, with its first entries. From then on, what is above them stays.
   const hasAnswered = query.data !== undefined || query.failed;
-  if (!entries && !(children && hasAnswered)) return <Pending query={query} />;
+  if (!entries && !(children && hasAnswered)) return <PendingPage query={query} />;
   return (
     <FlatList
       // Other results start again from the top, with one screenful.

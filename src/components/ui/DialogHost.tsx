@@ -52,7 +52,12 @@ export function openDialog(dialog: Dialog) {
 
 const styles = StyleSheet.create({
   scrim: { justifyContent: 'flex-end' },
-  sheet: { maxHeight: '88%', borderTopLeftRadius: 28, borderTopRightRadius: 28 },
+  sheet: {
+    maxHeight: '88%',
+    overflow: 'hidden',
+    borderTopLeftRadius: 28,
+    borderTopRightRadius: 28,
+  },
   content: { padding: GUTTER, paddingTop: 24, gap: 10 },
 });
 

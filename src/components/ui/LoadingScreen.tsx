@@ -1,16 +1,16 @@
 import type { ComponentProps } from 'react';
-import { Pending } from './Pending';
+import { PendingPage } from './Pending';
 import { Screen } from './Screen';
 import { BackButton } from './BackButton';
 import { useSlow } from './useSlow';
 
 /** Stands in for a form until what it starts from has been read. */
-export function LoadingScreen({ query }: ComponentProps<typeof Pending>) {
+export function LoadingScreen({ query }: ComponentProps<typeof PendingPage>) {
   const slow = useSlow();
   return (
     (slow || query.failed) && (
       <Screen header={<BackButton />}>
-        <Pending query={query} />
+        <PendingPage query={query} />
       </Screen>
     )
   );

@@ -2,8 +2,11 @@ import { ActivityIndicator } from 'react-native';
 import { Button } from './Button';
 import { explain } from './failures';
 import { Notice } from './Notice';
+import { Page } from './Screen';
 import { useColors } from './useColors';
 import { useSlow } from './useSlow';
+
+type Props = { query: { failed: boolean; error: unknown; retry: () => void } };
 
 function Spinner() {
   const colors = useColors();
@@ -14,11 +17,7 @@ function Spinner() {
 }
 
 /** Stands in for what a query has not delivered. A failed read never passes for an empty list. */
-export function Pending({
-  query,
-}: {
-  query: { failed: boolean; error: unknown; retry: () => void };
-}) {
+export function Pending({ query }: Props) {
   if (!query.failed) return <Spinner />;
   return (
     <Notice
@@ -30,3 +29,13 @@ export function Pending({
     </Notice>
   );
 }
+
+/** The same, in place of a screen's whole list. With large text, a failure has to scroll. */
+export const PendingPage = ({ query }: Props) =>
+  query.failed ? (
+    <Page>
+      <Pending query={query} />
+    </Page>
+  ) : (
+    <Spinner />
+  );

@@ -12,7 +12,7 @@ import { useNow } from '../../shared/useNow';
 import { useScreenQuery } from '../../shared/useQuery';
 import { Button } from '../../ui/Button';
 import { layout } from '../../ui/layout';
-import { Pending } from '../../ui/Pending';
+import { PendingPage } from '../../ui/Pending';
 import { Page, TabScreen } from '../../ui/Screen';
 import { Agenda } from './Agenda';
 
@@ -65,7 +65,7 @@ export function HomeScreen() {
   return (
     <TabScreen title="Home" footer={<AddButtons />}>
       <DogSwitcher />
-      {home.data ? <Agenda home={home.data} now={now} /> : <Pending query={home} />}
+      {home.data ? <Agenda home={home.data} now={now} /> : <PendingPage query={home} />}
     </TabScreen>
   );
 }
