@@ -97,6 +97,7 @@ test('through a taper that the vet changes, beside insulin and an injection, onl
   await at(2, '00:30');
   await shows(/^Insulin, 6 units, Was due at 20:00 yesterday/);
   await app.press(/^Insulin/);
+  await expect(app.text(/dose of 20:00 yesterday \(6 units\)/)).toBeVisible();
   await look('late');
   await app.save();
   await at(2, '08:00');

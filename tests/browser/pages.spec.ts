@@ -42,7 +42,7 @@ test('page one holds all that an emergency needs of a senior', async ({ app }) =
           'Drinking more than usual',
           'Levothyroxine 0.7 mg every day at 08:00 and 20:00 4 Jan 2027, 20:00',
           'Gabapentin',
-          'Carprofen 75 mg every day at 08:00, until 12 Jan 2027 at 08:00 5 Jan 2027, 08:00',
+          'Carprofen 75 mg every day at 08:00, until 12 Jan 2027 5 Jan 2027, 08:00',
           'Librela',
           'Trazodone 100 mg as needed An hour before fireworks',
           'Latest weight [\\d.]+ kg on',
@@ -97,7 +97,7 @@ for (const [source, backup] of Object.entries({
       expect(pages).toHaveLength(1);
       expect(text).toContain('Insulin 8 units at 08:00 and 6 units at 20:00, every day 4 Jan 2027');
       expect(text).toContain(
-        '5 Jan 2026 to 4 Jan 2027 Insulin Medication 730 8 units at 08:00, 6 units at 20:00',
+        '5 Jan 2026 to 4 Jan 2027 Insulin Medication 730 8 units at 08:00 6 units at 20:00',
       );
     }
   });
@@ -205,7 +205,7 @@ test('medications and walks that 0.1.0 stored are all on page one, and add up', 
   });
   const [present] = pages[0].split('History, ');
   expect(present).toContain('Heartworm dose Every month 20 Dec 2026 20 Jan 2027');
-  expect(present).toMatch(/unknown state .* Apoquel 5 Jan 2027 16 mg/);
+  expect(present).toMatch(/unknown state .* Apoquel 5 Jan 2027 · 16 mg/);
   expect(present).toMatch(/unknown state .* Levothyroxine 5 Nov 2025 Twice a day for life/);
   expect(text).toContain('Walks 30 Total time 15 h Total distance 30.0 mi');
 });

@@ -7,7 +7,7 @@ import { runsOf, type LikeCare, type Run } from './runs';
 
 const HALVES: Record<string, string> = { am: 'before noon', pm: 'from noon on' };
 
-/** "8 units at 08:00, 6 units at 20:00", or the one amount that all of a run's doses had. */
+/** "8 units at 08:00" above "6 units at 20:00", or the one amount that all of a run's doses had. */
 function describeAmounts({ kinds, last }: Run, hour12: boolean) {
   if (kinds.every(({ dose }) => dose === last.care.dose)) return last.care.dose;
   return [...new Map(kinds.map(({ partOfDay, dose }) => [String(partOfDay), dose]))]
@@ -16,7 +16,7 @@ function describeAmounts({ kinds, last }: Run, hour12: boolean) {
       const when = HALVES[part] ?? `at ${formatTime(part, hour12)}`;
       return `${dose ?? 'Amount not recorded'} ${when}`;
     })
-    .join(', ');
+    .join('\n');
 }
 
 /** One dog's care, newest first, with like doses in one row. */

@@ -97,7 +97,7 @@ export function firstPage(subject: Subject, present: Present, unit: Unit, hour12
     checkInsOfNote.length > 0 &&
       section(
         `Latest check-ins of note, last ${PAGE_ONE.checkInDays} days`,
-        checkInTable(checkInsOfNote, subject.today),
+        markup`<div class="urgent">${checkInTable(checkInsOfNote, subject.today)}</div>`,
       ),
     currentPrescriptions(medicines, subject, hour12),
     recentTreatment(present, subject, hour12),

@@ -14,7 +14,10 @@ const formatWhen = (day: Day, time: string | null, hour12: boolean) =>
 function lastLogged({ latest, misdated }: Medicine, { today }: Subject, hour12: boolean) {
   return [
     latest
-      ? [formatWhen(latest.dateGiven, latest.timeGiven, hour12), aside(ownerText(latest.dose))]
+      ? [
+          formatWhen(latest.dateGiven, latest.timeGiven, hour12),
+          aside(latest.dose && ['· ', ownerText(latest.dose)]),
+        ]
       : 'No dose logged',
     misdated && aside(['Also ', dateCell(misdated.dateGiven, today)]),
   ];
@@ -44,7 +47,7 @@ function directions(medicine: Medicine, { asOf }: Subject, hour12: boolean) {
     prescription.amountsToCheck && flag('Amounts not confirmed by the owner'),
     prescription.instructions && markup`<i>${ownerText(prescription.instructions)}</i>`,
   ];
-  return lines.map((line) => line && markup`<div>${line}</div>`);
+  return lines.map((line) => line && markup`<div class="direction">${line}</div>`);
 }
 
 const isUnknown = ({ prescription }: Medicine) => prescription.state === 'unknown';
@@ -62,7 +65,7 @@ export function currentPrescriptions(medicines: Medicine[], subject: Subject, ho
   return section(
     'Current prescriptions',
     rows.length > 0
-      ? table({ Name: 19, 'As prescribed': 54, 'Last logged': 27 }, rows)
+      ? table({ Name: 17, 'As prescribed': 58, 'Last logged': 25 }, rows)
       : paragraph(
           'No prescription is current in this journal.',
           medicines.some(isUnknown) && ' See below for medications that may be.',

@@ -31,6 +31,8 @@ thead { border-bottom: 1pt solid ${INK}; }
 tbody { border-bottom: 0.5pt solid ${RULE}; }
 th, td { padding: 1.5pt 6pt 1.5pt 0; text-align: left; vertical-align: baseline; }
 td bdi { white-space: pre-wrap; }
+.direction { padding-left: 10pt; text-indent: -10pt; }
+.urgent bdi { font-weight: 700; }
 .note { padding: 0 0 3pt; }
 .note div { padding-left: 6pt; border-left: 2pt solid ${RULE}; }
 .flag { padding: 0 2pt; border: 1pt solid; border-radius: 2pt; color: ${OVERDUE}; font-size: 8pt; font-weight: 700; white-space: nowrap; }

@@ -42,10 +42,16 @@ export const describeEdge = (phase: Phase, edge: 'start' | 'last', hour12: boole
     phase.kind === 'times' ? `at ${formatTime(momentAt(phase[edge]).slice(11), hour12)}` : null,
   );
 
+/** A step with one time a day has already named it. */
+const briefEdge = (phase: Phase, edge: 'start' | 'last', hour12: boolean) =>
+  phase.kind === 'times' && phase.step.times.length > 1
+    ? describeEdge(phase, edge, hour12)
+    : formatDay(dayAt(phase[edge]));
+
 /** Where a phase ends, or null if it is ongoing. At intervals, that depends on when doses are given. */
 function describeEnd(phase: Phase, hour12: boolean): string | null {
   if (phase.last === Infinity) return null;
-  const last = describeEdge(phase, 'last', hour12);
+  const last = briefEdge(phase, 'last', hour12);
   return phase.kind === 'interval'
     ? `${plural(phase.remaining, 'dose')} to go, until about ${last}`
     : `until ${last}`;
@@ -56,7 +62,7 @@ export function describePhase(phase: Phase, index: number, now: WallTime, hour12
   const isAhead = phase.kind !== 'interval' && phase.start > minuteOf(now);
   const parts = [
     describeStep(phase.step, hour12),
-    isAhead && `from ${describeEdge(phase, 'start', hour12)}`,
+    isAhead && `from ${briefEdge(phase, 'start', hour12)}`,
     describeEnd(phase, hour12),
   ];
   return `${index > 0 ? 'Then: ' : ''}${parts.filter(Boolean).join(', ')}`;
