@@ -66,10 +66,12 @@ test('a reload while a restore is being built, or at its question, leaves the jo
 }) => {
   await app.start(aBackup({ dogs: [aDog({ name: 'Pepper' })] }));
   const large = seededJournal(SIZES.lifetime, TODAY);
-  const halfway = page.locator('[role=progressbar][aria-valuenow^="5"]');
-  for (const moment of [halfway, app.button('Replace'), halfway]) {
+  // A locator looks too seldom to catch it.
+  const halfway = () =>
+    page.waitForFunction(() => document.querySelector('[role=progressbar]')?.ariaValueNow > 40);
+  for (const moment of [halfway, () => app.button('Replace').waitFor(), halfway]) {
     await offer(app, large);
-    await moment.waitFor();
+    await moment();
     await page.reload();
     await expectDog(app, 'Pepper');
   }
