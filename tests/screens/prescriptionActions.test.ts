@@ -19,14 +19,16 @@ import {
   doubleTap,
   field,
   launchWith,
+  pickToRestore,
   press,
   sees,
   setDate,
   tab,
   type,
 } from '../support/owner';
-import { aDog, aDose, aPrescription, atIntervals, atTimes, every } from '../support/records';
+import { aCare, aDog, aDose, aPrescription, atIntervals, atTimes, every } from '../support/records';
 import { setClock } from '../support/time';
+import { aPlanV2, backupV2 } from '../support/version2';
 
 const dog = aDog();
 const start = (prescription, ...careRecords) =>
@@ -88,6 +90,14 @@ describe('Change', () => {
     expect([dump(), pending()]).toEqual(before);
   });
 
+  test('shows the day of the last dose, so that a day more is two doses more', async () => {
+    await changeAt('12:00');
+    expect(button('Last day')).toHaveAccessibilityValue({ text: /7 Jan 2027/ });
+    await setDate('Last day', '2027-01-08');
+    await press('Save');
+    expect(alarms()).toHaveLength(7);
+  });
+
   test('keeps the end when another kind of end is tried and left', async () => {
     await changeAt('12:00');
     await choose('Ongoing');
@@ -104,6 +114,20 @@ describe('Change', () => {
     await press(/^Phenobarbital, 45 mg, Due at 08:00, 20:00 yesterday not logged/);
     await choose('20:00 yesterday');
     expect(field('Amount')).toHaveDisplayValue('30 mg');
+  });
+
+  test('left open until its step is over, leaves the next step as it was', async () => {
+    await start(
+      aPrescription(dog, 'Prednisone', '2027-01-03', [
+        atTimes({ '08:00': '20 mg' }, { end: { length: 3 } }),
+        atTimes({ '08:00': '10 mg' }, { end: { length: 2 } }),
+      ]),
+    );
+    await doTo(/^Prednisone/, 'Change');
+    fireEvent.changeText(within(field('Step 1')).getByLabelText('Amount'), '15 mg');
+    await returnAt('2027-01-06T07:00');
+    await press('Save');
+    expect(pending().map(([, body]) => body)).toEqual(Array(2).fill('Due at 08:00 · 10 mg'));
   });
 
   test('corrects a name throughout', async () => {
@@ -262,6 +286,27 @@ test('deleting a prescription ends its reminders and keeps its doses', async () 
 describe('from an earlier release', () => {
   const unknown = aPrescription(dog, 'Levothyroxine', '', [], { state: 'unknown' });
   const lastDose = aDose(unknown, '2025-11-01', { dose: '0.3 mg' });
+
+  test('a year of insulin has each time’s amount on Home, in its notification, in Done’s record and in the summary', async () => {
+    const given = (dateGiven, timeGiven, dose) =>
+      aCare(dog, 'medication', dateGiven, { product: 'Insulin', timeGiven, dose });
+    const records = Array.from({ length: 365 }, (_, n) =>
+      new Date(Date.UTC(2026, 0, 5 + n)).toISOString().slice(0, 10),
+    ).flatMap((day) => [given(day, '08:00', '8 units'), given(day, '20:00', '6 units')]);
+    const plan = aPlanV2(records[0], { rhythm: 'daily', times: ['08:00', '20:00'] });
+    await launchWith({});
+    await pickToRestore(JSON.stringify(backupV2(dog, records, [plan])));
+    await press('Replace');
+    expect(
+      pending()
+        .slice(0, 2)
+        .map(([, body]) => body),
+    ).toEqual(['Due at 08:00 · 8 units', 'Due at 20:00 · 6 units']);
+    seesRow('Insulin, 8 units, Due at 08:00, Last given at 20:00 yesterday');
+    await press(/^Done/);
+    expect(doses().at(-1)).toEqual(['2027-01-05T07:50', '8 units', '2027-01-05T08:00']);
+    expect(await summary()).toMatch(/Current .*8 units at 08:00 and 6 units at 20:00/);
+  });
 
   test('Done opens the form until the owner has checked the amounts', async () => {
     await start({ ...insulin, amountsToCheck: true }, aDose(insulin, '2027-01-04T20:00'));

@@ -20,6 +20,7 @@ import type { DogScreenProps } from '../../shared/routes';
 import { SuggestingField } from '../../shared/SuggestingField';
 import { useNow } from '../../shared/useNow';
 import { useOpen } from '../../shared/useOpen';
+import { confirmSecond } from '../../shared/useRecordForm';
 import { Button } from '../../ui/Button';
 import { ask } from '../../ui/dialogs';
 import { Folded } from '../../ui/fields/Folded';
@@ -80,6 +81,7 @@ export function PrescriptionForm({
       replace(['EditPrescription', { dogId: dog.id, prescriptionId: twin.prescription.id }]);
     }
     if (choice !== 'save') return false;
+    if (firstDose && !(await confirmSecond(firstDose, undefined, now.day))) return false;
     await savePrescription(value);
     if (draft.steps.some(({ kind }) => kind === 'times')) void askForExactAlarms();
     return `Saved ${name}. ${next}`;

@@ -1,6 +1,8 @@
 import { dayOf, timeOf, type Day, type WallTime } from '../../basics/dates';
-import { changeableSteps } from '../../prescriptions/change';
+import { changeableSteps, nextStart } from '../../prescriptions/change';
 import type { Medicine } from '../../prescriptions/medicine';
+import { phasesOf } from '../../prescriptions/phases';
+import { momentAt } from '../../prescriptions/wallClock';
 import { NEW_STEP, stepDraft, type StepDraft } from './stepDraft';
 
 /**
@@ -34,10 +36,16 @@ export const NEW_PRESCRIPTION: PrescriptionDraft = {
 export function changeDraft(medicine: Medicine, now: WallTime): PrescriptionDraft {
   const { name, instructions } = medicine.prescription;
   const { steps, hasBegun } = changeableSteps(medicine, now);
-  const draft = { name, steps: steps.map(stepDraft), instructions: instructions ?? '' };
+  const phases = phasesOf(medicine, now.day).slice(-steps.length);
+  const draft = {
+    name,
+    steps: steps.map((step, index) => stepDraft(step, phases[index])),
+    instructions: instructions ?? '',
+  };
   const [first] = steps;
   if (first && hasBegun) return { ...draft, start: { by: 'underWay' } };
-  if (!first?.start) return { ...draft, start: { by: 'next' } };
+  if (!first?.start || first.start === momentAt(nextStart(first, now)))
+    return { ...draft, start: { by: 'next' } };
   const { start } = first;
   const slot =
     first.kind === 'times' ? first.times.findIndex(({ time }) => time >= timeOf(start)) : 0;

@@ -2,6 +2,8 @@ import { USUAL_TIMES } from '../../../config/care';
 import { dayOf, type Day } from '../../basics/dates';
 import { daySchema } from '../../model/fields';
 import { stepSchema, type Step } from '../../model/prescription';
+import type { Phase } from '../../prescriptions/phases';
+import { dayAt } from '../../prescriptions/wallClock';
 import { textOrNull } from '../check';
 import { readCount, readRepeat, repeatDraft, type RepeatDraft } from '../repeat';
 
@@ -32,15 +34,16 @@ export const NEW_STEP: StepDraft = {
   end: { by: 'ongoing' },
 };
 
-function endDraft({ end }: Step): EndDraft {
+function endDraft({ end }: Step, phase?: Phase): EndDraft {
   if (!end) return { by: 'ongoing' };
-  return 'length' in end
-    ? { by: 'length', count: String(end.length) }
-    : { by: 'date', day: dayOf(end.until), until: end.until };
+  if ('length' in end) return { by: 'length', count: String(end.length) };
+  // At set times, the end can lie in the night after the last dose.
+  const day = phase?.kind === 'times' ? dayAt(phase.last) : dayOf(end.until);
+  return { by: 'date', day, until: end.until };
 }
 
-export function stepDraft(step: Step): StepDraft {
-  const draft = { ...NEW_STEP, kind: step.kind, end: endDraft(step) };
+export function stepDraft(step: Step, phase?: Phase): StepDraft {
+  const draft = { ...NEW_STEP, kind: step.kind, end: endDraft(step, phase) };
   if (step.kind !== 'times') {
     return {
       ...draft,
