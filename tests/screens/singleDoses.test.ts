@@ -2,6 +2,7 @@
 import {
   addCare,
   addMedication,
+  addVaccine,
   doses,
   goHome,
   isNotOffered,
@@ -69,6 +70,25 @@ test.each([
     seesRow(row);
   },
 );
+
+test('an injection at the same visit as a vaccine keeps its date and clinic', async () => {
+  await launchWith({ dogs: [dog] });
+  await addVaccine('Rabies');
+  await setDate('Date given', '2026-12-01');
+  await press(/^More/);
+  type({ Clinic: 'Town Vets' });
+  await press('Save and add another');
+  await pick('Type', 'Medication');
+  await press(/^Single dose/);
+  type({ Name: 'Convenia' });
+  await press('Save');
+  expect(rows('careRecords')[1]).toMatchObject({
+    product: 'Convenia',
+    dateGiven: '2026-12-01',
+    timeGiven: null,
+    clinic: 'Town Vets',
+  });
+});
 
 test('Medication offers only current prescriptions, each with its own amount', async () => {
   const apoquel = aPrescription(dog, 'Apoquel', '2027-01-05', [atTimes({ '08:00': '16 mg' })]);

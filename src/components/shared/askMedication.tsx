@@ -1,5 +1,6 @@
 import { readMedicines } from '../../services/journal/medicines';
 import { toWallTime } from '../../utils/basics/dates';
+import type { Visit } from '../../utils/forms/dose';
 import { isCurrent } from '../../utils/prescriptions/dueDoses';
 import { ask } from '../ui/dialogs';
 import { RoundIcon } from '../ui/Icon';
@@ -7,7 +8,7 @@ import { Row } from '../ui/Row';
 import type { Destination } from './routes';
 
 /** Asks what medication to add: a dose of a current prescription, a new prescription or a single dose. */
-export async function askMedication(dogId: string) {
+export async function askMedication(dogId: string, visit?: Visit) {
   const now = toWallTime(new Date());
   const current = (await readMedicines(dogId, now.day)).filter((medicine) =>
     isCurrent(medicine, now),
@@ -20,7 +21,7 @@ export async function askMedication(dogId: string) {
           leading={<RoundIcon name="check" />}
           title={name}
           details={['Log a dose']}
-          onPress={() => answer(['EditDose', { dogId, prescriptionId: id }])}
+          onPress={() => answer(['EditDose', { dogId, prescriptionId: id, visit }])}
         />
       ))}
       <Row
@@ -33,7 +34,7 @@ export async function askMedication(dogId: string) {
         leading={<RoundIcon name="careRecords" />}
         title="Single dose"
         details={['Given once, such as an injection at the clinic']}
-        onPress={() => answer(['EditDose', { dogId }])}
+        onPress={() => answer(['EditDose', { dogId, visit }])}
       />
     </>
   ));

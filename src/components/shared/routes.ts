@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { AgendaItem } from '../../utils/agenda/items';
 import type { Series } from '../../utils/care/series';
+import type { Visit } from '../../utils/forms/dose';
 import {
   isDose,
   type Care,
@@ -38,7 +39,7 @@ export type Routes = Omit<EntryRoutes, 'EditWalk' | 'EditCare'> & {
   /** `last` asks for the next dose of that record's series, and `after` for more care of its visit. */
   EditCare: { dogId: string; stored?: Care; last?: Care; after?: Care; type?: ScheduledType };
   /** With neither `stored` nor `prescriptionId`, it is a single dose. */
-  EditDose: { dogId: string; stored?: Dose; prescriptionId?: string };
+  EditDose: { dogId: string; stored?: Dose; prescriptionId?: string; visit?: Visit };
   EditPrescription: { dogId: string; prescriptionId?: string };
   MoveDoses: { dogId: string; prescription: Prescription };
   /** Change date, or Pause. */

@@ -40,15 +40,22 @@ export type DoseContext = {
   stored?: Dose;
 };
 
-export const newDoseDraft = (today: Day, prescriptionId: string | null): DoseDraft => ({
+/** What a dose takes from the care form that led to it. */
+export type Visit = Pick<Dose, 'dateGiven' | 'clinic'>;
+
+export const newDoseDraft = (
+  today: Day,
+  prescriptionId: string | null,
+  visit?: Visit,
+): DoseDraft => ({
   product: '',
   answers: GUESSED,
   dose: GUESSED,
-  dateGiven: today,
+  dateGiven: visit?.dateGiven ?? today,
   timeGiven: GUESSED,
   belongsTo: prescriptionId,
   lot: '',
-  clinic: '',
+  clinic: visit?.clinic ?? '',
   notes: '',
 });
 

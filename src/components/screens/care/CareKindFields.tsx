@@ -26,7 +26,8 @@ export function CareKindFields({ form, dogId, isNew, names }: Props) {
   function chooseType(type: CareType) {
     if (type !== 'medication') return update(withType(draft, type));
     void task.run(async () => {
-      const destination = await askMedication(dogId);
+      const { dateGiven, clinic } = checked.record;
+      const destination = await askMedication(dogId, { dateGiven, clinic });
       if (destination) replace(destination);
     }, 'The prescriptions couldn’t be read.');
   }

@@ -49,14 +49,15 @@ const askWhetherPrescribed = (name: string) =>
     ),
   );
 
-export function DoseForm({ dog, stored, prescriptionId, medicines, names, clinics, onDay }: Props) {
+export function DoseForm(props: Props) {
+  const { dog, stored, prescriptionId, visit, medicines, names, clinics, onDay } = props;
   const { hour12 } = useJournal();
   const now = useNow();
   const [identity] = useState(newIdentity);
   const [openedAt] = useState(now);
   const context = { ...identity, now, openedAt, dog, medicines, stored };
   const form = useForm(
-    stored ? storedDoseDraft(stored) : newDoseDraft(now.day, prescriptionId ?? null),
+    stored ? storedDoseDraft(stored) : newDoseDraft(now.day, prescriptionId ?? null, visit),
     (draft) => checkDose(draft, context),
   );
   const { photos, edited, save: store, mayLeave } = useRecordForm(form, stored?.id);
