@@ -1,12 +1,12 @@
 import { SUGGESTIONS } from '../../config/limits';
-import { addDays, type Day } from '../../utils/basics/dates';
+import type { Day } from '../../utils/basics/dates';
 import { groupsOf } from '../../utils/basics/groups';
 import type { Dose } from '../../utils/model/care';
 import { lastLikelyDay } from '../../utils/model/doseOrder';
 import type { Prescription } from '../../utils/model/prescription';
 import {
   daysAround,
-  historyNeededFrom,
+  historyNeeded,
   toMedicine,
   type Medicine,
 } from '../../utils/prescriptions/medicine';
@@ -18,6 +18,8 @@ import { LATEST, OF_DOGS } from './series';
 /** For a dose's form: the day that it is about, and the dose itself, which is left out. */
 type Focus = { day: Day; withoutId?: string };
 
+const ANSWERS_A_DAY = "answers NOT LIKE '%T%'";
+
 /** Each prescription with the doses that its reminder depends on. That is a few, however long its history. */
 async function withDoses(
   db: Db,
@@ -26,25 +28,28 @@ async function withDoses(
   focus?: Focus,
 ): Promise<Medicine[]> {
   if (prescriptions.length === 0) return [];
-  const recent = addDays(today, -2);
   const ranges = prescriptions.flatMap((prescription) => {
     const { id } = prescription;
-    const [from] = [recent, historyNeededFrom(prescription) ?? recent].sort();
     return [
-      { id, from, to: '~' },
-      ...(focus ? [{ id, ...daysAround(prescription, focus.day) }] : []),
+      { id, to: '~', ...historyNeeded(prescription, today) },
+      ...(focus ? [{ id, day: focus.day, ...daysAround(prescription, focus.day) }] : []),
     ];
   });
   const ofOne = 'careRecords WHERE prescriptionId = owner AND id <> excluded';
+  // The plus keeps SQLite on the index that is in order. EXISTS spares it a search that finds nothing.
   const doses = await entryTables.careRecords.select(
     db,
     `WHERE seq IN (
-       WITH wanted (owner, since, until, excluded, likely) AS MATERIALIZED (
-         SELECT value ->> 'id', value ->> 'from', value ->> 'to', ?, ? FROM json_each(?))
+       WITH wanted (owner, since, until, intervalsFrom, day, excluded, likely) AS MATERIALIZED (
+         SELECT value ->> 'id', value ->> 'from', value ->> 'to', value ->> 'intervalsFrom', value ->> 'day', ?, ?
+         FROM json_each(?))
        SELECT seq FROM wanted CROSS JOIN ${ofOne} AND answers BETWEEN since AND until
+       UNION ALL SELECT seq FROM wanted CROSS JOIN ${ofOne} AND dateGiven = day
        UNION ALL SELECT (SELECT seq FROM ${ofOne} ${LATEST}) FROM wanted
        UNION ALL SELECT (SELECT seq FROM ${ofOne} AND dateGiven <= likely ${LATEST}) FROM wanted
-       UNION ALL SELECT (SELECT seq FROM ${ofOne} AND dateGiven <= likely AND +answers NOT NULL ${LATEST}) FROM wanted
+       UNION ALL SELECT (
+         SELECT seq FROM ${ofOne} AND dateGiven <= likely AND +answers >= intervalsFrom AND ${ANSWERS_A_DAY} ${LATEST})
+       FROM wanted WHERE EXISTS (SELECT 1 FROM ${ofOne} AND answers >= intervalsFrom AND ${ANSWERS_A_DAY})
      ) ORDER BY seq`,
     focus?.withoutId ?? '',
     lastLikelyDay(today),
@@ -67,8 +72,10 @@ export async function selectMedicine(
   db: Db,
   id: string,
   today: Day,
+  focus?: Focus,
 ): Promise<Medicine | undefined> {
-  return (await withDoses(db, await prescriptionsTable.select(db, 'WHERE id = ?', id), today))[0];
+  const prescriptions = await prescriptionsTable.select(db, 'WHERE id = ?', id);
+  return (await withDoses(db, prescriptions, today, focus))[0];
 }
 
 export const readMedicines = (dogId: string, today: Day) =>

@@ -5,7 +5,7 @@ import { NO_MARKS, type Dose } from '../../utils/model/care';
 import { seriesKey } from '../../utils/model/careKind';
 import { byTimeGiven } from '../../utils/model/doseOrder';
 import type { Prescription } from '../../utils/model/prescription';
-import { adoptedBy } from '../../utils/prescriptions/answers';
+import { adoptedBy } from '../../utils/prescriptions/adoption';
 import { isCurrent } from '../../utils/prescriptions/dueDoses';
 import { write, type Db } from '../database/connection';
 import { entryTables, prescriptionsTable } from '../database/tables';
@@ -81,7 +81,9 @@ export const moveDoses = (prescription: Prescription, to: string) =>
       'WHERE prescriptionId = ? ORDER BY seq',
       prescription.id,
     )) as Dose[];
-    const target = await selectMedicine(db, to, today);
+    // The doses can answer times from the day of its own latest, so that day's must be known.
+    const day = (await selectMedicine(db, to, today))?.latest?.dateGiven ?? today;
+    const target = await selectMedicine(db, to, today, { day });
     if (target) await careRecords.save(db, adoptedBy(target, doses, today));
     else if (isListed(to)) await listDoses(db, prescription, doses, to);
     await remove(db, prescription.id);

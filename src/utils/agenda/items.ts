@@ -4,7 +4,8 @@ import type { Series } from '../care/series';
 import type { CareRecord } from '../model/care';
 import { careTitle, seriesId } from '../model/careKind';
 import type { Dog } from '../model/records';
-import { doneAction, nextDose, type DueDose } from '../prescriptions/dueDoses';
+import { doneAction } from '../prescriptions/done';
+import { nextDose, type DueDose } from '../prescriptions/dueDoses';
 import type { Medicine } from '../prescriptions/medicine';
 
 /** When something is next due. Only a prescription at set times has a time. */

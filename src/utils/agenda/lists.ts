@@ -10,10 +10,11 @@ import type { AgendaItem, MedicineItem } from './items';
 function isTodays({ medicine, due }: MedicineItem, now: WallTime): boolean {
   const { prescription, latest } = medicine;
   if (prescription.state !== 'reminding') return false;
-  if (due && !due.time) return false;
-  if (latest?.dateGiven === now.day || missedDoses(medicine, now).length > 0) return true;
   const isRecent = latest !== null && minuteOf(now) - minuteGiven(latest) < DAY;
-  return isRecent && phasesAhead(medicine, now)[0]?.kind === 'asNeeded';
+  if (isRecent && phasesAhead(medicine, now)[0]?.kind === 'asNeeded') return true;
+  if (missedDoses(medicine, now).length > 0) return true;
+  const isAtIntervals = due !== null && due.time === null;
+  return !isAtIntervals && latest?.dateGiven === now.day;
 }
 
 /** Home's lists. A dose at set times is never under Overdue: it lapses when the next draws near. */

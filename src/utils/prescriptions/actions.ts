@@ -1,9 +1,13 @@
+import { DAYS_AHEAD } from '../../config/limits';
 import { addDays, dayOf, firstOccurrenceAfter, type Day, type WallTime } from '../basics/dates';
+import { isMisdated } from '../model/doseOrder';
 import type { Prescription } from '../model/prescription';
 import { isTimed, nextDose, pendingInterval } from './dueDoses';
+import { dueTimesAround, isPaused } from './dueTimes';
+import { lastDayOf } from './intervalPhase';
 import type { Medicine } from './medicine';
 import { phasesOf } from './phases';
-import { dayAt, DAY, minuteOf, momentAt } from './wallClock';
+import { dayAt, earlier, later, momentOf } from './wallClock';
 
 // What Skip, Change date, Pause and Resume make of a prescription. None of them touches a dose.
 
@@ -17,10 +21,8 @@ function dueInterval(medicine: Medicine, now: WallTime) {
 export function daysToMoveTo(medicine: Medicine, now: WallTime) {
   const phase = dueInterval(medicine, now);
   if (!phase) return null;
-  const { end } = phase.step;
-  const lastGiven = medicine.latest?.dateGiven ?? '';
-  const min = lastGiven >= now.day ? addDays(lastGiven, 1) : now.day;
-  const max = end && 'until' in end ? dayOf(end.until) : undefined;
+  const min = medicine.latest ? later(addDays(medicine.latest.dateGiven, 1), now.day) : now.day;
+  const max = lastDayOf(phase.step) ?? undefined;
   return max && max < min ? null : { min, max };
 }
 
@@ -35,56 +37,67 @@ export function movedTo(medicine: Medicine, to: Day, now: WallTime): Prescriptio
   };
 }
 
-/** Leaves out the next dose. */
-export function skipped(medicine: Medicine, now: WallTime): Prescription {
-  const { prescription } = medicine;
-  const due = nextDose(medicine, now);
-  if (!due) return prescription;
-  const phase = dueInterval(medicine, now);
-  if (!phase) {
-    // Home looks back a day for doses that weren't logged, so an older skip no longer matters.
-    const recent = prescription.skipped.filter((one) => one >= momentAt(minuteOf(now) - 2 * DAY));
-    return { ...prescription, skipped: [...recent, due.answers] };
-  }
-  const countedFrom = phase.logged.at(-1)?.dateGiven ?? dayAt(phase.start);
-  const after = due.day > now.day ? due.day : now.day;
-  return movedTo(medicine, firstOccurrenceAfter(after, countedFrom, phase.step.repeat), now);
+/** Adds due times to those that are skipped, and forgets any that no flight can bring back onto Home. */
+function withSkipped(prescription: Prescription, times: string[], today: Day): Prescription {
+  const all = [...prescription.skipped, ...times];
+  return { ...prescription, skipped: all.filter((one) => one >= addDays(today, -DAYS_AHEAD)) };
 }
 
-/** The day on which a pause that is still running ends. */
+/** Leaves out the next dose. */
+export function skipped(medicine: Medicine, now: WallTime): Prescription {
+  const due = nextDose(medicine, now);
+  if (!due) return medicine.prescription;
+  const phase = dueInterval(medicine, now);
+  if (!phase) return withSkipped(medicine.prescription, [due.answers], now.day);
+  const countedFrom = phase.logged.at(-1)?.dateGiven ?? dayAt(phase.start);
+  const to = firstOccurrenceAfter(later(due.day, now.day), countedFrom, phase.step.repeat);
+  return movedTo(medicine, to, now);
+}
+
+/** The day on which a running pause ends. One that a wrong clock dated ahead is not running. */
 export const pausedUntil = ({ pause }: Prescription, now: WallTime) =>
-  pause && pause.to > momentAt(minuteOf(now)) ? dayOf(pause.to) : null;
+  pause && pause.to > momentOf(now) && !isMisdated(dayOf(pause.from), now.day)
+    ? dayOf(pause.to)
+    : null;
 
 /** Leaves out every dose at set times, from the one on offer until the morning of `day`. */
 export function paused(medicine: Medicine, day: Day, now: WallTime): Prescription {
   const { prescription } = medicine;
-  const starts = [
-    momentAt(minuteOf(now)),
-    nextDose(medicine, now)?.answers,
-    pausedUntil(prescription, now) && prescription.pause?.from,
-  ];
-  const [from = ''] = starts.flatMap((start) => start || []).sort();
-  return { ...prescription, pause: { from, to: `${day}T00:00` } };
+  const to = `${day}T00:00`;
+  const from = earlier(momentOf(now), nextDose(medicine, now)?.answers ?? to);
+  if (prescription.pause && pausedUntil(prescription, now))
+    return { ...prescription, pause: { from: earlier(prescription.pause.from, from), to } };
+
+  // There is room for one pause, so the last doses of one that is over stay left out as skips.
+  const leftOut = dueTimesAround(prescription, phasesOf(medicine, now.day), now.day)
+    .filter((due) => isPaused(medicine, due))
+    .map(({ answers }) => answers);
+  return { ...withSkipped(prescription, leftOut, now.day), pause: { from, to } };
 }
 
 /** Undoes Stop reminding or, failing that, a pause, skips and a moved date. Null if none applies. */
 export function resumed(medicine: Medicine, now: WallTime): Prescription | null {
   const { prescription } = medicine;
-  const { state, pause, steps } = prescription;
+  const { state, pause } = prescription;
   if (state === 'unknown') return null;
   if (state !== 'reminding') return { ...prescription, state: 'reminding' };
 
-  const unmoved = steps.map((step) => (step.kind === 'interval' ? { ...step, moved: null } : step));
-  const bare = { ...prescription, steps: unmoved, pause: null, skipped: [] };
+  const isPausedNow = pausedUntil(prescription, now) !== null;
+  const steps = prescription.steps.map((step) =>
+    step.kind === 'interval' ? { ...step, moved: null } : step,
+  );
+  const bare = { ...prescription, steps, pause: isPausedNow ? null : pause, skipped: [] };
   const due = nextDose({ ...medicine, prescription: bare }, now);
   const shown = nextDose(medicine, now);
-  if (!due || (due.answers === shown?.answers && due.day === shown.day)) return null;
+  if (!isPausedNow && due?.answers === shown?.answers && due?.day === shown?.day) return null;
+
   // What was left out before that dose stays left out, and doesn't read as missed.
-  const to = isTimed(due) ? due.answers : momentAt(minuteOf(now));
+  const since = due && isTimed(due) ? due.answers : momentOf(now);
+  const to = earlier(since, momentOf(now));
+  const ended = pause && pause.from < to ? { from: pause.from, to } : null;
   return {
     ...bare,
-    skipped: prescription.skipped.filter((one) => one < to),
-    pause:
-      pause && pause.from < to ? { from: pause.from, to: pause.to < to ? pause.to : to } : null,
+    skipped: prescription.skipped.filter((one) => one < since),
+    pause: isPausedNow ? ended : pause,
   };
 }

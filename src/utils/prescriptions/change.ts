@@ -1,34 +1,33 @@
 import type { WallTime } from '../basics/dates';
 import type { Step, TimedStep } from '../model/prescription';
-import { firstOpenSlot, phasesAhead, timedDose } from './dueDoses';
+import { firstOpenSlot, phasesAhead } from './dueDoses';
+import { endOfOffer } from './dueTimes';
 import { minuteGiven, type Medicine } from './medicine';
 import { phasesOf, startAfter, type Phase, type TimedPhase } from './phases';
-import { timetableOf } from './timetable';
-import { midnightOf, minuteOf, momentAt } from './wallClock';
+import { nextStart } from './start';
+import { timetableOf, type Timetable } from './timetable';
+import { minuteOf, momentAt } from './wallClock';
 
-/** When a step starts if it starts now: at the next of its times, or today. */
-export function nextStart(step: Step, now: WallTime): number {
-  if (step.kind !== 'times') return midnightOf(now.day);
-  const daily = timetableOf({ ...step, everyDays: 1 }, minuteOf(now));
-  return daily.minuteOf(daily.slotFrom(minuteOf(now)));
-}
+// A Change cuts a step at set times in two, so that what was due before stays as it was. The other
+// kinds have no past but their doses, and change in place.
 
-/** When a step starts whose first dose was given at `given`: at the nearest of its times, or that day. */
-export function startOfGiven(step: Step, given: WallTime): number {
-  if (step.kind !== 'times') return midnightOf(given.day);
-  const daily = timetableOf({ ...step, everyDays: 1 }, minuteOf(given));
-  return daily.minuteOf(daily.slotAfterDose(minuteOf(given)) - 1);
-}
-
-/** Where a Change takes hold: the step under way, or the last if none is. */
+/**
+ * Where a Change takes hold: in the step under way, or the last if none is. At set times, `cut` is
+ * the slot of the first unlogged dose on offer, which Resume may bring back, and `open` passes over skips.
+ */
 function placeOfChange(medicine: Medicine, now: WallTime) {
   const phases = phasesOf(medicine, now.day);
   const index = phases.length - Math.max(1, phasesAhead(medicine, now).length);
-  const phase = phases[index];
-  const cut =
-    phase?.kind === 'times' ? firstOpenSlot(medicine, phase, minuteOf(now), phases[index + 1]) : 0;
-  return { phases, index, phase, cut };
+  const [phase, following] = phases.slice(index);
+  const place = { before: phases.slice(0, index), phase };
+  if (phase?.kind !== 'times') return { ...place, timed: null };
+  const unskipped = { ...medicine, prescription: { ...medicine.prescription, skipped: [] } };
+  const cut = firstOpenSlot(unskipped, phase, now, following);
+  const open = firstOpenSlot(medicine, phase, now, following);
+  return { ...place, timed: { ...phase, cut, open } };
 }
+
+type Place = ReturnType<typeof placeOfChange>;
 
 /** A step's end as a moment, so that it stays where it is when the step starts afresh. */
 function fixedEnd({ step, timetable, end }: TimedPhase): Step['end'] {
@@ -37,80 +36,91 @@ function fixedEnd({ step, timetable, end }: TimedPhase): Step['end'] {
   return { until: momentAt(Math.ceil(halfwayToNext) - 1) };
 }
 
-/** The steps that a Change can alter. `hasBegun` is false until a dose has been given or gone by. */
+/** The steps that a Change can alter. `hasBegun` is false until a dose is given, moved or gone by. */
 export function changeableSteps(medicine: Medicine, now: WallTime) {
-  const { index, phase, cut } = placeOfChange(medicine, now);
-  const steps = medicine.prescription.steps.slice(index);
-  const isUnderWay = phase?.kind === 'times' && cut > phase.first;
-  if (isUnderWay) steps[0] = { ...phase.step, end: fixedEnd(phase) };
-  return { steps, hasBegun: isUnderWay || index > 0 || medicine.latest !== null };
+  const { before, phase, timed } = placeOfChange(medicine, now);
+  const steps = medicine.prescription.steps.slice(before.length);
+  const isUnderWay = timed !== null && timed.cut > timed.first;
+  if (isUnderWay) steps[0] = { ...timed.step, end: fixedEnd(timed) };
+  const isMoved = phase?.kind === 'interval' && phase.step.moved !== null;
+  return {
+    steps,
+    hasBegun: isUnderWay || isMoved || before.length > 0 || medicine.latest !== null,
+  };
 }
 
-const rhythmOf = ({ everyDays, times }: TimedStep) =>
-  `${everyDays} ${times.map(({ time }) => time)}`;
-
-/** The first of new times that is still on offer, and half its spacing after what came before. */
-function startOfNewTimes(step: TimedStep, anchor: number, lastDose: number, now: WallTime): number {
-  const timetable = timetableOf(step, anchor);
-  let slot = timetable.slotAfterDose(lastDose);
-  slot = Math.max(slot, timetable.slotFrom(minuteOf(now)) - 1);
-  const { offerEnds } = timedDose({ timetable, end: Infinity }, slot);
-  return timetable.minuteOf(offerEnds > minuteOf(now) ? slot : slot + 1);
+/** What was due at set times before the Change. */
+function pastPhases({ before, timed }: Place): TimedPhase[] {
+  const cutShort = timed ? [{ ...timed, end: Math.min(timed.end, timed.cut) }] : [];
+  return [...before, ...cutShort].flatMap((phase) =>
+    phase.kind === 'times' && phase.end > phase.first ? phase : [],
+  );
 }
 
-function startOfChange(medicine: Medicine, step: Step, now: WallTime): number {
-  const { phase, cut } = placeOfChange(medicine, now);
-  const old = phase?.kind === 'times' ? phase : undefined;
+const lastDue = ({ timetable, end }: TimedPhase) => timetable.minuteOf(end - 1);
+
+/** A past phase as a step that depends on no other. */
+const toPastStep = (phase: TimedPhase): Step => ({
+  ...phase.step,
+  start: momentAt(phase.start),
+  end: { until: momentAt(lastDue(phase)) },
+});
+
+/** The first of new times that is still on offer, and half its spacing after `lastDose`. */
+function startOfNewTimes(timetable: Timetable, lastDose: number, now: WallTime): number {
+  const minute = minuteOf(now);
+  const slot = Math.max(timetable.slotAfterDose(lastDose), timetable.slotFrom(minute) - 1);
+  const [first, second] = [timetable.minuteOf(slot), timetable.minuteOf(slot + 1)];
+  return endOfOffer(first, second) > minute ? first : second;
+}
+
+const timesOf = ({ times }: TimedStep) => times.map(({ time }) => time).join();
+
+function startOfChange(medicine: Medicine, place: Place, step: Step, now: WallTime): number {
+  const { timed } = place;
   const lastGiven = medicine.latest ? minuteGiven(medicine.latest) : -Infinity;
-  if (old && step.kind === 'times' && rhythmOf(old.step) === rhythmOf(step)) {
-    return old.timetable.minuteOf(cut);
+  const lastDose = Math.max(lastGiven, ...pastPhases(place).map(lastDue));
+
+  if (step.kind === 'times' && step.everyDays === timed?.step.everyDays) {
+    if (timesOf(step) === timesOf(timed.step)) return timed.timetable.minuteOf(timed.cut);
+    const onSameDays = timetableOf(step, timed.timetable.minuteOf(timed.cut));
+    const lastOver = timed.timetable.minuteOf(timed.open - 1);
+    return startOfNewTimes(onSameDays, Math.max(lastDose, lastOver), now);
   }
-  if (step.kind === 'times' && old?.step.everyDays === step.everyDays) {
-    const lastDose = Math.max(lastGiven, old.timetable.minuteOf(cut - 1));
-    return startOfNewTimes(step, old.timetable.minuteOf(cut), lastDose, now);
-  }
-  const soonest = nextStart(step, now);
-  if (lastGiven === -Infinity || step.kind === 'asNeeded') return soonest;
-  if (step.kind === 'times' && step.everyDays === 1) {
-    const lastDose = Math.max(
-      lastGiven,
-      old && cut > old.first ? old.timetable.minuteOf(cut - 1) : -Infinity,
-    );
-    return startOfNewTimes(step, lastDose, lastDose, now);
-  }
-  return Math.max(soonest, startAfter(step, lastGiven));
+  if (lastDose === -Infinity || step.kind === 'asNeeded') return nextStart(step, now);
+  if (step.kind === 'times' && step.everyDays === 1)
+    return startOfNewTimes(timetableOf(step, lastDose), lastDose, now);
+  return Math.max(nextStart(step, now), startAfter(step, lastDose));
 }
 
-/** What was due at set times in a phase before the slot `cut`, as a step that depends on no other. */
-function pastOf(phase: Phase, cut = Infinity): Step[] {
-  if (phase.kind !== 'times') return [];
-  const end = Math.min(phase.end, cut);
-  if (end <= phase.first) return [];
-  const until = momentAt(phase.timetable.minuteOf(end - 1));
-  return [{ ...phase.step, start: momentAt(phase.start), end: { until } }];
+const hasLength = ({ end }: Step) => end !== null && 'length' in end;
+
+/** Skip and Change date outlast a Change that leaves the interval alone. */
+function keepingMove(step: Step, old: Step): Step {
+  if (step.kind !== 'interval' || old.kind !== 'interval') return step;
+  const isSame = step.repeat.every === old.repeat.every && step.repeat.unit === old.repeat.unit;
+  return isSame ? { ...step, moved: old.moved } : step;
 }
 
-/**
- * A prescription's steps once `head` and `later` have replaced its `changeableSteps`. A step at set
- * times is cut at its first open dose. The others have no past but their doses, and change in place.
- */
+/** A prescription's steps once `head` and `later` have replaced its `changeableSteps`. */
 export function changedSteps(medicine: Medicine, head: Step, later: Step[], now: WallTime): Step[] {
-  const { steps } = medicine.prescription;
-  const { phases, index, phase, cut } = placeOfChange(medicine, now);
-  const old = phase?.step;
-  if (old && old.kind === head.kind && old.kind !== 'times') {
-    const isMoveKept =
-      old.kind === 'interval' &&
-      head.kind === 'interval' &&
-      JSON.stringify(old.repeat) === JSON.stringify(head.repeat);
-    return [
-      ...steps.slice(0, index),
-      { ...head, start: old.start, ...(isMoveKept && { moved: old.moved }) },
-      ...later,
-    ];
+  const place = placeOfChange(medicine, now);
+  const { before, phase } = place;
+  const startingAt = (step: Step, start: number) => [
+    ...pastPhases(place).map(toPastStep),
+    { ...step, start: momentAt(start) },
+    ...later,
+  ];
+  if (head.kind === 'times' || head.kind !== phase?.kind)
+    return startingAt(head, startOfChange(medicine, place, head, now));
+
+  const step = keepingMove(head, phase.step);
+  // A length that the step didn't have counts from the Change.
+  if (hasLength(head) && !hasLength(phase.step)) {
+    if (phase.kind === 'asNeeded')
+      return startingAt(step, Math.max(phase.start, nextStart(step, now)));
+    const latest = phase.logged.at(-1);
+    if (latest) return startingAt(step, startAfter(step, minuteGiven(latest)));
   }
-  const past = phases
-    .slice(0, index + 1)
-    .flatMap((one) => pastOf(one, one === phase ? cut : undefined));
-  return [...past, { ...head, start: momentAt(startOfChange(medicine, head, now)) }, ...later];
+  return [...before.map((one) => one.step), { ...step, start: phase.step.start }, ...later];
 }

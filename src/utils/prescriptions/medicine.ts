@@ -2,7 +2,7 @@ import { addDays, dayOf, type Day, type DayRange } from '../basics/dates';
 import { NO_NEXT_DUE, type Dose } from '../model/care';
 import { inOrderGiven } from '../model/doseOrder';
 import type { Prescription } from '../model/prescription';
-import { minuteOf } from './wallClock';
+import { earlier, minuteOf } from './wallClock';
 
 /** A prescription, and as many of its doses as what is due depends on. */
 export type Medicine = {
@@ -13,24 +13,32 @@ export type Medicine = {
   misdated: Dose | null;
 };
 
-/** `doses` include the latest, and every one that answers a due time since `historyNeededFrom`. */
+/** `doses` include the latest, and all that `historyNeeded` names. */
 export function toMedicine(prescription: Prescription, doses: Dose[], today: Day): Medicine {
   const { given, misdated } = inOrderGiven(doses, today);
   return { prescription, doses: given, latest: given.at(-1) ?? null, misdated };
 }
 
-/** The day from which logged doses have to be counted to tell where a step at intervals ends. */
-export function historyNeededFrom({ steps }: Prescription): Day | null {
-  const isCounted = steps.some(({ kind, end }) => kind === 'interval' && end !== null);
-  const start = steps.flatMap((step) => step.start ?? []).at(-1);
-  return isCounted && start ? dayOf(start) : null;
+/** The days around `day` whose due times a dose on it could answer: two cycles each way. */
+export function daysAround({ steps }: Prescription, day: Day): DayRange {
+  const cycles = steps.map((step) => (step.kind === 'times' ? step.everyDays : 1));
+  const reach = 1 + 2 * Math.max(1, ...cycles);
+  return { from: addDays(day, -reach), to: addDays(day, reach) };
 }
 
-/** The days that hold the two due times before a day and the two after it. */
-export function daysAround({ steps }: Prescription, day: Day): DayRange {
-  const reach =
-    1 + 2 * Math.max(1, ...steps.map((step) => (step.kind === 'times' ? step.everyDays : 1)));
-  return { from: addDays(day, -reach), to: addDays(day, reach) };
+/**
+ * The doses that what is due depends on: all that answer a time from `from` on and, at intervals,
+ * the latest that answers a day from `intervalsFrom` on. A step at intervals that ends needs all its own.
+ */
+export function historyNeeded(prescription: Prescription, today: Day) {
+  const { steps } = prescription;
+  const intervals = steps.filter(({ kind }) => kind === 'interval');
+  const start = dayOf(steps.flatMap((step) => step.start ?? []).at(-1) ?? today);
+  const recent = daysAround(prescription, today).from;
+  return {
+    from: intervals.some(({ end }) => end) ? earlier(start, recent) : recent,
+    intervalsFrom: intervals.length > 0 ? start : null,
+  };
 }
 
 /** A dose with no time is taken to have been given when it was due, or else at noon. */

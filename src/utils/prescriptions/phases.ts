@@ -1,7 +1,7 @@
-import { addInterval, countIntervals, dayOf, type Day } from '../basics/dates';
-import type { Dose } from '../model/care';
-import type { AsNeededStep, IntervalStep, Step, TimedStep } from '../model/prescription';
-import { minuteGiven, type Medicine } from './medicine';
+import { addDays, addInterval, dayOf, type Day } from '../basics/dates';
+import type { AsNeededStep, Step, TimedStep } from '../model/prescription';
+import { intervalPhase, lastDayOf, type IntervalPhase } from './intervalPhase';
+import type { Medicine } from './medicine';
 import { timetableOf, type Timetable } from './timetable';
 import { DAY, dayAt, midnightOf, toMinute } from './wallClock';
 
@@ -17,15 +17,6 @@ export type TimedPhase = Span & {
   timetable: Timetable;
   first: number;
   end: number;
-};
-
-export type IntervalPhase = Span & {
-  kind: 'interval';
-  step: IntervalStep;
-  logged: Dose[];
-  /** The day that the interval gives the next dose, and the day that it is due. Null once over. */
-  next: { ownDay: Day; day: Day } | null;
-  remaining: number;
 };
 
 type AsNeededPhase = Span & { kind: 'asNeeded'; step: AsNeededStep };
@@ -54,40 +45,6 @@ function timedPhase(step: TimedStep, from: number): TimedPhase {
   return { kind: 'times', step, timetable, first, start, end, last: timetable.minuteOf(end - 1) };
 }
 
-/** `doses` are those that answered a day and that no earlier step has taken. */
-function intervalPhase(
-  step: IntervalStep,
-  start: number,
-  doses: Dose[],
-  today: Day,
-): IntervalPhase {
-  const { end, repeat, moved } = step;
-  const length = end && 'length' in end ? end.length : Infinity;
-  const lastDay = end && 'until' in end ? dayOf(end.until) : null;
-  const logged = doses
-    .filter(({ answers }) => !lastDay || String(answers) <= lastDay)
-    .slice(0, length);
-  const latest = logged.at(-1);
-  const ownDay = latest ? addInterval(latest.dateGiven, repeat) : dayAt(start);
-  const day = moved?.from === ownDay && moved.to > (latest?.dateGiven ?? '') ? moved.to : ownDay;
-  const known = { kind: 'interval' as const, step, start, logged };
-
-  if (logged.length === length || (lastDay && day > lastDay)) {
-    // A last dose that was skipped still marks where the next step starts.
-    const isSkipped = day !== ownDay && logged.length < length;
-    const last = latest && !isSkipped ? minuteGiven(latest) : midnightOf(ownDay) + DAY / 2;
-    return { ...known, next: null, remaining: 0, last };
-  }
-
-  const next = { ownDay, day };
-  if (!end) return { ...known, next, remaining: Infinity, last: Infinity };
-  const soonest = day > today ? day : today;
-  const remaining = lastDay ? 1 + countIntervals(soonest, lastDay, repeat) : length - logged.length;
-  const finalDay = addInterval(soonest, repeat, remaining - 1);
-  // 999 doses, years apart, run off the calendar.
-  return { ...known, next, remaining, last: midnightOf(finalDay) + DAY / 2 || Infinity };
-}
-
 function asNeededPhase(step: AsNeededStep, start: number): AsNeededPhase {
   const { end } = step;
   if (!end) return { kind: 'asNeeded', step, start, last: Infinity };
@@ -96,21 +53,31 @@ function asNeededPhase(step: AsNeededStep, start: number): AsNeededPhase {
   return { kind: 'asNeeded', step, start, last };
 }
 
+/** The first day that a step's doses can answer, which keeps them apart from those of the steps before. */
+function answersFrom(step: Step, start: number, before: Phase | undefined): Day {
+  if (step.start || !before) return dayAt(start);
+  if (before.kind !== 'interval') return addDays(dayAt(before.last), 1);
+  const lastDay = lastDayOf(before.step);
+  return lastDay ? addDays(lastDay, 1) : before.answersFrom;
+}
+
 /** Each step starts where it says, or else after the last dose of the step before. */
 export function phasesOf({ prescription, doses }: Medicine, today: Day): Phase[] {
   const phases: Phase[] = [];
   let unclaimed = doses.filter(({ answers }) => answers !== null && answers === dayOf(answers));
   for (const step of prescription.steps) {
-    const after = phases.at(-1)?.last ?? Infinity;
+    const before = phases.at(-1);
+    const after = before?.last ?? Infinity;
     if (!step.start && after === Infinity) break;
     const start = step.start ? toMinute(step.start) : startAfter(step, after);
-    if (step.start) unclaimed = unclaimed.filter(({ answers }) => String(answers) >= dayAt(start));
 
     if (step.kind === 'times') phases.push(timedPhase(step, start));
     else if (step.kind === 'asNeeded') phases.push(asNeededPhase(step, start));
     else {
-      const phase = intervalPhase(step, start, unclaimed, today);
-      unclaimed = unclaimed.filter((dose) => !phase.logged.includes(dose));
+      const place = { start, answersFrom: answersFrom(step, start, before) };
+      const phase = intervalPhase(step, place, unclaimed, today);
+      const claimed = new Set(phase.logged);
+      unclaimed = unclaimed.filter((dose) => !claimed.has(dose));
       phases.push(phase);
     }
   }

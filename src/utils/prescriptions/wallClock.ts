@@ -11,10 +11,18 @@ export const minutesIntoDay = (time: string) => +time.slice(0, 2) * HOUR + +time
 /** `moment` is YYYY-MM-DDTHH:MM. */
 export const toMinute = (moment: string) => Date.parse(`${moment}Z`) / 60_000;
 
-export const minuteOf = ({ day, time }: WallTime) => toMinute(`${day}T${time}`);
+export const momentOf = ({ day, time }: WallTime) => `${day}T${time}`;
+
+export const minuteOf = (wallTime: WallTime) => toMinute(momentOf(wallTime));
 
 export const midnightOf = (day: Day) => toMinute(`${day}T00:00`);
 
 export const momentAt = (minute: number) => new Date(minute * 60_000).toISOString().slice(0, 16);
 
 export const dayAt = (minute: number): Day => momentAt(minute).slice(0, 10);
+
+export const noonOf = (day: Day) => midnightOf(day) + DAY / 2;
+
+/** Of two days or two moments. */
+export const later = (one: string, other: string) => (one > other ? one : other);
+export const earlier = (one: string, other: string) => (one < other ? one : other);

@@ -2,6 +2,7 @@ import { INSTRUCTIONS_SHOWN } from '../../config/limits';
 import { describeRepeat, formatDay, formatTime, type WallTime } from '../basics/dates';
 import { listed, plural, tidy } from '../basics/text';
 import type { Prescription, Step } from '../model/prescription';
+import type { IntervalPhase } from './intervalPhase';
 import type { Phase } from './phases';
 import { dayAt, minuteOf, momentAt } from './wallClock';
 
@@ -68,22 +69,24 @@ export function describePhase(phase: Phase, index: number, now: WallTime, hour12
   return `${index > 0 ? 'Then: ' : ''}${parts.filter(Boolean).join(', ')}`;
 }
 
+/** What is left of a step at intervals that has begun. Only one with a length counts what is logged. */
+function describeRest({ step, logged, next, remaining, last }: IntervalPhase): string {
+  const count =
+    step.end && 'length' in step.end ? `${plural(logged.length, 'dose')} logged.` : null;
+  if (!next) return count ?? 'No more doses.';
+  if (last === Infinity) return words(count, `The next on ${formatDay(next.day)}.`);
+  return words(count, `${remaining} more, the last on ${formatDay(dayAt(last))}.`);
+}
+
 /** How many doses a phase calls for, and when, for its form. */
 export function describeCount(phase: Phase, hour12: boolean): string {
-  const [first, last] = [
-    describeEdge(phase, 'start', hour12),
-    phase.last < Infinity && describeEdge(phase, 'last', hour12),
-  ];
-  if (phase.kind === 'interval' && phase.logged.length > 0) {
-    return words(
-      `${plural(phase.logged.length, 'dose')} logged.`,
-      last && phase.next ? `${phase.remaining} more, the last on ${last}.` : null,
-    );
-  }
-  if (!last) return `From ${first}.`;
+  if (phase.kind === 'interval' && phase.logged.length > 0) return describeRest(phase);
+  const first = describeEdge(phase, 'start', hour12);
+  if (phase.last === Infinity) return `From ${first}.`;
+  const last = describeEdge(phase, 'last', hour12);
   if (phase.kind === 'asNeeded') return `From ${first} to ${last}.`;
   const count = phase.kind === 'times' ? phase.end - phase.first : phase.remaining;
   return count === 1
-    ? `1 dose, on ${first}.`
+    ? `1 dose, on ${last}.`
     : `${plural(count, 'dose')}, from ${first} to ${last}.`;
 }

@@ -9,9 +9,10 @@ import {
   type Step,
 } from '../../model/prescription';
 import type { Dog } from '../../model/records';
-import { changedSteps, nextStart, startOfGiven } from '../../prescriptions/change';
+import { changedSteps } from '../../prescriptions/change';
 import { doseOf, toMedicine, type Medicine } from '../../prescriptions/medicine';
 import { phasesOf, type Phase } from '../../prescriptions/phases';
+import { nextStart, startOfGiven } from '../../prescriptions/start';
 import { midnightOf, minuteOf, momentAt } from '../../prescriptions/wallClock';
 import { checkRecord, entryDateError, IN_THE_FUTURE, textOrNull } from '../check';
 import { changeDraft, timeGivenOf, type PrescriptionDraft, type StartDraft } from './draft';

@@ -1,0 +1,66 @@
+import { LIMITS } from '../../config/limits';
+import { addInterval, countIntervals, dayOf, type Day } from '../basics/dates';
+import type { Dose } from '../model/care';
+import type { IntervalStep } from '../model/prescription';
+import { minuteGiven } from './medicine';
+import { dayAt, later, noonOf } from './wallClock';
+
+/** Where a step lies. A dose counts for it only if it answers a day from `answersFrom` on. */
+type Place = { start: number; answersFrom: Day };
+
+/** `ownDay` is the day that the interval gives, and `day` is where Skip or Change date put it. */
+type NextDose = { ownDay: Day; day: Day; answers: Day };
+
+export type IntervalPhase = Place & {
+  kind: 'interval';
+  step: IntervalStep;
+  /** All of its doses if the step has an end, and else at least the latest. */
+  logged: Dose[];
+  /** Null once it is over. */
+  next: NextDose | null;
+  remaining: number;
+  last: number;
+};
+
+const END_OF_CALENDAR = `${LIMITS.years.max}-12-31`;
+
+export const lastDayOf = ({ end }: IntervalStep) =>
+  end && 'until' in end ? dayOf(end.until) : null;
+
+function nextAfter(latest: Dose | undefined, step: IntervalStep, place: Place): NextDose {
+  const { repeat, moved } = step;
+  const ownDay = latest ? addInterval(latest.dateGiven, repeat) : dayAt(place.start);
+  const isMoved = moved?.from === ownDay && moved.to > (latest?.dateGiven ?? '');
+  return { ownDay, day: isMoved ? moved.to : ownDay, answers: later(ownDay, place.answersFrom) };
+}
+
+/** `doses` are those that answer a day and that no earlier step has taken. */
+export function intervalPhase(
+  step: IntervalStep,
+  place: Place,
+  doses: Dose[],
+  today: Day,
+): IntervalPhase {
+  const { end, repeat } = step;
+  const length = end && 'length' in end ? end.length : Infinity;
+  const lastDay = lastDayOf(step);
+  const isPastEnd = (day: Day) => lastDay !== null && day > lastDay;
+  const logged = doses
+    .filter(({ answers }) => answers && answers >= place.answersFrom && !isPastEnd(answers))
+    .slice(0, length);
+  const latest = logged.at(-1);
+  const next = nextAfter(latest, step, place);
+  const phase = { kind: 'interval' as const, step, ...place, logged };
+  const over = { ...phase, next: null, remaining: 0 };
+
+  if (logged.length === length || isPastEnd(next.answers))
+    return { ...over, last: latest ? minuteGiven(latest) : noonOf(next.ownDay) };
+  // A last dose that was skipped still marks where the next step starts.
+  if (isPastEnd(next.day)) return { ...over, last: noonOf(next.ownDay) };
+
+  const soonest = later(next.day, today);
+  const fitting = 1 + countIntervals(soonest, lastDay ?? END_OF_CALENDAR, repeat);
+  const remaining = lastDay ? fitting : length - logged.length;
+  const last = remaining > fitting ? Infinity : noonOf(addInterval(soonest, repeat, remaining - 1));
+  return { ...phase, next, remaining, last };
+}
