@@ -30,7 +30,7 @@ function directions(medicine: Medicine, { asOf }: Subject, hour12: boolean) {
   const next = nextDose(medicine, asOf);
   const paused = pausedUntil(prescription, asOf);
   const [current] = phases;
-  const isDaily = current?.kind === 'times' && current.step.everyDays === 1;
+  const isDaily = next?.time && current?.kind === 'times' && current.step.everyDays === 1;
   const skipped = prescription.skipped.filter((moment) => dayOf(moment) >= asOf.day);
   const lines = [
     paused && flag(`Paused until ${formatDay(paused)}`),
