@@ -1,15 +1,15 @@
 import * as fc from 'fast-check';
 import { dayBetween } from '../../../tests/support/arbitraries';
 import { queriesOf, rows, seed } from '../../../tests/support/journal';
-import { aCare, aDog, every, planOf } from '../../../tests/support/records';
-import { deleteCare, saveCare } from './care';
+import { aCare, aDog, every, marksOn, stoppedAt } from '../../../tests/support/records';
+import { deleteRecord, saveRecord as save } from './care';
 import { saveDog } from './dogs';
-import { readSeries } from './series';
+import { readSchedule } from './schedule';
+import { renameSeries } from './series';
 
 const puppy = aDog({ birthDate: '2026-01-01' });
-const save = (record) => saveCare({ record, plan: planOf(record) });
-const due = async () =>
-  (await readSeries(puppy.id, '2027-01-05')).map(({ latest }) => latest.nextDue).sort();
+const readSeries = async () => (await readSchedule(puppy.id, '2027-01-05')).series;
+const due = async () => (await readSeries()).map(({ latest }) => latest.nextDue).sort();
 
 beforeEach(() => seed({ dogs: [puppy] }));
 
@@ -42,7 +42,7 @@ test('the order of typing never matters, nor when the birth date is given', asyn
 });
 
 test.each([
-  ['deleted', deleteCare],
+  ['deleted', ({ id }) => deleteRecord(id)],
   ['moved to another series', ({ id }) => save(aCare(puppy, 'rabies_3yr', '2026-03-01', { id }))],
 ])('when a puppy’s first dose is %s, the second becomes the first', async (_, remove) => {
   const first = aCare(puppy, 'lyme', '2026-03-01');
@@ -61,17 +61,60 @@ test('a new birth date leaves the owner’s interval and date alone', async () =
 });
 
 test('of two records on one day, the one created later is the latest', async () => {
-  await saveDog({ ...puppy, birthDate: null });
-  await save(aCare(puppy, 'rabies_3yr', '2026-06-01', { createdAt: '2026-06-02T00:00:00.000Z' }));
-  await save(aCare(puppy, 'rabies_1yr', '2026-06-01', { createdAt: '2026-06-01T00:00:00.000Z' }));
+  const adult = { ...puppy, birthDate: null };
+  await saveDog(adult);
+  await save(aCare(adult, 'rabies_3yr', '2026-06-01', { createdAt: '2026-06-02T00:00:00.000Z' }));
+  await save(aCare(adult, 'rabies_1yr', '2026-06-01', { createdAt: '2026-06-01T00:00:00.000Z' }));
   expect(await due()).toEqual(['2029-06-01']);
 });
 
-test('saving a dose reads single rows, however long its series', async () => {
-  const dose = (day) =>
-    aCare(puppy, 'medication', day, { product: 'Apoquel', repeat: every(1, 'days') });
+test('a series’ marks outlast any record but its last', async () => {
+  const records = ['2026-05-01', '2026-06-01'].map((day) => aCare(puppy, 'dental', day));
+  await seed({ dogs: [puppy], careRecords: records, marks: [stoppedAt(records[1])] });
+  await deleteRecord(records[1].id);
+  expect(rows('marks')).toHaveLength(1);
+  await deleteRecord(records[0].id);
+  expect(rows('marks')).toEqual([]);
+});
+
+describe('Rename', () => {
+  const other = (product, day, repeat) => aCare(puppy, 'other', day, { product, repeat });
+  const leish = other('Leish', '2026-05-01', every(6, 'months'));
+  const leishmania = other('Leishmania', '2026-06-01', every(1, 'years'));
+  const moved = { from: leish.nextDue, to: '2027-02-01', on: '2027-01-05' };
+  const rename = async (to) => renameSeries((await readSeries())[0], { ...leish, ...to });
+
+  beforeEach(() =>
+    seed({
+      dogs: [puppy],
+      careRecords: [leish, leishmania],
+      marks: [marksOn(leish, { moved }), stoppedAt(leishmania)],
+    }),
+  );
+
+  test('takes the marks along', async () => {
+    await rename({ product: 'Letifend' });
+    expect((await readSeries())[0]).toMatchObject({
+      latest: { product: 'Letifend' },
+      marks: { moved },
+    });
+    expect(rows('marks')).toHaveLength(2);
+  });
+
+  test('that joins two series keeps every date, and drops the marks of both', async () => {
+    await rename({ product: 'Leishmania' });
+    expect(await due()).toEqual(['2027-06-01']);
+    expect(rows('careRecords').map(({ nextDue }) => nextDue)).toEqual(['2026-11-01', '2027-06-01']);
+    expect(rows('marks')).toEqual([]);
+  });
+});
+
+test('saving care and reading its reminder take single rows, however long its series', async () => {
+  const dose = (day) => aCare(puppy, 'flea_tick', day);
   await seed({ dogs: [puppy], careRecords: Array.from({ length: 200 }, () => dose('2026-06-01')) });
-  const queries = await queriesOf(() => save(dose('2026-06-02')));
-  expect(Math.max(...queries.map((query) => query.rows))).toBe(1);
-  expect(queries.map(({ plan }) => plan).join()).not.toMatch(/SCAN|TEMP B-TREE/);
+  const saving = await queriesOf(() => save(dose('2026-06-02')));
+  const reading = await queriesOf(readSeries);
+  expect(Math.max(...[...saving, ...reading].map((query) => query.rows))).toBe(1);
+  expect(saving.map(({ plan }) => plan).join()).not.toMatch(/SCAN|TEMP B-TREE/);
+  expect(reading.map(({ plan }) => plan).join()).not.toMatch(/SCAN careRecords/);
 });

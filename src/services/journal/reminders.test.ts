@@ -5,9 +5,9 @@ import { aCare, aDog, every } from '../../../tests/support/records';
 import { setClock } from '../../../tests/support/time';
 import { readReminderTrouble, syncReminders } from './reminders';
 
-const pills = (dog, count, given = '2027-01-01') =>
+const vaccines = (dog, count, given = '2027-01-01') =>
   Array.from({ length: count }, (_, index) =>
-    aCare(dog, 'medication', given, {
+    aCare(dog, 'other', given, {
       product: `${given} ${index}`,
       repeat: every(10 + index, 'days'),
     }),
@@ -17,7 +17,7 @@ async function syncWith(count, overdue = 0) {
   const dog = aDog();
   await seed({
     dogs: [dog],
-    careRecords: [...pills(dog, count).reverse(), ...pills(dog, overdue, '2026-01-01')],
+    careRecords: [...vaccines(dog, count).reverse(), ...vaccines(dog, overdue, '2026-01-01')],
   });
   await syncReminders();
   return dog;

@@ -119,7 +119,7 @@ test.each([
     weightUnit,
     distanceUnit,
     leadDays: 3,
-    missedCare: 'once',
+    missedCare: null,
     reminderHour: 9,
   });
 });

@@ -60,7 +60,7 @@ test('Stop reminding holds until there is a later dose, also if the latest is de
 });
 
 test('a reminder can be moved to today, unless a dose was given today', () => {
-  expect(earliestMove(aSeries(flea('2027-01-04')), today)).toBe(today);
+  expect(earliestMove(aSeries(flea('2026-12-20')), today)).toBe(today);
   expect(earliestMove(aSeries(flea(today)), today)).toBe('2027-01-06');
 });
 

@@ -67,6 +67,10 @@ test('Change date moves the next dose of its own step, to a day after the last d
   ]);
   expect(daysToMoveTo(twoSteps, at('01-05'))).toEqual({ min: '2027-01-06', max: '2027-01-20' });
   expect(daysToMoveTo(twoSteps, at('01-20'))).toEqual({ min: '2027-01-20', max: '2027-01-20' });
+  expect(daysToMoveTo(aMedicine('01-09', [weekly()]), at('01-05'))).toEqual({ min: '2027-01-05' });
+  expect(
+    daysToMoveTo(aMedicine('01-05', [weekly(until('01-05'))], ['01-05']), at('01-05')),
+  ).toBeNull();
   expect(daysToMoveTo(twoSteps, at('01-21'))).toBeNull();
   expect(daysToMoveTo(insulin(), at('01-05'))).toBeNull();
 });
@@ -96,6 +100,11 @@ describe('Pause', () => {
     const first = pause(aMedicine('01-05', [daily('21:00')]), '01-05', '01-07');
     expect(doseDue(pause(first, '01-07T07:00', '01-09'), '01-07T07:00')).toBe('01-09T21:00 1');
     expect(missedDoses(pause(first, '01-08T10:00', '01-10'), at('01-08T10:00'))).toHaveLength(1);
+  });
+
+  test('takes in a dose that a flight west has put ahead again', () => {
+    const again = pause(pause(insulin(), '01-05T15:00', '01-08'), '01-05T07:00', '01-10');
+    expect(doseDue(again, '01-05T07:00')).toBe('01-10T08:00 8');
   });
 
   test('made under a wrong clock is not running', () => {
@@ -135,6 +144,14 @@ describe('Resume', () => {
   test('ends a pause that leaves no dose out', () => {
     const medicine = aMedicine('01-12', [daily('08:00')]);
     expect(resume(pause(medicine, '01-05', '01-08'), '01-05')).toEqual(medicine);
+  });
+
+  test('ends a pause that has outlasted the doses at set times', () => {
+    for (const later of [[], [weekly()]]) {
+      const medicine = aMedicine('01-05', [twiceDaily(until('01-06')), ...later]);
+      const back = resume(pause(medicine, '01-05T07:00', '02-01'), '01-20T10:00');
+      expect(back.prescription.pause).toEqual({ from: '2027-01-05T07:00', to: '2027-01-20T10:00' });
+    }
   });
 
   test('leaves a pause that is over alone', () => {

@@ -6,6 +6,7 @@ import {
   monthly,
   short,
   twiceDaily,
+  until,
   weekly,
 } from '../../../tests/support/medicines';
 import { asNeeded, atTimes } from '../../../tests/support/records';
@@ -96,6 +97,29 @@ test.each([
     aMedicine('01-05', [daily('21:00', lasting(1)), asNeeded('1')]),
     '01-06T00:30',
     '01-05T21:00',
+  ],
+  ['its own day, if it is long before the next', injection('01-12', '01-26'), '01-19', '01-19'],
+  [
+    'the next, however far that was moved',
+    aMedicine(
+      '01-05',
+      [weekly({ moved: { from: '2027-01-12', to: '2027-03-01', on: '2027-01-06' } })],
+      ['01-05'],
+    ),
+    '01-13',
+    '01-12',
+  ],
+  [
+    'a day of its own step, if it was forgotten',
+    aMedicine('01-05', [monthly(until('01-31')), weekly()], ['01-05', ['01-19', '02-01']]),
+    '01-12',
+    '02-01',
+  ],
+  [
+    'that evening’s, on the last day as needed',
+    aMedicine('01-05', [asNeeded('1', until('01-05T07:00')), twiceDaily()]),
+    '01-05T20:10',
+    '01-05T20:00',
   ],
 ])('a dose most likely answers %s', (_, medicine, given, likeliest) => {
   expect(answers(medicine, given).likeliest).toBe(likeliest);

@@ -14,7 +14,7 @@ import {
 } from '../../../tests/support/medicines';
 import { asNeeded, atIntervals, atTimes, every } from '../../../tests/support/records';
 import { changeableSteps, changedSteps } from './change';
-import { isCurrent } from './dueDoses';
+import { isCurrent, missedDoses } from './dueDoses';
 import { nextStart, startOfGiven } from './start';
 import { momentAt } from './wallClock';
 
@@ -123,6 +123,20 @@ test.each([
     daily('08:00'),
     '01-21T08:00 1',
   ],
+  [
+    'every third day, after a dose as needed',
+    aMedicine('01-05', [asNeeded('1')], ['01-05T07:00']),
+    '01-05T07:30',
+    daily('08:00', { everyDays: 3 }),
+    '01-08T08:00 1',
+  ],
+  [
+    'every third day, long after a dose',
+    aMedicine('01-05', [asNeeded('1')], ['01-05']),
+    '01-21T09:00',
+    daily('08:00', { everyDays: 3 }),
+    '01-22T08:00 1',
+  ],
 ])('changed to be given %s, it starts in its turn', (_, medicine, now, step, first) => {
   expect(doseDue(change(medicine, now, step), now)).toBe(first);
 });
@@ -173,6 +187,9 @@ describe('at intervals', () => {
   test('a moved date outlasts a new amount, but not a new interval', () => {
     expect(doseDue(change(postponed, '01-06', weekly({ amount: '2' })), '01-06')).toBe('01-14 2');
     expect(doseDue(change(postponed, '01-06', monthly()), '01-06')).toBe('02-05 m');
+    expect(change(postponed, '01-06', monthly()).prescription.steps).toEqual([
+      monthly({ start: '2027-01-05T00:00' }),
+    ]);
     expect(
       change(postponed, '01-06', atIntervals(every(2, 'weeks'), '2')).prescription.steps[0].moved,
     ).toBeNull();
@@ -183,6 +200,11 @@ describe('at intervals', () => {
     const course = aMedicine('01-05', steps, [['01-12', '01-12']]);
     const { prescription } = change(course, '01-13', weekly(lasting(3)));
     expect(prescription.steps).toEqual([course.prescription.steps[0], weekly(lasting(3))]);
+  });
+
+  test('a length for one that had a last day counts from the next dose', () => {
+    const course = aMedicine('01-05', [weekly(until('03-01'))], ['01-05', '01-12']);
+    expect(doseDue(change(course, '01-13', weekly(lasting(2))), '01-13')).toBe('01-19 w');
   });
 
   test('a length for one that was ongoing counts from the next dose', () => {
@@ -245,3 +267,38 @@ test.each([
     expect(starts).toEqual([next, nearest]);
   },
 );
+
+test.each(['01-20T13:00', '01-20T15:00'])(
+  'new times begun at %s call nothing missed that was never due',
+  (now) => {
+    const changed = change(
+      aMedicine('01-05', [monthly()], ['01-05']),
+      now,
+      atTimes({ '07:00': '1', '19:00': '2' }),
+    );
+    expect(missedDoses(changed, at(now))).toEqual([]);
+    expect(changed.prescription.steps).toMatchObject([{ start: '2027-01-20T19:00' }]);
+  },
+);
+
+test('a change before the first dose leaves no step behind', () => {
+  expect(change(insulin(), '01-05T07:00', stronger).prescription.steps).toHaveLength(1);
+});
+
+test('a last day stays as it was typed, and a length never gains a dose', () => {
+  const endOf = (end) =>
+    changeableSteps(aMedicine('01-05', [twiceDaily(end)]), at('01-06')).steps[0].end;
+  expect(endOf(until('01-09'))).toEqual(until('01-09').end);
+  expect(endOf(lasting(5))).toEqual({ until: '2027-01-10T01:59' });
+});
+
+test('a course that is over can be changed in its last step', () => {
+  expect(
+    changeableSteps(aMedicine('01-05', [daily('08:00', lasting(1))]), at('01-10')).steps,
+  ).toHaveLength(1);
+});
+
+test('a dose that wasn’t logged gives way halfway to new times that come sooner', () => {
+  const steps = [daily('08:00', until('01-05T08:00')), twiceDaily({ start: '2027-01-05T20:00' })];
+  expect(doseDue(aMedicine('01-05', steps), '01-05T14:00')).toBe('01-05T20:00 6');
+});

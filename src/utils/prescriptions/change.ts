@@ -3,7 +3,7 @@ import type { Step, TimedStep } from '../model/prescription';
 import { firstOpenSlot, phasesAhead } from './dueDoses';
 import { endOfOffer } from './dueTimes';
 import { minuteGiven, type Medicine } from './medicine';
-import { phasesOf, startAfter, type Phase, type TimedPhase } from './phases';
+import { phasesOf, startAfter, type TimedPhase } from './phases';
 import { nextStart } from './start';
 import { timetableOf, type Timetable } from './timetable';
 import { minuteOf, momentAt } from './wallClock';

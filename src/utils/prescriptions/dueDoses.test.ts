@@ -11,7 +11,7 @@ import {
 } from '../../../tests/support/medicines';
 import { aDose, asNeeded, atTimes } from '../../../tests/support/records';
 import { isCurrent, missedDoses, phasesAhead } from './dueDoses';
-import { minuteGiven, toMedicine } from './medicine';
+import { historyNeeded, minuteGiven, toMedicine } from './medicine';
 import { momentAt } from './wallClock';
 
 const insulin = (doses?, fields?) => aMedicine('01-04', [twiceDaily()], doses, fields);
@@ -129,4 +129,38 @@ test.each([
   [['01-05', '01-04T20:00'], '01-05T12:00'],
 ])('the dose %j is taken to have been given at %s', (dose, moment) => {
   expect(short(momentAt(minuteGiven(insulin([dose]).latest)))).toBe(moment);
+});
+
+test('a dose from before a pause is on offer again once its record is deleted', () => {
+  const pause = { from: '2027-01-05T09:00', to: '2999-01-01T00:00' };
+  expect(dosesAhead(insulin([], { pause }), '01-05T09:30', 2)).toEqual([
+    '01-05T08:00 8',
+    '2999-01-01T08:00 8',
+  ]);
+});
+
+test.each([
+  ['at set times, the last few days', [twiceDaily()], '2027-01-02', null],
+  [
+    'at set times, the last two cycles',
+    [daily('08:00', { everyDays: 7, ...lasting(99) })],
+    '2026-12-21',
+    null,
+  ],
+  ['at intervals, the latest too', [weekly()], '2027-01-02', '2026-06-01'],
+  ['at intervals with an end, all of them', [weekly(lasting(50))], '2026-06-01', '2026-06-01'],
+  [
+    'of a step that starts later, the last few days',
+    [twiceDaily(lasting(9)), weekly({ start: '2027-02-01T00:00', ...lasting(2) })],
+    '2027-01-02',
+    '2027-02-01',
+  ],
+])('the doses that are needed are, %s', (_, steps, from, intervalsFrom) => {
+  const { prescription } = aMedicine('2026-06-01', steps);
+  expect(historyNeeded(prescription, '2027-01-05')).toEqual({ from, intervalsFrom });
+});
+
+test('times go on after a step given as needed', () => {
+  const medicine = aMedicine('01-05', [asNeeded('1', lasting(1)), twiceDaily()]);
+  expect(doseDue(medicine, '01-05')).toBe('01-06T08:00 8');
 });

@@ -158,6 +158,16 @@ describe('at intervals', () => {
     ).toBeNull();
   });
 
+  test('a step that would have no dose is passed over', () => {
+    const steps = [daily('08:00', lasting(1)), monthly(until('01-20')), weekly()];
+    expect(doseDue(aMedicine('01-05', steps), '01-06')).toBe('02-12 w');
+  });
+
+  test('a step with a start of its own takes no dose from before it', () => {
+    const steps = [daily('08:00', lasting(1)), weekly({ start: '2027-03-01T00:00' })];
+    expect(doseDue(aMedicine('01-05', steps, [['01-12', '01-12']]), '02-01')).toBe('03-01 w');
+  });
+
   test('doses from before the step don’t count for it', () => {
     const doses = [
       ['01-05', '01-05'],

@@ -1,0 +1,273 @@
+// The steps of a history, taken through the forms' checks and the services as the screens take them.
+// Each gives false if it found nothing to act on, and else what it may have changed or has promised.
+import assert from 'node:assert';
+import { read } from '../../src/services/database/connection';
+import { entryTables, marksTable, prescriptionsTable } from '../../src/services/database/tables';
+import { newIdentity } from '../../src/services/device/identity';
+import { deleteRecord, readCareHistory, saveRecord } from '../../src/services/journal/care';
+import { saveDog } from '../../src/services/journal/dogs';
+import { readMedicineContext } from '../../src/services/journal/medicines';
+import { savePrescription } from '../../src/services/journal/prescriptions';
+import { logDone, readSchedule, saveReminder } from '../../src/services/journal/schedule';
+import { actionsOf, daysOffered, putOff } from '../../src/utils/agenda/actions';
+import { agendaOf, careItem, doneOf, medicineItem } from '../../src/utils/agenda/items';
+import { toWallTime } from '../../src/utils/basics/dates';
+import { checkCare } from '../../src/utils/forms/care/check';
+import { newCareDraft, storedCareDraft } from '../../src/utils/forms/care/draft';
+import {
+  byOwner,
+  checkDose,
+  newDoseDraft,
+  storedDoseDraft,
+  withDateGiven,
+} from '../../src/utils/forms/dose';
+import { checkPrescription } from '../../src/utils/forms/prescription/check';
+import { changeDraft, NEW_PRESCRIPTION } from '../../src/utils/forms/prescription/draft';
+import { NEW_STEP } from '../../src/utils/forms/prescription/stepDraft';
+import { toMedicine } from '../../src/utils/prescriptions/medicine';
+import { daysLater } from './arbitraries';
+import { backupText, restoreText } from './journal';
+import { setTimeZone } from './time';
+
+export const now = () => toWallTime(new Date());
+
+export const readStored = () =>
+  read(async (db) => ({
+    records: await entryTables.careRecords.select(db, 'ORDER BY seq'),
+    marks: await marksTable.select(db, 'ORDER BY id'),
+    prescriptions: await prescriptionsTable.select(db, 'ORDER BY seq'),
+  }));
+
+/** A prescription with every dose that it has, where the services load only a few. */
+export const withAllDoses = ({ prescription }, records) =>
+  toMedicine(
+    prescription,
+    records.filter(({ prescriptionId }) => prescriptionId === prescription.id),
+    now().day,
+  );
+
+const pick = (list, index) => list[index % list.length];
+
+/** `stored` gives the journal as it was before the step. */
+export function stepsFor(dog, stored) {
+  let serial = 0;
+  const newAmount = () => `${++serial + 100} mg`;
+  const items = async () => agendaOf(await readSchedule(dog.id, now().day), [dog], now());
+  const medicines = async () => (await readSchedule(dog.id, now().day)).medicines;
+  const dayIn = (days) => daysLater(now().day, days);
+
+  async function saveCare(draft, record?, isFirstEver = false) {
+    const history = await readCareHistory(dog.id, record?.id);
+    const context = { ...newIdentity(), ...history, today: now().day, dog, stored: record };
+    const isAsked = checkCare(draft, context).errors.inCourse;
+    const { value, series } = checkCare(
+      isAsked ? { ...draft, inCourse: isFirstEver } : draft,
+      context,
+    );
+    if (!value) return false;
+    await saveRecord(value);
+    return { record: value.id, resuggests: true, promised: careItem(series, dog) };
+  }
+
+  async function checkDoseForm(draft, record?) {
+    const focus = { day: draft.dateGiven, withoutId: record?.id };
+    const loaded = (await readMedicineContext(dog.id, now().day, focus)).medicines;
+    const context = { ...newIdentity(), now: now(), openedAt: now(), dog, stored: record };
+    const others = stored().records.filter(({ id }) => id !== record?.id);
+    const [few, all] = [loaded, loaded.map((one) => withAllDoses(one, others))].map((medicines) =>
+      checkDose(draft, { ...context, medicines }),
+    );
+    assert.deepEqual(
+      [few.value, few.choices],
+      [all.value, all.choices],
+      'the form needs more doses',
+    );
+    return few;
+  }
+
+  async function saveDose(draft, record?) {
+    const { value, after } = await checkDoseForm(draft, record);
+    if (!value) return false;
+    await saveRecord(value);
+    return { record: value.id, promised: medicineItem(after, dog, now()) };
+  }
+
+  async function savePrescribed(draft, medicine?) {
+    const { value, after } = checkPrescription(draft, {
+      id: newIdentity().id,
+      doseIdentity: newIdentity(),
+      dog,
+      now: now(),
+      stored: medicine && { medicine, openedAt: now() },
+    });
+    if (!value) return false;
+    await savePrescription(value);
+    const promised = medicineItem(after, dog, now());
+    return { record: value.firstDose?.id, reminder: promised.id, promised };
+  }
+
+  const toStepDraft = ({ endsBy, length, ...step }, isLast) => ({
+    ...NEW_STEP,
+    ...step,
+    amount: newAmount(),
+    amounts: step.times.map(newAmount),
+    end:
+      endsBy === 'ongoing' && isLast
+        ? { by: endsBy }
+        : { by: endsBy === 'date' ? 'date' : 'length', count: `${length}`, day: dayIn(length * 3) },
+  });
+
+  async function act(names, index, resultOf = (_, action) => action.to) {
+    const offered = (await items()).flatMap((item) =>
+      actionsOf(item, now()).flatMap((action) =>
+        names.includes(action.name) ? { item, action } : [],
+      ),
+    );
+    if (offered.length === 0) return false;
+    const { item, action } = pick(offered, index);
+    const promised = resultOf(item, action);
+    await saveReminder(promised);
+    return { reminder: item.id, shown: item.due, promised };
+  }
+
+  /** Deletes the record that a step added, if the history says so. */
+  async function undoing(isUndone, result, undo = () => deleteRecord(result.record)) {
+    if (!result || !isUndone) return result;
+    await undo();
+    return { changesNothing: true };
+  }
+
+  const steps = {
+    async addCare({ what, daysAgo, repeat, dueIn, isFirstEver, isUndone }) {
+      const draft = {
+        ...newCareDraft(dayIn(-daysAgo), what.type),
+        ...what,
+        product: what.vaccine === 'other' ? 'Leishmania' : '',
+        ...(repeat && { interval: { by: 'owner', ...repeat } }),
+        ...(dueIn && { nextDue: { by: 'owner', day: dayIn(dueIn - daysAgo) } }),
+      };
+      return undoing(isUndone, await saveCare(draft, undefined, isFirstEver));
+    },
+
+    prescribe: ({ steps: all, start, startsIn }) =>
+      savePrescribed({
+        ...NEW_PRESCRIPTION,
+        name: `Drug ${++serial + 100}`,
+        steps: all.map((step, index) => toStepDraft(step, index === all.length - 1)),
+        start: { by: start, day: dayIn(startsIn), slot: 0, time: '00:20' },
+      }),
+
+    async change({ index, step, what }) {
+      const medicine = pick(await medicines(), index);
+      if (!medicine) return false;
+      const draft = changeDraft(medicine, now());
+      const [head, ...later] = draft.steps;
+      const fresh = toStepDraft(step, later.length === 0);
+      const changed = {
+        amount: { ...head, amount: fresh.amount, amounts: null },
+        times: { ...head, times: fresh.times, amounts: fresh.amounts },
+        all: fresh,
+      }[what];
+      const result = await savePrescribed({ ...draft, steps: [changed, ...later] }, medicine);
+      return result && { ...result, hadBegun: draft.start.by === 'underWay' };
+    },
+
+    async addDose({ index, daysAgo, time, choice, isUndone }) {
+      const medicine = pick(await medicines(), index);
+      if (!medicine) return false;
+      const draft = newDoseDraft(dayIn(-daysAgo), medicine.prescription.id);
+      if (daysAgo > 0) draft.timeGiven = byOwner(time);
+      if (choice !== null)
+        draft.answers = byOwner((await checkDoseForm(draft)).choices[choice]?.answers ?? null);
+      return undoing(isUndone, await saveDose(draft));
+    },
+
+    async correct({ index, daysAgo }) {
+      const record = pick(stored().records, index);
+      if (!record) return false;
+      const dateGiven = dayIn(-daysAgo);
+      if (record.type !== 'medication')
+        return saveCare({ ...storedCareDraft(record), dateGiven }, record);
+      const clean = storedDoseDraft(record);
+      return saveDose(withDateGiven({ draft: clean, clean }, dateGiven), record);
+    },
+
+    async delete({ index }) {
+      const record = pick(stored().records, index);
+      if (!record) return false;
+      await deleteRecord(record.id);
+      return { record: record.id, resuggests: true };
+    },
+
+    /** Waits for a dose's time if none is on offer, and taps twice. */
+    async done({ index, isUndone }) {
+      const offered = async () => (await items()).filter((item) => doneOf(item, now()) === 'log');
+      const next = (await items()).find(({ due }) => due && due.day >= now().day)?.due;
+      if (next && (await offered()).length === 0)
+        jest.setSystemTime(Math.max(Date.now(), +new Date(`${next.day}T${next.time ?? '09:00'}`)));
+      const item = pick(await offered(), index);
+      if (!item) return {};
+      const [first, second] = await Promise.allSettled([logDone(item), logDone(item)]);
+      assert.deepEqual([first.status, second.status], ['fulfilled', 'rejected']);
+
+      const record = (await readStored()).records.at(-1);
+      assert.equal(record.dateGiven, now().day);
+      if (item.kind === 'medicine') {
+        assert.deepEqual([record.dose, record.answers], [item.due.amount, item.due.answers]);
+        const { choices } = await checkDoseForm(newDoseDraft(now().day, item.id), record);
+        assert.ok(
+          choices.some(({ answers }) => answers === record.answers),
+          'the form lacks the dose on offer',
+        );
+      }
+      return undoing(isUndone, { record: record.id }, first.value);
+    },
+
+    skip: ({ index }) => act(['Skip'], index),
+    resume: ({ index }) => act(['Resume'], index),
+    stop: ({ index, isFinished }) =>
+      act(['Stop reminding'], index, (_, { to, finished }) => (isFinished && finished) || to),
+
+    async putOff({ index, days }) {
+      let day;
+      const result = await act(['Change date', 'Pause'], index, (item) => {
+        const { min, max = '9999' } = daysOffered(item, now());
+        [day] = [daysLater(min, days), max].sort();
+        return putOff(item, day, now());
+      });
+      return result && { ...result, day };
+    },
+
+    async setBirth({ age }) {
+      await saveDog(Object.assign(dog, { birthDate: age && dayIn(-age) }));
+      return { resuggests: true };
+    },
+
+    wait({ minutes }) {
+      jest.setSystemTime(Date.now() + minutes * 60_000);
+      return { changesNothing: true };
+    },
+
+    travel({ zone }) {
+      setTimeZone(zone);
+      return { changesNothing: true };
+    },
+
+    /** Logs something while the clock is four years ahead. */
+    async useWrongClock(step) {
+      const trueTime = Date.now();
+      jest.setSystemTime(trueTime + 1461 * 86_400_000);
+      const dose = { index: step.index, daysAgo: 0, choice: null };
+      const result = await (step.isFirstEver ? steps.addCare(step) : steps.addDose(dose));
+      jest.setSystemTime(trueTime);
+      return result && { ...result, promised: undefined };
+    },
+
+    async restore() {
+      await restoreText(await backupText());
+      await read((db) => db.runAsync('PRAGMA synchronous = OFF'));
+      return { changesNothing: true };
+    },
+  };
+  return steps;
+}
