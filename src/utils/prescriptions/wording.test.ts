@@ -21,7 +21,7 @@ test.each([
     atTimes({ '08:00': '5 mg', '20:00': '5 mg' }, lasting(10)),
     '5 mg every day at 08:00 and 20:00, until 14 Jan 2027 at 20:00',
   ],
-  [atTimes({ '21:00': null }, { everyDays: 2 }), 'Every 2 days at 21:00, from 5 Jan 2027 at 21:00'],
+  [atTimes({ '21:00': null }, { everyDays: 2 }), 'Every 2 days at 21:00, from 5 Jan 2027'],
   [weekly(lasting(2)), 'w every week, 2 doses to go, until about 12 Jan 2027'],
   [weekly(lasting(1)), 'w once, 1 dose to go, until about 5 Jan 2027'],
   [asNeeded('1 tablet', lasting(3)), '1 tablet as needed, until 7 Jan 2027'],

@@ -1,6 +1,7 @@
 import { dayOf, timeOf, type Day, type WallTime } from '../../basics/dates';
-import { changeableSteps, nextStart } from '../../prescriptions/change';
+import { changeableSteps } from '../../prescriptions/change';
 import type { Medicine } from '../../prescriptions/medicine';
+import { nextStart } from '../../prescriptions/start';
 import { phasesOf } from '../../prescriptions/phases';
 import { momentAt } from '../../prescriptions/wallClock';
 import { NEW_STEP, stepDraft, type StepDraft } from './stepDraft';
