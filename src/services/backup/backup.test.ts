@@ -13,22 +13,30 @@ import {
 } from '../../../tests/support/journal';
 import { aBackup, aDog, aPhoto, contentsOf, SETTINGS } from '../../../tests/support/records';
 import { seededJournal, SIZES } from '../../../tests/support/seededJournal';
+import { setClock } from '../../../tests/support/time';
+import { variedJournal } from '../../../tests/support/variedJournal';
 import { BREEDS } from '../../config/breeds';
-import { CARE_TYPES, REPEAT_UNITS, RHYTHMS, SUBTYPES } from '../../config/care';
+import { CARE_TYPES, REPEAT_UNITS, SUBTYPES } from '../../config/care';
+import { actionsOf, daysOffered, putOff } from '../../utils/agenda/actions';
+import { agendaOf, doneOf } from '../../utils/agenda/items';
 import { createWriter } from '../../utils/backup/write';
 import { checkCare } from '../../utils/forms/care/check';
 import { newCareDraft } from '../../utils/forms/care/draft';
 import { checkCheckIn } from '../../utils/forms/checkIn';
 import { checkDog, dogDraft } from '../../utils/forms/dog';
+import { checkPrescription } from '../../utils/forms/prescription/check';
 import { checkWalks } from '../../utils/forms/walk';
 import { checkWeight } from '../../utils/forms/weight';
-import { readCareContext, saveCare } from '../journal/care';
+import { readCareHistory, saveRecord } from '../journal/care';
 import { saveEntry } from '../journal/dailyEntries';
 import { saveDog } from '../journal/dogs';
 import { newIdentity } from '../device/identity';
+import { savePrescription } from '../journal/prescriptions';
+import { logDone, readSchedule, saveReminder } from '../journal/schedule';
 import { saveSettings } from '../journal/settings';
 
 const today = '2027-01-05';
+const now = { day: today, time: '12:00' };
 const photo = readFileSync('tests/fixtures/dog.jpg', 'base64');
 
 const oneOf = (values) => fc.constantFrom(...values);
@@ -36,6 +44,23 @@ const day = dayBetween('2020-01-01', '2027-01-04');
 const number = (max) =>
   fc.integer({ min: 0, max: max * 1000 }).map((value) => String(value / 1000));
 const some = (fields) => fc.array(fc.record(fields), { maxLength: 5 });
+
+const count = fc.integer({ min: 1, max: 60 }).map(String);
+const repeat = fc.record({ every: count, unit: oneOf(REPEAT_UNITS) });
+
+const typedStep = fc.record({
+  kind: oneOf(['times', 'interval', 'asNeeded']),
+  amount: typedText,
+  times: fc.subarray(['00:00', '08:00', '12:00', '20:00'], { minLength: 1 }),
+  amounts: fc.option(fc.array(typedText, { minLength: 4, maxLength: 4 })),
+  everyDays: fc.option(count, { freq: 2 }),
+  repeat,
+  end: fc.oneof(
+    fc.constant({ by: 'ongoing' }),
+    count.map((count) => ({ by: 'length', count })),
+    fc.constant({ by: 'date', day: '2028-02-29' }),
+  ),
+});
 
 const typedDog = fc.record({
   draft: fc.record({
@@ -50,21 +75,33 @@ const typedDog = fc.record({
     photo: fc.option(fc.constant(photo)),
   }),
   care: some({
-    type: oneOf(Object.keys(CARE_TYPES)),
-    subtype: oneOf(Object.keys(SUBTYPES)),
+    type: oneOf(Object.keys(CARE_TYPES).filter((type) => type !== 'medication')),
+    duration: oneOf(Object.keys(SUBTYPES)),
     dateGiven: day,
     ...Object.fromEntries(
       ['product', 'dose', 'lot', 'clinic', 'notes'].map((field) => [field, typedText]),
     ),
-    repeat: fc.option(fc.record({ every: fc.nat(999).map(String), unit: oneOf(REPEAT_UNITS) }), {
-      nil: undefined,
-      freq: 2,
-    }),
-    rhythm: oneOf(Object.keys(RHYTHMS)),
-    times: fc.subarray(['08:00', '14:00', '20:00'], { minLength: 1 }),
+    interval: fc.oneof(
+      oneOf([{ by: 'doseBefore' }, { by: 'suggestion' }]),
+      repeat.map((own) => ({ by: 'owner', ...own })),
+    ),
     inCourse: oneOf([null, true, false]),
-    nextDue: fc.oneof(fc.constant(undefined), fc.constant(null), day),
+    nextDue: fc.oneof(
+      oneOf([{ by: 'interval' }, { by: 'none' }]),
+      day.map((day) => ({ by: 'owner', day })),
+    ),
   }),
+  prescriptions: some({
+    name: typedText,
+    instructions: typedText,
+    steps: fc.array(typedStep, { minLength: 1, maxLength: 3 }),
+    start: fc.oneof(
+      fc.constant({ by: 'next' }),
+      day.map((day) => ({ by: 'chosen', day, slot: 0 })),
+      day.map((day) => ({ by: 'given', day, time: '07:45' })),
+    ),
+  }),
+  taps: fc.array(fc.tuple(fc.nat(), fc.nat()), { maxLength: 8 }),
   weights: some({ date: day, kg: number(120) }),
   checkIns: fc.uniqueArray(
     fc.record({
@@ -85,8 +122,24 @@ const typedDog = fc.record({
   }),
 });
 
+/** Picks one of a dog's reminders, and taps Done or one of its actions. */
+async function tap(dog, [which, what], journal) {
+  const items = agendaOf(await readSchedule(dog.id, today), [dog], now);
+  const item = items[which % items.length];
+  if (!item) return;
+  if (what % 2 && doneOf(item, now) === 'log') {
+    await logDone(item);
+    return journal.careRecords.push({ dateGiven: today });
+  }
+  const actions = actionsOf(item, now);
+  const { name, to } = actions[what % actions.length];
+  if (to) await saveReminder(to);
+  else if (name === 'Change date' || name === 'Pause')
+    await saveReminder(putOff(item, daysOffered(item, now).min, now));
+}
+
 /** Saves whatever the forms accept, and adds it to `journal`. */
-async function typeIn({ draft, care, weights, checkIns, walks }, journal) {
+async function typeIn({ draft, care, prescriptions, taps, weights, checkIns, walks }, journal) {
   const dog = checkDog({ ...dogDraft(), ...draft }, { ...newIdentity(), today }).value;
   if (!dog) return;
   await saveDog(dog, draft.photo);
@@ -100,19 +153,30 @@ async function typeIn({ draft, care, weights, checkIns, walks }, journal) {
     unit,
   });
 
-  const now = { day: today, time: '12:00' };
-  for (const { type, subtype, ...typed } of care) {
-    const { series } = await readCareContext(dog.id, today);
+  for (const { type, duration, ...typed } of care) {
+    const vaccine = type === 'vaccine' && { duration, vaccine: SUBTYPES[duration].vaccine };
     const { value } = checkCare(
-      { ...newCareDraft(now, type), ...typed, subtype: type === 'vaccine' ? subtype : null },
-      { ...newIdentity(), now, dog, series: new Map(series.map((one) => [one.key, one])) },
+      { ...newCareDraft(today, type), ...typed, ...vaccine },
+      { ...newIdentity(), today, dog, ...(await readCareHistory(dog.id)) },
     );
     if (!value) continue;
-    await saveCare(value);
+    await saveRecord(value);
     // Its series may since have given it another due date.
-    const { nextDue, nextDueOverridden, ...record } = value.record;
+    const { nextDue, ...record } = value;
     journal.careRecords.push(record);
   }
+  for (const typed of prescriptions) {
+    const { id } = newIdentity();
+    const { value } = checkPrescription(typed, { id, doseIdentity: newIdentity(), dog, now });
+    if (!value) continue;
+    await savePrescription(value);
+    // Its steps and state may be changed by a tap.
+    const { name, instructions } = value.prescription;
+    journal.prescriptions.push({ id, name, instructions });
+    if (value.firstDose) journal.careRecords.push(value.firstDose);
+  }
+  for (const choices of taps) await tap(dog, choices, journal);
+
   const checkWalk = (typed, { id, ...rest }) => {
     const [walk] = checkWalks({ ...typed, dogIds: [dog.id] }, { ...rest, dogs: [dog] }).value ?? [];
     return { value: walk && { ...walk, id } };
@@ -132,6 +196,8 @@ async function typeIn({ draft, care, weights, checkIns, walks }, journal) {
 }
 
 test('any journal that the forms can make survives backup and restore unchanged', async () => {
+  setClock(`${now.day}T${now.time}`);
+  const tried = new Set();
   await fc.assert(
     fc.asyncProperty(
       fc.array(typedDog, { maxLength: 3 }),
@@ -140,9 +206,10 @@ test('any journal that the forms can make survives backup and restore unchanged'
         await reinstall();
         await saveSettings({ reminderHour });
         const typed = {
-          settings: { ...SETTINGS, reminderHour },
+          settings: { ...SETTINGS, reminderHour, missedCare: null },
           dogs: [],
           photos: [],
+          prescriptions: [],
           careRecords: [],
           weights: [],
           checkIns: [],
@@ -151,6 +218,7 @@ test('any journal that the forms can make survives backup and restore unchanged'
         for (const dog of dogs) await typeIn(dog, typed);
         const text = await backupText();
         expect(JSON.parse(text)).toMatchObject(typed);
+        for (const list of ['marks', 'prescriptions']) if (rows(list).length > 0) tried.add(list);
 
         await reinstall();
         await restoreText(text);
@@ -158,6 +226,14 @@ test('any journal that the forms can make survives backup and restore unchanged'
       },
     ),
   );
+  expect(tried.size).toBe(2);
+});
+
+test('every kind of step, state and mark comes back as it was', async () => {
+  const journal = variedJournal();
+  await seed(journal);
+  await restoreText(await backupText());
+  expect(await backedUp()).toEqual(contentsOf(aBackup(journal)));
 });
 
 test('quotes, markup, emoji and right-to-left names come back unchanged', async () => {

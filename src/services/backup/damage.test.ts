@@ -11,8 +11,8 @@ import {
   seed,
 } from '../../../tests/support/journal';
 import { aCare, aDog, aPhoto, contentsOf } from '../../../tests/support/records';
-import { upgraded } from '../../../tests/support/version2';
 import { seededJournal, SIZES } from '../../../tests/support/seededJournal';
+import { variedJournal } from '../../../tests/support/variedJournal';
 import { Refusal } from '../../utils/basics/refusal';
 import { LISTS as DEFINED } from '../../utils/model/lists';
 import { closeDatabase } from '../database/connection';
@@ -69,6 +69,7 @@ test('damage to a table and to all of its indexes still spares its other rows', 
 
 test('the records of dogs that are lost go to stand-ins', async () => {
   await restoreText(text);
+  const { careRecords, prescriptions, marks } = await backedUp();
   await zeroPages(...pagesOf('dogs'));
   const { missing, file } = await salvaged();
   expect(missing).toMatch(/the details of 3 dogs\. Their records are under “Unknown dog”/);
@@ -77,7 +78,37 @@ test('the records of dogs that are lost go to stand-ins', async () => {
     'Unknown dog 2',
     'Unknown dog 3',
   ]);
-  expect(file.careRecords).toEqual(JSON.parse(text).careRecords);
+  expect(file).toMatchObject({ careRecords, prescriptions, marks });
+});
+
+test.each([
+  ['on a lost page', () => zeroPages(...pagesOf('prescriptions'))],
+  ['unreadable', () => inDatabase((db) => db.exec(`UPDATE prescriptions SET steps = '[{'`))],
+])('doses whose prescriptions are %s are kept, with no prescription', async (_, lose) => {
+  const journal = variedJournal();
+  await seed(journal);
+  await lose();
+  const { missing, saved } = await salvaged();
+  expect(missing).toMatch(/Missing: 4 prescriptions\..*check each dog’s Schedule/);
+  await restoreText(saved);
+  expect(await backedUp()).toMatchObject({
+    prescriptions: [],
+    careRecords: journal.careRecords.map((one) => ({
+      ...one,
+      prescriptionId: null,
+      answers: null,
+    })),
+    marks: journal.marks,
+  });
+});
+
+test('lost marks are named, and cost no record', async () => {
+  const journal = variedJournal();
+  await seed(journal);
+  await zeroPages(...pagesOf('marks'));
+  const { missing, file } = await salvaged();
+  expect(missing).toMatch(/Missing: 2 reminder marks\..*check each dog’s Schedule/);
+  expect(file).toMatchObject({ ...journal, marks: [] });
 });
 
 test('a photo or a value that was altered in the database is left out, and counted', async () => {
@@ -93,6 +124,7 @@ test('a photo or a value that was altered in the database is left out, and count
 
 test.each([
   [3, () => restoreText(text)],
+  [2, async () => copyFileSync('tests/fixtures/journal-v2.db', databasePath())],
   [1, async () => copyFileSync('tests/fixtures/journal-v1.db', databasePath())],
 ])(
   'with each page of a version %i database zeroed in turn, nothing is lost unsaid and a backup restores',
@@ -102,6 +134,8 @@ test.each([
     const good = readFileSync(databasePath());
     const schemaPages = [1, ...pagesOf('sqlite_schema')];
     const whole = await backedUp();
+    await restoreText(text);
+    const replacement = await backedUp();
     const versions = new Set();
 
     for (let page = 1; page <= good.length / PAGE; page++) {
@@ -129,7 +163,7 @@ test.each([
       await closeDatabase();
       writeFileSync(databasePath(), spoiled);
       await restoreText(text);
-      expect(await backedUp()).toEqual(upgraded(JSON.parse(text)));
+      expect(await backedUp()).toEqual(replacement);
       expect(inDatabase((db) => db.pragma('integrity_check', { simple: true }))).toBe('ok');
     }
     expect(versions).toContain(version);
@@ -249,6 +283,7 @@ test.each([
   [1, async () => copyFileSync('tests/fixtures/journal-v1.db', databasePath())],
   [2, async () => copyFileSync('tests/fixtures/journal-v2.db', databasePath())],
   [3, () => seed(seededJournal({ dogs: 2, years: 0.25 }, '2027-01-05', { photo: '/9j/4AAQ' }))],
+  [3, () => seed(variedJournal())],
 ])(
   'after flipped bits and zeroed, swapped or cut-off pages in version %i, every backup restores, and a whole one has every record',
   async (_, create) => {

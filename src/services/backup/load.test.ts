@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { backedUp, restoreText, rows } from '../../../tests/support/journal';
-import { aBackup, aCare, aDog, aPhoto, aWalk } from '../../../tests/support/records';
+import { aBackup, aCare, aDog, aPhoto, aWalk, every } from '../../../tests/support/records';
+import { variedJournal } from '../../../tests/support/variedJournal';
 import { Refusal } from '../../utils/basics/refusal';
 import { inspectBackup } from './restore';
 
@@ -118,6 +119,83 @@ test('a version 2 file needs every key, and one plan for each series', async () 
   expect(await cause((file) => (file.careRecords = []))).toBe(
     'There is no care record for care plan 1.',
   );
+});
+
+const STATES = [
+  [
+    'a vaccine with a prescription',
+    ({ vaccine, taper }) => (vaccine.prescriptionId = taper.id),
+    /Is only for a medication/i,
+  ],
+  [
+    'a dose with a next-due date',
+    ({ dose }) => (dose.nextDue = '2027-02-01'),
+    /not for a medication/,
+  ],
+  [
+    'a dose with an interval',
+    ({ dose }) => (dose.repeat = every(1, 'days')),
+    /not for a medication/,
+  ],
+  [
+    'an answer with no prescription',
+    ({ dose }) => (dose.prescriptionId = null),
+    /needs a prescription/,
+  ],
+  ['an answer with a time zone', ({ dose }) => (dose.answers += 'Z'), /the answers/],
+  [
+    'a dose of a lost prescription',
+    ({ dose }) => (dose.prescriptionId = 'gone'),
+    /^The prescription of care record \d+ is not in the file/,
+  ],
+  [
+    'a mark on a medication',
+    ({ mark }) => (mark.type = 'medication'),
+    /has a prescription instead/,
+  ],
+  [
+    'two sets of marks on one series',
+    ({ file, mark }) => file.marks.push(mark),
+    /^The same care has both/,
+  ],
+  [
+    'a mark that says nothing',
+    ({ mark }) => Object.assign(mark, { moved: null, stoppedAfter: null }),
+    /^In reminder mark 1/,
+  ],
+  ['steps in an unknown state', ({ taper }) => (taper.state = 'unknown'), /unknown state has none/],
+  ['a first step with no start', ({ taper }) => (taper.steps[0].start = null), /needs a start/],
+  [
+    'a step after an ongoing one',
+    ({ taper }) => (taper.steps[0].end = null),
+    /Only the last can be ongoing/,
+  ],
+  [
+    'set times with no time',
+    ({ taper }) => (taper.steps[0].times = []),
+    /^In prescription 1.*times/,
+  ],
+  ['times out of order', ({ taper }) => taper.steps[0].times.reverse(), /earliest first/],
+  [
+    'a length of no days',
+    ({ taper }) => (taper.steps[0].end = { length: 0 }),
+    /^In prescription 1.*end/,
+  ],
+  [
+    'a step of no known kind',
+    ({ taper }) => (taper.steps[0].kind = 'hourly'),
+    /^In prescription 1.*kind/,
+  ],
+  ['a prescription with no name', ({ taper }) => (taper.name = ' '), /A name is needed/],
+];
+
+test.each(STATES)('a version 3 file with %s is refused', async (_, spoil, cause) => {
+  const file = aBackup(variedJournal());
+  const [vaccine, dose] = ['vaccine', 'medication'].map((wanted) =>
+    file.careRecords.find(({ type }) => type === wanted),
+  );
+  spoil({ file, vaccine, dose, taper: file.prescriptions[0], mark: file.marks[0] });
+  expect(await causeOf(read(JSON.stringify(file)))).toMatch(cause);
 });
 
 test('a character that falls across two pieces of the file is read whole', async () => {

@@ -1,24 +1,40 @@
-import { readFileSync } from 'node:fs';
 import { sqlite } from '../../../tests/fakes/expo-sqlite';
 import { dump, reinstall, restoreText, seed } from '../../../tests/support/journal';
-import { aCare, aCheckIn, aDog, aPlan, aWalk, aWeight } from '../../../tests/support/records';
+import {
+  aBackup,
+  aCare,
+  aCheckIn,
+  aDog,
+  aDose,
+  aWalk,
+  aWeight,
+} from '../../../tests/support/records';
+import { variedJournal } from '../../../tests/support/variedJournal';
+import { careItem } from '../../utils/agenda/items';
+import { toSeries } from '../../utils/care/series';
 import { closeDatabase, read, write } from './connection';
 import { dogsTable } from './tables';
-import { deleteCare, saveCare } from '../journal/care';
+import { deleteRecord, saveRecord } from '../journal/care';
 import { onChange } from '../changes';
 import { deleteEntry, saveEntry } from '../journal/dailyEntries';
 import { deleteDog, readHousehold, saveDog } from '../journal/dogs';
-import { changePlan } from '../journal/plans';
+import { deletePrescription, savePrescription } from '../journal/prescriptions';
+import { saveReminder } from '../journal/schedule';
 import { saveSettings } from '../journal/settings';
 
-const text = readFileSync('tests/fixtures/backup-v2.json', 'utf8');
+const journal = variedJournal();
+const text = JSON.stringify(aBackup(journal));
 const {
-  dogs: [dog, puppy],
+  dogs: [dog],
   careRecords,
-  plans,
+  prescriptions: [taper],
   walks,
-} = JSON.parse(text);
-const dose = aCare(puppy, 'leptospirosis', '2026-12-01');
+} = journal;
+const series = toSeries(
+  [careRecords[0]],
+  { moved: null, stoppedAfter: '2026-12-01' },
+  '2027-01-05',
+);
 
 /** Makes the database call with this number fail. Returns whether it came to that. */
 function failCall(number) {
@@ -30,11 +46,20 @@ function failCall(number) {
 }
 
 test.each([
-  ['deleting a dog', () => deleteDog(puppy.id)],
-  ['saving a dog', () => saveDog(aDog({ ...puppy, birthDate: '2020-01-01' }), null)],
-  ['saving care', () => saveCare({ record: dose, plan: aPlan(dose) })],
-  ['deleting care', () => deleteCare(careRecords[0])],
-  ['stopping a reminder', () => changePlan(plans[0], { stopped: true })],
+  ['deleting a dog', () => deleteDog(dog.id)],
+  ['saving a dog', () => saveDog(aDog({ ...dog, birthDate: '2020-01-01' }), null)],
+  ['saving care', () => saveRecord(aCare(dog, 'leptospirosis', '2026-12-01'))],
+  ['deleting care', () => deleteRecord(careRecords[0].id)],
+  ['stopping a reminder', () => saveReminder(careItem(series, dog))],
+  [
+    'saving a prescription with a dose',
+    () =>
+      savePrescription({
+        prescription: { ...taper, name: 'Prednisone' },
+        firstDose: aDose(taper, '2027-01-05T08:00'),
+      }),
+  ],
+  ['deleting a prescription', () => deletePrescription(taper.id)],
   ['saving a weight', () => saveEntry('weights', aWeight(dog, '2027-01-01', 10))],
   ['saving a check-in', () => saveEntry('checkIns', aCheckIn(dog, '2027-01-01'))],
   ['saving a walk', () => saveEntry('walks', aWalk(dog, '2027-01-01T08:00:00Z'))],
