@@ -10,7 +10,8 @@ export async function eachBatchOfSeries<Row>(
   columns: string,
   work: (series: [Row & Keyed, ...(Row & Keyed)[]][]) => Promise<void>,
 ): Promise<void> {
-  const after = 'careRecords WHERE (dogId, seriesKey) > (?, ?)';
+  // Left to choose, SQLite reads all of a dog's records for each batch.
+  const after = 'careRecords INDEXED BY careBySeries WHERE (dogId, seriesKey) > (?, ?)';
   let from: Keyed | null = { dogId: '', seriesKey: '' };
   while (from) {
     const to: Keyed | null = await db.getFirstAsync<Keyed>(
