@@ -122,11 +122,11 @@ export const marksSchema = z
     stoppedAfter: optional(daySchema),
   })
   .check(
-    checkWhole((marks) =>
-      marks.type === 'medication'
-        ? ['type', 'A medication has a prescription instead.']
-        : faultOfKind(marks),
-    ),
+    checkWhole((marks) => {
+      if (marks.type === 'medication') return ['type', 'A medication has a prescription instead.'];
+      if (!marks.moved && !marks.stoppedAfter) return ['moved', 'It must be moved or stopped.'];
+      return faultOfKind(marks);
+    }),
   );
 
 export type Marks = Pick<z.output<typeof marksSchema>, 'moved' | 'stoppedAfter'>;
