@@ -167,3 +167,37 @@ test('a medication at intervals is due as it was, even if the clock was behind a
   setClock('2001-01-01T00:00');
   expect((await upgrade(backupV2(dog, doses, [plan]))).due.day).toBe('2027-01-20');
 });
+
+test('a date that no interval gives any longer becomes the owner’s', async () => {
+  const record = { ...aCare(dog, 'dental', '2026-12-01'), nextDue: '2027-03-03' };
+  const { latest } = await upgrade(backupV2(dog, [record], [aPlanV2(record)]));
+  expect(latest).toEqual({ ...record, nextDueOverridden: true });
+});
+
+test('a medication whose last day has passed is not overdue for a dose that was never logged', async () => {
+  const given = aCare(dog, 'medication', '2026-11-01', { product: 'Librela' });
+  const plan = aPlanV2(given, {
+    rhythm: 'interval',
+    repeat: every(1, 'months'),
+    lastDay: '2027-01-04',
+  });
+  expect((await upgrade(backupV2(dog, [given], [plan]))).due).toBeNull();
+});
+
+test('a medication of 0.1.0 with no reminder is of unknown state, and has no step', async () => {
+  const given = aCareV1(dog, 'medication', '2026-12-01', {
+    product: 'Apoquel',
+    repeat: every(1, 'days'),
+    nextDue: null,
+  });
+  const { medicine } = await upgrade(backupV1(dog, [given]));
+  expect(medicine.prescription).toMatchObject({ state: 'unknown', steps: [] });
+});
+
+test('a dose of 0.1.0 that a wrong clock dated ahead does not hide its series', async () => {
+  const records = [
+    aCareV1(dog, 'dental', '2026-01-20', { nextDue: '2027-01-20' }),
+    aCareV1(dog, 'dental', '2030-01-01', { nextDue: '2031-01-01' }),
+  ];
+  expect((await upgrade(backupV1(dog, records))).due.day).toBe('2027-01-20');
+});
