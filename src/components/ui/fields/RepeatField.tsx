@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { REPEAT_UNITS } from '../../../config/care';
 import { asChoices } from '../../../utils/basics/choices';
 import type { RepeatDraft } from '../../../utils/forms/repeat';
@@ -9,17 +9,19 @@ import { TextInputBox } from './TextField';
 
 const UNITS = asChoices(REPEAT_UNITS);
 
+const COUNT_WIDTH = 60;
+
 const styles = StyleSheet.create({
-  count: { flexBasis: 60, flexGrow: 1 },
   units: { flexBasis: 250, flexGrow: 20, flexShrink: 1, justifyContent: 'center' },
 });
 
 /** Every so many days, weeks, months or years. */
 export function RepeatField({ value, onChange, onBlur, ...field }: InputProps<RepeatDraft>) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Field {...field}>
       <View style={layout.wrap}>
-        <View style={styles.count}>
+        <View style={{ flexBasis: COUNT_WIDTH * fontScale, flexGrow: 1 }}>
           <TextInputBox
             {...field}
             inputMode="numeric"
