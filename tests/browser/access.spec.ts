@@ -13,7 +13,9 @@ for (const [route, colorScheme] of onEveryTour(['light', 'dark'])) {
   }) => {
     await page.emulateMedia({ colorScheme });
     await tour(route, app, showcase(), async (screen) => {
-      const { violations } = await new AxeBuilder({ page }).analyze();
+      // Legacy mode saves opening a page for each check, and leaves out only other origins' frames.
+      const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+      const { violations } = await axe.analyze();
       const grave = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
       expect
         .soft(

@@ -221,7 +221,11 @@ async function medication(app, { dogs: [dog] }, at) {
   await openSheet();
   await app.press(/^New prescription/);
   await at('prescription', app.field('Name'));
-  await app.fill({ Name: 'Prednisone', Amount: '20 mg' });
+  await app.fill({ Name: 'Insulin', Amount: '20 mg' });
+  await app.press('Save');
+  await at('second-prescription', app.button('Open that one'));
+  await app.press('Cancel');
+  await app.fill({ Name: 'Prednisone' });
   await app.choose('2', 'Times a day');
   await app.press(/^Starts/);
   await at('start-next', app.field('Starts'));
@@ -292,7 +296,8 @@ export const TOURS = { everyday, medication, trouble };
 /** Takes one of the tours, and calls `look` with the name of each stop. */
 export const tour = (route, app, journal, look) =>
   TOURS[route](app, journal, async (name, landmark, { withToast = false } = {}) => {
-    await landmark.first().scrollIntoViewIfNeeded();
+    // A form that finds itself cramped draws some parts anew.
+    await expect(() => landmark.first().scrollIntoViewIfNeeded()).toPass({ timeout: 15_000 });
     await expect(landmark.first()).toBeVisible();
     if (!withToast) await app.page.clock.fastForward(10_000);
     await expect(app.page.getByLabel('Loading')).toHaveCount(0);

@@ -41,7 +41,7 @@ export function puppy() {
     breedId: 'chihuahua',
     sex: 'male',
     birthDate: '2026-10-27',
-    contacts: 'Owner: Ana Ruiz, 555 0134',
+    contacts: 'Owner: 555 0134',
   });
   return {
     dogs: [dog],
@@ -81,7 +81,7 @@ export function senior() {
     photoBase64: readFileSync('tests/fixtures/dog.jpg', 'base64'),
     allergies:
       'Allergic to penicillin (facial swelling, 2019).\nHypothyroid. Arthritis in both hips. Grade 2 heart murmur.\nNo chicken.',
-    contacts: `Owner: Sam Okafor, 555 0142\nVet: Dr Lindqvist, ${clinic}, 555 0177\nRabies tag 26-04471 · Licence 88213`,
+    contacts: `Owner: 555 0142\nVet: ${clinic}, 555 0177\nRabies tag 26-04471 · Licence 88213`,
   });
   const start = '2017-01-05';
   const twice = ['08:00', '20:00'];
