@@ -45,7 +45,7 @@ const number = (max) =>
   fc.integer({ min: 0, max: max * 1000 }).map((value) => String(value / 1000));
 const some = (fields) => fc.array(fc.record(fields), { maxLength: 5 });
 
-const count = fc.integer({ min: 1, max: 60 }).map(String);
+const count = fc.integer({ min: 1, max: 999 }).map(String);
 const repeat = fc.record({ every: count, unit: oneOf(REPEAT_UNITS) });
 
 const typedStep = fc.record({
