@@ -201,3 +201,18 @@ test('a dose of 0.1.0 that a wrong clock dated ahead does not hide its series', 
   ];
   expect((await upgrade(backupV1(dog, records))).due.day).toBe('2027-01-20');
 });
+
+test('a dose brought forward from beyond a medication’s last day is still due, and is its last', async () => {
+  const given = aCare(dog, 'medication', '2026-12-20', { product: 'Librela' });
+  const plan = aPlanV2(given, {
+    rhythm: 'interval',
+    repeat: every(1, 'months'),
+    lastDay: '2027-01-10',
+    movedTo: now.day,
+    movedOn: now.day,
+  });
+  const item = await upgrade(backupV2(dog, [given], [plan]));
+  expect(item.due?.day).toBe(now.day);
+  await logDone(item);
+  expect(agendaOf(await readHome([dog], now.day), [dog], now)[0].due).toBeNull();
+});

@@ -67,12 +67,14 @@ function stepsOf(doses: Doses, series: SeriesV2, plan: PlanV2, today: Day): Upgr
   } else if (plan.repeat && due) {
     const from = dayAfter(latest, plan.repeat);
     const moved = due === from ? null : { from, to: due, on: plan.movedOn ?? latest.dateGiven };
+    // A step has no dose past its last day to move, so one brought forward from there starts it.
+    const { lastDay } = plan;
+    const isBroughtIn = lastDay !== null && due <= lastDay && String(from) > lastDay;
     upgraded.steps.push({
       kind: 'interval',
       repeat: plan.repeat,
       amount,
-      moved,
-      start,
+      ...(isBroughtIn ? { moved: null, start: `${due}T00:00` } : { moved, start }),
       end: endOf(plan),
     });
     upgraded.answers = new Map(doses.map(({ id, dateGiven }) => [id, dateGiven]));
