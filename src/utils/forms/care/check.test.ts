@@ -58,7 +58,11 @@ test.each([
     notes: 'Fine',
     repeat: every(1, 'years'),
   }),
-  aCare(dog, 'dental', '2026-12-01', { product: 'Cleared', nextDue: null }),
+  aCare(dog, 'dental', '2026-12-01', {
+    product: 'Cleared',
+    repeat: every(2, 'years'),
+    nextDue: null,
+  }),
   aCare(dog, 'flea_tick', '2026-12-01', { product: 'Timed', timeGiven: '08:05' }),
   aCare(dog, 'dhpp', '2026-12-01', { product: 'Dated', inCourse: false, nextDue: '2027-03-01' }),
 ])('$product, opened and saved, is unchanged', (stored) => {

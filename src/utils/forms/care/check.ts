@@ -81,8 +81,8 @@ function readRecord(draft: CareDraft, context: CareContext) {
   const given = { type: draft.type, subtype, dateGiven, inCourse };
   const background = backgroundOf([...others, given], dog.birthDate);
 
-  // An interval that Doesn't repeat has put out of sight is not saved.
-  const isShown = nextDue.by !== 'none';
+  // An interval that Doesn't repeat has put out of sight is not saved, unless it was stored so.
+  const isShown = nextDue.by !== 'none' || (!!stored?.repeat && stored.nextDue === null);
   const typed = isShown && interval.by === 'owner' ? readRepeat(interval) : undefined;
   const carried =
     isShown && interval.by === 'doseBefore' ? carriedInterval(given, before, background) : null;
