@@ -210,6 +210,8 @@ export function stepsFor(dog, stored) {
       const [first, second] = await Promise.allSettled([logDone(item), logDone(item)]);
       assert.deepEqual([first.status, second.status], ['fulfilled', 'rejected']);
 
+      const after = (await items()).find(({ id }) => id === item.id);
+      assert.notDeepEqual(after.due, item.due, 'the dose is still due');
       const record = (await readStored()).records.at(-1);
       assert.equal(record.dateGiven, now().day);
       if (item.kind === 'medicine') {

@@ -38,6 +38,9 @@ describe('Skip', () => {
   test('keeps no list that grows without end', () => {
     const { prescription } = skip(skip(insulin(), '01-05T07:50'), '01-09T07:50');
     expect(prescription.skipped).toEqual(['2027-01-09T08:00']);
+    expect(skip(skip(insulin(), '01-05T07:50'), '01-07T07:50').prescription.skipped).toHaveLength(
+      2,
+    );
   });
 
   test('at intervals goes past today and the date shown, counted from the last dose', () => {

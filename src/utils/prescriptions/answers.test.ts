@@ -145,6 +145,8 @@ test('the choices are the unlogged times of the last 24 hours, and the next', ()
     '01-07T08:00',
   ]);
   expect(answers(insulin(['01-06T20:00']), '01-06').choices).toEqual(['01-06T08:00']);
+  expect(answers(insulin(), '01-03T09:00').choices).toEqual(['01-05T08:00']);
+  expect(answers(insulin(), '01-02T09:00').choices).toEqual([]);
   expect(answers(injection(), '01-12').choices).toEqual(['01-12']);
 });
 
