@@ -67,7 +67,7 @@ export function seededJournal({ dogs, years }, today, { seed = 1, photo = null }
     journal.dogs.push({ ...dog, photoBase64: photo });
 
     const monthly = atIntervals(every(1, 'months'), '20 mg');
-    const injection = aPrescription(dog, 'Cytopoint', days[0], [monthly], { id: id() });
+    const injection = aPrescription(dog, 'Cytopoint', days[0], [monthly], { id: `${dog.id}-rx` });
     journal.prescriptions.push(injection);
     for (const [what, times, fields] of YEAR_OF_CARE) {
       const gap = days.length / (times * years);
