@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { readHousehold } from '../../services/journal/dogs';
 import { Navigator } from './Navigator';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
@@ -12,13 +12,16 @@ const CHANGES = ['dogs', 'settings'] as const;
 export function JournalGate() {
   const { data, failed, error, retry } = useQuery(readHousehold, CHANGES);
   const [addingDog, setAddingDog] = useState(false);
+  const isStarted = useDeferredValue(true, false);
 
   if (failed) return <OpenFailedScreen error={error} retry={retry} />;
-  if (!data) return null;
-  if (!data.settings) return <OnboardingScreen onChoose={setAddingDog} />;
+  if (data && !data.settings) return <OnboardingScreen onChoose={setAddingDog} />;
+  // The navigator is built while the journal is opening, and gives way to its reads.
   return (
-    <JournalProvider dogs={data.dogs} settings={data.settings}>
-      <Navigator startOnAddDog={addingDog && data.dogs.length === 0} />
-    </JournalProvider>
+    (data || isStarted) && (
+      <JournalProvider dogs={data?.dogs} settings={data?.settings}>
+        <Navigator startOnAddDog={addingDog && data?.dogs.length === 0} />
+      </JournalProvider>
+    )
   );
 }

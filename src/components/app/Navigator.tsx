@@ -22,7 +22,6 @@ import { DoseEditScreen } from '../screens/medication/DoseEditScreen';
 import { MoveDosesScreen } from '../screens/medication/MoveDosesScreen';
 import { PrescriptionEditScreen } from '../screens/medication/PrescriptionEditScreen';
 import { PutOffScreen } from '../screens/reminder/PutOffScreen';
-import { useReminders } from './useReminders';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { layout } from '../ui/layout';
 import { raiseTapShield } from '../ui/TapShield';
@@ -30,7 +29,9 @@ import { dismissToast } from '../ui/Toast';
 import { useColors } from '../ui/useColors';
 import { WalkEditScreen } from '../screens/walk/WalkEditScreen';
 import { WeightEditScreen } from '../screens/weight/WeightEditScreen';
+import { WhenOpen } from '../shared/JournalProvider';
 import type { Routes, TabRoutes } from '../shared/routes';
+import { Reminders } from './Reminders';
 import { screenLayout } from './screenLayout';
 import { TabBar } from './TabBar';
 import { withDog } from './withDog';
@@ -38,19 +39,7 @@ import { withDog } from './withDog';
 const Stack = createStackNavigator<Routes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const EditDog = withDog<Routes['EditDog']>(DogEditScreen);
-const ArchiveDog = withDog<Routes['ArchiveDog']>(ArchiveScreen);
-const DogDetail = withDog<Routes['DogDetail']>(DogDetailScreen);
-const Export = withDog<Routes['Export']>(ExportScreen);
-const EditCare = withDog<Routes['EditCare']>(CareEditScreen);
-const EditDose = withDog<Routes['EditDose']>(DoseEditScreen);
-const EditPrescription = withDog<Routes['EditPrescription']>(PrescriptionEditScreen);
-const MoveDoses = withDog<Routes['MoveDoses']>(MoveDosesScreen);
-const PutOff = withDog<Routes['PutOff']>(PutOffScreen);
-const RenameSeries = withDog<Routes['RenameSeries']>(RenameSeriesScreen);
-const EditWeight = withDog<Routes['EditWeight']>(WeightEditScreen);
-const EditCheckIn = withDog<Routes['EditCheckIn']>(CheckInEditScreen);
-const EditWalk = ({ route: { params } }: { route: { params: Routes['EditWalk'] } }) => (
+const editWalk = ({ route: { params } }: { route: { params: Routes['EditWalk'] } }) => (
   <WalkEditScreen key={JSON.stringify(params)} {...params} />
 );
 
@@ -64,22 +53,26 @@ const STACK_OPTIONS = {
 
 const Tabs = () => (
   <Tab.Navigator
-    tabBar={(props) => <TabBar {...props} />}
-    screenLayout={screenLayout}
+    tabBar={(props) => (
+      <WhenOpen>
+        <TabBar {...props} />
+      </WhenOpen>
+    )}
+    screenLayout={({ children }) => screenLayout({ children: <WhenOpen>{children}</WhenOpen> })}
     screenOptions={{ headerShown: false }}
   >
     <Tab.Screen name="Home" component={HomeScreen} />
-    <Tab.Screen name="Log" component={LogScreen} />
-    <Tab.Screen name="Dogs" component={DogsScreen} />
-    <Tab.Screen name="Settings" component={SettingsScreen} />
+    <Tab.Screen name="Log" getComponent={() => LogScreen} />
+    <Tab.Screen name="Dogs" getComponent={() => DogsScreen} />
+    <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
   </Tab.Navigator>
 );
 
+/** Each screen is named inside a function, so that its code loads only when it first opens. */
 export function Navigator({ startOnAddDog }: { startOnAddDog: boolean }) {
   const colors = useColors();
   const navigation = useNavigationContainerRef<Routes>();
   const [ready, setReady] = useState(false);
-  useReminders(ready ? navigation : null);
 
   const depth = useRef(startOnAddDog ? 2 : 1);
 
@@ -105,21 +98,22 @@ export function Navigator({ startOnAddDog }: { startOnAddDog: boolean }) {
     >
       <Stack.Navigator screenLayout={screenLayout} screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="AddDog" component={DogEditScreen} />
-        <Stack.Screen name="EditDog" component={EditDog} />
-        <Stack.Screen name="ArchiveDog" component={ArchiveDog} />
-        <Stack.Screen name="DogDetail" component={DogDetail} />
-        <Stack.Screen name="Export" component={Export} />
-        <Stack.Screen name="EditCare" component={EditCare} />
-        <Stack.Screen name="EditDose" component={EditDose} />
-        <Stack.Screen name="EditPrescription" component={EditPrescription} />
-        <Stack.Screen name="MoveDoses" component={MoveDoses} />
-        <Stack.Screen name="PutOff" component={PutOff} />
-        <Stack.Screen name="RenameSeries" component={RenameSeries} />
-        <Stack.Screen name="EditWeight" component={EditWeight} />
-        <Stack.Screen name="EditCheckIn" component={EditCheckIn} />
-        <Stack.Screen name="EditWalk" component={EditWalk} />
+        <Stack.Screen name="AddDog" getComponent={() => DogEditScreen} />
+        <Stack.Screen name="EditDog">{withDog(() => DogEditScreen)}</Stack.Screen>
+        <Stack.Screen name="ArchiveDog">{withDog(() => ArchiveScreen)}</Stack.Screen>
+        <Stack.Screen name="DogDetail">{withDog(() => DogDetailScreen)}</Stack.Screen>
+        <Stack.Screen name="Export">{withDog(() => ExportScreen)}</Stack.Screen>
+        <Stack.Screen name="EditCare">{withDog(() => CareEditScreen)}</Stack.Screen>
+        <Stack.Screen name="EditDose">{withDog(() => DoseEditScreen)}</Stack.Screen>
+        <Stack.Screen name="EditPrescription">{withDog(() => PrescriptionEditScreen)}</Stack.Screen>
+        <Stack.Screen name="MoveDoses">{withDog(() => MoveDosesScreen)}</Stack.Screen>
+        <Stack.Screen name="PutOff">{withDog(() => PutOffScreen)}</Stack.Screen>
+        <Stack.Screen name="RenameSeries">{withDog(() => RenameSeriesScreen)}</Stack.Screen>
+        <Stack.Screen name="EditWeight">{withDog(() => WeightEditScreen)}</Stack.Screen>
+        <Stack.Screen name="EditCheckIn">{withDog(() => CheckInEditScreen)}</Stack.Screen>
+        <Stack.Screen name="EditWalk">{editWalk}</Stack.Screen>
       </Stack.Navigator>
+      <WhenOpen>{ready && <Reminders navigation={navigation} />}</WhenOpen>
     </NavigationContainer>
   );
 }

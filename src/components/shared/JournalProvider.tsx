@@ -6,9 +6,9 @@ import type { Day } from '../../utils/basics/dates';
 import type { Dog, Settings } from '../../utils/model/records';
 import { PhotosProvider } from './PhotosProvider';
 
-type Household = { dogs: Dog[]; settings: Settings };
-
-type Journal = Household & {
+type Journal = {
+  dogs: Dog[];
+  settings: Settings;
   today: Day;
   /** Whether the phone shows times with AM and PM. */
   hour12: boolean;
@@ -28,7 +28,17 @@ export function useJournal(): Journal {
   return journal;
 }
 
-export function JournalProvider({ dogs, settings, children }: Household & { children: ReactNode }) {
+/** Holds back what needs the journal until it has been read. */
+export const WhenOpen = ({ children }: { children: ReactNode }) =>
+  useContext(JournalContext) && children;
+
+type Props = {
+  dogs: Dog[] | undefined;
+  settings: Settings | null | undefined;
+  children: ReactNode;
+};
+
+export function JournalProvider({ dogs = [], settings, children }: Props) {
   const [today, setToday] = useState(currentDay);
   const [hour12, setHour12] = useState(usesHour12);
   const [wantedId, select] = useState<string | null>(null);
@@ -47,7 +57,7 @@ export function JournalProvider({ dogs, settings, children }: Household & { chil
   const selected = activeDogs.find(({ id }) => id === wantedId);
   // The choice of a dog ends when it is archived, so that bringing it back hides no other.
   if (wantedId && !selected) select(null);
-  const journal = {
+  const journal = settings && {
     dogs,
     settings,
     today,
@@ -59,7 +69,7 @@ export function JournalProvider({ dogs, settings, children }: Household & { chil
   };
 
   return (
-    <JournalContext value={journal}>
+    <JournalContext value={journal ?? null}>
       <PhotosProvider>{children}</PhotosProvider>
     </JournalContext>
   );

@@ -53,6 +53,9 @@ async function disconnect(): Promise<void> {
 /** Runs `work` with no write in between. The first use opens the database. */
 export const read = <T>(work: Work<T>): Promise<T> => enqueue(async () => work(await connect()));
 
+/** Opens the database while the rest of the app is loading. If that fails, so will the first read. */
+export const openEarly = () => void enqueue(connect).catch(() => {});
+
 /** Runs `work` as one transaction and, once it is committed, announces what changed. */
 export async function write(changes: readonly Change[], work: Work): Promise<void> {
   await enqueue(async () =>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { COMING_UP_DAYS } from '../../../config/limits';
 import type { ColorRole } from '../../../config/theme';
 import type { readHome } from '../../../services/journal/home';
@@ -10,6 +10,7 @@ import { BackupNudge } from '../../shared/BackupNudge';
 import { RemindersBanner } from '../../shared/RemindersBanner';
 import { useJournal } from '../../shared/JournalProvider';
 import { layout } from '../../ui/layout';
+import { LazyList } from '../../ui/LazyList';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { AllFineButton, CheckInRow } from './CheckInRow';
@@ -53,7 +54,7 @@ function CaughtUp({ next }: { next?: AgendaItem }) {
   return <Notice icon="check" title="All caught up." message={message} />;
 }
 
-/** Overdue, Today and Coming up, as one list that draws only what is near the screen. */
+/** Overdue, Today and Coming up, as one list. */
 export function Agenda({ home, now }: Props) {
   const { shownDogs, settings } = useJournal();
   const items = agendaOf(home, shownDogs, now);
@@ -93,13 +94,11 @@ export function Agenda({ home, now }: Props) {
   ];
 
   return (
-    <FlatList
-      data={lines.filter((line) => !!line)}
-      keyExtractor={({ key }) => String(key)}
-      renderItem={({ item }) => item}
-      initialNumToRender={10}
-      windowSize={3}
-      ListHeaderComponent={Banners}
+    <LazyList
+      items={lines.filter((line) => !!line)}
+      renderItem={(line) => line}
+      screenful={9}
+      header={<Banners />}
       contentContainerStyle={[layout.page, layout.stack]}
     />
   );

@@ -5,17 +5,18 @@ import { keepRemindersInSync } from '../../services/journal/reminders';
 import { useJournal } from '../shared/JournalProvider';
 import type { Routes } from '../shared/routes';
 
-/** Keeps notifications planned and, once there is a navigator, opens Home for a tapped one's dog. */
-export function useReminders(navigation: NavigationContainerRef<Routes> | null) {
+/** Keeps notifications planned and opens Home for a tapped one's dog. */
+export function Reminders({ navigation }: { navigation: NavigationContainerRef<Routes> }) {
   const { select } = useJournal();
 
   useEffect(() => keepRemindersInSync(), []);
 
   useEffect(() => {
-    if (!navigation) return;
     return onNotificationTap((dogId) => {
       select(dogId);
       navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
     });
   }, [navigation, select]);
+
+  return null;
 }
