@@ -2,16 +2,21 @@ import { ENTRY_KINDS } from '../../config/choices';
 import { keysOf } from '../../utils/basics/choices';
 import { type Dog } from '../../utils/model/records';
 import { read, write, type Db } from '../database/connection';
-import { dogsTable } from '../database/tables';
+import { dogsTable, settingsTable } from '../database/tables';
+import { selectTogether } from '../database/together';
 import { putPortrait } from './photos';
 import { suggestDatesAgain } from './series';
-import { selectSettings } from './settings';
 
-export const selectDogs = (db: Db) => dogsTable.select(db, 'ORDER BY seq');
+/** What every screen needs. There are no settings until onboarding is done. */
+export async function selectHousehold(db: Db) {
+  const { settings, dogs } = await selectTogether(db, {
+    settings: settingsTable.where('TRUE'),
+    dogs: dogsTable.where('TRUE'),
+  });
+  return { settings: settings[0] ?? null, dogs };
+}
 
-/** What every screen needs. */
-export const readHousehold = () =>
-  read(async (db) => ({ settings: await selectSettings(db), dogs: await selectDogs(db) }));
+export const readHousehold = () => read(selectHousehold);
 
 /** `photo` is a JPEG in base64, null to remove the photo, or undefined to leave it. */
 export const saveDog = (dog: Dog, photo?: string | null) =>

@@ -6,6 +6,7 @@ import { keysOf } from '../../utils/basics/choices';
 import type { Entry, EntryKind } from '../../utils/model/records';
 import { read, type Db } from '../database/connection';
 import { entryTables, type Row } from '../database/tables';
+import { padded } from '../database/together';
 import { selectReminders } from './schedule';
 import { selectMatches } from './search';
 
@@ -38,8 +39,7 @@ function selectKind(
     '+seq IN (SELECT value FROM json_each(?))': seqs,
   }).filter((condition): condition is [string, string] => Boolean(condition[1]));
   return {
-    sql: `SELECT position, '${kind}' AS kind,
-            ${columns.map((column) => (fields.includes(column) ? column : `NULL AS ${column}`)).join()}
+    sql: `SELECT position, '${kind}' AS kind, ${padded(columns, fields)}
           FROM ${kind} WHERE ${conditions.map(([test]) => test).join(' AND ')}`,
     values: conditions.map(([, value]) => value),
   };

@@ -21,7 +21,7 @@ type Focus = { day: Day; withoutId?: string };
 const ANSWERS_A_DAY = "answers NOT LIKE '%T%'";
 
 /** Each prescription with the doses that its reminder depends on. That is a few, however long its history. */
-async function withDoses(
+export async function withDoses(
   db: Db,
   prescriptions: Prescription[],
   today: Day,

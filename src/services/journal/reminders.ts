@@ -3,7 +3,7 @@ import { createQueue } from '../../utils/basics/queue';
 import { planNotifications, type NotificationPlan } from '../../utils/agenda/notificationPlan';
 import { announce, onChange } from '../changes';
 import { read } from '../database/connection';
-import { selectDogs } from './dogs';
+import { selectHousehold } from './dogs';
 import {
   dismissAnswered,
   needsExactAlarms,
@@ -15,7 +15,6 @@ import {
 } from '../device/notifications';
 import { usesHour12 } from '../device/region';
 import { selectSchedule } from './schedule';
-import { selectSettings } from './settings';
 
 const enqueue = createQueue();
 
@@ -23,10 +22,10 @@ const NOTHING: NotificationPlan = { notices: [], stillDue: new Set(), hasDoseTim
 
 const readPlan = () =>
   read(async (db) => {
-    const settings = await selectSettings(db);
+    const { settings, dogs: all } = await selectHousehold(db);
     if (!settings) return NOTHING;
     const phone = { now: new Date(), hour12: usesHour12(), sleeps: systemSleeps() };
-    const dogs = (await selectDogs(db)).filter(({ archivedOn }) => !archivedOn);
+    const dogs = all.filter(({ archivedOn }) => !archivedOn);
     const dogIds = dogs.map(({ id }) => id);
     return planNotifications(
       await selectSchedule(db, dogIds, toDay(phone.now)),

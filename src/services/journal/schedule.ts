@@ -15,15 +15,31 @@ import { seriesId } from '../../utils/model/careKind';
 import { doseOf } from '../../utils/prescriptions/medicine';
 import { read, write, type Db } from '../database/connection';
 import { dogsTable, entryTables, prescriptionsTable } from '../database/tables';
+import { selectTogether, type Answers, type Query } from '../database/together';
 import { newIdentity } from '../device/identity';
 import { deleteRecord } from './care';
-import { selectMedicine, selectMedicines } from './medicines';
-import { putMarks, selectSeries } from './series';
+import { selectMedicine, withDoses } from './medicines';
+import { OF_DOGS, putMarks, selectSeries, seriesFrom, seriesQueries } from './series';
 
-export const selectSchedule = async (db: Db, dogIds: string[], today: Day): Promise<Schedule> => ({
-  series: await selectSeries(db, dogIds, today),
-  medicines: await selectMedicines(db, dogIds, today),
-});
+/** All that can fall due for these dogs, with the answers to `more`, which ride in the same statement. */
+export async function selectSchedule<More extends Record<string, Query<unknown>>>(
+  db: Db,
+  dogIds: string[],
+  today: Day,
+  more = {} as More,
+): Promise<Schedule & Answers<More>> {
+  const queries = {
+    ...seriesQueries(dogIds, today),
+    prescriptions: prescriptionsTable.where(OF_DOGS, JSON.stringify(dogIds)),
+  };
+  const found = await selectTogether(db, { ...more, ...queries });
+  const { prescriptions, ...care } = found as Answers<typeof queries>;
+  return {
+    ...(found as Answers<More>),
+    series: seriesFrom(care, today),
+    medicines: await withDoses(db, prescriptions, today),
+  };
+}
 
 export const readSchedule = (dogId: string, today: Day) =>
   read((db) => selectSchedule(db, [dogId], today));
@@ -32,12 +48,10 @@ export const readSchedule = (dogId: string, today: Day) =>
 export async function selectReminders(db: Db, dogIds: string[]): Promise<Map<string, Due>> {
   if (dogIds.length === 0) return new Map();
   const now = toWallTime(new Date());
-  const dogs = await dogsTable.select(
-    db,
-    'WHERE id IN (SELECT value FROM json_each(?))',
-    JSON.stringify(dogIds),
-  );
-  const items = agendaOf(await selectSchedule(db, dogIds, now.day), dogs, now);
+  const { dogs, ...schedule } = await selectSchedule(db, dogIds, now.day, {
+    dogs: dogsTable.where('id IN (SELECT value FROM json_each(?))', JSON.stringify(dogIds)),
+  });
+  const items = agendaOf(schedule, dogs, now);
   return new Map(
     items.flatMap(({ latest, due }) => (latest && due ? [[latest.id, due] as const] : [])),
   );

@@ -8,6 +8,7 @@ import { needsName, seriesId, seriesKey } from '../../utils/model/careKind';
 import { lastLikelyDay } from '../../utils/model/doseOrder';
 import { write, type Db } from '../database/connection';
 import { entryTables, marksTable } from '../database/tables';
+import { selectTogether, type Answers } from '../database/together';
 
 const { careRecords } = entryTables;
 
@@ -24,29 +25,36 @@ const selectDosesOf = (db: Db, care: Care) =>
 
 export const OF_DOGS = 'dogId IN (SELECT value FROM json_each(?))';
 
-/** Every series of these dogs. The query hops along an index, so a long history costs nothing. */
-export async function selectSeries(db: Db, dogIds: string[], today: Day): Promise<Series[]> {
+/** What the series of these dogs are made of. It hops along an index, so a long history costs nothing. */
+export function seriesQueries(dogIds: string[], today: Day) {
   const dogs = JSON.stringify(dogIds);
   const ofDog = `careRecords WHERE ${IS_CARE} AND dogId = dog`;
-  const records = await careRecords.select(
-    db,
-    `WHERE seq IN (
-       WITH RECURSIVE series (dog, name) AS (
-         SELECT value, '' FROM json_each(?) UNION ALL
-         SELECT dog, (SELECT min(seriesKey) FROM ${ofDog} AND seriesKey > name) FROM series WHERE name NOT NULL
-       )
-       SELECT (SELECT seq FROM ${ofDog} AND seriesKey = name AND dateGiven <= limits.value ${LATEST})
-       FROM series, json_each(?) AS limits WHERE name > ''
-     ) ORDER BY seq`,
-    dogs,
-    JSON.stringify([lastLikelyDay(today), '~']),
-  );
-  const stored = await marksTable.select(db, `WHERE ${OF_DOGS}`, dogs);
-  const marks = new Map(stored.map((one) => [seriesId(one), one]));
-  return Array.from(groupsOf(records as Care[], seriesId), ([id, doses]) =>
+  return {
+    latest: careRecords.where(
+      `seq IN (
+         WITH RECURSIVE series (dog, name) AS (
+           SELECT value, '' FROM json_each(?) UNION ALL
+           SELECT dog, (SELECT min(seriesKey) FROM ${ofDog} AND seriesKey > name) FROM series WHERE name NOT NULL
+         )
+         SELECT (SELECT seq FROM ${ofDog} AND seriesKey = name AND dateGiven <= limits.value ${LATEST})
+         FROM series, json_each(?) AS limits WHERE name > ''
+       )`,
+      dogs,
+      JSON.stringify([lastLikelyDay(today), '~']),
+    ),
+    marks: marksTable.where(OF_DOGS, dogs),
+  };
+}
+
+export function seriesFrom(found: Answers<ReturnType<typeof seriesQueries>>, today: Day): Series[] {
+  const marks = new Map(found.marks.map((one) => [seriesId(one), one]));
+  return Array.from(groupsOf(found.latest as Care[], seriesId), ([id, doses]) =>
     toSeries(doses, marks.get(id) ?? NO_MARKS, today),
   );
 }
+
+export const selectSeries = async (db: Db, dogIds: string[], today: Day) =>
+  seriesFrom(await selectTogether(db, seriesQueries(dogIds, today)), today);
 
 export async function putMarks(db: Db, care: Care, { moved, stoppedAfter }: Marks) {
   const { dogId, type, subtype } = care;
