@@ -10,6 +10,7 @@ import {
   reinstall,
   restoreText,
 } from '../../../tests/support/journal';
+import { contentsOf } from '../../../tests/support/records';
 import { setClock } from '../../../tests/support/time';
 import { actionsOf } from '../../utils/agenda/actions';
 import { agendaOf } from '../../utils/agenda/items';
@@ -96,6 +97,30 @@ describe.each(JOURNALS)('$name', ({ database, backup }) => {
       await restoreText(file);
       expect(await backedUp()).toEqual(upgraded);
     }
+  });
+});
+
+describe.each([
+  ['database', () => writeFileSync(databasePath(), fixture('journal-v3.db'))],
+  ['backup', () => restoreText(fixture('backup-v3.json'))],
+])('the %s of version 3', (_, open) => {
+  beforeEach(() => open());
+
+  test('holds every record, prescription, mark and photo', async () => {
+    expect(await backedUp()).toEqual(contentsOf(JSON.parse(fixture('backup-v3.json'))));
+  });
+
+  test('has the same things due', async () => {
+    const { dogs } = await readHousehold();
+    const items = agendaOf(await readHome(dogs.slice(-1), now.day), dogs, now);
+    expect(Object.fromEntries(items.map((item) => [item.name, dueOf(item)]))).toEqual({
+      'Heartworm dose': '2027-01-09',
+      Prednisolone: '2027-01-05T08:00',
+      Apoquel: null,
+      Carprofen: null,
+      Cytopoint: null,
+      Rattlesnake: null,
+    });
   });
 });
 
