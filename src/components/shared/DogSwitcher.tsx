@@ -21,8 +21,9 @@ export function DogSwitcher() {
   const focused = useIsFocused();
   const strip = useRef<ScrollViewInstance>(null);
   const chosenChip = useRef<ViewInstance>(null);
-  const drawn = useRef(false);
   const chosenIndex = activeDogs.findIndex(({ id }) => id === selectedId);
+  // A chosen chip in a new strip shows itself once it is laid out.
+  const shownIndex = useRef(chosenIndex);
 
   const showChosen = useCallback(() => {
     const chips = strip.current?.getInnerViewRef();
@@ -32,9 +33,9 @@ export function DogSwitcher() {
   }, []);
 
   useEffect(() => {
-    // A new strip starts at All, and a chosen chip in it shows itself once it is laid out.
-    if (focused && drawn.current) showChosen();
-    drawn.current = true;
+    if (!focused || chosenIndex === shownIndex.current) return;
+    shownIndex.current = chosenIndex;
+    showChosen();
   }, [focused, chosenIndex, showChosen]);
 
   return (

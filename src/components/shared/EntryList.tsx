@@ -9,15 +9,22 @@ import { EntryRow } from './EntryRow';
 import { SearchAnswer } from './SearchAnswer';
 import { useLog } from './useLog';
 
-/** `children` scroll above the entries. */
-type Props = { filter: LogFilter; search?: string; empty: ReactElement; children?: ReactNode };
+type Props = {
+  filter: LogFilter;
+  search?: string;
+  empty: ReactElement;
+  /** They scroll above the entries. */
+  children?: ReactNode;
+  /** Whether `children` are on the screen already, and so must not wait for the entries. */
+  continues?: boolean;
+};
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
   header: { gap: 16, paddingTop: 8 },
 });
 
-export function EntryList({ filter, search = '', empty, children }: Props) {
+export function EntryList({ filter, search = '', empty, children, continues }: Props) {
   const { query, pages, loadMore } = useLog(filter, search);
   const entries = pages?.entries;
   const searched = !!pages?.search;
@@ -25,8 +32,8 @@ export function EntryList({ filter, search = '', empty, children }: Props) {
   const list = useRef<FlatList<LogEntry>>(null);
   useScrollToTop(list);
   // The list is laid out once, with its first entries. From then on, what is above them stays.
-  const hasAnswered = query.data !== undefined || query.failed;
-  if (!entries && !(children && hasAnswered)) return <PendingPage query={query} />;
+  const isShown = continues || query.data !== undefined || query.failed;
+  if (!entries && !(children && isShown)) return <PendingPage query={query} />;
   return (
     <FlatList
       // Other results start again from the top, with one screenful.

@@ -28,17 +28,15 @@ export async function selectClinics(db: Db): Promise<string[]> {
 /** What the care form needs, leaving out the record being edited. */
 export const readCareHistory = (dogId: string, storedId = '') =>
   read(async (db) => {
-    const records = await selectCare(
-      db,
-      'dogId = ? AND id <> ? ORDER BY seriesKey',
-      dogId,
-      storedId,
-    );
-    const marks = await marksTable.select(db, 'WHERE dogId = ?', dogId);
+    const [records, marks, clinics] = await Promise.all([
+      selectCare(db, 'dogId = ? AND id <> ? ORDER BY seriesKey', dogId, storedId),
+      marksTable.select(db, 'WHERE dogId = ?', dogId),
+      selectClinics(db),
+    ]);
     return {
       records: groupsOf(records, seriesKey),
       marks: new Map(marks.map((one) => [seriesKey(one), one])),
-      clinics: await selectClinics(db),
+      clinics,
     };
   });
 

@@ -84,13 +84,16 @@ export const readMedicines = (dogId: string, today: Day) =>
 /** What the forms of a dose and of a prescription need. `names` are those used before, the most recent first. */
 export const readMedicineContext = (dogId: string, today: Day, focus?: Focus) =>
   read(async (db) => {
-    const medicines = await selectMedicines(db, [dogId], today, focus);
-    const singles = await db.getAllAsync<{ product: string }>(
-      `SELECT product FROM careRecords WHERE type = 'medication' AND prescriptionId IS NULL AND dogId = ?
-       ORDER BY dateGiven DESC LIMIT ?`,
-      [dogId, SUGGESTIONS * 100],
-    );
+    const [medicines, clinics, singles] = await Promise.all([
+      selectMedicines(db, [dogId], today, focus),
+      selectClinics(db),
+      db.getAllAsync<{ product: string }>(
+        `SELECT product FROM careRecords WHERE type = 'medication' AND prescriptionId IS NULL AND dogId = ?
+         ORDER BY dateGiven DESC LIMIT ?`,
+        [dogId, SUGGESTIONS * 100],
+      ),
+    ]);
     const prescribed = medicines.map(({ prescription }) => prescription.name).reverse();
     const names = [...new Set([...prescribed, ...singles.map(({ product }) => product)])];
-    return { medicines, names, clinics: await selectClinics(db) };
+    return { medicines, names, clinics };
   });

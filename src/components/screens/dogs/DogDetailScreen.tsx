@@ -26,10 +26,11 @@ export function DogDetailScreen({ dog }: DogScreenProps<'DogDetail'>) {
   const navigation = useNavigation();
   const { open } = useOpen();
   const task = useTask();
-  const [wanted, setWanted] = useState<SectionName>('careRecords');
+  const [chosen, choose] = useState<SectionName>();
   const [careType, setCareType] = useState<CareType | null>(null);
   const dogId = dog.id;
   const archived = dog.archivedOn !== null;
+  const wanted = chosen ?? 'careRecords';
   const kind = wanted === 'schedule' ? 'careRecords' : wanted;
   const shown = archived ? kind : wanted;
   const type = shown === 'careRecords' ? careType : null;
@@ -47,7 +48,7 @@ export function DogDetailScreen({ dog }: DogScreenProps<'DogDetail'>) {
   const top = (
     <>
       <DogProfile dog={dog} />
-      <SectionTabs archived={archived} chosen={shown} onChoose={setWanted} />
+      <SectionTabs archived={archived} chosen={shown} onChoose={choose} />
     </>
   );
 
@@ -83,6 +84,7 @@ export function DogDetailScreen({ dog }: DogScreenProps<'DogDetail'>) {
       ) : (
         <EntryList
           filter={filter}
+          continues={chosen !== undefined}
           empty={
             <Notice
               icon={kind}

@@ -14,6 +14,7 @@ import { Button } from '../../ui/Button';
 import { layout } from '../../ui/layout';
 import { PendingPage } from '../../ui/Pending';
 import { Page, TabScreen } from '../../ui/Screen';
+import { useSlow } from '../../ui/useSlow';
 import { Agenda } from './Agenda';
 
 const CHANGES = ['careRecords', 'checkIns'] as const;
@@ -50,6 +51,8 @@ export function HomeScreen() {
     CHANGES,
   );
 
+  const slow = useSlow(!home.data);
+
   if (shownDogs.length === 0) {
     return (
       <TabScreen title="Home">
@@ -62,6 +65,8 @@ export function HomeScreen() {
       </TabScreen>
     );
   }
+  // Drawing the frame first would hold up the read.
+  if (!home.data && !home.failed && !slow) return null;
   return (
     <TabScreen title="Home" footer={<AddButtons />}>
       <DogSwitcher />
