@@ -14,14 +14,16 @@ type Carried = Partial<Pick<Notice, 'dogId' | 'wallTime' | 'subjects'>>;
 const CHANNEL = 'care';
 const EARLIER_CHANNEL = 'reminders';
 
-Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: true,
-    shouldSetBadge: false,
-  }),
-});
+/** Without this, the system drops a notification that comes while the app is open. */
+export const showWhileOpen = () =>
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
 
 /** Android 13 shows no prompt until a channel exists. The owner's choice of importance is kept. */
 async function createChannel() {

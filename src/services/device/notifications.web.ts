@@ -2,6 +2,7 @@ import type * as Phone from './notifications';
 
 // A browser cannot schedule a notification for a page that is closed, so the preview has none.
 
+export const showWhileOpen: typeof Phone.showWhileOpen = () => {};
 export const readPermission: typeof Phone.readPermission = async () => 'unavailable';
 export const requestPermission: typeof Phone.requestPermission = async () => {};
 export const needsExactAlarms: typeof Phone.needsExactAlarms = async () => false;
