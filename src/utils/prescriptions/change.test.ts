@@ -14,7 +14,7 @@ import {
 } from '../../../tests/support/medicines';
 import { asNeeded, atIntervals, atTimes, every } from '../../../tests/support/records';
 import { changeableSteps, changedSteps } from './change';
-import { isCurrent, missedDoses } from './dueDoses';
+import { isCurrent, missedDoses, phasesAhead } from './dueDoses';
 import { nextStart, startOfGiven } from './start';
 import { momentAt } from './wallClock';
 
@@ -202,6 +202,32 @@ describe('at intervals', () => {
     expect(prescription.steps).toEqual([course.prescription.steps[0], weekly(lasting(3))]);
   });
 
+  test.each([
+    ['shorter', every(8, 'weeks')],
+    ['longer', every(1, 'weeks')],
+  ])('a %s interval counts from the last dose, also after a Change of length', (_, repeat) => {
+    const ongoing = aMedicine('01-01', [weekly({ repeat })], ['01-01']);
+    const course = change(ongoing, '01-05', weekly({ repeat, ...lasting(3) }));
+    const changed = change(course, '01-05', weekly({ repeat: every(4, 'weeks') }));
+    expect(doseDue(changed, '01-05')).toBe('01-29 w');
+    expect(phasesAhead(changed, at('01-05'))).toMatchObject([{ remaining: 3 }]);
+  });
+
+  test('a new interval counts from the last dose, also after a Change from set times', () => {
+    const changed = change(
+      aMedicine('01-01', [daily('08:00')], ['01-05T08:00']),
+      '01-05',
+      monthly(),
+    );
+    expect(doseDue(change(changed, '01-05', weekly()), '01-05')).toBe('01-12 w');
+  });
+
+  test('after a Change of length, the next dose follows the last one as corrected', () => {
+    const course = change(aMedicine('01-01', [weekly()], ['01-04']), '01-05', weekly(lasting(3)));
+    const doses = [{ ...course.latest, dateGiven: '2027-01-02' }];
+    expect(doseDue({ ...course, doses }, '01-05')).toBe('01-09 w');
+  });
+
   test('a length for one that had a last day counts from the next dose', () => {
     const course = aMedicine('01-05', [weekly(until('03-01'))], ['01-05', '01-12']);
     expect(doseDue(change(course, '01-13', weekly(lasting(2))), '01-13')).toBe('01-19 w');
@@ -256,12 +282,15 @@ test('a step that has not begun keeps its length', () => {
 test.each([
   [twiceDaily(), '01-05T08:00', '01-05T08:00', '01-05T08:00'],
   [twiceDaily(), '01-05T13:00', '01-05T20:00', '01-05T08:00'],
+  [twiceDaily(), '01-05T15:00', '01-05T20:00', '01-05T08:00'],
+  [daily('08:00'), '01-05T21:00', '01-06T08:00', '01-05T08:00'],
+  [daily('20:00'), '01-05T15:00', '01-05T20:00', '01-05T20:00'],
   [twiceDaily(), '01-05T19:00', '01-05T20:00', '01-05T20:00'],
   [daily('21:00', { everyDays: 3 }), '01-05T22:00', '01-06T21:00', '01-05T21:00'],
   [daily('21:00', { everyDays: 3 }), '01-05T00:30', '01-05T21:00', '01-04T21:00'],
   [weekly(), '01-05T15:00', '01-05T00:00', '01-05T00:00'],
 ])(
-  'a new prescription starts at its next time, or the nearest to a dose given %#',
+  'a new prescription starts at its next time, or at the one that a dose given answers %#',
   (step, now, next, nearest) => {
     const starts = [nextStart, startOfGiven].map((start) => short(momentAt(start(step, at(now)))));
     expect(starts).toEqual([next, nearest]);

@@ -1,7 +1,8 @@
 import type { WallTime } from '../basics/dates';
-import type { Step, TimedStep } from '../model/prescription';
+import type { IntervalStep, Step, TimedStep } from '../model/prescription';
 import { firstOpenSlot, phasesAhead } from './dueDoses';
 import { endOfOffer } from './dueTimes';
+import type { IntervalPhase } from './intervalPhase';
 import { minuteGiven, type Medicine } from './medicine';
 import { phasesOf, startAfter, type TimedPhase } from './phases';
 import { nextStart } from './start';
@@ -95,32 +96,42 @@ function startOfChange(medicine: Medicine, place: Place, step: Step, now: WallTi
 
 const hasLength = ({ end }: Step) => end !== null && 'length' in end;
 
-/** Skip and Change date outlast a Change that leaves the interval alone. */
-function keepingMove(step: Step, old: Step): Step {
-  if (step.kind !== 'interval' || old.kind !== 'interval') return step;
-  const isSame = step.repeat.every === old.repeat.every && step.repeat.unit === old.repeat.unit;
-  return isSame ? { ...step, moved: old.moved } : step;
+const isSameInterval = ({ repeat }: IntervalStep, old: IntervalStep) =>
+  repeat.every === old.repeat.every && repeat.unit === old.repeat.unit;
+
+/** The latest dose as a step that is over. The step after it then follows that dose, also once corrected. */
+function latestAsStep({ step, logged }: IntervalPhase): Step | null {
+  const day = logged.at(-1)?.answers;
+  if (!day) return null;
+  const { length } = logged.filter(({ answers }) => answers && answers >= day);
+  return { ...step, moved: null, start: `${day}T00:00`, end: { length } };
 }
 
 /** A prescription's steps once `head` and `later` have replaced its `changeableSteps`. */
 export function changedSteps(medicine: Medicine, head: Step, later: Step[], now: WallTime): Step[] {
   const place = placeOfChange(medicine, now);
   const { before, phase } = place;
-  const startingAt = (step: Step, start: number) => [
-    ...pastPhases(place).map(toPastStep),
-    { ...step, start: momentAt(start) },
+  const past = pastPhases(place).map(toPastStep);
+  const startingAt = (start: number) => [...past, { ...head, start: momentAt(start) }, ...later];
+  const afresh = () => startingAt(startOfChange(medicine, place, head, now));
+  const inPlace = (step: Step) => [
+    ...before.map((one) => one.step),
+    { ...step, start: phase?.step.start ?? null },
     ...later,
   ];
-  if (head.kind === 'times' || head.kind !== phase?.kind)
-    return startingAt(head, startOfChange(medicine, place, head, now));
-
-  const step = keepingMove(head, phase.step);
   // A length that the step didn't have counts from the Change.
-  if (hasLength(head) && !hasLength(phase.step)) {
-    if (phase.kind === 'asNeeded')
-      return startingAt(step, Math.max(phase.start, nextStart(step, now)));
-    const latest = phase.logged.at(-1);
-    if (latest) return startingAt(step, startAfter(step, minuteGiven(latest)));
-  }
-  return [...before.map((one) => one.step), { ...step, start: phase.step.start }, ...later];
+  const gainsLength = phase && hasLength(head) && !hasLength(phase.step);
+
+  if (head.kind === 'asNeeded' && phase?.kind === 'asNeeded')
+    return gainsLength ? startingAt(Math.max(phase.start, nextStart(head, now))) : inPlace(head);
+  if (head.kind !== 'interval' || phase?.kind !== 'interval') return afresh();
+
+  // Skip and Change date outlast a Change that leaves the interval alone.
+  const isAsOften = isSameInterval(head, phase.step);
+  const step = isAsOften ? { ...head, moved: phase.step.moved } : head;
+  const latest = latestAsStep(phase);
+  if (latest && gainsLength) return [...past, latest, { ...step, start: null }, ...later];
+  // An earlier Change put its first day one of the old intervals after the last dose.
+  const wasPlaced = !latest && phase.step.start && (medicine.latest || past.length > 0);
+  return wasPlaced && !isAsOften ? afresh() : inPlace(step);
 }

@@ -1,7 +1,8 @@
+import { DOSE_WINDOW } from '../../config/limits';
 import type { WallTime } from '../basics/dates';
 import type { Step, TimedStep } from '../model/prescription';
 import { timetableOf } from './timetable';
-import { midnightOf, minuteOf } from './wallClock';
+import { HOUR, midnightOf, minuteOf } from './wallClock';
 
 // When a prescription's first step starts.
 
@@ -15,9 +16,14 @@ export function nextStart(step: Step, now: WallTime): number {
   return timetable.minuteOf(timetable.slotFrom(minuteOf(now)));
 }
 
-/** If its first dose was already `given`: at the nearest of its times, or on that day. */
+/**
+ * If its first dose was already `given`: on that day, or at the last of that day's times unless the
+ * next is on offer. Before the day's first time it is the nearest, so that no dose follows too soon.
+ */
 export function startOfGiven(step: Step, given: WallTime): number {
   if (step.kind !== 'times') return midnightOf(given.day);
   const timetable = onAnyDay(step, minuteOf(given));
-  return timetable.minuteOf(timetable.slotAfterDose(minuteOf(given)) - 1);
+  const nearest = timetable.slotAfterDose(minuteOf(given)) - 1;
+  const isTooEarly = timetable.minuteOf(nearest) - minuteOf(given) > DOSE_WINDOW.hoursBefore * HOUR;
+  return timetable.minuteOf(isTooEarly && nearest > 0 ? nearest - 1 : nearest);
 }
