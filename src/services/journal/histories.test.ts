@@ -153,13 +153,17 @@ function checkDueTimes(item, account, { notices }, { records }) {
     .filter(({ prescriptionId, answers }) => prescriptionId === item.id && answers?.includes('T'))
     .map(({ answers }) => answers);
   assert.equal(new Set(answered).size, answered.length, 'a due time was logged twice');
+  const isPaused = (moment) => moment >= account.pausedFrom && moment < account.pausedUntil;
   const isLeftOut = (moment) =>
-    answered.includes(moment) ||
-    account.skipped.includes(moment) ||
-    (moment >= account.pausedFrom && moment < account.pausedUntil);
+    answered.includes(moment) || account.skipped.includes(moment) || isPaused(moment);
   if (item.due?.time)
     assert.ok(!isLeftOut(item.due.answers), `${item.due.answers} is offered again`);
   if (state !== 'reminding') return;
+
+  if (item.due && isPaused(momentOf(now())) && momentOf(now()) === account.latestSeen)
+    assert.ok(item.due.day >= account.pausedUntil, `${item.due.day} is due during the pause`);
+  for (const { wallTime } of noticesOf(item, notices))
+    assert.ok(!isPaused(wallTime), `${wallTime} is notified during the pause`);
 
   const own = noticesOf(item, notices).filter(({ text }) => text.includes('Due at'));
   const gap = notices.find(({ body }) => body.includes('Open the app'))?.wallTime ?? '9999';

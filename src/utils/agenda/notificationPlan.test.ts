@@ -195,3 +195,14 @@ test('a notification is still due only until its dose is logged', () => {
     false,
   ]);
 });
+
+test('nothing tells of a dose at intervals during a pause, not even the lead time', () => {
+  const pause = { from: '2027-01-05T08:00', to: '2027-01-20T00:00' };
+  const { notices } = planNotifications(
+    { series: [], medicines: [aMedicine('01-08', [weekly()], [], { pause })] },
+    [dog],
+    SETTINGS,
+    { now: new Date('2027-01-05T10:00'), hour12: false, sleeps: false },
+  );
+  expect(notices.map(({ wallTime }) => wallTime)).toEqual(['2027-01-20T09:00']);
+});

@@ -15,6 +15,7 @@ import { dotted, listed } from '../basics/text';
 import { moveOf } from '../care/reminder';
 import type { Dog, Settings } from '../model/records';
 import { openDoses, pendingInterval, phasesAhead, type DueDose } from '../prescriptions/dueDoses';
+import { afterPause } from '../prescriptions/intervalPhase';
 import { phasesOf } from '../prescriptions/phases';
 import { midnightOf } from '../prescriptions/wallClock';
 import { briefInstructions } from '../prescriptions/wording';
@@ -113,7 +114,10 @@ function* medicineOccasions(
     } else {
       const moved = pendingInterval(phasesOf(medicine, now.day))?.step.moved;
       const setOn = moved?.to === day ? moved.on : (latest?.dateGiven ?? '');
-      yield* onDays([day, ...daysToTell(day, setOn, settings)], due, settings, details(due));
+      const days = [day, ...daysToTell(day, setOn, settings)].filter(
+        (one) => afterPause(one, prescription.pause, now.day) === one,
+      );
+      yield* onDays(days, due, settings, details(due));
     }
   }
 }

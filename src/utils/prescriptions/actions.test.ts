@@ -4,6 +4,7 @@ import {
   daily,
   dated,
   doseDue,
+  lasting,
   monthly,
   twiceDaily,
   until,
@@ -167,4 +168,13 @@ describe('Resume', () => {
     expect(resumed(skip(insulin(), '01-05T07:00'), at('01-05T15:00'))).toBeNull();
     expect(resumed(aMedicine('01-05', [], [], { state: 'unknown' }), at('01-05'))).toBeNull();
   });
+});
+
+test('a dose at intervals that falls in a pause is due when it ends, or on Resume', () => {
+  const taper = aMedicine('01-04', [daily('08:00', lasting(3)), weekly()]);
+  const resting = pause(taper, '01-05', '01-20');
+  expect(doseDue(resting, '01-14')).toBe('01-20 w');
+  expect(daysToMoveTo(resting, at('01-14')).min).toBe('2027-01-20');
+  expect(doseDue(resume(resting, '01-15'), '01-15')).toBe('01-15 w');
+  expect(doseDue(pause(taper, '01-05', '01-10'), '01-08')).toBe('01-13 w');
 });

@@ -4,7 +4,7 @@ import { isMisdated } from '../model/doseOrder';
 import type { Prescription } from '../model/prescription';
 import { isTimed, nextDose, pendingInterval } from './dueDoses';
 import { dueTimesAround, isPaused } from './dueTimes';
-import { lastDayOf } from './intervalPhase';
+import { afterPause, lastDayOf } from './intervalPhase';
 import type { Medicine } from './medicine';
 import { phasesOf } from './phases';
 import { dayAt, earlier, later, momentOf } from './wallClock';
@@ -21,7 +21,8 @@ function dueInterval(medicine: Medicine, now: WallTime) {
 export function daysToMoveTo(medicine: Medicine, now: WallTime) {
   const phase = dueInterval(medicine, now);
   if (!phase) return null;
-  const min = medicine.latest ? later(addDays(medicine.latest.dateGiven, 1), now.day) : now.day;
+  const soonest = medicine.latest ? later(addDays(medicine.latest.dateGiven, 1), now.day) : now.day;
+  const min = afterPause(soonest, phase.pause, now.day);
   const max = lastDayOf(phase.step) ?? undefined;
   return max && max < min ? null : { min, max };
 }
@@ -60,7 +61,7 @@ export const pausedUntil = ({ pause }: Prescription, now: WallTime) =>
     ? dayOf(pause.to)
     : null;
 
-/** Leaves out every dose at set times, from the one on offer until the morning of `day`. */
+/** Nothing is due from the dose on offer until the morning of `day`. */
 export function paused(medicine: Medicine, day: Day, now: WallTime): Prescription {
   const { prescription } = medicine;
   const to = `${day}T00:00`;

@@ -1,14 +1,14 @@
 import { LIMITS } from '../../config/limits';
 import { addInterval, countIntervals, dayOf, type Day } from '../basics/dates';
 import type { Dose } from '../model/care';
-import type { IntervalStep } from '../model/prescription';
+import type { IntervalStep, Prescription } from '../model/prescription';
 import { minuteGiven } from './medicine';
 import { dayAt, later, noonOf } from './wallClock';
 
 /** Where a step lies. A dose counts for it only if it answers a day from `answersFrom` on. */
-type Place = { start: number; answersFrom: Day };
+type Place = { start: number; answersFrom: Day; pause: Prescription['pause'] };
 
-/** `ownDay` is the day that the interval gives, and `day` is where Skip or Change date put it. */
+/** `ownDay` is the day that the interval gives, and `day` is where Skip, Change date or a pause put it. */
 type NextDose = { ownDay: Day; day: Day; answers: Day };
 
 export type IntervalPhase = Place & {
@@ -27,11 +27,21 @@ const END_OF_CALENDAR = `${LIMITS.years.max}-12-31`;
 export const lastDayOf = ({ end }: IntervalStep) =>
   end && 'until' in end ? dayOf(end.until) : null;
 
-function nextAfter(latest: Dose | undefined, step: IntervalStep, place: Place): NextDose {
+/** A dose that would be due or overdue during a pause is due on the day that it ends. */
+export const afterPause = (day: Day, pause: Place['pause'], today: Day) =>
+  pause && later(day, today) >= dayOf(pause.from) ? later(day, dayOf(pause.to)) : day;
+
+function nextAfter(
+  latest: Dose | undefined,
+  step: IntervalStep,
+  place: Place,
+  today: Day,
+): NextDose {
   const { repeat, moved } = step;
   const ownDay = latest ? addInterval(latest.dateGiven, repeat) : dayAt(place.start);
   const isMoved = moved?.from === ownDay && moved.to > (latest?.dateGiven ?? '');
-  return { ownDay, day: isMoved ? moved.to : ownDay, answers: later(ownDay, place.answersFrom) };
+  const day = afterPause(isMoved ? moved.to : ownDay, place.pause, today);
+  return { ownDay, day, answers: later(ownDay, place.answersFrom) };
 }
 
 /** `doses` are those that answer a day and that no earlier step has taken. */
@@ -49,7 +59,7 @@ export function intervalPhase(
     .filter(({ answers }) => answers && answers >= place.answersFrom && !isPastEnd(answers))
     .slice(0, length);
   const latest = logged.at(-1);
-  const next = nextAfter(latest, step, place);
+  const next = nextAfter(latest, step, place, today);
   const phase = { kind: 'interval' as const, step, ...place, logged };
   const over = { ...phase, next: null, remaining: 0 };
 

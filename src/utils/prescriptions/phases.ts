@@ -74,7 +74,11 @@ export function phasesOf({ prescription, doses }: Medicine, today: Day): Phase[]
     if (step.kind === 'times') phases.push(timedPhase(step, start));
     else if (step.kind === 'asNeeded') phases.push(asNeededPhase(step, start));
     else {
-      const place = { start, answersFrom: answersFrom(step, start, before) };
+      const place = {
+        start,
+        answersFrom: answersFrom(step, start, before),
+        pause: prescription.pause,
+      };
       const phase = intervalPhase(step, place, unclaimed, today);
       const claimed = new Set(phase.logged);
       unclaimed = unclaimed.filter((dose) => !claimed.has(dose));
