@@ -176,7 +176,7 @@ test('a day’s doses are listed by their times, whatever the order of entry', a
     await setDate('Time given', time);
     await press('Save');
   }
-  seesRow(/Last given at 20:00$/);
+  seesRow(/Last given at 20:00 today$/);
   await tab('Log');
   const times = screen
     .getAllByRole('button', { name: /^Gabapentin/ })

@@ -280,6 +280,58 @@ test('an archived dog’s documents stand as of the day that the owner gave', as
   expect(history).toContain('1 of 10 days up to 10 Mar 2026');
 });
 
+test('a dose dated after the archive day is listed apart, and hides no earlier one', async () => {
+  const archived = { ...dog, archivedOn: '2026-06-01' };
+  await seed({
+    dogs: [archived],
+    careRecords: [
+      aCare(dog, 'rabies_1yr', '2025-01-01'),
+      aCare(dog, 'rabies_1yr', '2026-06-02'),
+      aCare(dog, 'lyme', '2026-09-01'),
+      aCare(dog, 'bordetella', '2026-06-01'),
+    ],
+  });
+  const [recent, after] = textOf((await makeVaccinationCard(archived)).html).split(
+    'Doses dated after 1 Jun 2026',
+  );
+  expect(recent).toMatch(/Bordetella.* Rabies \(1-year\) 1 Jan 2025 1 Jan 2026 Overdue $/);
+  expect(after).toMatch(inOrder('Lyme 1 Sep 2026', 'Rabies (1-year) 2 Jun 2026'));
+  expect(recent + (await summary(range, { of: archived })).present).not.toMatch(/Lyme|2 Jun 2026/);
+});
+
+test('a dose that was skipped and then given is not printed as skipped', async () => {
+  const insulin = aPrescription(
+    dog,
+    'Insulin',
+    '2027-01-05',
+    [atTimes({ '08:00': '8', '20:00': '6' })],
+    {
+      skipped: ['2027-01-05T08:00', '2027-01-05T20:00'],
+    },
+  );
+  await seed({
+    dogs: [dog],
+    prescriptions: [insulin],
+    careRecords: [aDose(insulin, '2027-01-05T08:00')],
+  });
+  expect((await summary()).present.match(/Skipped: .*?:00/g)).toEqual([
+    'Skipped: 5 Jan 2027, 20:00',
+  ]);
+});
+
+test('a preventive whose date the owner set or cleared is given no usual interval', async () => {
+  await seed({
+    dogs: [dog],
+    careRecords: [
+      aCare(dog, 'flea_tick', '2026-10-13', { nextDue: '2027-01-05' }),
+      aCare(dog, 'deworming', '2026-06-01', { nextDue: null }),
+    ],
+  });
+  const { present } = await summary();
+  expect(present).toContain('Flea and tick 13 Oct 2026 5 Jan 2027');
+  expect(present).toContain('Deworming 1 Jun 2026 No due date recorded');
+});
+
 describe('where morning and evening differ', () => {
   const usual = (_, time) => (time === '08:00' ? '8 units' : '6 units');
   const insulin = (doseOn = usual) =>

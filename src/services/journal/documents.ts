@@ -1,4 +1,4 @@
-import { PAGE_ONE, PHOTOS_IN_SUMMARY } from '../../config/limits';
+import { DAYS_AHEAD, PAGE_ONE, PHOTOS_IN_SUMMARY } from '../../config/limits';
 import { addDays, toWallTime, type DayRange } from '../../utils/basics/dates';
 import type { CheckInHistory } from '../../utils/documents/checkIns';
 import type { Present } from '../../utils/documents/firstPage';
@@ -28,6 +28,14 @@ async function selectSubject(db: Db, dog: Dog): Promise<Subject> {
   return { dog, photo: await selectPortrait(db, dog.id), today: now.day, asOf };
 }
 
+/** For an archived dog, no dose after its last day is a series' latest. */
+async function selectSeriesAsOf(db: Db, { dog: { id, archivedOn }, today }: Subject) {
+  if (!archivedOn) return selectSeries(db, [id], today);
+  // A series takes doses up to `DAYS_AHEAD` after the day that it is given.
+  const series = await selectSeries(db, [id], addDays(archivedOn, -DAYS_AHEAD));
+  return series.filter(({ latest }) => latest.dateGiven <= archivedOn);
+}
+
 async function selectLikeCare(db: Db, inRange: string[]): Promise<LikeCare[]> {
   const groups = await db.getAllAsync<Omit<LikeCare, 'positions'> & { positions: string }>(
     `SELECT ${LIKENESS}, group_concat(position) AS positions,
@@ -50,12 +58,13 @@ async function selectCheckIns(db: Db, inRange: string[]): Promise<CheckInHistory
   };
 }
 
-async function selectPresent(db: Db, { dog, today, asOf }: Subject): Promise<Present> {
+async function selectPresent(db: Db, subject: Subject): Promise<Present> {
+  const { dog, today, asOf } = subject;
   // What a wrong clock dated ahead is never the latest.
   const to = dog.archivedOn ?? lastLikelyDay(today);
   const lastDays = (count: number) => within(dog.id, { from: addDays(asOf.day, -count), to });
   return {
-    series: await selectSeries(db, [dog.id], today),
+    series: await selectSeriesAsOf(db, subject),
     medicines: await selectMedicines(db, [dog.id], asOf.day),
     weights: await weights.select(
       db,
@@ -75,7 +84,7 @@ async function selectPresent(db: Db, { dog, today, asOf }: Subject): Promise<Pre
 export const makeVaccinationCard = (dog: Dog, withPhotos = true) =>
   read(async (db) => {
     const subject = await selectSubject(db, dog);
-    const series = await selectSeries(db, [dog.id], subject.today);
+    const series = await selectSeriesAsOf(db, subject);
     const vaccines = await careRecords.select(
       db,
       `WHERE dogId = ? AND type = 'vaccine' ${NEWEST_FIRST}`,

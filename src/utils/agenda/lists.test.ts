@@ -76,3 +76,11 @@ test('a monthly preventive and anything overdue are easy to miss', () => {
     false,
   ]);
 });
+
+test.each([
+  ['silent', 1],
+  ['finished', 0],
+])('a dose as needed of a prescription that is %s puts %d rows under Today', (state, count) => {
+  const medicine = aMedicine('01-01', [asNeeded('1')], ['01-05T08:05'], { state });
+  expect(groupAgenda([medicineItem(medicine, dog, now)], now).today).toHaveLength(count);
+});

@@ -1,7 +1,7 @@
 import { COMING_UP_DAYS } from '../../config/limits';
 import { CARE_TYPES } from '../../config/care';
 import { addDays, daysBetween, type WallTime } from '../basics/dates';
-import { missedDoses, phasesAhead } from '../prescriptions/dueDoses';
+import { isCurrent, missedDoses, phasesAhead } from '../prescriptions/dueDoses';
 import { minuteGiven } from '../prescriptions/medicine';
 import { DAY, minuteOf } from '../prescriptions/wallClock';
 import type { AgendaItem, MedicineItem } from './items';
@@ -9,9 +9,10 @@ import type { AgendaItem, MedicineItem } from './items';
 /** Whether a medicine with nothing due today still has something to say of the last hours. */
 function isTodays({ medicine, due }: MedicineItem, now: WallTime): boolean {
   const { prescription, latest } = medicine;
-  if (prescription.state !== 'reminding') return false;
   const isRecent = latest !== null && minuteOf(now) - minuteGiven(latest) < DAY;
-  if (isRecent && phasesAhead(medicine, now)[0]?.kind === 'asNeeded') return true;
+  if (isRecent && phasesAhead(medicine, now)[0]?.kind === 'asNeeded')
+    return isCurrent(medicine, now);
+  if (prescription.state !== 'reminding') return false;
   if (missedDoses(medicine, now).length > 0) return true;
   const isAtIntervals = due !== null && due.time === null;
   return !isAtIntervals && latest?.dateGiven === now.day;

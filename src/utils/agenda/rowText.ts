@@ -1,9 +1,17 @@
-import { describeRepeat, formatDay, type WallTime } from '../basics/dates';
+import {
+  dayOf,
+  describeRepeat,
+  formatDay,
+  formatTime,
+  timeOf,
+  type WallTime,
+} from '../basics/dates';
 import { listed } from '../basics/text';
-import { moveOf, repeatOf } from '../care/reminder';
+import { moveOf, statedRepeat } from '../care/reminder';
 import { productOf } from '../model/careKind';
 import { pausedUntil } from '../prescriptions/actions';
 import { missedDoses, pendingInterval, phasesAhead } from '../prescriptions/dueDoses';
+import { skippedTimes } from '../prescriptions/dueTimes';
 import { briefInstructions, describePhase } from '../prescriptions/wording';
 import { describeDue, describeGiven, describeIdle, describeWhen, isLate } from './dueText';
 import type { AgendaItem, MedicineItem } from './items';
@@ -38,6 +46,13 @@ function describePause({ medicine }: MedicineItem, now: WallTime) {
   return until && `Paused until ${formatDay(until)}`;
 }
 
+/** Under a dose that is due on another day, a time alone would read as that day's. */
+function describeLatest({ latest, due }: AgendaItem, { day }: WallTime, hour12: boolean) {
+  if (!latest) return null;
+  const needsDay = latest.timeGiven && latest.dateGiven === day && due && due.day !== day;
+  return `${describeGiven(latest, day, hour12)}${needsDay ? ' today' : ''}`;
+}
+
 export const CHECK_THE_AMOUNTS = 'Check the amounts';
 
 /** A row of Home: the dose that is next, and what has become of the last ones. */
@@ -50,13 +65,17 @@ export function describeOnHome(item: AgendaItem, now: WallTime, hour12: boolean)
   const { medicine, due, latest } = item;
   const { prescription } = medicine;
   const missed = missedDoses(medicine, now).map((dose) => describeWhen(dose, now.day, hour12));
+  const skipped = skippedTimes(medicine)
+    .filter((moment) => dayOf(moment) === now.day)
+    .map((moment) => formatTime(timeOf(moment), hour12));
   return {
     ...head,
     what: present(due ? due.amount : latest?.dose),
     details: present(
       briefInstructions(prescription),
       describePause(item, now),
-      latest && describeGiven(latest, now.day, hour12),
+      describeLatest(item, now, hour12),
+      skipped.length > 0 && `${listed(skipped)} skipped`,
     ),
     warnings: present(
       missed.length > 0 && `${listed(missed)} not logged`,
@@ -71,13 +90,13 @@ const describeMove = (from: string | null | undefined) =>
 /** A row of Schedule: how it is given, and what is moved, paused or stopped. */
 export function describeOnSchedule(item: AgendaItem, now: WallTime, hour12: boolean): RowText {
   const head = headOf(item, now, hour12);
-  const given = item.latest && describeGiven(item.latest, now.day, hour12);
+  const given = describeLatest(item, now, hour12);
   if (item.kind === 'care') {
     const { series, dog, due } = item;
     const { latest } = series;
     const move = due && moveOf(series);
     // A vaccine's name and date say how long it lasts.
-    const repeat = latest.type === 'vaccine' ? latest.repeat : repeatOf(series, dog.birthDate);
+    const repeat = latest.type === 'vaccine' ? latest.repeat : statedRepeat(series, dog.birthDate);
     return {
       ...head,
       what: present(productOf(latest)),

@@ -23,8 +23,12 @@ export function reminderOf(series: Series): Day | null {
 }
 
 /** A series' interval, for care that has no rule about the first dose ever. */
-export const repeatOf = ({ latest }: Series, birthDate: Day | null) =>
+const repeatOf = ({ latest }: Series, birthDate: Day | null) =>
   intervalOf(latest, { birthDate, firstDay: null }).repeat;
+
+/** The interval to show. A date that the owner set or cleared says nothing for the usual one. */
+export const statedRepeat = (series: Series, birthDate: Day | null) =>
+  series.latest.nextDueOverridden ? series.latest.repeat : repeatOf(series, birthDate);
 
 /** A reminder can be moved to today or later, and must follow the last dose. */
 export const earliestMove = ({ latest }: Series, today: Day) =>

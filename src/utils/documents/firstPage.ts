@@ -3,7 +3,7 @@ import { PAGE_ONE } from '../../config/limits';
 import type { Unit } from '../../config/units';
 import type { Schedule } from '../agenda/items';
 import { describeRepeat, formatDay } from '../basics/dates';
-import { isStopped, reminderOf, repeatOf } from '../care/reminder';
+import { isStopped, reminderOf, statedRepeat } from '../care/reminder';
 import type { Series } from '../care/series';
 import { productOf } from '../model/careKind';
 import type { CheckIn } from '../model/records';
@@ -54,7 +54,7 @@ function preventiveRow(series: Series, subject: Subject) {
   const { latest, misdated } = series;
   const { dog, today } = subject;
   const stopped = isStopped(series);
-  const repeat = !stopped && repeatOf(series, dog.birthDate);
+  const repeat = !stopped && statedRepeat(series, dog.birthDate);
   const reminder = reminderOf(series);
   const moved = reminder && reminder !== latest.nextDue && aside(`Moved to ${formatDay(reminder)}`);
   return {

@@ -1,6 +1,7 @@
 import { dayOf, formatDay, formatTime, timeOf, type Day } from '../basics/dates';
 import { pausedUntil } from '../prescriptions/actions';
 import { isCurrent, nextDose, phasesAhead } from '../prescriptions/dueDoses';
+import { skippedTimes } from '../prescriptions/dueTimes';
 import type { Medicine } from '../prescriptions/medicine';
 import { describePhase } from '../prescriptions/wording';
 import { dateCell } from './cells';
@@ -31,7 +32,7 @@ function directions(medicine: Medicine, { asOf }: Subject, hour12: boolean) {
   const paused = pausedUntil(prescription, asOf);
   const [current] = phases;
   const isDaily = next?.time && current?.kind === 'times' && current.step.everyDays === 1;
-  const skipped = prescription.skipped.filter((moment) => dayOf(moment) >= asOf.day);
+  const skipped = skippedTimes(medicine).filter((moment) => dayOf(moment) >= asOf.day);
   const lines = [
     paused && flag(`Paused until ${formatDay(paused)}`),
     ...phases.map((phase, index) => ownerText(describePhase(phase, index, asOf, hour12))),

@@ -1,3 +1,4 @@
+import { formatDay } from '../basics/dates';
 import type { Series } from '../care/series';
 import type { CareRecord } from '../model/care';
 import { productOf } from '../model/careKind';
@@ -53,7 +54,9 @@ export function vaccinationCard(
   vaccines: CareRecord[],
   photos: PhotoPages,
 ) {
-  const { today } = subject;
+  const { archivedOn } = subject.dog;
+  const isAhead = ({ dateGiven }: CareRecord) =>
+    archivedOn ? dateGiven > archivedOn : isMisdated(dateGiven, subject.today);
   const others = vaccines.filter(({ id }) => !series.some(({ latest }) => latest.id === id));
   const history = (title: string, doses: CareRecord[]) =>
     doses.length > 0 && section(title, vaccineTable(doses, subject, { withDue: false }));
@@ -63,11 +66,11 @@ export function vaccinationCard(
     section('Most recent doses', latestVaccines(series, subject)),
     history(
       'Earlier doses',
-      others.filter(({ dateGiven }) => !isMisdated(dateGiven, today)),
+      others.filter((dose) => !isAhead(dose)),
     ),
     history(
-      'Dates to check',
-      others.filter(({ dateGiven }) => isMisdated(dateGiven, today)),
+      archivedOn ? `Doses dated after ${formatDay(archivedOn)}` : 'Dates to check',
+      others.filter(isAhead),
     ),
     photoPages(photos, subject.dog),
   );

@@ -70,11 +70,15 @@ export function dueTimesAround(prescription: Prescription, phases: Phase[], day:
   return times;
 }
 
-export const isLogged = ({ doses }: Medicine, due: DueTime) =>
+export const isLogged = ({ doses }: Medicine, due: Pick<DueTime, 'answers'>) =>
   doses.some(({ answers }) => answers === due.answers);
 
 export const isSkipped = ({ prescription }: Medicine, { answers }: DueTime) =>
   prescription.skipped.includes(answers);
+
+/** The due times that were skipped, and not given after all. */
+export const skippedTimes = (medicine: Medicine) =>
+  medicine.prescription.skipped.filter((answers) => !isLogged(medicine, { answers }));
 
 export const isPaused = ({ prescription: { pause } }: Medicine, { answers }: DueTime) =>
   pause !== null && answers >= pause.from && answers < pause.to;

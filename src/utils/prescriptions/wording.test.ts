@@ -62,3 +62,8 @@ test.each([
 ])('instructions are shortened to one line of whole characters %#', (instructions, brief) => {
   expect(briefInstructions({ instructions })).toBe(brief);
 });
+
+test('a step at intervals names the last day that the owner gave, however late its doses are', () => {
+  const phase = phaseOf(weekly(until('2026-03-31')), ['2026-03-01'], '2026-03-01');
+  expect(describePhase(phase, 0, now, false)).toBe('w every week, 1 dose to go, until 31 Mar 2026');
+});

@@ -2,7 +2,7 @@ import { INSTRUCTIONS_SHOWN } from '../../config/limits';
 import { describeRepeat, formatDay, formatTime, type WallTime } from '../basics/dates';
 import { listed, plural, tidy } from '../basics/text';
 import type { Prescription, Step } from '../model/prescription';
-import type { IntervalPhase } from './intervalPhase';
+import { lastDayOf, type IntervalPhase } from './intervalPhase';
 import type { Phase } from './phases';
 import { dayAt, minuteOf, momentAt } from './wallClock';
 
@@ -49,13 +49,14 @@ const briefEdge = (phase: Phase, edge: 'start' | 'last', hour12: boolean) =>
     ? describeEdge(phase, edge, hour12)
     : formatDay(dayAt(phase[edge]));
 
-/** Where a phase ends, or null if it is ongoing. At intervals, that depends on when doses are given. */
+/** Where a phase ends, or null if it is ongoing. A number of doses ends according to when they are given. */
 function describeEnd(phase: Phase, hour12: boolean): string | null {
   if (phase.last === Infinity) return null;
   const last = briefEdge(phase, 'last', hour12);
-  return phase.kind === 'interval'
-    ? `${plural(phase.remaining, 'dose')} to go, until about ${last}`
-    : `until ${last}`;
+  if (phase.kind !== 'interval') return `until ${last}`;
+  const lastDay = lastDayOf(phase.step);
+  const end = lastDay ? formatDay(lastDay) : `about ${last}`;
+  return `${plural(phase.remaining, 'dose')} to go, until ${end}`;
 }
 
 /** One of the phases ahead, by its place among them, with its start if that is still to come. */
