@@ -163,6 +163,8 @@ test('Skip leaves out one dose, and Resume brings it back', async () => {
   await doTo(/^Insulin/, 'Skip');
   sees('Skip the dose at 08:00?');
   await press('Skip');
+  sees('Insulin: Skipped. Next due 5 Jan 2027 at 20:00');
+  seesRow(/^Insulin.*, 08:00 skipped$/);
   expect(alarms()[0]).toBe('2027-01-05T20:00');
   await doTo(/^Insulin, 6 units, Due at 20:00/, 'Resume');
   expect(alarms()[0]).toBe('2027-01-05T08:00');
@@ -272,6 +274,22 @@ test('a forgotten dose can be added to a finished prescription, which stays fini
   await press('Save');
   expect(doses()).toEqual([['2027-01-04', '8 units', '2027-01-04T08:00']]);
   seesRow(/^Insulin, Finished/);
+});
+
+test.each([
+  ['Keep it finished', 'Finished', undefined],
+  ['Start again', 'Next due 5 Jan 2027 at 08:00 · 9 units', '2027-01-05T08:00'],
+])('a Change to a finished prescription asks, and takes “%s”', async (answer, next, alarm) => {
+  await start({ ...insulin, state: 'finished' });
+  const before = dump();
+  await openSchedule();
+  await doTo(/^Insulin/, 'Change');
+  type({ 'Amount 1': '9 units' });
+  await doTo('Save', 'Cancel');
+  expect(dump()).toEqual(before);
+  await doTo('Save', answer);
+  sees(`Saved Insulin. ${next}`);
+  expect(alarms()[0]).toBe(alarm);
 });
 
 test('deleting a prescription ends its reminders and keeps its doses', async () => {

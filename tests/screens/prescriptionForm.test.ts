@@ -71,8 +71,8 @@ test('a course whose first dose was already given notifies each dose left, then 
   type({ Days: '10' });
   await press(/^Starts/);
   await choose('Already given');
+  reads('Save records the dose of 08:00 (250 mg) as given today.');
   await setDate('Time given', '08:05');
-  reads('Save records the first dose as given today.');
   await press('Save');
   await returnAt('2027-01-05T19:50');
   await press(/^Done/);

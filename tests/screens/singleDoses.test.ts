@@ -11,7 +11,7 @@ import {
   seesRow,
 } from '../support/errands';
 import { pending, rows } from '../support/journal';
-import { choose, launchWith, pick, press, sees, setDate, type } from '../support/owner';
+import { choose, field, launchWith, pick, press, sees, setDate, type } from '../support/owner';
 import { aCare, aDog, aDose, aPrescription, atIntervals, atTimes, every } from '../support/records';
 import { setClock } from '../support/time';
 
@@ -25,13 +25,17 @@ const carprofen = weekly('Carprofen', '2026-12-25');
 const firstDose = aDose(carprofen, '2026-12-25');
 const single = (product, day) => aCare(dog, 'medication', day, { product });
 
-async function moveDosesOf(row, to) {
+async function askToMove(row, to) {
   await openSchedule();
   await press(row);
   await press('Change');
   await press('Move its doses');
   await pick('Move to', to);
   await press('Save');
+}
+
+async function moveDosesOf(row, to) {
+  await askToMove(row, to);
   await press('Move');
 }
 
@@ -70,6 +74,15 @@ test.each([
     seesRow(row);
   },
 );
+
+test('a single dose that joins a prescription takes no amount that the form didn’t show', async () => {
+  await start(carprofen, firstDose);
+  await addMedication('Single dose');
+  type({ Name: 'Carprofen' });
+  await press('Save');
+  await press('Yes, one of its doses');
+  expect(rows('careRecords')[1]).toMatchObject({ prescriptionId: carprofen.id, dose: null });
+});
 
 test('an injection at the same visit as a vaccine keeps its date and clinic', async () => {
   await launchWith({ dogs: [dog] });
@@ -124,6 +137,36 @@ test('an old paper’s dose leaves a running prescription alone', async () => {
   await press('Save');
   expect(doses()).toHaveLength(3);
   expect([rows('prescriptions'), pending()]).toEqual(before);
+});
+
+test('a course stays finished when its first dose is corrected to the day before it began', async () => {
+  const course = aPrescription(dog, 'Adequan', '2026-12-10', [
+    atIntervals(every(1, 'weeks'), '1 ml', { end: { length: 2 } }),
+  ]);
+  await start(course, aDose(course, '2026-12-10'), aDose(course, '2026-12-17'));
+  await openRecord(/^Adequan, 10 Dec/);
+  await setDate('Date given', '2026-12-09');
+  await press('Save');
+  sees('Saved Adequan. Finished');
+});
+
+test('a forgotten dose at intervals starts from the amount of the dose before it', async () => {
+  const raised = weekly('Cytopoint', '2026-12-01');
+  await start(raised, aDose(raised, '2026-12-01', { dose: '20 mg' }), aDose(raised, '2026-12-29'));
+  await addMedication('Cytopoint');
+  expect(field('Amount')).toHaveDisplayValue('75 mg');
+  await setDate('Date given', '2026-12-08');
+  expect(field('Amount')).toHaveDisplayValue('20 mg');
+});
+
+test('moving doses to a finished prescription says that no reminder will come', async () => {
+  await launchWith({
+    dogs: [dog],
+    prescriptions: [carprofen, weekly('Rimadyl', '2026-03-01', { state: 'finished' })],
+    careRecords: [firstDose],
+  });
+  await askToMove(/^Carprofen/, 'Rimadyl (finished)');
+  sees(/no reminder will come/);
 });
 
 test('a dose that was logged under the wrong prescription moves, and that one is due again', async () => {

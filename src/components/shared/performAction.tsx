@@ -62,6 +62,6 @@ export async function performAction(
     action.name === 'Still taking it'
       ? 'Current. Change says how it is given'
       : describeNext(changed, now, hour12);
-  toast(`${item.name}: ${next}`);
+  toast(`${item.name}: ${action.name === 'Skip' ? 'Skipped. ' : ''}${next}`);
   return true;
 }

@@ -45,6 +45,7 @@ export async function withDoses(
          FROM json_each(?))
        SELECT seq FROM wanted CROSS JOIN ${ofOne} AND answers BETWEEN since AND until
        UNION ALL SELECT seq FROM wanted CROSS JOIN ${ofOne} AND dateGiven = day
+       UNION ALL SELECT (SELECT seq FROM ${ofOne} AND dateGiven < day ${LATEST}) FROM wanted WHERE day NOT NULL
        UNION ALL SELECT (SELECT seq FROM ${ofOne} ${LATEST}) FROM wanted
        UNION ALL SELECT (SELECT seq FROM ${ofOne} AND dateGiven <= likely ${LATEST}) FROM wanted
        UNION ALL SELECT (

@@ -74,14 +74,19 @@ export const storedDoseDraft = (dose: Dose): DoseDraft => ({
 /** The draft, and the form as it opened. */
 type Drafts = { draft: DoseDraft; clean: DoseDraft };
 
-/** Elsewhere, a dose answers another due time. Put back, it answers what it did. */
+const answersADay = ({ answers }: DoseDraft) =>
+  answers.by === 'owner' && answers.value !== null && !timeOf(answers.value);
+
+/** Elsewhere, a dose answers another due time. Put back, or on any day at intervals, it answers what it did. */
 export function moved(
   { draft, clean }: Drafts,
   change: Partial<Pick<DoseDraft, 'dateGiven' | 'belongsTo'>>,
 ): DoseDraft {
   const after = { ...draft, ...change };
-  const isBack = after.dateGiven === clean.dateGiven && after.belongsTo === clean.belongsTo;
-  return { ...after, answers: isBack ? clean.answers : GUESSED };
+  const isSameDose =
+    after.belongsTo === clean.belongsTo &&
+    (after.dateGiven === clean.dateGiven || answersADay(clean));
+  return { ...after, answers: isSameDose ? clean.answers : GUESSED };
 }
 
 /** The owner's choice of dose stays if it is one of that day's, or an extra one. */

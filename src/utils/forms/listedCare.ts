@@ -1,10 +1,11 @@
 import { CARE_TYPES, SUBTYPES, type Repeat, type Subtype } from '../../config/care';
 import { keysOf, type Choice } from '../basics/choices';
-import { formatDay, type Day } from '../basics/dates';
+import { formatDay, type Day, type WallTime } from '../basics/dates';
 import { groupsOf } from '../basics/groups';
 import { withNextDue } from '../care/intervals';
 import { NO_PRESCRIPTION, type Care, type Dose, type ScheduledType } from '../model/care';
 import { foldName } from '../model/careKind';
+import { isFinished } from '../prescriptions/dueDoses';
 import type { Medicine } from '../prescriptions/medicine';
 
 /** A vaccine's subtype or a preventive's type: what something entered by name may really be. */
@@ -24,15 +25,14 @@ const LISTED_CARE: Choice<Listed>[] = [
 ];
 
 /** Where a dose can be moved to: a prescription, by its id, or listed care. Two of one name are told apart by their starts. */
-export function homesFor(medicines: Medicine[]): Choice<string>[] {
-  const byName = groupsOf(
-    medicines.map(({ prescription }) => prescription),
-    ({ name }) => foldName(name),
-  );
+export function homesFor(medicines: Medicine[], now: WallTime): Choice<string>[] {
+  const byName = groupsOf(medicines, ({ prescription }) => foldName(prescription.name));
   const prescriptions = [...byName.values()].flatMap((namesakes) =>
-    namesakes.map(({ id, name, steps }) => {
+    namesakes.map((medicine) => {
+      const { id, name, steps } = medicine.prescription;
       const start = namesakes.length > 1 && steps[0]?.start;
-      return { value: id, label: start ? `${name}, from ${formatDay(start)}` : name };
+      const label = start ? `${name}, from ${formatDay(start)}` : name;
+      return { value: id, label: isFinished(medicine, now) ? `${label} (finished)` : label };
     }),
   );
   return [...prescriptions, ...LISTED_CARE];

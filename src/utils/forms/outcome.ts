@@ -1,7 +1,18 @@
 import { CARE_TYPES } from '../../config/care';
-import { formatDay, type Day } from '../basics/dates';
+import { describeWhen } from '../agenda/dueText';
+import { dayOf, formatDay, timeOf, type Day } from '../basics/dates';
 import type { CareRecord } from '../model/care';
 import { careTitle } from '../model/careKind';
+
+/** "the dose of 08:00 (8 units)", or by its name if it answers no time. */
+export function describeDose(record: CareRecord, today: Day, hour12: boolean): string {
+  const { answers, dose } = record;
+  const time = answers && timeOf(answers);
+  const which = time
+    ? `the dose of ${describeWhen({ day: dayOf(answers), time }, today, hour12)}`
+    : careTitle(record);
+  return dose ? `${which} (${dose})` : which;
+}
 
 /** Says that Save records something as given. `what` is its name, unless more is known. */
 export function describeRecording(

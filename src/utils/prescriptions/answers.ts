@@ -45,7 +45,7 @@ function answersOnDay(medicine: Medicine, times: DueTime[], day: Day): Answers {
 }
 
 /** The next dose at intervals, or on a day before the latest, one that was given and not logged. */
-function answerAtIntervals(phases: Phase[], day: Day): DueDose | null {
+function answerAtIntervals({ doses }: Medicine, phases: Phase[], day: Day): DueDose | null {
   const phase = pendingInterval(phases);
   const due = phase && intervalDose(phase);
   if (!due) return null;
@@ -53,7 +53,11 @@ function answerAtIntervals(phases: Phase[], day: Day): DueDose | null {
   if (latest ? day > latest.dateGiven : addInterval(day, phase.step.repeat) > due.day) return due;
   const isForgotten =
     day >= dayAt(phase.start) && phase.logged.every(({ dateGiven }) => dateGiven !== day);
-  return isForgotten ? { ...due, day, answers: later(day, phase.answersFrom) } : null;
+  if (!isForgotten) return null;
+  // A Change of amount since then has left no trace but in the doses.
+  const before = doses.filter(({ dateGiven }) => dateGiven < day).at(-1);
+  const amount = before && phase.logged.includes(before) ? before.dose : due.amount;
+  return { ...due, day, amount, answers: later(day, phase.answersFrom) };
 }
 
 /** What a dose given at a moment, or at an unknown time of a day, could be the answer to. */
@@ -69,7 +73,7 @@ export function answersFor(medicine: Medicine, { day, time }: Given, today: Day)
   const isAhead = timed.likeliest !== null && timed.likeliest.day > day;
   if (underWay?.kind === 'asNeeded' && isAhead) return { ...timed, likeliest: null };
 
-  const atIntervals = answerAtIntervals(phases, day);
+  const atIntervals = answerAtIntervals(medicine, phases, day);
   if (!atIntervals) return timed;
   return { choices: [...timed.choices, atIntervals], likeliest: timed.likeliest ?? atIntervals };
 }

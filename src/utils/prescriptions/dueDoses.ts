@@ -94,3 +94,6 @@ export function isCurrent(medicine: Medicine, now: WallTime): boolean {
   if (state === 'finished' || state === 'unknown') return false;
   return steps.length === 0 || phasesAhead(medicine, now).length > 0;
 }
+
+export const isFinished = (medicine: Medicine, now: WallTime) =>
+  medicine.prescription.state !== 'unknown' && !isCurrent(medicine, now);

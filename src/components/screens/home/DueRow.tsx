@@ -1,8 +1,10 @@
 import { logDone } from '../../../services/journal/schedule';
+import { describeNextDue } from '../../../utils/agenda/dueText';
 import { doneOf, type AgendaItem } from '../../../utils/agenda/items';
 import { describeOnHome } from '../../../utils/agenda/rowText';
 import { formatDay, type WallTime } from '../../../utils/basics/dates';
 import { dotted } from '../../../utils/basics/text';
+import { repeatedDose } from '../../../utils/care/reminder';
 import type { CareRecord } from '../../../utils/model/care';
 import { careTitle } from '../../../utils/model/careKind';
 import type { Dog } from '../../../utils/model/records';
@@ -26,9 +28,12 @@ function DueRowView({ item, now }: { item: AgendaItem; now: WallTime }) {
   const done = doneOf(item, now);
   const openForm = () => open(logNextDose(item));
   const log = () =>
-    task.run(async () =>
-      offerUndo(`Logged ${dotted(name, text.what.at(-1))}`, await logDone(item)),
-    );
+    task.run(async () => {
+      const logged = `Logged ${dotted(name, text.what.at(-1))}`;
+      const day = item.kind === 'care' && repeatedDose(item.series, dog.birthDate, now.day).nextDue;
+      const next = day ? `. ${describeNextDue({ day, time: null }, hour12)}` : '';
+      offerUndo(logged + next, await logDone(item));
+    });
 
   return (
     <ItemRow

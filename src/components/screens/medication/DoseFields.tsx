@@ -1,6 +1,6 @@
 import { describeWhen } from '../../../utils/agenda/dueText';
 import { CHECK_THE_AMOUNTS } from '../../../utils/agenda/rowText';
-import type { Day } from '../../../utils/basics/dates';
+import type { Day, WallTime } from '../../../utils/basics/dates';
 import { byOwner, moved, type CheckedDose, type DoseDraft } from '../../../utils/forms/dose';
 import { homesFor } from '../../../utils/forms/listedCare';
 import type { Suggestions } from '../../../utils/forms/suggestions';
@@ -62,7 +62,8 @@ export function DoseDetailFields({
   form,
   clinics,
   medicines,
-}: FormProps & { clinics: Suggestions; medicines: Medicine[] | null }) {
+  now,
+}: FormProps & { clinics: Suggestions; medicines: Medicine[] | null; now: WallTime }) {
   const { clean, checked, update } = form;
   const { errors } = checked;
   return (
@@ -76,7 +77,7 @@ export function DoseDetailFields({
       {medicines && (
         <PickerField
           label="Belongs to"
-          choices={[{ value: null, label: 'No prescription' }, ...homesFor(medicines)]}
+          choices={[{ value: null, label: 'No prescription' }, ...homesFor(medicines, now)]}
           value={form.draft.belongsTo}
           onChange={(belongsTo) => update(moved(form, { belongsTo }))}
         />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { newIdentity } from '../../../services/device/identity';
 import { deleteRecord } from '../../../services/journal/care';
-import { describeNext, describeWhen } from '../../../utils/agenda/dueText';
+import { describeNext } from '../../../utils/agenda/dueText';
 import { medicineItem } from '../../../utils/agenda/items';
 import type { Day } from '../../../utils/basics/dates';
 import { dotted } from '../../../utils/basics/text';
@@ -14,7 +14,7 @@ import {
   withDateGiven,
   type CheckedDose,
 } from '../../../utils/forms/dose';
-import { describeRecording, linesOf } from '../../../utils/forms/outcome';
+import { describeDose, describeRecording, linesOf } from '../../../utils/forms/outcome';
 import { careTitle, isSameName } from '../../../utils/model/careKind';
 import { daySchema } from '../../../utils/model/fields';
 import { isCurrent } from '../../../utils/prescriptions/dueDoses';
@@ -67,11 +67,6 @@ export function DoseForm(props: Props) {
 
   const nextOf = ({ after }: CheckedDose) =>
     after && describeNext(medicineItem(after, dog, now), now, hour12);
-  const due = checked.choices.find(({ answers }) => answers === dose.answers);
-  const which = due?.time
-    ? `the dose of ${describeWhen(due, now.day, hour12)}`
-    : careTitle(value ?? dose);
-  const what = dose.dose ? `${which} (${dose.dose})` : which;
 
   /** A single dose with the name of a current prescription may well be one of its doses. */
   async function settle() {
@@ -83,9 +78,10 @@ export function DoseForm(props: Props) {
     if (!isNamedAnew || !match) return checked;
     const isPrescribed = await askWhetherPrescribed(match.prescription.name);
     if (isPrescribed === undefined) return null;
-    return isPrescribed
-      ? checkDose(moved(form, { belongsTo: match.prescription.id }), context)
-      : checked;
+    if (!isPrescribed) return checked;
+    // The amount stays as the owner saw it, even if that is blank.
+    const joined = moved(form, { belongsTo: match.prescription.id });
+    return checkDose({ ...joined, dose: byOwner(checked.amount) }, context);
   }
 
   async function save() {
@@ -123,7 +119,7 @@ export function DoseForm(props: Props) {
       form={{ edited, submit: form.submit }}
       save={save}
       outcome={linesOf(
-        value && !stored && describeRecording(value, now.day, what),
+        value && !stored && describeRecording(value, now.day, describeDose(value, now.day, hour12)),
         nextOf(checked),
       )}
       confirmedAction={stored && deletion('dose', () => deleteRecord(stored.id))}
@@ -156,7 +152,12 @@ export function DoseForm(props: Props) {
           onChange={(time) => update({ timeGiven: byOwner(time || null) })}
         />
       </Pair>
-      <DoseDetailFields form={form} clinics={clinics} medicines={opened ? null : medicines} />
+      <DoseDetailFields
+        form={form}
+        clinics={clinics}
+        medicines={opened ? null : medicines}
+        now={now}
+      />
       <PhotosField dog={dog} photos={photos} />
     </FormScreen>
   );

@@ -1,7 +1,9 @@
 import { moveDoses } from '../../../services/journal/prescriptions';
+import { medicineItem } from '../../../utils/agenda/items';
 import { homesFor } from '../../../utils/forms/listedCare';
 import { DogHeading } from '../../shared/DogHeading';
 import type { DogScreenProps } from '../../shared/routes';
+import { useNow } from '../../shared/useNow';
 import { confirm } from '../../ui/dialogs';
 import { PickerField } from '../../ui/fields/PickerField';
 import { FormScreen } from '../../ui/FormScreen';
@@ -12,17 +14,22 @@ import { useMedicineContext } from './useMedicineContext';
 
 export function MoveDosesScreen({ dog, prescription }: DogScreenProps<'MoveDoses'>) {
   const { id, name } = prescription;
+  const now = useNow();
   const query = useMedicineContext(dog.id);
   const form = useForm({ to: null as string | null }, ({ to }) => ({
     value: to,
     errors: { to: to ? undefined : 'Choose one.' },
   }));
   if (!query.data) return <LoadingScreen query={query} />;
-  const homes = homesFor(query.data.medicines).filter(({ value }) => value !== id);
+  const { medicines } = query.data;
+  const homes = homesFor(medicines, now).filter(({ value }) => value !== id);
 
   async function save(to: string) {
     const label = homes.find(({ value }) => value === to)?.label;
-    const message = `The prescription for ${name} is removed. This can’t be undone.`;
+    const target = medicines.find((one) => one.prescription.id === to);
+    const isIdle = target && !medicineItem(target, dog, now).due;
+    const warning = isIdle ? ', and no reminder will come' : '';
+    const message = `The prescription for ${name} is removed${warning}. This can’t be undone.`;
     if (!(await confirm({ title: `Move the doses to ${label}?`, message }, 'Move'))) return false;
     await moveDoses(prescription, to);
     return `Moved to ${label}`;

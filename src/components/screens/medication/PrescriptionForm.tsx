@@ -5,7 +5,7 @@ import { askForExactAlarms } from '../../../services/journal/reminders';
 import { describeNext } from '../../../utils/agenda/dueText';
 import { medicineItem } from '../../../utils/agenda/items';
 import { dotted } from '../../../utils/basics/text';
-import { describeRecording, linesOf } from '../../../utils/forms/outcome';
+import { describeDose, describeRecording, linesOf } from '../../../utils/forms/outcome';
 import { checkPrescription, type PrescriptionSave } from '../../../utils/forms/prescription/check';
 import {
   changeDraft,
@@ -13,7 +13,9 @@ import {
   withNextStep,
 } from '../../../utils/forms/prescription/draft';
 import { isSameName } from '../../../utils/model/careKind';
+import type { Prescription } from '../../../utils/model/prescription';
 import { isCurrent } from '../../../utils/prescriptions/dueDoses';
+import type { Medicine } from '../../../utils/prescriptions/medicine';
 import { DogHeading } from '../../shared/DogHeading';
 import { useJournal } from '../../shared/JournalProvider';
 import type { DogScreenProps } from '../../shared/routes';
@@ -45,6 +47,17 @@ const askAboutTwin = (name: string) =>
     ),
   );
 
+const askWhetherItRestarts = (name: string) =>
+  ask<Prescription['state']>(
+    { title: `${name} is finished`, message: 'Does it start again, with reminders?' },
+    (answer) => (
+      <>
+        <Button label="Start again" onPress={() => answer('reminding')} />
+        <Button kind="soft" label="Keep it finished" onPress={() => answer('finished')} />
+      </>
+    ),
+  );
+
 export function PrescriptionForm({
   dog,
   prescriptionId,
@@ -66,9 +79,12 @@ export function PrescriptionForm({
   );
   const { draft, checked } = form;
   const { after, firstDose } = checked;
-  const item = after && medicineItem(after, dog, now);
-  const next = item && dotted(describeNext(item, now, hour12), item.due?.amount);
   const lastStep = draft.steps.at(-1);
+
+  function nextOf(saved: Medicine) {
+    const item = medicineItem(saved, dog, now);
+    return dotted(describeNext(item, now, hour12), item.due?.amount);
+  }
 
   async function save(value: PrescriptionSave) {
     const { name } = value.prescription;
@@ -82,9 +98,13 @@ export function PrescriptionForm({
     }
     if (choice !== 'save') return false;
     if (firstDose && !(await confirmSecond(firstDose, undefined, now.day))) return false;
-    await savePrescription(value);
-    if (draft.steps.some(({ kind }) => kind === 'times')) void askForExactAlarms();
-    return `Saved ${name}. ${next}`;
+    const state = checked.mayRestart ? await askWhetherItRestarts(name) : value.prescription.state;
+    if (!state) return false;
+    const prescription = { ...value.prescription, state };
+    await savePrescription({ ...value, prescription });
+    if (state !== 'finished' && draft.steps.some(({ kind }) => kind === 'times'))
+      void askForExactAlarms();
+    return `Saved ${name}. ${after && nextOf({ ...after, prescription })}`;
   }
 
   return (
@@ -95,8 +115,10 @@ export function PrescriptionForm({
       form={form}
       save={save}
       outcome={linesOf(
-        item && firstDose && describeRecording(firstDose, now.day, 'the first dose'),
-        next,
+        after &&
+          firstDose &&
+          describeRecording(firstDose, now.day, describeDose(firstDose, now.day, hour12)),
+        after && nextOf(after),
       )}
       confirmedAction={
         medicine && {

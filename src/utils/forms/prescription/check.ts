@@ -130,8 +130,8 @@ export function checkPrescription(draft: PrescriptionDraft, context: Prescriptio
     steps,
     amountsToCheck: false,
   };
-  // New steps are there to be given.
-  if (!isAsBefore && prescription.state !== 'silent') prescription.state = 'reminding';
+  // Saying how it is given says that it still is.
+  if (!isAsBefore && prescription.state === 'unknown') prescription.state = 'reminding';
 
   const firstDose = firstDoseOf(prescription, draft.start, context);
   const after = toMedicine(
@@ -152,6 +152,8 @@ export function checkPrescription(draft: PrescriptionDraft, context: Prescriptio
     /** One for each step of the form, or none while any can't be read. */
     phases,
     firstDose,
+    /** New steps for a finished one may be a correction or a new start. Only the owner knows. */
+    mayRestart: !isAsBefore && prescription.state === 'finished',
     after: Object.values(errors).some(Boolean) ? null : after,
   };
 }
