@@ -160,7 +160,11 @@ function checkDueTimes(item, account, { notices }, { records }) {
     assert.ok(!isLeftOut(item.due.answers), `${item.due.answers} is offered again`);
   if (state !== 'reminding') return;
 
-  if (item.due && isPaused(momentOf(now())) && momentOf(now()) === account.latestSeen)
+  if (
+    item.due?.time === null &&
+    isPaused(momentOf(now())) &&
+    momentOf(now()) === account.latestSeen
+  )
     assert.ok(item.due.day >= account.pausedUntil, `${item.due.day} is due during the pause`);
   for (const { wallTime } of noticesOf(item, notices))
     assert.ok(!isPaused(wallTime), `${wallTime} is notified during the pause`);

@@ -141,6 +141,14 @@ test.each([
   expect(doseDue(change(medicine, now, step), now)).toBe(first);
 });
 
+test('new times that are set during a pause put no dose on offer', () => {
+  const pause = { from: dated('01-05T10:00'), to: dated('01-09T00:00') };
+  const resting = aMedicine('01-01', [daily('21:00')], [], { pause });
+  expect(doseDue(change(resting, '01-05T10:05', twiceDaily()), '01-05T10:05')).toBe(
+    '01-09T08:00 8',
+  );
+});
+
 test('a change to as needed holds at once', () => {
   const { prescription } = change(given, '01-05T12:00', asNeeded('1'));
   expect(prescription.steps.at(-1)).toMatchObject({ kind: 'asNeeded', start: '2027-01-05T00:00' });

@@ -1,5 +1,6 @@
 import type { WallTime } from '../basics/dates';
 import type { IntervalStep, Step, TimedStep } from '../model/prescription';
+import { pausedUntil } from './actions';
 import { firstOpenSlot, phasesAhead } from './dueDoses';
 import { endOfOffer } from './dueTimes';
 import type { IntervalPhase } from './intervalPhase';
@@ -67,12 +68,20 @@ const toPastStep = (phase: TimedPhase): Step => ({
   end: { until: momentAt(lastDue(phase)) },
 });
 
-/** The first of new times that is still on offer, and half its spacing after `lastDose`. */
-function startOfNewTimes(timetable: Timetable, lastDose: number, now: WallTime): number {
+/** The first of new times that is half its spacing after `lastDose`, and still on offer or, in a pause, ahead. */
+function startOfNewTimes(
+  { prescription }: Medicine,
+  timetable: Timetable,
+  lastDose: number,
+  now: WallTime,
+): number {
   const minute = minuteOf(now);
   const slot = Math.max(timetable.slotAfterDose(lastDose), timetable.slotFrom(minute) - 1);
   const [first, second] = [timetable.minuteOf(slot), timetable.minuteOf(slot + 1)];
-  return endOfOffer(first, second) > minute ? first : second;
+  const isOpen = pausedUntil(prescription, now)
+    ? first >= minute
+    : endOfOffer(first, second) > minute;
+  return isOpen ? first : second;
 }
 
 const timesOf = ({ times }: TimedStep) => times.map(({ time }) => time).join();
@@ -86,11 +95,11 @@ function startOfChange(medicine: Medicine, place: Place, step: Step, now: WallTi
     if (timesOf(step) === timesOf(timed.step)) return timed.timetable.minuteOf(timed.cut);
     const onSameDays = timetableOf(step, timed.timetable.minuteOf(timed.cut));
     const lastOver = timed.timetable.minuteOf(timed.open - 1);
-    return startOfNewTimes(onSameDays, Math.max(lastDose, lastOver), now);
+    return startOfNewTimes(medicine, onSameDays, Math.max(lastDose, lastOver), now);
   }
   if (lastDose === -Infinity || step.kind === 'asNeeded') return nextStart(step, now);
   if (step.kind === 'times' && step.everyDays === 1)
-    return startOfNewTimes(timetableOf(step, lastDose), lastDose, now);
+    return startOfNewTimes(medicine, timetableOf(step, lastDose), lastDose, now);
   return Math.max(nextStart(step, now), startAfter(step, lastDose));
 }
 
