@@ -34,7 +34,7 @@ export async function selectTogether<Queries extends Record<string, Query<unknow
       `SELECT '${name}' AS part, rowid AS place, ${padded(columns, fields)} FROM ${table} WHERE ${condition}`,
   );
   const rows = await db.getAllAsync<Row>(
-    `SELECT * FROM (${selects.join(' UNION ALL ')}) ORDER BY place`,
+    `${selects.join(' UNION ALL ')} ORDER BY place`,
     parts.flatMap(([, { values }]) => values),
   );
   const answers = parts.map(([name, { fromRow }]) => [

@@ -36,6 +36,9 @@ export async function withDoses(
     ];
   });
   const ofOne = 'careRecords WHERE prescriptionId = owner AND id <> excluded';
+  const aroundDay = `
+    UNION ALL SELECT seq FROM wanted CROSS JOIN ${ofOne} AND dateGiven = day
+    UNION ALL SELECT (SELECT seq FROM ${ofOne} AND dateGiven < day ${LATEST}) FROM wanted WHERE day NOT NULL`;
   // The plus keeps SQLite on the index that is in order. EXISTS spares it a search that finds nothing.
   const doses = await entryTables.careRecords.select(
     db,
@@ -44,8 +47,7 @@ export async function withDoses(
          SELECT value ->> 'id', value ->> 'from', value ->> 'to', value ->> 'intervalsFrom', value ->> 'day', ?, ?
          FROM json_each(?))
        SELECT seq FROM wanted CROSS JOIN ${ofOne} AND answers BETWEEN since AND until
-       UNION ALL SELECT seq FROM wanted CROSS JOIN ${ofOne} AND dateGiven = day
-       UNION ALL SELECT (SELECT seq FROM ${ofOne} AND dateGiven < day ${LATEST}) FROM wanted WHERE day NOT NULL
+       ${focus ? aroundDay : ''}
        UNION ALL SELECT (SELECT seq FROM ${ofOne} ${LATEST}) FROM wanted
        UNION ALL SELECT (SELECT seq FROM ${ofOne} AND dateGiven <= likely ${LATEST}) FROM wanted
        UNION ALL SELECT (
