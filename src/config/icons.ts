@@ -27,10 +27,3 @@ export const ICONS = {
   clock: 'M12 3a9 9 0 1 0 .01 0zM12 7.5V12l3 2',
 } as const;
 export type IconName = keyof typeof ICONS;
-
-export const LINE_STYLE = {
-  fill: 'none',
-  strokeWidth: 2,
-  strokeLinecap: 'round',
-  strokeLinejoin: 'round',
-} as const;

@@ -1,15 +1,27 @@
 import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { ICONS, type IconName } from '../../config/icons';
 import type { ColorRole } from '../../config/theme';
 import { layout } from './layout';
-import { LineDrawing } from './LineDrawing';
 import { useColors } from './useColors';
 
 type Props = { name: IconName; color?: ColorRole; size?: number };
 
-export const Icon = ({ name, color = 'accent', size = 24 }: Props) => (
-  <LineDrawing path={ICONS[name]} stroke={useColors()[color]} size={size} />
-);
+export function Icon({ name, color = 'accent', size = 24 }: Props) {
+  const colors = useColors();
+  return (
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" style={layout.rigid}>
+      <Path
+        d={ICONS[name]}
+        fill="none"
+        stroke={colors[color]}
+        strokeWidth={2}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}
 
 export function RoundIcon({ name, size = 40 }: Omit<Props, 'color'>) {
   const colors = useColors();
