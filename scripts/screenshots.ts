@@ -3,7 +3,7 @@ import { copyFileSync, mkdirSync, writeFileSync } from 'node:fs';
 import { test } from '../tests/browser/preview';
 import { showcase, tour, TOURS } from '../tests/browser/tour';
 
-const FOR_README = ['light-home', 'light-care', 'dark-weight', 'dark-log'];
+const FOR_README = ['light-home', 'light-schedule-taper', 'dark-search', 'dark-weight'];
 
 for (const colorScheme of ['light', 'dark']) {
   test.describe(colorScheme, () => {

@@ -5,6 +5,7 @@ import { PLANTED } from './preview';
 /** The preview has no notifications. This reloads it with a stand-in that allows them, and sets none. */
 export async function failReminders(page) {
   const standIn = `{
+    showWhileOpen: () => {},
     readPermission: async () => 'granted',
     dismissAnswered: async () => {},
     replacePending: async () => { throw new Error('${PLANTED}'); },
