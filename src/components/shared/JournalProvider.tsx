@@ -70,7 +70,7 @@ export function JournalProvider({ dogs = [], settings, children }: Props) {
 
   return (
     <JournalContext value={journal ?? null}>
-      <PhotosProvider>{children}</PhotosProvider>
+      <PhotosProvider isOpen={!!journal}>{children}</PhotosProvider>
     </JournalContext>
   );
 }

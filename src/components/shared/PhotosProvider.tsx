@@ -8,9 +8,10 @@ const NO_PHOTO: Omit<LazyPhoto, 'id'> = { uri: () => undefined, watch: () => () 
 
 export const PhotosContext = createContext<Album | undefined>(undefined);
 
-/** Photos load apart from their dogs and records, so they hold up neither. */
-export function PhotosProvider({ children }: { children: ReactNode }) {
-  return <PhotosContext value={useQuery(readAlbum, CHANGES).data}>{children}</PhotosContext>;
+/** Photos load once the journal `isOpen`, after what the first screen reads, so they hold up nothing. */
+export function PhotosProvider({ isOpen, children }: { isOpen: boolean; children: ReactNode }) {
+  const album = useQuery(readAlbum, CHANGES, isOpen).data;
+  return <PhotosContext value={album}>{children}</PhotosContext>;
 }
 
 export const useAlbum = () => useContext(PhotosContext);
