@@ -1,5 +1,5 @@
+import { currentTime } from '../../services/device/clock';
 import { readMedicines } from '../../services/journal/medicines';
-import { toWallTime } from '../../utils/basics/dates';
 import type { Visit } from '../../utils/forms/dose';
 import { isCurrent } from '../../utils/prescriptions/dueDoses';
 import { ask } from '../ui/dialogs';
@@ -9,7 +9,7 @@ import type { Destination } from './routes';
 
 /** Asks what medication to add: a dose of a current prescription, a new prescription or a single dose. */
 export async function askMedication(dogId: string, visit?: Visit) {
-  const now = toWallTime(new Date());
+  const now = currentTime();
   const current = (await readMedicines(dogId, now.day)).filter((medicine) =>
     isCurrent(medicine, now),
   );

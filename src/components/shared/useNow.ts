@@ -1,20 +1,18 @@
 import { useEffect, useState } from 'react';
+import { currentTime } from '../../services/device/clock';
 import { onChange } from '../../services/changes';
-import { toWallTime } from '../../utils/basics/dates';
 
 const MINUTE = 60_000;
 
-const readClock = () => toWallTime(new Date());
-
 /** The day and time, to the minute. */
 export function useNow() {
-  const [now, setNow] = useState(readClock);
+  const [now, setNow] = useState(currentTime);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
     function tick() {
       clearTimeout(timer);
       timer = setTimeout(tick, MINUTE - (Date.now() % MINUTE));
-      const next = readClock();
+      const next = currentTime();
       setNow((shown) => (shown.day === next.day && shown.time === next.time ? shown : next));
     }
     tick();

@@ -122,3 +122,6 @@ export const entryTables: { [K in EntryKind]: Table<Entries[K]> } = {
 /** Picks a dog's entries within a range of days. A position starts with its day and a space. */
 export const WITHIN = 'WHERE dogId = ? AND position BETWEEN ? AND ?';
 export const within = (dogId: string, { from, to }: DayRange) => [dogId, from, `${to}~`];
+
+/** Picks the rows whose ids are in a JSON array. */
+export const AMONG = 'id IN (SELECT value FROM json_each(?))';

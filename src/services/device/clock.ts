@@ -1,8 +1,10 @@
 import { AppState } from 'react-native';
-import { addDays, toDay, toMoment } from '../../utils/basics/dates';
+import { addDays, toDay, toMoment, toWallTime } from '../../utils/basics/dates';
 import { announce } from '../changes';
 
 export const currentDay = () => toDay(new Date());
+
+export const currentTime = () => toWallTime(new Date());
 
 /** Announces `clock` at each midnight and each return to the foreground. Returns the way to stop. */
 export function watchClock(): () => void {

@@ -1,6 +1,6 @@
 import type { Entries, EntryKind } from '../../utils/model/records';
 import { write } from '../database/connection';
-import { entryTables } from '../database/tables';
+import { entryTables, AMONG } from '../database/tables';
 
 /** Weights, check-ins and walks: the entries that affect no other. */
 type DailyKind = Exclude<EntryKind, 'careRecords'>;
@@ -10,11 +10,7 @@ export const saveEntries = <K extends DailyKind>(kind: K, records: readonly Entr
   write([kind], (db) => entryTables[kind].save(db, records));
 
 export const deleteEntries = (kind: DailyKind, ids: readonly string[]) =>
-  write([kind], (db) =>
-    db.runAsync(`DELETE FROM ${kind} WHERE id IN (SELECT value FROM json_each(?))`, [
-      JSON.stringify(ids),
-    ]),
-  );
+  write([kind], (db) => db.runAsync(`DELETE FROM ${kind} WHERE ${AMONG}`, [JSON.stringify(ids)]));
 
 export const saveEntry = <K extends DailyKind>(kind: K, record: Entries[K]) =>
   saveEntries(kind, [record]);

@@ -3,7 +3,7 @@ import { sheetsOf, type PhotoPages } from '../../utils/documents/photoPages';
 import type { CareRecord } from '../../utils/model/care';
 import type { Db } from '../database/connection';
 import { unlessDamaged } from '../database/damage';
-import { entryTables, WITHIN } from '../database/tables';
+import { entryTables, WITHIN, AMONG } from '../database/tables';
 import { selectJpeg, selectPhotoLabels } from './photos';
 
 const selectLabels = async (db: Db) => (await selectPhotoLabels(db).catch(unlessDamaged)) ?? [];
@@ -17,7 +17,7 @@ export async function selectPortrait(db: Db, dogId: string): Promise<string | nu
 export const selectPhotographed = async (db: Db, inRange: string[]) =>
   entryTables.careRecords.select(
     db,
-    `${WITHIN} AND seq IN (SELECT seq FROM careRecords WHERE id IN (SELECT value FROM json_each(?)))
+    `${WITHIN} AND seq IN (SELECT seq FROM careRecords WHERE ${AMONG})
      ORDER BY position DESC`,
     ...inRange,
     JSON.stringify((await selectLabels(db)).map(({ recordId }) => recordId)),

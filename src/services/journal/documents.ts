@@ -1,5 +1,5 @@
 import { DAYS_AHEAD, PAGE_ONE, PHOTOS_IN_SUMMARY } from '../../config/limits';
-import { addDays, toWallTime, type DayRange } from '../../utils/basics/dates';
+import { addDays, type DayRange } from '../../utils/basics/dates';
 import type { CheckInHistory } from '../../utils/documents/checkIns';
 import type { Present } from '../../utils/documents/firstPage';
 import type { Subject } from '../../utils/documents/page';
@@ -10,6 +10,7 @@ import { lastLikelyDay } from '../../utils/model/doseOrder';
 import type { Dog, Settings } from '../../utils/model/records';
 import { read, type Db } from '../database/connection';
 import { entryTables, within, WITHIN } from '../database/tables';
+import { currentTime } from '../device/clock';
 import { usesHour12 } from '../device/region';
 import { selectPhotographed, selectPhotoPages, selectPortrait } from './documentPhotos';
 import { selectMedicines } from './medicines';
@@ -23,7 +24,7 @@ const LIKENESS = 'product, dose, type, subtype, lot, clinic, notes, prescription
 const OF_NOTE = "(appetite = 1 OR energy = 1 OR stool = 'diarrhea' OR note <> '')";
 
 async function selectSubject(db: Db, dog: Dog): Promise<Subject> {
-  const now = toWallTime(new Date());
+  const now = currentTime();
   const asOf = dog.archivedOn ? { day: dog.archivedOn, time: '23:59' } : now;
   return { dog, photo: await selectPortrait(db, dog.id), today: now.day, asOf };
 }

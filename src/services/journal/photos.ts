@@ -4,7 +4,7 @@ import { Refusal } from '../../utils/basics/refusal';
 import type { Photo } from '../../utils/model/records';
 import { read, type Db } from '../database/connection';
 import { unlessDamaged } from '../database/damage';
-import { photosTable } from '../database/tables';
+import { photosTable, AMONG } from '../database/tables';
 import { photoDigest } from '../device/digest';
 import { pickJpeg } from '../device/photoPicker';
 
@@ -15,8 +15,6 @@ export type PhotoChange = { added: NewPhoto[]; removed: string[] };
 
 /** All of a photo but its picture. */
 export type PhotoLabel = Omit<Photo, 'base64'>;
-
-const AMONG = 'id IN (SELECT value FROM json_each(?))';
 
 async function checkRoom(db: Db, added: string[], removed: string[]): Promise<void> {
   const kept = await db.getFirstAsync<{ size: number }>(

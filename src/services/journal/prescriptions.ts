@@ -1,4 +1,3 @@
-import { toWallTime } from '../../utils/basics/dates';
 import { asListedCare, isListed, type Listed } from '../../utils/forms/listedCare';
 import type { PrescriptionSave } from '../../utils/forms/prescription/check';
 import { NO_MARKS, type Dose } from '../../utils/model/care';
@@ -9,7 +8,7 @@ import { adoptedBy } from '../../utils/prescriptions/adoption';
 import { isCurrent } from '../../utils/prescriptions/dueDoses';
 import { write, type Db } from '../database/connection';
 import { entryTables, prescriptionsTable } from '../database/tables';
-import { currentDay } from '../device/clock';
+import { currentDay, currentTime } from '../device/clock';
 import { selectMedicine } from './medicines';
 import { putMarks, selectBirthDate, selectCare, settleSeries } from './series';
 
@@ -63,7 +62,7 @@ async function listDoses(
     dogId,
     seriesKey(latest),
   );
-  const now = toWallTime(new Date());
+  const now = currentTime();
   const medicine = await selectMedicine(db, id, now.day);
   const isRunning = state === 'reminding' && medicine && isCurrent(medicine, now);
   await careRecords.save(db, records);

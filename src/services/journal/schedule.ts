@@ -7,15 +7,16 @@ import {
   type Due,
   type Schedule,
 } from '../../utils/agenda/items';
-import { toWallTime, type Day, type WallTime } from '../../utils/basics/dates';
+import { type Day, type WallTime } from '../../utils/basics/dates';
 import { Refusal } from '../../utils/basics/refusal';
 import { repeatedDose } from '../../utils/care/reminder';
 import type { CareRecord } from '../../utils/model/care';
 import { seriesId } from '../../utils/model/careKind';
 import { doseOf } from '../../utils/prescriptions/medicine';
 import { read, write, type Db } from '../database/connection';
-import { dogsTable, entryTables, prescriptionsTable } from '../database/tables';
+import { dogsTable, entryTables, prescriptionsTable, AMONG } from '../database/tables';
 import { selectTogether, type Answers, type Query } from '../database/together';
+import { currentTime } from '../device/clock';
 import { newIdentity } from '../device/identity';
 import { deleteRecord } from './care';
 import { selectMedicine, withDoses } from './medicines';
@@ -47,9 +48,9 @@ export const readSchedule = (dogId: string, today: Day) =>
 /** The reminders of these dogs, by the id of the record that each follows. */
 export async function selectReminders(db: Db, dogIds: string[]): Promise<Map<string, Due>> {
   if (dogIds.length === 0) return new Map();
-  const now = toWallTime(new Date());
+  const now = currentTime();
   const { dogs, ...schedule } = await selectSchedule(db, dogIds, now.day, {
-    dogs: dogsTable.where('id IN (SELECT value FROM json_each(?))', JSON.stringify(dogIds)),
+    dogs: dogsTable.where(AMONG, JSON.stringify(dogIds)),
   });
   const items = agendaOf(schedule, dogs, now);
   return new Map(
@@ -93,7 +94,7 @@ function recordOfDone(
  * dose is no longer the one that is due, as on a second tap, nothing is recorded.
  */
 export async function logDone(shown: AgendaItem) {
-  const now = toWallTime(new Date());
+  const now = currentTime();
   const identity = newIdentity();
   await write(['careRecords'], async (db) => {
     const item = await selectAgain(db, shown, now);

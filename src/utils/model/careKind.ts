@@ -32,7 +32,7 @@ export const subtypesOf = (vaccine: Vaccine) =>
   keysOf(SUBTYPES).filter((subtype) => SUBTYPES[subtype].vaccine === vaccine);
 
 /** The type of care or the vaccine, whatever its name or duration. */
-export const kindKey = ({ type, subtype }: Omit<CareKind, 'product'>) =>
+const kindKey = ({ type, subtype }: Omit<CareKind, 'product'>) =>
   subtype ? `vaccine:${SUBTYPES[subtype].vaccine}` : type;
 
 /** Stored with each care record and with a series' marks, so a change to its form needs a migration. */
