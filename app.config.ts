@@ -14,7 +14,13 @@ export default {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: identifier },
+  ios: {
+    bundleIdentifier: identifier,
+    // Sharing a photo offers Save Image, which ends an app that gives no reason for it.
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription: 'Save a photo that you share to your library.',
+    },
+  },
   android: {
     package: identifier,
     allowBackup: false,
@@ -39,6 +45,8 @@ export default {
   experiments: { reactCompiler: true },
   web: { favicon: './assets/icon.png' },
   plugins: [
+    // The app is in English, which a right-to-left locale would otherwise mirror.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-splash-screen', { image: './assets/paw.png', imageWidth: 200, backgroundColor: plum }],
     [
       'expo-notifications',

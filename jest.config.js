@@ -2,7 +2,7 @@ const { fakeModules } = require('./tests/support/bundleForNode');
 
 const mapped = (modules) =>
   Object.fromEntries(Object.entries(modules).map(([name, file]) => [`^${name}$`, file]));
-const { 'react-native': _, ...expoFakes } = fakeModules;
+const { 'react-native': _, expo: __, ...expoFakes } = fakeModules;
 
 const screens = (platform) => ({
   displayName: platform,

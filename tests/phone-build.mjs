@@ -69,9 +69,17 @@ test('iOS has no push entitlement or background mode, and asks only for photos',
   assert.deepEqual(entitlements, {});
   assert.equal(infoPlist.UIBackgroundModes, undefined);
   assert.deepEqual(
-    Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription')),
-    ['NSPhotoLibraryUsageDescription'],
+    Object.keys(infoPlist)
+      .filter((key) => key.endsWith('UsageDescription'))
+      .sort(),
+    ['NSPhotoLibraryAddUsageDescription', 'NSPhotoLibraryUsageDescription'],
   );
+});
+
+test('a right-to-left locale doesn’t mirror the app', () => {
+  const { android, ios } = introspect();
+  assert.equal(android.manifest.manifest.application[0].$['android:supportsRtl'], 'false');
+  assert.equal(ios.infoPlist.ExpoLocalization_supportsRTL, false);
 });
 
 test('the iOS project is generated from a template with the scene life cycle', () => {

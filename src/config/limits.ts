@@ -20,6 +20,8 @@ export const LIMITS = {
 
 export const BACKUP_LIMITS = {
   records: 1_000_000,
+  /** The notifications are planned from them all at once. */
+  prescriptions: 5000,
   /** All of a file but its photos. */
   recordBytes: 100_000_000,
   /** For a file of an earlier version. Four doses a day for twenty years are under 30,000. */
@@ -75,6 +77,9 @@ export const PAGE_ONE = { checkIns: 3, checkInDays: 30, careDays: 14 } as const;
 export const PHOTO_PIXELS = { portrait: 1024, paper: 2000 } as const;
 
 export const PHOTOS_IN_SUMMARY = 12;
+
+/** Past about 15.7 MB of HTML, Android makes a blank PDF and reports nothing. */
+export const PRINTING = { bytes: 15_500_000, photoBytes: 12_000_000, patienceMs: 50_000 } as const;
 
 export const PAGE_SIZE = 30;
 

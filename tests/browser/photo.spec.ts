@@ -225,7 +225,7 @@ test('the summary ends with the 12 latest photos of its range, and counts the re
   await app.press('Export');
   for (const format of ['A4', 'Letter']) {
     const { pdf, pages, text } = await app.print('Print Visit summary', format);
-    expect(text).toContain('2 earlier photos from this period are left out.');
+    expect(text).toContain('2 more photos are left out, for lack of room.');
     const pictures = await picturesIn(pdf);
     expect(pictures.flat()).toHaveLength(12);
     expect(pictures.slice(-12).map(({ length }) => length)).toEqual(Array(12).fill(1));

@@ -81,6 +81,7 @@ export async function openPreview(page, problems = []) {
       const started = page.waitForEvent('download');
       await app.press('Backup');
       const download = await started;
+      await app.press('Yes, it is saved');
       const path = await download.path();
       return {
         name: download.suggestedFilename(),

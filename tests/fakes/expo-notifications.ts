@@ -92,6 +92,7 @@ export const scheduleNotificationAsync: typeof Real.scheduleNotificationAsync = 
       content: JSON.parse(JSON.stringify(content)),
       at: new Date(trigger.date),
       armed: true,
+      delivery: trigger.delivery ?? 'bestEffort',
       exact: Platform.OS === 'ios' || phone.exactAlarms,
     });
   }

@@ -7,6 +7,9 @@ import { libraryFile, phone } from './phone';
 export const printToFileAsync: typeof Real.printToFileAsync = async (options = {}) => {
   const { html = '', width = 612, height = 792, margins, base64 } = options;
   if (/<img[^>]+src="(?!data:)/.test(html)) throw new Error('Only base64 images are printed.');
+  if (phone.printerHangs) await new Promise(() => {});
+  // Android loads it as a data URL in base64. Chromium drops one over 20 MiB, and the PDF is blank.
+  if ((Buffer.byteLength(html) * 4) / 3 > 20 * 2 ** 20) throw new Error('Android would drop it.');
   const file = libraryFile('Print', 'pdf');
   const pdf = Buffer.from(JSON.stringify({ html, width, height, margins }));
   writeFileSync(file, pdf);

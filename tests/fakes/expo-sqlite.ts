@@ -1,5 +1,6 @@
 // expo-sqlite's async API over real SQLite. The sync API and exclusive transactions fail on web, so they are absent.
 import { rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import type * as Real from 'expo-sqlite';
@@ -19,6 +20,8 @@ export const sqlite = {
   /** Runs before each call, with its SQL. It may throw to make the call fail. */
   onCall: (_sql: string, _values: unknown[]) => {},
 };
+
+export const defaultDatabaseDirectory: typeof Real.defaultDatabaseDirectory = tmpdir();
 
 const open = new Set<{ name: string }>();
 
@@ -79,7 +82,7 @@ export async function openDatabaseAsync(name: string): Promise<Connection> {
 
 /** As on a phone, it refuses an open or missing database, and takes its log with it. */
 export const deleteDatabaseAsync: typeof Real.deleteDatabaseAsync = (name) =>
-  call('(delete)', [], () => {
+  call('(delete)', [name], () => {
     const file = path.join(sqlite.folder, name);
     if ([...open].some((db) => db.name === file)) throw new Error('It is currently open.');
     rmSync(file);

@@ -11,6 +11,7 @@ type Pending = {
   at: Date;
   armed: boolean;
   exact: boolean;
+  delivery: Notifications.NotificationDelivery;
 };
 
 type PickedFile = {
@@ -56,6 +57,8 @@ const fresh = () => ({
   sharing: false,
   printed: [] as { path: string }[],
   cancelPrint: false,
+  /** Android's printer can fail to answer at all. */
+  printerHangs: false,
   diskFull: false,
 });
 

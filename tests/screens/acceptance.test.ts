@@ -208,6 +208,7 @@ test('a backup brings back a deleted dog with its photo, records and reminders',
   expect(before.reminders).toHaveLength(1);
   await tab('Settings');
   await press('Backup');
+  await press('Yes, it is saved');
   const { path } = phone.shared[1];
   expect(path).toMatch(/dog-journal-backup-2027-01-05\.json$/);
   const file = readFileSync(path);
@@ -227,7 +228,7 @@ test('a backup brings back a deleted dog with its photo, records and reminders',
   await tab('Home');
   await pickToRestore(file);
   sees(/^Backup of 5 Jan 2027, /);
-  sees('1 dog · 6 records');
+  sees('1 dog · 7 records');
   sees('0 dogs · 0 records');
   await press('Replace');
   sees('Biscuit');

@@ -6,7 +6,8 @@ import { deleteDog } from '../../src/services/journal/dogs';
 import { pickJpeg } from '../../src/services/device/photoPicker';
 import { phone } from '../fakes/phone';
 import { pagesOf, zeroPages } from '../support/damage';
-import { rows, seed } from '../support/journal';
+import { addMedication } from '../support/errands';
+import { backupText, rows, seed } from '../support/journal';
 import {
   choose,
   doesNotSee,
@@ -115,6 +116,7 @@ test('Backup and Restore take turns', async () => {
   expect(canPress('Restore')).toBe(false);
   finish();
   await wait();
+  await press('No');
   await press('Restore');
   await press('Replace');
   expect(rows('dogs')).toMatchObject([{ name: 'Otis' }]);
@@ -146,6 +148,7 @@ test('a PDF, a backup and a picked photo are gone from the cache at the next lau
   await launchWith({ dogs: [dog], careRecords: [aCare(dog, 'rabies_1yr', '2026-06-01')] });
   await tab('Settings');
   await press('Backup');
+  await press('No');
   await shareCard();
   phone.pickedPhoto = { width: 100, height: 100 };
   await pickJpeg(100);
@@ -184,7 +187,12 @@ test('Home asks for a backup once an entry has gone 90 days without one, and can
   doesNotSee(line);
   await returnOn('2027-05-06');
   await press('Backup');
-  expect(phone.shared).toHaveLength(1);
+  sees('Was the backup saved?');
+  await press('No');
+  sees(line);
+  await press('Backup');
+  await press('Yes, it is saved');
+  expect(phone.shared).toHaveLength(2);
   await returnOn('2028-01-01');
   doesNotSee(/no backup/);
   await tab('Settings');
@@ -195,6 +203,7 @@ test('Replace says when the phone has entries newer than the backup', async () =
   await launchWith({ dogs: [dog] });
   await tab('Settings');
   await press('Backup');
+  await press('Yes, it is saved');
   const backup = readFileSync(phone.shared[0].path);
   await pickToRestore(backup);
   doesNotSee(/newer than the backup/);
@@ -206,12 +215,40 @@ test('Replace says when the phone has entries newer than the backup', async () =
   sees(/^This phone has entries newer than the backup/);
 });
 
+test('case 95: a prescription with no dose counts as a record, and as newer than the backup', async () => {
+  await launchWith({ dogs: [dog] });
+  const backup = await backupText();
+  await addMedication('New prescription');
+  type({ Name: 'Insulin' });
+  await press('Save');
+  await tab('Settings');
+  await pickToRestore(backup);
+  sees('1 dog · 0 records');
+  sees('1 dog · 1 record');
+  sees(/^This phone has entries newer than the backup/);
+});
+
+test('case 95: a partial backup says so under any name, and never counts as the last backup', async () => {
+  await seed({ dogs: [dog], walks: [aWalk(dog, '2027-01-01T08:00:00Z')] });
+  await zeroPages(...pagesOf('walks'));
+  await launch();
+  await tab('Settings');
+  await press('Backup');
+  doesNotSee('Was the backup saved?');
+  await press('OK');
+  sees('Last backup made 20 Dec 2026');
+  await pickToRestore(readFileSync(phone.shared[0].path));
+  sees('Partial backup of 5 Jan 2027, 10:00');
+  sees(/records may be missing/);
+});
+
 test('after restoring the evening’s backup, the morning’s is told apart and called older', async () => {
   await launchWith({ dogs: [dog] });
   async function backUpAt(time) {
     jest.setSystemTime(new Date(`2027-01-05T${time}`));
     await tab('Settings');
     await press('Backup');
+    await press('Yes, it is saved');
     return readFileSync(phone.shared.at(-1).path);
   }
   const morning = await backUpAt('11:00');
@@ -236,6 +273,7 @@ test('Back up first saves the journal that Replace would erase, and then asks ag
   await tab('Settings');
   await pickToRestore(otherBackup);
   await press('Back up first');
+  await press('Yes, it is saved');
   expect(sharedDogs()).toEqual([dog]);
   expect(rows('dogs')).toMatchObject([{ name: 'Biscuit' }]);
   await press('Replace');
@@ -248,6 +286,7 @@ test('Back up first saves the dog that Delete would erase, and then asks again',
   await press('Edit');
   await press(/^Delete/);
   await press('Back up first');
+  await press('Yes, it is saved');
   expect(sharedDogs()).toEqual([dog]);
   expect(rows('dogs')).toHaveLength(1);
   await press('Delete');

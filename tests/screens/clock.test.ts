@@ -1,4 +1,5 @@
 import { phone } from '../fakes/phone';
+import { read } from '../../src/services/database/connection';
 import { Platform } from 'react-native';
 import {
   button,
@@ -6,6 +7,7 @@ import {
   launchWith,
   press,
   quickAdd,
+  recreateActivity,
   returnToApp,
   sees,
   setDate,
@@ -44,6 +46,22 @@ test('the app starts again when it returns in another time zone, and only then',
   expect(reload).not.toHaveBeenCalled();
   setTimeZone('Pacific/Auckland');
   await returnToApp();
+  expect(reload).toHaveBeenCalledTimes(1);
+});
+
+test('a zone that changed while Android had destroyed the activity is noticed', async () => {
+  await launchWith({ dogs });
+  await recreateActivity(() => setTimeZone('Pacific/Auckland'));
+  expect(reload).toHaveBeenCalledTimes(1);
+});
+
+test('the app doesn’t start again in the middle of a native call', async () => {
+  await launchWith({ dogs });
+  void read(() => new Promise((finish) => setTimeout(finish, 5000)));
+  setTimeZone('Pacific/Auckland');
+  await returnToApp();
+  expect(reload).not.toHaveBeenCalled();
+  await wait(8000);
   expect(reload).toHaveBeenCalledTimes(1);
 });
 

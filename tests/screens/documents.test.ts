@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
   field,
@@ -11,7 +12,8 @@ import {
   tab,
   wait,
 } from '../support/owner';
-import { aDog, aWeight } from '../support/records';
+import { phone } from '../fakes/phone';
+import { aCare, aDog, aPhoto, aWeight } from '../support/records';
 import { setClock } from '../support/time';
 
 const dog = aDog();
@@ -58,4 +60,40 @@ test('Export’s range follows midnight, apart from an end that the owner chose'
   jest.setSystemTime(new Date('2027-01-07T08:00'));
   await returnToApp();
   expect(await sharedText()).toContain('1 Nov 2026 to 7 Jan 2027');
+});
+
+async function openExport(contents) {
+  await launchWith({ dogs: [dog], ...contents });
+  await openDog('Biscuit');
+  await press('Export');
+}
+
+test('case 96: with six full photos on each of six vaccines, both documents print and say what they left out', async () => {
+  const vaccines = ['rabies_1yr', 'dhpp', 'bordetella', 'leptospirosis', 'lyme', 'influenza'];
+  const careRecords = vaccines.map((vaccine) => aCare(dog, vaccine, '2026-12-01'));
+  const full = (mark) => `/9j/${mark}`.padEnd(1_333_332, 'A');
+  const photos = careRecords.flatMap((record, index) =>
+    [1, 2, 3, 4, 5, 6].map((number) => aPhoto(dog, full(`V${index}N${number}`), record)),
+  );
+  await openExport({ careRecords, photos: [aPhoto(dog, full('Face')), ...photos] });
+
+  await press('Share Vaccination card');
+  const marks = readFileSync(phone.shared.at(-1).path, 'utf8').match(/(?<=9j\/)V\dN\d/g);
+  expect(marks.filter((mark) => mark.endsWith('N1'))).toHaveLength(6);
+  expect(marks.filter((mark) => mark.endsWith('N2'))).toHaveLength(2);
+  expect(lastSharedPdf().text).toContain('28 more photos are left out');
+  await press('Share Visit summary');
+  expect(lastSharedPdf().text).toContain('28 more photos are left out');
+  expect(phone.shared).toHaveLength(2);
+});
+
+test('case 97: a request for a PDF that is never answered ends within a minute, and Export works again', async () => {
+  await openExport();
+  phone.printerHangs = true;
+  await press('Share Vaccination card');
+  await wait(52_000);
+  sees('Couldn’t make the PDF. The phone didn’t finish it. Try again.');
+  phone.printerHangs = false;
+  await press('Share Vaccination card');
+  expect(phone.shared).toHaveLength(1);
 });

@@ -332,3 +332,16 @@ test('VoiceOver hears a tab as a button, and TalkBack as a tab', async () => {
   await launchWith(journal);
   expect(screen.getByRole(isAndroid ? 'tab' : 'button', { name: 'Home' })).toBeSelected();
 });
+
+test('only a dose at a set time is delivered as an alarm clock', async () => {
+  const once = atTimes({ '20:00': '1 tablet' }, { end: { length: 1 } });
+  await launchWith({
+    dogs: [biscuit],
+    careRecords: [journal.careRecords[0]],
+    prescriptions: [aPrescription(biscuit, 'Apoquel', '2027-01-05', [once])],
+  });
+  expect([...phone.pending.values()].map((one) => [one.content.title, one.delivery])).toEqual([
+    ['Biscuit: Apoquel', 'alarmClock'],
+    ['Biscuit: Heartworm dose', 'bestEffort'],
+  ]);
+});

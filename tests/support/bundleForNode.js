@@ -7,7 +7,7 @@ const fakes = path.resolve('tests/fakes');
 /** Each faked package, and the file that stands in for it. */
 const fakeModules = Object.fromEntries(
   readdirSync(fakes)
-    .filter((file) => /^(expo-|react-native)/.test(file))
+    .filter((file) => /^(expo|react-native)/.test(file))
     .map((file) => [path.parse(file).name, path.join(fakes, file)]),
 );
 

@@ -6,6 +6,7 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 import { AppState, Platform } from 'react-native';
 import { App } from '../../src/components/app/App';
 import { closeDatabase } from '../../src/services/database/connection';
+import { followTimeZone } from '../../src/services/device/timeZone';
 import { phone } from '../fakes/phone';
 import { seed, textOf } from './journal';
 
@@ -24,9 +25,23 @@ export async function wait(milliseconds = 1600) {
     await act(() => jest.advanceTimersByTimeAsync(milliseconds / 4));
 }
 
+let stopFollowing = () => {};
+afterEach(() => stopFollowing());
+
+/** Does what index.ts does. */
 export async function launch() {
+  stopFollowing();
+  stopFollowing = followTimeZone();
   render(<App />);
   await wait();
+}
+
+/** Android can destroy the activity, and with it all components, and keep Hermes. */
+export async function recreateActivity(meanwhile) {
+  screen.unmount();
+  meanwhile();
+  render(<App />);
+  await returnToApp();
 }
 
 export async function quit() {

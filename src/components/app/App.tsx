@@ -5,7 +5,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { COLORS } from '../../config/theme';
 import { clearLeftovers } from '../../services/device/files';
 import { showWhileOpen } from '../../services/device/notifications';
-import { followTimeZone } from '../../services/device/timeZone';
 import { ErrorBoundary } from './ErrorBoundary';
 import { JournalGate } from './JournalGate';
 import { DialogHost } from '../ui/DialogHost';
@@ -17,7 +16,6 @@ import { ColorsContext } from '../ui/useColors';
 export function App() {
   const colors = useColorScheme() === 'dark' ? COLORS.dark : COLORS.light;
   useEffect(() => showWhileOpen(), []);
-  useEffect(() => followTimeZone(), []);
   // What can't be deleted now is tried again at the next launch.
   useEffect(() => void clearLeftovers().catch(() => {}), []);
   return (

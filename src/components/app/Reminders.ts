@@ -1,15 +1,17 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { onNotificationTap } from '../../services/device/notifications';
+import { tidyJournal } from '../../services/journal/dogs';
 import { keepRemindersInSync } from '../../services/journal/reminders';
 import { useJournal } from '../shared/JournalProvider';
 import type { Routes } from '../shared/routes';
 
-/** Keeps notifications planned and opens Home for a tapped one's dog. */
+/** Keeps notifications planned, tidies the journal's file, and opens Home for a tapped one's dog. */
 export function Reminders({ navigation }: { navigation: NavigationContainerRef<Routes> }) {
   const { select } = useJournal();
 
   useEffect(() => keepRemindersInSync(), []);
+  useEffect(() => void tidyJournal(), []);
 
   useEffect(() => {
     return onNotificationTap((dogId) => {

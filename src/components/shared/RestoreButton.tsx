@@ -51,9 +51,9 @@ function warning(current: Current) {
   return current.hasNewer ? `This phone has entries newer than the backup. ${ERASED}` : ERASED;
 }
 
-function titleOf({ exportedAt }: Inspected) {
+function titleOf({ exportedAt, isPartial }: Inspected) {
   const { day, time } = toWallTime(new Date(exportedAt));
-  return `Backup of ${formatDay(day)}, ${formatTime(time, usesHour12())}`;
+  return `${isPartial ? 'Partial backup' : 'Backup'} of ${formatDay(day)}, ${formatTime(time, usesHour12())}`;
 }
 
 const askReplace = (backup: Inspected, current: Current) =>
@@ -62,6 +62,11 @@ const askReplace = (backup: Inspected, current: Current) =>
     (answer) => (
       <>
         <Contents title={titleOf(backup)} summary={backup} />
+        {backup.isPartial && (
+          <Text type="label" color="caution">
+            It was made from a damaged journal, so records may be missing.
+          </Text>
+        )}
         <Contents title="On this phone now" summary={current} />
         <Button label="Replace" onPress={() => answer('replace')} />
         {current?.dogs !== 0 && (

@@ -1,14 +1,24 @@
-import { backUp } from '../../services/backup/backup';
-import { tell, withProgress } from '../ui/dialogs';
+import { backUp, noteBackup } from '../../services/backup/backup';
+import { confirm, tell, withProgress } from '../ui/dialogs';
 import { explain } from '../ui/failures';
 import { useTask } from '../ui/useTask';
 
-// A whole backup gets no message: the share sheet does not say whether the file was kept.
-const makeBackup = () =>
-  withProgress('Preparing the backup', backUp).then(
-    (missing) => missing && tell('Part of the journal is missing', missing),
-    (error: unknown) => tell('The backup couldn’t be made', explain(error)),
-  );
+// The share sheet closes alike whether the file was kept or not.
+const WAS_IT_SAVED = {
+  title: 'Was the backup saved?',
+  message: 'It counts only if you saved or sent the file.',
+  cancel: 'No',
+};
+
+async function makeBackup() {
+  try {
+    const { missing, exportedAt } = await withProgress('Preparing the backup', backUp);
+    if (missing) await tell('Part of the journal is missing', missing);
+    else if (await confirm(WAS_IT_SAVED, 'Yes, it is saved')) await noteBackup(exportedAt);
+  } catch (error) {
+    await tell('The backup couldn’t be made', explain(error));
+  }
+}
 
 /** Asks a question that offers "Back up first", and asks it again after that backup. */
 export async function offeringBackup<T>(question: () => Promise<T | 'backUp'>): Promise<T> {

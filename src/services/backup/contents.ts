@@ -121,7 +121,7 @@ export async function writeBackup(
       await add([schema.parse({ ...dog, photoBase64: base64, photoSha256: digest })]);
     }
   });
-  await writer.end();
+  await writer.end(reader.isWhole());
 
   if (reader.isWhole()) return { exportedAt, missing: null };
   if (dogs.length + standIns.length === 0) throw unreadable();

@@ -24,7 +24,7 @@ const text = readFileSync('tests/fixtures/backup-v2.json', 'utf8');
 const LISTS = Object.keys(DEFINED);
 
 async function salvaged() {
-  const missing = await backUp(() => {});
+  const { missing } = await backUp(() => {});
   const saved = readFileSync(phone.shared.at(-1).path, 'utf8');
   return { missing, saved, file: JSON.parse(saved) };
 }
@@ -49,7 +49,7 @@ test.each([
   const { missing, saved, file } = await salvaged();
   expect(missing).toContain(`Missing: ${lost} walks.`);
   expect(phone.shared.at(-1).path).toMatch(/-partial\.json$/);
-  expect(contentsOf({ ...file, walks: whole.walks })).toEqual(whole);
+  expect(contentsOf({ ...file, walks: whole.walks })).toEqual({ ...whole, partial: true });
   await restoreText(saved);
   expect(rows('walks')).toHaveLength(journal.walks.length - lost);
   expect(inDatabase((db) => db.pragma('integrity_check', { simple: true }))).toBe('ok');

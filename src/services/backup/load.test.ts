@@ -1,6 +1,9 @@
+import { spawnSync } from 'node:child_process';
+import { bundleForNode } from '../../../tests/support/bundleForNode';
 import { readFileSync } from 'node:fs';
 import { backedUp, restoreText, rows } from '../../../tests/support/journal';
 import { aBackup, aCare, aDog, aPhoto, aWalk, every } from '../../../tests/support/records';
+import { asPickedFile } from '../../../tests/support/pickedFile';
 import { variedJournal } from '../../../tests/support/variedJournal';
 import { Refusal } from '../../utils/basics/refusal';
 import { inspectBackup } from './restore';
@@ -300,6 +303,42 @@ test.each([
   ],
 ])('99 MB of %s is refused within the first 9 MB', async (_, head, filler, cause) => {
   expect(await causeInLargeFile(head, filler)).toMatch(cause);
+});
+
+test.each([
+  [3, 1, 'prescriptions|photos|marks'],
+  [3, 2, 'prescriptions|photos|marks'],
+  [2, 1, 'plans'],
+])('case 94: a version %i file that reads %i is refused', async (real, written, lists) => {
+  // Its settings and dogs would pass, and what came later would be dropped.
+  const { careRecords, dogs, ...rest } = JSON.parse(textOf(real));
+  const file = {
+    ...rest,
+    schemaVersion: written,
+    careRecords: [],
+    dogs: [],
+    weights: [],
+    checkIns: [],
+    walks: [],
+  };
+  expect(await causeOf(read(JSON.stringify(file)))).toMatch(
+    new RegExp(`^Its version number is wrong: version ${written} has no “(${lists})”`),
+  );
+});
+
+test('case 94: under a 512 MB heap, huge unknown keys are passed over and 50,000 prescriptions refused', () => {
+  const script = bundleForNode('tests/support/restoreHugeFiles.ts');
+  const { stdout } = spawnSync(process.execPath, ['--max-old-space-size=512', script]);
+  expect(String(stdout).trim().split('\n')).toEqual([
+    'Restored 0 records, with 0 notifications',
+    'It has more than 5,000 prescriptions, the most that a backup can hold.',
+    'Restored 5000 records, with 60 notifications',
+  ]);
+});
+
+test('a partial backup of 0.3.0 is known by its name', async () => {
+  const file = asPickedFile(textOf(3), 'dog-journal-backup-2027-01-05-partial.json');
+  expect(await inspectBackup(file, () => {})).toMatchObject({ isPartial: true });
 });
 
 test('a series too long to upgrade is refused', async () => {

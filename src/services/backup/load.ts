@@ -108,9 +108,9 @@ async function checkLinks(db: Db, { lists }: Version) {
   }
 }
 
-/** Fills a new database of the file's version, or throws a Refusal. Resolves to the time of export. */
+/** Fills a new database of the file's version, or throws a Refusal. Resolves to what it says of itself. */
 export async function loadBackup(db: Db, file: Bytes, version: Version, progress: Progress) {
-  const { exportedAt, settings } = await readRecords(
+  const { settings, ...origin } = await readRecords(
     file,
     version,
     async (name, list, records, before) => {
@@ -123,5 +123,5 @@ export async function loadBackup(db: Db, file: Bytes, version: Version, progress
   );
   await defineTable('settings', version.settings, { id: () => 1 }).put(db, [settings]);
   await checkLinks(db, version);
-  return exportedAt;
+  return origin;
 }

@@ -20,7 +20,8 @@ const KINDS = keysOf(ENTRY_KINDS);
 
 /** `names` are those of the first few dogs. */
 export type Summary = { dogs: number; names: string[]; records: number };
-export type Inspected = Summary & { exportedAt: string };
+type Origin = { exportedAt: string; isPartial: boolean };
+export type Inspected = Summary & Origin;
 
 async function count(db: Db, tables: string[], clause = '', ...values: string[]) {
   const counts = tables.map((table) => `(SELECT count(*) FROM ${table} ${clause})`);
@@ -39,7 +40,7 @@ async function summarize(db: Db): Promise<Summary> {
   return {
     dogs: await count(db, ['dogs']),
     names: named.map(({ name }) => name),
-    records: await count(db, KINDS),
+    records: await count(db, [...KINDS, 'prescriptions']),
   };
 }
 
@@ -51,14 +52,15 @@ export const readReplaced = ({ exportedAt }: Inspected) =>
     const since = [`${toDay(new Date(exportedAt))}~`, `${currentDay()}~`];
     const datedLater = await count(db, KINDS, 'WHERE position BETWEEN ? AND ?', ...since);
     const summary = await summarize(db);
-    const hasNewer = datedLater > 0 || (summary.records > 0 && (lastEntryAt ?? '') > exportedAt);
+    const hasNewer = datedLater > 0 || (summary.dogs > 0 && (lastEntryAt ?? '') > exportedAt);
     return { ...summary, hasNewer };
   }).catch(() => null);
 
-async function finish(db: Db, exportedAt: string): Promise<Inspected> {
+async function finish(db: Db, origin: Origin): Promise<Inspected> {
+  const { exportedAt } = origin;
   // Its entries may be as new as the backup itself.
   await updateBackupState(db, { madeAt: exportedAt, lastEntryAt: exportedAt, unbackedSince: null });
-  return { ...(await summarize(db)), exportedAt };
+  return { ...(await summarize(db)), ...origin };
 }
 
 /**
@@ -74,9 +76,10 @@ export async function inspectBackup(file: PickedFile, progress: Progress): Promi
       finish,
     );
     progress(1);
-    return backup;
+    // Before 0.4.0, only its name said that a backup was partial.
+    return { ...backup, isPartial: backup.isPartial || /\d-partial\b/.test(file.name) };
   } catch (error) {
-    const cause = blameDisk(error, file.size * BACKUP_LIMITS.roomPerByte);
+    const cause = await blameDisk(error, file.size * BACKUP_LIMITS.roomPerByte);
     await dropReplacement();
     throw cause;
   } finally {
@@ -89,7 +92,7 @@ export const cancelRestore = dropReplacement;
 /** Puts the backup that was last inspected in the journal's place, whatever state that is in. */
 export const restore = () =>
   adoptReplacement(['dogs', 'photos', 'settings', ...KINDS]).catch(async (error: unknown) => {
-    const cause = blameDisk(error);
+    const cause = await blameDisk(error);
     await dropReplacement();
     throw cause;
   });

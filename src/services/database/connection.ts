@@ -1,10 +1,22 @@
 import { ENTRY_KINDS } from '../../config/choices';
 import { createQueue } from '../../utils/basics/queue';
 import { announce, type Change } from '../changes';
+import { whileNative } from '../device/timeZone';
 import { noteEntry } from './backupState';
 import { Damaged, isDamage } from './damage';
-import { locateJournal, open, setVersion, withFile, type Place } from './files';
-import { CACHE, LATEST, migrate, runMigrations, selectKnownVersion } from './migrate';
+import {
+  confirmSpare,
+  holdsNoJournal,
+  locateJournal,
+  open,
+  pointAt,
+  remove,
+  renewPointer,
+  spareOf,
+  withFile,
+  type Location,
+} from './files';
+import { LATEST, migrate, runMigrations, selectKnownVersion, SHRINKABLE, TUNING } from './migrate';
 import { transact, type Connection, type Db } from './statements';
 
 export type { Db };
@@ -14,34 +26,44 @@ type Work<T = unknown> = (db: Db) => Promise<T>;
 // There is one connection, so reads wait their turn too: none may see half of a transaction.
 const queue = createQueue();
 let connection: Connection | null = null;
-let place: Place | null = null;
+let location: Location | null = null;
+/** From the start of a restore until it is adopted or dropped, the spare file is not a leftover. */
+let isRestoring = false;
 
 const enqueue = <T>(job: () => Promise<T>) =>
-  queue(job).catch((error: unknown): never => {
+  whileNative(queue(job)).catch((error: unknown): never => {
     throw isDamage(error) && !(error instanceof Damaged) ? new Damaged() : error;
   });
 
-const locate = async () => (place ??= await locateJournal());
+const locate = async () => (location ??= await locateJournal());
 
-/** Reads the pointer afresh, and so removes the file that it doesn't name. */
-function relocate() {
-  place = null;
-  return locate();
-}
-
-async function connect(): Promise<Connection> {
-  if (connection) return connection;
-  const { file, isPointedAt, point } = await locate();
+async function openJournal({ file, isPointedAt }: Location): Promise<Connection> {
   const db = await open(file);
   try {
     await migrate(db, isPointedAt);
+    return db;
   } catch (error) {
     await db.closeAsync();
     throw error;
   }
+}
+
+/** Another journal is removed only once the pointer has named this one, and this one has opened. */
+async function connect(): Promise<Connection> {
+  if (connection) return connection;
+  const found = await locate();
+  const spare = spareOf(found.file);
+  const maySweep = found.isPointedAt && !isRestoring;
+  connection = await openJournal(found).catch(async (error: unknown) => {
+    location = null;
+    // What an unfinished restore left may be taking the room that is needed.
+    if (maySweep && (await holdsNoJournal(spare).catch(() => false))) await remove(spare);
+    throw error;
+  });
+  if (maySweep) await remove(spare);
   // The journal is usable without its pointer, as on a full disk.
-  if (!isPointedAt) await point().catch(() => {});
-  return (connection = db);
+  if (found.isOnlyJournal) await renewPointer(found.file).catch(() => {});
+  return connection;
 }
 
 async function disconnect(): Promise<void> {
@@ -78,8 +100,13 @@ export const readAsFound = <T>(work: (db: Db, version: number) => Promise<T>): P
     });
   });
 
-/** Removes what `buildReplacement` made. If that fails, the next launch does. */
-export const dropReplacement = () => enqueue(relocate).catch(() => {});
+/** Removes what `buildReplacement` made, if the pointer says that it is not in use. */
+export const dropReplacement = () =>
+  enqueue(async () => {
+    isRestoring = false;
+    const { file, isPointedAt } = await locate();
+    if (isPointedAt) await remove(spareOf(file));
+  }).catch(() => {});
 
 /**
  * Builds a journal beside the present one, which it doesn't touch. `fill` is given empty tables of
@@ -90,13 +117,18 @@ export async function buildReplacement<Filled, Result>(
   fill: Work<Filled>,
   finish: (db: Db, filled: Filled) => Promise<Result>,
 ): Promise<Result> {
-  const { spare } = await enqueue(async () => {
-    const { isPointedAt, point } = await relocate();
-    if (!isPointedAt) await point();
-    return relocate();
+  const spare = await enqueue(async () => {
+    const { file, isPointedAt } = await locate();
+    if (!isPointedAt) await renewPointer(file);
+    location = { file, isPointedAt: true };
+    isRestoring = true;
+    await remove(spareOf(file));
+    return spareOf(file);
   });
   return withFile(spare, async (db) => {
-    await db.execAsync(`PRAGMA foreign_keys = OFF; PRAGMA synchronous = EXTRA; ${CACHE}`);
+    await db.execAsync(
+      `${SHRINKABLE} ${TUNING} PRAGMA foreign_keys = OFF; PRAGMA synchronous = EXTRA`,
+    );
     return transact(db, async () => {
       await runMigrations(db, 0, version);
       const filled = await fill(db);
@@ -106,28 +138,33 @@ export async function buildReplacement<Filled, Result>(
   });
 }
 
-/** Makes the replacement the journal, by one write to the pointer, and then removes the old one. */
+/** Makes the replacement the journal, by one write to the pointer. Opening it removes the old one. */
 export async function adoptReplacement(changes: readonly Change[]): Promise<void> {
   await enqueue(async () => {
-    const { spare, pointAtSpare } = await locate();
-    await withFile(spare, async (db) => {
-      if (!(await db.getFirstAsync('SELECT 1 FROM settings')))
-        throw new Error('Nothing was built.');
-      await setVersion(db, LATEST);
-    });
+    const { file } = await locate();
+    const spare = spareOf(file);
     await disconnect();
-    place = null;
-    await pointAtSpare().catch(async (error: unknown) => {
+    await confirmSpare(file, LATEST);
+    location = null;
+    await pointAt(spare).catch(async (error: unknown) => {
       // A write can fail after it has reached the disk.
-      if ((await locate()).file !== spare) throw error;
+      const found = await locateJournal();
+      if (!found.isPointedAt || found.file !== spare) throw error;
     });
-    await locate().catch(() => {});
+    location = { file: spare, isPointedAt: true };
+    isRestoring = false;
+    await connect().catch(() => {});
   });
   announce(changes);
 }
 
+/** For what can't be done in a transaction. */
+export const maintain = <T>(work: (db: Connection) => Promise<T>) =>
+  enqueue(async () => work(await connect()));
+
 export const closeDatabase = () =>
   enqueue(async () => {
-    place = null;
+    location = null;
+    isRestoring = false;
     await disconnect();
   });

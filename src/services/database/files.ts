@@ -4,14 +4,16 @@ import { openFile } from './openFile';
 import { keepingStatements, type Connection, type Db } from './statements';
 
 // A database can't be renamed. So the journal is in one of two files, a restore builds in the other,
-// and the `user_version` of a third, the pointer, says which is which.
+// and the `user_version` of a third, the pointer, says which is which: 1 or 2. In case the pointer is
+// lost, each restored journal has a higher generation than the one that it replaced.
 
-type Slot = 1 | 2;
-
-const FILES = { 1: 'journal.db', 2: 'journal-2.db' };
+const [FIRST, SECOND] = ['journal.db', 'journal-2.db'];
 const POINTER = 'pointer.db';
 
-const other = (slot: Slot): Slot => (slot === 1 ? 2 : 1);
+/** Where the journal is. Only the pointer's word is good enough for removing the other file. */
+export type Location = { file: string; isPointedAt: boolean; isOnlyJournal?: boolean };
+
+export const spareOf = (file: string) => (file === FIRST ? SECOND : FIRST);
 
 export const open = async (file: string) => keepingStatements(await openFile(file));
 
@@ -24,45 +26,57 @@ export async function withFile<T>(file: string, work: (db: Connection) => Promis
   }
 }
 
-export async function selectVersion(db: Db): Promise<number> {
-  const row = await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
-  if (!row) throw new Error('The database has no version.');
-  return row.user_version;
+/** The value of a pragma that is a number. */
+export async function pragma(db: Db, name: string): Promise<number> {
+  const value = (await db.getFirstAsync<Record<string, number>>(`PRAGMA ${name}`))?.[name];
+  if (value === undefined) throw new Error(`The database has no ${name}.`);
+  return value;
 }
 
-/** Undefined if the file is damaged. */
-const versionOf = (file: string) => withFile(file, selectVersion).catch(unlessDamaged);
+/** Fails when there is no such file, and what it leaves is tried again at the next launch. */
+export const remove = (file: string) => deleteDatabaseAsync(file).catch(() => {});
 
 /** It is on the disk when this resolves. */
-export const setVersion = (db: Connection, version: number) =>
+const setVersion = (db: Connection, version: number) =>
   db.execAsync(`PRAGMA synchronous = EXTRA; PRAGMA user_version = ${version}`);
 
-const pointAt = (slot: Slot) => withFile(POINTER, (db) => setVersion(db, slot));
+export const pointAt = (file: string) =>
+  withFile(POINTER, (db) => setVersion(db, file === FIRST ? 1 : 2));
 
-// It fails when there is no such file, and what it leaves is tried again at the next launch.
-const remove = (file: string) => deleteDatabaseAsync(file).catch(() => {});
+/** In place of one that is lost or damaged. */
+export const renewPointer = (file: string) => remove(POINTER).then(() => pointAt(file));
 
-/** With no pointer, the files speak for themselves: a restore has no version until it is confirmed. */
-async function guessSlot(): Promise<Slot> {
-  const second = await versionOf(FILES[2]);
-  if (second !== undefined) return second > 0 ? 2 : 1;
-  return (await versionOf(FILES[1])) ? 1 : 2;
+/** What stands for the generation of a file with none. A restore has no version until it is confirmed. */
+const [NO_JOURNAL, UNREADABLE] = [-2, -1];
+
+const generationOf = (file: string) =>
+  withFile(file, async (db) =>
+    (await pragma(db, 'user_version')) === 0 ? NO_JOURNAL : pragma(db, 'application_id'),
+  ).catch((error: unknown) => unlessDamaged(error) ?? UNREADABLE);
+
+export const holdsNoJournal = async (file: string) => (await generationOf(file)) === NO_JOURNAL;
+
+/** Makes the restore that is built beside `file` a journal, and the newer of the two. */
+export async function confirmSpare(file: string, version: number): Promise<void> {
+  const before = await generationOf(file).catch(() => UNREADABLE);
+  // The minutes since 1970 are past any count of restores.
+  const generation = before === UNREADABLE ? Math.floor(Date.now() / 60_000) : before + 1;
+  await withFile(spareOf(file), async (db) => {
+    if (!(await db.getFirstAsync('SELECT 1 FROM settings'))) throw new Error('Nothing was built.');
+    await db.execAsync(`PRAGMA application_id = ${Math.max(1, generation)}`);
+    await setVersion(db, version);
+  });
 }
 
-/** Finds the journal. If the pointer names it, whatever a restore left beside it is removed. */
-export async function locateJournal() {
-  const pointed = await versionOf(POINTER);
-  if (pointed === undefined) await remove(POINTER);
-  const isPointedAt = pointed === 1 || pointed === 2;
-  const slot = isPointedAt ? pointed : await guessSlot();
-  if (isPointedAt) await remove(FILES[other(slot)]);
+/** Finds the journal, and changes nothing. */
+export async function locateJournal(): Promise<Location> {
+  const pointed = await withFile(POINTER, (db) => pragma(db, 'user_version')).catch(() => null);
+  if (pointed === 1 || pointed === 2)
+    return { file: pointed === 1 ? FIRST : SECOND, isPointedAt: true };
+  const [first, second] = [await generationOf(FIRST), await generationOf(SECOND)];
   return {
-    file: FILES[slot],
-    spare: FILES[other(slot)],
-    isPointedAt,
-    point: () => pointAt(slot),
-    pointAtSpare: () => pointAt(other(slot)),
+    file: second > first ? SECOND : FIRST,
+    isPointedAt: false,
+    isOnlyJournal: Math.min(first, second) === NO_JOURNAL,
   };
 }
-
-export type Place = Awaited<ReturnType<typeof locateJournal>>;

@@ -1,23 +1,29 @@
 import { Refusal } from '../../utils/basics/refusal';
 import { Damaged, isSound } from './damage';
-import { selectVersion } from './files';
+import { pragma } from './files';
 import { MIGRATIONS } from './migrations';
 import { transact, type Connection, type Db } from './statements';
 
 export const LATEST = MIGRATIONS.length;
 
-/** Up to 16 MB. With the default 2 MB, a large restore keeps rereading its indexes. */
-export const CACHE = 'PRAGMA cache_size = -16000;';
+/**
+ * A cache of up to 16 MB: with the default 2 MB, a large restore keeps rereading its indexes. What is
+ * deleted is wiped from the pages that stay in use, and `space.ts` sees to the others.
+ */
+export const TUNING = 'PRAGMA cache_size = -16000; PRAGMA secure_delete = FAST;';
+
+/** It takes hold in a file with no tables, or at a VACUUM. */
+export const SHRINKABLE = 'PRAGMA auto_vacuum = INCREMENTAL;';
 
 const PRAGMAS = `
+  ${TUNING}
   PRAGMA foreign_keys = ON;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL; -- A save that was reported survives a dead battery.
-  ${CACHE}
 `;
 
 export async function selectKnownVersion(db: Db): Promise<number> {
-  const version = await selectVersion(db);
+  const version = await pragma(db, 'user_version');
   if (version > LATEST) {
     throw new Refusal('It was saved by a newer version of the app. Update the app to open it.');
   }
@@ -36,7 +42,7 @@ export async function migrate(db: Connection, isKnownToExist: boolean): Promise<
   if (version < 0 || (version === 0 && isKnownToExist)) throw new Damaged();
   // Copying a damaged table would hide that rows are missing from it.
   if (version > 0 && version < LATEST && !(await isSound(db))) throw new Damaged();
-  await db.execAsync(PRAGMAS);
+  await db.execAsync(version === 0 ? SHRINKABLE + PRAGMAS : PRAGMAS);
   if (version === LATEST) return;
   // With the keys on, rebuilding `dogs` would delete every record. They can't change in a transaction.
   await db.execAsync('PRAGMA foreign_keys = OFF');

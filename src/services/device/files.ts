@@ -6,7 +6,7 @@ import type { Bytes } from '../../utils/backup/scan';
 import { checkFileSize } from '../../utils/backup/size';
 import { blameDisk } from './room';
 
-export type PickedFile = Bytes & { close: () => void };
+export type PickedFile = Bytes & { name: string; close: () => void };
 
 /** A copy of the file that the owner picks, until it is closed. Null when the owner cancels. */
 export async function pickFile(): Promise<PickedFile | null> {
@@ -30,6 +30,7 @@ export async function pickFile(): Promise<PickedFile | null> {
     }
     const handle = file.open(FileMode.ReadOnly);
     return {
+      name: assets[0].name,
       size: file.size,
       async slice(start, end) {
         handle.offset = start;
@@ -41,7 +42,7 @@ export async function pickFile(): Promise<PickedFile | null> {
       },
     };
   } catch (error) {
-    const cause = blameDisk(error, assets[0].size);
+    const cause = await blameDisk(error, assets[0].size);
     if (file.exists) file.delete();
     throw cause;
   }

@@ -6,6 +6,7 @@ export async function pickFile(): Promise<PickedFile | null> {
   const file = assets?.[0]?.file;
   if (!file) return null;
   return {
+    name: file.name,
     size: file.size,
     slice: async (start, end) => new Uint8Array(await file.slice(start, end).arrayBuffer()),
     close() {},

@@ -67,7 +67,7 @@ export const systemSleeps = () => Platform.OS === 'android';
 
 export const openSystemSettings = () => Linking.openSettings();
 
-const schedule = ({ id, at, wallTime, subjects, dogId, title, body }: Notice) =>
+const schedule = ({ id, at, wallTime, subjects, dogId, isPunctual, title, body }: Notice) =>
   Notifications.scheduleNotificationAsync({
     identifier: id,
     content: { title, body, sound: true, data: { dogId, wallTime, subjects } },
@@ -75,6 +75,7 @@ const schedule = ({ id, at, wallTime, subjects, dogId, title, body }: Notice) =>
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: at,
       channelId: CHANNEL,
+      delivery: isPunctual ? 'alarmClock' : 'bestEffort',
     },
   });
 

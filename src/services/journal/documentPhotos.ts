@@ -1,5 +1,5 @@
 // The photos in a document. Damage to one, or to their list, never stops it.
-import { sheetsOf, type PhotoPages } from '../../utils/documents/photoPages';
+import { printable, sheetsOf, type PhotoPages } from '../../utils/documents/photoPages';
 import type { CareRecord } from '../../utils/model/care';
 import type { Db } from '../database/connection';
 import { unlessDamaged } from '../database/damage';
@@ -29,9 +29,11 @@ export async function selectPhotoPages(
   records: CareRecord[],
   most = Infinity,
 ): Promise<PhotoPages> {
-  const all = sheetsOf(records, await selectLabels(db));
+  const labels = await selectLabels(db);
+  const all = sheetsOf(records, labels);
+  const portrait = labels.find(({ dogId, recordId }) => dogId === records[0]?.dogId && !recordId);
   const sheets = [];
-  for (const sheet of all.slice(0, most)) {
+  for (const sheet of printable(all.slice(0, most), portrait?.size)) {
     sheets.push({ ...sheet, photo: await selectJpeg(db, sheet.photo) });
   }
   return { sheets, leftOut: all.length - sheets.length };

@@ -2,6 +2,7 @@ import { ENTRY_KINDS } from '../../config/choices';
 import { keysOf } from '../../utils/basics/choices';
 import { type Dog } from '../../utils/model/records';
 import { read, write, type Db } from '../database/connection';
+import { giveSpaceBack } from '../database/space';
 import { dogsTable, settingsTable } from '../database/tables';
 import { selectTogether } from '../database/together';
 import { putPortrait } from './photos';
@@ -35,3 +36,6 @@ export const deleteDog = (id: string) =>
   write(['dogs', 'photos', ...keysOf(ENTRY_KINDS)], (db) =>
     db.runAsync('DELETE FROM dogs WHERE id = ?', [id]),
   );
+
+/** For after a launch. What can't be done now is tried again at the next. */
+export const tidyJournal = () => giveSpaceBack().catch(() => {});

@@ -14,7 +14,7 @@ export type NewPhoto = Pick<Photo, 'id' | 'base64'>;
 export type PhotoChange = { added: NewPhoto[]; removed: string[] };
 
 /** All of a photo but its picture. */
-export type PhotoLabel = Omit<Photo, 'base64'>;
+export type PhotoLabel = Omit<Photo, 'base64'> & { size: number };
 
 async function checkRoom(db: Db, added: string[], removed: string[]): Promise<void> {
   const kept = await db.getFirstAsync<{ size: number }>(
@@ -65,7 +65,7 @@ export async function putPortrait(db: Db, dogId: string, base64: string | null):
 
 /** In the order added. The plus keeps SQLite to the index, and away from the pictures' pages. */
 export const selectPhotoLabels = (db: Db) =>
-  db.getAllAsync<PhotoLabel>('SELECT id, dogId, recordId, digest FROM photos ORDER BY +seq');
+  db.getAllAsync<PhotoLabel>('SELECT id, dogId, recordId, digest, size FROM photos ORDER BY +seq');
 
 /** A photo's JPEG in base64, or null if it is damaged or gone. */
 export async function selectJpeg(db: Db, { id, digest }: PhotoLabel): Promise<string | null> {

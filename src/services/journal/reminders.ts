@@ -14,6 +14,7 @@ import {
   systemSleeps,
 } from '../device/notifications';
 import { usesHour12 } from '../device/region';
+import { whileNative } from '../device/timeZone';
 import { selectSchedule } from './schedule';
 
 const enqueue = createQueue();
@@ -55,7 +56,9 @@ async function sync(): Promise<Trouble> {
 export const syncReminders = () =>
   enqueue(async () => {
     const before = trouble;
-    trouble = await sync().catch((error: unknown) => ({ kind: 'failed', error }) as const);
+    trouble = await whileNative(sync()).catch(
+      (error: unknown) => ({ kind: 'failed', error }) as const,
+    );
     if (trouble || before) announce(['reminders']);
   });
 

@@ -38,6 +38,8 @@ export type Notice = {
   subjects: string[];
   /** With none, a tap opens Home for all dogs. */
   dogId: string | null;
+  /** Whether it names a dose at a set time, which must not be put off by minutes. */
+  isPunctual: boolean;
   title: string;
   body: string;
 };
@@ -155,6 +157,7 @@ function toNotice([id, alerts]: [string, [Alert, ...Alert[]]]): Notice {
     wallTime,
     subjects: alerts.map((alert) => subjectOf(alert.item, alert.due)),
     dogId: item.dog.id,
+    isPunctual: alerts.some(({ due }) => due.time !== null),
     title: `${item.dog.name}: ${listed([...new Set(alerts.map((alert) => alert.item.name))])}`,
     body: alerts.length > 1 ? lines.join('\n') : text(),
   };
@@ -178,6 +181,7 @@ function sleepWarnings(items: AgendaItem[], { reminderHour }: Settings, now: Wal
       wallTime: `${day}T${time}`,
       subjects: [],
       dogId: null,
+      isPunctual: false,
       title: 'Care is due later on',
       body: `Android will soon put this app to sleep, which drops its reminders. ${OPEN_THE_APP}`,
     },

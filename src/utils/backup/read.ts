@@ -7,7 +7,7 @@ import type { Fields, List, Schema } from '../model/lists';
 import { faultIn, missing, placeOf } from './faults';
 import { findVersion, FORMAT, VERSIONS, type Version } from './format';
 import { scan, type Bytes } from './scan';
-import { checkFileSize, excessOf, photoBytesIn, type Size } from './size';
+import { addTo, checkFileSize, excessOf, NO_SIZE, type Size } from './size';
 
 export type Progress = (share: number) => void;
 
@@ -15,6 +15,11 @@ export type Progress = (share: number) => void;
 type Take = (name: string, list: List, records: Fields[], before: number) => Promise<void>;
 
 const exportSchema = z.object({ exportedAt: instantSchema });
+
+/** Apart from the lists, these are all that is kept of a file. Unknown parts may be huge. */
+const HEAD = ['format', 'schemaVersion', 'exportedAt', 'settings', 'partial'];
+
+const isKnownList = (key: string) => VERSIONS.some(({ lists }) => Object.hasOwn(lists, key));
 
 function checkSize(size: Size): void {
   const excess = excessOf(size);
@@ -30,10 +35,10 @@ export async function readVersion(file: Bytes): Promise<Version> {
   let records = 0;
   await scan(file, {
     isLenient: true,
-    isList: (key) => VERSIONS.some(({ lists }) => Object.hasOwn(lists, key)),
-    items: (_, values) =>
-      checkSize({ records: (records += values.length), bytes: 0, photoBytes: 0 }),
-    member: (key, value) => head.set(key, value).has('format') && head.has('schemaVersion'),
+    isList: isKnownList,
+    items: (_, values) => checkSize({ ...NO_SIZE, records: (records += values.length) }),
+    member: (key, value) =>
+      HEAD.includes(key) && head.set(key, value).has('format') && head.has('schemaVersion'),
   }).catch((error: unknown) => {
     // What is wrong with a file that is no backup is beside the point.
     if (isBackup() || !(error instanceof Refusal)) throw error;
@@ -83,12 +88,25 @@ function createSeriesCount() {
 export async function readRecords(file: Bytes, version: Version, take: Take, progress: Progress) {
   const head = new Map<string, unknown>();
   const counts = new Map<string, number>();
-  const size = { records: 0, photoBytes: 0 };
+  const size = { ...NO_SIZE };
   const countSeries = createSeriesCount();
 
   await scan(file, {
-    isList: (key) => Object.hasOwn(version.lists, key),
-    member: (key, value) => void head.set(key, value),
+    isList(key) {
+      const isOwn = Object.hasOwn(version.lists, key);
+      const isOfLater = VERSIONS.slice(version.number).some(({ lists }) =>
+        Object.hasOwn(lists, key),
+      );
+      if (isOfLater && !isOwn)
+        throw new Refusal(
+          `Its version number is wrong: version ${version.number} has no “${key}”.`,
+        );
+      return isOwn;
+    },
+    member(key, value) {
+      if (HEAD.includes(key)) head.set(key, value);
+      else if (isKnownList(key)) head.set(key, Array.isArray(value));
+    },
     async items(name, values, bytes) {
       const list = version.lists[name] as List;
       const before = counts.get(name) ?? 0;
@@ -97,8 +115,7 @@ export async function readRecords(file: Bytes, version: Version, take: Take, pro
         check(value, () => placeOf(list, before + index + 1)),
       );
       counts.set(name, before + records.length);
-      size.records += records.length;
-      size.photoBytes += photoBytesIn(records);
+      addTo(size, name, records);
       checkSize({ ...size, bytes });
       if (name === 'careRecords' && version.number < VERSIONS.length) countSeries(list, records);
       await take(name, list, records, before);
@@ -109,9 +126,9 @@ export async function readRecords(file: Bytes, version: Version, take: Take, pro
 
   if (!head.get('settings')) throw missing('the file', 'settings');
   for (const name of Object.keys(version.lists)) {
-    if (!Array.isArray(head.get(name))) throw missing('the file', name);
+    if (!head.get(name)) throw missing('the file', name);
   }
   const { exportedAt } = checker(exportSchema, version)(Object.fromEntries(head), () => 'the file');
   const settings = checker(version.settings, version)(head.get('settings'), () => 'the settings');
-  return { exportedAt: String(exportedAt), settings };
+  return { exportedAt: String(exportedAt), settings, isPartial: head.get('partial') === true };
 }

@@ -3,19 +3,23 @@ import { Refusal } from '../basics/refusal';
 import { formatCount } from '../basics/text';
 import type { Fields } from '../model/lists';
 
-export type Size = { bytes: number; photoBytes: number; records: number };
+export const NO_SIZE = { bytes: 0, photoBytes: 0, records: 0, prescriptions: 0 };
+export type Size = typeof NO_SIZE;
 
 const megabytes = (bytes: number) => `${bytes / 1e6} MB`;
 
-export const photoBytesIn = (records: Fields[]) =>
-  records.reduce(
-    (sum, record) => sum + String(record.base64 ?? record.photoBase64 ?? '').length,
-    0,
-  );
+/** Counts in some records of the list `name`. */
+export function addTo(size: Size, name: string, records: Fields[]): void {
+  size.records += records.length;
+  if (name === 'prescriptions') size.prescriptions += records.length;
+  for (const { base64, photoBase64 } of records)
+    size.photoBytes += String(base64 ?? photoBase64 ?? '').length;
+}
 
 /** What a file of this size has too much of, if anything. Backup and Restore both ask. */
-export function excessOf({ bytes, photoBytes, records }: Size): string | undefined {
-  if (records > BACKUP_LIMITS.records) return `${formatCount(BACKUP_LIMITS.records)} records`;
+export function excessOf({ bytes, photoBytes, ...counts }: Size): string | undefined {
+  for (const name of ['records', 'prescriptions'] as const)
+    if (counts[name] > BACKUP_LIMITS[name]) return `${formatCount(BACKUP_LIMITS[name])} ${name}`;
   if (photoBytes > LIMITS.allPhotosBytes) return `${megabytes(LIMITS.allPhotosBytes)} of photos`;
   if (bytes - photoBytes > BACKUP_LIMITS.recordBytes) {
     return `${megabytes(BACKUP_LIMITS.recordBytes)} of records`;

@@ -1,13 +1,13 @@
 import { Refusal } from '../basics/refusal';
 import type { Fields } from '../model/lists';
-import { excessOf, photoBytesIn } from './size';
+import { addTo, excessOf, NO_SIZE } from './size';
 
 export type Append = (bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
 
 /** Writes one JSON object a few records at a time. It refuses to grow past what can be restored. */
 export function createWriter(append: Append) {
   const encoder = new TextEncoder();
-  const size = { bytes: 0, photoBytes: 0, records: 0 };
+  const size = { ...NO_SIZE };
 
   async function write(text: string) {
     const bytes = encoder.encode(text);
@@ -28,13 +28,12 @@ export function createWriter(append: Append) {
       await write(`,"${name}":[`);
       await fill(async (records) => {
         if (records.length === 0) return;
-        size.records += records.length;
-        size.photoBytes += photoBytesIn(records);
+        addTo(size, name, records);
         await write(comma + JSON.stringify(records).slice(1, -1));
         comma = ',';
       });
       await write(']');
     },
-    end: () => write('}'),
+    end: (isWhole: boolean) => write(isWhole ? '}' : ',"partial":true}'),
   };
 }

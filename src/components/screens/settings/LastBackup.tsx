@@ -5,7 +5,6 @@ import { Text } from '../../ui/Text';
 export function LastBackup() {
   const state = useBackupState();
   if (!state) return null;
-  // "Made", since the share sheet does not say whether the file was kept.
   return (
     <Text type="strong">
       {state.madeAt
