@@ -15,9 +15,9 @@ export const TEMPORARY_FILES = '';
 async function fillPool(): Promise<void> {
   const root = await navigator.storage.getDirectory();
   const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });
-  let count = 0;
-  for await (const _ of pool.keys()) count++;
-  for (; count > 0 && count < POOL; count++)
+  const names = [];
+  for await (const name of pool.keys()) names.push(name);
+  for (let count = names.length; count > 0 && count < POOL; count++)
     await pool.getFileHandle(crypto.randomUUID(), { create: true });
 }
 
