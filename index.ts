@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
-import { App } from './src/components/app/App';
-import { openEarly } from './src/services/database/connection';
-import { followTimeZone } from './src/services/device/timeZone';
+import { App } from '@/components/app/App';
+import { openEarly } from '@/services/database/connection';
+import { followTimeZone } from '@/services/device/timeZone';
 
 followTimeZone();
 openEarly();

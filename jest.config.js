@@ -1,7 +1,9 @@
 const { fakeModules } = require('./tests/support/bundleForNode');
 
-const mapped = (modules) =>
-  Object.fromEntries(Object.entries(modules).map(([name, file]) => [`^${name}$`, file]));
+const mapped = (modules) => ({
+  ...Object.fromEntries(Object.entries(modules).map(([name, file]) => [`^${name}$`, file])),
+  '^@/(.*)$': '<rootDir>/src/$1',
+});
 const { 'react-native': _, expo: __, ...expoFakes } = fakeModules;
 
 const screens = (platform) => ({

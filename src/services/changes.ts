@@ -1,4 +1,4 @@
-import type { EntryKind } from '../utils/model/records';
+import type { EntryKind } from '@/utils/model/records';
 
 /** `clock` is sent at midnight and on a return to the foreground. */
 export type Change =

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { PHONE_WIDTH, TYPE } from '../../src/config/theme';
+import { PHONE_WIDTH, TYPE } from '@/config/theme';
 import {
   aBackup,
   aCare,

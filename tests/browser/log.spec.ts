@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { addDays } from '../../src/utils/basics/dates';
+import { addDays } from '@/utils/basics/dates';
 import { aBackup, aCare, aCheckIn, aDog } from '../support/records';
 import { test, TODAY } from './preview';
 

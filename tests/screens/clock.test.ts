@@ -1,6 +1,7 @@
-import { phone } from '../fakes/phone';
-import { read } from '../../src/services/database/connection';
 import { Platform } from 'react-native';
+import { read } from '@/services/database/connection';
+import { phone } from '../fakes/phone';
+import { rows } from '../support/journal';
 import {
   button,
   field,
@@ -15,7 +16,6 @@ import {
   type,
   wait,
 } from '../support/owner';
-import { rows } from '../support/journal';
 import { aDog } from '../support/records';
 import { setClock, setTimeZone } from '../support/time';
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
-import { confirm, withProgress } from '../../src/components/ui/dialogs';
-import { toast } from '../../src/components/ui/Toast';
+import { confirm, withProgress } from '@/components/ui/dialogs';
+import { toast } from '@/components/ui/Toast';
 import {
   button,
   doesNotSee,

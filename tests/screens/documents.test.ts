@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { phone } from '../fakes/phone';
 import {
   field,
   lastSharedPdf,
@@ -12,7 +13,6 @@ import {
   tab,
   wait,
 } from '../support/owner';
-import { phone } from '../fakes/phone';
 import { aCare, aDog, aPhoto, aWeight } from '../support/records';
 import { setClock } from '../support/time';
 

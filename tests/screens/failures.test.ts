@@ -1,6 +1,6 @@
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
-import { NEVER, useQuery } from '../../src/components/shared/useQuery';
-import * as entryText from '../../src/utils/agenda/entryText';
+import { NEVER, useQuery } from '@/components/shared/useQuery';
+import * as entryText from '@/utils/agenda/entryText';
 import { sqlite } from '../fakes/expo-sqlite';
 import { phone } from '../fakes/phone';
 import { rows } from '../support/journal';

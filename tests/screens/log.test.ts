@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
-import { addDays } from '../../src/utils/basics/dates';
+import { addDays } from '@/utils/basics/dates';
 import { sqlite } from '../fakes/expo-sqlite';
 import {
   button,

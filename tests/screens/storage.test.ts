@@ -1,13 +1,13 @@
 import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
-import { closeDatabase } from '../../src/services/database/connection';
+import { closeDatabase } from '@/services/database/connection';
 import { sqlite } from '../fakes/expo-sqlite';
 import { phone } from '../fakes/phone';
 import {
   databasePath,
-  journalFiles,
   dump,
   inDatabase,
+  journalFiles,
   queriesOf,
   rows,
   seed,

@@ -20,6 +20,7 @@ function bundleForNode(entry) {
     bundle: true,
     platform: 'node',
     alias: fakeModules,
+    tsconfig: 'tsconfig.json',
     external: ['better-sqlite3'],
   });
   return outfile;

@@ -1,5 +1,5 @@
 import { readFileSync, writeFileSync } from 'node:fs';
-import { closeDatabase } from '../../src/services/database/connection';
+import { closeDatabase } from '@/services/database/connection';
 import { databasePath, inDatabase } from './journal';
 
 export const PAGE = 4096;

@@ -1,5 +1,5 @@
 // Restores a large journal into the folder given, and kills itself with nine tenths of it written.
-import { inspectBackup } from '../../src/services/backup/restore';
+import { inspectBackup } from '@/services/backup/restore';
 import { sqlite } from '../fakes/expo-sqlite';
 import { asPickedFile } from './pickedFile';
 import { aBackup } from './records';

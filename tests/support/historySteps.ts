@@ -1,30 +1,30 @@
 // The steps of a history, taken through the forms' checks and the services as the screens take them.
 // Each gives false if it found nothing to act on, and else what it may have changed or has promised.
 import assert from 'node:assert';
-import { read } from '../../src/services/database/connection';
-import { entryTables, marksTable, prescriptionsTable } from '../../src/services/database/tables';
-import { newIdentity } from '../../src/services/device/identity';
-import { deleteRecord, readCareHistory, saveRecord } from '../../src/services/journal/care';
-import { saveDog } from '../../src/services/journal/dogs';
-import { readMedicineContext } from '../../src/services/journal/medicines';
-import { savePrescription } from '../../src/services/journal/prescriptions';
-import { logDone, readSchedule, saveReminder } from '../../src/services/journal/schedule';
-import { actionsOf, daysOffered, putOff } from '../../src/utils/agenda/actions';
-import { agendaOf, careItem, doneOf, medicineItem } from '../../src/utils/agenda/items';
-import { toWallTime } from '../../src/utils/basics/dates';
-import { checkCare } from '../../src/utils/forms/care/check';
-import { newCareDraft, storedCareDraft } from '../../src/utils/forms/care/draft';
+import { read } from '@/services/database/connection';
+import { entryTables, marksTable, prescriptionsTable } from '@/services/database/tables';
+import { newIdentity } from '@/services/device/identity';
+import { deleteRecord, readCareHistory, saveRecord } from '@/services/journal/care';
+import { saveDog } from '@/services/journal/dogs';
+import { readMedicineContext } from '@/services/journal/medicines';
+import { savePrescription } from '@/services/journal/prescriptions';
+import { logDone, readSchedule, saveReminder } from '@/services/journal/schedule';
+import { actionsOf, daysOffered, putOff } from '@/utils/agenda/actions';
+import { agendaOf, careItem, doneOf, medicineItem } from '@/utils/agenda/items';
+import { toWallTime } from '@/utils/basics/dates';
+import { checkCare } from '@/utils/forms/care/check';
+import { newCareDraft, storedCareDraft } from '@/utils/forms/care/draft';
 import {
   byOwner,
   checkDose,
   newDoseDraft,
   storedDoseDraft,
   withDateGiven,
-} from '../../src/utils/forms/dose';
-import { checkPrescription } from '../../src/utils/forms/prescription/check';
-import { changeDraft, NEW_PRESCRIPTION } from '../../src/utils/forms/prescription/draft';
-import { NEW_STEP } from '../../src/utils/forms/prescription/stepDraft';
-import { toMedicine } from '../../src/utils/prescriptions/medicine';
+} from '@/utils/forms/dose';
+import { checkPrescription } from '@/utils/forms/prescription/check';
+import { changeDraft, NEW_PRESCRIPTION } from '@/utils/forms/prescription/draft';
+import { NEW_STEP } from '@/utils/forms/prescription/stepDraft';
+import { toMedicine } from '@/utils/prescriptions/medicine';
 import { daysLater } from './arbitraries';
 import { backupText, restoreText } from './journal';
 import { setTimeZone } from './time';

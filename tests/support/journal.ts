@@ -2,10 +2,10 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
-import { backUp } from '../../src/services/backup/backup';
-import { closeDatabase } from '../../src/services/database/connection';
-import { inspectBackup, restore } from '../../src/services/backup/restore';
-import { LISTS } from '../../src/utils/model/lists';
+import { backUp } from '@/services/backup/backup';
+import { inspectBackup, restore } from '@/services/backup/restore';
+import { closeDatabase } from '@/services/database/connection';
+import { LISTS } from '@/utils/model/lists';
 import { sqlite } from '../fakes/expo-sqlite';
 import { newPhone, phone, removePhone } from '../fakes/phone';
 import { asPickedFile } from './pickedFile';

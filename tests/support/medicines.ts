@@ -1,8 +1,8 @@
 // Prescriptions and series for the tests of the rules. A date with no year, like 01-05T08:00, is in 2027.
-import { toSeries } from '../../src/utils/care/series';
-import { NO_MARKS } from '../../src/utils/model/care';
-import { openDoses } from '../../src/utils/prescriptions/dueDoses';
-import { toMedicine } from '../../src/utils/prescriptions/medicine';
+import { toSeries } from '@/utils/care/series';
+import { NO_MARKS } from '@/utils/model/care';
+import { openDoses } from '@/utils/prescriptions/dueDoses';
+import { toMedicine } from '@/utils/prescriptions/medicine';
 import { aDog, aDose, aPrescription, atIntervals, atTimes, every } from './records';
 
 export const dog = aDog();

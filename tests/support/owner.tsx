@@ -4,9 +4,9 @@ import path from 'node:path';
 import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
-import { App } from '../../src/components/app/App';
-import { closeDatabase } from '../../src/services/database/connection';
-import { followTimeZone } from '../../src/services/device/timeZone';
+import { App } from '@/components/app/App';
+import { closeDatabase } from '@/services/database/connection';
+import { followTimeZone } from '@/services/device/timeZone';
 import { phone } from '../fakes/phone';
 import { seed, textOf } from './journal';
 

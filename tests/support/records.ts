@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { withNextDue } from '../../src/utils/care/intervals';
-import { doseOf } from '../../src/utils/prescriptions/medicine';
+import { withNextDue } from '@/utils/care/intervals';
+import { doseOf } from '@/utils/prescriptions/medicine';
 
 export const SETTINGS = {
   weightUnit: 'kg',

@@ -1,6 +1,6 @@
 // Restores files that would take much memory if they were kept whole, and prints what came of each.
-import { inspectBackup, restore } from '../../src/services/backup/restore';
-import { syncReminders } from '../../src/services/journal/reminders';
+import { inspectBackup, restore } from '@/services/backup/restore';
+import { syncReminders } from '@/services/journal/reminders';
 import { newPhone, phone, removePhone } from '../fakes/phone';
 import { asPickedFile } from './pickedFile';
 import { aBackup, aDog, aPrescription, atTimes } from './records';

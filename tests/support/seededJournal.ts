@@ -1,4 +1,4 @@
-import { addDays, addInterval } from '../../src/utils/basics/dates';
+import { addDays, addInterval } from '@/utils/basics/dates';
 import {
   aBackup,
   aCare,

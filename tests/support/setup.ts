@@ -1,6 +1,6 @@
 // Gives each test a fresh install on a pretend phone, in UTC.
 import * as fc from 'fast-check';
-import { closeDatabase } from '../../src/services/database/connection';
+import { closeDatabase } from '@/services/database/connection';
 import { newPhone, removePhone } from '../fakes/phone';
 import { setTimeZone } from './time';
 

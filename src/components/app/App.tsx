@@ -2,16 +2,16 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { COLORS } from '../../config/theme';
-import { clearLeftovers } from '../../services/device/files';
-import { showWhileOpen } from '../../services/device/notifications';
+import { DialogHost } from '@/components/ui/DialogHost';
+import { layout } from '@/components/ui/layout';
+import { TapShield } from '@/components/ui/TapShield';
+import { ToastHost } from '@/components/ui/Toast';
+import { ColorsContext } from '@/components/ui/useColors';
+import { COLORS } from '@/config/theme';
+import { clearLeftovers } from '@/services/device/files';
+import { showWhileOpen } from '@/services/device/notifications';
 import { ErrorBoundary } from './ErrorBoundary';
 import { JournalGate } from './JournalGate';
-import { DialogHost } from '../ui/DialogHost';
-import { layout } from '../ui/layout';
-import { TapShield } from '../ui/TapShield';
-import { ToastHost } from '../ui/Toast';
-import { ColorsContext } from '../ui/useColors';
 
 export function App() {
   const colors = useColorScheme() === 'dark' ? COLORS.dark : COLORS.light;

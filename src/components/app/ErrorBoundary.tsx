@@ -1,9 +1,9 @@
 import { Component, type ReactNode } from 'react';
-import { Button } from '../ui/Button';
-import { dismissDialog } from '../ui/DialogHost';
-import { explain } from '../ui/failures';
-import { Notice } from '../ui/Notice';
-import { Page, Screen } from '../ui/Screen';
+import { Button } from '@/components/ui/Button';
+import { dismissDialog } from '@/components/ui/DialogHost';
+import { explain } from '@/components/ui/failures';
+import { Notice } from '@/components/ui/Notice';
+import { Page, Screen } from '@/components/ui/Screen';
 
 type State = { caught: { error: unknown } | null };
 

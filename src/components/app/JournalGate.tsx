@@ -1,9 +1,9 @@
 import { useDeferredValue, useState } from 'react';
-import { readHousehold } from '../../services/journal/dogs';
+import { OnboardingScreen } from '@/components/screens/onboarding/OnboardingScreen';
+import { JournalProvider } from '@/components/shared/JournalProvider';
+import { useQuery } from '@/components/shared/useQuery';
+import { readHousehold } from '@/services/journal/dogs';
 import { Navigator } from './Navigator';
-import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
-import { useQuery } from '../shared/useQuery';
-import { JournalProvider } from '../shared/JournalProvider';
 import { OpenFailedScreen } from './OpenFailedScreen';
 
 const CHANGES = ['dogs', 'settings'] as const;

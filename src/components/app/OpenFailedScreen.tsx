@@ -1,10 +1,10 @@
 import { Platform } from 'react-native';
-import { BackupButton } from '../shared/BackupButton';
-import { RestoreButton } from '../shared/RestoreButton';
-import { explain } from '../ui/failures';
-import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
-import { Page, Screen } from '../ui/Screen';
+import { BackupButton } from '@/components/shared/BackupButton';
+import { RestoreButton } from '@/components/shared/RestoreButton';
+import { Button } from '@/components/ui/Button';
+import { explain } from '@/components/ui/failures';
+import { Notice } from '@/components/ui/Notice';
+import { Page, Screen } from '@/components/ui/Screen';
 
 const KEEP_THE_APP = Platform.OS === 'web' ? '' : ' Don’t uninstall the app: that would erase it.';
 

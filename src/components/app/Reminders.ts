@@ -1,10 +1,10 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { onNotificationTap } from '../../services/device/notifications';
-import { tidyJournal } from '../../services/journal/dogs';
-import { keepRemindersInSync } from '../../services/journal/reminders';
-import { useJournal } from '../shared/JournalProvider';
-import type { Routes } from '../shared/routes';
+import { useJournal } from '@/components/shared/JournalProvider';
+import type { Routes } from '@/components/shared/routes';
+import { onNotificationTap } from '@/services/device/notifications';
+import { tidyJournal } from '@/services/journal/dogs';
+import { keepRemindersInSync } from '@/services/journal/reminders';
 
 /** Keeps notifications planned, tidies the journal's file, and opens Home for a tapped one's dog. */
 export function Reminders({ navigation }: { navigation: NavigationContainerRef<Routes> }) {

@@ -1,11 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../ui/Icon';
-import { layout } from '../ui/layout';
-import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
-import { useColors } from '../ui/useColors';
-import type { TabRoutes } from '../shared/routes';
+import type { TabRoutes } from '@/components/shared/routes';
+import { Icon } from '@/components/ui/Icon';
+import { layout } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { Touch } from '@/components/ui/Touch';
+import { useColors } from '@/components/ui/useColors';
 
 const ICON_OF = { Home: 'home', Log: 'log', Dogs: 'paw', Settings: 'settings' } as const;
 

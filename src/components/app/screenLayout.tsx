@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { layout } from '../ui/layout';
-import { InViewContext } from '../ui/Toast';
+import { layout } from '@/components/ui/layout';
+import { InViewContext } from '@/components/ui/Toast';
 
 // A browser then neither restyles a screen that is out of view nor moves the focus into it.
 const COVERED = Platform.select<object>({

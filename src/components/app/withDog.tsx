@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
-import type { Dog } from '../../utils/model/records';
-import { useJournal } from '../shared/JournalProvider';
+import { useJournal } from '@/components/shared/JournalProvider';
+import type { Dog } from '@/utils/model/records';
 
 type Props<Params> = { params: Params; Screen: ComponentType<NoInfer<Params> & { dog: Dog }> };
 

@@ -1,4 +1,4 @@
-import { Button } from '../ui/Button';
+import { Button } from '@/components/ui/Button';
 import { useBackup } from './useBackup';
 
 export function BackupButton({ kind }: { kind?: 'soft' }) {

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
-import { initialOf } from '../../utils/model/dogText';
-import type { Dog } from '../../utils/model/records';
-import { Icon } from '../ui/Icon';
-import { layout } from '../ui/layout';
-import { Text } from '../ui/Text';
-import { useColors } from '../ui/useColors';
-import { RoundImage } from './RoundImage';
+import { Icon } from '@/components/ui/Icon';
+import { layout } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { useColors } from '@/components/ui/useColors';
+import { initialOf } from '@/utils/model/dogText';
+import type { Dog } from '@/utils/model/records';
 import { usePortraitUri } from './PhotosProvider';
+import { RoundImage } from './RoundImage';
 
 /** A round photo, or failing that an initial. It is decoration: the name is always beside it. */
 export function Avatar({ uri, name, size }: { uri?: string | null; name: string; size: number }) {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import type { Dog } from '../../utils/model/records';
-import { layout } from '../ui/layout';
-import { Text } from '../ui/Text';
+import { layout } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import type { Dog } from '@/utils/model/records';
 import { DogAvatar } from './DogAvatar';
 
 /** The title of a screen, and the dog that it is about. */

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View, type ScrollViewInstance, type ViewInstance } from 'react-native';
-import { GUTTER } from '../../config/theme';
-import { Chip } from '../ui/Chip';
-import { LazyList } from '../ui/LazyList';
+import { Chip } from '@/components/ui/Chip';
+import { LazyList } from '@/components/ui/LazyList';
+import { GUTTER } from '@/config/theme';
 import { DogAvatar } from './DogAvatar';
 import { useJournal } from './JournalProvider';
 

@@ -1,10 +1,10 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { GUTTER } from '../../config/theme';
-import type { LogEntry, LogFilter } from '../../services/journal/log';
-import { entryDay } from '../../utils/agenda/entryText';
-import { Pending, PendingPage } from '../ui/Pending';
+import { Pending, PendingPage } from '@/components/ui/Pending';
+import { GUTTER } from '@/config/theme';
+import type { LogEntry, LogFilter } from '@/services/journal/log';
+import { entryDay } from '@/utils/agenda/entryText';
 import { EntryRow } from './EntryRow';
 import { SearchAnswer } from './SearchAnswer';
 import { useLog } from './useLog';

@@ -1,18 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import type { LogEntry } from '../../services/journal/log';
-import { formatDay } from '../../utils/basics/dates';
-import { describeEntry, describeSource, entryDay } from '../../utils/agenda/entryText';
-import { dotted, plural } from '../../utils/basics/text';
+import { Icon, RoundIcon } from '@/components/ui/Icon';
+import { memoByValue } from '@/components/ui/memoByValue';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import type { LogEntry } from '@/services/journal/log';
+import { describeEntry, describeSource, entryDay } from '@/utils/agenda/entryText';
+import { formatDay } from '@/utils/basics/dates';
+import { dotted, plural } from '@/utils/basics/text';
+import { checkInLook } from './checkInLook';
 import { DogAvatar } from './DogAvatar';
 import { useJournal } from './JournalProvider';
 import { useAlbum } from './PhotosProvider';
 import { editEntry } from './routes';
 import { useOpen } from './useOpen';
-import { checkInLook } from './checkInLook';
-import { Icon, RoundIcon } from '../ui/Icon';
-import { memoByValue } from '../ui/memoByValue';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
 
 type Props = { entry: LogEntry; startsDay: boolean; showDog: boolean; inFull: boolean };
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { RowText } from '../../utils/agenda/rowText';
-import { dotted } from '../../utils/basics/text';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import type { RowText } from '@/utils/agenda/rowText';
+import { dotted } from '@/utils/basics/text';
 
 type Props = {
   text: RowText;

@@ -1,9 +1,9 @@
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
-import { onChange } from '../../services/changes';
-import { currentDay, watchClock } from '../../services/device/clock';
-import { usesHour12 } from '../../services/device/region';
-import type { Day } from '../../utils/basics/dates';
-import type { Dog, Settings } from '../../utils/model/records';
+import { onChange } from '@/services/changes';
+import { currentDay, watchClock } from '@/services/device/clock';
+import { usesHour12 } from '@/services/device/region';
+import type { Day } from '@/utils/basics/dates';
+import type { Dog, Settings } from '@/utils/model/records';
 import { PhotosProvider } from './PhotosProvider';
 
 type Journal = {

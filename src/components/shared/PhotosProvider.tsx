@@ -1,5 +1,5 @@
 import { createContext, useContext, useSyncExternalStore, type ReactNode } from 'react';
-import { readAlbum, type Album, type LazyPhoto } from '../../services/journal/album';
+import { readAlbum, type Album, type LazyPhoto } from '@/services/journal/album';
 import { useQuery } from './useQuery';
 
 const CHANGES = ['photos'] as const;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { readReminderTrouble, syncReminders } from '../../services/journal/reminders';
-import { Block } from '../ui/Block';
-import { Button } from '../ui/Button';
-import { explain } from '../ui/failures';
-import { Icon } from '../ui/Icon';
-import { layout } from '../ui/layout';
-import { Text } from '../ui/Text';
+import { Block } from '@/components/ui/Block';
+import { Button } from '@/components/ui/Button';
+import { explain } from '@/components/ui/failures';
+import { Icon } from '@/components/ui/Icon';
+import { layout } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { readReminderTrouble, syncReminders } from '@/services/journal/reminders';
 import { usePermission } from './usePermission';
 import { useScreenQuery } from './useQuery';
 

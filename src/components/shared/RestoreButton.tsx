@@ -1,7 +1,11 @@
 import { View } from 'react-native';
-import { pickFile } from '../../services/device/files';
-import { usesHour12 } from '../../services/device/region';
-import { NoRoom } from '../../services/device/room';
+import { Block } from '@/components/ui/Block';
+import { Button } from '@/components/ui/Button';
+import { ask, tell, withProgress } from '@/components/ui/dialogs';
+import { explain } from '@/components/ui/failures';
+import { Text } from '@/components/ui/Text';
+import { toast } from '@/components/ui/Toast';
+import { useTask } from '@/components/ui/useTask';
 import {
   cancelRestore,
   inspectBackup,
@@ -9,17 +13,13 @@ import {
   restore,
   type Inspected,
   type Summary,
-} from '../../services/backup/restore';
-import { formatDay, formatTime, toWallTime } from '../../utils/basics/dates';
-import { Refusal } from '../../utils/basics/refusal';
-import { dotted, plural } from '../../utils/basics/text';
-import { Block } from '../ui/Block';
-import { Button } from '../ui/Button';
-import { ask, tell, withProgress } from '../ui/dialogs';
-import { explain } from '../ui/failures';
-import { Text } from '../ui/Text';
-import { toast } from '../ui/Toast';
-import { useTask } from '../ui/useTask';
+} from '@/services/backup/restore';
+import { pickFile } from '@/services/device/files';
+import { usesHour12 } from '@/services/device/region';
+import { NoRoom } from '@/services/device/room';
+import { formatDay, formatTime, toWallTime } from '@/utils/basics/dates';
+import { Refusal } from '@/utils/basics/refusal';
+import { dotted, plural } from '@/utils/basics/text';
 import { offeringBackup } from './useBackup';
 
 const describeSize = ({ dogs, records }: Summary) =>

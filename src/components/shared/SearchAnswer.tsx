@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { RADIUS } from '../../config/theme';
-import { describeDays, type Tally } from '../../utils/agenda/search';
-import { formatCount } from '../../utils/basics/text';
-import { Notice } from '../ui/Notice';
-import { Text } from '../ui/Text';
-import { useColors } from '../ui/useColors';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { useColors } from '@/components/ui/useColors';
+import { RADIUS } from '@/config/theme';
+import { describeDays, type Tally } from '@/utils/agenda/search';
+import { formatCount } from '@/utils/basics/text';
 
 const styles = StyleSheet.create({
   answer: { borderRadius: RADIUS.block, paddingVertical: 12, paddingHorizontal: 16 },

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { narrow, type Suggestions } from '../../utils/forms/suggestions';
-import { Chip } from '../ui/Chip';
-import { Field, type InputProps } from '../ui/fields/Field';
-import { TextInputBox } from '../ui/fields/TextField';
-import { layout } from '../ui/layout';
+import { Chip } from '@/components/ui/Chip';
+import { Field, type InputProps } from '@/components/ui/fields/Field';
+import { TextInputBox } from '@/components/ui/fields/TextField';
+import { layout } from '@/components/ui/layout';
+import { narrow, type Suggestions } from '@/utils/forms/suggestions';
 
 type Props = InputProps<string> & {
   used: Suggestions;

@@ -1,10 +1,10 @@
-import { currentTime } from '../../services/device/clock';
-import { readMedicines } from '../../services/journal/medicines';
-import type { Visit } from '../../utils/forms/dose';
-import { isCurrent } from '../../utils/prescriptions/dueDoses';
-import { ask } from '../ui/dialogs';
-import { RoundIcon } from '../ui/Icon';
-import { Row } from '../ui/Row';
+import { ask } from '@/components/ui/dialogs';
+import { RoundIcon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { currentTime } from '@/services/device/clock';
+import { readMedicines } from '@/services/journal/medicines';
+import type { Visit } from '@/utils/forms/dose';
+import { isCurrent } from '@/utils/prescriptions/dueDoses';
 import type { Destination } from './routes';
 
 /** Asks what medication to add: a dose of a current prescription, a new prescription or a single dose. */

@@ -1,5 +1,5 @@
-import { describeCheckIn, isException } from '../../utils/agenda/entryText';
-import type { CheckIn } from '../../utils/model/records';
+import { describeCheckIn, isException } from '@/utils/agenda/entryText';
+import type { CheckIn } from '@/utils/model/records';
 
 /** The props of a check-in's row. It stands out if it has a note, a Low rating or diarrhea. */
 export function checkInLook(checkIn: CheckIn) {

@@ -1,11 +1,11 @@
-import { saveReminder } from '../../services/journal/schedule';
-import type { Action } from '../../utils/agenda/actions';
-import { describeNext, describeWhen } from '../../utils/agenda/dueText';
-import type { AgendaItem } from '../../utils/agenda/items';
-import type { WallTime } from '../../utils/basics/dates';
-import { Button } from '../ui/Button';
-import { ask, confirm } from '../ui/dialogs';
-import { toast } from '../ui/Toast';
+import { Button } from '@/components/ui/Button';
+import { ask, confirm } from '@/components/ui/dialogs';
+import { toast } from '@/components/ui/Toast';
+import { saveReminder } from '@/services/journal/schedule';
+import type { Action } from '@/utils/agenda/actions';
+import { describeNext, describeWhen } from '@/utils/agenda/dueText';
+import type { AgendaItem } from '@/utils/agenda/items';
+import type { WallTime } from '@/utils/basics/dates';
 import type { Destination } from './routes';
 
 const KEPT = 'No dose is recorded, and earlier ones stay in the history.';

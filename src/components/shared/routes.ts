@@ -1,16 +1,16 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { AgendaItem } from '../../utils/agenda/items';
-import type { Series } from '../../utils/care/series';
-import type { Visit } from '../../utils/forms/dose';
+import type { AgendaItem } from '@/utils/agenda/items';
+import type { Series } from '@/utils/care/series';
+import type { Visit } from '@/utils/forms/dose';
 import {
   isDose,
   type Care,
   type CareRecord,
   type Dose,
   type ScheduledType,
-} from '../../utils/model/care';
-import type { Prescription } from '../../utils/model/prescription';
-import type { Dog, Entries, Entry, EntryKind } from '../../utils/model/records';
+} from '@/utils/model/care';
+import type { Prescription } from '@/utils/model/prescription';
+import type { Dog, Entries, Entry, EntryKind } from '@/utils/model/records';
 
 export type TabRoutes = Record<'Home' | 'Log' | 'Dogs' | 'Settings', undefined>;
 

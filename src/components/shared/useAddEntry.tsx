@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useContext, type ContextType } from 'react';
 import { StyleSheet } from 'react-native';
-import { ENTRY_KINDS } from '../../config/choices';
-import { choicesOf } from '../../utils/basics/choices';
-import type { Dog, EntryKind } from '../../utils/model/records';
-import { PhotosContext } from './PhotosProvider';
+import { ask } from '@/components/ui/dialogs';
+import { RoundIcon } from '@/components/ui/Icon';
+import { layout } from '@/components/ui/layout';
+import { LazyList } from '@/components/ui/LazyList';
+import { Row } from '@/components/ui/Row';
+import { ENTRY_KINDS } from '@/config/choices';
+import { choicesOf } from '@/utils/basics/choices';
+import type { Dog, EntryKind } from '@/utils/model/records';
 import { DogAvatar } from './DogAvatar';
 import { useJournal } from './JournalProvider';
+import { PhotosContext } from './PhotosProvider';
 import { ENTRY_ROUTES } from './routes';
-import { ask } from '../ui/dialogs';
-import { RoundIcon } from '../ui/Icon';
-import { layout } from '../ui/layout';
-import { LazyList } from '../ui/LazyList';
-import { Row } from '../ui/Row';
 
 const askKind = () =>
   ask<EntryKind>({ title: 'Add to the log' }, (answer) =>

@@ -1,7 +1,7 @@
-import { backUp, noteBackup } from '../../services/backup/backup';
-import { confirm, tell, withProgress } from '../ui/dialogs';
-import { explain } from '../ui/failures';
-import { useTask } from '../ui/useTask';
+import { confirm, tell, withProgress } from '@/components/ui/dialogs';
+import { explain } from '@/components/ui/failures';
+import { useTask } from '@/components/ui/useTask';
+import { backUp, noteBackup } from '@/services/backup/backup';
 
 // The share sheet closes alike whether the file was kept or not.
 const WAS_IT_SAVED = {

@@ -1,4 +1,4 @@
-import { readBackupState } from '../../services/backup/backup';
+import { readBackupState } from '@/services/backup/backup';
 import { useScreenQuery } from './useQuery';
 
 const CHANGES = ['settings', 'clock'] as const;

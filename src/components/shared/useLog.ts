@@ -1,8 +1,8 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
-import { PAGE_SIZE } from '../../config/limits';
-import { readLog, searchLog, type LogEntry, type LogFilter } from '../../services/journal/log';
-import type { Tally } from '../../utils/agenda/search';
-import { reportFailure } from '../ui/failures';
+import { reportFailure } from '@/components/ui/failures';
+import { PAGE_SIZE } from '@/config/limits';
+import { readLog, searchLog, type LogEntry, type LogFilter } from '@/services/journal/log';
+import type { Tally } from '@/utils/agenda/search';
 import { useScreenQuery } from './useQuery';
 
 type Question = { filter: LogFilter; search: string };

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { currentTime } from '../../services/device/clock';
-import { onChange } from '../../services/changes';
+import { onChange } from '@/services/changes';
+import { currentTime } from '@/services/device/clock';
 
 const MINUTE = 60_000;
 

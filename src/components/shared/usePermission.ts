@@ -1,7 +1,7 @@
-import { openSystemSettings, readPermission } from '../../services/device/notifications';
-import { allowExactAlarms, askForReminders } from '../../services/journal/reminders';
+import { useTask } from '@/components/ui/useTask';
+import { openSystemSettings, readPermission } from '@/services/device/notifications';
+import { allowExactAlarms, askForReminders } from '@/services/journal/reminders';
 import { useScreenQuery } from './useQuery';
-import { useTask } from '../ui/useTask';
 
 const CHANGES = ['permission', 'clock'] as const;
 

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
-import { pickPhoto, type PhotoChange } from '../../services/journal/photos';
-import { useTask } from '../ui/useTask';
+import { useTask } from '@/components/ui/useTask';
+import { pickPhoto, type PhotoChange } from '@/services/journal/photos';
 
 /** Picks one photo at a time for a form, at most `pixels` long. */
 export function usePhotoPicker(pixels: number) {

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useReducer, useState } from 'react';
-import { onChange, type Change } from '../../services/changes';
-import { reportFailure } from '../ui/failures';
+import { reportFailure } from '@/components/ui/failures';
+import { onChange, type Change } from '@/services/changes';
 
 type Result<T> = { load: unknown; version: number; data?: T; error?: unknown; failed: boolean };
 

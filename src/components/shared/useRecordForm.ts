@@ -1,9 +1,9 @@
-import { readIsSecond, saveRecord } from '../../services/journal/care';
-import { formatDay, type Day } from '../../utils/basics/dates';
-import type { CareRecord } from '../../utils/model/care';
-import { careTitle, seriesKey } from '../../utils/model/careKind';
-import { confirm } from '../ui/dialogs';
-import { confirmDiscard } from '../ui/FormScreen';
+import { confirm } from '@/components/ui/dialogs';
+import { confirmDiscard } from '@/components/ui/FormScreen';
+import { readIsSecond, saveRecord } from '@/services/journal/care';
+import { formatDay, type Day } from '@/utils/basics/dates';
+import type { CareRecord } from '@/utils/model/care';
+import { careTitle, seriesKey } from '@/utils/model/careKind';
 import { useRecordPhotos } from './useRecordPhotos';
 
 /** Asks before a record joins a day that already has one like it. */

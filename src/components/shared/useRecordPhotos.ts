@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
-import { PHOTO_PIXELS } from '../../config/limits';
-import { newIdentity } from '../../services/device/identity';
-import { unsavedPhoto, type LazyPhoto } from '../../services/journal/album';
-import type { NewPhoto, PhotoChange } from '../../services/journal/photos';
+import { PHOTO_PIXELS } from '@/config/limits';
+import { newIdentity } from '@/services/device/identity';
+import { unsavedPhoto, type LazyPhoto } from '@/services/journal/album';
+import type { NewPhoto, PhotoChange } from '@/services/journal/photos';
 import { useAlbum } from './PhotosProvider';
 import { usePhotoPicker } from './usePhotoPicker';
 

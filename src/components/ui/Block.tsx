@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GUTTER, RADIUS, type ColorRole } from '../../config/theme';
+import { GUTTER, RADIUS, type ColorRole } from '@/config/theme';
 import { Text } from './Text';
 import { useColors } from './useColors';
 

@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import type { IconName } from '../../config/icons';
+import type { IconName } from '@/config/icons';
 import { Icon } from './Icon';
 import { layout } from './layout';
 import { Text } from './Text';

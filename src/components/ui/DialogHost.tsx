@@ -10,8 +10,8 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER } from '../../config/theme';
-import { holdReload } from '../../services/device/timeZone';
+import { GUTTER } from '@/config/theme';
+import { holdReload } from '@/services/device/timeZone';
 import { layout } from './layout';
 import { createSlot } from './slot';
 import { raiseTapShield } from './TapShield';

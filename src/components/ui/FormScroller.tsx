@@ -8,7 +8,7 @@ import {
   type ScrollViewInstance,
   type ViewInstance,
 } from 'react-native';
-import { GUTTER } from '../../config/theme';
+import { GUTTER } from '@/config/theme';
 import { RevealContext } from './fields/Field';
 import { layout } from './layout';
 

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
+import { BackButton } from './BackButton';
 import { PendingPage } from './Pending';
 import { Screen } from './Screen';
-import { BackButton } from './BackButton';
 import { useSlow } from './useSlow';
 
 /** Stands in for a form until what it starts from has been read. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { IconName } from '../../config/icons';
+import type { IconName } from '@/config/icons';
 import { RoundIcon } from './Icon';
 import { layout } from './layout';
 import { Text } from './Text';

@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { RADIUS } from '../../config/theme';
+import { RADIUS } from '@/config/theme';
 import { layout } from './layout';
 import { Text } from './Text';
 import { useColors } from './useColors';

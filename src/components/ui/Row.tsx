@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, type ColorRole } from '../../config/theme';
+import { RADIUS, type ColorRole } from '@/config/theme';
 import { Icon } from './Icon';
 import { layout } from './layout';
 import { Text } from './Text';

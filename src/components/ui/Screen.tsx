@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER } from '../../config/theme';
+import { GUTTER } from '@/config/theme';
 import { layout } from './layout';
 import { Text } from './Text';
 import { ToastPlace } from './Toast';

@@ -1,5 +1,5 @@
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { TYPE, type ColorRole } from '../../config/theme';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { TYPE, type ColorRole } from '@/config/theme';
 import { useColors } from './useColors';
 
 type Props = TextProps & { type?: keyof typeof TYPE; color?: ColorRole };

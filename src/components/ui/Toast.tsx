@@ -1,7 +1,7 @@
 import { createContext, useContext, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, PHONE_WIDTH, RADIUS } from '../../config/theme';
+import { GUTTER, PHONE_WIDTH, RADIUS } from '@/config/theme';
 import { Icon } from './Icon';
 import { layout } from './layout';
 import { createSlot } from './slot';

@@ -7,8 +7,8 @@ import {
   View,
   type GestureResponderEvent,
 } from 'react-native';
-import { GUTTER } from '../../config/theme';
-import { CENTRE, fitScale, moved, type Point, type Size } from '../../utils/basics/zoom';
+import { GUTTER } from '@/config/theme';
+import { CENTRE, fitScale, moved, type Point, type Size } from '@/utils/basics/zoom';
 import { Icon } from './Icon';
 import { layout } from './layout';
 import { Touch } from './Touch';

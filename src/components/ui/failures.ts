@@ -1,5 +1,5 @@
-import { isDiskFull } from '../../services/device/disk';
-import { Refusal } from '../../utils/basics/refusal';
+import { isDiskFull } from '@/services/device/disk';
+import { Refusal } from '@/utils/basics/refusal';
 import { toastFailure, type ToastAction } from './Toast';
 
 /** Why something failed, as a sentence for the owner. */

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { GUTTER, PHONE_WIDTH, RADIUS } from '../../config/theme';
+import { GUTTER, PHONE_WIDTH, RADIUS } from '@/config/theme';
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { COLORS } from '../../config/theme';
+import { COLORS } from '@/config/theme';
 
 export const ColorsContext = createContext(COLORS.light);
 

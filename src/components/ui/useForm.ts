@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { holdReload } from '../../services/device/timeZone';
-import type { Checked } from '../../utils/forms/check';
+import { holdReload } from '@/services/device/timeZone';
+import type { Checked } from '@/utils/forms/check';
 
 /** A form's draft, and the errors that it is time to show: a field's once it is left, and all on submit. */
 export function useForm<Draft extends object, Result extends Checked<unknown>>(

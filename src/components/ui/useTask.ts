@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { holdReload } from '../../services/device/timeZone';
+import { holdReload } from '@/services/device/timeZone';
 import { reportFailure } from './failures';
 
 /** Runs one piece of work at a time, so a double tap does it once, and reports a failure as `what`. */

@@ -1,10 +1,10 @@
-import type { Progress } from '../../utils/backup/read';
-import { selectBackupState, updateBackupState } from '../database/backupState';
-import { read, readAsFound, write } from '../database/connection';
-import { isDamage } from '../database/damage';
-import { currentDay } from '../device/clock';
-import { createJsonFile } from '../device/files';
-import { blameDisk } from '../device/room';
+import { selectBackupState, updateBackupState } from '@/services/database/backupState';
+import { read, readAsFound, write } from '@/services/database/connection';
+import { isDamage } from '@/services/database/damage';
+import { currentDay } from '@/services/device/clock';
+import { createJsonFile } from '@/services/device/files';
+import { blameDisk } from '@/services/device/room';
+import type { Progress } from '@/utils/backup/read';
 import { unreadable, writeBackup } from './contents';
 
 /**

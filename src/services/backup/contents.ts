@@ -1,16 +1,16 @@
-import { findVersion, FORMAT } from '../../utils/backup/format';
-import { describeLosses, type Losses } from '../../utils/backup/losses';
-import type { Progress } from '../../utils/backup/read';
-import { createSieve, idOf } from '../../utils/backup/sieve';
-import { standInDog, standInPlan } from '../../utils/backup/standIns';
-import { createWriter, type Append } from '../../utils/backup/write';
-import { defaultSettings } from '../../utils/model/defaultSettings';
-import type { Fields, List } from '../../utils/model/lists';
-import type { Db } from '../database/connection';
-import { Damaged, isSound } from '../database/damage';
-import { countRows, salvage } from '../database/salvage';
-import { photoDigest } from '../device/digest';
-import { phoneRegion } from '../device/region';
+import type { Db } from '@/services/database/connection';
+import { Damaged, isSound } from '@/services/database/damage';
+import { countRows, salvage } from '@/services/database/salvage';
+import { photoDigest } from '@/services/device/digest';
+import { phoneRegion } from '@/services/device/region';
+import { findVersion, FORMAT } from '@/utils/backup/format';
+import { describeLosses, type Losses } from '@/utils/backup/losses';
+import type { Progress } from '@/utils/backup/read';
+import { createSieve, idOf } from '@/utils/backup/sieve';
+import { standInDog, standInPlan } from '@/utils/backup/standIns';
+import { createWriter, type Append } from '@/utils/backup/write';
+import { defaultSettings } from '@/utils/model/defaultSettings';
+import type { Fields, List } from '@/utils/model/lists';
 
 export const unreadable = () =>
   new Damaged('The journal is damaged, and none of it can be read. Restore an earlier backup.');

@@ -1,5 +1,10 @@
 import { copyFileSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import * as fc from 'fast-check';
+import { closeDatabase } from '@/services/database/connection';
+import { Damaged } from '@/services/database/damage';
+import { readHousehold } from '@/services/journal/dogs';
+import { Refusal } from '@/utils/basics/refusal';
+import { LISTS as DEFINED } from '@/utils/model/lists';
 import { phone } from '../../../tests/fakes/phone';
 import { PAGE, pagesOf, zeroPages } from '../../../tests/support/damage';
 import {
@@ -13,12 +18,7 @@ import {
 import { aCare, aDog, aPhoto, contentsOf } from '../../../tests/support/records';
 import { seededJournal, SIZES } from '../../../tests/support/seededJournal';
 import { variedJournal } from '../../../tests/support/variedJournal';
-import { Refusal } from '../../utils/basics/refusal';
-import { LISTS as DEFINED } from '../../utils/model/lists';
-import { closeDatabase } from '../database/connection';
-import { Damaged } from '../database/damage';
 import { backUp } from './backup';
-import { readHousehold } from '../journal/dogs';
 
 const text = readFileSync('tests/fixtures/backup-v2.json', 'utf8');
 const LISTS = Object.keys(DEFINED);

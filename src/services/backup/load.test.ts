@@ -1,11 +1,11 @@
 import { spawnSync } from 'node:child_process';
-import { bundleForNode } from '../../../tests/support/bundleForNode';
 import { readFileSync } from 'node:fs';
+import { Refusal } from '@/utils/basics/refusal';
+import { bundleForNode } from '../../../tests/support/bundleForNode';
 import { backedUp, restoreText, rows } from '../../../tests/support/journal';
-import { aBackup, aCare, aDog, aPhoto, aWalk, every } from '../../../tests/support/records';
 import { asPickedFile } from '../../../tests/support/pickedFile';
+import { aBackup, aCare, aDog, aPhoto, aWalk, every } from '../../../tests/support/records';
 import { variedJournal } from '../../../tests/support/variedJournal';
-import { Refusal } from '../../utils/basics/refusal';
 import { inspectBackup } from './restore';
 
 const textOf = (version) => readFileSync(`tests/fixtures/backup-v${version}.json`, 'utf8');

@@ -1,15 +1,15 @@
-import { ENTRY_KINDS } from '../../config/choices';
-import { LIMITS } from '../../config/limits';
-import { placeOf } from '../../utils/backup/faults';
-import type { Version } from '../../utils/backup/format';
-import { readRecords, type Progress } from '../../utils/backup/read';
-import type { Bytes } from '../../utils/backup/scan';
-import { idOf } from '../../utils/backup/sieve';
-import { Refusal } from '../../utils/basics/refusal';
-import { TOO_MANY_PHOTOS, type Fields, type List } from '../../utils/model/lists';
-import type { Db } from '../database/connection';
-import { defineTable } from '../database/tables';
-import { photoDigest } from '../device/digest';
+import { ENTRY_KINDS } from '@/config/choices';
+import { LIMITS } from '@/config/limits';
+import type { Db } from '@/services/database/connection';
+import { defineTable } from '@/services/database/tables';
+import { photoDigest } from '@/services/device/digest';
+import { placeOf } from '@/utils/backup/faults';
+import type { Version } from '@/utils/backup/format';
+import { readRecords, type Progress } from '@/utils/backup/read';
+import type { Bytes } from '@/utils/backup/scan';
+import { idOf } from '@/utils/backup/sieve';
+import { Refusal } from '@/utils/basics/refusal';
+import { TOO_MANY_PHOTOS, type Fields, type List } from '@/utils/model/lists';
 
 // A file's records go into empty tables, where each one's row number is its place in its list. The
 // database then checks how they refer to each other, so that nothing has to be kept in memory.

@@ -10,6 +10,12 @@ import {
   writeFileSync,
 } from 'node:fs';
 import path from 'node:path';
+import { closeDatabase } from '@/services/database/connection';
+import { Damaged } from '@/services/database/damage';
+import { locateJournal } from '@/services/database/files';
+import { saveEntry } from '@/services/journal/dailyEntries';
+import { readHousehold } from '@/services/journal/dogs';
+import { readLog } from '@/services/journal/log';
 import { sqlite } from '../../../tests/fakes/expo-sqlite';
 import { phone } from '../../../tests/fakes/phone';
 import { bundleForNode } from '../../../tests/support/bundleForNode';
@@ -27,12 +33,6 @@ import {
 } from '../../../tests/support/journal';
 import { asPickedFile } from '../../../tests/support/pickedFile';
 import { aBackup, aDog, aWalk, contentsOf } from '../../../tests/support/records';
-import { closeDatabase } from '../database/connection';
-import { Damaged } from '../database/damage';
-import { locateJournal } from '../database/files';
-import { readHousehold } from '../journal/dogs';
-import { saveEntry } from '../journal/dailyEntries';
-import { readLog } from '../journal/log';
 import { inspectBackup, restore } from './restore';
 
 const otis = aDog({ name: 'Otis', photoBase64: '/9j/4AAQ' });

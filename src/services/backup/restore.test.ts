@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
+import { photoDigest } from '@/services/device/digest';
+import { Refusal } from '@/utils/basics/refusal';
 import { backedUp, backupText, dump, restoreText } from '../../../tests/support/journal';
 import { aBackup } from '../../../tests/support/records';
 import { variedJournal } from '../../../tests/support/variedJournal';
-import { Refusal } from '../../utils/basics/refusal';
-import { photoDigest } from '../device/digest';
 import { inspectBackup } from './restore';
 
 const fixture = (version) => readFileSync(`tests/fixtures/backup-v${version}.json`, 'utf8');

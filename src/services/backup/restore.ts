@@ -1,19 +1,19 @@
-import { ENTRY_KINDS } from '../../config/choices';
-import { BACKUP_LIMITS, DOGS_NAMED } from '../../config/limits';
-import { readVersion, type Progress } from '../../utils/backup/read';
-import { keysOf } from '../../utils/basics/choices';
-import { toDay } from '../../utils/basics/dates';
-import { selectBackupState, updateBackupState } from '../database/backupState';
+import { ENTRY_KINDS } from '@/config/choices';
+import { BACKUP_LIMITS, DOGS_NAMED } from '@/config/limits';
+import { selectBackupState, updateBackupState } from '@/services/database/backupState';
 import {
   adoptReplacement,
   buildReplacement,
   dropReplacement,
   read,
   type Db,
-} from '../database/connection';
-import { currentDay } from '../device/clock';
-import type { PickedFile } from '../device/files';
-import { blameDisk } from '../device/room';
+} from '@/services/database/connection';
+import { currentDay } from '@/services/device/clock';
+import type { PickedFile } from '@/services/device/files';
+import { blameDisk } from '@/services/device/room';
+import { readVersion, type Progress } from '@/utils/backup/read';
+import { keysOf } from '@/utils/basics/choices';
+import { toDay } from '@/utils/basics/dates';
 import { loadBackup } from './load';
 
 const KINDS = keysOf(ENTRY_KINDS);

@@ -1,5 +1,5 @@
-import type { BackupState } from '../../utils/backup/nudge';
-import { toDay } from '../../utils/basics/dates';
+import type { BackupState } from '@/utils/backup/nudge';
+import { toDay } from '@/utils/basics/dates';
 import type { Db } from './connection';
 
 // The table has one row from the start. It belongs to the phone, and is not in a backup.

@@ -1,3 +1,12 @@
+import { onChange } from '@/services/changes';
+import { deleteRecord, saveRecord } from '@/services/journal/care';
+import { deleteEntry, saveEntry } from '@/services/journal/dailyEntries';
+import { deleteDog, readHousehold, saveDog } from '@/services/journal/dogs';
+import { deletePrescription, savePrescription } from '@/services/journal/prescriptions';
+import { saveReminder } from '@/services/journal/schedule';
+import { saveSettings } from '@/services/journal/settings';
+import { careItem } from '@/utils/agenda/items';
+import { toSeries } from '@/utils/care/series';
 import { sqlite } from '../../../tests/fakes/expo-sqlite';
 import { dump, reinstall, restoreText, seed } from '../../../tests/support/journal';
 import {
@@ -10,17 +19,8 @@ import {
   aWeight,
 } from '../../../tests/support/records';
 import { variedJournal } from '../../../tests/support/variedJournal';
-import { careItem } from '../../utils/agenda/items';
-import { toSeries } from '../../utils/care/series';
 import { closeDatabase, read, write } from './connection';
 import { dogsTable } from './tables';
-import { deleteRecord, saveRecord } from '../journal/care';
-import { onChange } from '../changes';
-import { deleteEntry, saveEntry } from '../journal/dailyEntries';
-import { deleteDog, readHousehold, saveDog } from '../journal/dogs';
-import { deletePrescription, savePrescription } from '../journal/prescriptions';
-import { saveReminder } from '../journal/schedule';
-import { saveSettings } from '../journal/settings';
 
 const journal = variedJournal();
 const text = JSON.stringify(aBackup(journal));

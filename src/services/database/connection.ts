@@ -1,7 +1,7 @@
-import { ENTRY_KINDS } from '../../config/choices';
-import { createQueue } from '../../utils/basics/queue';
-import { announce, type Change } from '../changes';
-import { whileNative } from '../device/timeZone';
+import { ENTRY_KINDS } from '@/config/choices';
+import { announce, type Change } from '@/services/changes';
+import { whileNative } from '@/services/device/timeZone';
+import { createQueue } from '@/utils/basics/queue';
 import { noteEntry } from './backupState';
 import { Damaged, isDamage } from './damage';
 import {

@@ -1,4 +1,4 @@
-import { Refusal } from '../../utils/basics/refusal';
+import { Refusal } from '@/utils/basics/refusal';
 import type { Db } from './statements';
 
 export class Damaged extends Refusal {

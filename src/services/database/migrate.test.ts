@@ -1,5 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { copyFileSync, readFileSync } from 'node:fs';
+import { readBackupState } from '@/services/backup/backup';
+import { readHousehold } from '@/services/journal/dogs';
 import { sqlite } from '../../../tests/fakes/expo-sqlite';
 import { phone } from '../../../tests/fakes/phone';
 import { bundleForNode } from '../../../tests/support/bundleForNode';
@@ -12,8 +14,6 @@ import {
   reinstall,
   restoreText,
 } from '../../../tests/support/journal';
-import { readBackupState } from '../backup/backup';
-import { readHousehold } from '../journal/dogs';
 import { closeDatabase } from './connection';
 
 const backupOf = (version) => JSON.parse(readFileSync(`tests/fixtures/backup-v${version}.json`));

@@ -1,4 +1,4 @@
-import { Refusal } from '../../utils/basics/refusal';
+import { Refusal } from '@/utils/basics/refusal';
 import { Damaged, isSound } from './damage';
 import { pragma } from './files';
 import { MIGRATIONS } from './migrations';

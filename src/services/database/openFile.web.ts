@@ -1,5 +1,5 @@
 import { openDatabaseAsync } from 'expo-sqlite';
-import { Refusal } from '../../utils/basics/refusal';
+import { Refusal } from '@/utils/basics/refusal';
 
 const TRIES = 30;
 const PAUSE = 100;

@@ -1,5 +1,5 @@
-import { BATCH_SIZE } from '../../config/limits';
-import type { Fields, Schema } from '../../utils/model/lists';
+import { BATCH_SIZE } from '@/config/limits';
+import type { Fields, Schema } from '@/utils/model/lists';
 import type { Db } from './connection';
 import { defineTable, type Row } from './tables';
 

@@ -1,12 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { deleteRecord } from '@/services/journal/care';
+import { deleteDog, saveDog } from '@/services/journal/dogs';
+import { saveSettings } from '@/services/journal/settings';
 import { phone } from '../../../tests/fakes/phone';
 import { pagesOf, zeroPages } from '../../../tests/support/damage';
 import { backedUp, inDatabase, seed } from '../../../tests/support/journal';
 import { aCare, aDog, aPhoto } from '../../../tests/support/records';
-import { deleteRecord } from '../journal/care';
-import { deleteDog, saveDog } from '../journal/dogs';
-import { saveSettings } from '../journal/settings';
 import { closeDatabase } from './connection';
 import { giveSpaceBack } from './space';
 

@@ -1,4 +1,4 @@
-import { isDiskFull } from '../device/disk';
+import { isDiskFull } from '@/services/device/disk';
 import { maintain } from './connection';
 import { isSound } from './damage';
 import { pragma } from './files';

@@ -1,5 +1,5 @@
+import { VERSIONS } from '@/utils/backup/format';
 import { inDatabase } from '../../../tests/support/journal';
-import { VERSIONS } from '../../utils/backup/format';
 import { withFile } from './files';
 import { LATEST, runMigrations } from './migrate';
 

@@ -1,10 +1,10 @@
 import type { SQLiteBindValue } from 'expo-sqlite';
 import type * as z from 'zod/mini';
-import { BATCH_SIZE } from '../../config/limits';
-import { keysOf } from '../../utils/basics/choices';
-import type { DayRange } from '../../utils/basics/dates';
-import { LISTS, type Fields, type List, type Schema } from '../../utils/model/lists';
-import { settingsSchema, type Entries, type EntryKind } from '../../utils/model/records';
+import { BATCH_SIZE } from '@/config/limits';
+import { keysOf } from '@/utils/basics/choices';
+import type { DayRange } from '@/utils/basics/dates';
+import { LISTS, type Fields, type List, type Schema } from '@/utils/model/lists';
+import { settingsSchema, type Entries, type EntryKind } from '@/utils/model/records';
 import type { Db } from './connection';
 import type { Query } from './together';
 

@@ -1,6 +1,14 @@
 // What the real code of earlier releases stored opens whole, and shows what they showed.
 import { readFileSync, writeFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
+import { readHousehold } from '@/services/journal/dogs';
+import { readHome } from '@/services/journal/home';
+import { actionsOf } from '@/utils/agenda/actions';
+import { agendaOf } from '@/utils/agenda/items';
+import { addInterval } from '@/utils/basics/dates';
+import { backgroundOf, withNextDue } from '@/utils/care/intervals';
+import { seriesId } from '@/utils/model/careKind';
+import { isCurrent, missedDoses, openDoses } from '@/utils/prescriptions/dueDoses';
 import { phone } from '../../../tests/fakes/phone';
 import { daysLater } from '../../../tests/support/arbitraries';
 import {
@@ -12,14 +20,6 @@ import {
 } from '../../../tests/support/journal';
 import { contentsOf } from '../../../tests/support/records';
 import { setClock } from '../../../tests/support/time';
-import { actionsOf } from '../../utils/agenda/actions';
-import { agendaOf } from '../../utils/agenda/items';
-import { addInterval } from '../../utils/basics/dates';
-import { backgroundOf, withNextDue } from '../../utils/care/intervals';
-import { seriesId } from '../../utils/model/careKind';
-import { isCurrent, missedDoses, openDoses } from '../../utils/prescriptions/dueDoses';
-import { readHousehold } from '../journal/dogs';
-import { readHome } from '../journal/home';
 
 const now = { day: '2027-01-05', time: '12:30' };
 beforeEach(() => setClock(`${now.day}T${now.time}`));

@@ -1,4 +1,11 @@
 // What an upgrade makes of journals that the older model could not describe well.
+import { makeVisitSummary } from '@/services/journal/documents';
+import { readHome } from '@/services/journal/home';
+import { syncReminders } from '@/services/journal/reminders';
+import { logDone } from '@/services/journal/schedule';
+import { actionsOf } from '@/utils/agenda/actions';
+import { agendaOf, doneOf } from '@/utils/agenda/items';
+import { describeOnSchedule } from '@/utils/agenda/rowText';
 import { phone } from '../../../tests/fakes/phone';
 import { daysLater } from '../../../tests/support/arbitraries';
 import { backedUp, pending, restoreText, textOf } from '../../../tests/support/journal';
@@ -6,13 +13,6 @@ import { aCare, aDog, every, SETTINGS } from '../../../tests/support/records';
 import { setClock } from '../../../tests/support/time';
 import { aCareV1, backupV1 } from '../../../tests/support/version1';
 import { aPlanV2, backupV2 } from '../../../tests/support/version2';
-import { actionsOf } from '../../utils/agenda/actions';
-import { agendaOf, doneOf } from '../../utils/agenda/items';
-import { describeOnSchedule } from '../../utils/agenda/rowText';
-import { makeVisitSummary } from '../journal/documents';
-import { readHome } from '../journal/home';
-import { syncReminders } from '../journal/reminders';
-import { logDone } from '../journal/schedule';
 
 const dog = aDog();
 const now = { day: '2027-01-05', time: '08:00' };

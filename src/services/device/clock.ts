@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
-import { addDays, toDay, toMoment, toWallTime } from '../../utils/basics/dates';
-import { announce } from '../changes';
+import { announce } from '@/services/changes';
+import { addDays, toDay, toMoment, toWallTime } from '@/utils/basics/dates';
 
 export const currentDay = () => toDay(new Date());
 

@@ -1,5 +1,5 @@
 import { Paths } from 'expo-file-system';
-import { FULL_DISK_BYTES } from '../../config/limits';
+import { FULL_DISK_BYTES } from '@/config/limits';
 
 /** A full disk gives misleading error texts, so the disk itself is asked. */
 export const isDiskFull = (needed = 0) =>

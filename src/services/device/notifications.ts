@@ -1,8 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
-import { NOTIFICATIONS } from '../../config/limits';
-import type { Notice, NotificationPlan } from '../../utils/agenda/notificationPlan';
-import { dayOf, timeOf, toMoment } from '../../utils/basics/dates';
+import { NOTIFICATIONS } from '@/config/limits';
+import type { Notice, NotificationPlan } from '@/utils/agenda/notificationPlan';
+import { dayOf, timeOf, toMoment } from '@/utils/basics/dates';
 
 /** `unasked` means that the system would still show its prompt. */
 type Permission = 'granted' | 'unasked' | 'denied' | 'unavailable';

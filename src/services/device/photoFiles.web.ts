@@ -1,4 +1,4 @@
-import { photoUri } from '../../utils/model/dogText';
+import { photoUri } from '@/utils/model/dogText';
 
 const uris = new Map<string, string>();
 

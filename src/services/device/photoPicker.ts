@@ -1,8 +1,8 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
-import { Refusal } from '../../utils/basics/refusal';
-import { jpegSchema } from '../../utils/model/records';
+import { Refusal } from '@/utils/basics/refusal';
+import { jpegSchema } from '@/utils/model/records';
 import { isDiskFull } from './disk';
 
 const QUALITIES = [0.8, 0.6, 0.4, 0.2];

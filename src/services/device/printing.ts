@@ -1,10 +1,10 @@
 import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { PRINTING } from '../../config/limits';
-import { LETTER_REGIONS, PAPER } from '../../config/units';
-import { Refusal } from '../../utils/basics/refusal';
-import type { Paper } from '../../utils/documents/page';
+import { PRINTING } from '@/config/limits';
+import { LETTER_REGIONS, PAPER } from '@/config/units';
+import { Refusal } from '@/utils/basics/refusal';
+import type { Paper } from '@/utils/documents/page';
 import { phoneRegion } from './region';
 
 /** On Android, a request for a PDF may never be answered. */

@@ -1,4 +1,4 @@
-import type { Paper } from '../../utils/documents/page';
+import type { Paper } from '@/utils/documents/page';
 
 let frame: HTMLIFrameElement | undefined;
 

@@ -1,4 +1,4 @@
-import { Refusal } from '../../utils/basics/refusal';
+import { Refusal } from '@/utils/basics/refusal';
 import { lacksRoom } from './disk';
 
 export class NoRoom extends Refusal {}

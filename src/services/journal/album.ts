@@ -1,10 +1,10 @@
 // Photos for the screen. None is read until it is shown, and then it goes to a cache file.
-import { groupsOf } from '../../utils/basics/groups';
-import { createQueue } from '../../utils/basics/queue';
-import { photoUri } from '../../utils/model/dogText';
-import { read } from '../database/connection';
-import { photoDigest } from '../device/digest';
-import { keepPhotoFiles, writePhotoFile } from '../device/photoFiles';
+import { read } from '@/services/database/connection';
+import { photoDigest } from '@/services/device/digest';
+import { keepPhotoFiles, writePhotoFile } from '@/services/device/photoFiles';
+import { groupsOf } from '@/utils/basics/groups';
+import { createQueue } from '@/utils/basics/queue';
+import { photoUri } from '@/utils/model/dogText';
 import { selectJpeg, selectPhotoLabels, type NewPhoto, type PhotoLabel } from './photos';
 
 /** Its URI is undefined until something has watched it, and null if it can't be read. */

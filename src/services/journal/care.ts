@@ -1,11 +1,11 @@
-import { SUGGESTIONS } from '../../config/limits';
-import { groupsOf } from '../../utils/basics/groups';
-import { Refusal } from '../../utils/basics/refusal';
-import { timeOf } from '../../utils/basics/dates';
-import { isDose, type CareRecord } from '../../utils/model/care';
-import { seriesKey } from '../../utils/model/careKind';
-import { read, write, type Db } from '../database/connection';
-import { entryTables, marksTable, within, WITHIN } from '../database/tables';
+import { SUGGESTIONS } from '@/config/limits';
+import { read, write, type Db } from '@/services/database/connection';
+import { entryTables, marksTable, WITHIN, within } from '@/services/database/tables';
+import { timeOf } from '@/utils/basics/dates';
+import { groupsOf } from '@/utils/basics/groups';
+import { Refusal } from '@/utils/basics/refusal';
+import { isDose, type CareRecord } from '@/utils/model/care';
+import { seriesKey } from '@/utils/model/careKind';
 import { putPhotos, type PhotoChange } from './photos';
 import { selectCare, settleSeries } from './series';
 

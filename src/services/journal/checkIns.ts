@@ -1,6 +1,6 @@
-import type { Day } from '../../utils/basics/dates';
-import { read } from '../database/connection';
-import { entryTables } from '../database/tables';
+import { read } from '@/services/database/connection';
+import { entryTables } from '@/services/database/tables';
+import type { Day } from '@/utils/basics/dates';
 
 export async function readCheckIn(dogId: string, day: Day) {
   const [checkIn] = await read((db) =>

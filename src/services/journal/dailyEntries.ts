@@ -1,6 +1,6 @@
-import type { Entries, EntryKind } from '../../utils/model/records';
-import { write } from '../database/connection';
-import { entryTables, AMONG } from '../database/tables';
+import { write } from '@/services/database/connection';
+import { AMONG, entryTables } from '@/services/database/tables';
+import type { Entries, EntryKind } from '@/utils/model/records';
 
 /** Weights, check-ins and walks: the entries that affect no other. */
 type DailyKind = Exclude<EntryKind, 'careRecords'>;

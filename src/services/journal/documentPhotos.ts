@@ -1,9 +1,9 @@
 // The photos in a document. Damage to one, or to their list, never stops it.
-import { printable, sheetsOf, type PhotoPages } from '../../utils/documents/photoPages';
-import type { CareRecord } from '../../utils/model/care';
-import type { Db } from '../database/connection';
-import { unlessDamaged } from '../database/damage';
-import { entryTables, WITHIN, AMONG } from '../database/tables';
+import type { Db } from '@/services/database/connection';
+import { unlessDamaged } from '@/services/database/damage';
+import { AMONG, entryTables, WITHIN } from '@/services/database/tables';
+import { printable, sheetsOf, type PhotoPages } from '@/utils/documents/photoPages';
+import type { CareRecord } from '@/utils/model/care';
 import { selectJpeg, selectPhotoLabels } from './photos';
 
 const selectLabels = async (db: Db) => (await selectPhotoLabels(db).catch(unlessDamaged)) ?? [];

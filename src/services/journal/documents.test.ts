@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { formatDay } from '@/utils/basics/dates';
 import { phone } from '../../../tests/fakes/phone';
 import { daysLater } from '../../../tests/support/arbitraries';
 import { seed, textOf } from '../../../tests/support/journal';
@@ -20,7 +21,6 @@ import {
   stoppedAt,
 } from '../../../tests/support/records';
 import { setClock } from '../../../tests/support/time';
-import { formatDay } from '../../utils/basics/dates';
 import { makeVaccinationCard, makeVisitSummary } from './documents';
 
 const dog = aDog({ microchip: '000123' });
@@ -497,4 +497,39 @@ test('the owner’s text stays text in both documents and their names', async ()
     expect(textOf(html)).toContain(evil);
     expect(name).toMatch(/^style script ' x - V/);
   }
+});
+
+test('a vaccine that is due today is not Overdue until tomorrow', async () => {
+  await seed({ dogs: [dog], careRecords: [aCare(dog, 'lyme', '2026-01-05')] });
+  expect(await card()).not.toContain('Overdue');
+  setClock('2027-01-06T00:00');
+  expect(await card()).toContain('5 Jan 2027 Overdue');
+});
+
+test.each([
+  ['heartworm_treatment', 'Heartworm treatment'],
+  ['vet_visit', 'Vet visit'],
+  ['checkup', 'Check-up'],
+  ['dental', 'Dental'],
+])('last week’s %s is on page one', async (type, title) => {
+  await seed({ dogs: [dog], careRecords: [aCare(dog, type, '2026-12-30')] });
+  expect((await summary()).present).toContain(`30 Dec 2026 ${title}`);
+});
+
+test('doses from different clinics never share a row', async () => {
+  const weekly = aPrescription(dog, 'Adequan', '2026-03-01', [
+    atIntervals(every(1, 'weeks'), '1 ml'),
+  ]);
+  const visits = Object.entries({ '01': 'North', '08': 'North', 15: 'South' });
+  await seed({
+    dogs: [dog],
+    prescriptions: [weekly],
+    careRecords: visits.flatMap(([day, clinic]) => [
+      aDose(weekly, `2026-03-${day}`, { clinic }),
+      aCare(dog, 'deworming', `2026-03-${day}`, { clinic }),
+    ]),
+  });
+  const { history } = await summary();
+  expect(history.match(/ 2 [^S]*?North/g)).toHaveLength(2);
+  expect(history.match(/South/g)).toHaveLength(2);
 });

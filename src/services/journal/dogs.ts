@@ -1,10 +1,10 @@
-import { ENTRY_KINDS } from '../../config/choices';
-import { keysOf } from '../../utils/basics/choices';
-import { type Dog } from '../../utils/model/records';
-import { read, write, type Db } from '../database/connection';
-import { giveSpaceBack } from '../database/space';
-import { dogsTable, settingsTable } from '../database/tables';
-import { selectTogether } from '../database/together';
+import { ENTRY_KINDS } from '@/config/choices';
+import { read, write, type Db } from '@/services/database/connection';
+import { giveSpaceBack } from '@/services/database/space';
+import { dogsTable, settingsTable } from '@/services/database/tables';
+import { selectTogether } from '@/services/database/together';
+import { keysOf } from '@/utils/basics/choices';
+import type { Dog } from '@/utils/model/records';
 import { putPortrait } from './photos';
 import { suggestDatesAgain } from './series';
 

@@ -2,6 +2,16 @@
 // reminders are worked out. Node's assert is used because it is many times quicker than expect.
 import assert from 'node:assert';
 import * as fc from 'fast-check';
+import { read } from '@/services/database/connection';
+import { actionsOf } from '@/utils/agenda/actions';
+import { agendaOf, doneOf, medicineItem } from '@/utils/agenda/items';
+import { groupAgenda } from '@/utils/agenda/lists';
+import { describeOnHome, describeOnSchedule } from '@/utils/agenda/rowText';
+import { formatDay, toWallTime } from '@/utils/basics/dates';
+import { seriesId } from '@/utils/model/careKind';
+import { dueTimesFrom } from '@/utils/prescriptions/dueTimes';
+import { phasesOf } from '@/utils/prescriptions/phases';
+import { momentOf } from '@/utils/prescriptions/wallClock';
 import { phone } from '../../../tests/fakes/phone';
 import { anyHistory } from '../../../tests/support/anyHistory';
 import { daysLater } from '../../../tests/support/arbitraries';
@@ -9,16 +19,6 @@ import { now, readStored, stepsFor, withAllDoses } from '../../../tests/support/
 import { textOf } from '../../../tests/support/journal';
 import { aDog, SETTINGS } from '../../../tests/support/records';
 import { setClock, setTimeZone } from '../../../tests/support/time';
-import { actionsOf } from '../../utils/agenda/actions';
-import { agendaOf, doneOf, medicineItem } from '../../utils/agenda/items';
-import { groupAgenda } from '../../utils/agenda/lists';
-import { describeOnHome, describeOnSchedule } from '../../utils/agenda/rowText';
-import { formatDay, toWallTime } from '../../utils/basics/dates';
-import { seriesId } from '../../utils/model/careKind';
-import { dueTimesFrom } from '../../utils/prescriptions/dueTimes';
-import { phasesOf } from '../../utils/prescriptions/phases';
-import { momentOf } from '../../utils/prescriptions/wallClock';
-import { read } from '../database/connection';
 import { makeVisitSummary } from './documents';
 import { saveDog } from './dogs';
 import { readHome } from './home';

@@ -1,11 +1,11 @@
-import { FINE } from '../../config/choices';
-import type { Day } from '../../utils/basics/dates';
-import type { CheckIn, Dog } from '../../utils/model/records';
-import { read } from '../database/connection';
-import { entryTables } from '../database/tables';
-import { selectTogether } from '../database/together';
-import { currentDay } from '../device/clock';
-import { newIdentity } from '../device/identity';
+import { FINE } from '@/config/choices';
+import { read } from '@/services/database/connection';
+import { entryTables } from '@/services/database/tables';
+import { selectTogether } from '@/services/database/together';
+import { currentDay } from '@/services/device/clock';
+import { newIdentity } from '@/services/device/identity';
+import type { Day } from '@/utils/basics/dates';
+import type { CheckIn, Dog } from '@/utils/model/records';
 import { deleteEntries, saveEntries } from './dailyEntries';
 import { selectSchedule } from './schedule';
 

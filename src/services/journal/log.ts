@@ -1,12 +1,12 @@
-import type { CareType } from '../../config/care';
-import { PAGE_SIZE } from '../../config/limits';
-import { entryDay } from '../../utils/agenda/entryText';
-import type { Due } from '../../utils/agenda/items';
-import { keysOf } from '../../utils/basics/choices';
-import type { Entry, EntryKind } from '../../utils/model/records';
-import { read, type Db } from '../database/connection';
-import { entryTables, type Row } from '../database/tables';
-import { padded } from '../database/together';
+import type { CareType } from '@/config/care';
+import { PAGE_SIZE } from '@/config/limits';
+import { read, type Db } from '@/services/database/connection';
+import { entryTables, type Row } from '@/services/database/tables';
+import { padded } from '@/services/database/together';
+import { entryDay } from '@/utils/agenda/entryText';
+import type { Due } from '@/utils/agenda/items';
+import { keysOf } from '@/utils/basics/choices';
+import type { Entry, EntryKind } from '@/utils/model/records';
 import { selectReminders } from './schedule';
 import { selectMatches } from './search';
 

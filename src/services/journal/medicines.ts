@@ -1,17 +1,17 @@
-import { SUGGESTIONS } from '../../config/limits';
-import type { Day } from '../../utils/basics/dates';
-import { groupsOf } from '../../utils/basics/groups';
-import type { Dose } from '../../utils/model/care';
-import { lastLikelyDay } from '../../utils/model/doseOrder';
-import type { Prescription } from '../../utils/model/prescription';
+import { SUGGESTIONS } from '@/config/limits';
+import { read, type Db } from '@/services/database/connection';
+import { entryTables, prescriptionsTable } from '@/services/database/tables';
+import type { Day } from '@/utils/basics/dates';
+import { groupsOf } from '@/utils/basics/groups';
+import type { Dose } from '@/utils/model/care';
+import { lastLikelyDay } from '@/utils/model/doseOrder';
+import type { Prescription } from '@/utils/model/prescription';
 import {
   daysAround,
   historyNeeded,
   toMedicine,
   type Medicine,
-} from '../../utils/prescriptions/medicine';
-import { read, type Db } from '../database/connection';
-import { entryTables, prescriptionsTable } from '../database/tables';
+} from '@/utils/prescriptions/medicine';
 import { selectClinics } from './care';
 import { LATEST, OF_DOGS } from './series';
 

@@ -1,12 +1,12 @@
 // Dogs' portraits and photos of care records: how they are picked, stored and read.
-import { LIMITS } from '../../config/limits';
-import { Refusal } from '../../utils/basics/refusal';
-import type { Photo } from '../../utils/model/records';
-import { read, type Db } from '../database/connection';
-import { unlessDamaged } from '../database/damage';
-import { photosTable, AMONG } from '../database/tables';
-import { photoDigest } from '../device/digest';
-import { pickJpeg } from '../device/photoPicker';
+import { LIMITS } from '@/config/limits';
+import { read, type Db } from '@/services/database/connection';
+import { unlessDamaged } from '@/services/database/damage';
+import { AMONG, photosTable } from '@/services/database/tables';
+import { photoDigest } from '@/services/device/digest';
+import { pickJpeg } from '@/services/device/photoPicker';
+import { Refusal } from '@/utils/basics/refusal';
+import type { Photo } from '@/utils/model/records';
 
 export type NewPhoto = Pick<Photo, 'id' | 'base64'>;
 

@@ -1,14 +1,14 @@
-import { asListedCare, isListed, type Listed } from '../../utils/forms/listedCare';
-import type { PrescriptionSave } from '../../utils/forms/prescription/check';
-import { NO_MARKS, type Dose } from '../../utils/model/care';
-import { seriesKey } from '../../utils/model/careKind';
-import { byTimeGiven } from '../../utils/model/doseOrder';
-import type { Prescription } from '../../utils/model/prescription';
-import { adoptedBy } from '../../utils/prescriptions/adoption';
-import { isCurrent } from '../../utils/prescriptions/dueDoses';
-import { write, type Db } from '../database/connection';
-import { entryTables, prescriptionsTable } from '../database/tables';
-import { currentDay, currentTime } from '../device/clock';
+import { write, type Db } from '@/services/database/connection';
+import { entryTables, prescriptionsTable } from '@/services/database/tables';
+import { currentDay, currentTime } from '@/services/device/clock';
+import { asListedCare, isListed, type Listed } from '@/utils/forms/listedCare';
+import type { PrescriptionSave } from '@/utils/forms/prescription/check';
+import { NO_MARKS, type Dose } from '@/utils/model/care';
+import { seriesKey } from '@/utils/model/careKind';
+import { byTimeGiven } from '@/utils/model/doseOrder';
+import type { Prescription } from '@/utils/model/prescription';
+import { adoptedBy } from '@/utils/prescriptions/adoption';
+import { isCurrent } from '@/utils/prescriptions/dueDoses';
 import { selectMedicine } from './medicines';
 import { putMarks, selectBirthDate, selectCare, settleSeries } from './series';
 

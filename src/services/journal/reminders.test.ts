@@ -1,9 +1,12 @@
+import { read, write } from '@/services/database/connection';
+import { dogsTable } from '@/services/database/tables';
+import { toDay } from '@/utils/basics/dates';
 import { sqlite } from '../../../tests/fakes/expo-sqlite';
 import { phone } from '../../../tests/fakes/phone';
 import { pending, seed } from '../../../tests/support/journal';
 import { aCare, aDog, every } from '../../../tests/support/records';
 import { setClock } from '../../../tests/support/time';
-import { readReminderTrouble, syncReminders } from './reminders';
+import { keepRemindersInSync, readReminderTrouble, syncReminders } from './reminders';
 
 const vaccines = (dog, count, given = '2027-01-01') =>
   Array.from({ length: count }, (_, index) =>
@@ -75,4 +78,17 @@ test('two syncs do not overlap', async () => {
   phone.onNotificationCall = (verb) => steps.push(verb);
   await Promise.all([syncReminders(), syncReminders()]);
   expect(steps).toEqual(['read', 'schedule', 'schedule', 'read', 'schedule', 'schedule']);
+});
+
+test('a change of dogs alone plans the notifications again', async () => {
+  const pip = aDog({ name: 'Pip' });
+  phone.permission = 'granted';
+  await seed({ dogs: [pip], careRecords: [aCare(pip, 'lyme', toDay(new Date()))] });
+  const stop = keepRemindersInSync();
+  await syncReminders();
+  await write(['dogs'], (db) => dogsTable.save(db, { ...pip, name: 'Pippa' }));
+  // Syncs and reads take turns, so these outlast one that was started.
+  for (let turn = 0; turn < 200; turn++) await read(async () => {});
+  stop();
+  expect(pending().map(([title]) => title)).toEqual(['Pippa: Lyme']);
 });

@@ -1,9 +1,5 @@
-import { toDay } from '../../utils/basics/dates';
-import { createQueue } from '../../utils/basics/queue';
-import { planNotifications, type NotificationPlan } from '../../utils/agenda/notificationPlan';
-import { announce, onChange } from '../changes';
-import { read } from '../database/connection';
-import { selectHousehold } from './dogs';
+import { announce, onChange } from '@/services/changes';
+import { read } from '@/services/database/connection';
 import {
   dismissAnswered,
   needsExactAlarms,
@@ -12,9 +8,13 @@ import {
   requestExactAlarms,
   requestPermission,
   systemSleeps,
-} from '../device/notifications';
-import { usesHour12 } from '../device/region';
-import { whileNative } from '../device/timeZone';
+} from '@/services/device/notifications';
+import { usesHour12 } from '@/services/device/region';
+import { whileNative } from '@/services/device/timeZone';
+import { planNotifications, type NotificationPlan } from '@/utils/agenda/notificationPlan';
+import { toDay } from '@/utils/basics/dates';
+import { createQueue } from '@/utils/basics/queue';
+import { selectHousehold } from './dogs';
 import { selectSchedule } from './schedule';
 
 const enqueue = createQueue();

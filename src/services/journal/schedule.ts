@@ -1,3 +1,8 @@
+import { read, write, type Db } from '@/services/database/connection';
+import { AMONG, dogsTable, entryTables, prescriptionsTable } from '@/services/database/tables';
+import { selectTogether, type Answers, type Query } from '@/services/database/together';
+import { currentTime } from '@/services/device/clock';
+import { newIdentity } from '@/services/device/identity';
 import {
   agendaOf,
   careItem,
@@ -6,18 +11,13 @@ import {
   type AgendaItem,
   type Due,
   type Schedule,
-} from '../../utils/agenda/items';
-import { type Day, type WallTime } from '../../utils/basics/dates';
-import { Refusal } from '../../utils/basics/refusal';
-import { repeatedDose } from '../../utils/care/reminder';
-import type { CareRecord } from '../../utils/model/care';
-import { seriesId } from '../../utils/model/careKind';
-import { doseOf } from '../../utils/prescriptions/medicine';
-import { read, write, type Db } from '../database/connection';
-import { dogsTable, entryTables, prescriptionsTable, AMONG } from '../database/tables';
-import { selectTogether, type Answers, type Query } from '../database/together';
-import { currentTime } from '../device/clock';
-import { newIdentity } from '../device/identity';
+} from '@/utils/agenda/items';
+import type { Day, WallTime } from '@/utils/basics/dates';
+import { Refusal } from '@/utils/basics/refusal';
+import { repeatedDose } from '@/utils/care/reminder';
+import type { CareRecord } from '@/utils/model/care';
+import { seriesId } from '@/utils/model/careKind';
+import { doseOf } from '@/utils/prescriptions/medicine';
 import { deleteRecord } from './care';
 import { selectMedicine, withDoses } from './medicines';
 import { OF_DOGS, putMarks, selectSeries, seriesFrom, seriesQueries } from './series';

@@ -1,9 +1,14 @@
-import { addTallies, searchableText, SEARCHED } from '../../utils/agenda/search';
-import type { Searched, Tally } from '../../utils/agenda/search';
-import { keysOf } from '../../utils/basics/choices';
-import { foldText } from '../../utils/basics/text';
-import type { EntryKind } from '../../utils/model/records';
-import { read, type Db } from '../database/connection';
+import { read, type Db } from '@/services/database/connection';
+import {
+  addTallies,
+  searchableText,
+  SEARCHED,
+  type Searched,
+  type Tally,
+} from '@/utils/agenda/search';
+import { keysOf } from '@/utils/basics/choices';
+import { foldText } from '@/utils/basics/text';
+import type { EntryKind } from '@/utils/model/records';
 
 // SQLite knows the letter case of ASCII alone. So it only groups the entries that read alike, which
 // in a journal are most, and each group's text is matched here.

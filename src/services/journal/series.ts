@@ -1,14 +1,14 @@
 import type { SQLiteBindValue } from 'expo-sqlite';
-import type { Day } from '../../utils/basics/dates';
-import { groupsOf } from '../../utils/basics/groups';
-import { backgroundOf, keepingDate, rulesOf, withSuggestedDates } from '../../utils/care/intervals';
-import { toSeries, type Series } from '../../utils/care/series';
-import { NO_MARKS, type Care, type Marks } from '../../utils/model/care';
-import { needsName, seriesId, seriesKey } from '../../utils/model/careKind';
-import { lastLikelyDay } from '../../utils/model/doseOrder';
-import { write, type Db } from '../database/connection';
-import { entryTables, marksTable } from '../database/tables';
-import { selectTogether, type Answers } from '../database/together';
+import { write, type Db } from '@/services/database/connection';
+import { entryTables, marksTable } from '@/services/database/tables';
+import { selectTogether, type Answers } from '@/services/database/together';
+import type { Day } from '@/utils/basics/dates';
+import { groupsOf } from '@/utils/basics/groups';
+import { backgroundOf, keepingDate, rulesOf, withSuggestedDates } from '@/utils/care/intervals';
+import { toSeries, type Series } from '@/utils/care/series';
+import { NO_MARKS, type Care, type Marks } from '@/utils/model/care';
+import { needsName, seriesId, seriesKey } from '@/utils/model/careKind';
+import { lastLikelyDay } from '@/utils/model/doseOrder';
 
 const { careRecords } = entryTables;
 

@@ -1,8 +1,8 @@
-import type { Settings } from '../../utils/model/records';
-import { defaultSettings } from '../../utils/model/defaultSettings';
-import { write } from '../database/connection';
-import { settingsTable } from '../database/tables';
-import { phoneRegion } from '../device/region';
+import { write } from '@/services/database/connection';
+import { settingsTable } from '@/services/database/tables';
+import { phoneRegion } from '@/services/device/region';
+import { defaultSettings } from '@/utils/model/defaultSettings';
+import type { Settings } from '@/utils/model/records';
 
 /** Changes the settings named. Those never stored start from the defaults of the phone's region. */
 export const saveSettings = (change: Partial<Settings>) =>

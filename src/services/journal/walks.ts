@@ -1,7 +1,7 @@
-import type { DayRange } from '../../utils/basics/dates';
-import type { WalkGroup } from '../../utils/documents/visitSummary';
-import type { Db } from '../database/connection';
-import { within, WITHIN } from '../database/tables';
+import type { Db } from '@/services/database/connection';
+import { WITHIN, within } from '@/services/database/tables';
+import type { DayRange } from '@/utils/basics/dates';
+import type { WalkGroup } from '@/utils/documents/visitSummary';
 
 export const selectWalksByDistance = (db: Db, dogId: string, range: DayRange) =>
   db.getAllAsync<WalkGroup>(

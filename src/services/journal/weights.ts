@@ -1,7 +1,7 @@
-import type { DayRange } from '../../utils/basics/dates';
-import type { WeightPoint } from '../../utils/weight/chart';
-import { read, type Db } from '../database/connection';
-import { within, WITHIN } from '../database/tables';
+import { read, type Db } from '@/services/database/connection';
+import { WITHIN, within } from '@/services/database/tables';
+import type { DayRange } from '@/utils/basics/dates';
+import type { WeightPoint } from '@/utils/weight/chart';
 
 const ALL_DAYS: DayRange = { from: '0000-01-01', to: '9999-12-31' };
 

@@ -1,9 +1,9 @@
-import { addDays, type Day, type WallTime } from '../basics/dates';
-import { earliestMove, isStopped, movedMarks, skippedDay } from '../care/reminder';
-import type { Marks } from '../model/care';
-import type { Prescription } from '../model/prescription';
-import { daysToMoveTo, movedTo, paused, resumed, skipped } from '../prescriptions/actions';
-import { isCurrent } from '../prescriptions/dueDoses';
+import { addDays, type Day, type WallTime } from '@/utils/basics/dates';
+import { earliestMove, isStopped, movedMarks, skippedDay } from '@/utils/care/reminder';
+import type { Marks } from '@/utils/model/care';
+import type { Prescription } from '@/utils/model/prescription';
+import { daysToMoveTo, movedTo, paused, resumed, skipped } from '@/utils/prescriptions/actions';
+import { isCurrent } from '@/utils/prescriptions/dueDoses';
 import { careItem, medicineItem, type AgendaItem, type CareItem, type MedicineItem } from './items';
 
 /** Something to do to a reminder in place of logging a dose. `to` is the item as it would leave it. */

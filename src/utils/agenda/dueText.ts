@@ -6,12 +6,12 @@ import {
   monthsBetween,
   type Day,
   type WallTime,
-} from '../basics/dates';
-import { plural } from '../basics/text';
-import { isStopped } from '../care/reminder';
-import type { CareRecord } from '../model/care';
-import { pausedUntil } from '../prescriptions/actions';
-import { isCurrent, phasesAhead } from '../prescriptions/dueDoses';
+} from '@/utils/basics/dates';
+import { plural } from '@/utils/basics/text';
+import { isStopped } from '@/utils/care/reminder';
+import type { CareRecord } from '@/utils/model/care';
+import { pausedUntil } from '@/utils/prescriptions/actions';
+import { isCurrent, phasesAhead } from '@/utils/prescriptions/dueDoses';
 import type { AgendaItem, Due } from './items';
 
 /** In days, and from two months on in months or years, rounded to the nearest. */

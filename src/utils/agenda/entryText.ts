@@ -1,10 +1,10 @@
-import { ENTRY_KINDS, FINE, RATINGS } from '../../config/choices';
-import { dayOf, formatTime, timeOf, type Day } from '../basics/dates';
-import type { CheckIn, Dog, Entry, Settings } from '../model/records';
-import { careTitle, kindOf, productOf } from '../model/careKind';
-import { dotted, formatMinutes } from '../basics/text';
-import { formatMeasure } from '../basics/units';
-import { formatWeight, weightLabel } from '../weight/guidance';
+import { ENTRY_KINDS, FINE, RATINGS } from '@/config/choices';
+import { dayOf, formatTime, timeOf, type Day } from '@/utils/basics/dates';
+import { dotted, formatMinutes } from '@/utils/basics/text';
+import { formatMeasure } from '@/utils/basics/units';
+import { careTitle, kindOf, productOf } from '@/utils/model/careKind';
+import type { CheckIn, Dog, Entry, Settings } from '@/utils/model/records';
+import { formatWeight, weightLabel } from '@/utils/weight/guidance';
 import { describeNextDue } from './dueText';
 import type { Due } from './items';
 

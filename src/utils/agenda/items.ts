@@ -1,12 +1,12 @@
-import type { Day, WallTime } from '../basics/dates';
-import { isRoutine, reminderOf } from '../care/reminder';
-import type { Series } from '../care/series';
-import type { CareRecord } from '../model/care';
-import { careTitle, seriesId } from '../model/careKind';
-import type { Dog } from '../model/records';
-import { doneAction } from '../prescriptions/done';
-import { nextDose, type DueDose } from '../prescriptions/dueDoses';
-import type { Medicine } from '../prescriptions/medicine';
+import type { Day, WallTime } from '@/utils/basics/dates';
+import { isRoutine, reminderOf } from '@/utils/care/reminder';
+import type { Series } from '@/utils/care/series';
+import type { CareRecord } from '@/utils/model/care';
+import { careTitle, seriesId } from '@/utils/model/careKind';
+import type { Dog } from '@/utils/model/records';
+import { doneAction } from '@/utils/prescriptions/done';
+import { nextDose, type DueDose } from '@/utils/prescriptions/dueDoses';
+import type { Medicine } from '@/utils/prescriptions/medicine';
 
 /** When something is next due. Only a prescription at set times has a time. */
 export type Due = { day: Day; time: string | null };

@@ -1,9 +1,9 @@
-import { COMING_UP_DAYS } from '../../config/limits';
-import { CARE_TYPES } from '../../config/care';
-import { addDays, daysBetween, type WallTime } from '../basics/dates';
-import { isCurrent, missedDoses, phasesAhead } from '../prescriptions/dueDoses';
-import { minuteGiven } from '../prescriptions/medicine';
-import { DAY, minuteOf } from '../prescriptions/wallClock';
+import { CARE_TYPES } from '@/config/care';
+import { COMING_UP_DAYS } from '@/config/limits';
+import { addDays, daysBetween, type WallTime } from '@/utils/basics/dates';
+import { isCurrent, missedDoses, phasesAhead } from '@/utils/prescriptions/dueDoses';
+import { minuteGiven } from '@/utils/prescriptions/medicine';
+import { DAY, minuteOf } from '@/utils/prescriptions/wallClock';
 import type { AgendaItem, MedicineItem } from './items';
 
 /** Whether a medicine with nothing due today still has something to say of the last hours. */

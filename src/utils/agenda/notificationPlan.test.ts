@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { NO_MARKS } from '@/utils/model/care';
 import { dayBetween, daysLater } from '../../../tests/support/arbitraries';
 import {
   aMedicine,
@@ -12,7 +13,6 @@ import {
 } from '../../../tests/support/medicines';
 import { aCare, aDog, atTimes, every, SETTINGS } from '../../../tests/support/records';
 import { setTimeZone, ZONES } from '../../../tests/support/time';
-import { NO_MARKS } from '../model/care';
 import { planNotifications } from './notificationPlan';
 
 const plan = (records, settings, now, dogs = [dog]) =>

@@ -1,5 +1,5 @@
-import { MISSED_CARE_DAYS } from '../../config/choices';
-import { NOTIFICATIONS, SLEEP_WARNING_DAYS } from '../../config/limits';
+import { MISSED_CARE_DAYS } from '@/config/choices';
+import { NOTIFICATIONS, SLEEP_WARNING_DAYS } from '@/config/limits';
 import {
   addDays,
   firstMomentFrom,
@@ -9,16 +9,21 @@ import {
   toWallTime,
   type Day,
   type WallTime,
-} from '../basics/dates';
-import { groupsOf } from '../basics/groups';
-import { dotted, listed } from '../basics/text';
-import { moveOf } from '../care/reminder';
-import type { Dog, Settings } from '../model/records';
-import { openDoses, pendingInterval, phasesAhead, type DueDose } from '../prescriptions/dueDoses';
-import { afterPause } from '../prescriptions/intervalPhase';
-import { phasesOf } from '../prescriptions/phases';
-import { midnightOf } from '../prescriptions/wallClock';
-import { briefInstructions } from '../prescriptions/wording';
+} from '@/utils/basics/dates';
+import { groupsOf } from '@/utils/basics/groups';
+import { dotted, listed } from '@/utils/basics/text';
+import { moveOf } from '@/utils/care/reminder';
+import type { Dog, Settings } from '@/utils/model/records';
+import {
+  openDoses,
+  pendingInterval,
+  phasesAhead,
+  type DueDose,
+} from '@/utils/prescriptions/dueDoses';
+import { afterPause } from '@/utils/prescriptions/intervalPhase';
+import { phasesOf } from '@/utils/prescriptions/phases';
+import { midnightOf } from '@/utils/prescriptions/wallClock';
+import { briefInstructions } from '@/utils/prescriptions/wording';
 import {
   agendaOf,
   type AgendaItem,

@@ -5,14 +5,14 @@ import {
   formatTime,
   timeOf,
   type WallTime,
-} from '../basics/dates';
-import { listed } from '../basics/text';
-import { moveOf, statedRepeat } from '../care/reminder';
-import { productOf } from '../model/careKind';
-import { pausedUntil } from '../prescriptions/actions';
-import { missedDoses, pendingInterval, phasesAhead } from '../prescriptions/dueDoses';
-import { skippedTimes } from '../prescriptions/dueTimes';
-import { briefInstructions, describePhase } from '../prescriptions/wording';
+} from '@/utils/basics/dates';
+import { listed } from '@/utils/basics/text';
+import { moveOf, statedRepeat } from '@/utils/care/reminder';
+import { productOf } from '@/utils/model/careKind';
+import { pausedUntil } from '@/utils/prescriptions/actions';
+import { missedDoses, pendingInterval, phasesAhead } from '@/utils/prescriptions/dueDoses';
+import { skippedTimes } from '@/utils/prescriptions/dueTimes';
+import { briefInstructions, describePhase } from '@/utils/prescriptions/wording';
 import { describeDue, describeGiven, describeIdle, describeWhen, isLate } from './dueText';
 import type { AgendaItem, MedicineItem } from './items';
 

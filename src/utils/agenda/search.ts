@@ -1,9 +1,9 @@
-import { CARE_TYPES } from '../../config/care';
-import { ENTRY_KINDS } from '../../config/choices';
-import { formatDay, type Day } from '../basics/dates';
-import { foldText } from '../basics/text';
-import { careTitle } from '../model/careKind';
-import type { Entries, EntryKind } from '../model/records';
+import { CARE_TYPES } from '@/config/care';
+import { ENTRY_KINDS } from '@/config/choices';
+import { formatDay, type Day } from '@/utils/basics/dates';
+import { foldText } from '@/utils/basics/text';
+import { careTitle } from '@/utils/model/careKind';
+import type { Entries, EntryKind } from '@/utils/model/records';
 import { describeCheckIn } from './entryText';
 
 /** The fields that decide whether a search finds an entry. */

@@ -1,7 +1,7 @@
 import type * as z from 'zod/mini';
-import { Refusal } from '../basics/refusal';
-import { formatCount } from '../basics/text';
-import type { List } from '../model/lists';
+import { Refusal } from '@/utils/basics/refusal';
+import { formatCount } from '@/utils/basics/text';
+import type { List } from '@/utils/model/lists';
 
 const FIELD_NAMES: Partial<Record<PropertyKey, string>> = {
   kg: 'weight',

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
-import { dayOf } from '../basics/dates';
-import { list, LISTS, ONE_A_DAY, type List, type Schema } from '../model/lists';
-import { settingsSchema } from '../model/records';
+import { dayOf } from '@/utils/basics/dates';
+import { list, LISTS, ONE_A_DAY, type List, type Schema } from '@/utils/model/lists';
+import { settingsSchema } from '@/utils/model/records';
 import {
   careV1,
   checkInV1,
@@ -12,7 +12,7 @@ import {
   settingsV1,
   walkV1,
   weightV1,
-} from '../model/version1';
+} from '@/utils/model/version1';
 import {
   careV2,
   dogV2,
@@ -21,7 +21,7 @@ import {
   seriesIdV2,
   seriesKeyV2,
   settingsV2,
-} from '../model/version2';
+} from '@/utils/model/version2';
 
 export const FORMAT = 'dog-journal-backup';
 

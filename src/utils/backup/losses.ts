@@ -1,4 +1,4 @@
-import { plural } from '../basics/text';
+import { plural } from '@/utils/basics/text';
 import { STAND_IN } from './standIns';
 
 /** How many of each kind a backup lacks, by the kind's noun. Null is an unknown number. */

@@ -1,5 +1,5 @@
-import { BACKUP_NUDGE_DAYS } from '../../config/limits';
-import { daysBetween, type Day } from '../basics/dates';
+import { BACKUP_NUDGE_DAYS } from '@/config/limits';
+import { daysBetween, type Day } from '@/utils/basics/dates';
 
 export type BackupState = {
   /** When the last backup was made on this phone, or when the restored one was. */

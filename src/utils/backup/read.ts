@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
-import { BACKUP_LIMITS } from '../../config/limits';
-import { Refusal } from '../basics/refusal';
-import { formatCount } from '../basics/text';
-import { instantSchema } from '../model/fields';
-import type { Fields, List, Schema } from '../model/lists';
+import { BACKUP_LIMITS } from '@/config/limits';
+import { Refusal } from '@/utils/basics/refusal';
+import { formatCount } from '@/utils/basics/text';
+import { instantSchema } from '@/utils/model/fields';
+import type { Fields, List, Schema } from '@/utils/model/lists';
 import { faultIn, missing, placeOf } from './faults';
 import { findVersion, FORMAT, VERSIONS, type Version } from './format';
 import { scan, type Bytes } from './scan';

@@ -1,5 +1,5 @@
-import { BACKUP_LIMITS, BATCH_SIZE } from '../../config/limits';
-import { Refusal } from '../basics/refusal';
+import { BACKUP_LIMITS, BATCH_SIZE } from '@/config/limits';
+import { Refusal } from '@/utils/basics/refusal';
 
 /** A file that is read a piece at a time. */
 export type Bytes = { size: number; slice: (start: number, end: number) => Promise<Uint8Array> };

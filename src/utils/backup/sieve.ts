@@ -1,5 +1,5 @@
-import { ENTRY_KINDS } from '../../config/choices';
-import type { Fields, List } from '../model/lists';
+import { ENTRY_KINDS } from '@/config/choices';
+import type { Fields, List } from '@/utils/model/lists';
 
 /** The id of a record's row. */
 export const idOf = (list: List, record: Fields) => String(list.derived?.id?.(record) ?? record.id);

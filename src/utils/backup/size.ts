@@ -1,7 +1,7 @@
-import { BACKUP_LIMITS, LIMITS } from '../../config/limits';
-import { Refusal } from '../basics/refusal';
-import { formatCount } from '../basics/text';
-import type { Fields } from '../model/lists';
+import { BACKUP_LIMITS, LIMITS } from '@/config/limits';
+import { Refusal } from '@/utils/basics/refusal';
+import { formatCount } from '@/utils/basics/text';
+import type { Fields } from '@/utils/model/lists';
 
 export const NO_SIZE = { bytes: 0, photoBytes: 0, records: 0, prescriptions: 0 };
 export type Size = typeof NO_SIZE;

@@ -1,5 +1,5 @@
-import { Refusal } from '../basics/refusal';
-import type { Fields } from '../model/lists';
+import { Refusal } from '@/utils/basics/refusal';
+import type { Fields } from '@/utils/model/lists';
 import { addTo, excessOf, NO_SIZE } from './size';
 
 export type Append = (bytes: Uint8Array<ArrayBuffer>) => Promise<void>;

@@ -1,6 +1,6 @@
 import { add } from 'date-fns/add';
 import { formatISO } from 'date-fns/formatISO';
-import type { Repeat } from '../../config/care';
+import type { Repeat } from '@/config/care';
 
 /** A calendar date, YYYY-MM-DD, with no time zone. Days compare as text. */
 export type Day = string;

@@ -1,5 +1,5 @@
-import { LIMITS } from '../../config/limits';
-import { DECIMAL_MARKS, SMALL_KG, UNITS, ZEROS, type Unit } from '../../config/units';
+import { LIMITS } from '@/config/limits';
+import { DECIMAL_MARKS, SMALL_KG, UNITS, ZEROS, type Unit } from '@/config/units';
 
 /** Rounds as on paper: the nudge keeps 1.005, a hair less in binary, from going down. */
 export const round = (value: number, decimals: number) =>

@@ -4,9 +4,9 @@ import {
   COURSE_RULES,
   SUBTYPES,
   type Repeat,
-} from '../../config/care';
-import { addInterval, type Day } from '../basics/dates';
-import type { Care } from '../model/care';
+} from '@/config/care';
+import { addInterval, type Day } from '@/utils/basics/dates';
+import type { Care } from '@/utils/model/care';
 
 /** What a suggested interval depends on, apart from the record. `firstDay` is its series' first dose's. */
 export type Background = { birthDate: Day | null; firstDay: Day | null };

@@ -1,6 +1,6 @@
-import { CARE_TYPES } from '../../config/care';
-import { addDays, firstOccurrenceAfter, type Day } from '../basics/dates';
-import type { Care, Marks } from '../model/care';
+import { CARE_TYPES } from '@/config/care';
+import { addDays, firstOccurrenceAfter, type Day } from '@/utils/basics/dates';
+import type { Care, Marks } from '@/utils/model/care';
 import { carriedInterval, intervalOf, withNextDue } from './intervals';
 import type { Series } from './series';
 

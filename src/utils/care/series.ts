@@ -1,6 +1,6 @@
-import type { Day } from '../basics/dates';
-import type { Care, Marks } from '../model/care';
-import { inOrderGiven } from '../model/doseOrder';
+import type { Day } from '@/utils/basics/dates';
+import type { Care, Marks } from '@/utils/model/care';
+import { inOrderGiven } from '@/utils/model/doseOrder';
 
 /** One thing given to one dog: as much of it as its reminder depends on. */
 export type Series = {

@@ -1,6 +1,6 @@
-import { dayOf, formatSpan, formatTime } from '../basics/dates';
-import { dotted, formatCount } from '../basics/text';
-import { kindOf, productOf } from '../model/careKind';
+import { dayOf, formatSpan, formatTime } from '@/utils/basics/dates';
+import { dotted, formatCount } from '@/utils/basics/text';
+import { kindOf, productOf } from '@/utils/model/careKind';
 import { lotAside, titleCell } from './cells';
 import { aside, ownerText, table } from './parts';
 import { runsOf, type LikeCare, type Run } from './runs';

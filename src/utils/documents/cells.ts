@@ -1,8 +1,8 @@
 // How dates and care read in a table, the same in both documents.
-import { formatDay, type Day } from '../basics/dates';
-import type { CareRecord } from '../model/care';
-import { careTitle, type CareKind } from '../model/careKind';
-import { isMisdated } from '../model/doseOrder';
+import { formatDay, type Day } from '@/utils/basics/dates';
+import type { CareRecord } from '@/utils/model/care';
+import { careTitle, type CareKind } from '@/utils/model/careKind';
+import { isMisdated } from '@/utils/model/doseOrder';
 import type { Subject } from './page';
 import { aside, bold, flag, ownerText } from './parts';
 

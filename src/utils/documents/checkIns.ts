@@ -1,8 +1,8 @@
-import { RATINGS, STOOLS } from '../../config/choices';
-import { daysBetween, formatDay, type Day, type DayRange } from '../basics/dates';
-import { isException } from '../agenda/entryText';
-import type { CheckIn, Dog } from '../model/records';
-import { formatCount, plural } from '../basics/text';
+import { RATINGS, STOOLS } from '@/config/choices';
+import { isException } from '@/utils/agenda/entryText';
+import { daysBetween, formatDay, type Day, type DayRange } from '@/utils/basics/dates';
+import { formatCount, plural } from '@/utils/basics/text';
+import type { CheckIn, Dog } from '@/utils/model/records';
 import { dateCell } from './cells';
 import type { Subject } from './page';
 import { bold, lead, ownerText, paragraph, section, table } from './parts';

@@ -1,7 +1,7 @@
-import { formatDay, type Day, type WallTime } from '../basics/dates';
-import { breedName, describeAge, describeSex, photoUri } from '../model/dogText';
-import type { Dog } from '../model/records';
-import { tidy } from '../basics/text';
+import { formatDay, type Day, type WallTime } from '@/utils/basics/dates';
+import { tidy } from '@/utils/basics/text';
+import { breedName, describeAge, describeSex, photoUri } from '@/utils/model/dogText';
+import type { Dog } from '@/utils/model/records';
 import { markup, type Content } from './html';
 import { facts, ownerText } from './parts';
 import { style } from './style';

@@ -1,11 +1,11 @@
 // The photos of papers that a document ends with.
-import { PRINTING } from '../../config/limits';
-import { formatDay } from '../basics/dates';
-import { groupsOf } from '../basics/groups';
-import { formatCount, plural } from '../basics/text';
-import type { CareRecord } from '../model/care';
-import { photoUri } from '../model/dogText';
-import type { Dog } from '../model/records';
+import { PRINTING } from '@/config/limits';
+import { formatDay } from '@/utils/basics/dates';
+import { groupsOf } from '@/utils/basics/groups';
+import { formatCount, plural } from '@/utils/basics/text';
+import type { CareRecord } from '@/utils/model/care';
+import { photoUri } from '@/utils/model/dogText';
+import type { Dog } from '@/utils/model/records';
 import { titleCell } from './cells';
 import { markup } from './html';
 import { ownerText, paragraph, section } from './parts';

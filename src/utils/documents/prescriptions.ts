@@ -1,9 +1,9 @@
-import { dayOf, formatDay, formatTime, timeOf, type Day } from '../basics/dates';
-import { pausedUntil } from '../prescriptions/actions';
-import { isCurrent, nextDose, phasesAhead } from '../prescriptions/dueDoses';
-import { skippedTimes } from '../prescriptions/dueTimes';
-import type { Medicine } from '../prescriptions/medicine';
-import { describePhase } from '../prescriptions/wording';
+import { dayOf, formatDay, formatTime, timeOf, type Day } from '@/utils/basics/dates';
+import { pausedUntil } from '@/utils/prescriptions/actions';
+import { isCurrent, nextDose, phasesAhead } from '@/utils/prescriptions/dueDoses';
+import { skippedTimes } from '@/utils/prescriptions/dueTimes';
+import type { Medicine } from '@/utils/prescriptions/medicine';
+import { describePhase } from '@/utils/prescriptions/wording';
 import { dateCell } from './cells';
 import { markup } from './html';
 import type { Subject } from './page';

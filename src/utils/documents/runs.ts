@@ -1,9 +1,9 @@
-import { CARE_TYPES } from '../../config/care';
-import { LIMITS } from '../../config/limits';
-import { dayOf, daysBetween, type Day } from '../basics/dates';
-import { groupsOf } from '../basics/groups';
-import type { CareRecord } from '../model/care';
-import { productOf, seriesKey, type CareKind } from '../model/careKind';
+import { CARE_TYPES } from '@/config/care';
+import { LIMITS } from '@/config/limits';
+import { dayOf, daysBetween, type Day } from '@/utils/basics/dates';
+import { groupsOf } from '@/utils/basics/groups';
+import type { CareRecord } from '@/utils/model/care';
+import { productOf, seriesKey, type CareKind } from '@/utils/model/careKind';
 
 /** The care records that differ only in when they were given. Years of a daily pill are a few of these. */
 export type LikeCare = CareKind &

@@ -1,5 +1,5 @@
-import { PAPER } from '../../config/units';
-import { LABEL_SIZE } from '../weight/chart';
+import { PAPER } from '@/config/units';
+import { LABEL_SIZE } from '@/utils/weight/chart';
 
 const [INK, MUTED, RULE, ACCENT, OVERDUE] = ['#1a1a1a', '#4d4d4d', '#c4c4c4', '#653873', '#ae231b'];
 

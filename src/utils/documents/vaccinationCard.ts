@@ -1,12 +1,12 @@
-import { formatDay } from '../basics/dates';
-import type { Series } from '../care/series';
-import type { CareRecord } from '../model/care';
-import { productOf } from '../model/careKind';
-import { isMisdated } from '../model/doseOrder';
+import { formatDay } from '@/utils/basics/dates';
+import type { Series } from '@/utils/care/series';
+import type { CareRecord } from '@/utils/model/care';
+import { productOf } from '@/utils/model/careKind';
+import { isMisdated } from '@/utils/model/doseOrder';
 import { dateCell, dueCell, lotAside, titleCell } from './cells';
 import { page, type Subject } from './page';
-import { photoPages, type PhotoPages } from './photoPages';
 import { ownerText, section, table } from './parts';
+import { photoPages, type PhotoPages } from './photoPages';
 
 /** Only a vaccine's latest dose shows a due date, so that the others do not look lapsed. */
 const vaccineTable = (doses: CareRecord[], subject: Subject, { withDue }: { withDue: boolean }) =>

@@ -1,9 +1,9 @@
-import type { Unit } from '../../config/units';
-import { formatSpan, type DayRange } from '../basics/dates';
-import type { Settings } from '../model/records';
-import { formatCount, formatMinutes, plural } from '../basics/text';
-import { formatNumber, round, toShown } from '../basics/units';
-import type { WeightPoint } from '../weight/chart';
+import type { Unit } from '@/config/units';
+import { formatSpan, type DayRange } from '@/utils/basics/dates';
+import { formatCount, formatMinutes, plural } from '@/utils/basics/text';
+import { formatNumber, round, toShown } from '@/utils/basics/units';
+import type { Settings } from '@/utils/model/records';
+import type { WeightPoint } from '@/utils/weight/chart';
 import { careTable } from './careTable';
 import { checkInHistory, type CheckInHistory } from './checkIns';
 import { firstPage, type Present } from './firstPage';

@@ -1,7 +1,7 @@
-import type { Unit } from '../../config/units';
-import { formatDay } from '../basics/dates';
-import type { Dog } from '../model/records';
-import { layOutChart, type WeightPoint } from '../weight/chart';
+import type { Unit } from '@/config/units';
+import { formatDay } from '@/utils/basics/dates';
+import type { Dog } from '@/utils/model/records';
+import { layOutChart, type WeightPoint } from '@/utils/weight/chart';
 import {
   breedRange,
   describeChange,
@@ -11,7 +11,7 @@ import {
   isPuppy,
   PUPPY_NOTE,
   weightLabel,
-} from '../weight/guidance';
+} from '@/utils/weight/guidance';
 import { markup } from './html';
 import { bold, lead, paragraph, table } from './parts';
 

@@ -1,7 +1,6 @@
 import type * as z from 'zod/mini';
-import type { Unit } from '../../config/units';
-import { formatDay, type Day } from '../basics/dates';
-import type { Dog } from '../model/records';
+import type { Unit } from '@/config/units';
+import { formatDay, type Day } from '@/utils/basics/dates';
 import {
   describeLimits,
   formatNumber,
@@ -9,7 +8,8 @@ import {
   parseNumber,
   toShown,
   toStored,
-} from '../basics/units';
+} from '@/utils/basics/units';
+import type { Dog } from '@/utils/model/records';
 
 type FieldErrors = Partial<Record<string, string>>;
 /** `value` is null while any field has an error. */

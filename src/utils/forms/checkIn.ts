@@ -1,6 +1,6 @@
-import { FINE } from '../../config/choices';
-import { formatDay, type Day } from '../basics/dates';
-import { checkInSchema, type CheckIn, type Dog } from '../model/records';
+import { FINE } from '@/config/choices';
+import { formatDay, type Day } from '@/utils/basics/dates';
+import { checkInSchema, type CheckIn, type Dog } from '@/utils/model/records';
 import { checkRecord, entryDateError, textOrNull } from './check';
 
 type Context = { id: string; dog: Dog; today: Day; stored?: CheckIn };

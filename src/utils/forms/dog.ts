@@ -1,8 +1,8 @@
-import { OFFERED_CONTACTS } from '../../config/limits';
-import { entryDay, entryName } from '../agenda/entryText';
-import { formatDay, type Day } from '../basics/dates';
-import { breedOf } from '../model/dogText';
-import { dogSchema, type Dog, type Entry } from '../model/records';
+import { OFFERED_CONTACTS } from '@/config/limits';
+import { entryDay, entryName } from '@/utils/agenda/entryText';
+import { formatDay, type Day } from '@/utils/basics/dates';
+import { breedOf } from '@/utils/model/dogText';
+import { dogSchema, type Dog, type Entry } from '@/utils/model/records';
 import { checkRecord, entryDateError, IN_THE_FUTURE, textOrNull } from './check';
 
 export const dogDraft = (dog?: Dog) => ({

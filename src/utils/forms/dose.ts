@@ -1,11 +1,11 @@
-import { dayOf, timeOf, type Day, type WallTime } from '../basics/dates';
-import { tidy } from '../basics/text';
-import { careSchema, NO_NEXT_DUE, type Dose } from '../model/care';
-import { daySchema } from '../model/fields';
-import type { Dog } from '../model/records';
-import { answersFor, type Answers } from '../prescriptions/answers';
-import { phasesAhead, type DueDose } from '../prescriptions/dueDoses';
-import { toMedicine, type Medicine } from '../prescriptions/medicine';
+import { dayOf, timeOf, type Day, type WallTime } from '@/utils/basics/dates';
+import { tidy } from '@/utils/basics/text';
+import { careSchema, NO_NEXT_DUE, type Dose } from '@/utils/model/care';
+import { daySchema } from '@/utils/model/fields';
+import type { Dog } from '@/utils/model/records';
+import { answersFor, type Answers } from '@/utils/prescriptions/answers';
+import { phasesAhead, type DueDose } from '@/utils/prescriptions/dueDoses';
+import { toMedicine, type Medicine } from '@/utils/prescriptions/medicine';
 import { checkRecord, entryDateError, IN_THE_FUTURE, textOrNull } from './check';
 import { asListedCare, isListed } from './listedCare';
 

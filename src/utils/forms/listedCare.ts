@@ -1,12 +1,12 @@
-import { CARE_TYPES, SUBTYPES, type Repeat, type Subtype } from '../../config/care';
-import { keysOf, type Choice } from '../basics/choices';
-import { formatDay, type Day, type WallTime } from '../basics/dates';
-import { groupsOf } from '../basics/groups';
-import { withNextDue } from '../care/intervals';
-import { NO_PRESCRIPTION, type Care, type Dose, type ScheduledType } from '../model/care';
-import { foldName } from '../model/careKind';
-import { isFinished } from '../prescriptions/dueDoses';
-import type { Medicine } from '../prescriptions/medicine';
+import { CARE_TYPES, SUBTYPES, type Repeat, type Subtype } from '@/config/care';
+import { keysOf, type Choice } from '@/utils/basics/choices';
+import { formatDay, type Day, type WallTime } from '@/utils/basics/dates';
+import { groupsOf } from '@/utils/basics/groups';
+import { withNextDue } from '@/utils/care/intervals';
+import { NO_PRESCRIPTION, type Care, type Dose, type ScheduledType } from '@/utils/model/care';
+import { foldName } from '@/utils/model/careKind';
+import { isFinished } from '@/utils/prescriptions/dueDoses';
+import type { Medicine } from '@/utils/prescriptions/medicine';
 
 /** A vaccine's subtype or a preventive's type: what something entered by name may really be. */
 export type Listed = Subtype | ScheduledType;

@@ -1,8 +1,8 @@
-import { CARE_TYPES } from '../../config/care';
-import { describeWhen } from '../agenda/dueText';
-import { dayOf, formatDay, timeOf, type Day } from '../basics/dates';
-import type { CareRecord } from '../model/care';
-import { careTitle } from '../model/careKind';
+import { CARE_TYPES } from '@/config/care';
+import { describeWhen } from '@/utils/agenda/dueText';
+import { dayOf, formatDay, timeOf, type Day } from '@/utils/basics/dates';
+import type { CareRecord } from '@/utils/model/care';
+import { careTitle } from '@/utils/model/careKind';
 
 /** "the dose of 08:00 (8 units)", or by its name if it answers no time. */
 export function describeDose(record: CareRecord, today: Day, hour12: boolean): string {

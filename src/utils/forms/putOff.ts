@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import { formatDay, type Day } from '../basics/dates';
-import { daySchema } from '../model/fields';
+import { formatDay, type Day } from '@/utils/basics/dates';
+import { daySchema } from '@/utils/model/fields';
 import { checkRecord } from './check';
 
 const schema = z.object({ day: daySchema });

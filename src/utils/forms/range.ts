@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import { addInterval, type Day, type DayRange } from '../basics/dates';
-import { daySchema } from '../model/fields';
+import { addInterval, type Day, type DayRange } from '@/utils/basics/dates';
+import { daySchema } from '@/utils/model/fields';
 import { checkRecord, futureError } from './check';
 
 const rangeSchema = z.object({ from: daySchema, to: daySchema });

@@ -1,6 +1,6 @@
-import { tidy } from '../basics/text';
-import { careSchema, type Care } from '../model/care';
-import { subtypesOf, vaccineCalled } from '../model/careKind';
+import { tidy } from '@/utils/basics/text';
+import { careSchema, type Care } from '@/utils/model/care';
+import { subtypesOf, vaccineCalled } from '@/utils/model/careKind';
 import { checkRecord } from './check';
 import { kindListedAs, type Listed } from './listedCare';
 

@@ -1,6 +1,6 @@
-import type { Repeat } from '../../config/care';
-import { parseWhole } from '../basics/units';
-import { repeatSchema } from '../model/care';
+import type { Repeat } from '@/config/care';
+import { parseWhole } from '@/utils/basics/units';
+import { repeatSchema } from '@/utils/model/care';
 
 /** An interval as typed. */
 export type RepeatDraft = { every: string; unit: Repeat['unit'] };

@@ -1,7 +1,7 @@
-import { SUGGESTIONS } from '../../config/limits';
-import type { Care } from '../model/care';
-import { foldName } from '../model/careKind';
-import { byTimeGiven } from '../model/doseOrder';
+import { SUGGESTIONS } from '@/config/limits';
+import type { Care } from '@/utils/model/care';
+import { foldName } from '@/utils/model/careKind';
+import { byTimeGiven } from '@/utils/model/doseOrder';
 
 export type Suggestions = { name: string; folded: string }[];
 

@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
-import type { Unit } from '../../config/units';
-import { dayOf, offsetAt, offsetOf, timeOf, toDay, toTime } from '../basics/dates';
-import { daySchema } from '../model/fields';
-import { walkSchema, type Dog, type Walk } from '../model/records';
-import { parseWhole } from '../basics/units';
+import type { Unit } from '@/config/units';
+import { dayOf, offsetAt, offsetOf, timeOf, toDay, toTime } from '@/utils/basics/dates';
+import { parseWhole } from '@/utils/basics/units';
+import { daySchema } from '@/utils/model/fields';
+import { walkSchema, type Dog, type Walk } from '@/utils/model/records';
 import {
   checkRecord,
   entryDateError,

@@ -1,7 +1,7 @@
-import type { Unit } from '../../config/units';
-import type { Day } from '../basics/dates';
-import { weightSchema, type Dog, type Weight } from '../model/records';
-import { weightFigure } from '../weight/guidance';
+import type { Unit } from '@/config/units';
+import type { Day } from '@/utils/basics/dates';
+import { weightSchema, type Dog, type Weight } from '@/utils/model/records';
+import { weightFigure } from '@/utils/weight/guidance';
 import { checkRecord, entryDateError, readMeasure } from './check';
 
 type Context = { id: string; dog: Dog; today: Day; unit: Unit; stored?: Weight };

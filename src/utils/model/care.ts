@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
-import { CARE_TYPES, REPEAT_UNITS, SUBTYPES, type CareType } from '../../config/care';
-import { LIMITS } from '../../config/limits';
-import { keysOf } from '../basics/choices';
+import { CARE_TYPES, REPEAT_UNITS, SUBTYPES, type CareType } from '@/config/care';
+import { LIMITS } from '@/config/limits';
+import { keysOf } from '@/utils/basics/choices';
 import { needsName, type CareKind } from './careKind';
 import {
   anyDay,

@@ -1,4 +1,3 @@
-import { plainPunctuation } from '../basics/text';
 import {
   CARE_TYPES,
   SUBTYPES,
@@ -6,8 +5,9 @@ import {
   type CareType,
   type Subtype,
   type Vaccine,
-} from '../../config/care';
-import { keysOf } from '../basics/choices';
+} from '@/config/care';
+import { keysOf } from '@/utils/basics/choices';
+import { plainPunctuation } from '@/utils/basics/text';
 
 /** What tells one series of a dog from another. */
 export type CareKind = { type: CareType; subtype: Subtype | null; product: string | null };

@@ -1,5 +1,5 @@
-import { DEFAULT_REMINDER } from '../../config/choices';
-import { MILE_REGIONS, POUND_REGIONS } from '../../config/units';
+import { DEFAULT_REMINDER } from '@/config/choices';
+import { MILE_REGIONS, POUND_REGIONS } from '@/config/units';
 import type { Settings } from './records';
 
 export const defaultSettings = (region: string): Settings => ({

@@ -1,8 +1,8 @@
-import { BREEDS, MIXED_BREED } from '../../config/breeds';
-import { SEXES } from '../../config/choices';
-import { daysBetween, formatDay, monthsBetween, type Day } from '../basics/dates';
+import { BREEDS, MIXED_BREED } from '@/config/breeds';
+import { SEXES } from '@/config/choices';
+import { daysBetween, formatDay, monthsBetween, type Day } from '@/utils/basics/dates';
+import { describeMonths, plural } from '@/utils/basics/text';
 import type { Dog } from './records';
-import { describeMonths, plural } from '../basics/text';
 
 export const breedOf = ({ breedId }: Pick<Dog, 'breedId'>) =>
   BREEDS.find((breed) => breed.id === breedId);

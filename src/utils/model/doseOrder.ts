@@ -1,5 +1,5 @@
-import { DAYS_AHEAD } from '../../config/limits';
-import { addDays, type Day } from '../basics/dates';
+import { DAYS_AHEAD } from '@/config/limits';
+import { addDays, type Day } from '@/utils/basics/dates';
 
 type Dated = { dateGiven: Day; timeGiven?: string | null; createdAt: string };
 

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import { LIMITS } from '../../config/limits';
-import { plural } from '../basics/text';
+import { LIMITS } from '@/config/limits';
+import { plural } from '@/utils/basics/text';
 
 // The kinds of value that today's records are made of.
 

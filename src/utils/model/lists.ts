@@ -1,6 +1,6 @@
 import type * as z from 'zod/mini';
-import { LIMITS } from '../../config/limits';
-import { dayOf, formatDay } from '../basics/dates';
+import { LIMITS } from '@/config/limits';
+import { dayOf, formatDay } from '@/utils/basics/dates';
 import { careSchema, marksSchema, NO_PRESCRIPTION } from './care';
 import { seriesId, seriesKey } from './careKind';
 import { prescriptionSchema } from './prescription';

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { LIMITS } from '../../config/limits';
+import { LIMITS } from '@/config/limits';
 import { checkWhole, momentSchema, moveSchema, repeatSchema } from './care';
 import { id, text, timeSchema, wholeBetween } from './fields';
 

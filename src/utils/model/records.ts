@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
-import { LEAD_DAYS, MISSED_CARE, SEXES, STOOLS } from '../../config/choices';
-import { LIMITS } from '../../config/limits';
-import { DISTANCE_UNITS, WEIGHT_UNITS } from '../../config/units';
-import { keysOf } from '../basics/choices';
+import { LEAD_DAYS, MISSED_CARE, SEXES, STOOLS } from '@/config/choices';
+import { LIMITS } from '@/config/limits';
+import { DISTANCE_UNITS, WEIGHT_UNITS } from '@/config/units';
+import { keysOf } from '@/utils/basics/choices';
 import type { CareRecord } from './care';
 import {
   between,

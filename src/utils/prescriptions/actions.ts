@@ -1,7 +1,13 @@
-import { DAYS_AHEAD } from '../../config/limits';
-import { addDays, dayOf, firstOccurrenceAfter, type Day, type WallTime } from '../basics/dates';
-import { isMisdated } from '../model/doseOrder';
-import type { Prescription } from '../model/prescription';
+import { DAYS_AHEAD } from '@/config/limits';
+import {
+  addDays,
+  dayOf,
+  firstOccurrenceAfter,
+  type Day,
+  type WallTime,
+} from '@/utils/basics/dates';
+import { isMisdated } from '@/utils/model/doseOrder';
+import type { Prescription } from '@/utils/model/prescription';
 import { isTimed, nextDose, pendingInterval } from './dueDoses';
 import { dueTimesAround, isPaused } from './dueTimes';
 import { afterPause, lastDayOf } from './intervalPhase';

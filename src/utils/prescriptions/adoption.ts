@@ -1,6 +1,6 @@
-import { dayOf, type Day } from '../basics/dates';
-import type { Dose } from '../model/care';
-import { byTimeGiven } from '../model/doseOrder';
+import { dayOf, type Day } from '@/utils/basics/dates';
+import type { Dose } from '@/utils/model/care';
+import { byTimeGiven } from '@/utils/model/doseOrder';
 import { answersFor } from './answers';
 import type { Medicine } from './medicine';
 

@@ -1,5 +1,5 @@
-import { DOSE_WINDOW } from '../../config/limits';
-import { addInterval, type Day } from '../basics/dates';
+import { DOSE_WINDOW } from '@/config/limits';
+import { addInterval, type Day } from '@/utils/basics/dates';
 import { intervalDose, pendingInterval, type DueDose } from './dueDoses';
 import { dueTimesAround, isLogged, isUnanswered, type DueTime } from './dueTimes';
 import type { Medicine } from './medicine';

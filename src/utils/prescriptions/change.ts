@@ -1,5 +1,5 @@
-import type { WallTime } from '../basics/dates';
-import type { IntervalStep, Step, TimedStep } from '../model/prescription';
+import type { WallTime } from '@/utils/basics/dates';
+import type { IntervalStep, Step, TimedStep } from '@/utils/model/prescription';
 import { pausedUntil } from './actions';
 import { firstOpenSlot, phasesAhead } from './dueDoses';
 import { endOfOffer } from './dueTimes';

@@ -1,5 +1,5 @@
-import { DOSE_WINDOW } from '../../config/limits';
-import type { WallTime } from '../basics/dates';
+import { DOSE_WINDOW } from '@/config/limits';
+import type { WallTime } from '@/utils/basics/dates';
 import { isTimed, type DueDose } from './dueDoses';
 import { dueTimesAround, isUnanswered, type DueTime } from './dueTimes';
 import { minuteGiven, type Medicine } from './medicine';

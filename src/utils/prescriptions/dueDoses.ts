@@ -1,4 +1,4 @@
-import type { Day, WallTime } from '../basics/dates';
+import type { Day, WallTime } from '@/utils/basics/dates';
 import {
   dueTimeOf,
   dueTimesFrom,

@@ -1,6 +1,6 @@
-import { DOSE_WINDOW } from '../../config/limits';
-import { dayOf, timeOf, type Day } from '../basics/dates';
-import type { Prescription } from '../model/prescription';
+import { DOSE_WINDOW } from '@/config/limits';
+import { dayOf, timeOf, type Day } from '@/utils/basics/dates';
+import type { Prescription } from '@/utils/model/prescription';
 import { daysAround, type Medicine } from './medicine';
 import type { Phase, TimedPhase } from './phases';
 import { HOUR, midnightOf, momentAt } from './wallClock';

@@ -1,7 +1,7 @@
-import { LIMITS } from '../../config/limits';
-import { addInterval, countIntervals, dayOf, type Day } from '../basics/dates';
-import type { Dose } from '../model/care';
-import type { IntervalStep, Prescription } from '../model/prescription';
+import { LIMITS } from '@/config/limits';
+import { addInterval, countIntervals, dayOf, type Day } from '@/utils/basics/dates';
+import type { Dose } from '@/utils/model/care';
+import type { IntervalStep, Prescription } from '@/utils/model/prescription';
 import { minuteGiven } from './medicine';
 import { dayAt, later, noonOf } from './wallClock';
 

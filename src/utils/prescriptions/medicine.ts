@@ -1,7 +1,7 @@
-import { addDays, dayOf, type Day, type DayRange } from '../basics/dates';
-import { NO_NEXT_DUE, type Dose } from '../model/care';
-import { inOrderGiven } from '../model/doseOrder';
-import type { Prescription } from '../model/prescription';
+import { addDays, dayOf, type Day, type DayRange } from '@/utils/basics/dates';
+import { NO_NEXT_DUE, type Dose } from '@/utils/model/care';
+import { inOrderGiven } from '@/utils/model/doseOrder';
+import type { Prescription } from '@/utils/model/prescription';
 import { earlier, minuteOf } from './wallClock';
 
 /** A prescription, and as many of its doses as what is due depends on. */

@@ -1,5 +1,5 @@
-import { addDays, addInterval, dayOf, type Day } from '../basics/dates';
-import type { AsNeededStep, Step, TimedStep } from '../model/prescription';
+import { addDays, addInterval, dayOf, type Day } from '@/utils/basics/dates';
+import type { AsNeededStep, Step, TimedStep } from '@/utils/model/prescription';
 import { intervalPhase, lastDayOf, type IntervalPhase } from './intervalPhase';
 import type { Medicine } from './medicine';
 import { timetableOf, type Timetable } from './timetable';

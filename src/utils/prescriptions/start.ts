@@ -1,6 +1,6 @@
-import { DOSE_WINDOW } from '../../config/limits';
-import type { WallTime } from '../basics/dates';
-import type { Step, TimedStep } from '../model/prescription';
+import { DOSE_WINDOW } from '@/config/limits';
+import type { WallTime } from '@/utils/basics/dates';
+import type { Step, TimedStep } from '@/utils/model/prescription';
 import { timetableOf } from './timetable';
 import { HOUR, midnightOf, minuteOf } from './wallClock';
 

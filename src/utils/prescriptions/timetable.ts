@@ -1,4 +1,4 @@
-import type { TimedStep } from '../model/prescription';
+import type { TimedStep } from '@/utils/model/prescription';
 import { DAY, minutesIntoDay } from './wallClock';
 
 /**

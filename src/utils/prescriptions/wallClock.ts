@@ -1,4 +1,4 @@
-import type { Day, WallTime } from '../basics/dates';
+import type { Day, WallTime } from '@/utils/basics/dates';
 
 // Due times go by the clock on the wall, counted here in minutes. Every day has as many as the
 // next, so neither summer time nor travel moves a due time or repeats one.

@@ -1,7 +1,7 @@
-import { INSTRUCTIONS_SHOWN } from '../../config/limits';
-import { describeRepeat, formatDay, formatTime, type WallTime } from '../basics/dates';
-import { listed, plural, tidy } from '../basics/text';
-import type { Prescription, Step } from '../model/prescription';
+import { INSTRUCTIONS_SHOWN } from '@/config/limits';
+import { describeRepeat, formatDay, formatTime, type WallTime } from '@/utils/basics/dates';
+import { listed, plural, tidy } from '@/utils/basics/text';
+import type { Prescription, Step } from '@/utils/model/prescription';
 import { lastDayOf, type IntervalPhase } from './intervalPhase';
 import type { Phase } from './phases';
 import { dayAt, minuteOf, momentAt } from './wallClock';

@@ -1,8 +1,8 @@
-import { UNITS, type Unit } from '../../config/units';
-import { addInterval, daysBetween, formatDay, formatMonth, type Day } from '../basics/dates';
-import type { Dog, Weight } from '../model/records';
-import { plural } from '../basics/text';
-import { round } from '../basics/units';
+import { UNITS, type Unit } from '@/config/units';
+import { addInterval, daysBetween, formatDay, formatMonth, type Day } from '@/utils/basics/dates';
+import { plural } from '@/utils/basics/text';
+import { round } from '@/utils/basics/units';
+import type { Dog, Weight } from '@/utils/model/records';
 import { describeRange, formatWeight, type KgRange } from './guidance';
 
 export type WeightPoint = Pick<Weight, 'date' | 'kg'>;

@@ -1,6 +1,6 @@
+import { BREEDS } from '@/config/breeds';
+import { toStored } from '@/utils/basics/units';
 import { aDog } from '../../../tests/support/records';
-import { BREEDS } from '../../config/breeds';
-import { toStored } from '../basics/units';
 import { breedRange, describeChange, describeRange, formatWeight, weightLabel } from './guidance';
 
 const label = (pounds, dog = {}, date = '2027-01-05') =>

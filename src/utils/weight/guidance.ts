@@ -1,9 +1,9 @@
-import { ADULT_AGE } from '../../config/care';
-import { UNITS, type Unit } from '../../config/units';
-import { addInterval, type Day } from '../basics/dates';
-import { breedOf } from '../model/dogText';
-import type { Dog, Weight } from '../model/records';
-import { decimalsOf, round, toShown } from '../basics/units';
+import { ADULT_AGE } from '@/config/care';
+import { UNITS, type Unit } from '@/config/units';
+import { addInterval, type Day } from '@/utils/basics/dates';
+import { decimalsOf, round, toShown } from '@/utils/basics/units';
+import { breedOf } from '@/utils/model/dogText';
+import type { Dog, Weight } from '@/utils/model/records';
 
 export type KgRange = { min: number; max: number };
 

@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
-import { readCareHistory } from '../../../services/journal/care';
-import { otherVaccineNames, searchable } from '../../../utils/forms/suggestions';
-import type { DogScreenProps } from '../../shared/routes';
-import { NEVER, useQuery } from '../../shared/useQuery';
-import { LoadingScreen } from '../../ui/LoadingScreen';
+import type { DogScreenProps } from '@/components/shared/routes';
+import { NEVER, useQuery } from '@/components/shared/useQuery';
+import { LoadingScreen } from '@/components/ui/LoadingScreen';
+import { readCareHistory } from '@/services/journal/care';
+import { otherVaccineNames, searchable } from '@/utils/forms/suggestions';
 import { CareForm } from './CareForm';
 
 async function readBackground(dogId: string, storedId?: string) {

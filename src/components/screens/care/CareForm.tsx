@@ -1,34 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { newIdentity } from '../../../services/device/identity';
-import { deleteRecord } from '../../../services/journal/care';
-import { describeNext } from '../../../utils/agenda/dueText';
-import { careItem } from '../../../utils/agenda/items';
-import { dotted } from '../../../utils/basics/text';
-import { checkCare, seriesIn, type CareHistory } from '../../../utils/forms/care/check';
+import { DogHeading } from '@/components/shared/DogHeading';
+import { useJournal } from '@/components/shared/JournalProvider';
+import { LastDose } from '@/components/shared/LastDose';
+import { PhotosField } from '@/components/shared/PhotosField';
+import type { DogScreenProps } from '@/components/shared/routes';
+import { useNow } from '@/components/shared/useNow';
+import { useOpen } from '@/components/shared/useOpen';
+import { confirmSecond, useRecordForm } from '@/components/shared/useRecordForm';
+import { confirm } from '@/components/ui/dialogs';
+import { DateField } from '@/components/ui/fields/DateField';
+import { deletion, FormScreen } from '@/components/ui/FormScreen';
+import { Text } from '@/components/ui/Text';
+import { useForm } from '@/components/ui/useForm';
+import { newIdentity } from '@/services/device/identity';
+import { deleteRecord } from '@/services/journal/care';
+import { describeNext } from '@/utils/agenda/dueText';
+import { careItem } from '@/utils/agenda/items';
+import { dotted } from '@/utils/basics/text';
+import { checkCare, seriesIn, type CareHistory } from '@/utils/forms/care/check';
 import {
   newCareDraft,
   nextDoseDraft,
   sameVisitDraft,
   storedCareDraft,
-} from '../../../utils/forms/care/draft';
-import { describeRecording, linesOf } from '../../../utils/forms/outcome';
-import type { Suggestions } from '../../../utils/forms/suggestions';
-import type { Care } from '../../../utils/model/care';
-import { careTitle } from '../../../utils/model/careKind';
-import { DogHeading } from '../../shared/DogHeading';
-import { useJournal } from '../../shared/JournalProvider';
-import { LastDose } from '../../shared/LastDose';
-import { PhotosField } from '../../shared/PhotosField';
-import type { DogScreenProps } from '../../shared/routes';
-import { useNow } from '../../shared/useNow';
-import { useOpen } from '../../shared/useOpen';
-import { confirmSecond, useRecordForm } from '../../shared/useRecordForm';
-import { confirm } from '../../ui/dialogs';
-import { DateField } from '../../ui/fields/DateField';
-import { deletion, FormScreen } from '../../ui/FormScreen';
-import { Text } from '../../ui/Text';
-import { useForm } from '../../ui/useForm';
+} from '@/utils/forms/care/draft';
+import { describeRecording, linesOf } from '@/utils/forms/outcome';
+import type { Suggestions } from '@/utils/forms/suggestions';
+import type { Care } from '@/utils/model/care';
+import { careTitle } from '@/utils/model/careKind';
 import { CareKindFields, DurationField } from './CareKindFields';
 import { DetailFields } from './DetailFields';
 import { IntervalFields } from './IntervalFields';

@@ -1,14 +1,14 @@
-import { CARE_TYPES, DURATIONS, SUBTYPES, VACCINES, type CareType } from '../../../config/care';
-import { choicesOf } from '../../../utils/basics/choices';
-import { withDuration, withType, withVaccine } from '../../../utils/forms/care/draft';
-import type { Suggestions } from '../../../utils/forms/suggestions';
-import { careTitle, subtypesOf } from '../../../utils/model/careKind';
-import { askMedication } from '../../shared/askMedication';
-import { SuggestingField } from '../../shared/SuggestingField';
-import { useOpen } from '../../shared/useOpen';
-import { ChoiceField } from '../../ui/fields/ChoiceField';
-import { PickerField } from '../../ui/fields/PickerField';
-import { useTask } from '../../ui/useTask';
+import { askMedication } from '@/components/shared/askMedication';
+import { SuggestingField } from '@/components/shared/SuggestingField';
+import { useOpen } from '@/components/shared/useOpen';
+import { ChoiceField } from '@/components/ui/fields/ChoiceField';
+import { PickerField } from '@/components/ui/fields/PickerField';
+import { useTask } from '@/components/ui/useTask';
+import { CARE_TYPES, DURATIONS, SUBTYPES, VACCINES, type CareType } from '@/config/care';
+import { choicesOf } from '@/utils/basics/choices';
+import { withDuration, withType, withVaccine } from '@/utils/forms/care/draft';
+import type { Suggestions } from '@/utils/forms/suggestions';
+import { careTitle, subtypesOf } from '@/utils/model/careKind';
 import type { CareFormProps } from './careForm';
 
 const ALL_TYPES = choicesOf(CARE_TYPES);

@@ -1,10 +1,10 @@
-import { CARE_TYPES } from '../../../config/care';
-import { dotted, listed } from '../../../utils/basics/text';
-import type { CareDraft } from '../../../utils/forms/care/draft';
-import type { Suggestions } from '../../../utils/forms/suggestions';
-import { SuggestingField } from '../../shared/SuggestingField';
-import { Folded } from '../../ui/fields/Folded';
-import { TextField } from '../../ui/fields/TextField';
+import { SuggestingField } from '@/components/shared/SuggestingField';
+import { Folded } from '@/components/ui/fields/Folded';
+import { TextField } from '@/components/ui/fields/TextField';
+import { CARE_TYPES } from '@/config/care';
+import { dotted, listed } from '@/utils/basics/text';
+import type { CareDraft } from '@/utils/forms/care/draft';
+import type { Suggestions } from '@/utils/forms/suggestions';
 import type { CareFormProps } from './careForm';
 
 type Detail = 'product' | 'dose' | 'lot' | 'clinic' | 'notes';

@@ -1,12 +1,12 @@
-import { YES_OR_NO } from '../../../config/choices';
-import { describeRepeat } from '../../../utils/basics/dates';
-import type { Interval } from '../../../utils/care/intervals';
-import { AS_LAST_OF_COURSE, withInterval } from '../../../utils/forms/care/draft';
-import { repeatDraft } from '../../../utils/forms/repeat';
-import { Button } from '../../ui/Button';
-import { ChoiceField } from '../../ui/fields/ChoiceField';
-import { Folded } from '../../ui/fields/Folded';
-import { RepeatField } from '../../ui/fields/RepeatField';
+import { Button } from '@/components/ui/Button';
+import { ChoiceField } from '@/components/ui/fields/ChoiceField';
+import { Folded } from '@/components/ui/fields/Folded';
+import { RepeatField } from '@/components/ui/fields/RepeatField';
+import { YES_OR_NO } from '@/config/choices';
+import { describeRepeat } from '@/utils/basics/dates';
+import type { Interval } from '@/utils/care/intervals';
+import { AS_LAST_OF_COURSE, withInterval } from '@/utils/forms/care/draft';
+import { repeatDraft } from '@/utils/forms/repeat';
 import type { CareFormProps } from './careForm';
 
 const REPEATS = [

@@ -1,6 +1,6 @@
-import { addDays } from '../../../utils/basics/dates';
-import { Button } from '../../ui/Button';
-import { DateField } from '../../ui/fields/DateField';
+import { Button } from '@/components/ui/Button';
+import { DateField } from '@/components/ui/fields/DateField';
+import { addDays } from '@/utils/basics/dates';
 import type { CareFormProps } from './careForm';
 
 export function NextDueField({ form }: CareFormProps) {

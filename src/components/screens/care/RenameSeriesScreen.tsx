@@ -1,18 +1,18 @@
-import { readSchedule } from '../../../services/journal/schedule';
-import { renameSeries } from '../../../services/journal/series';
-import { LISTED_VACCINES } from '../../../utils/forms/listedCare';
-import { checkRename, type RenameDraft } from '../../../utils/forms/rename';
-import type { Care } from '../../../utils/model/care';
-import { careTitle, seriesKey } from '../../../utils/model/careKind';
-import { DogHeading } from '../../shared/DogHeading';
-import { useJournal } from '../../shared/JournalProvider';
-import type { DogScreenProps } from '../../shared/routes';
-import { confirm } from '../../ui/dialogs';
-import { PickerField } from '../../ui/fields/PickerField';
-import { TextField } from '../../ui/fields/TextField';
-import { FormScreen } from '../../ui/FormScreen';
-import { Text } from '../../ui/Text';
-import { useForm } from '../../ui/useForm';
+import { DogHeading } from '@/components/shared/DogHeading';
+import { useJournal } from '@/components/shared/JournalProvider';
+import type { DogScreenProps } from '@/components/shared/routes';
+import { confirm } from '@/components/ui/dialogs';
+import { PickerField } from '@/components/ui/fields/PickerField';
+import { TextField } from '@/components/ui/fields/TextField';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { Text } from '@/components/ui/Text';
+import { useForm } from '@/components/ui/useForm';
+import { readSchedule } from '@/services/journal/schedule';
+import { renameSeries } from '@/services/journal/series';
+import { LISTED_VACCINES } from '@/utils/forms/listedCare';
+import { checkRename, type RenameDraft } from '@/utils/forms/rename';
+import type { Care } from '@/utils/model/care';
+import { careTitle, seriesKey } from '@/utils/model/careKind';
 
 const CHOICES = [{ value: null, label: 'A name of its own' }, ...LISTED_VACCINES];
 

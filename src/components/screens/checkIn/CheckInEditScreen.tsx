@@ -1,29 +1,24 @@
 import { useCallback, useState } from 'react';
-import { RATINGS, STOOLS } from '../../../config/choices';
-import { readCheckIn } from '../../../services/journal/checkIns';
-import { deleteEntry, saveEntry } from '../../../services/journal/dailyEntries';
-import { newIdentity } from '../../../services/device/identity';
-import { choicesOf } from '../../../utils/basics/choices';
-import { formatDay, type Day } from '../../../utils/basics/dates';
-import {
-  changedAnswers,
-  checkCheckIn,
-  checkInDraft,
-  checkInOutcome,
-} from '../../../utils/forms/checkIn';
-import type { CheckIn } from '../../../utils/model/records';
-import { DogHeading } from '../../shared/DogHeading';
-import { useJournal } from '../../shared/JournalProvider';
-import { LoadingScreen } from '../../ui/LoadingScreen';
-import type { DogScreenProps } from '../../shared/routes';
-import { confirm } from '../../ui/dialogs';
-import { reportFailure } from '../../ui/failures';
-import { ChoiceField } from '../../ui/fields/ChoiceField';
-import { DateField } from '../../ui/fields/DateField';
-import { TextField } from '../../ui/fields/TextField';
-import { deletion, FormScreen } from '../../ui/FormScreen';
-import { useForm } from '../../ui/useForm';
-import { NEVER, useQuery } from '../../shared/useQuery';
+import { DogHeading } from '@/components/shared/DogHeading';
+import { useJournal } from '@/components/shared/JournalProvider';
+import type { DogScreenProps } from '@/components/shared/routes';
+import { NEVER, useQuery } from '@/components/shared/useQuery';
+import { confirm } from '@/components/ui/dialogs';
+import { reportFailure } from '@/components/ui/failures';
+import { ChoiceField } from '@/components/ui/fields/ChoiceField';
+import { DateField } from '@/components/ui/fields/DateField';
+import { TextField } from '@/components/ui/fields/TextField';
+import { deletion, FormScreen } from '@/components/ui/FormScreen';
+import { LoadingScreen } from '@/components/ui/LoadingScreen';
+import { useForm } from '@/components/ui/useForm';
+import { RATINGS, STOOLS } from '@/config/choices';
+import { newIdentity } from '@/services/device/identity';
+import { readCheckIn } from '@/services/journal/checkIns';
+import { deleteEntry, saveEntry } from '@/services/journal/dailyEntries';
+import { choicesOf } from '@/utils/basics/choices';
+import { formatDay, type Day } from '@/utils/basics/dates';
+import { changedAnswers, checkCheckIn, checkInDraft, checkInOutcome } from '@/utils/forms/checkIn';
+import type { CheckIn } from '@/utils/model/records';
 
 type Props = DogScreenProps<'EditCheckIn'>;
 

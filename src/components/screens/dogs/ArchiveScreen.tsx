@@ -1,12 +1,12 @@
-import { saveDog } from '../../../services/journal/dogs';
-import { checkArchive } from '../../../utils/forms/dog';
-import { DogHeading } from '../../shared/DogHeading';
-import { useJournal } from '../../shared/JournalProvider';
-import type { DogScreenProps } from '../../shared/routes';
-import { DateField } from '../../ui/fields/DateField';
-import { FormScreen } from '../../ui/FormScreen';
-import { Text } from '../../ui/Text';
-import { useForm } from '../../ui/useForm';
+import { DogHeading } from '@/components/shared/DogHeading';
+import { useJournal } from '@/components/shared/JournalProvider';
+import type { DogScreenProps } from '@/components/shared/routes';
+import { DateField } from '@/components/ui/fields/DateField';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { Text } from '@/components/ui/Text';
+import { useForm } from '@/components/ui/useForm';
+import { saveDog } from '@/services/journal/dogs';
+import { checkArchive } from '@/utils/forms/dog';
 
 export function ArchiveScreen({ dog }: DogScreenProps<'ArchiveDog'>) {
   const { today } = useJournal();

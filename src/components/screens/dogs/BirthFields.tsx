@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import type { checkDog, dogDraft } from '../../../utils/forms/dog';
-import { useJournal } from '../../shared/JournalProvider';
-import { Choices } from '../../ui/fields/ChoiceField';
-import { DateField } from '../../ui/fields/DateField';
-import { layout } from '../../ui/layout';
-import type { Form } from '../../ui/useForm';
+import { useJournal } from '@/components/shared/JournalProvider';
+import { Choices } from '@/components/ui/fields/ChoiceField';
+import { DateField } from '@/components/ui/fields/DateField';
+import { layout } from '@/components/ui/layout';
+import type { Form } from '@/components/ui/useForm';
+import type { checkDog, dogDraft } from '@/utils/forms/dog';
 
 type Props = { form: Form<ReturnType<typeof dogDraft>, ReturnType<typeof checkDog>> };
 

@@ -1,16 +1,16 @@
 import { View } from 'react-native';
-import { saveDog } from '../../../services/journal/dogs';
-import { breedName, describeAge, describeArchive, describeSex } from '../../../utils/model/dogText';
-import type { Dog } from '../../../utils/model/records';
-import { dotted } from '../../../utils/basics/text';
-import { DogAvatar } from '../../shared/DogAvatar';
-import { useJournal } from '../../shared/JournalProvider';
-import { Block } from '../../ui/Block';
-import { Button } from '../../ui/Button';
-import { layout } from '../../ui/layout';
-import { Text } from '../../ui/Text';
-import { toast } from '../../ui/Toast';
-import { useTask } from '../../ui/useTask';
+import { DogAvatar } from '@/components/shared/DogAvatar';
+import { useJournal } from '@/components/shared/JournalProvider';
+import { Block } from '@/components/ui/Block';
+import { Button } from '@/components/ui/Button';
+import { layout } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { toast } from '@/components/ui/Toast';
+import { useTask } from '@/components/ui/useTask';
+import { saveDog } from '@/services/journal/dogs';
+import { dotted } from '@/utils/basics/text';
+import { breedName, describeAge, describeArchive, describeSex } from '@/utils/model/dogText';
+import type { Dog } from '@/utils/model/records';
 
 const Note = ({ label, text }: { label: string; text: string | null }) =>
   text && (

@@ -1,21 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { readLatestWeights } from '../../../services/journal/weights';
-import { breedName, describeAge, describeArchive } from '../../../utils/model/dogText';
-import type { Dog } from '../../../utils/model/records';
-import { dotted } from '../../../utils/basics/text';
-import { formatWeight } from '../../../utils/weight/guidance';
-import { DogAvatar } from '../../shared/DogAvatar';
-import { useJournal } from '../../shared/JournalProvider';
-import { NoDogs } from '../../shared/NoDogs';
-import { useScreenQuery } from '../../shared/useQuery';
-import { Section } from '../../ui/Block';
-import { Button } from '../../ui/Button';
-import { layout } from '../../ui/layout';
-import { LazyList } from '../../ui/LazyList';
-import { Pending } from '../../ui/Pending';
-import { Row } from '../../ui/Row';
-import { TabScreen } from '../../ui/Screen';
+import { DogAvatar } from '@/components/shared/DogAvatar';
+import { useJournal } from '@/components/shared/JournalProvider';
+import { NoDogs } from '@/components/shared/NoDogs';
+import { useScreenQuery } from '@/components/shared/useQuery';
+import { Section } from '@/components/ui/Block';
+import { Button } from '@/components/ui/Button';
+import { layout } from '@/components/ui/layout';
+import { LazyList } from '@/components/ui/LazyList';
+import { Pending } from '@/components/ui/Pending';
+import { Row } from '@/components/ui/Row';
+import { TabScreen } from '@/components/ui/Screen';
+import { readLatestWeights } from '@/services/journal/weights';
+import { dotted } from '@/utils/basics/text';
+import { breedName, describeAge, describeArchive } from '@/utils/model/dogText';
+import type { Dog } from '@/utils/model/records';
+import { formatWeight } from '@/utils/weight/guidance';
 
 const CHANGES = ['weights'] as const;
 

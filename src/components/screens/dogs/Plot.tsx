@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
 import Svg, { Circle, Path, Polyline, Rect, Text as Label } from 'react-native-svg';
-import { WEB_FONT } from '../../../config/theme';
-import type { Unit } from '../../../config/units';
-import type { Dog } from '../../../utils/model/records';
-import { LABEL_SIZE, layOutChart, type WeightPoint } from '../../../utils/weight/chart';
-import type { KgRange } from '../../../utils/weight/guidance';
-import { useColors } from '../../ui/useColors';
+import { useColors } from '@/components/ui/useColors';
+import { WEB_FONT } from '@/config/theme';
+import type { Unit } from '@/config/units';
+import type { Dog } from '@/utils/model/records';
+import { LABEL_SIZE, layOutChart, type WeightPoint } from '@/utils/weight/chart';
+import type { KgRange } from '@/utils/weight/guidance';
 
 type Props = { weights: WeightPoint[]; range: KgRange | null; dog: Dog; unit: Unit };
 

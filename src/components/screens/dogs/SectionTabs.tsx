@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { keysOf } from '../../../utils/basics/choices';
-import { Text } from '../../ui/Text';
-import { Touch } from '../../ui/Touch';
-import { useColors } from '../../ui/useColors';
+import { Text } from '@/components/ui/Text';
+import { Touch } from '@/components/ui/Touch';
+import { useColors } from '@/components/ui/useColors';
+import { keysOf } from '@/utils/basics/choices';
 import { SECTIONS, type SectionName } from './sections';
 
 const styles = StyleSheet.create({

@@ -1,13 +1,13 @@
 import { useCallback } from 'react';
 import { View } from 'react-native';
-import { readWeights } from '../../../services/journal/weights';
-import type { Dog } from '../../../utils/model/records';
-import { breedRange, describeRange, GUIDANCE_NOTE, isPuppy } from '../../../utils/weight/guidance';
-import { useJournal } from '../../shared/JournalProvider';
-import { Block } from '../../ui/Block';
-import { Pending } from '../../ui/Pending';
-import { Text } from '../../ui/Text';
-import { useScreenQuery } from '../../shared/useQuery';
+import { useJournal } from '@/components/shared/JournalProvider';
+import { useScreenQuery } from '@/components/shared/useQuery';
+import { Block } from '@/components/ui/Block';
+import { Pending } from '@/components/ui/Pending';
+import { Text } from '@/components/ui/Text';
+import { readWeights } from '@/services/journal/weights';
+import type { Dog } from '@/utils/model/records';
+import { breedRange, describeRange, GUIDANCE_NOTE, isPuppy } from '@/utils/weight/guidance';
 import { Plot } from './Plot';
 
 const CHANGES = ['weights'] as const;

@@ -1,12 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { deleteDog } from '../../../services/journal/dogs';
-import type { Dog } from '../../../utils/model/records';
-import { offeringBackup } from '../../shared/useBackup';
-import { Button } from '../../ui/Button';
-import { ask } from '../../ui/dialogs';
-import { confirmDiscard } from '../../ui/FormScreen';
-import { toast } from '../../ui/Toast';
-import { useTask } from '../../ui/useTask';
+import { offeringBackup } from '@/components/shared/useBackup';
+import { Button } from '@/components/ui/Button';
+import { ask } from '@/components/ui/dialogs';
+import { confirmDiscard } from '@/components/ui/FormScreen';
+import { toast } from '@/components/ui/Toast';
+import { useTask } from '@/components/ui/useTask';
+import { deleteDog } from '@/services/journal/dogs';
+import type { Dog } from '@/utils/model/records';
 
 const askDelete = ({ name, archivedOn }: Dog) =>
   ask<'archive' | 'delete' | 'backUp'>(

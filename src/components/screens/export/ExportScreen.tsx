@@ -1,24 +1,24 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeVaccinationCard, makeVisitSummary } from '../../../services/journal/documents';
-import { printPaper, sharePaper } from '../../../services/device/printing';
-import type { DayRange } from '../../../utils/basics/dates';
-import type { Paper } from '../../../utils/documents/page';
-import { checkRange, defaultRange } from '../../../utils/forms/range';
-import { DogHeading } from '../../shared/DogHeading';
-import { useJournal } from '../../shared/JournalProvider';
-import { useAlbum } from '../../shared/PhotosProvider';
-import { BackButton } from '../../ui/BackButton';
-import type { DogScreenProps } from '../../shared/routes';
-import { Block } from '../../ui/Block';
-import { Button } from '../../ui/Button';
-import { DateField } from '../../ui/fields/DateField';
-import { layout } from '../../ui/layout';
-import { Page, Screen } from '../../ui/Screen';
-import { SwitchRow } from '../../ui/SwitchRow';
-import { Text } from '../../ui/Text';
-import { useForm } from '../../ui/useForm';
-import { useTask } from '../../ui/useTask';
+import { DogHeading } from '@/components/shared/DogHeading';
+import { useJournal } from '@/components/shared/JournalProvider';
+import { useAlbum } from '@/components/shared/PhotosProvider';
+import type { DogScreenProps } from '@/components/shared/routes';
+import { BackButton } from '@/components/ui/BackButton';
+import { Block } from '@/components/ui/Block';
+import { Button } from '@/components/ui/Button';
+import { DateField } from '@/components/ui/fields/DateField';
+import { layout } from '@/components/ui/layout';
+import { Page, Screen } from '@/components/ui/Screen';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
+import { useForm } from '@/components/ui/useForm';
+import { useTask } from '@/components/ui/useTask';
+import { printPaper, sharePaper } from '@/services/device/printing';
+import { makeVaccinationCard, makeVisitSummary } from '@/services/journal/documents';
+import type { DayRange } from '@/utils/basics/dates';
+import type { Paper } from '@/utils/documents/page';
+import { checkRange, defaultRange } from '@/utils/forms/range';
 
 const OUTLETS = [
   { label: 'Share', kind: 'filled', send: sharePaper },

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { checkInAllFine } from '../../../services/journal/home';
-import type { CheckIn, Dog } from '../../../utils/model/records';
-import { dotted, plural } from '../../../utils/basics/text';
-import { checkInLook } from '../../shared/checkInLook';
-import { DogAvatar } from '../../shared/DogAvatar';
-import { useJournal } from '../../shared/JournalProvider';
-import { Button } from '../../ui/Button';
-import { Icon } from '../../ui/Icon';
-import { memoByValue } from '../../ui/memoByValue';
-import { Row } from '../../ui/Row';
-import { useTask } from '../../ui/useTask';
-import { offerUndo } from '../../ui/offerUndo';
+import { checkInLook } from '@/components/shared/checkInLook';
+import { DogAvatar } from '@/components/shared/DogAvatar';
+import { useJournal } from '@/components/shared/JournalProvider';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { memoByValue } from '@/components/ui/memoByValue';
+import { offerUndo } from '@/components/ui/offerUndo';
+import { Row } from '@/components/ui/Row';
+import { useTask } from '@/components/ui/useTask';
+import { checkInAllFine } from '@/services/journal/home';
+import { dotted, plural } from '@/utils/basics/text';
+import type { CheckIn, Dog } from '@/utils/model/records';
 
 function CheckInRowView({ dog, checkIn }: { dog: Dog; checkIn?: CheckIn }) {
   const navigation = useNavigation();

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { saveSettings } from '../../../services/journal/settings';
-import { Block } from '../../ui/Block';
-import { Button } from '../../ui/Button';
-import { layout } from '../../ui/layout';
-import { Text } from '../../ui/Text';
-import { toast } from '../../ui/Toast';
-import { useTask } from '../../ui/useTask';
+import { Block } from '@/components/ui/Block';
+import { Button } from '@/components/ui/Button';
+import { layout } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { toast } from '@/components/ui/Toast';
+import { useTask } from '@/components/ui/useTask';
+import { saveSettings } from '@/services/journal/settings';
 
 export function MoreRemindersOffer() {
   const task = useTask();

@@ -1,14 +1,14 @@
 import { useMemo, useState } from 'react';
-import { ENTRY_KINDS } from '../../../config/choices';
-import { keysOf } from '../../../utils/basics/choices';
-import { DogSwitcher } from '../../shared/DogSwitcher';
-import { NoDogs } from '../../shared/NoDogs';
-import { useJournal } from '../../shared/JournalProvider';
-import { Button } from '../../ui/Button';
-import { Notice } from '../../ui/Notice';
-import { Page, TabScreen } from '../../ui/Screen';
-import { EntryList } from '../../shared/EntryList';
-import { useAddEntry } from '../../shared/useAddEntry';
+import { DogSwitcher } from '@/components/shared/DogSwitcher';
+import { EntryList } from '@/components/shared/EntryList';
+import { useJournal } from '@/components/shared/JournalProvider';
+import { NoDogs } from '@/components/shared/NoDogs';
+import { useAddEntry } from '@/components/shared/useAddEntry';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Page, TabScreen } from '@/components/ui/Screen';
+import { ENTRY_KINDS } from '@/config/choices';
+import { keysOf } from '@/utils/basics/choices';
 import { SearchField } from './SearchField';
 
 export function LogScreen() {

@@ -1,11 +1,11 @@
 import { StyleSheet, TextInput, View } from 'react-native';
-import { RADIUS, TOUCH } from '../../../config/theme';
-import { prepareSearch } from '../../../services/journal/search';
-import { useInputStyle } from '../../ui/fields/Field';
-import { Icon } from '../../ui/Icon';
-import { layout } from '../../ui/layout';
-import { Touch } from '../../ui/Touch';
-import { useColors } from '../../ui/useColors';
+import { useInputStyle } from '@/components/ui/fields/Field';
+import { Icon } from '@/components/ui/Icon';
+import { layout } from '@/components/ui/layout';
+import { Touch } from '@/components/ui/Touch';
+import { useColors } from '@/components/ui/useColors';
+import { RADIUS, TOUCH } from '@/config/theme';
+import { prepareSearch } from '@/services/journal/search';
 
 const styles = StyleSheet.create({
   field: { flexGrow: 1, flexBasis: 180, justifyContent: 'center' },

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { currentDay } from '../../../services/device/clock';
-import type { DogScreenProps } from '../../shared/routes';
-import { LoadingScreen } from '../../ui/LoadingScreen';
+import type { DogScreenProps } from '@/components/shared/routes';
+import { LoadingScreen } from '@/components/ui/LoadingScreen';
+import { currentDay } from '@/services/device/clock';
 import { DoseForm } from './DoseForm';
 import { useMedicineContext } from './useMedicineContext';
 

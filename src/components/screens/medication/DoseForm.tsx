@@ -1,10 +1,25 @@
 import { useState } from 'react';
-import { newIdentity } from '../../../services/device/identity';
-import { deleteRecord } from '../../../services/journal/care';
-import { describeNext } from '../../../utils/agenda/dueText';
-import { medicineItem } from '../../../utils/agenda/items';
-import type { Day } from '../../../utils/basics/dates';
-import { dotted } from '../../../utils/basics/text';
+import { DogHeading } from '@/components/shared/DogHeading';
+import { useJournal } from '@/components/shared/JournalProvider';
+import { LastDose } from '@/components/shared/LastDose';
+import { PhotosField } from '@/components/shared/PhotosField';
+import type { DogScreenProps } from '@/components/shared/routes';
+import { SuggestingField } from '@/components/shared/SuggestingField';
+import { useNow } from '@/components/shared/useNow';
+import { confirmSecond, useRecordForm } from '@/components/shared/useRecordForm';
+import { Button } from '@/components/ui/Button';
+import { ask } from '@/components/ui/dialogs';
+import { DateField } from '@/components/ui/fields/DateField';
+import { Pair } from '@/components/ui/fields/Pair';
+import { TextField } from '@/components/ui/fields/TextField';
+import { deletion, FormScreen } from '@/components/ui/FormScreen';
+import { useForm } from '@/components/ui/useForm';
+import { newIdentity } from '@/services/device/identity';
+import { deleteRecord } from '@/services/journal/care';
+import { describeNext } from '@/utils/agenda/dueText';
+import { medicineItem } from '@/utils/agenda/items';
+import type { Day } from '@/utils/basics/dates';
+import { dotted } from '@/utils/basics/text';
 import {
   byOwner,
   checkDose,
@@ -13,26 +28,11 @@ import {
   storedDoseDraft,
   withDateGiven,
   type CheckedDose,
-} from '../../../utils/forms/dose';
-import { describeDose, describeRecording, linesOf } from '../../../utils/forms/outcome';
-import { careTitle, isSameName } from '../../../utils/model/careKind';
-import { daySchema } from '../../../utils/model/fields';
-import { isCurrent } from '../../../utils/prescriptions/dueDoses';
-import { DogHeading } from '../../shared/DogHeading';
-import { useJournal } from '../../shared/JournalProvider';
-import { LastDose } from '../../shared/LastDose';
-import { PhotosField } from '../../shared/PhotosField';
-import type { DogScreenProps } from '../../shared/routes';
-import { SuggestingField } from '../../shared/SuggestingField';
-import { useNow } from '../../shared/useNow';
-import { confirmSecond, useRecordForm } from '../../shared/useRecordForm';
-import { Button } from '../../ui/Button';
-import { ask } from '../../ui/dialogs';
-import { DateField } from '../../ui/fields/DateField';
-import { Pair } from '../../ui/fields/Pair';
-import { TextField } from '../../ui/fields/TextField';
-import { deletion, FormScreen } from '../../ui/FormScreen';
-import { useForm } from '../../ui/useForm';
+} from '@/utils/forms/dose';
+import { describeDose, describeRecording, linesOf } from '@/utils/forms/outcome';
+import { careTitle, isSameName } from '@/utils/model/careKind';
+import { daySchema } from '@/utils/model/fields';
+import { isCurrent } from '@/utils/prescriptions/dueDoses';
 import { DoseDetailFields, PrescribedNotes, WhichDoseField } from './DoseFields';
 import type { MedicineContext } from './useMedicineContext';
 

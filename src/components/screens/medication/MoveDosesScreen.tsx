@@ -1,15 +1,15 @@
-import { moveDoses } from '../../../services/journal/prescriptions';
-import { medicineItem } from '../../../utils/agenda/items';
-import { homesFor } from '../../../utils/forms/listedCare';
-import { DogHeading } from '../../shared/DogHeading';
-import type { DogScreenProps } from '../../shared/routes';
-import { useNow } from '../../shared/useNow';
-import { confirm } from '../../ui/dialogs';
-import { PickerField } from '../../ui/fields/PickerField';
-import { FormScreen } from '../../ui/FormScreen';
-import { LoadingScreen } from '../../ui/LoadingScreen';
-import { Text } from '../../ui/Text';
-import { useForm } from '../../ui/useForm';
+import { DogHeading } from '@/components/shared/DogHeading';
+import type { DogScreenProps } from '@/components/shared/routes';
+import { useNow } from '@/components/shared/useNow';
+import { confirm } from '@/components/ui/dialogs';
+import { PickerField } from '@/components/ui/fields/PickerField';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { LoadingScreen } from '@/components/ui/LoadingScreen';
+import { Text } from '@/components/ui/Text';
+import { useForm } from '@/components/ui/useForm';
+import { moveDoses } from '@/services/journal/prescriptions';
+import { medicineItem } from '@/utils/agenda/items';
+import { homesFor } from '@/utils/forms/listedCare';
 import { useMedicineContext } from './useMedicineContext';
 
 export function MoveDosesScreen({ dog, prescription }: DogScreenProps<'MoveDoses'>) {

@@ -1,5 +1,5 @@
-import type { DogScreenProps } from '../../shared/routes';
-import { LoadingScreen } from '../../ui/LoadingScreen';
+import type { DogScreenProps } from '@/components/shared/routes';
+import { LoadingScreen } from '@/components/ui/LoadingScreen';
 import { PrescriptionForm } from './PrescriptionForm';
 import { useMedicineContext } from './useMedicineContext';
 

@@ -1,12 +1,12 @@
-import { choicesOf } from '../../../utils/basics/choices';
-import { formatDay, formatTime, type WallTime } from '../../../utils/basics/dates';
-import { timeGivenOf } from '../../../utils/forms/prescription/draft';
-import { describeEdge } from '../../../utils/prescriptions/wording';
-import { useJournal } from '../../shared/JournalProvider';
-import { ChoiceField } from '../../ui/fields/ChoiceField';
-import { DateField } from '../../ui/fields/DateField';
-import { Folded } from '../../ui/fields/Folded';
-import { Pair } from '../../ui/fields/Pair';
+import { useJournal } from '@/components/shared/JournalProvider';
+import { ChoiceField } from '@/components/ui/fields/ChoiceField';
+import { DateField } from '@/components/ui/fields/DateField';
+import { Folded } from '@/components/ui/fields/Folded';
+import { Pair } from '@/components/ui/fields/Pair';
+import { choicesOf } from '@/utils/basics/choices';
+import { formatDay, formatTime, type WallTime } from '@/utils/basics/dates';
+import { timeGivenOf } from '@/utils/forms/prescription/draft';
+import { describeEdge } from '@/utils/prescriptions/wording';
 import type { PrescriptionFormProps } from './prescriptionForm';
 import { useSetAside } from './useSetAside';
 

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
-import { USUAL_TIMES } from '../../../config/care';
-import { withAmounts, withTimesADay } from '../../../utils/forms/prescription/stepDraft';
-import { Button } from '../../ui/Button';
-import { ChoiceField } from '../../ui/fields/ChoiceField';
-import { DateField } from '../../ui/fields/DateField';
-import { Pair } from '../../ui/fields/Pair';
-import { TextField } from '../../ui/fields/TextField';
-import { layout } from '../../ui/layout';
+import { Button } from '@/components/ui/Button';
+import { ChoiceField } from '@/components/ui/fields/ChoiceField';
+import { DateField } from '@/components/ui/fields/DateField';
+import { Pair } from '@/components/ui/fields/Pair';
+import { TextField } from '@/components/ui/fields/TextField';
+import { layout } from '@/components/ui/layout';
+import { USUAL_TIMES } from '@/config/care';
+import { withAmounts, withTimesADay } from '@/utils/forms/prescription/stepDraft';
 import type { StepProps } from './prescriptionForm';
 
 const COUNTS = USUAL_TIMES.map(({ length }) => ({

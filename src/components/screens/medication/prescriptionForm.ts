@@ -1,7 +1,7 @@
-import type { CheckedPrescription } from '../../../utils/forms/prescription/check';
-import type { PrescriptionDraft } from '../../../utils/forms/prescription/draft';
-import type { StepDraft, StepErrors } from '../../../utils/forms/prescription/stepDraft';
-import type { Form } from '../../ui/useForm';
+import type { Form } from '@/components/ui/useForm';
+import type { CheckedPrescription } from '@/utils/forms/prescription/check';
+import type { PrescriptionDraft } from '@/utils/forms/prescription/draft';
+import type { StepDraft, StepErrors } from '@/utils/forms/prescription/stepDraft';
 
 export type PrescriptionFormProps = { form: Form<PrescriptionDraft, CheckedPrescription> };
 

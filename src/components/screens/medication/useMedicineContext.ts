@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
-import { currentDay } from '../../../services/device/clock';
-import { readMedicineContext } from '../../../services/journal/medicines';
-import type { Day } from '../../../utils/basics/dates';
-import { searchable } from '../../../utils/forms/suggestions';
-import { NEVER, useQuery } from '../../shared/useQuery';
+import { NEVER, useQuery } from '@/components/shared/useQuery';
+import { currentDay } from '@/services/device/clock';
+import { readMedicineContext } from '@/services/journal/medicines';
+import type { Day } from '@/utils/basics/dates';
+import { searchable } from '@/utils/forms/suggestions';
 
 async function readContext(dogId: string, day?: Day, withoutId?: string) {
   const { medicines, names, clinics } = await readMedicineContext(

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { askForReminders } from '../../../services/journal/reminders';
-import { saveSettings } from '../../../services/journal/settings';
-import { Button } from '../../ui/Button';
-import { RoundIcon } from '../../ui/Icon';
-import { layout } from '../../ui/layout';
-import { Page, Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
-import { useTask } from '../../ui/useTask';
+import { Button } from '@/components/ui/Button';
+import { RoundIcon } from '@/components/ui/Icon';
+import { layout } from '@/components/ui/layout';
+import { Page, Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useTask } from '@/components/ui/useTask';
+import { askForReminders } from '@/services/journal/reminders';
+import { saveSettings } from '@/services/journal/settings';
 
 const POINTS = [
   {

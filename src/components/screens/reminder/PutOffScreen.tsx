@@ -1,15 +1,15 @@
-import { saveReminder } from '../../../services/journal/schedule';
-import { daysOffered, putOff } from '../../../utils/agenda/actions';
-import { describeNext } from '../../../utils/agenda/dueText';
-import { checkPutOff } from '../../../utils/forms/putOff';
-import { DogHeading } from '../../shared/DogHeading';
-import { useJournal } from '../../shared/JournalProvider';
-import type { DogScreenProps } from '../../shared/routes';
-import { useNow } from '../../shared/useNow';
-import { DateField } from '../../ui/fields/DateField';
-import { FormScreen } from '../../ui/FormScreen';
-import { Text } from '../../ui/Text';
-import { useForm } from '../../ui/useForm';
+import { DogHeading } from '@/components/shared/DogHeading';
+import { useJournal } from '@/components/shared/JournalProvider';
+import type { DogScreenProps } from '@/components/shared/routes';
+import { useNow } from '@/components/shared/useNow';
+import { DateField } from '@/components/ui/fields/DateField';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { Text } from '@/components/ui/Text';
+import { useForm } from '@/components/ui/useForm';
+import { saveReminder } from '@/services/journal/schedule';
+import { daysOffered, putOff } from '@/utils/agenda/actions';
+import { describeNext } from '@/utils/agenda/dueText';
+import { checkPutOff } from '@/utils/forms/putOff';
 
 /** Change date or, for a prescription at set times, Pause. */
 export function PutOffScreen({ dog, item }: DogScreenProps<'PutOff'>) {

@@ -1,6 +1,6 @@
-import { formatDay, toDay } from '../../../utils/basics/dates';
-import { useBackupState } from '../../shared/useBackupState';
-import { Text } from '../../ui/Text';
+import { useBackupState } from '@/components/shared/useBackupState';
+import { Text } from '@/components/ui/Text';
+import { formatDay, toDay } from '@/utils/basics/dates';
 
 export function LastBackup() {
   const state = useBackupState();

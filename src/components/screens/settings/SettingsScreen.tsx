@@ -1,23 +1,23 @@
 import { Platform } from 'react-native';
-import { LEAD_DAYS, MISSED_CARE } from '../../../config/choices';
-import { DISTANCE_UNITS, WEIGHT_UNITS } from '../../../config/units';
-import { saveSettings } from '../../../services/journal/settings';
-import { asChoices, choicesOf } from '../../../utils/basics/choices';
-import { formatHour, formatTime } from '../../../utils/basics/dates';
-import type { Settings } from '../../../utils/model/records';
-import { plural } from '../../../utils/basics/text';
-import { BackupButton } from '../../shared/BackupButton';
-import { RestoreButton } from '../../shared/RestoreButton';
-import { useJournal } from '../../shared/JournalProvider';
-import { RemindersBanner } from '../../shared/RemindersBanner';
+import { BackupButton } from '@/components/shared/BackupButton';
+import { useJournal } from '@/components/shared/JournalProvider';
+import { RemindersBanner } from '@/components/shared/RemindersBanner';
+import { RestoreButton } from '@/components/shared/RestoreButton';
+import { Section } from '@/components/ui/Block';
+import { reportFailure } from '@/components/ui/failures';
+import { ChoiceField } from '@/components/ui/fields/ChoiceField';
+import { PickerField } from '@/components/ui/fields/PickerField';
+import { Page, TabScreen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { LEAD_DAYS, MISSED_CARE } from '@/config/choices';
+import { DISTANCE_UNITS, WEIGHT_UNITS } from '@/config/units';
+import { saveSettings } from '@/services/journal/settings';
+import { asChoices, choicesOf } from '@/utils/basics/choices';
+import { formatHour, formatTime } from '@/utils/basics/dates';
+import { plural } from '@/utils/basics/text';
+import type { Settings } from '@/utils/model/records';
 import { LastBackup } from './LastBackup';
 import { SystemSettingsLink } from './SystemSettingsLink';
-import { Section } from '../../ui/Block';
-import { ChoiceField } from '../../ui/fields/ChoiceField';
-import { PickerField } from '../../ui/fields/PickerField';
-import { Page, TabScreen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
-import { reportFailure } from '../../ui/failures';
 
 const LEADS = LEAD_DAYS.map((value) => ({
   value,

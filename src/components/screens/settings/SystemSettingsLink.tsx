@@ -1,5 +1,5 @@
-import { Button } from '../../ui/Button';
-import { usePermission } from '../../shared/usePermission';
+import { usePermission } from '@/components/shared/usePermission';
+import { Button } from '@/components/ui/Button';
 
 export function SystemSettingsLink() {
   const { permission, openSettings } = usePermission();

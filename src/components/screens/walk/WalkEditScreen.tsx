@@ -1,20 +1,20 @@
-import { COMMON_WALK_MINUTES } from '../../../config/limits';
-import { newIdentity } from '../../../services/device/identity';
-import { deleteEntries, deleteEntry, saveEntries } from '../../../services/journal/dailyEntries';
-import { checkWalks, walkDraft, walkCandidates } from '../../../utils/forms/walk';
-import type { Walk } from '../../../utils/model/records';
-import { formatMinutes, plural } from '../../../utils/basics/text';
-import { DogHeading } from '../../shared/DogHeading';
-import { useJournal } from '../../shared/JournalProvider';
-import type { Routes } from '../../shared/routes';
-import { Choices } from '../../ui/fields/ChoiceField';
-import { DateField } from '../../ui/fields/DateField';
-import { Field } from '../../ui/fields/Field';
-import { TextField, TextInputBox } from '../../ui/fields/TextField';
-import { deletion, FormScreen } from '../../ui/FormScreen';
-import { layout } from '../../ui/layout';
-import { Text } from '../../ui/Text';
-import { useForm } from '../../ui/useForm';
+import { DogHeading } from '@/components/shared/DogHeading';
+import { useJournal } from '@/components/shared/JournalProvider';
+import type { Routes } from '@/components/shared/routes';
+import { Choices } from '@/components/ui/fields/ChoiceField';
+import { DateField } from '@/components/ui/fields/DateField';
+import { Field } from '@/components/ui/fields/Field';
+import { TextField, TextInputBox } from '@/components/ui/fields/TextField';
+import { deletion, FormScreen } from '@/components/ui/FormScreen';
+import { layout } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { useForm } from '@/components/ui/useForm';
+import { COMMON_WALK_MINUTES } from '@/config/limits';
+import { newIdentity } from '@/services/device/identity';
+import { deleteEntries, deleteEntry, saveEntries } from '@/services/journal/dailyEntries';
+import { formatMinutes, plural } from '@/utils/basics/text';
+import { checkWalks, walkCandidates, walkDraft } from '@/utils/forms/walk';
+import type { Walk } from '@/utils/model/records';
 import { WalkersField } from './WalkersField';
 
 const DURATIONS = COMMON_WALK_MINUTES.map((minutes) => ({

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import type { Dog } from '../../../utils/model/records';
-import { DogAvatar } from '../../shared/DogAvatar';
-import { Chip } from '../../ui/Chip';
-import { Field, type InputProps } from '../../ui/fields/Field';
-import { layout } from '../../ui/layout';
-import { LazyList } from '../../ui/LazyList';
+import { DogAvatar } from '@/components/shared/DogAvatar';
+import { Chip } from '@/components/ui/Chip';
+import { Field, type InputProps } from '@/components/ui/fields/Field';
+import { layout } from '@/components/ui/layout';
+import { LazyList } from '@/components/ui/LazyList';
+import type { Dog } from '@/utils/model/records';
 
 // Three rows and a half, so that a longer list shows that it scrolls.
 const styles = StyleSheet.create({ list: { maxHeight: 172 } });

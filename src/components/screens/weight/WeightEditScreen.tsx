@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import { deleteEntry, saveEntry } from '../../../services/journal/dailyEntries';
-import { newIdentity } from '../../../services/device/identity';
-import { checkWeight, weightDraft } from '../../../utils/forms/weight';
-import { DogHeading } from '../../shared/DogHeading';
-import { useJournal } from '../../shared/JournalProvider';
-import type { DogScreenProps } from '../../shared/routes';
-import { DateField } from '../../ui/fields/DateField';
-import { TextField } from '../../ui/fields/TextField';
-import { deletion, FormScreen } from '../../ui/FormScreen';
-import { useForm } from '../../ui/useForm';
+import { DogHeading } from '@/components/shared/DogHeading';
+import { useJournal } from '@/components/shared/JournalProvider';
+import type { DogScreenProps } from '@/components/shared/routes';
+import { DateField } from '@/components/ui/fields/DateField';
+import { TextField } from '@/components/ui/fields/TextField';
+import { deletion, FormScreen } from '@/components/ui/FormScreen';
+import { useForm } from '@/components/ui/useForm';
+import { newIdentity } from '@/services/device/identity';
+import { deleteEntry, saveEntry } from '@/services/journal/dailyEntries';
+import { checkWeight, weightDraft } from '@/utils/forms/weight';
 
 export function WeightEditScreen({ dog, stored }: DogScreenProps<'EditWeight'>) {
   const { today, settings } = useJournal();

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import type { Day } from '../../../utils/basics/dates';
-import { Button } from '../Button';
-import { layout } from '../layout';
+import { Button } from '@/components/ui/Button';
+import { layout } from '@/components/ui/layout';
+import type { Day } from '@/utils/basics/dates';
 import { DateInput } from './DateInput';
 import { Field, type InputProps } from './Field';
 

@@ -1,11 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Keyboard, Platform } from 'react-native';
-import { currentDay } from '../../../services/device/clock';
-import { usesHour12 } from '../../../services/device/region';
-import { formatDay, formatTime, toDay, toMoment, toTime } from '../../../utils/basics/dates';
-import { raiseTapShield } from '../TapShield';
-import type { DateInputProps } from './DateField';
+import { raiseTapShield } from '@/components/ui/TapShield';
+import { currentDay } from '@/services/device/clock';
+import { usesHour12 } from '@/services/device/region';
+import { formatDay, formatTime, toDay, toMoment, toTime } from '@/utils/basics/dates';
 import { askWithWheel } from './askWithWheel';
+import type { DateInputProps } from './DateField';
 import { PickerButton } from './PickerButton';
 
 export function DateInput(props: DateInputProps) {

@@ -1,6 +1,6 @@
 import { useColorScheme } from 'react-native';
-import { LIMITS } from '../../../config/limits';
-import { WEB_FONT } from '../../../config/theme';
+import { LIMITS } from '@/config/limits';
+import { WEB_FONT } from '@/config/theme';
 import type { DateInputProps } from './DateField';
 import { useInputStyle } from './Field';
 

@@ -1,10 +1,10 @@
 import { createContext, useContext, useEffect, useRef, type ReactNode } from 'react';
 import { AccessibilityInfo, View, type ViewInstance } from 'react-native';
-import { RADIUS, TYPE } from '../../../config/theme';
-import { Icon } from '../Icon';
-import { layout } from '../layout';
-import { Text } from '../Text';
-import { useColors } from '../useColors';
+import { Icon } from '@/components/ui/Icon';
+import { layout } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { useColors } from '@/components/ui/useColors';
+import { RADIUS, TYPE } from '@/config/theme';
 
 export type FieldProps = {
   label: string;

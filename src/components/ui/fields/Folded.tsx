@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../Icon';
-import { layout } from '../layout';
-import { Text } from '../Text';
-import { Touch } from '../Touch';
+import { Icon } from '@/components/ui/Icon';
+import { layout } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { Touch } from '@/components/ui/Touch';
 
 type Props = {
   label: string;

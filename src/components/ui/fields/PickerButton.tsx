@@ -1,8 +1,8 @@
-import type { IconName } from '../../../config/icons';
-import { Icon } from '../Icon';
-import { layout } from '../layout';
-import { Text } from '../Text';
-import { Touch } from '../Touch';
+import { Icon } from '@/components/ui/Icon';
+import { layout } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { Touch } from '@/components/ui/Touch';
+import type { IconName } from '@/config/icons';
 import { useInputStyle, type FieldProps } from './Field';
 
 type Props = FieldProps & { text: string; icon: IconName; onPress: () => void };

@@ -1,12 +1,12 @@
 import { Picker } from '@react-native-picker/picker';
 import { Platform, View } from 'react-native';
-import { WEB_FONT } from '../../../config/theme';
-import { Icon } from '../Icon';
-import { raiseTapShield } from '../TapShield';
-import { useColors } from '../useColors';
+import { Icon } from '@/components/ui/Icon';
+import { raiseTapShield } from '@/components/ui/TapShield';
+import { useColors } from '@/components/ui/useColors';
+import { WEB_FONT } from '@/config/theme';
+import { askWithWheel } from './askWithWheel';
 import type { ChoiceProps } from './ChoiceField';
 import { Field, useInputStyle } from './Field';
-import { askWithWheel } from './askWithWheel';
 import { PickerButton } from './PickerButton';
 
 // The browser's own arrow ignores the padding, so it is drawn again.

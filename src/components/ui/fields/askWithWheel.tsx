@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { Button } from '../Button';
-import { ask } from '../dialogs';
+import { Button } from '@/components/ui/Button';
+import { ask } from '@/components/ui/dialogs';
 
 type Draw<T> = (value: T, turn: (value: T) => void) => ReactNode;
 

@@ -1,6 +1,6 @@
-import { BATCH_SIZE } from '../../../config/limits';
-import { groupsOf } from '../../../utils/basics/groups';
-import type { Db } from '../statements';
+import { BATCH_SIZE } from '@/config/limits';
+import type { Db } from '@/services/database/statements';
+import { groupsOf } from '@/utils/basics/groups';
 
 type Keyed = { dogId: string; seriesKey: string };
 

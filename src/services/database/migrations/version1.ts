@@ -1,4 +1,4 @@
-import type { Connection } from '../statements';
+import type { Connection } from '@/services/database/statements';
 
 /**
  * `seq` is the order of entry. `position` is an entry's place in the Log, as text that sorts by day,

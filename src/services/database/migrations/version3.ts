@@ -1,4 +1,4 @@
-import type { Connection } from '../statements';
+import type { Connection } from '@/services/database/statements';
 import { replacePlans } from './version3Care';
 
 const DOGS = `

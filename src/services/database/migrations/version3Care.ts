@@ -1,12 +1,12 @@
-import { standInPlan } from '../../../utils/backup/standIns';
-import type { Day } from '../../../utils/basics/dates';
-import { careToVersion3, type GivenV2 } from '../../../utils/model/upgrades/careToVersion3';
-import { medicationToVersion3 } from '../../../utils/model/upgrades/medicationToVersion3';
-import { planV2, seriesIdV2, type PlanV2 } from '../../../utils/model/version2';
-import { currentDay } from '../../device/clock';
-import { Damaged } from '../damage';
-import type { Connection } from '../statements';
-import { defineTable, type Row } from '../tables';
+import { Damaged } from '@/services/database/damage';
+import type { Connection } from '@/services/database/statements';
+import { defineTable, type Row } from '@/services/database/tables';
+import { currentDay } from '@/services/device/clock';
+import { standInPlan } from '@/utils/backup/standIns';
+import type { Day } from '@/utils/basics/dates';
+import { careToVersion3, type GivenV2 } from '@/utils/model/upgrades/careToVersion3';
+import { medicationToVersion3 } from '@/utils/model/upgrades/medicationToVersion3';
+import { planV2, seriesIdV2, type PlanV2 } from '@/utils/model/version2';
 import { eachBatchOfSeries, insertRows, updateCare } from './eachSeries';
 
 const ADD = `

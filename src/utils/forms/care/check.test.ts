@@ -1,5 +1,5 @@
+import { seriesKey } from '@/utils/model/careKind';
 import { aCare, aDog, every } from '../../../../tests/support/records';
-import { seriesKey } from '../../model/careKind';
 import { checkCare } from './check';
 import { newCareDraft, nextDoseDraft, storedCareDraft } from './draft';
 

@@ -1,6 +1,6 @@
-import { ADULT_AGE, SUBTYPES } from '../../../config/care';
-import type { Day } from '../../basics/dates';
-import { tidy } from '../../basics/text';
+import { ADULT_AGE, SUBTYPES } from '@/config/care';
+import type { Day } from '@/utils/basics/dates';
+import { tidy } from '@/utils/basics/text';
 import {
   backgroundOf,
   carriedInterval,
@@ -10,16 +10,16 @@ import {
   suggestedInterval,
   withNextDue,
   withSuggestedDates,
-} from '../../care/intervals';
-import { reminderOf } from '../../care/reminder';
-import { toSeries } from '../../care/series';
-import { careSchema, NO_MARKS, NO_PRESCRIPTION, type Care, type Marks } from '../../model/care';
-import { seriesKey, subtypesOf, vaccineCalled, type CareKind } from '../../model/careKind';
-import { byTimeGiven } from '../../model/doseOrder';
-import { daySchema } from '../../model/fields';
-import type { Dog } from '../../model/records';
-import { checkRecord, entryDateError, textOrNull } from '../check';
-import { readRepeat } from '../repeat';
+} from '@/utils/care/intervals';
+import { reminderOf } from '@/utils/care/reminder';
+import { toSeries } from '@/utils/care/series';
+import { checkRecord, entryDateError, textOrNull } from '@/utils/forms/check';
+import { readRepeat } from '@/utils/forms/repeat';
+import { careSchema, NO_MARKS, NO_PRESCRIPTION, type Care, type Marks } from '@/utils/model/care';
+import { seriesKey, subtypesOf, vaccineCalled, type CareKind } from '@/utils/model/careKind';
+import { byTimeGiven } from '@/utils/model/doseOrder';
+import { daySchema } from '@/utils/model/fields';
+import type { Dog } from '@/utils/model/records';
 import type { CareDraft } from './draft';
 
 /** A dog's records and marks, by series key. The record being edited is not among them. */

@@ -1,7 +1,7 @@
-import { SUBTYPES, type Subtype, type Vaccine } from '../../../config/care';
-import type { Day } from '../../basics/dates';
-import type { Care, ScheduledType } from '../../model/care';
-import { repeatDraft, type RepeatDraft } from '../repeat';
+import { SUBTYPES, type Subtype, type Vaccine } from '@/config/care';
+import type { Day } from '@/utils/basics/dates';
+import { repeatDraft, type RepeatDraft } from '@/utils/forms/repeat';
+import type { Care, ScheduledType } from '@/utils/model/care';
 
 /** `doseBefore` is the owner's interval on the dose before this one, if it has one, and else the suggestion. */
 type IntervalDraft = { by: 'doseBefore' } | { by: 'suggestion' } | ({ by: 'owner' } & RepeatDraft);

@@ -1,20 +1,20 @@
-import type { WallTime } from '../../basics/dates';
-import { tidy } from '../../basics/text';
-import type { Dose } from '../../model/care';
-import { daySchema } from '../../model/fields';
+import type { WallTime } from '@/utils/basics/dates';
+import { tidy } from '@/utils/basics/text';
+import { checkRecord, entryDateError, IN_THE_FUTURE, textOrNull } from '@/utils/forms/check';
+import type { Dose } from '@/utils/model/care';
+import { daySchema } from '@/utils/model/fields';
 import {
   prescriptionSchema,
   UNTOUCHED,
   type Prescription,
   type Step,
-} from '../../model/prescription';
-import type { Dog } from '../../model/records';
-import { changedSteps } from '../../prescriptions/change';
-import { doseOf, toMedicine, type Medicine } from '../../prescriptions/medicine';
-import { phasesOf, type Phase } from '../../prescriptions/phases';
-import { nextStart, startOfGiven } from '../../prescriptions/start';
-import { midnightOf, minuteOf, momentAt } from '../../prescriptions/wallClock';
-import { checkRecord, entryDateError, IN_THE_FUTURE, textOrNull } from '../check';
+} from '@/utils/model/prescription';
+import type { Dog } from '@/utils/model/records';
+import { changedSteps } from '@/utils/prescriptions/change';
+import { doseOf, toMedicine, type Medicine } from '@/utils/prescriptions/medicine';
+import { phasesOf, type Phase } from '@/utils/prescriptions/phases';
+import { nextStart, startOfGiven } from '@/utils/prescriptions/start';
+import { midnightOf, minuteOf, momentAt } from '@/utils/prescriptions/wallClock';
 import { changeDraft, timeGivenOf, type PrescriptionDraft, type StartDraft } from './draft';
 import { readStep } from './stepDraft';
 

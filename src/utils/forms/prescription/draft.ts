@@ -1,9 +1,9 @@
-import { dayOf, timeOf, type Day, type WallTime } from '../../basics/dates';
-import { changeableSteps } from '../../prescriptions/change';
-import type { Medicine } from '../../prescriptions/medicine';
-import { nextStart } from '../../prescriptions/start';
-import { phasesOf } from '../../prescriptions/phases';
-import { momentAt } from '../../prescriptions/wallClock';
+import { dayOf, timeOf, type Day, type WallTime } from '@/utils/basics/dates';
+import { changeableSteps } from '@/utils/prescriptions/change';
+import type { Medicine } from '@/utils/prescriptions/medicine';
+import { phasesOf } from '@/utils/prescriptions/phases';
+import { nextStart } from '@/utils/prescriptions/start';
+import { momentAt } from '@/utils/prescriptions/wallClock';
 import { NEW_STEP, stepDraft, type StepDraft } from './stepDraft';
 
 /**

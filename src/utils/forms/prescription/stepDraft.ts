@@ -1,11 +1,11 @@
-import { USUAL_TIMES } from '../../../config/care';
-import { dayOf, type Day } from '../../basics/dates';
-import { daySchema } from '../../model/fields';
-import { stepSchema, type Step } from '../../model/prescription';
-import type { Phase } from '../../prescriptions/phases';
-import { dayAt } from '../../prescriptions/wallClock';
-import { textOrNull } from '../check';
-import { readCount, readRepeat, repeatDraft, type RepeatDraft } from '../repeat';
+import { USUAL_TIMES } from '@/config/care';
+import { dayOf, type Day } from '@/utils/basics/dates';
+import { textOrNull } from '@/utils/forms/check';
+import { readCount, readRepeat, repeatDraft, type RepeatDraft } from '@/utils/forms/repeat';
+import { daySchema } from '@/utils/model/fields';
+import { stepSchema, type Step } from '@/utils/model/prescription';
+import type { Phase } from '@/utils/prescriptions/phases';
+import { dayAt } from '@/utils/prescriptions/wallClock';
 
 /** `until` is a stored end within the day, which stays until another day is chosen. */
 type EndDraft =

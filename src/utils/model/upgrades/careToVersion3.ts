@@ -1,7 +1,7 @@
-import type { Day } from '../../basics/dates';
-import type { Marks } from '../care';
-import { inOrderGiven } from '../doseOrder';
-import type { CareRecordV2, PlanV2 } from '../version2';
+import type { Day } from '@/utils/basics/dates';
+import type { Marks } from '@/utils/model/care';
+import { inOrderGiven } from '@/utils/model/doseOrder';
+import type { CareRecordV2, PlanV2 } from '@/utils/model/version2';
 import {
   courseInterval,
   dayAfter,

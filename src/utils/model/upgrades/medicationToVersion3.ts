@@ -1,6 +1,6 @@
-import { addDays, dayOf, daysBetween, type Day } from '../../basics/dates';
-import type { Prescription, Step, TimedStep } from '../prescription';
-import type { PlanV2 } from '../version2';
+import { addDays, dayOf, daysBetween, type Day } from '@/utils/basics/dates';
+import type { Prescription, Step, TimedStep } from '@/utils/model/prescription';
+import type { PlanV2 } from '@/utils/model/version2';
 import { readSeriesV2, type GivenV2 } from './careToVersion3';
 import { dayAfter, dueDay, nearestDueTime } from './rulesOfVersion2';
 

@@ -1,5 +1,5 @@
-import { addDays, addInterval, type Day } from '../../basics/dates';
-import type { CareRecordV2, PlanV2 } from '../version2';
+import { addDays, addInterval, type Day } from '@/utils/basics/dates';
+import type { CareRecordV2, PlanV2 } from '@/utils/model/version2';
 
 // How release 0.2.0 read what it stored. Frozen, so that an upgrade can keep what the owner was shown.
 

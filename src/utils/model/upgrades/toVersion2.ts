@@ -1,8 +1,8 @@
-import { addDays, type Day } from '../../basics/dates';
-import { groupsOf } from '../../basics/groups';
-import { byTimeGiven, isMisdated } from '../doseOrder';
-import { seriesKeyV1, type CareRecordV1 } from '../version1';
-import type { PlanV2 } from '../version2';
+import { addDays, type Day } from '@/utils/basics/dates';
+import { groupsOf } from '@/utils/basics/groups';
+import { byTimeGiven, isMisdated } from '@/utils/model/doseOrder';
+import { seriesKeyV1, type CareRecordV1 } from '@/utils/model/version1';
+import type { PlanV2 } from '@/utils/model/version2';
 import {
   dayAfter,
   isCourseInterval,
