@@ -26,9 +26,16 @@ const zones = [
     ['documents', 'backup', 'forms'],
     'agenda',
     ['care', 'prescriptions', 'weight'],
+    'formats',
     'model',
     'basics',
   ),
+  {
+    target: 'src/!(services)/!(backup|formats)/**',
+    from: 'src/utils/formats',
+    message: 'Only the migrations and the backup code know of earlier formats.',
+  },
+  { target: 'src/services/journal', from: 'src/utils/formats' },
   ...oneWay('src/utils', 'care', 'prescriptions'),
   ...oneWay('src/utils', 'prescriptions', 'care'),
   ...features.map((feature) => ({

@@ -1,7 +1,8 @@
 // Saves a picture of every screen, and both PDFs, under .cache/screens, and the README's under docs/images.
 import { copyFileSync, mkdirSync, writeFileSync } from 'node:fs';
-import { test } from '../tests/browser/preview';
-import { showcase, tour, TOURS } from '../tests/browser/tour';
+import { test, TODAY } from '../tests/browser/preview';
+import { tour, TOURS } from '../tests/browser/tour';
+import { showcase } from '../tests/support/showcase';
 
 const FOR_README = ['light-home', 'light-schedule-taper', 'dark-search', 'dark-weight'];
 
@@ -12,7 +13,7 @@ for (const colorScheme of ['light', 'dark']) {
     for (const route of Object.keys(TOURS))
       test(`takes the ${route} pictures`, async ({ app }) => {
         mkdirSync('docs/images', { recursive: true });
-        await tour(route, app, showcase(), async (screen) => {
+        await tour(route, app, showcase(TODAY), async (screen) => {
           const name = `${colorScheme}-${screen}`;
           const path = `.cache/screens/${name}.png`;
           await app.page.screenshot({ path });

@@ -1,6 +1,6 @@
 type Pounds = readonly [min: number, max: number];
 
-export type Breed = { id: string; name: string; male: Pounds; female: Pounds };
+type Breed = { id: string; name: string; male: Pounds; female: Pounds };
 
 export const MIXED_BREED = 'Mixed/Other';
 

@@ -1,7 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { test } from './preview';
-import { showcase, tour, TOURS } from './tour';
+import { showcase } from '../support/showcase';
+import { test, TODAY } from './preview';
+import { tour, TOURS } from './tour';
 
 const onEveryTour = (variants) =>
   Object.keys(TOURS).flatMap((route) => variants.map((variant) => [route, variant]));
@@ -12,7 +13,7 @@ for (const [route, colorScheme] of onEveryTour(['light', 'dark'])) {
     page,
   }) => {
     await page.emulateMedia({ colorScheme });
-    await tour(route, app, showcase(), async (screen) => {
+    await tour(route, app, showcase(TODAY), async (screen) => {
       // Legacy mode saves opening a page for each check, and leaves out only other origins' frames.
       const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
       const { violations } = await axe.analyze();
@@ -88,7 +89,7 @@ for (const [route, scale] of onEveryTour([1, 1.5])) {
       `[dir=auto]:not([aria-hidden] *), input, select { zoom: ${scale} }`,
     );
     await page.reload();
-    await tour(route, app, showcase('W'.repeat(40)), async (screen) => {
+    await tour(route, app, showcase(TODAY, 'W'.repeat(40)), async (screen) => {
       await page.screenshot({ path: `${outputDir}/${screen}.png` });
       expect.soft(await page.evaluate(findFaults), screen).toEqual([]);
     });

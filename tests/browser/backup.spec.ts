@@ -1,15 +1,15 @@
 import { expect } from '@playwright/test';
 import { aBackup, aCare, aDog, aPhoto, contentsOf } from '../support/records';
 import { seededJournal, SIZES } from '../support/seededJournal';
+import { showcase } from '../support/showcase';
 import { openPreview, test, TODAY } from './preview';
-import { showcase } from './tour';
 
 test('a downloaded backup moves the journal to a fresh profile', async ({
   app,
   browser,
   problems,
 }) => {
-  const journal = showcase('לולה "</script>" 🐶');
+  const journal = showcase(TODAY, 'לולה "</script>" 🐶');
   await app.start(journal);
   const { name, path } = await app.backUp();
   expect(name).toBe('dog-journal-backup-2027-01-05.json');
@@ -30,7 +30,7 @@ test('a second tab is told why it cannot open the journal, and can once the firs
   page,
   context,
 }) => {
-  await app.start(showcase());
+  await app.start(showcase(TODAY));
   const second = await context.newPage();
   await second.goto('/');
   await expect(second.getByText(/only one browser tab/)).toBeVisible();
@@ -54,7 +54,7 @@ const expectDog = async (app, name) =>
   expect((await app.backUp()).contents.dogs.map((dog) => dog.name)).toEqual([name]);
 
 test('one restore after another doesn’t use up the browser’s six files', async ({ app, page }) => {
-  await app.start(showcase());
+  await app.start(showcase(TODAY));
   for (let count = 1; count <= 7; count++) await replaceWith(app, `Dog ${count}`);
   await page.reload();
   await expectDog(app, 'Dog 7');
@@ -84,7 +84,7 @@ test('the journal opens once another page lets go of it, as one does just after 
   page,
   context,
 }) => {
-  await app.start(showcase());
+  await app.start(showcase(TODAY));
   const next = await context.newPage();
   const refused = new Promise((resolve) => next.once('worker', () => setTimeout(resolve, 700)));
   await next.goto('/');

@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import {
   aBackup,
@@ -10,38 +9,8 @@ import {
   aWalk,
   every,
 } from '../support/records';
-import { seededJournal } from '../support/seededJournal';
 import { breakSettings, failReminders, zeroPages } from './faults';
 import { TODAY, travelTo } from './preview';
-
-/** Two dogs and a year of records, with one dose overdue and a course of pills. */
-export function showcase(name = 'Biscuit') {
-  const journal = seededJournal({ dogs: 2, years: 1 }, TODAY, { seed: 11 });
-  const [dog] = journal.dogs;
-  Object.assign(dog, {
-    name,
-    photoBase64: readFileSync('tests/fixtures/dog.jpg', 'base64'),
-    allergies: 'Penicillin allergy. Itchy skin in spring.',
-    contacts: 'Example Animal Clinic, 555 0100',
-  });
-  journal.careRecords = journal.careRecords.filter(
-    (record) =>
-      !(record.dogId === dog.id
-        ? record.type === 'heartworm_dose' && record.dateGiven > '2026-11-20'
-        : /medication|grooming/.test(record.type)),
-  );
-  const twice = atTimes({ '08:00': '5.4 mg', '20:00': '5.4 mg' }, { end: { length: 10 } });
-  const apoquel = aPrescription(dog, 'Apoquel', TODAY, [twice], { instructions: 'With food' });
-  journal.careRecords.push(
-    aCare(dog, 'heartworm_dose', '2026-12-02', { dose: '1 chew' }),
-    aCare(dog, 'bordetella', '2025-07-20', { lot: 'B118', repeat: every(1, 'years') }),
-    aCare(dog, 'bordetella', '2026-07-20', { lot: 'B240', clinic: 'Example Animal Clinic' }),
-    aCare(dog, 'other', '2026-07-20', { product: 'Leishmania', repeat: every(1, 'years') }),
-    aDose(apoquel, `${TODAY}T08:05`, { answers: `${TODAY}T08:00` }),
-  );
-  const prescriptions = [journal.prescriptions[0], apoquel];
-  return aBackup({ ...journal, prescriptions, settings: { missedCare: null } });
-}
 
 /** A list draws only the rows near the screen. */
 async function scrollTo({ page }, row) {

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { screen } from '@testing-library/react-native';
 import { Image, Platform } from 'react-native';
 import { pickJpeg } from '@/services/device/photoPicker';
-import { deleteDog } from '@/services/journal/dogs';
+import { deleteDog } from '@/services/journal/household';
 import { phone } from '../fakes/phone';
 import { pagesOf, zeroPages } from '../support/damage';
 import { addMedication } from '../support/errands';

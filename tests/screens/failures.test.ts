@@ -1,5 +1,5 @@
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
-import { NEVER, useQuery } from '@/components/shared/useQuery';
+import { NEVER, useQuery } from '@/components/shared/journal/useQuery';
 import * as entryText from '@/utils/agenda/entryText';
 import { sqlite } from '../fakes/expo-sqlite';
 import { phone } from '../fakes/phone';

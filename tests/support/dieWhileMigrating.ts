@@ -1,5 +1,5 @@
 // Opens the journal in the folder given, and kills itself at the database call with the number given.
-import { readHousehold } from '@/services/journal/dogs';
+import { readHousehold } from '@/services/journal/household';
 import { sqlite } from '../fakes/expo-sqlite';
 
 let calls = 0;

@@ -3,9 +3,9 @@
 import assert from 'node:assert';
 import { read } from '@/services/database/connection';
 import { entryTables, marksTable, prescriptionsTable } from '@/services/database/tables';
-import { newIdentity } from '@/services/device/identity';
+import { newIdentity } from '@/services/device/crypto';
 import { deleteRecord, readCareHistory, saveRecord } from '@/services/journal/care';
-import { saveDog } from '@/services/journal/dogs';
+import { saveDog } from '@/services/journal/household';
 import { readMedicineContext } from '@/services/journal/medicines';
 import { savePrescription } from '@/services/journal/prescriptions';
 import { logDone, readSchedule, saveReminder } from '@/services/journal/schedule';
@@ -131,9 +131,9 @@ export function stepsFor(dog, stored) {
   }
 
   /** Deletes the record that a step added, if the history says so. */
-  async function undoing(isUndone, result, undo = () => deleteRecord(result.record)) {
+  async function undoing(isUndone, result) {
     if (!result || !isUndone) return result;
-    await undo();
+    await deleteRecord(result.record);
     return { changesNothing: true };
   }
 
@@ -222,7 +222,7 @@ export function stepsFor(dog, stored) {
           'the form lacks the dose on offer',
         );
       }
-      return undoing(isUndone, { record: record.id }, first.value);
+      return undoing(isUndone, { record: first.value.id });
     },
 
     skip: ({ index }) => act(['Skip'], index),

@@ -1,5 +1,5 @@
 // Prescriptions and series for the tests of the rules. A date with no year, like 01-05T08:00, is in 2027.
-import { toSeries } from '@/utils/care/series';
+import { toSeries } from '@/utils/care/reminder';
 import { NO_MARKS } from '@/utils/model/care';
 import { openDoses } from '@/utils/prescriptions/dueDoses';
 import { toMedicine } from '@/utils/prescriptions/medicine';

@@ -1,8 +1,8 @@
 import { Component, type ReactNode } from 'react';
+import { Notice } from '@/components/ui/Block';
 import { Button } from '@/components/ui/Button';
 import { dismissDialog } from '@/components/ui/DialogHost';
 import { explain } from '@/components/ui/failures';
-import { Notice } from '@/components/ui/Notice';
 import { Page, Screen } from '@/components/ui/Screen';
 
 type State = { caught: { error: unknown } | null };

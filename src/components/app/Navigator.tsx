@@ -11,10 +11,10 @@ import { Platform } from 'react-native';
 import { CareEditScreen } from '@/components/screens/care/CareEditScreen';
 import { RenameSeriesScreen } from '@/components/screens/care/RenameSeriesScreen';
 import { CheckInEditScreen } from '@/components/screens/checkIn/CheckInEditScreen';
-import { ArchiveScreen } from '@/components/screens/dogs/ArchiveScreen';
 import { DogDetailScreen } from '@/components/screens/dogs/DogDetailScreen';
 import { DogEditScreen } from '@/components/screens/dogs/DogEditScreen';
 import { DogsScreen } from '@/components/screens/dogs/DogsScreen';
+import { ArchiveScreen } from '@/components/screens/dogs/removal';
 import { ExportScreen } from '@/components/screens/export/ExportScreen';
 import { HomeScreen } from '@/components/screens/home/HomeScreen';
 import { LogScreen } from '@/components/screens/log/LogScreen';
@@ -25,16 +25,13 @@ import { PutOffScreen } from '@/components/screens/reminder/PutOffScreen';
 import { SettingsScreen } from '@/components/screens/settings/SettingsScreen';
 import { WalkEditScreen } from '@/components/screens/walk/WalkEditScreen';
 import { WeightEditScreen } from '@/components/screens/weight/WeightEditScreen';
-import { WhenOpen } from '@/components/shared/JournalProvider';
 import type { Routes, TabRoutes } from '@/components/shared/routes';
-import { layout } from '@/components/ui/layout';
 import { raiseTapShield } from '@/components/ui/TapShield';
+import { layout, useColors } from '@/components/ui/theme';
 import { dismissToast } from '@/components/ui/Toast';
-import { useColors } from '@/components/ui/useColors';
-import { Reminders } from './Reminders';
-import { screenLayout } from './screenLayout';
+import { screenLayout, withDog } from './screenLayout';
 import { TabBar } from './TabBar';
-import { withDog } from './withDog';
+import { Upkeep } from './Upkeep';
 
 const Stack = createStackNavigator<Routes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -53,22 +50,17 @@ const STACK_OPTIONS = {
 
 const Tabs = () => (
   <Tab.Navigator
-    tabBar={(props) => (
-      <WhenOpen>
-        <TabBar {...props} />
-      </WhenOpen>
-    )}
-    screenLayout={({ children }) => screenLayout({ children: <WhenOpen>{children}</WhenOpen> })}
+    tabBar={(props) => <TabBar {...props} />}
+    screenLayout={screenLayout}
     screenOptions={{ headerShown: false }}
   >
     <Tab.Screen name="Home" component={HomeScreen} />
-    <Tab.Screen name="Log" getComponent={() => LogScreen} />
-    <Tab.Screen name="Dogs" getComponent={() => DogsScreen} />
-    <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
+    <Tab.Screen name="Log" component={LogScreen} />
+    <Tab.Screen name="Dogs" component={DogsScreen} />
+    <Tab.Screen name="Settings" component={SettingsScreen} />
   </Tab.Navigator>
 );
 
-/** Each screen is named inside a function, so that its code loads only when it first opens. */
 export function Navigator({ startOnAddDog }: { startOnAddDog: boolean }) {
   const colors = useColors();
   const navigation = useNavigationContainerRef<Routes>();
@@ -98,22 +90,22 @@ export function Navigator({ startOnAddDog }: { startOnAddDog: boolean }) {
     >
       <Stack.Navigator screenLayout={screenLayout} screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="AddDog" getComponent={() => DogEditScreen} />
-        <Stack.Screen name="EditDog">{withDog(() => DogEditScreen)}</Stack.Screen>
-        <Stack.Screen name="ArchiveDog">{withDog(() => ArchiveScreen)}</Stack.Screen>
-        <Stack.Screen name="DogDetail">{withDog(() => DogDetailScreen)}</Stack.Screen>
-        <Stack.Screen name="Export">{withDog(() => ExportScreen)}</Stack.Screen>
-        <Stack.Screen name="EditCare">{withDog(() => CareEditScreen)}</Stack.Screen>
-        <Stack.Screen name="EditDose">{withDog(() => DoseEditScreen)}</Stack.Screen>
-        <Stack.Screen name="EditPrescription">{withDog(() => PrescriptionEditScreen)}</Stack.Screen>
-        <Stack.Screen name="MoveDoses">{withDog(() => MoveDosesScreen)}</Stack.Screen>
-        <Stack.Screen name="PutOff">{withDog(() => PutOffScreen)}</Stack.Screen>
-        <Stack.Screen name="RenameSeries">{withDog(() => RenameSeriesScreen)}</Stack.Screen>
-        <Stack.Screen name="EditWeight">{withDog(() => WeightEditScreen)}</Stack.Screen>
-        <Stack.Screen name="EditCheckIn">{withDog(() => CheckInEditScreen)}</Stack.Screen>
+        <Stack.Screen name="AddDog" component={DogEditScreen} />
+        <Stack.Screen name="EditDog">{withDog(DogEditScreen)}</Stack.Screen>
+        <Stack.Screen name="ArchiveDog">{withDog(ArchiveScreen)}</Stack.Screen>
+        <Stack.Screen name="DogDetail">{withDog(DogDetailScreen)}</Stack.Screen>
+        <Stack.Screen name="Export">{withDog(ExportScreen)}</Stack.Screen>
+        <Stack.Screen name="EditCare">{withDog(CareEditScreen)}</Stack.Screen>
+        <Stack.Screen name="EditDose">{withDog(DoseEditScreen)}</Stack.Screen>
+        <Stack.Screen name="EditPrescription">{withDog(PrescriptionEditScreen)}</Stack.Screen>
+        <Stack.Screen name="MoveDoses">{withDog(MoveDosesScreen)}</Stack.Screen>
+        <Stack.Screen name="PutOff">{withDog(PutOffScreen)}</Stack.Screen>
+        <Stack.Screen name="RenameSeries">{withDog(RenameSeriesScreen)}</Stack.Screen>
+        <Stack.Screen name="EditWeight">{withDog(WeightEditScreen)}</Stack.Screen>
+        <Stack.Screen name="EditCheckIn">{withDog(CheckInEditScreen)}</Stack.Screen>
         <Stack.Screen name="EditWalk">{editWalk}</Stack.Screen>
       </Stack.Navigator>
-      <WhenOpen>{ready && <Reminders navigation={navigation} />}</WhenOpen>
+      {ready && <Upkeep navigation={navigation} />}
     </NavigationContainer>
   );
 }

@@ -2,10 +2,9 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import type { TabRoutes } from '@/components/shared/routes';
 import { Icon } from '@/components/ui/Icon';
-import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
+import { layout, useColors } from '@/components/ui/theme';
 import { Touch } from '@/components/ui/Touch';
-import { useColors } from '@/components/ui/useColors';
 
 const ICON_OF = { Home: 'home', Log: 'log', Dogs: 'paw', Settings: 'settings' } as const;
 

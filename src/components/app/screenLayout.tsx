@@ -1,8 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { layout } from '@/components/ui/layout';
+import { useJournal } from '@/components/shared/journal/JournalProvider';
+import { layout } from '@/components/ui/theme';
 import { InViewContext } from '@/components/ui/Toast';
+import type { Dog } from '@/utils/model/records';
 
 // A browser then neither restyles a screen that is out of view nor moves the focus into it.
 const COVERED = Platform.select<object>({
@@ -21,3 +23,18 @@ function Coverable({ children }: { children: ReactNode }) {
 export const screenLayout = ({ children }: { children: ReactNode }) => (
   <Coverable>{children}</Coverable>
 );
+
+type Props<Params> = { params: Params; Screen: ComponentType<NoInfer<Params> & { dog: Dog }> };
+
+function DogScreen<Params extends { dogId: string }>({ params, Screen }: Props<Params>) {
+  const dog = useJournal().dogs.find(({ id }) => id === params.dogId);
+  // Two quick taps on different rows reuse the route. The key keeps one's draft from being saved over the other.
+  return dog ? <Screen key={JSON.stringify(params)} {...params} dog={dog} /> : null;
+}
+
+/** Draws a route's screen with the dog that it names. A deleted dog's screens are blank as they close. */
+export function withDog<Params extends { dogId: string }>(screen: Props<Params>['Screen']) {
+  return function drawScreen({ route }: { route: { params: Params } }) {
+    return <DogScreen params={route.params} Screen={screen} />;
+  };
+}

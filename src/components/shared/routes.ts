@@ -1,6 +1,11 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import {
+  CommonActions,
+  StackActions,
+  useNavigation,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
 import type { AgendaItem } from '@/utils/agenda/items';
-import type { Series } from '@/utils/care/series';
+import type { Series } from '@/utils/care/reminder';
 import type { Visit } from '@/utils/forms/dose';
 import {
   isDose,
@@ -75,4 +80,15 @@ declare global {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- the library's way to type useNavigation
     interface RootParamList extends Routes {}
   }
+}
+
+/** Opens a screen over the one in view, or in its place. */
+export function useOpen() {
+  const navigation = useNavigation();
+  return {
+    open: ([name, params]: Destination) =>
+      navigation.dispatch(CommonActions.navigate(name, params)),
+    replace: ([name, params]: Destination) =>
+      navigation.dispatch(StackActions.replace(name, params)),
+  };
 }

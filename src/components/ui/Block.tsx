@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { IconName } from '@/config/icons';
 import { GUTTER, RADIUS, type ColorRole } from '@/config/theme';
+import { RoundIcon } from './Icon';
 import { Text } from './Text';
-import { useColors } from './useColors';
+import { layout, useColors } from './theme';
 
 const styles = StyleSheet.create({
   block: { borderRadius: RADIUS.block, padding: GUTTER, gap: 12 },
@@ -21,5 +23,26 @@ export const Section = ({ title, color, gap = 8, children }: SectionProps) => (
       {title}
     </Text>
     {children}
+  </View>
+);
+
+type Props = { icon: IconName; title: string; message: string; children?: ReactNode };
+
+const noticeStyles = StyleSheet.create({
+  notice: { alignItems: 'center', gap: 8, paddingVertical: 28, paddingHorizontal: 16 },
+  actions: { marginTop: 8 },
+});
+
+/** An empty or failed state, and what to do next. */
+export const Notice = ({ icon, title, message, children }: Props) => (
+  <View style={noticeStyles.notice}>
+    <RoundIcon name={icon} size={64} />
+    <Text type="heading" style={layout.centered}>
+      {title}
+    </Text>
+    <Text color="muted" style={layout.centered}>
+      {message}
+    </Text>
+    {children && <View style={[layout.stack, noticeStyles.actions]}>{children}</View>}
   </View>
 );

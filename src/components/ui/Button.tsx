@@ -1,11 +1,10 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { IconName } from '@/config/icons';
 import { Icon } from './Icon';
-import { layout } from './layout';
 import { Text } from './Text';
+import { layout, useColors } from './theme';
 import { Touch } from './Touch';
-import { useColors } from './useColors';
-import { useSlow } from './useSlow';
+import { useSlow } from './useTask';
 
 type ButtonProps = {
   label: string;

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { layout } from './layout';
 import { Text } from './Text';
+import { layout, useColors } from './theme';
 import { Touch } from './Touch';
-import { useColors } from './useColors';
 
 type Props = {
   label: string;

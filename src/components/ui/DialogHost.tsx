@@ -12,11 +12,10 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '@/config/theme';
 import { holdReload } from '@/services/device/timeZone';
-import { layout } from './layout';
 import { createSlot } from './slot';
 import { raiseTapShield } from './TapShield';
 import { Text } from './Text';
-import { useColors } from './useColors';
+import { layout, useColors } from './theme';
 
 /** With no `dismiss`, the dialog stays until its work is done. One that is `fullScreen` is only its body. */
 type Dialog = {

@@ -4,18 +4,17 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { confirm } from './dialogs';
-import { FormScroller } from './FormScroller';
-import { layout } from './layout';
-import { offerUndo } from './offerUndo';
+import { offerUndo } from './failures';
+import { FormScroller, useCramped } from './FormScroller';
 import { Screen } from './Screen';
 import { raiseTapShield } from './TapShield';
 import { Text } from './Text';
+import { layout } from './theme';
 import { toast } from './Toast';
-import { useCramped } from './useCramped';
 import { useTask } from './useTask';
 
 /** Something other than Save that ends the form, after a question. */
-export type ConfirmedAction = {
+type ConfirmedAction = {
   label: string;
   title: string;
   message: string;

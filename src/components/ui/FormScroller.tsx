@@ -1,4 +1,4 @@
-import { useCallback, useRef, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import {
   Platform,
   ScrollView,
@@ -10,7 +10,26 @@ import {
 } from 'react-native';
 import { GUTTER } from '@/config/theme';
 import { RevealContext } from './fields/Field';
-import { layout } from './layout';
+import { layout } from './theme';
+
+type Part = 'room' | 'header' | 'outcome';
+
+/**
+ * Whether a form's header and outcome take over a third of its room, as with large text above a
+ * keyboard. They are as high wherever they are put, so moving them never changes the answer.
+ */
+export function useCramped() {
+  const heights = useRef({ room: Infinity, header: 0, outcome: 0 });
+  const [cramped, setCramped] = useState(false);
+
+  function measure(part: Part, { nativeEvent }: LayoutChangeEvent) {
+    heights.current[part] = nativeEvent.layout.height;
+    const { room, header, outcome } = heights.current;
+    setCramped(header + outcome > room / 3);
+  }
+
+  return { cramped, measure };
+}
 
 // react-native-web has only the older name for this, and it gives the same there.
 const focusedInput = () =>

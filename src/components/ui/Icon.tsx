@@ -2,8 +2,7 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { ICONS, type IconName } from '@/config/icons';
 import type { ColorRole } from '@/config/theme';
-import { layout } from './layout';
-import { useColors } from './useColors';
+import { layout, useColors } from './theme';
 
 type Props = { name: IconName; color?: ColorRole; size?: number };
 

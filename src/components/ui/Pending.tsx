@@ -1,10 +1,11 @@
+import type { ComponentProps } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { Notice } from './Block';
 import { Button } from './Button';
 import { explain } from './failures';
-import { Notice } from './Notice';
-import { Page } from './Screen';
-import { useColors } from './useColors';
-import { useSlow } from './useSlow';
+import { BackButton, Page, Screen } from './Screen';
+import { useColors } from './theme';
+import { useSlow } from './useTask';
 
 type Props = { query: { failed: boolean; error: unknown; retry: () => void } };
 
@@ -39,3 +40,15 @@ export const PendingPage = ({ query }: Props) =>
   ) : (
     <Spinner />
   );
+
+/** Stands in for a form until what it starts from has been read. */
+export function LoadingScreen({ query }: ComponentProps<typeof PendingPage>) {
+  const slow = useSlow();
+  return (
+    (slow || query.failed) && (
+      <Screen header={<BackButton />}>
+        <PendingPage query={query} />
+      </Screen>
+    )
+  );
+}

@@ -1,11 +1,10 @@
-import type { ReactNode } from 'react';
+import { memo, type FunctionComponent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, type ColorRole } from '@/config/theme';
 import { Icon } from './Icon';
-import { layout } from './layout';
-import { Text } from './Text';
+import { Hint, Text } from './Text';
+import { layout, useColors } from './theme';
 import { Touch } from './Touch';
-import { useColors } from './useColors';
 
 type Props = {
   leading: ReactNode;
@@ -81,9 +80,7 @@ export function Row({
           </Text>
         ) : null}
         {lines.map((line, index) => (
-          <Text key={index} type="detail" color="muted">
-            {line}
-          </Text>
+          <Hint key={index}>{line}</Hint>
         ))}
         {note ? (
           <Text
@@ -105,3 +102,10 @@ export function Row({
     </View>
   );
 }
+
+/**
+ * For a row whose props are plain data. Each read makes new objects of the same records, which the
+ * React Compiler takes for changes.
+ */
+export const memoByValue = <Props extends object>(Row: FunctionComponent<Props>) =>
+  memo(Row, (before, after) => JSON.stringify(before) === JSON.stringify(after));

@@ -1,11 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '@/config/theme';
-import { layout } from './layout';
+import { Icon } from './Icon';
 import { Text } from './Text';
+import { layout, useColors } from './theme';
 import { ToastPlace } from './Toast';
-import { useColors } from './useColors';
+import { Touch } from './Touch';
 
 type Props = {
   header?: ReactNode;
@@ -73,3 +75,17 @@ export const TabScreen = ({ title, besideTitle, ...rest }: TabProps) => (
 export const Page = ({ children }: { children: ReactNode }) => (
   <ScrollView contentContainerStyle={layout.page}>{children}</ScrollView>
 );
+
+export function BackButton() {
+  const navigation = useNavigation();
+  const colors = useColors();
+  return (
+    <Touch
+      aria-label="Back"
+      onPress={() => navigation.goBack()}
+      style={[layout.round, { backgroundColor: colors.block }]}
+    >
+      <Icon name="back" size={22} />
+    </Touch>
+  );
+}

@@ -1,6 +1,6 @@
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { TYPE, type ColorRole } from '@/config/theme';
-import { useColors } from './useColors';
+import { useColors } from './theme';
 
 type Props = TextProps & { type?: keyof typeof TYPE; color?: ColorRole };
 
@@ -26,3 +26,5 @@ export function Text({ type = 'body', color = 'text', style, ...rest }: Props) {
     />
   );
 }
+
+export const Hint = (props: TextProps) => <Text type="detail" color="muted" {...props} />;

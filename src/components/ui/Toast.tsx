@@ -3,12 +3,11 @@ import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } f
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, PHONE_WIDTH, RADIUS } from '@/config/theme';
 import { Icon } from './Icon';
-import { layout } from './layout';
 import { createSlot } from './slot';
 import { raiseTapShield } from './TapShield';
 import { Text } from './Text';
+import { layout, useColors } from './theme';
 import { Touch } from './Touch';
-import { useColors } from './useColors';
 
 export type ToastAction = { label: string; run: () => unknown };
 

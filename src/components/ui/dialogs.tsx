@@ -1,10 +1,43 @@
 import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { RADIUS } from '@/config/theme';
 import { Button } from './Button';
 import { openDialog } from './DialogHost';
-import { ProgressBar } from './ProgressBar';
+import { Text } from './Text';
+import { layout, useColors } from './theme';
 import { dismissToast } from './Toast';
 
-type Question = { title: string; message?: string; cancel?: string };
+const styles = StyleSheet.create({
+  line: { paddingVertical: 16 },
+  bar: { height: 8, borderRadius: RADIUS.round },
+});
+
+function ProgressBar({ label, percent }: { label: string; percent: number }) {
+  const colors = useColors();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[layout.row, styles.line]}
+    >
+      {/* The system turns this even while JavaScript is busy parsing a large file. */}
+      <ActivityIndicator aria-hidden color={colors.accent} />
+      <View style={[layout.fill, styles.bar, { backgroundColor: colors.accentSoft }]}>
+        <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.accent }]} />
+      </View>
+      <Text type="label" color="muted">
+        {percent}%
+      </Text>
+    </View>
+  );
+}
+
+/** The first answer stands out, unless the question `isOpen`. */
+type Question = { title: string; message?: string; cancel?: string; isOpen?: boolean };
 
 /** Shows `body`, whose controls give the answer. Resolves to undefined if the dialog is dismissed. */
 export function ask<T>(
@@ -31,14 +64,24 @@ export function ask<T>(
   });
 }
 
-export const confirm = async (question: Question, action: string, details?: ReactNode) =>
-  (await ask<true>(question, (answer) => (
+/** Asks for one of some answers, each given by its label. */
+export const askAmong = <T,>(question: Question, answers: Record<string, T>, details?: ReactNode) =>
+  ask<T>(question, (answer) => (
     <>
       {details}
-
-      <Button label={action} onPress={() => answer(true)} />
+      {Object.entries(answers).map(([label, value], index) => (
+        <Button
+          key={label}
+          kind={index === 0 && !question.isOpen ? 'filled' : 'soft'}
+          label={label}
+          onPress={() => answer(value)}
+        />
+      ))}
     </>
-  ))) ?? false;
+  ));
+
+export const confirm = async (question: Question, action: string) =>
+  (await askAmong(question, { [action]: true })) ?? false;
 
 export const tell = (title: string, message: string) =>
   ask({ title, message, cancel: 'OK' }, () => null);

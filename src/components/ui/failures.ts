@@ -1,6 +1,6 @@
 import { isDiskFull } from '@/services/device/disk';
 import { Refusal } from '@/utils/basics/refusal';
-import { toastFailure, type ToastAction } from './Toast';
+import { toast, toastFailure, type ToastAction } from './Toast';
 
 /** Why something failed, as a sentence for the owner. */
 export function explain(error: unknown): string {
@@ -15,3 +15,13 @@ export function explain(error: unknown): string {
 /** Tells the owner of an unexpected error. `what` is a sentence, such as "Couldn’t save." */
 export const reportFailure = (what: string, error: unknown, action?: ToastAction) =>
   toastFailure(`${what} ${explain(error)}`, action);
+
+export const offerUndo = (done: string, undo: () => Promise<void>) =>
+  toast(done, {
+    label: 'Undo',
+    run: () =>
+      void undo().then(
+        () => toast('Undone'),
+        (error: unknown) => reportFailure('Couldn’t undo it.', error),
+      ),
+  });

@@ -1,16 +1,15 @@
-import type { Db } from '@/services/database/connection';
 import { Damaged, isSound } from '@/services/database/damage';
 import { countRows, salvage } from '@/services/database/salvage';
-import { photoDigest } from '@/services/device/digest';
+import type { Db } from '@/services/database/statements';
+import { photoDigest } from '@/services/device/crypto';
 import { phoneRegion } from '@/services/device/region';
 import { findVersion, FORMAT } from '@/utils/backup/format';
-import { describeLosses, type Losses } from '@/utils/backup/losses';
+import { createSieve, describeLosses, idOf, standInDog, type Losses } from '@/utils/backup/partial';
 import type { Progress } from '@/utils/backup/read';
-import { createSieve, idOf } from '@/utils/backup/sieve';
-import { standInDog, standInPlan } from '@/utils/backup/standIns';
 import { createWriter, type Append } from '@/utils/backup/write';
-import { defaultSettings } from '@/utils/model/defaultSettings';
+import { standInPlan } from '@/utils/formats/versions';
 import type { Fields, List } from '@/utils/model/lists';
+import { defaultSettings } from '@/utils/model/records';
 
 export const unreadable = () =>
   new Damaged('The journal is damaged, and none of it can be read. Restore an earlier backup.');

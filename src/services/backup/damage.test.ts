@@ -2,7 +2,7 @@ import { copyFileSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import * as fc from 'fast-check';
 import { closeDatabase } from '@/services/database/connection';
 import { Damaged } from '@/services/database/damage';
-import { readHousehold } from '@/services/journal/dogs';
+import { readHousehold } from '@/services/journal/household';
 import { Refusal } from '@/utils/basics/refusal';
 import { LISTS as DEFINED } from '@/utils/model/lists';
 import { phone } from '../../../tests/fakes/phone';

@@ -154,7 +154,7 @@ const STATES = [
   [
     'a mark on a medication',
     ({ mark }) => (mark.type = 'medication'),
-    /has a prescription instead/,
+    /the type "medication" is not one/,
   ],
   [
     'two sets of marks on one series',

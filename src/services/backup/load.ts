@@ -1,14 +1,14 @@
 import { ENTRY_KINDS } from '@/config/choices';
 import { LIMITS } from '@/config/limits';
-import type { Db } from '@/services/database/connection';
+import type { Db } from '@/services/database/statements';
 import { defineTable } from '@/services/database/tables';
-import { photoDigest } from '@/services/device/digest';
+import { photoDigest } from '@/services/device/crypto';
 import { placeOf } from '@/utils/backup/faults';
-import type { Version } from '@/utils/backup/format';
+import { idOf } from '@/utils/backup/partial';
 import { readRecords, type Progress } from '@/utils/backup/read';
 import type { Bytes } from '@/utils/backup/scan';
-import { idOf } from '@/utils/backup/sieve';
 import { Refusal } from '@/utils/basics/refusal';
+import type { Version } from '@/utils/formats/versions';
 import { TOO_MANY_PHOTOS, type Fields, type List } from '@/utils/model/lists';
 
 // A file's records go into empty tables, where each one's row number is its place in its list. The

@@ -14,7 +14,7 @@ import { closeDatabase } from '@/services/database/connection';
 import { Damaged } from '@/services/database/damage';
 import { locateJournal } from '@/services/database/files';
 import { saveEntry } from '@/services/journal/dailyEntries';
-import { readHousehold } from '@/services/journal/dogs';
+import { readHousehold } from '@/services/journal/household';
 import { readLog } from '@/services/journal/log';
 import { sqlite } from '../../../tests/fakes/expo-sqlite';
 import { phone } from '../../../tests/fakes/phone';

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
-import { photoDigest } from '@/services/device/digest';
+import { photoDigest } from '@/services/device/crypto';
 import { Refusal } from '@/utils/basics/refusal';
 import { backedUp, backupText, dump, restoreText } from '../../../tests/support/journal';
 import { aBackup } from '../../../tests/support/records';

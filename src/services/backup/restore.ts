@@ -6,13 +6,13 @@ import {
   buildReplacement,
   dropReplacement,
   read,
-  type Db,
 } from '@/services/database/connection';
+import type { Db } from '@/services/database/statements';
 import { currentDay } from '@/services/device/clock';
 import type { PickedFile } from '@/services/device/files';
 import { blameDisk } from '@/services/device/room';
 import { readVersion, type Progress } from '@/utils/backup/read';
-import { keysOf } from '@/utils/basics/choices';
+import { keysOf } from '@/utils/basics/collections';
 import { toDay } from '@/utils/basics/dates';
 import { loadBackup } from './load';
 

@@ -1,12 +1,11 @@
 import { onChange } from '@/services/changes';
 import { deleteRecord, saveRecord } from '@/services/journal/care';
 import { deleteEntry, saveEntry } from '@/services/journal/dailyEntries';
-import { deleteDog, readHousehold, saveDog } from '@/services/journal/dogs';
+import { deleteDog, readHousehold, saveDog, saveSettings } from '@/services/journal/household';
 import { deletePrescription, savePrescription } from '@/services/journal/prescriptions';
 import { saveReminder } from '@/services/journal/schedule';
-import { saveSettings } from '@/services/journal/settings';
 import { careItem } from '@/utils/agenda/items';
-import { toSeries } from '@/utils/care/series';
+import { toSeries } from '@/utils/care/reminder';
 import { sqlite } from '../../../tests/fakes/expo-sqlite';
 import { dump, reinstall, restoreText, seed } from '../../../tests/support/journal';
 import {

@@ -19,9 +19,7 @@ import {
 import { LATEST, migrate, runMigrations, selectKnownVersion, SHRINKABLE, TUNING } from './migrate';
 import { transact, type Connection, type Db } from './statements';
 
-export type { Db };
-
-type Work<T = unknown> = (db: Db) => Promise<T>;
+type Work<T> = (db: Db) => Promise<T>;
 
 // There is one connection, so reads wait their turn too: none may see half of a transaction.
 const queue = createQueue();
@@ -73,20 +71,22 @@ async function disconnect(): Promise<void> {
 }
 
 /** Runs `work` with no write in between. The first use opens the database. */
-export const read = <T>(work: Work<T>): Promise<T> => enqueue(async () => work(await connect()));
+export const read = <T>(work: (db: Connection) => Promise<T>): Promise<T> =>
+  enqueue(async () => work(await connect()));
 
 /** Opens the database while the rest of the app is loading. If that fails, so will the first read. */
 export const openEarly = () => void enqueue(connect).catch(() => {});
 
 /** Runs `work` as one transaction and, once it is committed, announces what changed. */
-export async function write(changes: readonly Change[], work: Work): Promise<void> {
-  await enqueue(async () =>
+export async function write<T>(changes: readonly Change[], work: Work<T>): Promise<T> {
+  const result = await enqueue(async () =>
     transact(await connect(), async (db) => {
-      await work(db);
       if (changes.some((change) => change in ENTRY_KINDS)) await noteEntry(db);
+      return work(db);
     }),
   );
   announce(changes);
+  return result;
 }
 
 /** Like `read`, but from the disk and not the cache, however damaged, and in the version that it has. */
@@ -157,10 +157,6 @@ export async function adoptReplacement(changes: readonly Change[]): Promise<void
   });
   announce(changes);
 }
-
-/** For what can't be done in a transaction. */
-export const maintain = <T>(work: (db: Connection) => Promise<T>) =>
-  enqueue(async () => work(await connect()));
 
 export const closeDatabase = () =>
   enqueue(async () => {

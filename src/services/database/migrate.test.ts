@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { copyFileSync, readFileSync } from 'node:fs';
 import { readBackupState } from '@/services/backup/backup';
-import { readHousehold } from '@/services/journal/dogs';
+import { readHousehold } from '@/services/journal/household';
 import { sqlite } from '../../../tests/fakes/expo-sqlite';
 import { phone } from '../../../tests/fakes/phone';
 import { bundleForNode } from '../../../tests/support/bundleForNode';

@@ -1,8 +1,16 @@
 import { Refusal } from '@/utils/basics/refusal';
 import { Damaged, isSound } from './damage';
 import { pragma } from './files';
-import { MIGRATIONS } from './migrations';
+import { toVersion1 } from './migrations/version1';
+import { toVersion2 } from './migrations/version2';
+import { toVersion3 } from './migrations/version3';
 import { transact, type Connection, type Db } from './statements';
+
+/**
+ * Append only: migration n takes a database from `user_version` n − 1 to n, and owners' phones have
+ * already run the released ones. Each names its columns, since `tables.ts` knows only the latest.
+ */
+const MIGRATIONS = [toVersion1, toVersion2, toVersion3];
 
 export const LATEST = MIGRATIONS.length;
 

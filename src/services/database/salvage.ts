@@ -1,6 +1,6 @@
 import { BATCH_SIZE } from '@/config/limits';
 import type { Fields, Schema } from '@/utils/model/lists';
-import type { Db } from './connection';
+import type { Db } from './statements';
 import { defineTable, type Row } from './tables';
 
 /** No row that the app has numbered lies beyond this. */

@@ -1,8 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { deleteRecord } from '@/services/journal/care';
-import { deleteDog, saveDog } from '@/services/journal/dogs';
-import { saveSettings } from '@/services/journal/settings';
+import { deleteDog, saveDog, saveSettings } from '@/services/journal/household';
 import { phone } from '../../../tests/fakes/phone';
 import { pagesOf, zeroPages } from '../../../tests/support/damage';
 import { backedUp, inDatabase, seed } from '../../../tests/support/journal';

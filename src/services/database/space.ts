@@ -1,5 +1,5 @@
 import { isDiskFull } from '@/services/device/disk';
-import { maintain } from './connection';
+import { read } from './connection';
 import { isSound } from './damage';
 import { pragma } from './files';
 import { SHRINKABLE } from './migrate';
@@ -29,5 +29,5 @@ async function shrink(db: Connection): Promise<boolean> {
 
 /** Cuts what was deleted out of the journal's file and its log. */
 export async function giveSpaceBack(): Promise<void> {
-  while (await maintain(shrink));
+  while (await read(shrink));
 }

@@ -5,7 +5,7 @@ export type Db = {
   getAllAsync: <T>(sql: string, values?: SQLiteBindValue[]) => Promise<T[]>;
   /** For a query of one row at most. */
   getFirstAsync: <T>(sql: string, values?: SQLiteBindValue[]) => Promise<T | null>;
-  runAsync: (sql: string, values?: SQLiteBindValue[]) => Promise<unknown>;
+  runAsync: (sql: string, values?: SQLiteBindValue[]) => Promise<void>;
 };
 
 /** A statement with more values than this is a batch, whose text changes with its size. */
@@ -36,7 +36,8 @@ export function keepingStatements(db: SQLiteDatabase) {
     getAllAsync,
     getFirstAsync: async <T>(sql: string, values?: SQLiteBindValue[]) =>
       (await getAllAsync<T>(sql, values))[0] ?? null,
-    runAsync: getAllAsync,
+    runAsync: async (sql: string, values?: SQLiteBindValue[]) =>
+      void (await getAllAsync(sql, values)),
     execAsync: (sql: string) => db.execAsync(sql),
     async closeAsync() {
       for (const statement of kept.values()) await drop(statement);

@@ -1,12 +1,11 @@
 import type { SQLiteBindValue } from 'expo-sqlite';
 import type * as z from 'zod/mini';
 import { BATCH_SIZE } from '@/config/limits';
-import { keysOf } from '@/utils/basics/choices';
+import { keysOf } from '@/utils/basics/collections';
 import type { DayRange } from '@/utils/basics/dates';
 import { LISTS, type Fields, type List, type Schema } from '@/utils/model/lists';
 import { settingsSchema, type Entries, type EntryKind } from '@/utils/model/records';
-import type { Db } from './connection';
-import type { Query } from './together';
+import type { Db } from './statements';
 
 export type Row = Record<string, SQLiteBindValue>;
 
@@ -82,14 +81,6 @@ export function defineTable<T extends Fields>(
         );
       }
     },
-    /** For `selectTogether`. */
-    where: (condition: string, ...values: SQLiteBindValue[]): Query<T> => ({
-      table: name,
-      fields,
-      condition,
-      values,
-      fromRow,
-    }),
     select: async (db: Db, clauses: string, ...values: SQLiteBindValue[]) =>
       (await db.getAllAsync<Row>(`SELECT ${fields.join()} FROM ${name} ${clauses}`, values)).map(
         fromRow,

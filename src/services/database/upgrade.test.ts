@@ -1,8 +1,8 @@
 // What the real code of earlier releases stored opens whole, and shows what they showed.
 import { readFileSync, writeFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
-import { readHousehold } from '@/services/journal/dogs';
 import { readHome } from '@/services/journal/home';
+import { readHousehold } from '@/services/journal/household';
 import { actionsOf } from '@/utils/agenda/actions';
 import { agendaOf } from '@/utils/agenda/items';
 import { addInterval } from '@/utils/basics/dates';

@@ -2,8 +2,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { checkFileSize } from '@/utils/backup/format';
 import type { Bytes } from '@/utils/backup/scan';
-import { checkFileSize } from '@/utils/backup/size';
 import { blameDisk } from './room';
 
 export type PickedFile = Bytes & { name: string; close: () => void };

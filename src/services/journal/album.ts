@@ -1,8 +1,8 @@
 // Photos for the screen. None is read until it is shown, and then it goes to a cache file.
 import { read } from '@/services/database/connection';
-import { photoDigest } from '@/services/device/digest';
+import { photoDigest } from '@/services/device/crypto';
 import { keepPhotoFiles, writePhotoFile } from '@/services/device/photoFiles';
-import { groupsOf } from '@/utils/basics/groups';
+import { groupsOf } from '@/utils/basics/collections';
 import { createQueue } from '@/utils/basics/queue';
 import { photoUri } from '@/utils/model/dogText';
 import { selectJpeg, selectPhotoLabels, type NewPhoto, type PhotoLabel } from './photos';

@@ -3,7 +3,7 @@ import { dayBetween } from '../../../tests/support/arbitraries';
 import { queriesOf, rows, seed } from '../../../tests/support/journal';
 import { aCare, aDog, every, marksOn, stoppedAt } from '../../../tests/support/records';
 import { deleteRecord, saveRecord as save } from './care';
-import { saveDog } from './dogs';
+import { saveDog } from './household';
 import { readSchedule } from './schedule';
 import { renameSeries } from './series';
 

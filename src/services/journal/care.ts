@@ -1,25 +1,22 @@
 import { SUGGESTIONS } from '@/config/limits';
-import { read, write, type Db } from '@/services/database/connection';
+import { announce } from '@/services/changes';
+import { read, write } from '@/services/database/connection';
+import type { Db } from '@/services/database/statements';
 import { entryTables, marksTable, WITHIN, within } from '@/services/database/tables';
-import { timeOf } from '@/utils/basics/dates';
-import { groupsOf } from '@/utils/basics/groups';
+import { groupsOf } from '@/utils/basics/collections';
 import { Refusal } from '@/utils/basics/refusal';
-import { isDose, type CareRecord } from '@/utils/model/care';
+import { dueOf, isDose, type CareRecord } from '@/utils/model/care';
 import { seriesKey } from '@/utils/model/careKind';
 import { putPhotos, type PhotoChange } from './photos';
 import { selectCare, settleSeries } from './series';
 
 const { careRecords } = entryTables;
 
-/** Most recent first. The query hops along the index from one clinic to the next. */
+/** Most recent first. */
 export async function selectClinics(db: Db): Promise<string[]> {
   const rows = await db.getAllAsync<{ name: string }>(
-    `WITH RECURSIVE clinics (name) AS (
-       SELECT '' UNION ALL
-       SELECT (SELECT min(clinic) FROM careRecords WHERE clinic > name) FROM clinics WHERE name IS NOT NULL
-     )
-     SELECT name FROM clinics WHERE name > ''
-     ORDER BY (SELECT max(dateGiven) FROM careRecords WHERE clinic = name) DESC LIMIT ?`,
+    `SELECT clinic AS name FROM careRecords WHERE clinic > ''
+     GROUP BY clinic ORDER BY max(dateGiven) DESC LIMIT ?`,
     [SUGGESTIONS * 10],
   );
   return rows.map(({ name }) => name);
@@ -56,7 +53,7 @@ export async function readIsSecond(record: CareRecord): Promise<boolean> {
 
 async function checkUnanswered(db: Db, { id, prescriptionId, answers }: CareRecord) {
   // At intervals, an early dose can make the next fall due on the day that it answered.
-  if (!answers || !timeOf(answers)) return;
+  if (!answers || !dueOf(answers).time) return;
   const [other] = await careRecords.select(
     db,
     'WHERE prescriptionId = ? AND answers = ? AND id <> ?',
@@ -78,9 +75,13 @@ export const saveRecord = (record: CareRecord, photos?: PhotoChange) =>
       await settleSeries(db, before);
   });
 
-export const deleteRecord = (id: string) =>
-  write(['careRecords', 'photos'], async (db) => {
+export async function deleteRecord(id: string): Promise<void> {
+  const hadPhotos = await write(['careRecords'], async (db) => {
     const [record] = await careRecords.select(db, 'WHERE id = ?', id);
+    const photos = await db.getAllAsync('DELETE FROM photos WHERE recordId = ? RETURNING id', [id]);
     await db.runAsync('DELETE FROM careRecords WHERE id = ?', [id]);
     if (record && !isDose(record)) await settleSeries(db, record);
+    return photos.length > 0;
   });
+  if (hadPhotos) announce(['photos']);
+}

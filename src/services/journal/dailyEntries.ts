@@ -1,6 +1,9 @@
-import { write } from '@/services/database/connection';
-import { AMONG, entryTables } from '@/services/database/tables';
+import { read, write } from '@/services/database/connection';
+import type { Db } from '@/services/database/statements';
+import { AMONG, entryTables, WITHIN, within } from '@/services/database/tables';
+import type { Day, DayRange } from '@/utils/basics/dates';
 import type { Entries, EntryKind } from '@/utils/model/records';
+import type { WeightPoint } from '@/utils/weight/chart';
 
 /** Weights, check-ins and walks: the entries that affect no other. */
 type DailyKind = Exclude<EntryKind, 'careRecords'>;
@@ -16,3 +19,32 @@ export const saveEntry = <K extends DailyKind>(kind: K, record: Entries[K]) =>
   saveEntries(kind, [record]);
 
 export const deleteEntry = (kind: DailyKind, id: string) => deleteEntries(kind, [id]);
+
+export async function readCheckIn(dogId: string, day: Day) {
+  const [checkIn] = await read((db) =>
+    entryTables.checkIns.select(db, 'WHERE dogId = ? AND date = ?', dogId, day),
+  );
+  return checkIn;
+}
+
+const ALL_DAYS: DayRange = { from: '0000-01-01', to: '9999-12-31' };
+
+/** Oldest first. */
+export const selectWeights = (db: Db, dogId: string, range: DayRange) =>
+  db.getAllAsync<WeightPoint>(
+    `SELECT date, kg FROM weights ${WITHIN} ORDER BY position`,
+    within(dogId, range),
+  );
+
+export const readWeights = (dogId: string) => read((db) => selectWeights(db, dogId, ALL_DAYS));
+
+/** Each dog's latest weight in kg, by its id. */
+export async function readLatestWeights(): Promise<Map<string, number | null>> {
+  const rows = await read((db) =>
+    db.getAllAsync<{ id: string; kg: number | null }>(
+      `SELECT id, (SELECT kg FROM weights WHERE dogId = dogs.id ORDER BY position DESC LIMIT 1) AS kg
+       FROM dogs`,
+    ),
+  );
+  return new Map(rows.map(({ id, kg }) => [id, kg]));
+}

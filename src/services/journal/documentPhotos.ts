@@ -1,6 +1,6 @@
 // The photos in a document. Damage to one, or to their list, never stops it.
-import type { Db } from '@/services/database/connection';
 import { unlessDamaged } from '@/services/database/damage';
+import type { Db } from '@/services/database/statements';
 import { AMONG, entryTables, WITHIN } from '@/services/database/tables';
 import { printable, sheetsOf, type PhotoPages } from '@/utils/documents/photoPages';
 import type { CareRecord } from '@/utils/model/care';

@@ -1,5 +1,6 @@
 import { DAYS_AHEAD, PAGE_ONE, PHOTOS_IN_SUMMARY } from '@/config/limits';
-import { read, type Db } from '@/services/database/connection';
+import { read } from '@/services/database/connection';
+import type { Db } from '@/services/database/statements';
 import { entryTables, WITHIN, within } from '@/services/database/tables';
 import { currentTime } from '@/services/device/clock';
 import { usesHour12 } from '@/services/device/region';
@@ -9,14 +10,20 @@ import type { Present } from '@/utils/documents/firstPage';
 import type { Subject } from '@/utils/documents/page';
 import type { LikeCare } from '@/utils/documents/runs';
 import { certifiedDoses, vaccinationCard } from '@/utils/documents/vaccinationCard';
-import { visitSummary } from '@/utils/documents/visitSummary';
+import { visitSummary, type WalkGroup } from '@/utils/documents/visitSummary';
 import { lastLikelyDay } from '@/utils/model/doseOrder';
 import type { Dog, Settings } from '@/utils/model/records';
+import { selectWeights } from './dailyEntries';
 import { selectPhotographed, selectPhotoPages, selectPortrait } from './documentPhotos';
 import { selectMedicines } from './medicines';
 import { selectSeries } from './series';
-import { selectWalksByDistance } from './walks';
-import { selectWeights } from './weights';
+
+const selectWalksByDistance = (db: Db, dogId: string, range: DayRange) =>
+  db.getAllAsync<WalkGroup>(
+    `SELECT distanceKm AS km, count(*) AS count, total(durationMin) AS minutes
+     FROM walks ${WITHIN} GROUP BY distanceKm`,
+    within(dogId, range),
+  );
 
 const { careRecords, checkIns, weights } = entryTables;
 const NEWEST_FIRST = 'ORDER BY position DESC';

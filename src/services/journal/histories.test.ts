@@ -20,12 +20,11 @@ import { textOf } from '../../../tests/support/journal';
 import { aDog, SETTINGS } from '../../../tests/support/records';
 import { setClock, setTimeZone } from '../../../tests/support/time';
 import { makeVisitSummary } from './documents';
-import { saveDog } from './dogs';
 import { readHome } from './home';
+import { saveDog, saveSettings } from './household';
 import { readLog } from './log';
 import { syncReminders } from './reminders';
 import { readSchedule } from './schedule';
-import { saveSettings } from './settings';
 
 /** All that the app shows and has scheduled. */
 async function look(dog) {

@@ -1,11 +1,11 @@
 import type { CareType } from '@/config/care';
 import { PAGE_SIZE } from '@/config/limits';
-import { read, type Db } from '@/services/database/connection';
+import { read } from '@/services/database/connection';
+import type { Db } from '@/services/database/statements';
 import { entryTables, type Row } from '@/services/database/tables';
-import { padded } from '@/services/database/together';
 import { entryDay } from '@/utils/agenda/entryText';
-import type { Due } from '@/utils/agenda/items';
-import { keysOf } from '@/utils/basics/choices';
+import { keysOf } from '@/utils/basics/collections';
+import type { Due } from '@/utils/model/care';
 import type { Entry, EntryKind } from '@/utils/model/records';
 import { selectReminders } from './schedule';
 import { selectMatches } from './search';
@@ -30,6 +30,10 @@ function selectKind(
   seqs?: string,
 ) {
   const { fields } = entryTables[kind];
+  // Every part of a UNION must have all the columns.
+  const padded = columns.map((name) =>
+    (fields as string[]).includes(name) ? name : `NULL AS ${name}`,
+  );
   const isCare = kind === 'careRecords';
   const conditions = Object.entries({
     'dogId = ?': dogId,
@@ -39,7 +43,7 @@ function selectKind(
     '+seq IN (SELECT value FROM json_each(?))': seqs,
   }).filter((condition): condition is [string, string] => Boolean(condition[1]));
   return {
-    sql: `SELECT position, '${kind}' AS kind, ${padded(columns, fields)}
+    sql: `SELECT position, '${kind}' AS kind, ${padded}
           FROM ${kind} WHERE ${conditions.map(([test]) => test).join(' AND ')}`,
     values: conditions.map(([, value]) => value),
   };

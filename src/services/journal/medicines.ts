@@ -1,8 +1,9 @@
 import { SUGGESTIONS } from '@/config/limits';
-import { read, type Db } from '@/services/database/connection';
+import { read } from '@/services/database/connection';
+import type { Db } from '@/services/database/statements';
 import { entryTables, prescriptionsTable } from '@/services/database/tables';
+import { groupsOf } from '@/utils/basics/collections';
 import type { Day } from '@/utils/basics/dates';
-import { groupsOf } from '@/utils/basics/groups';
 import type { Dose } from '@/utils/model/care';
 import { lastLikelyDay } from '@/utils/model/doseOrder';
 import type { Prescription } from '@/utils/model/prescription';
@@ -21,7 +22,7 @@ type Focus = { day: Day; withoutId?: string };
 const ANSWERS_A_DAY = "answers NOT LIKE '%T%'";
 
 /** Each prescription with the doses that its reminder depends on. That is a few, however long its history. */
-export async function withDoses(
+async function withDoses(
   db: Db,
   prescriptions: Prescription[],
   today: Day,

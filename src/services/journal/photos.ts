@@ -1,9 +1,10 @@
 // Dogs' portraits and photos of care records: how they are picked, stored and read.
 import { LIMITS } from '@/config/limits';
-import { read, type Db } from '@/services/database/connection';
+import { read } from '@/services/database/connection';
 import { unlessDamaged } from '@/services/database/damage';
+import type { Db } from '@/services/database/statements';
 import { AMONG, photosTable } from '@/services/database/tables';
-import { photoDigest } from '@/services/device/digest';
+import { photoDigest } from '@/services/device/crypto';
 import { pickJpeg } from '@/services/device/photoPicker';
 import { Refusal } from '@/utils/basics/refusal';
 import type { Photo } from '@/utils/model/records';

@@ -1,4 +1,5 @@
-import { write, type Db } from '@/services/database/connection';
+import { write } from '@/services/database/connection';
+import type { Db } from '@/services/database/statements';
 import { entryTables, prescriptionsTable } from '@/services/database/tables';
 import { currentDay, currentTime } from '@/services/device/clock';
 import { asListedCare, isListed, type Listed } from '@/utils/forms/listedCare';

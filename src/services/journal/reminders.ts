@@ -14,7 +14,7 @@ import { whileNative } from '@/services/device/timeZone';
 import { planNotifications, type NotificationPlan } from '@/utils/agenda/notificationPlan';
 import { toDay } from '@/utils/basics/dates';
 import { createQueue } from '@/utils/basics/queue';
-import { selectHousehold } from './dogs';
+import { selectHousehold } from './household';
 import { selectSchedule } from './schedule';
 
 const enqueue = createQueue();

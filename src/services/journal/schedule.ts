@@ -1,45 +1,32 @@
-import { read, write, type Db } from '@/services/database/connection';
+import { read, write } from '@/services/database/connection';
+import type { Db } from '@/services/database/statements';
 import { AMONG, dogsTable, entryTables, prescriptionsTable } from '@/services/database/tables';
-import { selectTogether, type Answers, type Query } from '@/services/database/together';
 import { currentTime } from '@/services/device/clock';
-import { newIdentity } from '@/services/device/identity';
+import { newIdentity } from '@/services/device/crypto';
 import {
   agendaOf,
   careItem,
   doneOf,
   medicineItem,
   type AgendaItem,
-  type Due,
   type Schedule,
 } from '@/utils/agenda/items';
 import type { Day, WallTime } from '@/utils/basics/dates';
 import { Refusal } from '@/utils/basics/refusal';
 import { repeatedDose } from '@/utils/care/reminder';
-import type { CareRecord } from '@/utils/model/care';
+import type { CareRecord, Due } from '@/utils/model/care';
 import { seriesId } from '@/utils/model/careKind';
 import { doseOf } from '@/utils/prescriptions/medicine';
-import { deleteRecord } from './care';
-import { selectMedicine, withDoses } from './medicines';
-import { OF_DOGS, putMarks, selectSeries, seriesFrom, seriesQueries } from './series';
+import { selectMedicine, selectMedicines } from './medicines';
+import { putMarks, selectSeries } from './series';
 
-/** All that can fall due for these dogs, with the answers to `more`, which ride in the same statement. */
-export async function selectSchedule<More extends Record<string, Query<unknown>>>(
-  db: Db,
-  dogIds: string[],
-  today: Day,
-  more = {} as More,
-): Promise<Schedule & Answers<More>> {
-  const queries = {
-    ...seriesQueries(dogIds, today),
-    prescriptions: prescriptionsTable.where(OF_DOGS, JSON.stringify(dogIds)),
-  };
-  const found = await selectTogether(db, { ...more, ...queries });
-  const { prescriptions, ...care } = found as Answers<typeof queries>;
-  return {
-    ...(found as Answers<More>),
-    series: seriesFrom(care, today),
-    medicines: await withDoses(db, prescriptions, today),
-  };
+/** All that can fall due for these dogs. */
+export async function selectSchedule(db: Db, dogIds: string[], today: Day): Promise<Schedule> {
+  const [series, medicines] = await Promise.all([
+    selectSeries(db, dogIds, today),
+    selectMedicines(db, dogIds, today),
+  ]);
+  return { series, medicines };
 }
 
 export const readSchedule = (dogId: string, today: Day) =>
@@ -49,9 +36,10 @@ export const readSchedule = (dogId: string, today: Day) =>
 export async function selectReminders(db: Db, dogIds: string[]): Promise<Map<string, Due>> {
   if (dogIds.length === 0) return new Map();
   const now = currentTime();
-  const { dogs, ...schedule } = await selectSchedule(db, dogIds, now.day, {
-    dogs: dogsTable.where(AMONG, JSON.stringify(dogIds)),
-  });
+  const [schedule, dogs] = await Promise.all([
+    selectSchedule(db, dogIds, now.day),
+    dogsTable.select(db, `WHERE ${AMONG}`, JSON.stringify(dogIds)),
+  ]);
   const items = agendaOf(schedule, dogs, now);
   return new Map(
     items.flatMap(({ latest, due }) => (latest && due ? [[latest.id, due] as const] : [])),
@@ -78,11 +66,8 @@ async function selectAgain(db: Db, { kind, id, dog }: AgendaItem, now: WallTime)
   return series && careItem(series, dog);
 }
 
-function recordOfDone(
-  item: AgendaItem,
-  identity: ReturnType<typeof newIdentity>,
-  now: WallTime,
-): CareRecord | null {
+function recordOfDone(item: AgendaItem, now: WallTime): CareRecord | null {
+  const identity = newIdentity();
   if (item.kind === 'care')
     return { ...repeatedDose(item.series, item.dog.birthDate, now.day), ...identity };
   const given = { ...identity, dateGiven: now.day, timeGiven: now.time };
@@ -90,19 +75,17 @@ function recordOfDone(
 }
 
 /**
- * Records, as given now, the dose that a row on Home showed, and returns the way to undo it. If that
- * dose is no longer the one that is due, as on a second tap, nothing is recorded.
+ * Records, as given now, the dose that a row on Home showed, and returns its record. If that dose is
+ * no longer the one that is due, as on a second tap, nothing is recorded.
  */
-export async function logDone(shown: AgendaItem) {
-  const now = currentTime();
-  const identity = newIdentity();
-  await write(['careRecords'], async (db) => {
+export const logDone = (shown: AgendaItem) =>
+  write(['careRecords'], async (db) => {
+    const now = currentTime();
     const item = await selectAgain(db, shown, now);
     const isAsShown =
       item && JSON.stringify(item.due) === JSON.stringify(shown.due) && doneOf(item, now) === 'log';
-    const record = isAsShown && recordOfDone(item, identity, now);
+    const record = isAsShown && recordOfDone(item, now);
     if (!record) throw new Refusal('That dose is no longer the one that is due.');
     await entryTables.careRecords.save(db, record);
+    return record;
   });
-  return () => deleteRecord(identity.id);
-}

@@ -1,4 +1,5 @@
-import { read, type Db } from '@/services/database/connection';
+import { read } from '@/services/database/connection';
+import type { Db } from '@/services/database/statements';
 import {
   addTallies,
   searchableText,
@@ -6,7 +7,7 @@ import {
   type Searched,
   type Tally,
 } from '@/utils/agenda/search';
-import { keysOf } from '@/utils/basics/choices';
+import { keysOf } from '@/utils/basics/collections';
 import { foldText } from '@/utils/basics/text';
 import type { EntryKind } from '@/utils/model/records';
 

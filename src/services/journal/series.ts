@@ -1,11 +1,11 @@
 import type { SQLiteBindValue } from 'expo-sqlite';
-import { write, type Db } from '@/services/database/connection';
+import { write } from '@/services/database/connection';
+import type { Db } from '@/services/database/statements';
 import { entryTables, marksTable } from '@/services/database/tables';
-import { selectTogether, type Answers } from '@/services/database/together';
+import { groupsOf } from '@/utils/basics/collections';
 import type { Day } from '@/utils/basics/dates';
-import { groupsOf } from '@/utils/basics/groups';
 import { backgroundOf, keepingDate, rulesOf, withSuggestedDates } from '@/utils/care/intervals';
-import { toSeries, type Series } from '@/utils/care/series';
+import { toSeries, type Series } from '@/utils/care/reminder';
 import { NO_MARKS, type Care, type Marks } from '@/utils/model/care';
 import { needsName, seriesId, seriesKey } from '@/utils/model/careKind';
 import { lastLikelyDay } from '@/utils/model/doseOrder';
@@ -25,36 +25,28 @@ const selectDosesOf = (db: Db, care: Care) =>
 
 export const OF_DOGS = 'dogId IN (SELECT value FROM json_each(?))';
 
-/** What the series of these dogs are made of. It hops along an index, so a long history costs nothing. */
-export function seriesQueries(dogIds: string[], today: Day) {
+/** Each series of these dogs, read as its last record and the last that is not misdated. */
+export async function selectSeries(db: Db, dogIds: string[], today: Day): Promise<Series[]> {
   const dogs = JSON.stringify(dogIds);
-  const ofDog = `careRecords WHERE ${IS_CARE} AND dogId = dog`;
-  return {
-    latest: careRecords.where(
+  const [records, allMarks] = await Promise.all([
+    selectCare(
+      db,
       `seq IN (
-         WITH RECURSIVE series (dog, name) AS (
-           SELECT value, '' FROM json_each(?) UNION ALL
-           SELECT dog, (SELECT min(seriesKey) FROM ${ofDog} AND seriesKey > name) FROM series WHERE name NOT NULL
-         )
-         SELECT (SELECT seq FROM ${ofDog} AND seriesKey = name AND dateGiven <= limits.value ${LATEST})
-         FROM series, json_each(?) AS limits WHERE name > ''
-       )`,
+         SELECT (SELECT seq FROM careRecords WHERE ${IS_CARE} AND dogId = dog AND seriesKey = name
+                 AND dateGiven <= lastDay.value ${LATEST})
+         FROM (SELECT DISTINCT dogId AS dog, seriesKey AS name FROM careRecords WHERE ${IS_CARE} AND ${OF_DOGS}),
+           json_each(?) AS lastDay
+       ) ORDER BY seq`,
       dogs,
       JSON.stringify([lastLikelyDay(today), '~']),
     ),
-    marks: marksTable.where(OF_DOGS, dogs),
-  };
-}
-
-export function seriesFrom(found: Answers<ReturnType<typeof seriesQueries>>, today: Day): Series[] {
-  const marks = new Map(found.marks.map((one) => [seriesId(one), one]));
-  return Array.from(groupsOf(found.latest as Care[], seriesId), ([id, doses]) =>
+    marksTable.select(db, `WHERE ${OF_DOGS}`, dogs),
+  ]);
+  const marks = new Map(allMarks.map((one) => [seriesId(one), one]));
+  return Array.from(groupsOf(records, seriesId), ([id, doses]) =>
     toSeries(doses, marks.get(id) ?? NO_MARKS, today),
   );
 }
-
-export const selectSeries = async (db: Db, dogIds: string[], today: Day) =>
-  seriesFrom(await selectTogether(db, seriesQueries(dogIds, today)), today);
 
 export async function putMarks(db: Db, care: Care, { moved, stoppedAfter }: Marks) {
   const { dogId, type, subtype } = care;

@@ -9,10 +9,10 @@ import {
 } from '@/utils/basics/dates';
 import { plural } from '@/utils/basics/text';
 import { isStopped } from '@/utils/care/reminder';
-import type { CareRecord } from '@/utils/model/care';
+import type { CareRecord, Due } from '@/utils/model/care';
 import { pausedUntil } from '@/utils/prescriptions/actions';
 import { isCurrent, phasesAhead } from '@/utils/prescriptions/dueDoses';
-import type { AgendaItem, Due } from './items';
+import type { AgendaItem } from './items';
 
 /** In days, and from two months on in months or years, rounded to the nearest. */
 function describeSpan(from: Day, to: Day): string {

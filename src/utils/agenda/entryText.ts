@@ -2,18 +2,18 @@ import { ENTRY_KINDS, FINE, RATINGS } from '@/config/choices';
 import { dayOf, formatTime, timeOf, type Day } from '@/utils/basics/dates';
 import { dotted, formatMinutes } from '@/utils/basics/text';
 import { formatMeasure } from '@/utils/basics/units';
+import type { Due } from '@/utils/model/care';
 import { careTitle, kindOf, productOf } from '@/utils/model/careKind';
 import type { CheckIn, Dog, Entry, Settings } from '@/utils/model/records';
 import { formatWeight, weightLabel } from '@/utils/weight/guidance';
 import { describeNextDue } from './dueText';
-import type { Due } from './items';
 
-type Answers = Pick<CheckIn, 'appetite' | 'energy' | 'stool' | 'note'>;
+type Findings = Pick<CheckIn, 'appetite' | 'energy' | 'stool' | 'note'>;
 
 const STOOL_FINDINGS = { normal: null, soft: 'Soft stool', diarrhea: 'Diarrhea', none: 'No stool' };
 
 /** No-break spaces keep a finding on one line. */
-const findingsOf = ({ appetite, energy, stool }: Answers) =>
+const findingsOf = ({ appetite, energy, stool }: Findings) =>
   [
     appetite !== FINE.appetite && `${RATINGS[appetite]} appetite`,
     energy !== FINE.energy && `${RATINGS[energy]} energy`,
@@ -21,11 +21,11 @@ const findingsOf = ({ appetite, energy, stool }: Answers) =>
   ].map((finding) => finding && finding.replace(' ', '\u00a0'));
 
 /** Names only what is not fine. A day with a note is not called fine, whatever its ratings. */
-export const describeCheckIn = (checkIn: Answers) =>
+export const describeCheckIn = (checkIn: Findings) =>
   dotted(...findingsOf(checkIn)) || (checkIn.note ? null : 'All fine');
 
 /** What a vet would want to hear of. */
-export const isException = ({ appetite, energy, stool }: Answers) =>
+export const isException = ({ appetite, energy, stool }: Findings) =>
   appetite === 1 || energy === 1 || stool === 'diarrhea';
 
 export function entryDay({ kind, record }: Entry): Day {

@@ -1,15 +1,11 @@
-import type { Day, WallTime } from '@/utils/basics/dates';
-import { isRoutine, reminderOf } from '@/utils/care/reminder';
-import type { Series } from '@/utils/care/series';
-import type { CareRecord } from '@/utils/model/care';
+import type { WallTime } from '@/utils/basics/dates';
+import { isRoutine, reminderOf, type Series } from '@/utils/care/reminder';
+import type { CareRecord, Due } from '@/utils/model/care';
 import { careTitle, seriesId } from '@/utils/model/careKind';
 import type { Dog } from '@/utils/model/records';
 import { doneAction } from '@/utils/prescriptions/done';
 import { nextDose, type DueDose } from '@/utils/prescriptions/dueDoses';
 import type { Medicine } from '@/utils/prescriptions/medicine';
-
-/** When something is next due. Only a prescription at set times has a time. */
-export type Due = { day: Day; time: string | null };
 
 /** All that can fall due. */
 export type Schedule = { series: Series[]; medicines: Medicine[] };

@@ -1,5 +1,6 @@
 import { MISSED_CARE_DAYS } from '@/config/choices';
 import { NOTIFICATIONS, SLEEP_WARNING_DAYS } from '@/config/limits';
+import { groupsOf } from '@/utils/basics/collections';
 import {
   addDays,
   firstMomentFrom,
@@ -10,9 +11,9 @@ import {
   type Day,
   type WallTime,
 } from '@/utils/basics/dates';
-import { groupsOf } from '@/utils/basics/groups';
 import { dotted, listed } from '@/utils/basics/text';
 import { moveOf } from '@/utils/care/reminder';
+import type { Due } from '@/utils/model/care';
 import type { Dog, Settings } from '@/utils/model/records';
 import {
   openDoses,
@@ -28,7 +29,6 @@ import {
   agendaOf,
   type AgendaItem,
   type CareItem,
-  type Due,
   type MedicineItem,
   type Schedule,
 } from './items';

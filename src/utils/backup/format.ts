@@ -1,99 +1,46 @@
-import * as z from 'zod/mini';
-import { dayOf } from '@/utils/basics/dates';
-import { list, LISTS, ONE_A_DAY, type List, type Schema } from '@/utils/model/lists';
+import { BACKUP_LIMITS, LIMITS } from '@/config/limits';
+import { Refusal } from '@/utils/basics/refusal';
+import { formatCount } from '@/utils/basics/text';
+import { alike, EARLIER_VERSIONS, type Version } from '@/utils/formats/versions';
+import { LISTS, type Fields } from '@/utils/model/lists';
 import { settingsSchema } from '@/utils/model/records';
-import {
-  careV1,
-  checkInV1,
-  dogV1,
-  optional,
-  photoV1,
-  seriesKeyV1,
-  settingsV1,
-  walkV1,
-  weightV1,
-} from '@/utils/model/version1';
-import {
-  careV2,
-  dogV2,
-  photoV2,
-  planV2,
-  seriesIdV2,
-  seriesKeyV2,
-  settingsV2,
-} from '@/utils/model/version2';
 
 export const FORMAT = 'dog-journal-backup';
 
-type Lists = Record<string, List> & { dogs: List };
-
-/** One version of the file, and of the database that has the same number. */
-export type Version = {
-  number: number;
-  settings: Schema;
-  lists: Lists;
-  /** Where a key may be left out, a misspelt one reads as empty. */
-  needsEveryKey: boolean;
-  /** Before version 3, a file held each portrait in its `dog`, and the database in a `photo`. */
-  portraits?: { dog: Schema; photo: Schema };
-};
-
-/** Forgets each list's type of record, for code that treats them all alike. */
-const alike = (lists: { dogs: object } & Record<string, object>) => lists as Lists;
-
-const photoBase64 = optional(photoV1.shape.base64);
-
-const daily = {
-  weights: list({ noun: 'weight', schema: weightV1 }),
-  checkIns: list({ noun: 'check-in', schema: checkInV1, quota: ONE_A_DAY }),
-  walks: list({
-    noun: 'walk',
-    schema: walkV1,
-    derived: { day: ({ startedAt }) => dayOf(startedAt) },
-  }),
-};
-
 export const VERSIONS: Version[] = [
-  {
-    number: 1,
-    settings: settingsV1,
-    lists: alike({
-      dogs: list({ noun: 'dog', schema: dogV1 }),
-      careRecords: list({
-        noun: 'care record',
-        schema: careV1,
-        derived: { seriesKey: seriesKeyV1 },
-      }),
-      ...daily,
-    }),
-    needsEveryKey: false,
-    portraits: { dog: z.extend(dogV1, { photoBase64 }), photo: photoV1 },
-  },
-  {
-    number: 2,
-    settings: settingsV2,
-    lists: alike({
-      dogs: list({ noun: 'dog', schema: dogV2 }),
-      careRecords: list({
-        noun: 'care record',
-        schema: careV2,
-        derived: { seriesKey: seriesKeyV2 },
-      }),
-      plans: list({
-        noun: 'care plan',
-        schema: planV2,
-        derived: { id: seriesIdV2, seriesKey: seriesKeyV2 },
-      }),
-      ...daily,
-    }),
-    needsEveryKey: true,
-    portraits: {
-      dog: z.extend(dogV2, { photoBase64, photoSha256: z.nullable(z.string()) }),
-      photo: photoV2,
-    },
-  },
+  ...EARLIER_VERSIONS,
   { number: 3, settings: settingsSchema, lists: alike(LISTS), needsEveryKey: true },
 ];
 
 export const findVersion = (number: unknown) =>
   VERSIONS.find((version) => version.number === number);
+
+export const NO_SIZE = { bytes: 0, photoBytes: 0, records: 0, prescriptions: 0 };
+export type Size = typeof NO_SIZE;
+
+const megabytes = (bytes: number) => `${bytes / 1e6} MB`;
+
+/** Counts in some records of the list `name`. */
+export function addTo(size: Size, name: string, records: Fields[]): void {
+  size.records += records.length;
+  if (name === 'prescriptions') size.prescriptions += records.length;
+  for (const { base64, photoBase64 } of records)
+    size.photoBytes += String(base64 ?? photoBase64 ?? '').length;
+}
+
+/** What a file of this size has too much of, if anything. Backup and Restore both ask. */
+export function excessOf({ bytes, photoBytes, ...counts }: Size): string | undefined {
+  for (const name of ['records', 'prescriptions'] as const)
+    if (counts[name] > BACKUP_LIMITS[name]) return `${formatCount(BACKUP_LIMITS[name])} ${name}`;
+  if (photoBytes > LIMITS.allPhotosBytes) return `${megabytes(LIMITS.allPhotosBytes)} of photos`;
+  if (bytes - photoBytes > BACKUP_LIMITS.recordBytes) {
+    return `${megabytes(BACKUP_LIMITS.recordBytes)} of records`;
+  }
+}
+
+export function checkFileSize(bytes: number): void {
+  const most = BACKUP_LIMITS.recordBytes + LIMITS.allPhotosBytes;
+  if (bytes > most) {
+    throw new Refusal(`It is larger than ${megabytes(most)}, the most that a backup can hold.`);
+  }
+}

@@ -2,12 +2,21 @@ import * as z from 'zod/mini';
 import { BACKUP_LIMITS } from '@/config/limits';
 import { Refusal } from '@/utils/basics/refusal';
 import { formatCount } from '@/utils/basics/text';
+import type { Version } from '@/utils/formats/versions';
 import { instantSchema } from '@/utils/model/fields';
 import type { Fields, List, Schema } from '@/utils/model/lists';
 import { faultIn, missing, placeOf } from './faults';
-import { findVersion, FORMAT, VERSIONS, type Version } from './format';
+import {
+  addTo,
+  checkFileSize,
+  excessOf,
+  findVersion,
+  FORMAT,
+  NO_SIZE,
+  VERSIONS,
+  type Size,
+} from './format';
 import { scan, type Bytes } from './scan';
-import { addTo, checkFileSize, excessOf, NO_SIZE, type Size } from './size';
 
 export type Progress = (share: number) => void;
 

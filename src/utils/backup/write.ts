@@ -1,6 +1,6 @@
 import { Refusal } from '@/utils/basics/refusal';
 import type { Fields } from '@/utils/model/lists';
-import { addTo, excessOf, NO_SIZE } from './size';
+import { addTo, excessOf, NO_SIZE } from './format';
 
 export type Append = (bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
 

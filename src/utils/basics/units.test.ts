@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { measureText, readMeasure } from '@/utils/forms/check';
-import { defaultSettings } from '@/utils/model/defaultSettings';
+import { defaultSettings } from '@/utils/model/records';
 import { describeLimits, formatMeasure, parseNumber, parseWhole } from './units';
 
 test.each([

@@ -2,9 +2,9 @@ export type Size = { width: number; height: number };
 export type Point = { x: number; y: number };
 
 /** A picture's centre, measured from its frame's. At a `zoom` of 1, it just fits. */
-export type Placement = Point & { zoom: number };
+type Placement = Point & { zoom: number };
 
-export const MAX_ZOOM = 8;
+const MAX_ZOOM = 8;
 
 export const CENTRE: Point = { x: 0, y: 0 };
 

@@ -9,7 +9,7 @@ import { addInterval, type Day } from '@/utils/basics/dates';
 import type { Care } from '@/utils/model/care';
 
 /** What a suggested interval depends on, apart from the record. `firstDay` is its series' first dose's. */
-export type Background = { birthDate: Day | null; firstDay: Day | null };
+type Background = { birthDate: Day | null; firstDay: Day | null };
 
 type Kind = Pick<Care, 'type' | 'subtype'>;
 type Given = Kind & Pick<Care, 'dateGiven' | 'inCourse'>;

@@ -2,7 +2,7 @@ import { dayOf, formatSpan, formatTime } from '@/utils/basics/dates';
 import { dotted, formatCount } from '@/utils/basics/text';
 import { kindOf, productOf } from '@/utils/model/careKind';
 import { lotAside, titleCell } from './cells';
-import { aside, ownerText, table } from './parts';
+import { aside, ownerText, table } from './html';
 import { runsOf, type LikeCare, type Run } from './runs';
 
 const HALVES: Record<string, string> = { am: 'before noon', pm: 'from noon on' };

@@ -3,8 +3,8 @@ import { formatDay, type Day } from '@/utils/basics/dates';
 import type { CareRecord } from '@/utils/model/care';
 import { careTitle, type CareKind } from '@/utils/model/careKind';
 import { isMisdated } from '@/utils/model/doseOrder';
+import { aside, bold, flag, ownerText } from './html';
 import type { Subject } from './page';
-import { aside, bold, flag, ownerText } from './parts';
 
 /** A day well ahead of today is flagged, so that it is not taken for something that happened. */
 export const dateCell = (day: Day, today: Day) => [

@@ -4,8 +4,8 @@ import { daysBetween, formatDay, type Day, type DayRange } from '@/utils/basics/
 import { formatCount, plural } from '@/utils/basics/text';
 import type { CheckIn, Dog } from '@/utils/model/records';
 import { dateCell } from './cells';
+import { bold, lead, ownerText, paragraph, section, table } from './html';
 import type { Subject } from './page';
-import { bold, lead, ownerText, paragraph, section, table } from './parts';
 
 /** What fits on two lines of the last column. A longer note takes the page's width. */
 const SHORT_NOTE = 120;

@@ -13,3 +13,48 @@ function render(content: Content): string {
 export const markup = (parts: TemplateStringsArray, ...values: Content[]): Html => ({
   markup: parts.reduce((all, part, index) => all + render(values[index - 1]) + part),
 });
+
+// What both documents are built from. The classes are in style.ts.
+
+/** The owner's words, set apart so that right-to-left text cannot reorder what is around it. */
+export const ownerText = (text: string | null) => (text ? markup`<bdi>${text}</bdi>` : null);
+
+export const bold = (content: Content) => markup`<b>${content}</b>`;
+
+/** Lesser detail, on the same line where it fits. */
+export const aside = (content: Content) => (content ? markup` <small>${content}</small>` : null);
+
+/** A warning in a frame, which stands out without colour too. */
+export const flag = (text: string) => markup` <span class="flag">${text}</span>`;
+
+export const section = (title: string, ...content: Content[]) =>
+  markup`<h3>${title}</h3>${content}`;
+
+export const paragraph = (...content: Content[]) => markup`<p>${content}</p>`;
+
+/** A paragraph that stays on the page of what it introduces. */
+export const lead = (...content: Content[]) => markup`<p class="lead">${content}</p>`;
+
+/** A row's `note` goes below its cells, across the page. */
+type Row = { cells: Content[]; note?: string | null };
+
+/** `columns` maps each heading to its share of the width, in percent. */
+export function table(columns: Record<string, number>, rows: Row[], whenEmpty = '') {
+  if (rows.length === 0) return paragraph(whenEmpty);
+  const headings = Object.entries(columns).map(
+    ([heading, width]) => markup`<th style="width:${width}%">${heading}</th>`,
+  );
+  // A row and its note share a tbody, so that a page does not end between them.
+  const bodies = rows.map(({ cells, note }) => {
+    const below =
+      note &&
+      markup`<tr><td class="note" colspan="${cells.length}"><div>${ownerText(note)}</div></td></tr>`;
+    return markup`<tbody><tr>${cells.map((cell) => markup`<td>${cell}</td>`)}</tr>${below}</tbody>`;
+  });
+  return markup`<table><thead><tr>${headings}</tr></thead>${bodies}</table>`;
+}
+
+export const facts = (entries: Record<string, Content>) =>
+  markup`<dl>${Object.entries(entries).map(
+    ([name, value]) => value && markup`<div><dt>${name}</dt><dd>${value}</dd></div>`,
+  )}</dl>`;

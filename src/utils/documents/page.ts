@@ -2,8 +2,7 @@ import { formatDay, type Day, type WallTime } from '@/utils/basics/dates';
 import { tidy } from '@/utils/basics/text';
 import { breedName, describeAge, describeSex, photoUri } from '@/utils/model/dogText';
 import type { Dog } from '@/utils/model/records';
-import { markup, type Content } from './html';
-import { facts, ownerText } from './parts';
+import { facts, markup, ownerText, type Content } from './html';
 import { style } from './style';
 
 /** `asOf` is now or, for an archived dog, the end of its last day. */

@@ -1,14 +1,13 @@
 // The photos of papers that a document ends with.
 import { PRINTING } from '@/config/limits';
+import { groupsOf } from '@/utils/basics/collections';
 import { formatDay } from '@/utils/basics/dates';
-import { groupsOf } from '@/utils/basics/groups';
 import { formatCount, plural } from '@/utils/basics/text';
 import type { CareRecord } from '@/utils/model/care';
 import { photoUri } from '@/utils/model/dogText';
 import type { Dog } from '@/utils/model/records';
 import { titleCell } from './cells';
-import { markup } from './html';
-import { ownerText, paragraph, section } from './parts';
+import { markup, ownerText, paragraph, section } from './html';
 
 /** One picture, and the records that it is on. */
 type Sheet<Photo> = { photo: Photo; records: CareRecord[] };

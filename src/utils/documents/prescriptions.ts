@@ -5,9 +5,8 @@ import { skippedTimes } from '@/utils/prescriptions/dueTimes';
 import type { Medicine } from '@/utils/prescriptions/medicine';
 import { describePhase } from '@/utils/prescriptions/wording';
 import { dateCell } from './cells';
-import { markup } from './html';
+import { aside, bold, flag, lead, markup, ownerText, paragraph, section, table } from './html';
 import type { Subject } from './page';
-import { aside, bold, flag, lead, ownerText, paragraph, section, table } from './parts';
 
 const formatWhen = (day: Day, time: string | null, hour12: boolean) =>
   time ? `${formatDay(day)}, ${formatTime(time, hour12)}` : formatDay(day);

@@ -1,7 +1,7 @@
 import { CARE_TYPES } from '@/config/care';
 import { LIMITS } from '@/config/limits';
+import { groupsOf } from '@/utils/basics/collections';
 import { dayOf, daysBetween, type Day } from '@/utils/basics/dates';
-import { groupsOf } from '@/utils/basics/groups';
 import type { CareRecord } from '@/utils/model/care';
 import { productOf, seriesKey, type CareKind } from '@/utils/model/careKind';
 

@@ -1,11 +1,11 @@
 import { formatDay } from '@/utils/basics/dates';
-import type { Series } from '@/utils/care/series';
+import type { Series } from '@/utils/care/reminder';
 import type { CareRecord } from '@/utils/model/care';
 import { productOf } from '@/utils/model/careKind';
 import { isMisdated } from '@/utils/model/doseOrder';
 import { dateCell, dueCell, lotAside, titleCell } from './cells';
+import { ownerText, section, table } from './html';
 import { page, type Subject } from './page';
-import { ownerText, section, table } from './parts';
 import { photoPages, type PhotoPages } from './photoPages';
 
 /** Only a vaccine's latest dose shows a due date, so that the others do not look lapsed. */

@@ -12,8 +12,7 @@ import {
   PUPPY_NOTE,
   weightLabel,
 } from '@/utils/weight/guidance';
-import { markup } from './html';
-import { bold, lead, paragraph, table } from './parts';
+import { bold, lead, markup, paragraph, table } from './html';
 
 const SIZE = { width: 760, height: 180 };
 /** A longer table is set in two columns. */

@@ -1,4 +1,5 @@
 import type * as z from 'zod/mini';
+import type { Repeat } from '@/config/care';
 import type { Unit } from '@/config/units';
 import { formatDay, type Day } from '@/utils/basics/dates';
 import {
@@ -6,9 +7,11 @@ import {
   formatNumber,
   isWithinLimits,
   parseNumber,
+  parseWhole,
   toShown,
   toStored,
 } from '@/utils/basics/units';
+import { repeatSchema } from '@/utils/model/care';
 import type { Dog } from '@/utils/model/records';
 
 type FieldErrors = Partial<Record<string, string>>;
@@ -67,4 +70,23 @@ export function readMeasure(
   return isWithinLimits(shown, unit)
     ? { value }
     : { value, error: `Must be from ${describeLimits(unit)}.` };
+}
+
+/** An interval as typed. */
+export type RepeatDraft = { every: string; unit: Repeat['unit'] };
+
+export const repeatDraft = ({ every, unit }: Repeat): RepeatDraft => ({
+  every: String(every),
+  unit,
+});
+
+/** A count of days, doses or intervals. */
+export function readCount(text: string): { count: number; error?: string } {
+  const count = parseWhole(text);
+  return { count, error: repeatSchema.shape.every.safeParse(count).error?.issues[0]?.message };
+}
+
+export function readRepeat({ every, unit }: RepeatDraft) {
+  const { count, error } = readCount(every);
+  return { repeat: error ? null : { every: count, unit }, error };
 }

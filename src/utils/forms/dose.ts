@@ -1,6 +1,6 @@
 import { dayOf, timeOf, type Day, type WallTime } from '@/utils/basics/dates';
 import { tidy } from '@/utils/basics/text';
-import { careSchema, NO_NEXT_DUE, type Dose } from '@/utils/model/care';
+import { NO_NEXT_DUE, recordSchema, type Dose } from '@/utils/model/care';
 import { daySchema } from '@/utils/model/fields';
 import type { Dog } from '@/utils/model/records';
 import { answersFor, type Answers } from '@/utils/prescriptions/answers';
@@ -30,7 +30,7 @@ export type DoseDraft = {
 };
 
 /** `medicines` are the dog's, as they would be without `stored`. */
-export type DoseContext = {
+type DoseContext = {
   id: string;
   createdAt: string;
   now: WallTime;
@@ -164,7 +164,7 @@ export function checkDose(draft: DoseDraft, context: DoseContext) {
   };
   const record =
     isDated && isListed(belongsTo) ? asListedCare(dose, belongsTo, dog.birthDate) : dose;
-  const checked = checkRecord(careSchema, record, {
+  const checked = checkRecord(recordSchema, record, {
     dateGiven: isDated
       ? entryDateError(dateGiven, { today: now.day, dog, stored: stored?.dateGiven })
       : undefined,

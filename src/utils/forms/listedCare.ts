@@ -1,7 +1,6 @@
 import { CARE_TYPES, SUBTYPES, type Repeat, type Subtype } from '@/config/care';
-import { keysOf, type Choice } from '@/utils/basics/choices';
+import { groupsOf, keysOf, type Choice } from '@/utils/basics/collections';
 import { formatDay, type Day, type WallTime } from '@/utils/basics/dates';
-import { groupsOf } from '@/utils/basics/groups';
 import { withNextDue } from '@/utils/care/intervals';
 import { NO_PRESCRIPTION, type Care, type Dose, type ScheduledType } from '@/utils/model/care';
 import { foldName } from '@/utils/model/careKind';

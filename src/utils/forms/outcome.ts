@@ -1,16 +1,14 @@
 import { CARE_TYPES } from '@/config/care';
 import { describeWhen } from '@/utils/agenda/dueText';
-import { dayOf, formatDay, timeOf, type Day } from '@/utils/basics/dates';
-import type { CareRecord } from '@/utils/model/care';
+import { formatDay, type Day } from '@/utils/basics/dates';
+import { dueOf, type CareRecord } from '@/utils/model/care';
 import { careTitle } from '@/utils/model/careKind';
 
 /** "the dose of 08:00 (8 units)", or by its name if it answers no time. */
 export function describeDose(record: CareRecord, today: Day, hour12: boolean): string {
   const { answers, dose } = record;
-  const time = answers && timeOf(answers);
-  const which = time
-    ? `the dose of ${describeWhen({ day: dayOf(answers), time }, today, hour12)}`
-    : careTitle(record);
+  const due = answers ? dueOf(answers) : null;
+  const which = due?.time ? `the dose of ${describeWhen(due, today, hour12)}` : careTitle(record);
   return dose ? `${which} (${dose})` : which;
 }
 

@@ -15,5 +15,5 @@ export function checkRename({ product, listedAs }: RenameDraft, latest: Care) {
     ? { ...latest, ...kindListedAs(listed) }
     : { ...latest, product: tidy(product) };
   const { value, errors } = checkRecord(careSchema, renamed, {});
-  return { value: value as Care | null, errors };
+  return { value: value, errors };
 }

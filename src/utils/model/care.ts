@@ -1,13 +1,15 @@
 import * as z from 'zod/mini';
-import { CARE_TYPES, REPEAT_UNITS, SUBTYPES, type CareType } from '@/config/care';
+import { CARE_TYPES, REPEAT_UNITS, SUBTYPES } from '@/config/care';
 import { LIMITS } from '@/config/limits';
-import { keysOf } from '@/utils/basics/choices';
+import { keysOf } from '@/utils/basics/collections';
+import { dayOf, timeOf, type Day } from '@/utils/basics/dates';
 import { needsName, type CareKind } from './careKind';
 import {
   anyDay,
   daySchema,
   id,
   instantSchema,
+  nameSchema,
   optional,
   text,
   timeSchema,
@@ -27,7 +29,7 @@ export const momentSchema = z.iso
 /** What tells one series from another. */
 const series = {
   dogId: id,
-  type: z.enum(keysOf(CARE_TYPES)),
+  type: z.enum(keysOf(CARE_TYPES).filter((type) => type !== 'medication')),
   subtype: optional(z.enum(keysOf(SUBTYPES))),
   product: optional(text(LIMITS.line)),
 };
@@ -49,28 +51,75 @@ function faultOfKind(care: CareKind): [string, string] | undefined {
   if (needsName(care) && !care.product?.trim()) return ['product', 'A name is needed.'];
 }
 
-const recordFields = z.object({
+const given = {
   id,
-  ...series,
+  dogId: id,
   dateGiven: daySchema,
   timeGiven: optional(timeSchema),
   dose: optional(text(LIMITS.line)),
   lot: optional(text(LIMITS.line)),
   clinic: optional(text(LIMITS.line)),
   notes: text(LIMITS.notes),
-  /** The owner's word on whether a starting course goes on after this dose. Null goes by the rules. */
-  inCourse: optional(z.boolean()),
-  /** The owner's interval. Null is the suggested one. */
-  repeat: optional(repeatSchema),
-  nextDue: optional(anyDay),
-  /** Whether the owner set or cleared `nextDue`. Otherwise it follows the interval. */
-  nextDueOverridden: z.boolean(),
-  prescriptionId: optional(id),
-  /** The due time that a dose answers, or the day if it is given at intervals. Null is an extra dose. */
-  answers: optional(z.union([anyDay, momentSchema], 'Must be a day, or a day and a time.')),
   createdAt: instantSchema,
+};
+
+/** Any care but medication. It says when it runs out. */
+export const careSchema = z
+  .object({
+    ...given,
+    ...series,
+    /** The owner's word on whether a starting course goes on after this dose. Null goes by the rules. */
+    inCourse: optional(z.boolean()),
+    /** The owner's interval. Null is the suggested one. */
+    repeat: optional(repeatSchema),
+    nextDue: optional(anyDay),
+    /** Whether the owner set or cleared `nextDue`. Otherwise it follows the interval. */
+    nextDueOverridden: z.boolean(),
+    prescriptionId: z.null('Is only for a medication.'),
+    answers: z.null('Is only for a medication.'),
+  })
+  .check(
+    checkWhole((care) =>
+      care.nextDue !== null && care.nextDue <= care.dateGiven
+        ? ['nextDue', 'Must be after the date given.']
+        : faultOfKind(care),
+    ),
+  );
+
+const NOT_FOR_DOSES = 'Is not for a medication.';
+
+/** Medication that was given. What is due next is for its prescription to say, if it has one. */
+const doseSchema = z
+  .object({
+    ...given,
+    type: z.literal('medication'),
+    subtype: z.null(NOT_FOR_DOSES),
+    product: nameSchema(LIMITS.line),
+    inCourse: z.null(NOT_FOR_DOSES),
+    repeat: z.null(NOT_FOR_DOSES),
+    nextDue: z.null(NOT_FOR_DOSES),
+    nextDueOverridden: z.literal(false, NOT_FOR_DOSES),
+    prescriptionId: optional(id),
+    /** The due time that it answers, or the day if it is given at intervals. Null is an extra dose. */
+    answers: optional(z.union([anyDay, momentSchema], 'Must be a day, or a day and a time.')),
+  })
+  .check(
+    checkWhole(({ answers, prescriptionId }) =>
+      answers && !prescriptionId ? ['answers', 'It needs a prescription.'] : undefined,
+    ),
+  );
+
+/** Both kinds share a table and a list, and so have the same fields. */
+export const recordSchema = Object.assign(z.discriminatedUnion('type', [careSchema, doseSchema]), {
+  shape: careSchema.shape,
 });
-type RecordFields = z.output<typeof recordFields>;
+
+export type Care = z.output<typeof careSchema>;
+export type Dose = z.output<typeof doseSchema>;
+export type CareRecord = Care | Dose;
+export type ScheduledType = Care['type'];
+
+export const isDose = (record: CareRecord): record is Dose => record.type === 'medication';
 
 export const NO_NEXT_DUE = {
   inCourse: null,
@@ -80,35 +129,14 @@ export const NO_NEXT_DUE = {
 } as const;
 export const NO_PRESCRIPTION = { prescriptionId: null, answers: null } as const;
 
-export type ScheduledType = Exclude<CareType, 'medication'>;
+/** When something is due. Only a prescription at set times has a time. */
+export type Due = { day: Day; time: string | null };
 
-/** Any care but medication. It says when it runs out. */
-export type Care = RecordFields & { type: ScheduledType } & typeof NO_PRESCRIPTION;
-/** Medication that was given. What is due next is for its prescription to say, if it has one. */
-export type Dose = RecordFields & {
-  type: 'medication';
-  subtype: null;
-  product: string;
-} & typeof NO_NEXT_DUE;
-export type CareRecord = Care | Dose;
-
-export const isDose = (record: CareRecord): record is Dose => record.type === 'medication';
-
-function faultOfRecord(record: RecordFields): [string, string] | undefined {
-  const { type, dateGiven, nextDue, prescriptionId } = record;
-  if (type === 'medication') {
-    const field = keysOf(NO_NEXT_DUE).find((name) => record[name] !== NO_NEXT_DUE[name]);
-    if (field) return [field, 'Is not for a medication.'];
-  } else if (prescriptionId !== null) return ['prescriptionId', 'Is only for a medication.'];
-  if (record.answers !== null && prescriptionId === null)
-    return ['answers', 'It needs a prescription.'];
-  if (nextDue !== null && nextDue <= dateGiven) return ['nextDue', 'Must be after the date given.'];
-}
-
-/** Its check is what makes every record a `Care` or a `Dose`. */
-export const careSchema = recordFields.check(
-  checkWhole((record: RecordFields) => faultOfKind(record) ?? faultOfRecord(record)),
-) as unknown as z.ZodMiniType<CareRecord> & Pick<typeof recordFields, 'shape'>;
+/** The one place that takes apart what a dose answers. */
+export const dueOf = (answers: string): Due => ({
+  day: dayOf(answers),
+  time: timeOf(answers) || null,
+});
 
 /** What Change date or Skip did: the date that it moved, where to, and on which day. */
 export const moveSchema = z.object({ from: z.nullable(anyDay), to: anyDay, on: daySchema });
@@ -123,7 +151,6 @@ export const marksSchema = z
   })
   .check(
     checkWhole((marks) => {
-      if (marks.type === 'medication') return ['type', 'A medication has a prescription instead.'];
       if (!marks.moved && !marks.stoppedAfter) return ['moved', 'It must be moved or stopped.'];
       return faultOfKind(marks);
     }),

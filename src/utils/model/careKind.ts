@@ -6,7 +6,7 @@ import {
   type Subtype,
   type Vaccine,
 } from '@/config/care';
-import { keysOf } from '@/utils/basics/choices';
+import { keysOf } from '@/utils/basics/collections';
 import { plainPunctuation } from '@/utils/basics/text';
 
 /** What tells one series of a dog from another. */

@@ -17,6 +17,8 @@ export const text = (max: number) =>
     z.refine((value) => !UNSTORABLE.test(value), 'Has a character that cannot be stored.'),
   );
 
+export const nameSchema = (max: number) => text(max).check(z.regex(/\S/, 'A name is needed.'));
+
 export function between({ min, max }: { min: number; max: number }, unit: string) {
   const message = `Must be from ${min} to ${max} ${unit}.`;
   return z.number().check(z.gte(min, message), z.lte(max, message));

@@ -1,7 +1,7 @@
 import type * as z from 'zod/mini';
 import { LIMITS } from '@/config/limits';
 import { dayOf, formatDay } from '@/utils/basics/dates';
-import { careSchema, marksSchema, NO_PRESCRIPTION } from './care';
+import { marksSchema, NO_PRESCRIPTION, recordSchema } from './care';
 import { seriesId, seriesKey } from './careKind';
 import { prescriptionSchema } from './prescription';
 import { checkInSchema, dogSchema, photoSchema, walkSchema, weightSchema } from './records';
@@ -44,7 +44,7 @@ export const LISTS = {
   prescriptions: list({ noun: 'prescription', schema: prescriptionSchema }),
   careRecords: list({
     noun: 'care record',
-    schema: careSchema,
+    schema: recordSchema,
     derived: { seriesKey },
     links: { prescriptionId: { to: 'prescriptions', whenLost: NO_PRESCRIPTION } },
   }),

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { LIMITS } from '@/config/limits';
 import { checkWhole, momentSchema, moveSchema, repeatSchema } from './care';
-import { id, text, timeSchema, wholeBetween } from './fields';
+import { id, nameSchema, text, timeSchema, wholeBetween } from './fields';
 
 const amount = z.nullable(text(LIMITS.line));
 const count = wholeBetween(LIMITS.repeatEvery);
@@ -51,7 +51,7 @@ export const prescriptionSchema = z
   .object({
     id,
     dogId: id,
-    name: text(LIMITS.line).check(z.regex(/\S/, 'A name is needed.')),
+    name: nameSchema(LIMITS.line),
     instructions: z.nullable(text(LIMITS.notes)),
     steps: z
       .array(stepSchema)

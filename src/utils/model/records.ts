@@ -1,14 +1,15 @@
 import * as z from 'zod/mini';
-import { LEAD_DAYS, MISSED_CARE, SEXES, STOOLS } from '@/config/choices';
+import { DEFAULT_REMINDER, LEAD_DAYS, MISSED_CARE, SEXES, STOOLS } from '@/config/choices';
 import { LIMITS } from '@/config/limits';
-import { DISTANCE_UNITS, WEIGHT_UNITS } from '@/config/units';
-import { keysOf } from '@/utils/basics/choices';
+import { DISTANCE_UNITS, MILE_REGIONS, POUND_REGIONS, WEIGHT_UNITS } from '@/config/units';
+import { keysOf } from '@/utils/basics/collections';
 import type { CareRecord } from './care';
 import {
   between,
   daySchema,
   id,
   instantSchema,
+  nameSchema,
   optional,
   text,
   timestamp,
@@ -54,7 +55,7 @@ export const photoSchema = z.object({
 export const dogSchema = z
   .object({
     id,
-    name: text(LIMITS.name).check(z.regex(/\S/, 'A name is needed.')),
+    name: nameSchema(LIMITS.name),
     breedId: optional(text(LIMITS.line)),
     /** The owner's name for a breed that is not listed. */
     breedName: optional(text(LIMITS.name)),
@@ -128,3 +129,9 @@ export type Settings = z.output<typeof settingsSchema>;
 export type Entries = { careRecords: CareRecord; weights: Weight; checkIns: CheckIn; walks: Walk };
 export type EntryKind = keyof Entries;
 export type Entry = { [K in EntryKind]: { kind: K; record: Entries[K] } }[EntryKind];
+
+export const defaultSettings = (region: string): Settings => ({
+  weightUnit: POUND_REGIONS.includes(region) ? 'lb' : 'kg',
+  distanceUnit: MILE_REGIONS.includes(region) ? 'mi' : 'km',
+  ...DEFAULT_REMINDER,
+});

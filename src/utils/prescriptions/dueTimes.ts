@@ -1,9 +1,9 @@
 import { DOSE_WINDOW } from '@/config/limits';
-import { dayOf, timeOf, type Day } from '@/utils/basics/dates';
+import type { Day } from '@/utils/basics/dates';
 import type { Prescription } from '@/utils/model/prescription';
 import { daysAround, type Medicine } from './medicine';
 import type { Phase, TimedPhase } from './phases';
-import { HOUR, midnightOf, momentAt } from './wallClock';
+import { HOUR, midnightOf, momentAt, wallTimeAt } from './wallClock';
 
 // The due times of steps at set times, and what has become of each.
 
@@ -35,8 +35,7 @@ export function dueTimeOf(phase: TimedPhase, slot: number, following?: Phase): D
   const minute = phase.timetable.minuteOf(slot);
   const answers = momentAt(minute);
   return {
-    day: dayOf(answers),
-    time: timeOf(answers),
+    ...wallTimeAt(minute),
     amount: phase.timetable.amountOf(slot),
     answers,
     minute,

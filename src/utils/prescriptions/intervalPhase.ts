@@ -6,12 +6,12 @@ import { minuteGiven } from './medicine';
 import { dayAt, later, noonOf } from './wallClock';
 
 /** Where a step lies. A dose counts for it only if it answers a day from `answersFrom` on. */
-type Place = { start: number; answersFrom: Day; pause: Prescription['pause'] };
+type Bounds = { start: number; answersFrom: Day; pause: Prescription['pause'] };
 
 /** `ownDay` is the day that the interval gives, and `day` is where Skip, Change date or a pause put it. */
 type NextDose = { ownDay: Day; day: Day; answers: Day };
 
-export type IntervalPhase = Place & {
+export type IntervalPhase = Bounds & {
   kind: 'interval';
   step: IntervalStep;
   /** All of its doses if the step has an end, and else at least the latest. */
@@ -28,26 +28,26 @@ export const lastDayOf = ({ end }: IntervalStep) =>
   end && 'until' in end ? dayOf(end.until) : null;
 
 /** A dose that would be due or overdue during a pause is due on the day that it ends. */
-export const afterPause = (day: Day, pause: Place['pause'], today: Day) =>
+export const afterPause = (day: Day, pause: Bounds['pause'], today: Day) =>
   pause && later(day, today) >= dayOf(pause.from) ? later(day, dayOf(pause.to)) : day;
 
 function nextAfter(
   latest: Dose | undefined,
   step: IntervalStep,
-  place: Place,
+  bounds: Bounds,
   today: Day,
 ): NextDose {
   const { repeat, moved } = step;
-  const ownDay = latest ? addInterval(latest.dateGiven, repeat) : dayAt(place.start);
+  const ownDay = latest ? addInterval(latest.dateGiven, repeat) : dayAt(bounds.start);
   const isMoved = moved?.from === ownDay && moved.to > (latest?.dateGiven ?? '');
-  const day = afterPause(isMoved ? moved.to : ownDay, place.pause, today);
-  return { ownDay, day, answers: later(ownDay, place.answersFrom) };
+  const day = afterPause(isMoved ? moved.to : ownDay, bounds.pause, today);
+  return { ownDay, day, answers: later(ownDay, bounds.answersFrom) };
 }
 
 /** `doses` are those that answer a day and that no earlier step has taken. */
 export function intervalPhase(
   step: IntervalStep,
-  place: Place,
+  bounds: Bounds,
   doses: Dose[],
   today: Day,
 ): IntervalPhase {
@@ -56,11 +56,11 @@ export function intervalPhase(
   const lastDay = lastDayOf(step);
   const isPastEnd = (day: Day) => lastDay !== null && day > lastDay;
   const logged = doses
-    .filter(({ answers }) => answers && answers >= place.answersFrom && !isPastEnd(answers))
+    .filter(({ answers }) => answers && answers >= bounds.answersFrom && !isPastEnd(answers))
     .slice(0, length);
   const latest = logged.at(-1);
-  const next = nextAfter(latest, step, place, today);
-  const phase = { kind: 'interval' as const, step, ...place, logged };
+  const next = nextAfter(latest, step, bounds, today);
+  const phase = { kind: 'interval' as const, step, ...bounds, logged };
   const over = { ...phase, next: null, remaining: 0 };
 
   if (logged.length === length || isPastEnd(next.answers))

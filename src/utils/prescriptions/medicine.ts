@@ -1,5 +1,5 @@
 import { addDays, dayOf, type Day, type DayRange } from '@/utils/basics/dates';
-import { NO_NEXT_DUE, type Dose } from '@/utils/model/care';
+import { dueOf, NO_NEXT_DUE, type Dose } from '@/utils/model/care';
 import { inOrderGiven } from '@/utils/model/doseOrder';
 import type { Prescription } from '@/utils/model/prescription';
 import { earlier, minuteOf } from './wallClock';
@@ -43,7 +43,7 @@ export function historyNeeded(prescription: Prescription, today: Day) {
 
 /** A dose with no time is taken to have been given when it was due, or else at noon. */
 export function minuteGiven({ dateGiven, timeGiven, answers }: Dose): number {
-  const timeDue = answers?.startsWith(dateGiven) && answers.slice(11);
+  const timeDue = answers?.startsWith(dateGiven) && dueOf(answers).time;
   return minuteOf({ day: dateGiven, time: timeGiven ?? (timeDue || '12:00') });
 }
 

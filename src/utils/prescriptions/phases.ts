@@ -1,4 +1,5 @@
-import { addDays, addInterval, dayOf, type Day } from '@/utils/basics/dates';
+import { addDays, addInterval, type Day } from '@/utils/basics/dates';
+import { dueOf } from '@/utils/model/care';
 import type { AsNeededStep, Step, TimedStep } from '@/utils/model/prescription';
 import { intervalPhase, lastDayOf, type IntervalPhase } from './intervalPhase';
 import type { Medicine } from './medicine';
@@ -64,7 +65,7 @@ function answersFrom(step: Step, start: number, before: Phase | undefined): Day 
 /** Each step starts where it says, or else after the last dose of the step before. */
 export function phasesOf({ prescription, doses }: Medicine, today: Day): Phase[] {
   const phases: Phase[] = [];
-  let unclaimed = doses.filter(({ answers }) => answers !== null && answers === dayOf(answers));
+  let unclaimed = doses.filter(({ answers }) => answers !== null && !dueOf(answers).time);
   for (const step of prescription.steps) {
     const before = phases.at(-1);
     const after = before?.last ?? Infinity;
@@ -74,12 +75,12 @@ export function phasesOf({ prescription, doses }: Medicine, today: Day): Phase[]
     if (step.kind === 'times') phases.push(timedPhase(step, start));
     else if (step.kind === 'asNeeded') phases.push(asNeededPhase(step, start));
     else {
-      const place = {
+      const bounds = {
         start,
         answersFrom: answersFrom(step, start, before),
         pause: prescription.pause,
       };
-      const phase = intervalPhase(step, place, unclaimed, today);
+      const phase = intervalPhase(step, bounds, unclaimed, today);
       const claimed = new Set(phase.logged);
       unclaimed = unclaimed.filter((dose) => !claimed.has(dose));
       phases.push(phase);

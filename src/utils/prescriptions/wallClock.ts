@@ -1,4 +1,4 @@
-import type { Day, WallTime } from '@/utils/basics/dates';
+import { dayOf, timeOf, type Day, type WallTime } from '@/utils/basics/dates';
 
 // Due times go by the clock on the wall, counted here in minutes. Every day has as many as the
 // next, so neither summer time nor travel moves a due time or repeats one.
@@ -18,6 +18,11 @@ export const minuteOf = (wallTime: WallTime) => toMinute(momentOf(wallTime));
 export const midnightOf = (day: Day) => toMinute(`${day}T00:00`);
 
 export const momentAt = (minute: number) => new Date(minute * 60_000).toISOString().slice(0, 16);
+
+export function wallTimeAt(minute: number): WallTime {
+  const moment = momentAt(minute);
+  return { day: dayOf(moment), time: timeOf(moment) };
+}
 
 export const dayAt = (minute: number): Day => momentAt(minute).slice(0, 10);
 

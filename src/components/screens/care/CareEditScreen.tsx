@@ -1,10 +1,135 @@
-import { useCallback } from 'react';
-import type { DogScreenProps } from '@/components/shared/routes';
-import { NEVER, useQuery } from '@/components/shared/useQuery';
-import { LoadingScreen } from '@/components/ui/LoadingScreen';
-import { readCareHistory } from '@/services/journal/care';
-import { otherVaccineNames, searchable } from '@/utils/forms/suggestions';
-import { CareForm } from './CareForm';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { confirmSecond, useRecordForm } from '@/components/shared/care/useRecordForm';
+import { DogHeading } from '@/components/shared/dogs/DogAvatar';
+import { useJournal, useNow } from '@/components/shared/journal/JournalProvider';
+import { NEVER, useQuery } from '@/components/shared/journal/useQuery';
+import { PhotosField } from '@/components/shared/photos/PhotosField';
+import { LastDose } from '@/components/shared/reminders/actions';
+import { useOpen, type DogScreenProps } from '@/components/shared/routes';
+import { confirm } from '@/components/ui/dialogs';
+import { DateField } from '@/components/ui/fields/DateField';
+import { deletion, FormScreen } from '@/components/ui/FormScreen';
+import { LoadingScreen } from '@/components/ui/Pending';
+import { Text } from '@/components/ui/Text';
+import { useForm } from '@/components/ui/useForm';
+import { newIdentity } from '@/services/device/crypto';
+import { deleteRecord, readCareHistory } from '@/services/journal/care';
+import { describeNext } from '@/utils/agenda/dueText';
+import { careItem } from '@/utils/agenda/items';
+import { dotted } from '@/utils/basics/text';
+import { checkCare, seriesIn, type CareHistory } from '@/utils/forms/care/check';
+import {
+  newCareDraft,
+  nextDoseDraft,
+  sameVisitDraft,
+  storedCareDraft,
+} from '@/utils/forms/care/draft';
+import { describeRecording, linesOf } from '@/utils/forms/outcome';
+import { otherVaccineNames, searchable, type Suggestions } from '@/utils/forms/suggestions';
+import type { Care } from '@/utils/model/care';
+import { careTitle } from '@/utils/model/careKind';
+import { CareKindFields, DetailFields, DurationField } from './CareFields';
+import { IntervalFields, NextDueField } from './IntervalFields';
+
+type Props = DogScreenProps<'EditCare'> & {
+  history: CareHistory;
+  names: Suggestions;
+  clinics: Suggestions;
+};
+
+function initialDraft({ stored, last, after, type }: Props, today: string) {
+  if (stored) return storedCareDraft(stored);
+  if (last) return nextDoseDraft(today, last);
+  return after ? sameVisitDraft(after) : newCareDraft(today, type);
+}
+
+/** Asks before a change of type drops stored details. */
+async function confirmRetyping(record: Care, stored?: Care) {
+  if (!stored || stored.type === record.type) return true;
+  const dropped = dotted(
+    ...(['product', 'dose', 'lot'] as const).map((name) => !record[name] && stored[name]),
+  );
+  const title = `Change it to ${careTitle(record)}?`;
+  return (
+    !dropped || confirm({ title, message: `These details will be dropped: ${dropped}` }, 'Change')
+  );
+}
+
+function CareForm(props: Props) {
+  const { dog, stored, last, after, history, names, clinics } = props;
+  const navigation = useNavigation();
+  const { replace } = useOpen();
+  const { hour12 } = useJournal();
+  const now = useNow();
+  const today = now.day;
+  const [identity] = useState(newIdentity);
+  const form = useForm(initialDraft(props, today), (draft) =>
+    checkCare(draft, { ...history, ...identity, today, dog, stored }),
+  );
+  const { photos, edited, save: store, mayLeave } = useRecordForm(form, stored?.id);
+  const { record, series } = form.checked;
+  const followed = last && seriesIn(history, last, today);
+  const isIdle = after && !edited;
+
+  const place = series && series.latest.id !== record.id ? 'Earlier record. ' : '';
+  const next = series && `${place}${describeNext(careItem(series, dog), now, hour12)}`;
+  const outcome = isIdle
+    ? 'Nothing more is recorded. Save closes this form.'
+    : linesOf(series && !stored && describeRecording(record, today), next);
+
+  async function save(care: Care) {
+    const isConfirmed =
+      (await confirmRetyping(care, stored)) && (await confirmSecond(care, stored, today));
+    return isConfirmed && (await store(care)) && `Saved ${careTitle(care)}. ${next}`;
+  }
+
+  function submit() {
+    if (!isIdle) return form.submit();
+    navigation.goBack();
+    return null;
+  }
+
+  const addAnother = (saved: Care) => replace(['EditCare', { dogId: dog.id, after: saved }]);
+  const title = followed ? careTitle(record) : stored ? 'Edit care' : 'Add care';
+
+  return (
+    <FormScreen
+      heading={<DogHeading dog={dog} title={title} />}
+      form={{ edited, submit }}
+      save={save}
+      outcome={outcome}
+      another={stored ? undefined : { label: 'Save and add another', run: addAnother }}
+      confirmedAction={stored && deletion('record', () => deleteRecord(stored.id))}
+    >
+      {after && (
+        <Text type="label" color="accent" role="alert">
+          Saved {careTitle(after)}. The date and clinic are kept.
+        </Text>
+      )}
+      {followed ? (
+        <LastDose item={careItem(followed, dog)} now={now} mayLeave={mayLeave} />
+      ) : (
+        <CareKindFields form={form} dogId={dog.id} isNew={!stored} names={names} />
+      )}
+      <DurationField form={form} />
+      <DateField label="Date given" max={today} {...form.field('dateGiven')} />
+      {!form.checked.errors.vaccine && (
+        <>
+          <IntervalFields form={form} />
+          <NextDueField form={form} />
+        </>
+      )}
+      <DetailFields
+        key={form.draft.type}
+        form={form}
+        clinics={clinics}
+        isWanted={!!(after?.lot || after?.product)}
+      />
+      <PhotosField dog={dog} photos={photos} />
+    </FormScreen>
+  );
+}
 
 async function readBackground(dogId: string, storedId?: string) {
   const { clinics, ...history } = await readCareHistory(dogId, storedId);

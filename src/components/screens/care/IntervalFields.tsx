@@ -1,13 +1,14 @@
 import { Button } from '@/components/ui/Button';
 import { ChoiceField } from '@/components/ui/fields/ChoiceField';
+import { DateField } from '@/components/ui/fields/DateField';
 import { Folded } from '@/components/ui/fields/Folded';
 import { RepeatField } from '@/components/ui/fields/RepeatField';
 import { YES_OR_NO } from '@/config/choices';
-import { describeRepeat } from '@/utils/basics/dates';
+import { addDays, describeRepeat } from '@/utils/basics/dates';
 import type { Interval } from '@/utils/care/intervals';
 import { AS_LAST_OF_COURSE, withInterval } from '@/utils/forms/care/draft';
-import { repeatDraft } from '@/utils/forms/repeat';
-import type { CareFormProps } from './careForm';
+import { repeatDraft } from '@/utils/forms/check';
+import type { CareFormProps } from './CareFields';
 
 const REPEATS = [
   { value: true, label: 'Repeats' },
@@ -106,6 +107,31 @@ export function IntervalFields({ form }: CareFormProps) {
           kind="plain"
           label="The course goes on"
           onPress={() => update({ inCourse: null, ...withInterval({ by: 'doseBefore' }) })}
+        />
+      )}
+    </>
+  );
+}
+
+export function NextDueField({ form }: CareFormProps) {
+  const { record, interval } = form.checked;
+  const isSuggested = record.nextDue !== null && !record.nextDueOverridden;
+  return (
+    <>
+      <DateField
+        label={record.type === 'vet_visit' ? 'Next appointment' : 'Next due'}
+        hint={isSuggested ? 'A suggestion. Your vet’s date comes first.' : undefined}
+        min={addDays(record.dateGiven, 1)}
+        {...form.status('nextDue', record.nextDue)}
+        value={record.nextDue}
+        onChange={(day) => form.update({ nextDue: { by: 'owner', day } })}
+        onClear={() => form.update({ nextDue: { by: 'none' } })}
+      />
+      {form.draft.nextDue.by !== 'interval' && interval.repeat && (
+        <Button
+          kind="plain"
+          label="Follow the interval"
+          onPress={() => form.update({ nextDue: { by: 'interval' } })}
         />
       )}
     </>

@@ -1,5 +1,5 @@
-import { DogHeading } from '@/components/shared/DogHeading';
-import { useJournal } from '@/components/shared/JournalProvider';
+import { DogHeading } from '@/components/shared/dogs/DogAvatar';
+import { useJournal } from '@/components/shared/journal/JournalProvider';
 import type { DogScreenProps } from '@/components/shared/routes';
 import { confirm } from '@/components/ui/dialogs';
 import { PickerField } from '@/components/ui/fields/PickerField';

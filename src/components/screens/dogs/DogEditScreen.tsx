@@ -1,31 +1,65 @@
 import { useCallback, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { Avatar } from '@/components/shared/DogAvatar';
-import { useJournal } from '@/components/shared/JournalProvider';
-import { usePortraitUri } from '@/components/shared/PhotosProvider';
-import { usePhotoPicker } from '@/components/shared/usePhotoPicker';
-import { NEVER, useQuery } from '@/components/shared/useQuery';
+import { Avatar } from '@/components/shared/dogs/DogAvatar';
+import { useJournal } from '@/components/shared/journal/JournalProvider';
+import { NEVER, useQuery } from '@/components/shared/journal/useQuery';
+import { usePortraitUri } from '@/components/shared/photos/PhotosProvider';
+import { usePhotoPicker } from '@/components/shared/photos/usePhotos';
 import { Button } from '@/components/ui/Button';
-import { ChoiceField } from '@/components/ui/fields/ChoiceField';
+import { ChoiceField, Choices } from '@/components/ui/fields/ChoiceField';
+import { DateField } from '@/components/ui/fields/DateField';
 import { PickerField } from '@/components/ui/fields/PickerField';
 import { TextField } from '@/components/ui/fields/TextField';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { layout } from '@/components/ui/layout';
-import { LoadingScreen } from '@/components/ui/LoadingScreen';
+import { LoadingScreen } from '@/components/ui/Pending';
 import { Text } from '@/components/ui/Text';
-import { useForm } from '@/components/ui/useForm';
+import { layout } from '@/components/ui/theme';
+import { useForm, type Form } from '@/components/ui/useForm';
 import { BREEDS, MIXED_BREED } from '@/config/breeds';
 import { SEXES, YES_OR_NO } from '@/config/choices';
 import { PHOTO_PIXELS } from '@/config/limits';
-import { newIdentity } from '@/services/device/identity';
-import { saveDog } from '@/services/journal/dogs';
+import { newIdentity } from '@/services/device/crypto';
+import { saveDog } from '@/services/journal/household';
 import { readFirstEntry } from '@/services/journal/log';
-import { choicesOf } from '@/utils/basics/choices';
+import { choicesOf } from '@/utils/basics/collections';
 import { checkDog, contactsToOffer, dogDraft } from '@/utils/forms/dog';
 import { breedOf, photoUri } from '@/utils/model/dogText';
 import type { Dog } from '@/utils/model/records';
-import { BirthFields } from './BirthFields';
-import { useDogRemoval } from './useDogRemoval';
+import { useDogRemoval } from './removal';
+
+type Props = { form: Form<ReturnType<typeof dogDraft>, ReturnType<typeof checkDog>> };
+
+const CERTAINTIES = [
+  { value: false, label: 'Exact' },
+  { value: true, label: 'Estimated' },
+];
+
+function BirthFields({ form }: Props) {
+  const { today } = useJournal();
+  const { birthDate, birthEstimated } = form.draft;
+  return (
+    <View style={layout.stack}>
+      <DateField
+        label="Birth date"
+        hint={
+          birthEstimated
+            ? 'Documents give a rough age, and no birthday.'
+            : 'Optional, and a guess will do. With it, a puppy gets a puppy’s schedule.'
+        }
+        max={today}
+        onClear={() => form.update({ birthDate: null, birthEstimated: false })}
+        {...form.field('birthDate')}
+      />
+      {birthDate !== null && (
+        <Choices
+          label="Exact or estimated"
+          choices={CERTAINTIES}
+          {...form.field('birthEstimated')}
+        />
+      )}
+    </View>
+  );
+}
 
 const BREED_CHOICES = [
   { value: null, label: MIXED_BREED },

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
-import { DogAvatar } from '@/components/shared/DogAvatar';
-import { useJournal } from '@/components/shared/JournalProvider';
+import { DogAvatar } from '@/components/shared/dogs/DogAvatar';
+import { useJournal } from '@/components/shared/journal/JournalProvider';
 import { Block } from '@/components/ui/Block';
 import { Button } from '@/components/ui/Button';
-import { layout } from '@/components/ui/layout';
-import { Text } from '@/components/ui/Text';
+import { Hint, Text } from '@/components/ui/Text';
+import { layout } from '@/components/ui/theme';
 import { toast } from '@/components/ui/Toast';
 import { useTask } from '@/components/ui/useTask';
-import { saveDog } from '@/services/journal/dogs';
+import { saveDog } from '@/services/journal/household';
 import { dotted } from '@/utils/basics/text';
 import { breedName, describeAge, describeArchive, describeSex } from '@/utils/model/dogText';
 import type { Dog } from '@/utils/model/records';
@@ -47,19 +47,9 @@ export function DogProfile({ dog }: { dog: Dog }) {
         <DogAvatar dog={dog} size={80} />
         <View style={layout.fill}>
           <Text type="title">{dog.name}</Text>
-          <Text type="detail" color="muted">
-            {breedName(dog)}
-          </Text>
-          {sexAndAge !== '' && (
-            <Text type="detail" color="muted">
-              {sexAndAge}
-            </Text>
-          )}
-          {dog.microchip && (
-            <Text type="detail" color="muted" selectable>
-              Microchip {dog.microchip}
-            </Text>
-          )}
+          <Hint>{breedName(dog)}</Hint>
+          {sexAndAge !== '' && <Hint>{sexAndAge}</Hint>}
+          {dog.microchip && <Hint selectable>Microchip {dog.microchip}</Hint>}
         </View>
       </View>
       {dog.archivedOn && <ArchiveNotice dog={dog} />}

@@ -1,24 +1,23 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { DogHeading } from '@/components/shared/DogHeading';
-import { useJournal } from '@/components/shared/JournalProvider';
-import { useAlbum } from '@/components/shared/PhotosProvider';
+import { DogHeading } from '@/components/shared/dogs/DogAvatar';
+import { useJournal } from '@/components/shared/journal/JournalProvider';
+import { useAlbum } from '@/components/shared/photos/PhotosProvider';
 import type { DogScreenProps } from '@/components/shared/routes';
-import { BackButton } from '@/components/ui/BackButton';
 import { Block } from '@/components/ui/Block';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/fields/DateField';
-import { layout } from '@/components/ui/layout';
-import { Page, Screen } from '@/components/ui/Screen';
-import { SwitchRow } from '@/components/ui/SwitchRow';
-import { Text } from '@/components/ui/Text';
+import { BackButton, Page, Screen } from '@/components/ui/Screen';
+import { Hint, Text } from '@/components/ui/Text';
+import { layout } from '@/components/ui/theme';
 import { useForm } from '@/components/ui/useForm';
 import { useTask } from '@/components/ui/useTask';
 import { printPaper, sharePaper } from '@/services/device/printing';
 import { makeVaccinationCard, makeVisitSummary } from '@/services/journal/documents';
 import type { DayRange } from '@/utils/basics/dates';
 import type { Paper } from '@/utils/documents/page';
-import { checkRange, defaultRange } from '@/utils/forms/range';
+import { checkRange, defaultRange } from '@/utils/forms/days';
+import { SwitchRow } from './SwitchRow';
 
 const OUTLETS = [
   { label: 'Share', kind: 'filled', send: sharePaper },
@@ -54,9 +53,7 @@ export function ExportScreen({ dog }: DogScreenProps<'Export'>) {
     <Block>
       <View>
         <Text type="heading">{title}</Text>
-        <Text type="detail" color="muted">
-          {purpose}
-        </Text>
+        <Hint>{purpose}</Hint>
       </View>
       {fields}
       <View style={layout.wrap}>

@@ -1,21 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BackupNudge } from '@/components/shared/BackupNudge';
-import { useJournal } from '@/components/shared/JournalProvider';
-import { RemindersBanner } from '@/components/shared/RemindersBanner';
-import { layout } from '@/components/ui/layout';
+import { useJournal } from '@/components/shared/journal/JournalProvider';
+import { RemindersBanner } from '@/components/shared/reminders/RemindersBanner';
+import { Notice } from '@/components/ui/Block';
 import { LazyList } from '@/components/ui/LazyList';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { layout } from '@/components/ui/theme';
 import { COMING_UP_DAYS } from '@/config/limits';
 import type { ColorRole } from '@/config/theme';
 import type { readHome } from '@/services/journal/home';
 import { agendaOf, type AgendaItem } from '@/utils/agenda/items';
 import { groupAgenda, isEasyToMiss } from '@/utils/agenda/lists';
 import { formatDay, type WallTime } from '@/utils/basics/dates';
-import { AllFineButton, CheckInRow } from './CheckInRow';
-import { DueRow, MisdatedRow } from './DueRow';
-import { MoreRemindersOffer } from './MoreRemindersOffer';
+import { AllFineButton, CheckInRow, DueRow, MisdatedRow } from './HomeRows';
+import { BackupNudge, MoreRemindersOffer } from './offers';
 
 type Props = { home: Awaited<ReturnType<typeof readHome>>; now: WallTime };
 

@@ -1,19 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { View } from 'react-native';
-import { DogSwitcher } from '@/components/shared/DogSwitcher';
-import { useJournal } from '@/components/shared/JournalProvider';
-import { NoDogs } from '@/components/shared/NoDogs';
-import { RemindersBanner } from '@/components/shared/RemindersBanner';
-import { RestoreButton } from '@/components/shared/RestoreButton';
-import { useAddEntry } from '@/components/shared/useAddEntry';
-import { useNow } from '@/components/shared/useNow';
-import { useScreenQuery } from '@/components/shared/useQuery';
+import { RestoreButton } from '@/components/shared/backup/RestoreButton';
+import { DogSwitcher } from '@/components/shared/dogs/DogSwitcher';
+import { NoDogs } from '@/components/shared/dogs/NoDogs';
+import { useAddEntry } from '@/components/shared/entries/useAddEntry';
+import { useJournal, useNow } from '@/components/shared/journal/JournalProvider';
+import { useScreenQuery } from '@/components/shared/journal/useQuery';
+import { RemindersBanner } from '@/components/shared/reminders/RemindersBanner';
 import { Button } from '@/components/ui/Button';
-import { layout } from '@/components/ui/layout';
 import { PendingPage } from '@/components/ui/Pending';
 import { Page, TabScreen } from '@/components/ui/Screen';
-import { useSlow } from '@/components/ui/useSlow';
+import { layout } from '@/components/ui/theme';
+import { useSlow } from '@/components/ui/useTask';
 import { readHome } from '@/services/journal/home';
 import { Agenda } from './Agenda';
 

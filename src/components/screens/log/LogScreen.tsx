@@ -1,15 +1,66 @@
 import { useMemo, useState } from 'react';
-import { DogSwitcher } from '@/components/shared/DogSwitcher';
-import { EntryList } from '@/components/shared/EntryList';
-import { useJournal } from '@/components/shared/JournalProvider';
-import { NoDogs } from '@/components/shared/NoDogs';
-import { useAddEntry } from '@/components/shared/useAddEntry';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { DogSwitcher } from '@/components/shared/dogs/DogSwitcher';
+import { NoDogs } from '@/components/shared/dogs/NoDogs';
+import { EntryList } from '@/components/shared/entries/EntryList';
+import { useAddEntry } from '@/components/shared/entries/useAddEntry';
+import { useJournal } from '@/components/shared/journal/JournalProvider';
+import { Notice } from '@/components/ui/Block';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { useInputStyle } from '@/components/ui/fields/Field';
+import { Icon } from '@/components/ui/Icon';
 import { Page, TabScreen } from '@/components/ui/Screen';
+import { layout, useColors } from '@/components/ui/theme';
+import { Touch } from '@/components/ui/Touch';
 import { ENTRY_KINDS } from '@/config/choices';
-import { keysOf } from '@/utils/basics/choices';
-import { SearchField } from './SearchField';
+import { RADIUS, TOUCH } from '@/config/theme';
+import { prepareSearch } from '@/services/journal/search';
+import { keysOf } from '@/utils/basics/collections';
+
+const styles = StyleSheet.create({
+  field: { flexGrow: 1, flexBasis: 180, justifyContent: 'center' },
+  input: { minHeight: TOUCH, paddingLeft: 42, paddingRight: TOUCH, borderRadius: RADIUS.round },
+  glass: { position: 'absolute', left: 14, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: 0 },
+});
+
+type Props = { value: string; onChange: (text: string) => void };
+
+function SearchField({ value, onChange }: Props) {
+  const colors = useColors();
+  const { box, text } = useInputStyle();
+  return (
+    <View style={styles.field}>
+      <TextInput
+        role="searchbox"
+        aria-label="Search"
+        placeholder="Search"
+        placeholderTextColor={colors.muted}
+        enterKeyHint="search"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        value={value}
+        onChangeText={onChange}
+        // If this fails, the search itself will, and say so.
+        onFocus={() => void prepareSearch().catch(() => {})}
+        style={[box, text, styles.input]}
+      />
+      <View style={styles.glass}>
+        <Icon name="search" color="muted" size={20} />
+      </View>
+      {value !== '' && (
+        <Touch
+          aria-label="Clear search"
+          onPress={() => onChange('')}
+          style={[layout.round, styles.clear]}
+        >
+          <Icon name="clear" size={20} />
+        </Touch>
+      )}
+    </View>
+  );
+}
 
 export function LogScreen() {
   const { dogs, activeDogs, selectedId } = useJournal();

@@ -1,6 +1,6 @@
-import { useJournal } from '@/components/shared/JournalProvider';
-import { SuggestingField } from '@/components/shared/SuggestingField';
-import { useOpen } from '@/components/shared/useOpen';
+import { LotField, SuggestingField } from '@/components/shared/care/fields';
+import { useJournal } from '@/components/shared/journal/JournalProvider';
+import { useOpen } from '@/components/shared/routes';
 import { ChoiceField } from '@/components/ui/fields/ChoiceField';
 import { Folded } from '@/components/ui/fields/Folded';
 import { PickerField } from '@/components/ui/fields/PickerField';
@@ -82,12 +82,7 @@ export function DoseDetailFields({
           onChange={(belongsTo) => update(moved(form, { belongsTo }))}
         />
       )}
-      <TextField
-        label="Lot number"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        {...form.field('lot')}
-      />
+      <LotField {...form.field('lot')} />
       <SuggestingField label="Clinic" used={clinics} {...form.field('clinic')} />
       <TextField label="Notes" multiline {...form.field('notes')} />
     </Folded>

@@ -1,10 +1,10 @@
-import { DogHeading } from '@/components/shared/DogHeading';
+import { DogHeading } from '@/components/shared/dogs/DogAvatar';
+import { useNow } from '@/components/shared/journal/JournalProvider';
 import type { DogScreenProps } from '@/components/shared/routes';
-import { useNow } from '@/components/shared/useNow';
 import { confirm } from '@/components/ui/dialogs';
 import { PickerField } from '@/components/ui/fields/PickerField';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { LoadingScreen } from '@/components/ui/LoadingScreen';
+import { LoadingScreen } from '@/components/ui/Pending';
 import { Text } from '@/components/ui/Text';
 import { useForm } from '@/components/ui/useForm';
 import { moveDoses } from '@/services/journal/prescriptions';

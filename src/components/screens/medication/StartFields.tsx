@@ -1,9 +1,9 @@
-import { useJournal } from '@/components/shared/JournalProvider';
+import { useJournal } from '@/components/shared/journal/JournalProvider';
 import { ChoiceField } from '@/components/ui/fields/ChoiceField';
 import { DateField } from '@/components/ui/fields/DateField';
+import { Pair } from '@/components/ui/fields/Field';
 import { Folded } from '@/components/ui/fields/Folded';
-import { Pair } from '@/components/ui/fields/Pair';
-import { choicesOf } from '@/utils/basics/choices';
+import { choicesOf } from '@/utils/basics/collections';
 import { formatDay, formatTime, type WallTime } from '@/utils/basics/dates';
 import { timeGivenOf } from '@/utils/forms/prescription/draft';
 import { describeEdge } from '@/utils/prescriptions/wording';

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { NEVER, useQuery } from '@/components/shared/useQuery';
+import { NEVER, useQuery } from '@/components/shared/journal/useQuery';
 import { currentDay } from '@/services/device/clock';
 import { readMedicineContext } from '@/services/journal/medicines';
 import type { Day } from '@/utils/basics/dates';

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { RoundIcon } from '@/components/ui/Icon';
-import { layout } from '@/components/ui/layout';
 import { Page, Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import { Hint, Text } from '@/components/ui/Text';
+import { layout } from '@/components/ui/theme';
 import { useTask } from '@/components/ui/useTask';
+import { saveSettings } from '@/services/journal/household';
 import { askForReminders } from '@/services/journal/reminders';
-import { saveSettings } from '@/services/journal/settings';
 
 const POINTS = [
   {
@@ -65,9 +65,7 @@ export function OnboardingScreen({ onChoose }: { onChoose: (addDog: boolean) => 
             <RoundIcon name={icon} />
             <View style={layout.fill}>
               <Text type="strong">{title}</Text>
-              <Text type="detail" color="muted">
-                {text}
-              </Text>
+              <Hint>{text}</Hint>
             </View>
           </View>
         ))}

@@ -1,7 +1,6 @@
-import { DogHeading } from '@/components/shared/DogHeading';
-import { useJournal } from '@/components/shared/JournalProvider';
+import { DogHeading } from '@/components/shared/dogs/DogAvatar';
+import { useJournal, useNow } from '@/components/shared/journal/JournalProvider';
 import type { DogScreenProps } from '@/components/shared/routes';
-import { useNow } from '@/components/shared/useNow';
 import { DateField } from '@/components/ui/fields/DateField';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Text } from '@/components/ui/Text';
@@ -9,7 +8,7 @@ import { useForm } from '@/components/ui/useForm';
 import { saveReminder } from '@/services/journal/schedule';
 import { daysOffered, putOff } from '@/utils/agenda/actions';
 import { describeNext } from '@/utils/agenda/dueText';
-import { checkPutOff } from '@/utils/forms/putOff';
+import { checkPutOff } from '@/utils/forms/days';
 
 /** Change date or, for a prescription at set times, Pause. */
 export function PutOffScreen({ dog, item }: DogScreenProps<'PutOff'>) {

@@ -1,23 +1,40 @@
 import { Platform } from 'react-native';
-import { BackupButton } from '@/components/shared/BackupButton';
-import { useJournal } from '@/components/shared/JournalProvider';
-import { RemindersBanner } from '@/components/shared/RemindersBanner';
-import { RestoreButton } from '@/components/shared/RestoreButton';
+import { BackupButton, useBackupState } from '@/components/shared/backup/BackupButton';
+import { RestoreButton } from '@/components/shared/backup/RestoreButton';
+import { useJournal } from '@/components/shared/journal/JournalProvider';
+import { RemindersBanner, usePermission } from '@/components/shared/reminders/RemindersBanner';
 import { Section } from '@/components/ui/Block';
+import { Button } from '@/components/ui/Button';
 import { reportFailure } from '@/components/ui/failures';
 import { ChoiceField } from '@/components/ui/fields/ChoiceField';
 import { PickerField } from '@/components/ui/fields/PickerField';
 import { Page, TabScreen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import { Hint, Text } from '@/components/ui/Text';
 import { LEAD_DAYS, MISSED_CARE } from '@/config/choices';
 import { DISTANCE_UNITS, WEIGHT_UNITS } from '@/config/units';
-import { saveSettings } from '@/services/journal/settings';
-import { asChoices, choicesOf } from '@/utils/basics/choices';
-import { formatHour, formatTime } from '@/utils/basics/dates';
+import { saveSettings } from '@/services/journal/household';
+import { asChoices, choicesOf } from '@/utils/basics/collections';
+import { formatDay, formatHour, formatTime, toDay } from '@/utils/basics/dates';
 import { plural } from '@/utils/basics/text';
 import type { Settings } from '@/utils/model/records';
-import { LastBackup } from './LastBackup';
-import { SystemSettingsLink } from './SystemSettingsLink';
+
+function LastBackup() {
+  const state = useBackupState();
+  if (!state) return null;
+  return (
+    <Text type="strong">
+      {state.madeAt
+        ? `Last backup made ${formatDay(toDay(new Date(state.madeAt)))}`
+        : 'No backup on record'}
+    </Text>
+  );
+}
+
+function SystemSettingsLink() {
+  const { permission, openSettings } = usePermission();
+  if (permission === 'unavailable') return null;
+  return <Button kind="plain" label="Open system settings" onPress={openSettings} />;
+}
 
 const LEADS = LEAD_DAYS.map((value) => ({
   value,
@@ -52,16 +69,16 @@ export function SettingsScreen() {
             value={settings.missedCare ?? 'once'}
           />
           {Platform.OS === 'android' && (
-            <Text type="detail" color="muted">
+            <Hint>
               So that reminders keep coming, and on time, turn off “Pause app activity if unused”
               and allow “Alarms &amp; reminders” in the system settings.
-            </Text>
+            </Hint>
           )}
           {Platform.OS === 'ios' && (
-            <Text type="detail" color="muted">
+            <Hint>
               So that reminders come on time, allow this app in each Focus, and choose Immediate
               Delivery if you use Scheduled Summary.
-            </Text>
+            </Hint>
           )}
           <SystemSettingsLink />
         </Section>
@@ -78,10 +95,10 @@ export function SettingsScreen() {
           />
         </Section>
         <Section title="Your records" gap={12}>
-          <Text type="detail" color="muted">
+          <Hint>
             They are only on this phone. A backup is one file with every dog, record and photo: keep
             it somewhere else.
-          </Text>
+          </Hint>
           <LastBackup />
           <BackupButton />
           <RestoreButton />

@@ -1,21 +1,65 @@
-import { DogHeading } from '@/components/shared/DogHeading';
-import { useJournal } from '@/components/shared/JournalProvider';
+import { StyleSheet } from 'react-native';
+import { DogAvatar, DogHeading } from '@/components/shared/dogs/DogAvatar';
+import { useJournal } from '@/components/shared/journal/JournalProvider';
 import type { Routes } from '@/components/shared/routes';
+import { Chip } from '@/components/ui/Chip';
 import { Choices } from '@/components/ui/fields/ChoiceField';
 import { DateField } from '@/components/ui/fields/DateField';
-import { Field } from '@/components/ui/fields/Field';
+import { Field, type InputProps } from '@/components/ui/fields/Field';
 import { TextField, TextInputBox } from '@/components/ui/fields/TextField';
 import { deletion, FormScreen } from '@/components/ui/FormScreen';
-import { layout } from '@/components/ui/layout';
+import { LazyList } from '@/components/ui/LazyList';
 import { Text } from '@/components/ui/Text';
+import { layout } from '@/components/ui/theme';
 import { useForm } from '@/components/ui/useForm';
 import { COMMON_WALK_MINUTES } from '@/config/limits';
-import { newIdentity } from '@/services/device/identity';
+import { newIdentity } from '@/services/device/crypto';
 import { deleteEntries, deleteEntry, saveEntries } from '@/services/journal/dailyEntries';
 import { formatMinutes, plural } from '@/utils/basics/text';
 import { checkWalks, walkCandidates, walkDraft } from '@/utils/forms/walk';
-import type { Walk } from '@/utils/model/records';
-import { WalkersField } from './WalkersField';
+import type { Dog, Walk } from '@/utils/model/records';
+
+// Three rows and a half, so that a longer list shows that it scrolls.
+const styles = StyleSheet.create({ list: { maxHeight: 172 } });
+
+/** Which of `dogs` went on a walk, by id. */
+function WalkersField({ dogs, ...field }: InputProps<string[]> & { dogs: Dog[] }) {
+  const { label, value, onChange } = field;
+  const everyone = value.length === dogs.length;
+  // The ids keep the order of the dogs, so that the same choice is always the same value.
+  const toggle = (dog: Dog) =>
+    onChange(dogs.map(({ id }) => id).filter((id) => value.includes(id) !== (id === dog.id)));
+  return (
+    <Field {...field}>
+      <LazyList
+        role="group"
+        aria-label={label}
+        style={styles.list}
+        contentContainerStyle={layout.chips}
+        screenful={14}
+        items={dogs}
+        header={
+          <Chip
+            role="checkbox"
+            label="All dogs"
+            chosen={everyone}
+            onPress={() => onChange(everyone ? [] : dogs.map(({ id }) => id))}
+          />
+        }
+        renderItem={(dog) => (
+          <Chip
+            key={dog.id}
+            role="checkbox"
+            label={dog.name}
+            leading={<DogAvatar dog={dog} size={32} />}
+            chosen={value.includes(dog.id)}
+            onPress={() => toggle(dog)}
+          />
+        )}
+      />
+    </Field>
+  );
+}
 
 const DURATIONS = COMMON_WALK_MINUTES.map((minutes) => ({
   value: String(minutes),

@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { DogHeading } from '@/components/shared/DogHeading';
-import { useJournal } from '@/components/shared/JournalProvider';
+import { DogHeading } from '@/components/shared/dogs/DogAvatar';
+import { useJournal } from '@/components/shared/journal/JournalProvider';
 import type { DogScreenProps } from '@/components/shared/routes';
 import { DateField } from '@/components/ui/fields/DateField';
 import { TextField } from '@/components/ui/fields/TextField';
 import { deletion, FormScreen } from '@/components/ui/FormScreen';
 import { useForm } from '@/components/ui/useForm';
-import { newIdentity } from '@/services/device/identity';
+import { newIdentity } from '@/services/device/crypto';
 import { deleteEntry, saveEntry } from '@/services/journal/dailyEntries';
 import { checkWeight, weightDraft } from '@/utils/forms/weight';
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
-import { layout } from '@/components/ui/layout';
-import type { Choice } from '@/utils/basics/choices';
+import { layout } from '@/components/ui/theme';
+import type { Choice } from '@/utils/basics/collections';
 import { Field, type InputProps } from './Field';
 
 export type ChoiceProps<T> = InputProps<T> & { choices: readonly Choice<T>[] };

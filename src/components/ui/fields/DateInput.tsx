@@ -4,9 +4,8 @@ import { raiseTapShield } from '@/components/ui/TapShield';
 import { currentDay } from '@/services/device/clock';
 import { usesHour12 } from '@/services/device/region';
 import { formatDay, formatTime, toDay, toMoment, toTime } from '@/utils/basics/dates';
-import { askWithWheel } from './askWithWheel';
 import type { DateInputProps } from './DateField';
-import { PickerButton } from './PickerButton';
+import { askWithWheel, PickerButton } from './wheel';
 
 export function DateInput(props: DateInputProps) {
   const { label, value, onChange, onBlur, mode = 'date', min, max } = props;

@@ -1,9 +1,14 @@
-import { createContext, useContext, useEffect, useRef, type ReactNode } from 'react';
-import { AccessibilityInfo, View, type ViewInstance } from 'react-native';
+import { Children, createContext, useContext, useEffect, useRef, type ReactNode } from 'react';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewInstance,
+} from 'react-native';
 import { Icon } from '@/components/ui/Icon';
-import { layout } from '@/components/ui/layout';
-import { Text } from '@/components/ui/Text';
-import { useColors } from '@/components/ui/useColors';
+import { Hint, Text } from '@/components/ui/Text';
+import { layout, useColors } from '@/components/ui/theme';
 import { RADIUS, TYPE } from '@/config/theme';
 
 export type FieldProps = {
@@ -53,11 +58,7 @@ export function Field({
           </Text>
         </View>
       )}
-      {hint && (
-        <Text type="detail" color="muted">
-          {hint}
-        </Text>
-      )}
+      {hint && <Hint>{hint}</Hint>}
     </View>
   );
 }
@@ -77,4 +78,22 @@ export function useInputStyle(error?: string) {
     },
     text: { color: colors.text, fontSize: TYPE.body.fontSize },
   };
+}
+
+const NARROWEST = 160;
+
+const styles = StyleSheet.create({ pair: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 } });
+
+/** Short fields, two to a line where there is room. */
+export function Pair({ children }: { children: ReactNode }) {
+  const half = {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: NARROWEST * useWindowDimensions().fontScale,
+  };
+  return (
+    <View style={styles.pair}>
+      {Children.map(children, (child) => child && <View style={half}>{child}</View>)}
+    </View>
+  );
 }

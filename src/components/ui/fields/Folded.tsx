@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
-import { layout } from '@/components/ui/layout';
-import { Text } from '@/components/ui/Text';
+import { Hint, Text } from '@/components/ui/Text';
+import { layout } from '@/components/ui/theme';
 import { Touch } from '@/components/ui/Touch';
 
 type Props = {
@@ -30,11 +30,7 @@ export function Folded({ label, summary, hint, isNeeded = false, children }: Pro
           <Text type="label">{label}: </Text>
           {summary}
         </Text>
-        {hint && (
-          <Text type="detail" color="muted">
-            {hint}
-          </Text>
-        )}
+        {hint && <Hint>{hint}</Hint>}
       </View>
       <Icon name="down" />
     </Touch>

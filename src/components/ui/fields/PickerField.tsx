@@ -2,12 +2,11 @@ import { Picker } from '@react-native-picker/picker';
 import { Platform, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { raiseTapShield } from '@/components/ui/TapShield';
-import { useColors } from '@/components/ui/useColors';
+import { useColors } from '@/components/ui/theme';
 import { WEB_FONT } from '@/config/theme';
-import { askWithWheel } from './askWithWheel';
 import type { ChoiceProps } from './ChoiceField';
 import { Field, useInputStyle } from './Field';
-import { PickerButton } from './PickerButton';
+import { askWithWheel, PickerButton } from './wheel';
 
 // The browser's own arrow ignores the padding, so it is drawn again.
 const SELECT = { appearance: 'none', fontFamily: WEB_FONT, paddingRight: 36 };

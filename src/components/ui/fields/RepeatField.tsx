@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { layout } from '@/components/ui/layout';
+import { layout } from '@/components/ui/theme';
 import { REPEAT_UNITS } from '@/config/care';
-import { asChoices } from '@/utils/basics/choices';
-import type { RepeatDraft } from '@/utils/forms/repeat';
+import { asChoices } from '@/utils/basics/collections';
+import type { RepeatDraft } from '@/utils/forms/check';
 import { Choices } from './ChoiceField';
 import { Field, type InputProps } from './Field';
 import { TextInputBox } from './TextField';

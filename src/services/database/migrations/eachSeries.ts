@@ -1,6 +1,6 @@
 import { BATCH_SIZE } from '@/config/limits';
 import type { Db } from '@/services/database/statements';
-import { groupsOf } from '@/utils/basics/groups';
+import { groupsOf } from '@/utils/basics/collections';
 
 type Keyed = { dogId: string; seriesKey: string };
 

@@ -1,10 +1,10 @@
 import { BATCH_SIZE } from '@/config/limits';
 import type { Connection } from '@/services/database/statements';
 import { currentDay } from '@/services/device/clock';
-import { photoDigest } from '@/services/device/digest';
-import { seriesToVersion2, type GivenV1 } from '@/utils/model/upgrades/toVersion2';
-import type { KindV1 } from '@/utils/model/version1';
-import { seriesIdV2, seriesKeyV2 } from '@/utils/model/version2';
+import { photoDigest } from '@/services/device/crypto';
+import { seriesToVersion2, type GivenV1 } from '@/utils/formats/toVersion2';
+import type { KindV1 } from '@/utils/formats/version1';
+import { seriesIdV2, seriesKeyV2 } from '@/utils/formats/version2';
 import { eachBatchOfSeries, insertRows, updateCare } from './eachSeries';
 
 const ADD = `

@@ -11,10 +11,8 @@ import {
   withNextDue,
   withSuggestedDates,
 } from '@/utils/care/intervals';
-import { reminderOf } from '@/utils/care/reminder';
-import { toSeries } from '@/utils/care/series';
-import { checkRecord, entryDateError, textOrNull } from '@/utils/forms/check';
-import { readRepeat } from '@/utils/forms/repeat';
+import { reminderOf, toSeries } from '@/utils/care/reminder';
+import { checkRecord, entryDateError, readRepeat, textOrNull } from '@/utils/forms/check';
 import { careSchema, NO_MARKS, NO_PRESCRIPTION, type Care, type Marks } from '@/utils/model/care';
 import { seriesKey, subtypesOf, vaccineCalled, type CareKind } from '@/utils/model/careKind';
 import { byTimeGiven } from '@/utils/model/doseOrder';
@@ -25,7 +23,7 @@ import type { CareDraft } from './draft';
 /** A dog's records and marks, by series key. The record being edited is not among them. */
 export type CareHistory = { records: Map<string, [Care, ...Care[]]>; marks: Map<string, Marks> };
 
-export type CareContext = CareHistory & {
+type CareContext = CareHistory & {
   id: string;
   createdAt: string;
   today: Day;
@@ -148,7 +146,7 @@ export function checkCare(draft: CareDraft, context: CareContext) {
   const marks = context.marks.get(seriesKey(record)) ?? NO_MARKS;
   const doses = withSuggestedDates([...others, record], dog.birthDate) as [Care, ...Care[]];
   return {
-    value: value as Care | null,
+    value,
     errors,
     record,
     asksFirstDose,

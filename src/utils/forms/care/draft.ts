@@ -1,6 +1,6 @@
 import { SUBTYPES, type Subtype, type Vaccine } from '@/config/care';
 import type { Day } from '@/utils/basics/dates';
-import { repeatDraft, type RepeatDraft } from '@/utils/forms/repeat';
+import { repeatDraft, type RepeatDraft } from '@/utils/forms/check';
 import type { Care, ScheduledType } from '@/utils/model/care';
 
 /** `doseBefore` is the owner's interval on the dose before this one, if it has one, and else the suggestion. */

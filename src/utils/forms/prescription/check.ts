@@ -18,7 +18,7 @@ import { midnightOf, minuteOf, momentAt } from '@/utils/prescriptions/wallClock'
 import { changeDraft, timeGivenOf, type PrescriptionDraft, type StartDraft } from './draft';
 import { readStep } from './stepDraft';
 
-export type PrescriptionContext = {
+type PrescriptionContext = {
   id: string;
   /** For the dose that the owner says was already given. */
   doseIdentity: { id: string; createdAt: string };

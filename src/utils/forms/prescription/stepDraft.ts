@@ -1,7 +1,12 @@
 import { USUAL_TIMES } from '@/config/care';
 import { dayOf, type Day } from '@/utils/basics/dates';
-import { textOrNull } from '@/utils/forms/check';
-import { readCount, readRepeat, repeatDraft, type RepeatDraft } from '@/utils/forms/repeat';
+import {
+  readCount,
+  readRepeat,
+  repeatDraft,
+  textOrNull,
+  type RepeatDraft,
+} from '@/utils/forms/check';
 import { daySchema } from '@/utils/model/fields';
 import { stepSchema, type Step } from '@/utils/model/prescription';
 import type { Phase } from '@/utils/prescriptions/phases';

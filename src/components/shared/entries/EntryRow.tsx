@@ -1,0 +1,84 @@
+import { StyleSheet, View } from 'react-native';
+import { DogAvatar } from '@/components/shared/dogs/DogAvatar';
+import { useJournal } from '@/components/shared/journal/JournalProvider';
+import { useAlbum } from '@/components/shared/photos/PhotosProvider';
+import { editEntry, useOpen } from '@/components/shared/routes';
+import { Icon, RoundIcon } from '@/components/ui/Icon';
+import { memoByValue, Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import type { LogEntry } from '@/services/journal/log';
+import {
+  describeCheckIn,
+  describeEntry,
+  describeSource,
+  entryDay,
+  isException,
+} from '@/utils/agenda/entryText';
+import { formatDay } from '@/utils/basics/dates';
+import { dotted, plural } from '@/utils/basics/text';
+import type { CheckIn } from '@/utils/model/records';
+
+/** The props of a check-in's row. It stands out if it has a note, a Low rating or diarrhea. */
+export function checkInLook(checkIn: CheckIn) {
+  const { note } = checkIn;
+  const said = describeCheckIn(checkIn);
+  return note || isException(checkIn)
+    ? { tone: 'caution' as const, finding: said, details: [], note }
+    : { details: [said] };
+}
+
+type Props = { entry: LogEntry; startsDay: boolean; showDog: boolean; inFull: boolean };
+
+const styles = StyleSheet.create({
+  entry: { paddingTop: 6 },
+  alert: { padding: 4 },
+  day: { paddingTop: 10, paddingBottom: 6, paddingLeft: 4 },
+});
+
+function EntryRowView({ entry, startsDay, showDog, inFull }: Props) {
+  const { open } = useOpen();
+  const { dogs, settings, today, hour12 } = useJournal();
+  const papers = useAlbum()?.papers.get(entry.record.id);
+  const dog = dogs.find(({ id }) => id === entry.record.dogId);
+  if (!dog) return null;
+
+  const day = entryDay(entry);
+  const named = showDog && dogs.length > 1;
+  const { title, detail, due, note } = describeEntry(entry, dog, settings, hour12);
+  const heading = dotted(title, named && dog.name);
+  const source = inFull ? describeSource(entry) : null;
+  const photos = entry.kind === 'careRecords' && papers ? plural(papers.length, 'photo') : null;
+  const look = entry.kind === 'checkIns' ? checkInLook(entry.record) : undefined;
+  return (
+    <View style={styles.entry}>
+      {startsDay && (
+        <Text type="label" color="muted" role="heading" style={styles.day}>
+          {dotted(day === today && 'Today', formatDay(day))}
+        </Text>
+      )}
+      <Row
+        leading={
+          look?.tone ? (
+            <View style={styles.alert}>
+              <Icon name="alert" color="caution" size={32} />
+            </View>
+          ) : (
+            <RoundIcon name={entry.kind} />
+          )
+        }
+        title={heading}
+        details={[detail, due, source, photos]}
+        note={note}
+        wholeNote={inFull}
+        {...look}
+        trailing={named && <DogAvatar dog={dog} size={32} />}
+        spokenLabel={[heading, formatDay(day), detail, due, source, photos, note]
+          .filter(Boolean)
+          .join(', ')}
+        onPress={() => open(editEntry(entry))}
+      />
+    </View>
+  );
+}
+
+export const EntryRow = memoByValue(EntryRowView);

@@ -1,0 +1,80 @@
+import { useRef, useState } from 'react';
+import { useTask } from '@/components/ui/useTask';
+import { PHOTO_PIXELS } from '@/config/limits';
+import { newIdentity } from '@/services/device/crypto';
+import { unsavedPhoto, type LazyPhoto } from '@/services/journal/album';
+import { pickPhoto, type NewPhoto, type PhotoChange } from '@/services/journal/photos';
+import { useAlbum } from './PhotosProvider';
+
+/** Picks one photo at a time for a form, at most `pixels` long. */
+export function usePhotoPicker(pixels: number) {
+  const task = useTask();
+  const arriving = useRef<Promise<unknown>>(null);
+
+  const pick = (unsaved: PhotoChange, take: (base64: string) => void) =>
+    task.run(() => {
+      arriving.current = pickPhoto(pixels, unsaved)
+        .then((base64) => base64 && take(base64))
+        .finally(() => (arriving.current = null));
+      return arriving.current;
+    }, 'No photo was added.');
+
+  /** Waits for a photo on its way. False if that failed: the form stays, with its message. */
+  const arrived = () =>
+    Promise.resolve(arriving.current).then(
+      () => true,
+      () => false,
+    );
+
+  return { pick, arrived, busy: task.busy };
+}
+
+type Draft = { added: (NewPhoto & LazyPhoto)[]; removed: string[] };
+
+const UNCHANGED: Draft = { added: [], removed: [] };
+
+const isEdited = ({ added, removed }: Draft) => added.length + removed.length > 0;
+
+/** The photos in a record's form, for `PhotosField`. A new record has no `storedId`, and none. */
+export function useRecordPhotos(storedId: string | undefined) {
+  const stored = useAlbum()?.papers.get(storedId ?? '') ?? [];
+  const picker = usePhotoPicker(PHOTO_PIXELS.paper);
+  const [draft, setDraft] = useState(UNCHANGED);
+  // A Save that waited for a photo needs the draft as it is afterwards.
+  const latest = useRef(draft);
+
+  function update(change: (before: Draft) => Draft) {
+    latest.current = change(latest.current);
+    setDraft(latest.current);
+  }
+
+  function take(base64: string) {
+    const photo = { id: newIdentity().id, base64 };
+    const shown = { ...photo, ...unsavedPhoto(photo) };
+    update(({ added, removed }) => ({ added: [...added, shown], removed }));
+  }
+
+  // Once saved, the added ones are among the stored too, while the form slides away.
+  const hidden = [...draft.removed, ...draft.added.map(({ id }) => id)];
+
+  return {
+    shown: [...stored.filter(({ id }) => !hidden.includes(id)), ...draft.added],
+    busy: picker.busy,
+    edited: picker.busy || isEdited(draft),
+    add: () => picker.pick(draft, take),
+    remove: (id: string) =>
+      update(({ added, removed }) =>
+        added.some((photo) => photo.id === id)
+          ? { added: added.filter((photo) => photo.id !== id), removed }
+          : { added, removed: [...removed, id] },
+      ),
+    reset: () => update(() => UNCHANGED),
+    /** What to save, if anything, once a photo on its way has come. False if that failed. */
+    async settle(): Promise<PhotoChange | undefined | false> {
+      if (!(await picker.arrived())) return false;
+      return isEdited(latest.current) ? latest.current : undefined;
+    },
+  };
+}
+
+export type RecordPhotos = ReturnType<typeof useRecordPhotos>;

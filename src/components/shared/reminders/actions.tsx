@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useJournal } from '@/components/shared/journal/JournalProvider';
+import { editRecord, useOpen, type Destination } from '@/components/shared/routes';
+import { Button } from '@/components/ui/Button';
+import { ask, confirm } from '@/components/ui/dialogs';
+import { Row } from '@/components/ui/Row';
+import { layout } from '@/components/ui/theme';
+import { toast } from '@/components/ui/Toast';
+import { useTask } from '@/components/ui/useTask';
+import { saveReminder } from '@/services/journal/schedule';
+import { actionsOf, type Action } from '@/utils/agenda/actions';
+import { describeGiven, describeNext, describeWhen } from '@/utils/agenda/dueText';
+import type { AgendaItem } from '@/utils/agenda/items';
+import type { WallTime } from '@/utils/basics/dates';
+
+const KEPT = 'No dose is recorded, and earlier ones stay in the history.';
+
+/** The form of an action that has one. */
+export function formOf({ name }: Action, item: AgendaItem): Destination | null {
+  const dogId = item.dog.id;
+  if (name === 'Change date' || name === 'Pause') return ['PutOff', { dogId, item }];
+  if (name === 'Change') return ['EditPrescription', { dogId, prescriptionId: item.id }];
+  return name === 'Rename' && item.kind === 'care'
+    ? ['RenameSeries', { dogId, series: item.series }]
+    : null;
+}
+
+/** The item as the owner wants it, or undefined if they back out. */
+async function askAbout(
+  action: Action & { to: AgendaItem },
+  { name, due }: AgendaItem,
+  now: WallTime,
+  hour12: boolean,
+) {
+  const { to } = action;
+  if (action.name === 'Skip') {
+    const which = due?.time ? `the dose at ${describeWhen(due, now.day, hour12)}` : name;
+    const message = `${describeNext(to, now, hour12)}. ${KEPT}`;
+    return (await confirm({ title: `Skip ${which}?`, message }, 'Skip')) ? to : undefined;
+  }
+  if (action.name !== 'Stop reminding') return to;
+  const title = `Stop reminding about ${name}?`;
+  const { finished } = action;
+  if (!finished) return (await confirm({ title, message: KEPT }, 'Stop')) ? to : undefined;
+  return ask<AgendaItem>(
+    { title, message: 'The visit summary lists it until it is finished.' },
+    (answer) => (
+      <>
+        <Button label="Finished" onPress={() => answer(finished)} />
+        <Button kind="soft" label="Still taking it" onPress={() => answer(to)} />
+      </>
+    ),
+  );
+}
+
+/** Carries out an action that has no form. Resolves to whether the owner went through with it. */
+export async function performAction(
+  action: Action,
+  item: AgendaItem,
+  now: WallTime,
+  hour12: boolean,
+) {
+  const changed = 'to' in action && (await askAbout(action, item, now, hour12));
+  if (!changed) return false;
+  await saveReminder(changed);
+  const next =
+    action.name === 'Still taking it'
+      ? 'Current. Change says how it is given'
+      : describeNext(changed, now, hour12);
+  toast(`${item.name}: ${action.name === 'Skip' ? 'Skipped. ' : ''}${next}`);
+  return true;
+}
+
+type Props = { item: AgendaItem; now: WallTime; mayLeave: () => Promise<boolean> };
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, paddingHorizontal: 10 } });
+
+/**
+ * Heads the form for a next dose: when the last was given, and what can be done in place of
+ * recording one. Each of those ends the form, which would otherwise be out of date.
+ */
+export function LastDose({ item, now, mayLeave }: Props) {
+  const navigation = useNavigation();
+  const { replace } = useOpen();
+  const { hour12 } = useJournal();
+  const task = useTask();
+  const { latest } = item;
+
+  const act = (action: Action) =>
+    task.run(async () => {
+      const form = formOf(action, item);
+      if (form) replace(form);
+      else if ((await mayLeave()) && (await performAction(action, item, now, hour12)))
+        navigation.goBack();
+    });
+
+  return (
+    <View style={layout.stack}>
+      {latest && (
+        <Row
+          leading={null}
+          title={describeGiven(latest, now.day, hour12)}
+          details={[latest.dose]}
+          onPress={() => replace(editRecord(latest))}
+        />
+      )}
+      <View style={layout.chips}>
+        {actionsOf(item, now).map((action) => (
+          <Button
+            key={action.name}
+            kind="soft"
+            label={action.name}
+            style={styles.action}
+            onPress={() => act(action)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

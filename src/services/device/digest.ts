@@ -1,5 +1,0 @@
-import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
-
-/** The SHA-256 of a photo's base64 text, in hex. */
-export const photoDigest = (base64: string) =>
-  digestStringAsync(CryptoDigestAlgorithm.SHA256, base64);

@@ -1,0 +1,49 @@
+import { ENTRY_KINDS } from '@/config/choices';
+import { read, write } from '@/services/database/connection';
+import { giveSpaceBack } from '@/services/database/space';
+import type { Db } from '@/services/database/statements';
+import { dogsTable, settingsTable } from '@/services/database/tables';
+import { phoneRegion } from '@/services/device/region';
+import { keysOf } from '@/utils/basics/collections';
+import { defaultSettings, type Dog, type Settings } from '@/utils/model/records';
+import { putPortrait } from './photos';
+import { suggestDatesAgain } from './series';
+
+/** What every screen needs. There are no settings until onboarding is done. */
+export async function selectHousehold(db: Db) {
+  const [[settings = null], dogs] = await Promise.all([
+    settingsTable.select(db, ''),
+    dogsTable.select(db, 'ORDER BY seq'),
+  ]);
+  return { settings, dogs };
+}
+
+export const readHousehold = () => read(selectHousehold);
+
+/** `photo` is a JPEG in base64, null to remove the photo, or undefined to leave it. */
+export const saveDog = (dog: Dog, photo?: string | null) =>
+  write(
+    photo === undefined ? ['dogs', 'careRecords'] : ['dogs', 'careRecords', 'photos'],
+    async (db) => {
+      const [before] = await dogsTable.select(db, 'WHERE id = ?', dog.id);
+      await dogsTable.save(db, dog);
+      if (photo !== undefined) await putPortrait(db, dog.id, photo);
+      if (before && before.birthDate !== dog.birthDate) await suggestDatesAgain(db, dog.id);
+    },
+  );
+
+/** The foreign keys take the dog's photo and entries with it. */
+export const deleteDog = (id: string) =>
+  write(['dogs', 'photos', ...keysOf(ENTRY_KINDS)], (db) =>
+    db.runAsync('DELETE FROM dogs WHERE id = ?', [id]),
+  );
+
+/** For after a launch. What can't be done now is tried again at the next. */
+export const tidyJournal = () => giveSpaceBack().catch(() => {});
+
+/** Changes the settings named. Those never stored start from the defaults of the phone's region. */
+export const saveSettings = (change: Partial<Settings>) =>
+  write(['settings'], async (db) => {
+    const [settings = defaultSettings(phoneRegion())] = await settingsTable.select(db, '');
+    await settingsTable.save(db, { ...settings, ...change });
+  });

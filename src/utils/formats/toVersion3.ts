@@ -1,0 +1,198 @@
+import { addDays, dayOf, daysBetween, type Day } from '@/utils/basics/dates';
+import type { Marks } from '@/utils/model/care';
+import { inOrderGiven } from '@/utils/model/doseOrder';
+import type { Prescription, Step, TimedStep } from '@/utils/model/prescription';
+import {
+  courseInterval,
+  dayAfter,
+  dueDay,
+  isPuppy,
+  nearestDueTime,
+  ownersInterval,
+  suggestedInterval,
+  YEARLY,
+  type Background,
+} from './rulesOfVersion2';
+import type { CareRecordV2, PlanV2 } from './version2';
+
+export type GivenV2 = Omit<CareRecordV2, 'lot' | 'clinic' | 'notes'>;
+
+/** A series' records in the order given, and the one that 0.2.0 took for the latest. */
+function readSeriesV2(doses: [GivenV2, ...GivenV2[]], birthDate: Day | null, today: Day) {
+  const { given, misdated } = inOrderGiven(doses, today);
+  const latest = given.at(-1) ?? misdated ?? doses[0];
+  const firstDay = doses.reduce((day, { dateGiven }) => (dateGiven < day ? dateGiven : day), '~');
+  return { given, latest, background: { birthDate, firstDay } };
+}
+
+/** A record keeps its date, and takes the plan's interval if that gave it or the next dose is to have it. */
+function ownInterval(old: GivenV2, isLatest: boolean, plan: PlanV2, background: Background) {
+  const owners = ownersInterval(old, plan, background);
+  const repeat = isLatest || dayAfter(old, owners) === old.nextDue ? owners : null;
+  const nextDueOverridden =
+    old.nextDueOverridden ||
+    old.nextDue !== dayAfter(old, repeat ?? suggestedInterval(old, background));
+  const isSuggested = !repeat && !nextDueOverridden;
+  const isLimited =
+    isSuggested &&
+    old.subtype === 'dhpp_3yr' &&
+    isPuppy(old, background) &&
+    !courseInterval(old, background);
+  return {
+    id: old.id,
+    repeat,
+    nextDueOverridden,
+    nextDue: isLimited ? dayAfter(old, YEARLY) : old.nextDue,
+  };
+}
+
+/** Hands a plan's interval to the series' records, and turns the rest of it into marks. */
+export function careToVersion3(
+  doses: [GivenV2, ...GivenV2[]],
+  plan: PlanV2,
+  birthDate: Day | null,
+  today: Day,
+) {
+  const { latest, background } = readSeriesV2(doses, birthDate, today);
+  const due = dueDay(latest, plan, background);
+  const from = ownInterval(latest, true, plan, background).nextDue;
+  const on = plan.movedOn && plan.movedOn > latest.dateGiven ? plan.movedOn : latest.dateGiven;
+  const marks: Marks = {
+    moved: due !== null && due !== latest.nextDue ? { from, to: due, on } : null,
+    stoppedAfter: plan.stopped ? latest.dateGiven : null,
+  };
+  return { marks, changes: doses.map((old) => ownInterval(old, old === latest, plan, background)) };
+}
+
+type Doses = [GivenV2, ...GivenV2[]];
+type SeriesV2 = ReturnType<typeof readSeriesV2>;
+
+/** `answers` gives each dose's due time or day by its id. */
+type Upgraded = { steps: Step[]; answers: Map<string, string>; amountsToCheck: boolean };
+
+const noSteps = (): Upgraded => ({ steps: [], answers: new Map(), amountsToCheck: false });
+
+const endOf = ({ lastDay }: PlanV2) => (lastDay ? { until: `${lastDay}T23:59` } : null);
+
+/** The first dose to answer a time has it. One with no time takes its day's earliest free one. */
+function answeredTimes(doses: GivenV2[], times: string[]): Map<string, GivenV2> {
+  const answered = new Map<string, GivenV2>();
+  for (const dose of doses) {
+    const due = dose.timeGiven && nearestDueTime(dose.dateGiven, dose.timeGiven, times);
+    if (due && !answered.has(due)) answered.set(due, dose);
+  }
+  for (const dose of doses.filter(({ timeGiven }) => !timeGiven)) {
+    const free = times.map((time) => `${dose.dateGiven}T${time}`).find((due) => !answered.has(due));
+    if (free) answered.set(free, dose);
+  }
+  return answered;
+}
+
+function atSetTimes(given: GivenV2[], plan: PlanV2, today: Day): Upgraded {
+  const answered = answeredTimes(given, plan.times);
+  const dueTimes = [...answered.keys()].sort();
+  const amountsAt = (time: string, since = '') =>
+    dueTimes
+      .filter((due) => due >= since && due.endsWith(time))
+      .map((due) => answered.get(due)?.dose);
+  const times = plan.times.map((time) => ({ time, amount: amountsAt(time).at(-1) ?? null }));
+
+  // The week is the medication's last, so an amount from an earlier course is never taken on trust.
+  const weekStart = addDays(dayOf(dueTimes.at(-1) ?? today), -6);
+  const isSteady = ({ time, amount }: (typeof times)[number]) => {
+    const recent = amountsAt(time, weekStart);
+    return amount !== null && recent.length > 0 && recent.every((one) => one === amount);
+  };
+
+  const [start = `${today}T00:00`] = dueTimes;
+  return {
+    steps: [
+      { kind: 'times', everyDays: 1, times: times as TimedStep['times'], start, end: endOf(plan) },
+    ],
+    answers: new Map([...answered].map(([due, { id }]) => [id, due])),
+    amountsToCheck: !times.every(isSteady),
+  };
+}
+
+function stepsOf(doses: Doses, series: SeriesV2, plan: PlanV2, today: Day): Upgraded {
+  const { given, latest, background } = series;
+  if (plan.rhythm === 'daily') return atSetTimes(given, plan, today);
+
+  const amount = latest.dose;
+  const start = `${background.firstDay}T00:00`;
+  const due = dueDay(latest, plan, background);
+  const upgraded = noSteps();
+  if (plan.rhythm === 'asNeeded') {
+    upgraded.steps.push({ kind: 'asNeeded', amount, start, end: endOf(plan) });
+  } else if (plan.repeat && due) {
+    const from = dayAfter(latest, plan.repeat);
+    const moved = due === from ? null : { from, to: due, on: plan.movedOn ?? latest.dateGiven };
+    // A step has no dose past its last day to move, so one brought forward from there starts it.
+    const { lastDay } = plan;
+    const isBroughtIn = lastDay !== null && due <= lastDay && String(from) > lastDay;
+    upgraded.steps.push({
+      kind: 'interval',
+      repeat: plan.repeat,
+      amount,
+      ...(isBroughtIn ? { moved: null, start: `${due}T00:00` } : { moved, start }),
+      end: endOf(plan),
+    });
+    upgraded.answers = new Map(doses.map(({ id, dateGiven }) => [id, dateGiven]));
+  } else if (due) {
+    // Only Skip goes by this interval.
+    const repeat = {
+      every: Math.min(daysBetween(latest.dateGiven, due), 999),
+      unit: 'days',
+    } as const;
+    upgraded.steps.push({
+      kind: 'interval',
+      repeat,
+      amount,
+      moved: null,
+      start: `${due}T00:00`,
+      end: { length: 1 },
+    });
+  }
+  return upgraded;
+}
+
+function stateOf({ finished, lastDay, stopped }: PlanV2, today: Day): Prescription['state'] {
+  if (finished || (lastDay !== null && lastDay < today)) return 'finished';
+  if (finished === null) return 'unknown';
+  return stopped ? 'silent' : 'reminding';
+}
+
+/** Version 2 didn't store where a pause began. Just after midnight, it could be the night before. */
+function pauseOf({ rhythm, movedTo, movedOn }: PlanV2, today: Day): Prescription['pause'] {
+  if (rhythm !== 'daily' || movedTo === null) return null;
+  const firstDay = addDays(movedOn && movedOn < today ? movedOn : today, -1);
+  return firstDay < movedTo ? { from: `${firstDay}T00:00`, to: `${movedTo}T00:00` } : null;
+}
+
+/**
+ * The prescription that a medication's plan becomes, and what each of its doses answers. It takes
+ * the id of its first record, so a database and its backup upgrade alike.
+ */
+export function medicationToVersion3(doses: Doses, plan: PlanV2, today: Day) {
+  const series = readSeriesV2(doses, null, today);
+  const state = stateOf(plan, today);
+  const { steps, answers, amountsToCheck } =
+    state === 'unknown' ? noSteps() : stepsOf(doses, series, plan, today);
+  const prescription: Prescription = {
+    id: doses[0].id,
+    dogId: plan.dogId,
+    name: series.latest.product ?? '',
+    instructions: null,
+    steps,
+    state,
+    pause: state === 'unknown' ? null : pauseOf(plan, today),
+    skipped: [],
+    amountsToCheck,
+  };
+  const changes = doses.map(({ id }) => ({
+    id,
+    prescriptionId: prescription.id,
+    answers: answers.get(id) ?? null,
+  }));
+  return { prescription, changes };
+}

@@ -1,0 +1,95 @@
+import * as z from 'zod/mini';
+import { dayOf } from '@/utils/basics/dates';
+import { list, ONE_A_DAY, type Fields, type List, type Schema } from '@/utils/model/lists';
+import {
+  careV1,
+  checkInV1,
+  dogV1,
+  optional,
+  photoV1,
+  seriesKeyV1,
+  settingsV1,
+  walkV1,
+  weightV1,
+} from './version1';
+import { careV2, dogV2, photoV2, planV2, seriesIdV2, seriesKeyV2, settingsV2 } from './version2';
+
+type Lists = Record<string, List> & { dogs: List };
+
+/** One version of the file, and of the database that has the same number. */
+export type Version = {
+  number: number;
+  settings: Schema;
+  lists: Lists;
+  /** Where a key may be left out, a misspelt one reads as empty. */
+  needsEveryKey: boolean;
+  /** Before version 3, a file held each portrait in its `dog`, and the database in a `photo`. */
+  portraits?: { dog: Schema; photo: Schema };
+};
+
+/** Forgets each list's type of record, for code that treats them all alike. */
+export const alike = (lists: { dogs: object } & Record<string, object>) => lists as Lists;
+
+const photoBase64 = optional(photoV1.shape.base64);
+
+const daily = {
+  weights: list({ noun: 'weight', schema: weightV1 }),
+  checkIns: list({ noun: 'check-in', schema: checkInV1, quota: ONE_A_DAY }),
+  walks: list({
+    noun: 'walk',
+    schema: walkV1,
+    derived: { day: ({ startedAt }) => dayOf(startedAt) },
+  }),
+};
+
+export const EARLIER_VERSIONS: Version[] = [
+  {
+    number: 1,
+    settings: settingsV1,
+    lists: alike({
+      dogs: list({ noun: 'dog', schema: dogV1 }),
+      careRecords: list({
+        noun: 'care record',
+        schema: careV1,
+        derived: { seriesKey: seriesKeyV1 },
+      }),
+      ...daily,
+    }),
+    needsEveryKey: false,
+    portraits: { dog: z.extend(dogV1, { photoBase64 }), photo: photoV1 },
+  },
+  {
+    number: 2,
+    settings: settingsV2,
+    lists: alike({
+      dogs: list({ noun: 'dog', schema: dogV2 }),
+      careRecords: list({
+        noun: 'care record',
+        schema: careV2,
+        derived: { seriesKey: seriesKeyV2 },
+      }),
+      plans: list({
+        noun: 'care plan',
+        schema: planV2,
+        derived: { id: seriesIdV2, seriesKey: seriesKeyV2 },
+      }),
+      ...daily,
+    }),
+    needsEveryKey: true,
+    portraits: {
+      dog: z.extend(dogV2, { photoBase64, photoSha256: z.nullable(z.string()) }),
+      photo: photoV2,
+    },
+  },
+];
+
+/** In version 2, each series needs a plan. The schema fills in the rest. */
+export const standInPlan = ({ dogId, type, subtype, product }: Fields) => ({
+  dogId,
+  type,
+  subtype,
+  product,
+  stopped: false,
+  times: [],
+  finished: null,
+});
