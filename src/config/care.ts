@@ -112,10 +112,14 @@ export const STEP_KINDS = {
   asNeeded: 'As needed',
 } as const;
 
-/** The times of day that the form starts from, for one to four doses a day. */
+/** The times of day that the form starts from, for one to six doses a day. */
 export const USUAL_TIMES = [
   ['08:00'],
   ['08:00', '20:00'],
   ['07:00', '15:00', '23:00'],
   ['07:00', '12:00', '17:00', '22:00'],
+  ['07:00', '11:00', '15:00', '19:00', '23:00'],
+  ['02:00', '06:00', '10:00', '14:00', '18:00', '22:00'],
 ] as const;
+
+export const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'] as const;

@@ -5,8 +5,8 @@ export const LIMITS = {
   notes: 1000,
   years: { min: 1900, max: 2999 },
   repeatEvery: { min: 1, max: 999 },
-  doseTimes: 4,
-  /** Of one prescription, where each Change at set times adds one. */
+  doseTimes: 6,
+  /** Of one prescription, where each Change adds one. */
   steps: 200,
   skippedDoses: 200,
   kg: { min: 0.5, max: 120 },
@@ -24,7 +24,7 @@ export const BACKUP_LIMITS = {
   prescriptions: 5000,
   /** All of a file but its photos. */
   recordBytes: 100_000_000,
-  /** For a file of an earlier version. Four doses a day for twenty years are under 30,000. */
+  /** For a file of version 1 or 2. Four doses a day for twenty years are under 30,000. */
   upgrade: { series: 20_000, seriesLength: 50_000 },
   // Past these, a file is refused without reading on. The app's own have about a dozen keys, records
   // a few levels deep, and a photo of 1.4 MB as their longest value.
@@ -43,6 +43,9 @@ export const BACKUP_NUDGE_DAYS = { after: 90, putOff: 30 } as const;
 
 export const COMING_UP_DAYS = 30;
 
+/** A list shows a day without its year if it is no further from today than this. */
+export const NEAR_DAYS = 120;
+
 /** iOS holds 64 pending notifications for an app. */
 export const NOTIFICATIONS = { planned: 60, systemCap: 64, aboutToFireMs: 5000 } as const;
 
@@ -54,11 +57,8 @@ export const SLEEP_WARNING_DAYS = 75;
 /** A flight over the date line can put a true dose this many days ahead. Any further is a mistake. */
 export const DAYS_AHEAD = 2;
 
-/**
- * Done is offered from `hoursBefore` a dose's time until `hoursAfter` it at most. Before its time,
- * it opens the form if the last dose is less than `hoursApart` old.
- */
-export const DOSE_WINDOW = { hoursBefore: 2, hoursAfter: 12, hoursApart: 2 } as const;
+/** Done is offered from `hoursBefore` a dose's time until `hoursAfter` it at most. */
+export const DOSE_WINDOW = { hoursBefore: 2, hoursAfter: 12 } as const;
 
 /** How much of a prescription's instructions Home and a notification show, in characters. */
 export const INSTRUCTIONS_SHOWN = 60;

@@ -12,6 +12,7 @@ import {
   reads,
   returnAt,
   seesRow,
+  whichDose,
 } from '../support/errands';
 import { dump, pending, rows } from '../support/journal';
 import {
@@ -61,6 +62,7 @@ test('a row follows the clock, and a missed dose neither holds up nor stands in 
   isNotOffered(/^Done/);
 
   await press(/^Insulin/);
+  await whichDose('08:00');
   await setDate('Time given', '08:10');
   await press('Save');
   seesRow('Insulin, 6 units, Due at 20:00, Last given at 08:10');
@@ -98,22 +100,27 @@ test('ahead of its time, Done opens the form while the dose before is unlogged',
   setClock('2027-01-05T18:30');
   await start(insulin);
   await press(/^Done/);
-  reads('Save records the dose of 20:00 (6 units) as given today.');
+  sees('The dose before isn’t logged. Say which one this is.');
+  await press('Save');
+  sees('Choose one.');
   expect(doses()).toEqual([]);
 });
 
 test.each([
-  ['at set times', insulin],
+  ['at set times', insulin, 'Extra dose', null],
   [
     'at intervals',
     aPrescription(dog, 'Insulin', '2027-01-05', [atIntervals(every(1, 'days'), '8 units')]),
+    'Due tomorrow',
+    '2027-01-06',
   ],
 ])(
   '%s, the row says that today’s dose was given, and a second asks first',
-  async (_, prescription) => {
+  async (_, prescription, which, answered) => {
     await start(prescription);
     await press(/^Done/);
     await press(/^Insulin.*Last given at 08:05/);
+    await whichDose(which);
     await press('Save');
     sees('Record a second one?');
     await press('Cancel');
@@ -122,7 +129,7 @@ test.each([
     await press('Record it');
     expect(doses().map(([, , answers]) => answers)).toEqual([
       expect.stringMatching(/^2027-01-05/),
-      null,
+      answered,
     ]);
   },
 );
@@ -142,7 +149,7 @@ test('the owner says which dose a late one is, and the next is still due', async
   setClock('2027-01-05T11:40');
   await start(daily('Eye drops', '08:30', '12:30'));
   await press(/^Eye drops/);
-  await choose('08:30', 'Which dose');
+  await whichDose('08:30');
   await press('Save');
   expect(doses()).toEqual([['2027-01-05T11:40', '2 tablets', '2027-01-05T08:30']]);
   seesRow(/^Eye drops, 2 tablets, Due at 12:30/);
@@ -173,6 +180,7 @@ test('a day’s doses are listed by their times, whatever the order of entry', a
   await start(daily('Gabapentin', '08:00', '14:00', '20:00'));
   for (const time of ['14:00', '20:00', '08:00']) {
     await press(/^Gabapentin/);
+    await whichDose(time);
     await setDate('Time given', time);
     await press('Save');
   }
@@ -216,6 +224,9 @@ test('correcting an old dose changes neither the prescription, the other doses n
   type({ Amount: '5 units' });
   await setDate('Date given', '2027-01-10');
   await press('Save');
+  sees('Choose one.');
+  await whichDose(/^20:00 on 10 Jan/);
+  await press('Save');
   expect(doses()[0]).toEqual(['2027-01-10T20:00', '5 units', '2027-01-10T20:00']);
   expect(state()).toEqual(before);
 });
@@ -240,6 +251,7 @@ test('correcting or deleting the last injection moves the next', async () => {
   await press(/^Cytopoint, 20 mg, Due in 15 days/);
   await press(/^Last given/);
   await setDate('Date given', '2026-12-23');
+  await whichDose(/^Due 20 Dec/);
   await press('Save');
   seesRow(/^Cytopoint, 20 mg, Due in 18 days/);
   await deleteRecord(/^Cytopoint, 23 Dec/, 'dose');

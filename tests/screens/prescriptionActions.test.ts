@@ -7,9 +7,12 @@ import {
   goHome,
   isNotOffered,
   openSchedule,
+  pressAll,
+  reads,
   returnAt,
   seesRow,
   summary,
+  whichDose,
 } from '../support/errands';
 import { dump, pending, rows } from '../support/journal';
 import {
@@ -40,10 +43,6 @@ const insulin = aPrescription(dog, 'Insulin', '2027-01-04', [
 const weekly = (fields) =>
   aPrescription(dog, 'Adequan', '2026-12-29', [atIntervals(every(1, 'weeks'), '1 ml', fields)]);
 
-async function doTo(row, ...buttons) {
-  for (const name of [row, ...buttons]) await press(name);
-}
-
 beforeEach(() => setClock('2027-01-05T07:50'));
 
 describe('Change', () => {
@@ -54,13 +53,13 @@ describe('Change', () => {
   async function changeAt(time) {
     setClock(`2027-01-05T${time}`);
     await start(course, aDose(course, '2027-01-05T08:00'));
-    await doTo(/^Phenobarbital/, 'Change');
+    await pressAll(/^Phenobarbital/, 'Change');
   }
 
   test('applies a new amount from tonight, and keeps this morning’s dose and the end', async () => {
     await changeAt('12:00');
     type({ Amount: '45 mg' });
-    sees('Next due 5 Jan 2027 at 20:00 · 45 mg');
+    reads('Next due 5 Jan 2027 at 20:00 · 45 mg');
     await press('Save');
     expect(doses()).toEqual([['2027-01-05T08:00', '30 mg', '2027-01-05T08:00']]);
     seesRow(/^Phenobarbital, 45 mg, Due at 20:00/);
@@ -68,11 +67,15 @@ describe('Change', () => {
     expect(alarms().at(-1)).toBe('2027-01-07T20:00');
   });
 
-  test('makes nothing due at a new time just after the last dose, and names the first', async () => {
+  test('of times asks for the first new dose, with each one’s gap from the last', async () => {
     await changeAt('08:10');
     await setDate('Time 1', '09:00');
     await setDate('Time 2', '21:00');
-    sees('Next due 5 Jan 2027 at 21:00 · 30 mg');
+    await press('Save');
+    sees('Choose one.');
+    sees('09:00 · 1 h after the last dose');
+    await choose('21:00 · 13 h after the last dose');
+    reads('Next due 5 Jan 2027 at 21:00 · 30 mg');
     await press('Save');
     expect([alarms()[0], alarms().at(-1)]).toEqual(['2027-01-05T21:00', '2027-01-07T21:00']);
     await returnAt('2027-01-05T09:00');
@@ -112,7 +115,7 @@ describe('Change', () => {
     await returnAt('2027-01-06T07:00');
     await press('Save');
     await press(/^Phenobarbital, 45 mg, Due at 08:00, 20:00 yesterday not logged/);
-    await choose('20:00 yesterday');
+    await whichDose('20:00 yesterday');
     expect(field('Amount')).toHaveDisplayValue('30 mg');
   });
 
@@ -123,10 +126,11 @@ describe('Change', () => {
         atTimes({ '08:00': '10 mg' }, { end: { length: 2 } }),
       ]),
     );
-    await doTo(/^Prednisone/, 'Change');
+    await pressAll(/^Prednisone/, 'Change');
     fireEvent.changeText(within(field('Step 1')).getByLabelText('Amount'), '15 mg');
     await returnAt('2027-01-06T07:00');
     await press('Save');
+    sees('This step has ended meanwhile. Open Change again.');
     expect(pending().map(([, body]) => body)).toEqual(Array(2).fill('Due at 08:00 · 10 mg'));
   });
 
@@ -146,7 +150,7 @@ describe('Change', () => {
         atTimes({ '08:00': '10 mg' }, { end: { length: 2 } }),
       ]),
     );
-    await doTo(/^Prednisone/, 'Change');
+    await pressAll(/^Prednisone/, 'Change');
     fireEvent.changeText(within(field('Step 1')).getByLabelText('Amount'), '15 mg');
     await press('Save');
     expect(pending().map(([, body, at]) => `${at.slice(8, 10)}: ${body.slice(-5)}`)).toEqual([
@@ -160,13 +164,13 @@ describe('Change', () => {
 
 test('Skip leaves out one dose, and Resume brings it back', async () => {
   await start(insulin, aDose(insulin, '2027-01-04T20:00'));
-  await doTo(/^Insulin/, 'Skip');
+  await pressAll(/^Insulin/, 'Skip');
   sees('Skip the dose at 08:00?');
   await press('Skip');
   sees('Insulin: Skipped. Next due 5 Jan 2027 at 20:00');
   seesRow(/^Insulin.*, 08:00 skipped$/);
   expect(alarms()[0]).toBe('2027-01-05T20:00');
-  await doTo(/^Insulin, 6 units, Due at 20:00/, 'Resume');
+  await pressAll(/^Insulin, 6 units, Due at 20:00/, 'Resume');
   expect(alarms()[0]).toBe('2027-01-05T08:00');
   expect(doses()).toHaveLength(1);
 });
@@ -181,26 +185,26 @@ test('a double tap on Skip leaves out no dose until its question is answered', a
 test('skipping last night’s dose after midnight leaves today’s', async () => {
   setClock('2027-01-06T00:20');
   await start(insulin, aDose(insulin, '2027-01-05T08:00'));
-  await doTo(/^Insulin, 6 units, Was due at 20:00 yesterday/, 'Skip', 'Skip');
+  await pressAll(/^Insulin, 6 units, Was due at 20:00 yesterday/, 'Skip', 'Skip');
   expect(alarms()[0]).toBe('2027-01-06T08:00');
   doesNotSee(/not logged/);
 });
 
 test('a pause outlasts a forgotten dose that is logged, shows in the summary and ends with Resume', async () => {
   await start(insulin);
-  await doTo(/^Insulin/, 'Pause');
+  await pressAll(/^Insulin/, 'Pause');
   await setDate('Start again on', '2027-01-12');
   await press('Save');
   await press(/^Insulin/);
   await setDate('Date given', '2027-01-04');
-  await choose('20:00 yesterday');
+  await whichDose('20:00 yesterday');
   await press('Save');
   expect(doses()).toEqual([['2027-01-04', '6 units', '2027-01-04T20:00']]);
   expect(alarms()[0]).toBe('2027-01-12T08:00');
   expect(await summary()).toMatch(/Paused until 12 Jan 2027/i);
 
   await returnAt('2027-01-07T15:00');
-  await doTo(/^Insulin.*Paused until 12 Jan 2027/, 'Resume');
+  await pressAll(/^Insulin.*Paused until 12 Jan 2027/, 'Resume');
   expect(alarms()[0]).toBe('2027-01-07T20:00');
   doesNotSee(/not logged/);
 });
@@ -208,13 +212,13 @@ test('a pause outlasts a forgotten dose that is logged, shows in the summary and
 test('at intervals, Change date and Skip move the next dose, and Resume puts it back', async () => {
   const injection = weekly();
   await start(injection, aDose(injection, '2026-12-29'));
-  await doTo(/^Adequan/, 'Change date');
+  await pressAll(/^Adequan/, 'Change date');
   await setDate('New date', '2027-01-07');
   await press('Save');
   expect(alarms()).toEqual(['2027-01-07T09:00']);
-  await doTo(/^Adequan/, 'Skip', 'Skip');
+  await pressAll(/^Adequan/, 'Skip', 'Skip');
   expect(alarms()).toEqual(['2027-01-09T09:00', '2027-01-12T09:00']);
-  await doTo(/^Adequan/, 'Resume');
+  await pressAll(/^Adequan/, 'Resume');
   seesRow(/^Adequan, 1 ml, Due today/);
   expect(doses()).toHaveLength(1);
 });
@@ -228,15 +232,15 @@ test('a course with no day left to move to offers no Change date', async () => {
 
 test('Stop reminding keeps it current until it is finished, and Resume undoes either', async () => {
   await start(insulin, aDose(insulin, '2027-01-04T20:00'));
-  await doTo(/^Insulin/, 'Stop reminding', 'Still taking it');
+  await pressAll(/^Insulin/, 'Stop reminding', 'Still taking it');
   expect(pending()).toEqual([]);
   expect(await summary()).toMatch(/Current .*8 units at 08:00/);
   await openSchedule();
-  await doTo(/^Insulin, Reminders stopped/, 'Finished');
+  await pressAll(/^Insulin, Reminders stopped/, 'Finished', 'Finished');
   await goHome();
   expect(await summary()).not.toContain('8 units at 08:00');
   await openSchedule();
-  await doTo(/^Insulin, Finished/, 'Resume');
+  await pressAll(/^Insulin, Finished/, 'Resume');
   expect(alarms()[0]).toBe('2027-01-05T08:00');
 });
 
@@ -247,7 +251,7 @@ test('finishing one medicine leaves the other’s reminders and every dose', asy
     prescriptions: [insulin, injection],
     careRecords: [aDose(insulin, '2027-01-04T20:00'), aDose(injection, '2026-12-29')],
   });
-  await doTo(/^Insulin/, 'Stop reminding', 'Finished');
+  await pressAll(/^Insulin/, 'Stop reminding', 'Finished');
   expect(pending().map(([title]) => title)).toEqual(['Biscuit: Adequan']);
   await tab('Log');
   ['Insulin', 'Adequan'].forEach(sees);
@@ -256,7 +260,7 @@ test('finishing one medicine leaves the other’s reminders and every dose', asy
 test('a drug that is finished in the morning and prescribed anew reminds from the evening', async () => {
   setClock('2027-01-05T11:00');
   await start(insulin, aDose(insulin, '2027-01-05T08:00'));
-  await doTo(/^Insulin/, 'Stop reminding', 'Finished');
+  await pressAll(/^Insulin/, 'Stop reminding', 'Finished');
   await addMedication('New prescription');
   await choose('Insulin');
   type({ Amount: '7 units' });
@@ -269,32 +273,28 @@ test('a drug that is finished in the morning and prescribed anew reminds from th
 test('a forgotten dose can be added to a finished prescription, which stays finished', async () => {
   await start({ ...insulin, state: 'finished' });
   await openSchedule();
-  await doTo(/^Insulin/, 'Log a dose');
+  await pressAll(/^Insulin/, 'Log a dose');
   await setDate('Date given', '2027-01-04');
+  await whichDose('08:00 yesterday');
   await press('Save');
   expect(doses()).toEqual([['2027-01-04', '8 units', '2027-01-04T08:00']]);
   seesRow(/^Insulin, Finished/);
 });
 
-test.each([
-  ['Keep it finished', 'Finished', undefined],
-  ['Start again', 'Next due 5 Jan 2027 at 08:00 · 9 units', '2027-01-05T08:00'],
-])('a Change to a finished prescription asks, and takes “%s”', async (answer, next, alarm) => {
+test('Change never restarts a finished prescription', async () => {
   await start({ ...insulin, state: 'finished' });
-  const before = dump();
   await openSchedule();
-  await doTo(/^Insulin/, 'Change');
-  type({ 'Amount 1': '9 units' });
-  await doTo('Save', 'Cancel');
-  expect(dump()).toEqual(before);
-  await doTo('Save', answer);
-  sees(`Saved Insulin. ${next}`);
-  expect(alarms()[0]).toBe(alarm);
+  await pressAll(/^Insulin/, 'Change');
+  doesNotSee('How it is given');
+  type({ Name: 'Caninsulin' });
+  await press('Save');
+  sees('Saved Caninsulin. Finished');
+  expect(pending()).toEqual([]);
 });
 
 test('deleting a prescription ends its reminders and keeps its doses', async () => {
   await start(insulin, aDose(insulin, '2027-01-04T20:00'));
-  await doTo(/^Insulin/, 'Change', 'Delete prescription', 'Delete');
+  await pressAll(/^Insulin/, 'Change', 'Delete prescription', 'Delete');
   sees('All caught up.');
   expect(pending()).toEqual([]);
   await tab('Log');
@@ -323,7 +323,7 @@ describe('from an earlier release', () => {
     seesRow('Insulin, 8 units, Due at 08:00, Last given at 20:00 yesterday');
     await press(/^Done/);
     expect(doses().at(-1)).toEqual(['2027-01-05T07:50', '8 units', '2027-01-05T08:00']);
-    expect(await summary()).toMatch(/Current .*8 units at 08:00 and 6 units at 20:00/);
+    expect(await summary()).toMatch(/Current .*8 units at 08:00 · 6 units at 20:00/);
   });
 
   test('Done opens the form until the owner has checked the amounts', async () => {
@@ -331,7 +331,8 @@ describe('from an earlier release', () => {
     seesRow(/^Insulin.*Check the amounts/);
     await press(/^Done/);
     expect(doses()).toHaveLength(1);
-    await press(/^Check the amounts/);
+    sees(/^The amounts were taken from earlier doses/);
+    await press('Change');
     type({ 'Amount 1': '9 units' });
     await press('Save');
     doesNotSee('Check the amounts');
@@ -342,9 +343,9 @@ describe('from an earlier release', () => {
   test('one of unknown state has no reminder until the owner says how it is given', async () => {
     await start(unknown, lastDose);
     await openSchedule();
-    await doTo(/^Levothyroxine, Not known if still taken/, 'Still taking it');
+    await pressAll(/^Levothyroxine, Not known if still taken/, 'Still taking it');
     expect(pending()).toEqual([]);
-    await doTo(/^Levothyroxine/, 'Change', 'Say how it is given', 'Save');
+    await pressAll(/^Levothyroxine/, 'Change', 'Say how it is given', 'Save');
     expect(pending()[0]).toEqual([
       'Biscuit: Levothyroxine',
       'Due at 08:00 · 0.3 mg',
@@ -355,10 +356,10 @@ describe('from an earlier release', () => {
   test('one of unknown state stays so when its name is corrected, and can be called finished', async () => {
     await start(unknown, lastDose);
     await openSchedule();
-    await doTo(/^Levothyroxine/, 'Change');
+    await pressAll(/^Levothyroxine/, 'Change');
     type({ Name: 'Thyforon' });
     await press('Save');
-    await doTo(/^Thyforon, Not known if still taken/, 'Finished');
+    await pressAll(/^Thyforon, Not known if still taken/, 'Finished', 'Finished');
     seesRow(/^Thyforon, Finished/);
   });
 });

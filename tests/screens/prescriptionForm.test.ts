@@ -9,6 +9,7 @@ import {
   returnAt,
   seesRow,
   summary,
+  whichDose,
 } from '../support/errands';
 import { pending, rows } from '../support/journal';
 import {
@@ -54,7 +55,7 @@ test('twice a day for ten days takes six choices and three typed fields, starts 
   await choose('2');
   await choose('Number of days');
   type({ Days: '10' });
-  sees('20 doses, from 5 Jan 2027 at 20:00 to 15 Jan 2027 at 08:00.');
+  reads('20 doses, from 5 Jan 2027 at 20:00 to 15 Jan 2027 at 08:00.');
   await press('Save');
   expect(rows('careRecords')).toEqual([]);
   expect(pending()).toEqual(
@@ -71,19 +72,21 @@ test('a course whose first dose was already given notifies each dose left, then 
   type({ Days: '10' });
   await press(/^Starts/);
   await choose('Already given');
-  reads('Save records the dose of 08:00 (250 mg) as given today.');
-  await setDate('Time given', '08:05');
   await press('Save');
-  await returnAt('2027-01-05T19:50');
+  sees('Choose one.');
+  await setDate('Time given', '08:05');
+  reads('Save records the dose of 08:00 (250 mg) as given today.');
+  await press('Save');
+  await returnAt('2027-01-05T21:05');
   await press(/^Done/);
   expect(doses()).toEqual([
     ['2027-01-05T08:05', '250 mg', '2027-01-05T08:00'],
-    ['2027-01-05T19:50', '250 mg', '2027-01-05T20:00'],
+    ['2027-01-05T21:05', '250 mg', '2027-01-05T20:00'],
   ]);
   expect(alarms()).toEqual(twiceADay(6, 14));
   await returnAt('2027-01-15T09:00');
   doesNotSee('Overdue');
-  seesRow(/^Amoxicillin, 250 mg, Finished/);
+  seesRow(/^Amoxicillin, Finished/);
   await returnAt('2027-01-16T09:00');
   sees('All caught up.');
 });
@@ -111,8 +114,11 @@ test('it can start on a later day, with that day’s second dose, also after a c
   await press(/^Starts/);
   await choose('Pick a start');
   await setDate('First day', '2027-01-08');
-  await choose('20:00', 'First dose');
+  await choose(/^20:00/, 'First dose');
   await choose('Until a date');
+  await press('Save');
+  sees('Choose a day.');
+  await setDate('Last day', '2027-01-07');
   await press('Save');
   sees('It would end before its first dose.');
   await setDate('Last day', '2027-01-09');
@@ -141,7 +147,7 @@ test('each time has its own amount on Home, in its notification, in Done’s rec
   seesRow('Insulin, 8 units, Due at 08:00, After food, Last given at 20:00 yesterday');
   await press(/^Done/);
   expect(doses().map(([, amount]) => amount)).toEqual(['6 units', '8 units']);
-  expect(await summary()).toMatch(/Current .*Insulin.*8 units at 08:00 and 6 units at 20:00/);
+  expect(await summary()).toMatch(/Current .*Insulin.*8 units at 08:00 · 6 units at 20:00/);
 });
 
 test('a taper notifies every dose of its three steps, and is current between them', async () => {
@@ -174,7 +180,7 @@ test('a taper notifies every dose of its three steps, and is current between the
 
   await returnAt('2027-01-16T12:00');
   seesRow(/^Prednisone, 10 mg, Due at 08:00 tomorrow/);
-  expect(await summary()).toMatch(/Current .*Prednisone.*10 mg every 2 days at 08:00/);
+  expect(await summary()).toMatch(/Current .*Prednisone.*10 mg · every 2 days · 08:00/);
 });
 
 test('a step that another follows needs an end, unless that one is removed', async () => {
@@ -284,6 +290,7 @@ test('a first dose asks before it joins one of that name on its day', async () =
   await prescribe('Cerenia', '16 mg');
   await press(/^Starts/);
   await choose('Already given');
+  await whichDose('08:00');
   await press('Save');
   sees('Cerenia is already recorded for today.');
   await press('Cancel');

@@ -8,7 +8,9 @@ import {
   isNotOffered,
   openRecord,
   openSchedule,
+  pressAll,
   seesRow,
+  whichDose,
 } from '../support/errands';
 import { pending, rows } from '../support/journal';
 import { choose, field, launchWith, pick, press, sees, setDate, type } from '../support/owner';
@@ -70,6 +72,7 @@ test.each([
     expect(doses()).toHaveLength(1);
     await press('Save');
     await press(answer);
+    if (prescriptionId) await press(/^Due 1 Jan/);
     expect(rows('careRecords')[1]).toMatchObject({ prescriptionId, dose: '50 mg' });
     seesRow(row);
   },
@@ -80,7 +83,7 @@ test('a single dose that joins a prescription takes no amount that the form didn
   await addMedication('Single dose');
   type({ Name: 'Carprofen' });
   await press('Save');
-  await press('Yes, one of its doses');
+  await pressAll('Yes, one of its doses', /^Due 1 Jan/);
   expect(rows('careRecords')[1]).toMatchObject({ prescriptionId: carprofen.id, dose: null });
 });
 
@@ -123,7 +126,7 @@ test('a misspelt dose that is corrected joins the running prescription', async (
   await openRecord(/^Carprofin/);
   type({ Name: 'Carprofen' });
   await press('Save');
-  await press('Yes, one of its doses');
+  await pressAll('Yes, one of its doses', /^Due 1 Jan/);
   sees('Saved Carprofen. Next due 8 Jan 2027');
   await goHome();
   seesRow(/^Carprofen, 75 mg, Due in 3 days/);
@@ -134,6 +137,7 @@ test('an old paper’s dose leaves a running prescription alone', async () => {
   const before = [rows('prescriptions'), pending()];
   await addMedication('Carprofen');
   await setDate('Date given', '2022-10-01');
+  await whichDose('Extra dose');
   await press('Save');
   expect(doses()).toHaveLength(3);
   expect([rows('prescriptions'), pending()]).toEqual(before);
@@ -150,13 +154,38 @@ test('a course stays finished when its first dose is corrected to the day before
   sees('Saved Adequan. Finished');
 });
 
-test('a forgotten dose at intervals starts from the amount of the dose before it', async () => {
-  const raised = weekly('Cytopoint', '2026-12-01');
-  await start(raised, aDose(raised, '2026-12-01', { dose: '20 mg' }), aDose(raised, '2026-12-29'));
+test('a forgotten dose at intervals has the amount that was prescribed then', async () => {
+  const weeklyAt = (amount, fields) => atIntervals(every(1, 'weeks'), amount, fields);
+  const raised = aPrescription(dog, 'Cytopoint', '2026-12-01', [
+    weeklyAt('20 mg', { end: { until: '2026-12-15T23:59' } }),
+    weeklyAt('75 mg', { start: '2026-12-16T00:00' }),
+  ]);
+  await start(raised, aDose(raised, '2026-12-01'), aDose(raised, '2026-12-29'));
   await addMedication('Cytopoint');
   expect(field('Amount')).toHaveDisplayValue('75 mg');
   await setDate('Date given', '2026-12-08');
+  await whichDose(/^Due 8 Dec/);
   expect(field('Amount')).toHaveDisplayValue('20 mg');
+});
+
+test('a name that another prescription has offers a join, which keeps the other’s steps', async () => {
+  const twin = aPrescription(dog, 'Carprofin', '2027-01-01', [
+    atIntervals(every(1, 'days'), '5 mg'),
+  ]);
+  await launchWith({
+    dogs: [dog],
+    prescriptions: [carprofen, twin],
+    careRecords: [firstDose, aDose(twin, '2027-01-01')],
+  });
+  await pressAll(/^Carprofin/, 'Change');
+  type({ Name: 'carprofen' });
+  await pressAll('Save', 'Join');
+  seesRow(/^Carprofen, 75 mg, Due in 3 days/);
+  expect(rows('prescriptions')).toHaveLength(1);
+  expect(rows('careRecords')).toMatchObject([
+    { dose: '75 mg' },
+    { product: 'Carprofen', dose: '5 mg' },
+  ]);
 });
 
 test('moving doses to a finished prescription says that no reminder will come', async () => {
@@ -179,6 +208,9 @@ test('a dose that was logged under the wrong prescription moves, and that one is
   await openRecord(/^Carprofen, 1 Jan/);
   await press(/^More/);
   await pick('Belongs to', 'Adequan');
+  await press('Save');
+  sees('Choose one.');
+  await whichDose(/^Due 1 Jan/);
   await press('Save');
   await goHome();
   seesRow(/^Carprofen, 75 mg, 4 days overdue/);

@@ -1,7 +1,7 @@
 // What an owner does often with care and medicines, each as its few taps.
 import { screen } from '@testing-library/react-native';
 import { pending, rows } from './journal';
-import { button, lastSharedPdf, openDog, pick, press, returnToApp, tab } from './owner';
+import { button, choose, lastSharedPdf, openDog, pick, press, returnToApp, tab } from './owner';
 
 export const DHPP = 'DHPP (DHP, DAPP, DA2PP, C3)';
 export const BORDETELLA = 'Bordetella (kennel cough)';
@@ -79,3 +79,13 @@ export const doses = () =>
     dose,
     answers,
   ]);
+
+/** A choice of a field that is buttons or, when it has more than four, the picker. */
+export const chooseIn = (label, name) =>
+  screen.queryAllByRole('radio', { name }).length > 0 ? choose(name, label) : pick(label, name);
+
+export const whichDose = (name) => chooseIn('Which dose', name);
+
+export async function pressAll(...names) {
+  for (const name of names) await press(name);
+}

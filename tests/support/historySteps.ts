@@ -15,14 +15,14 @@ import { toWallTime } from '@/utils/basics/dates';
 import { checkCare } from '@/utils/forms/care/check';
 import { newCareDraft, storedCareDraft } from '@/utils/forms/care/draft';
 import {
-  byOwner,
   checkDose,
+  EXTRA_DOSE,
   newDoseDraft,
   storedDoseDraft,
   withDateGiven,
 } from '@/utils/forms/dose';
 import { checkPrescription } from '@/utils/forms/prescription/check';
-import { changeDraft, NEW_PRESCRIPTION } from '@/utils/forms/prescription/draft';
+import { changeDraft, newPrescriptionDraft } from '@/utils/forms/prescription/draft';
 import { NEW_STEP } from '@/utils/forms/prescription/stepDraft';
 import { toMedicine } from '@/utils/prescriptions/medicine';
 import { daysLater } from './arbitraries';
@@ -85,21 +85,39 @@ export function stepsFor(dog, stored) {
     return few;
   }
 
-  async function saveDose(draft, record?) {
-    const { value, after } = await checkDoseForm(draft, record);
+  /** Where the form asks which dose, the history's `choice` answers. */
+  async function saveDose(draft, record?, choice = null) {
+    const { choices, isOpen } = await checkDoseForm(draft, record);
+    const which =
+      isOpen || choice !== null ? (choices[choice ?? 0]?.answers ?? EXTRA_DOSE) : draft.which;
+    const { value, after } = await checkDoseForm({ ...draft, which }, record);
     if (!value) return false;
+    assert.equal(
+      value.answers,
+      which === EXTRA_DOSE ? null : which,
+      'it answers what was not chosen',
+    );
     await saveRecord(value);
     return { record: value.id, promised: medicineItem(after, dog, now()) };
   }
 
-  async function savePrescribed(draft, medicine?) {
-    const { value, after } = checkPrescription(draft, {
+  async function savePrescribed(draft, index, medicine?) {
+    const context = {
       id: newIdentity().id,
       doseIdentity: newIdentity(),
       dog,
       now: now(),
       stored: medicine && { medicine, openedAt: now() },
-    });
+    };
+    const { firstDoses = [], value: unasked } = checkPrescription(
+      { ...draft, firstDose: null },
+      context,
+    );
+    assert.ok(firstDoses.length < 2 || !unasked, 'a first dose was guessed');
+    const { value, after } = checkPrescription(
+      { ...draft, firstDose: pick(firstDoses, index) ?? null },
+      context,
+    );
     if (!value) return false;
     await savePrescription(value);
     const promised = medicineItem(after, dog, now());
@@ -109,12 +127,12 @@ export function stepsFor(dog, stored) {
   const toStepDraft = ({ endsBy, length, ...step }, isLast) => ({
     ...NEW_STEP,
     ...step,
+    timesADay: step.times.length,
     amount: newAmount(),
     amounts: step.times.map(newAmount),
-    end:
-      endsBy === 'ongoing' && isLast
-        ? { by: endsBy }
-        : { by: endsBy === 'date' ? 'date' : 'length', count: `${length}`, day: dayIn(length * 3) },
+    end: endsBy === 'ongoing' && !isLast ? 'length' : endsBy,
+    length: `${length}`,
+    lastDay: dayIn(length * 3 - 3),
   });
 
   async function act(names, index, resultOf = (_, action) => action.to) {
@@ -149,37 +167,66 @@ export function stepsFor(dog, stored) {
       return undoing(isUndone, await saveCare(draft, undefined, isFirstEver));
     },
 
-    prescribe: ({ steps: all, start, startsIn }) =>
-      savePrescribed({
-        ...NEW_PRESCRIPTION,
-        name: `Drug ${++serial + 100}`,
-        steps: all.map((step, index) => toStepDraft(step, index === all.length - 1)),
-        start: { by: start, day: dayIn(startsIn), slot: 0, time: '00:20' },
-      }),
+    prescribe: ({ steps: all, start, startsIn, index: choice }) =>
+      savePrescribed(
+        {
+          ...newPrescriptionDraft(dayIn(startsIn)),
+          name: `Drug ${++serial + 100}`,
+          steps: all.map((step, index) => toStepDraft(step, index === all.length - 1)),
+          start,
+          timeGiven: '00:20',
+        },
+        choice,
+      ),
 
-    async change({ index, step, what }) {
+    async change({ index, step, what, covers }) {
       const medicine = pick(await medicines(), index);
       if (!medicine) return false;
       const draft = changeDraft(medicine, now());
       const [head, ...later] = draft.steps;
+      if (!head) return false;
       const fresh = toStepDraft(step, later.length === 0);
+      const { times, timesADay, amounts, end, length, lastDay } = fresh;
       const changed = {
         amount: { ...head, amount: fresh.amount, amounts: null },
-        times: { ...head, times: fresh.times, amounts: fresh.amounts },
+        times: { ...head, times, timesADay, amounts },
+        clock: {
+          ...head,
+          times: head.times.map(
+            (time) => `${(+time.slice(0, 2) + 5) % 24}`.padStart(2, '0') + time.slice(2),
+          ),
+        },
+        end: { ...head, end, length, lastDay },
         all: fresh,
       }[what];
-      const result = await savePrescribed({ ...draft, steps: [changed, ...later] }, medicine);
-      return result && { ...result, hadBegun: draft.start.by === 'underWay' };
+      const result = await savePrescribed(
+        { ...draft, covers, steps: [changed, ...later] },
+        index >> 1,
+        medicine,
+      );
+      const isUnderWay = draft.start === 'underWay';
+      return (
+        result && {
+          ...result,
+          before: isUnderWay && medicine,
+          isOfClock: what === 'clock' && head.kind === 'times',
+        }
+      );
     },
 
     async addDose({ index, daysAgo, time, choice, isUndone }) {
       const medicine = pick(await medicines(), index);
       if (!medicine) return false;
-      const draft = newDoseDraft(dayIn(-daysAgo), medicine.prescription.id);
-      if (daysAgo > 0) draft.timeGiven = byOwner(time);
-      if (choice !== null)
-        draft.answers = byOwner((await checkDoseForm(draft)).choices[choice]?.answers ?? null);
-      return undoing(isUndone, await saveDose(draft));
+      const opened = newDoseDraft(now(), medicine);
+      const item = medicineItem(medicine, dog, now());
+      if (item.due && opened.which?.includes('T'))
+        assert.deepEqual([doneOf(item, now()), item.due.answers], ['log', opened.which]);
+      const draft = {
+        ...opened,
+        ...(daysAgo > 0 && { ...withDateGiven(opened, dayIn(-daysAgo)), timeGiven: time ?? '' }),
+      };
+      assert.ok([opened.which, null].includes(draft.which), 'a date chose another dose');
+      return undoing(isUndone, await saveDose(draft, undefined, choice));
     },
 
     async correct({ index, daysAgo }) {
@@ -189,7 +236,7 @@ export function stepsFor(dog, stored) {
       if (record.type !== 'medication')
         return saveCare({ ...storedCareDraft(record), dateGiven }, record);
       const clean = storedDoseDraft(record);
-      return saveDose(withDateGiven({ draft: clean, clean }, dateGiven), record);
+      return saveDose({ ...clean, ...withDateGiven(clean, dateGiven) }, record);
     },
 
     async delete({ index }) {
@@ -216,7 +263,10 @@ export function stepsFor(dog, stored) {
       assert.equal(record.dateGiven, now().day);
       if (item.kind === 'medicine') {
         assert.deepEqual([record.dose, record.answers], [item.due.amount, item.due.answers]);
-        const { choices } = await checkDoseForm(newDoseDraft(now().day, item.id), record);
+        const { choices } = await checkDoseForm(
+          { ...newDoseDraft(now(), item.medicine), which: null },
+          record,
+        );
         assert.ok(
           choices.some(({ answers }) => answers === record.answers),
           'the form lacks the dose on offer',

@@ -117,7 +117,9 @@ export async function pick(label, choice) {
   const { props } = screen
     .UNSAFE_getAllByType(Picker)
     .findLast((picker) => picker.props.accessibilityLabel === label);
-  const index = props.children.findIndex((item) => item.props.label === choice);
+  const index = props.children.findIndex(
+    ({ props: { label: text } }) => choice.test?.(text) ?? text === choice,
+  );
   expect(index).not.toBe(-1);
   act(() => props.onValueChange(props.children[index].props.value, index));
   await (Platform.OS === 'ios' ? press('Done') : wait());
@@ -125,7 +127,7 @@ export async function pick(label, choice) {
 
 /** Sets a day or an HH:MM time. Like the system's picker, it keeps the other half of the moment. */
 export async function setDate(label, value) {
-  await press(label);
+  await tap(typeof label === 'string' ? button(label) : label);
   const { value: shown, mode, minimumDate, maximumDate, onValueChange } = phone.datePicker;
   const moment = new Date(shown);
   const [first, second, third] = value.split(/[-:]/).map(Number);

@@ -76,6 +76,7 @@ export const stoppedAt = (record) => marksOn(record, { stoppedAfter: record.date
 export const atTimes = (amounts, fields = {}) => ({
   kind: 'times',
   everyDays: 1,
+  weekdays: null,
   times: Object.entries(amounts).map(([time, amount]) => ({ time, amount })),
   start: null,
   end: null,
@@ -110,6 +111,7 @@ export const aPrescription = (dog, name, start, steps, fields = {}) => ({
     index ? step : { ...step, start: `${start}T00:00`.slice(0, 16) },
   ),
   state: 'reminding',
+  finishedOn: null,
   pause: null,
   skipped: [],
   amountsToCheck: false,
@@ -151,7 +153,7 @@ export const aPhoto = (dog, base64, record = null) => ({
 /** A dog's `photoBase64` becomes its portrait. */
 export const aBackup = ({ dogs = [], settings = {}, photos = [], ...lists } = {}) => ({
   format: 'dog-journal-backup',
-  schemaVersion: 3,
+  schemaVersion: 4,
   exportedAt: '2026-12-20T12:00:00.000Z',
   dogs: dogs.map(({ photoBase64, ...dog }) => dog),
   photos: [

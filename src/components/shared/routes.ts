@@ -45,7 +45,8 @@ export type Routes = Omit<EntryRoutes, 'EditWalk' | 'EditCare'> & {
   EditCare: { dogId: string; stored?: Care; last?: Care; after?: Care; type?: ScheduledType };
   /** With neither `stored` nor `prescriptionId`, it is a single dose. */
   EditDose: { dogId: string; stored?: Dose; prescriptionId?: string; visit?: Visit };
-  EditPrescription: { dogId: string; prescriptionId?: string };
+  /** `againId` is the finished one that a new one repeats. */
+  EditPrescription: { dogId: string; prescriptionId?: string; againId?: string };
   MoveDoses: { dogId: string; prescription: Prescription };
   /** Change date, or Pause. */
   PutOff: { dogId: string; item: AgendaItem };

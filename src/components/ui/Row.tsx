@@ -1,6 +1,7 @@
 import { memo, type FunctionComponent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, type ColorRole } from '@/config/theme';
+import { isSame } from '@/utils/basics/collections';
 import { Icon } from './Icon';
 import { Hint, Text } from './Text';
 import { layout, useColors } from './theme';
@@ -108,4 +109,4 @@ export function Row({
  * React Compiler takes for changes.
  */
 export const memoByValue = <Props extends object>(Row: FunctionComponent<Props>) =>
-  memo(Row, (before, after) => JSON.stringify(before) === JSON.stringify(after));
+  memo(Row, isSame);

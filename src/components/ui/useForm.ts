@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { holdReload } from '@/services/device/timeZone';
+import { isSame } from '@/utils/basics/collections';
 import type { Checked } from '@/utils/forms/check';
 
 /** A form's draft, and the errors that it is time to show: a field's once it is left, and all on submit. */
@@ -30,7 +31,7 @@ export function useForm<Draft extends object, Result extends Checked<unknown>>(
     clean,
     checked,
     edited: (Object.keys(draft) as (keyof Draft)[]).some(
-      (name) => JSON.stringify(draft[name]) !== JSON.stringify(clean[name]),
+      (name) => !isSame(draft[name], clean[name]),
     ),
     update,
     reset(next: Draft) {

@@ -50,15 +50,18 @@ const repeat = fc.record({ every: count, unit: oneOf(REPEAT_UNITS) });
 const typedStep = fc.record({
   kind: oneOf(['times', 'interval', 'asNeeded']),
   amount: typedText,
-  times: fc.subarray(['00:00', '08:00', '12:00', '20:00'], { minLength: 1 }),
+  timesADay: fc.integer({ min: 1, max: 6 }),
+  times: fc.shuffledSubarray(['00:00', '04:00', '08:00', '12:00', '16:00', '20:00'], {
+    minLength: 6,
+  }),
   amounts: fc.option(fc.array(typedText, { minLength: 4, maxLength: 4 })),
-  everyDays: fc.option(count, { freq: 2 }),
+  days: oneOf(['daily', 'every', 'weekdays']),
+  everyDays: count,
+  weekdays: fc.subarray([1, 2, 3, 4, 5, 6, 7]),
   repeat,
-  end: fc.oneof(
-    fc.constant({ by: 'ongoing' }),
-    count.map((count) => ({ by: 'length', count })),
-    fc.constant({ by: 'date', day: '2028-02-29' }),
-  ),
+  end: oneOf(['ongoing', 'length', 'date']),
+  length: count,
+  lastDay: fc.constant('2028-02-29'),
 });
 
 const typedDog = fc.record({
@@ -94,11 +97,9 @@ const typedDog = fc.record({
     name: typedText,
     instructions: typedText,
     steps: fc.array(typedStep, { minLength: 1, maxLength: 3 }),
-    start: fc.oneof(
-      fc.constant({ by: 'next' }),
-      day.map((day) => ({ by: 'chosen', day, slot: 0 })),
-      day.map((day) => ({ by: 'given', day, time: '07:45' })),
-    ),
+    start: oneOf(['next', 'chosen', 'given']),
+    startDay: day,
+    timeGiven: fc.constant('07:45'),
   }),
   taps: fc.array(fc.tuple(fc.nat(), fc.nat()), { maxLength: 8 }),
   weights: some({ date: day, kg: number(120) }),
@@ -166,7 +167,9 @@ async function typeIn({ draft, care, prescriptions, taps, weights, checkIns, wal
   }
   for (const typed of prescriptions) {
     const { id } = newIdentity();
-    const { value } = checkPrescription(typed, { id, doseIdentity: newIdentity(), dog, now });
+    const check = (draft) =>
+      checkPrescription(draft, { id, doseIdentity: newIdentity(), dog, now });
+    const { value } = check({ ...typed, firstDose: check(typed).firstDoses?.[0] });
     if (!value) continue;
     await savePrescription(value);
     // Its steps and state may be changed by a tap.

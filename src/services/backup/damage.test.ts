@@ -123,7 +123,8 @@ test('a photo or a value that was altered in the database is left out, and count
 });
 
 test.each([
-  [3, () => restoreText(text)],
+  [4, () => restoreText(text)],
+  [3, async () => copyFileSync('tests/fixtures/journal-v3.db', databasePath())],
   [2, async () => copyFileSync('tests/fixtures/journal-v2.db', databasePath())],
   [1, async () => copyFileSync('tests/fixtures/journal-v1.db', databasePath())],
 ])(

@@ -32,7 +32,7 @@ describe.each([1, 2])('a version %i file', (version) => {
 
   test.each([
     [(file) => (file.format = 'cat-journal'), 'It is not a Dog Health Journal backup.'],
-    [(file) => (file.schemaVersion = 4), /newer version/],
+    [(file) => (file.schemaVersion = 5), /newer version/],
     [(file) => (file.schemaVersion = '1'), 'Its version number is missing or damaged.'],
     [(file) => delete file.walks, 'In the file, “walks” is missing.'],
     [(file) => delete file.settings, 'In the file, “settings” is missing.'],
@@ -192,14 +192,17 @@ const STATES = [
   ['a prescription with no name', ({ taper }) => (taper.name = ' '), /A name is needed/],
 ];
 
-test.each(STATES)('a version 3 file with %s is refused', async (_, spoil, cause) => {
-  const file = aBackup(variedJournal());
-  const [vaccine, dose] = ['vaccine', 'medication'].map((wanted) =>
-    file.careRecords.find(({ type }) => type === wanted),
-  );
-  spoil({ file, vaccine, dose, taper: file.prescriptions[0], mark: file.marks[0] });
-  expect(await causeOf(read(JSON.stringify(file)))).toMatch(cause);
-});
+test.each([3, 4].flatMap((version) => STATES.map((state) => [version, ...state])))(
+  'a version %i file with %s is refused',
+  async (schemaVersion, _, spoil, cause) => {
+    const file = { ...aBackup(variedJournal()), schemaVersion };
+    const [vaccine, dose] = ['vaccine', 'medication'].map((wanted) =>
+      file.careRecords.find(({ type }) => type === wanted),
+    );
+    spoil({ file, vaccine, dose, taper: file.prescriptions[0], mark: file.marks[0] });
+    expect(await causeOf(read(JSON.stringify(file)))).toMatch(cause);
+  },
+);
 
 test('a character that falls across two pieces of the file is read whole', async () => {
   const text = edited(2, (file) => (file.dogs[0].name = '小白🐶'));

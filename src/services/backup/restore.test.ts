@@ -48,7 +48,7 @@ test('a file over 500 MB is refused before it is read', async () => {
   expect(file.slice).not.toHaveBeenCalled();
 });
 
-test.each([1, 2, 3])(
+test.each([1, 2, 3, 4])(
   '400 damaged version %i backups each restore to a valid journal or are refused with nothing changed',
   async (version) => {
     const small = {
@@ -56,7 +56,9 @@ test.each([1, 2, 3])(
       photoSha256: await photoDigest('/9j/4AAQ'),
     };
     const compact = JSON.stringify(
-      version === 3 ? aBackup(variedJournal()) : JSON.parse(fixture(version)),
+      version >= 3
+        ? { ...aBackup(variedJournal()), schemaVersion: version }
+        : JSON.parse(fixture(version)),
       (key, value) => (value && small[key]) || value,
     );
     const place = fc.noBias(fc.nat(compact.length - 1));

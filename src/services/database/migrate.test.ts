@@ -120,13 +120,13 @@ describe('a version 2 journal with an odd row', () => {
   test('records with no plan are kept, and a medication’s state is then unknown', async () => {
     alter('DELETE FROM plans');
     const upgraded = await backedUp();
-    expect(upgraded).toMatchObject({ schemaVersion: 3, careRecords: kept });
+    expect(upgraded).toMatchObject({ schemaVersion: 4, careRecords: kept });
     expect(new Set(upgraded.prescriptions.map(({ state }) => state))).toEqual(new Set(['unknown']));
   });
 
   test('a plan with no record leaves nothing behind', async () => {
     alter('DELETE FROM careRecords');
-    expect(await backedUp()).toMatchObject({ schemaVersion: 3, prescriptions: [], marks: [] });
+    expect(await backedUp()).toMatchObject({ schemaVersion: 4, prescriptions: [], marks: [] });
   });
 
   test.each([

@@ -4,13 +4,14 @@ import { pragma } from './files';
 import { toVersion1 } from './migrations/version1';
 import { toVersion2 } from './migrations/version2';
 import { toVersion3 } from './migrations/version3';
+import { toVersion4 } from './migrations/version4';
 import { transact, type Connection, type Db } from './statements';
 
 /**
  * Append only: migration n takes a database from `user_version` n − 1 to n, and owners' phones have
  * already run the released ones. Each names its columns, since `tables.ts` knows only the latest.
  */
-const MIGRATIONS = [toVersion1, toVersion2, toVersion3];
+const MIGRATIONS = [toVersion1, toVersion2, toVersion3, toVersion4];
 
 export const LATEST = MIGRATIONS.length;
 

@@ -9,7 +9,17 @@ import { describeOnSchedule } from '@/utils/agenda/rowText';
 import { phone } from '../../../tests/fakes/phone';
 import { daysLater } from '../../../tests/support/arbitraries';
 import { backedUp, pending, restoreText, textOf } from '../../../tests/support/journal';
-import { aCare, aDog, every, SETTINGS } from '../../../tests/support/records';
+import {
+  aBackup,
+  aCare,
+  aDog,
+  aPrescription,
+  asNeeded,
+  atIntervals,
+  atTimes,
+  every,
+  SETTINGS,
+} from '../../../tests/support/records';
 import { setClock } from '../../../tests/support/time';
 import { aCareV1, backupV1 } from '../../../tests/support/version1';
 import { aPlanV2, backupV2 } from '../../../tests/support/version2';
@@ -84,7 +94,7 @@ describe('a daily medication of 0.2.0', () => {
     ]);
 
     const { html } = await makeVisitSummary(dog, { from: '2026-01-05', to: now.day }, SETTINGS);
-    expect(textOf(html)).toContain('8 units at 08:00 and 6 units at 20:00');
+    expect(textOf(html)).toContain('8 units at 08:00 · 6 units at 20:00');
     expect(html.match(/<tr/g).length).toBeLessThan(10);
   });
 
@@ -102,6 +112,22 @@ describe('a daily medication of 0.2.0', () => {
   ])('asks for its amounts to be checked where %s', async (_, doses) => {
     expect(doneOf(await twiceADay(doses), now)).toBe('form');
   });
+
+  test.each([
+    ['after the evening’s dose', 18],
+    ['before the evening’s dose', 17],
+  ])(
+    'case 108: where two times became one %s, the amount is that time’s, and to be checked',
+    async (_, count) => {
+      const { medicine } = await twiceADay(days(9).slice(0, count), { times: ['20:00'] });
+      expect(medicine.prescription).toMatchObject({
+        amountsToCheck: true,
+        steps: [{ times: [{ time: '20:00', amount: '6 units' }] }],
+      });
+      const { html } = await makeVisitSummary(dog, { from: '2026-01-05', to: now.day }, SETTINGS);
+      expect(textOf(html)).not.toMatch(/8 units (at|· every day ·) 20:00/);
+    },
+  );
 
   test('trusts amounts that have been the same for a week', async () => {
     const item = await twiceADay([dose('2026-12-28T08:00', '9 units'), ...days(7)]);
@@ -215,4 +241,44 @@ test('a dose brought forward from beyond a medication’s last day is still due,
   expect(item.due?.day).toBe(now.day);
   await logDone(item);
   expect(agendaOf(await readHome([dog], now.day), [dog], now)[0].due).toBeNull();
+});
+
+describe('what means nothing in version 3', () => {
+  const backwards = (step) => ({
+    ...step,
+    start: '2027-01-04T08:00',
+    end: { until: '2027-01-01T23:59' },
+  });
+  const { weekdays, ...daily } = atTimes({ '08:00': '1' });
+  const pause = { from: '2027-01-09T00:00', to: '2027-01-09T00:00' };
+
+  test.each([
+    [
+      'a pause that ends as it starts',
+      { steps: [{ ...daily, start: '2027-01-01T00:00' }], pause },
+      '2027-01-05',
+    ],
+    ['a step at set times that ends before it starts', { steps: [backwards(daily)] }, undefined],
+    [
+      'such a step at intervals',
+      { steps: [backwards(atIntervals(every(1, 'days'), '1'))] },
+      undefined,
+    ],
+    ['such a step before another', { steps: [backwards(asNeeded('1')), daily] }, '2027-01-05'],
+    [
+      'two such steps',
+      { steps: [backwards(daily), { ...backwards(daily), start: null }] },
+      undefined,
+    ],
+  ])('%s is tidied, and refused in version 4', async (_, fields, due) => {
+    const prescription = { ...aPrescription(dog, 'Pill', '', []), ...fields };
+    const file = aBackup({ dogs: [dog], prescriptions: [prescription] });
+    const item = await upgrade({ ...file, schemaVersion: 3 });
+    expect(item.due?.day).toBe(due);
+    expect(item.medicine.prescription.steps).toHaveLength(1);
+    expect(await backedUp()).not.toHaveProperty('partial');
+
+    prescription.steps = prescription.steps.map((step) => ({ ...step, weekdays }));
+    await expect(restoreText(JSON.stringify(file))).rejects.toThrow(/starts/);
+  });
 });

@@ -152,7 +152,7 @@ test('page one tells how the dog is now, the most urgent first, whatever the ran
   expect(present).toMatch(
     inOrder(
       'Note 10 Dec 2026 Good Good Normal Limping Current prescriptions',
-      'Apoquel 16 mg every day at 8:00 AM and 8:00 PM, until 5 Jan 2027 at 8:00 PM 4 Jan 2027, 8:00 PM',
+      'Apoquel 16 mg · every day · 8 AM, 8 PM · to 5 Jan 2027 at 8:00 PM 4 Jan 2027, 8:00 PM',
       'Other medication, treatment and visits, last 14 days',
       'Clinic 4 Jan 2027 Carprofen Medication 1 16 mg 2 Jan 2027 Vet visit 1 Ear infection',
       'Latest weight 11.4 kg on 1 Jun 2025 (−0.6 kg since 1 Jan 2025) In range',
@@ -180,7 +180,7 @@ test('a taper lists the steps still to come, and none that is over', async () =>
   );
   await seed({ dogs: [dog], prescriptions: [taper] });
   expect((await summary()).present).toContain(
-    'Prednisone 20 mg every day at 08:00, until 7 Jan 2027 Then: 10 mg every 2 days at 08:00, from 9 Jan 2027, until 17 Jan 2027 With food No dose logged',
+    'Prednisone 20 mg · every day · 08:00 · to 7 Jan 2027 Then 10 mg · every 2 days · 08:00 · 9 Jan 2027 to 17 Jan 2027 With food No dose logged',
   );
 });
 
@@ -210,13 +210,13 @@ test('a sitter is told of a pause, a skip, the next of doses days apart and doub
   });
   const { present } = await summary();
   for (const row of [
-    'Paused Paused until 12 Jan 2027 5 mg every day at 20:00 No dose logged',
-    'Resumed 5 mg every day at 20:00 No dose logged',
-    'Skipped 5 mg every day at 20:00 Skipped: 5 Jan 2027, 20:00 No dose logged',
-    'Alternate 5 mg every 2 days at 20:00 Next due 6 Jan 2027, 20:00',
-    'Doubtful 5 mg every day at 20:00 Amounts not confirmed by the owner',
-    'Trazodone 100 mg as needed No dose logged',
-    'Librela 20 mg every month Next due 1 Jan 2027 Not logged 1 Dec 2026',
+    'Paused Paused until 12 Jan 2027 5 mg · every day · 20:00 No dose logged',
+    'Resumed 5 mg · every day · 20:00 No dose logged',
+    'Skipped 5 mg · every day · 20:00 Skipped: 5 Jan 2027, 20:00 No dose logged',
+    'Alternate 5 mg · every 2 days · 20:00 Next due 6 Jan 2027, 20:00',
+    'Doubtful 5 mg · every day · 20:00 Amounts not confirmed by the owner',
+    'Trazodone 100 mg · as needed No dose logged',
+    'Librela 20 mg · every month Next due 1 Jan 2027 Not logged 1 Dec 2026',
   ])
     expect(present).toContain(row);
 });
@@ -273,7 +273,7 @@ test('an archived dog’s documents stand as of the day that the owner gave', as
       'Made 5 Jan 2027, as of 10 Mar 2026',
       'Born 1 Jun 2014 (11 years on 10 Mar 2026)',
       'Coughing',
-      'Vetmedin 5 mg every day at 08:00, until 20 Mar 2026',
+      'Vetmedin 5 mg · every day · 08:00 · to 20 Mar 2026',
     ),
   );
   expect(present + textOf((await makeVaccinationCard(archived)).html)).not.toContain('Overdue');

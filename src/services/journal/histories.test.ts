@@ -9,9 +9,10 @@ import { groupAgenda } from '@/utils/agenda/lists';
 import { describeOnHome, describeOnSchedule } from '@/utils/agenda/rowText';
 import { formatDay, toWallTime } from '@/utils/basics/dates';
 import { seriesId } from '@/utils/model/careKind';
-import { dueTimesFrom } from '@/utils/prescriptions/dueTimes';
+import { nextDose } from '@/utils/prescriptions/dueDoses';
+import { dueTimesBetween, dueTimesFrom } from '@/utils/prescriptions/dueTimes';
 import { phasesOf } from '@/utils/prescriptions/phases';
-import { momentOf } from '@/utils/prescriptions/wallClock';
+import { DAY, minuteOf, momentOf } from '@/utils/prescriptions/wallClock';
 import { phone } from '../../../tests/fakes/phone';
 import { anyHistory } from '../../../tests/support/anyHistory';
 import { daysLater } from '../../../tests/support/arbitraries';
@@ -132,7 +133,7 @@ function updateAccount(accounts, step, result, { id, medicine }) {
     const lapsed = `${daysLater(now().day, -1)}T${now().time}`;
     const past = (times) => times.filter(({ answers }) => answers < lapsed);
     const times = dueTimesOf(medicine);
-    if (isOwn && result.hadBegun && !account.couldMove)
+    if (isOwn && result.before && !account.couldMove)
       assert.deepEqual(past(times).slice(0, past(account.times).length), past(account.times));
     Object.assign(account, { times, couldMove: canMove });
   }
@@ -143,6 +144,22 @@ function updateAccount(accounts, step, result, { id, medicine }) {
   if (step.name === 'resume' && account.wasReminding)
     Object.assign(account, { skipped: [], pausedUntil: '' });
   return account;
+}
+
+/** A Change makes nothing due in the past, and one of the times alone keeps the number of doses. */
+function checkChange({ before, promised: { medicine, due }, isOfClock }) {
+  const between = (one, from, to) =>
+    dueTimesBetween(phasesOf(one, now().day), from, to).map(({ answers }) => answers);
+  const minute = minuteOf(now());
+  assert.deepEqual(
+    between(medicine, minute - 30 * DAY, minute + 1),
+    between(before, minute - 30 * DAY, minute + 1),
+  );
+  if (due && !due.time && due.day < now().day) assert.equal(due.day, nextDose(before, now()).day);
+
+  const { steps } = before.prescription;
+  if (isOfClock && steps.at(-1).end && steps.every(({ kind }) => kind === 'times'))
+    assert.equal(between(medicine, 0, Infinity).length, between(before, 0, Infinity).length);
 }
 
 function checkDueTimes(item, account, { notices }, { records }) {
@@ -214,6 +231,7 @@ async function play({ start, zone, age, first, steps, ...settings }, taken) {
     const shown = await look(dog);
     checkNothingElseChanged(before, stored, result);
     checkAgreement(shown, result);
+    if (result.before) checkChange(result);
     checkFewDosesSuffice(shown, stored);
     if (momentOf(now()) > latestSeen) latestSeen = momentOf(now());
     for (const item of shown.schedule.filter(({ kind }) => kind === 'medicine')) {

@@ -7,6 +7,7 @@ import { phoneRegion } from '@/services/device/region';
 import { keysOf } from '@/utils/basics/collections';
 import { defaultSettings, type Dog, type Settings } from '@/utils/model/records';
 import { putPortrait } from './photos';
+import { resumePrescriptions } from './prescriptions';
 import { suggestDatesAgain } from './series';
 
 /** What every screen needs. There are no settings until onboarding is done. */
@@ -28,6 +29,7 @@ export const saveDog = (dog: Dog, photo?: string | null) =>
       const [before] = await dogsTable.select(db, 'WHERE id = ?', dog.id);
       await dogsTable.save(db, dog);
       if (photo !== undefined) await putPortrait(db, dog.id, photo);
+      if (before?.archivedOn && !dog.archivedOn) await resumePrescriptions(db, dog.id);
       if (before && before.birthDate !== dog.birthDate) await suggestDatesAgain(db, dog.id);
     },
   );

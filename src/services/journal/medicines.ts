@@ -37,9 +37,7 @@ async function withDoses(
     ];
   });
   const ofOne = 'careRecords WHERE prescriptionId = owner AND id <> excluded';
-  const aroundDay = `
-    UNION ALL SELECT seq FROM wanted CROSS JOIN ${ofOne} AND dateGiven = day
-    UNION ALL SELECT (SELECT seq FROM ${ofOne} AND dateGiven < day ${LATEST}) FROM wanted WHERE day NOT NULL`;
+  const aroundDay = `UNION ALL SELECT seq FROM wanted CROSS JOIN ${ofOne} AND dateGiven = day`;
   // The plus keeps SQLite on the index that is in order. EXISTS spares it a search that finds nothing.
   const doses = await entryTables.careRecords.select(
     db,
@@ -76,10 +74,9 @@ export async function selectMedicine(
   db: Db,
   id: string,
   today: Day,
-  focus?: Focus,
 ): Promise<Medicine | undefined> {
   const prescriptions = await prescriptionsTable.select(db, 'WHERE id = ?', id);
-  return (await withDoses(db, prescriptions, today, focus))[0];
+  return (await withDoses(db, prescriptions, today))[0];
 }
 
 export const readMedicines = (dogId: string, today: Day) =>

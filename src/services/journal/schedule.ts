@@ -11,6 +11,7 @@ import {
   type AgendaItem,
   type Schedule,
 } from '@/utils/agenda/items';
+import { isSame } from '@/utils/basics/collections';
 import type { Day, WallTime } from '@/utils/basics/dates';
 import { Refusal } from '@/utils/basics/refusal';
 import { repeatedDose } from '@/utils/care/reminder';
@@ -82,8 +83,7 @@ export const logDone = (shown: AgendaItem) =>
   write(['careRecords'], async (db) => {
     const now = currentTime();
     const item = await selectAgain(db, shown, now);
-    const isAsShown =
-      item && JSON.stringify(item.due) === JSON.stringify(shown.due) && doneOf(item, now) === 'log';
+    const isAsShown = item && isSame(item.due, shown.due) && doneOf(item, now) === 'log';
     const record = isAsShown && recordOfDone(item, now);
     if (!record) throw new Refusal('That dose is no longer the one that is due.');
     await entryTables.careRecords.save(db, record);

@@ -26,8 +26,12 @@ test.each([
   ['doses at intervals', medicine([weekly()]), 'Change, Skip, Change date, Stop reminding'],
   ['doses as needed', medicine([asNeeded('1')]), 'Change, Finished'],
   ['doses with no reminders', medicine([weekly()], 'silent'), 'Change, Resume, Finished'],
-  ['a course finished early', medicine([weekly()], 'finished'), 'Change, Resume'],
-  ['a course that has run out', medicine([twiceDaily(lasting(1))], 'finished'), 'Change'],
+  ['a course finished early', medicine([weekly()], 'finished'), 'Prescribe again, Change, Resume'],
+  [
+    'a course that has run out',
+    medicine([twiceDaily(lasting(1))], 'finished'),
+    'Prescribe again, Change',
+  ],
   ['a medication of unknown state', medicine([], 'unknown'), 'Change, Still taking it, Finished'],
 ])('what can be done to %s', (_, item, names) => {
   expect(

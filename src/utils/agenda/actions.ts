@@ -3,12 +3,12 @@ import { earliestMove, isStopped, movedMarks, skippedDay } from '@/utils/care/re
 import type { Marks } from '@/utils/model/care';
 import type { Prescription } from '@/utils/model/prescription';
 import { daysToMoveTo, movedTo, paused, resumed, skipped } from '@/utils/prescriptions/actions';
-import { isCurrent } from '@/utils/prescriptions/dueDoses';
+import { isCurrent, isFinished } from '@/utils/prescriptions/dueDoses';
 import { careItem, medicineItem, type AgendaItem, type CareItem, type MedicineItem } from './items';
 
 /** Something to do to a reminder in place of logging a dose. `to` is the item as it would leave it. */
 export type Action =
-  | { name: 'Change date' | 'Pause' | 'Rename' | 'Change' }
+  | { name: 'Change date' | 'Pause' | 'Rename' | 'Change' | 'Prescribe again' }
   | { name: 'Skip' | 'Resume' | 'Finished' | 'Still taking it'; to: AgendaItem }
   /** With `finished`, the owner is asked which of the two it is. */
   | { name: 'Stop reminding'; to: AgendaItem; finished?: AgendaItem };
@@ -42,12 +42,15 @@ function careActions(item: CareItem, { day: today }: WallTime): Offered[] {
 function medicineActions(item: MedicineItem, now: WallTime): Offered[] {
   const { medicine, due } = item;
   const { prescription } = medicine;
-  const inState = (state: Prescription['state']) =>
-    withPrescription(item, { ...prescription, state }, now);
   const isUnknown = prescription.state === 'unknown';
+  const inState = (state: Prescription['state']) => {
+    const finishedOn = state === 'finished' && !isUnknown ? now.day : null;
+    return withPrescription(item, { ...prescription, state, finishedOn }, now);
+  };
   const undone = resumed(medicine, now);
   const afterResume = undone && withPrescription(item, undone, now);
   return [
+    isFinished(medicine, now) && { name: 'Prescribe again' },
     { name: 'Change' },
     due && { name: 'Skip', to: withPrescription(item, skipped(medicine, now), now) },
     due && (due.time ? { name: 'Pause' } : daysToMoveTo(medicine, now) && { name: 'Change date' }),

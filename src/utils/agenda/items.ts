@@ -3,9 +3,9 @@ import { isRoutine, reminderOf, type Series } from '@/utils/care/reminder';
 import type { CareRecord, Due } from '@/utils/model/care';
 import { careTitle, seriesId } from '@/utils/model/careKind';
 import type { Dog } from '@/utils/model/records';
-import { doneAction } from '@/utils/prescriptions/done';
 import { nextDose, type DueDose } from '@/utils/prescriptions/dueDoses';
 import type { Medicine } from '@/utils/prescriptions/medicine';
+import { doubtAbout, isOnOffer } from '@/utils/prescriptions/whichDose';
 
 /** All that can fall due. */
 export type Schedule = { series: Series[]; medicines: Medicine[] };
@@ -72,6 +72,9 @@ export function agendaOf(
 /** What Done does: log the dose that the row shows, or open its form. Null where it isn't offered. */
 export function doneOf(item: AgendaItem, now: WallTime): 'log' | 'form' | null {
   if (!item.due) return null;
-  if (item.kind === 'medicine') return doneAction(item.medicine, item.due, now);
+  if (item.kind === 'medicine') {
+    if (!isOnOffer(item.due, now)) return null;
+    return doubtAbout(item.medicine, item.due, now) ? 'form' : 'log';
+  }
   return isRoutine(item.series, now.day) ? 'log' : null;
 }

@@ -62,7 +62,8 @@ export function describeOnHome(item: AgendaItem, now: WallTime, hour12: boolean)
     const { latest } = item.series;
     return { ...head, what: present(productOf(latest), latest.dose), details: [], warnings: [] };
   }
-  const { medicine, due, latest } = item;
+  const { medicine, due } = item;
+  const step = phasesAhead(medicine, now)[0]?.step;
   const { prescription } = medicine;
   const missed = missedDoses(medicine, now).map((dose) => describeWhen(dose, now.day, hour12));
   const skipped = skippedTimes(medicine)
@@ -70,7 +71,7 @@ export function describeOnHome(item: AgendaItem, now: WallTime, hour12: boolean)
     .map((moment) => formatTime(timeOf(moment), hour12));
   return {
     ...head,
-    what: present(due ? due.amount : latest?.dose),
+    what: present(step?.kind === 'asNeeded' ? step.amount : due?.amount),
     details: present(
       briefInstructions(prescription),
       describePause(item, now),
@@ -106,7 +107,7 @@ export function describeOnSchedule(item: AgendaItem, now: WallTime, hour12: bool
   }
   const { prescription } = item.medicine;
   const phases = prescription.state === 'finished' ? [] : phasesAhead(item.medicine, now);
-  const steps = phases.map((phase, index) => describePhase(phase, index, now, hour12));
+  const steps = phases.map((phase) => describePhase(phase, now, hour12));
   const next = item.due && !item.due.time ? pendingInterval(phases)?.next : null;
   const isMoved = next && next.day !== next.ownDay;
   return {

@@ -126,7 +126,7 @@ export async function readRecords(file: Bytes, version: Version, take: Take, pro
       counts.set(name, before + records.length);
       addTo(size, name, records);
       checkSize({ ...size, bytes });
-      if (name === 'careRecords' && version.number < VERSIONS.length) countSeries(list, records);
+      if (name === 'careRecords' && version.number < 3) countSeries(list, records);
       await take(name, list, records, before);
       progress(bytes / file.size);
     },

@@ -26,3 +26,6 @@ export function groupsOf<T>(items: Iterable<T>, keyOf: (item: T) => string) {
   }
   return groups;
 }
+
+/** For plain data whose keys are in the same order. */
+export const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);

@@ -1,6 +1,7 @@
 import { add } from 'date-fns/add';
 import { formatISO } from 'date-fns/formatISO';
 import type { Repeat } from '@/config/care';
+import { NEAR_DAYS } from '@/config/limits';
 
 /** A calendar date, YYYY-MM-DD, with no time zone. Days compare as text. */
 export type Day = string;
@@ -71,6 +72,10 @@ export function monthsBetween(from: Day, to: Day): number {
 export const formatMonth = (day: Day) => `${MONTHS[+day.slice(5, 7) - 1]} ${day.slice(0, 4)}`;
 
 export const formatDay = (day: Day) => `${+day.slice(8, 10)} ${formatMonth(day)}`;
+
+/** Without its year, where that goes without saying. */
+export const formatNearDay = (day: Day, today: Day) =>
+  Math.abs(daysBetween(today, day)) <= NEAR_DAYS ? formatDay(day).slice(0, -5) : formatDay(day);
 
 export const formatSpan = (from: Day, to: Day) =>
   from === to ? formatDay(from) : `${formatDay(from)} to ${formatDay(to)}`;

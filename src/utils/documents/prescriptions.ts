@@ -34,7 +34,10 @@ function directions(medicine: Medicine, { asOf }: Subject, hour12: boolean) {
   const skipped = skippedTimes(medicine).filter((moment) => dayOf(moment) >= asOf.day);
   const lines = [
     paused && flag(`Paused until ${formatDay(paused)}`),
-    ...phases.map((phase, index) => ownerText(describePhase(phase, index, asOf, hour12))),
+    ...phases.map((phase, index) => [
+      index > 0 && 'Then ',
+      ownerText(describePhase(phase, asOf, hour12, true)),
+    ]),
     phases.length === 0 && 'How it is given is not recorded.',
     next &&
       !isDaily && [

@@ -1,7 +1,5 @@
 import { addDays, dayOf, daysBetween, type Day } from '@/utils/basics/dates';
-import type { Marks } from '@/utils/model/care';
 import { inOrderGiven } from '@/utils/model/doseOrder';
-import type { Prescription, Step, TimedStep } from '@/utils/model/prescription';
 import {
   courseInterval,
   dayAfter,
@@ -14,6 +12,7 @@ import {
   type Background,
 } from './rulesOfVersion2';
 import type { CareRecordV2, PlanV2 } from './version2';
+import type { MarksV3, PrescriptionV3, StepV3 } from './version3';
 
 export type GivenV2 = Omit<CareRecordV2, 'lot' | 'clinic' | 'notes'>;
 
@@ -57,7 +56,7 @@ export function careToVersion3(
   const due = dueDay(latest, plan, background);
   const from = ownInterval(latest, true, plan, background).nextDue;
   const on = plan.movedOn && plan.movedOn > latest.dateGiven ? plan.movedOn : latest.dateGiven;
-  const marks: Marks = {
+  const marks: MarksV3 = {
     moved: due !== null && due !== latest.nextDue ? { from, to: due, on } : null,
     stoppedAfter: plan.stopped ? latest.dateGiven : null,
   };
@@ -68,18 +67,29 @@ type Doses = [GivenV2, ...GivenV2[]];
 type SeriesV2 = ReturnType<typeof readSeriesV2>;
 
 /** `answers` gives each dose's due time or day by its id. */
-type Upgraded = { steps: Step[]; answers: Map<string, string>; amountsToCheck: boolean };
+type Upgraded = { steps: StepV3[]; answers: Map<string, string>; amountsToCheck: boolean };
 
 const noSteps = (): Upgraded => ({ steps: [], answers: new Map(), amountsToCheck: false });
 
 const endOf = ({ lastDay }: PlanV2) => (lastDay ? { until: `${lastDay}T23:59` } : null);
 
-/** The first dose to answer a time has it. One with no time takes its day's earliest free one. */
-function answeredTimes(doses: GivenV2[], times: string[]): Map<string, GivenV2> {
+/** How far from a due time a dose was given, in minutes. One with no time is further than any. */
+const gapOf = ({ dateGiven, timeGiven }: GivenV2, due: string) =>
+  timeGiven
+    ? Math.abs(Date.parse(`${dateGiven}T${timeGiven}Z`) - Date.parse(`${due}Z`)) / 60_000
+    : 9999;
+
+/** The closest of a time's doses answers it. One with no time takes its day's earliest free one. */
+function answeredTimes(
+  doses: GivenV2[],
+  nearest: (dose: GivenV2) => string | null,
+  times: string[],
+) {
   const answered = new Map<string, GivenV2>();
   for (const dose of doses) {
-    const due = dose.timeGiven && nearestDueTime(dose.dateGiven, dose.timeGiven, times);
-    if (due && !answered.has(due)) answered.set(due, dose);
+    const due = nearest(dose);
+    const rival = due && answered.get(due);
+    if (due && (!rival || gapOf(dose, due) < gapOf(rival, due))) answered.set(due, dose);
   }
   for (const dose of doses.filter(({ timeGiven }) => !timeGiven)) {
     const free = times.map((time) => `${dose.dateGiven}T${time}`).find((due) => !answered.has(due));
@@ -89,28 +99,33 @@ function answeredTimes(doses: GivenV2[], times: string[]): Map<string, GivenV2> 
 }
 
 function atSetTimes(given: GivenV2[], plan: PlanV2, today: Day): Upgraded {
-  const answered = answeredTimes(given, plan.times);
+  const nearest = ({ dateGiven, timeGiven }: GivenV2) =>
+    timeGiven && nearestDueTime(dateGiven, timeGiven, plan.times);
+  const answered = answeredTimes(given, nearest, plan.times);
+  const answers = new Map([...answered].map(([due, { id }]) => [id, due]));
   const dueTimes = [...answered.keys()].sort();
-  const amountsAt = (time: string, since = '') =>
-    dueTimes
-      .filter((due) => due >= since && due.endsWith(time))
-      .map((due) => answered.get(due)?.dose);
-  const times = plan.times.map((time) => ({ time, amount: amountsAt(time).at(-1) ?? null }));
-
   // The week is the medication's last, so an amount from an earlier course is never taken on trust.
   const weekStart = addDays(dayOf(dueTimes.at(-1) ?? today), -6);
-  const isSteady = ({ time, amount }: (typeof times)[number]) => {
-    const recent = amountsAt(time, weekStart);
-    return amount !== null && recent.length > 0 && recent.every((one) => one === amount);
-  };
+  const placed = given.map((dose) => ({ dose, due: answers.get(dose.id) ?? nearest(dose) ?? '' }));
 
+  const amounts = plan.times.map((time) => {
+    const own = placed.filter(({ due }) => due.endsWith(time));
+    const recent = own.filter(({ due }) => due >= weekStart);
+    // The amount is the closest dose's. Of those within an hour, it is the latest's.
+    const distance = ({ dose, due }: (typeof own)[number]) => Math.max(60, gapOf(dose, due));
+    const [closest] = [...(recent[0] ? recent : own)]
+      .reverse()
+      .sort((a, b) => distance(a) - distance(b));
+    const amount = closest?.dose.dose ?? null;
+    const isSteady = amount && recent[0] && recent.every(({ dose }) => dose.dose === amount);
+    return { time, amount, isSteady };
+  });
+  const times = amounts.map(({ time, amount }) => ({ time, amount }));
   const [start = `${today}T00:00`] = dueTimes;
   return {
-    steps: [
-      { kind: 'times', everyDays: 1, times: times as TimedStep['times'], start, end: endOf(plan) },
-    ],
-    answers: new Map([...answered].map(([due, { id }]) => [id, due])),
-    amountsToCheck: !times.every(isSteady),
+    steps: [{ kind: 'times', everyDays: 1, times, start, end: endOf(plan) }],
+    answers,
+    amountsToCheck: amounts.some(({ isSteady }) => !isSteady),
   };
 }
 
@@ -156,14 +171,14 @@ function stepsOf(doses: Doses, series: SeriesV2, plan: PlanV2, today: Day): Upgr
   return upgraded;
 }
 
-function stateOf({ finished, lastDay, stopped }: PlanV2, today: Day): Prescription['state'] {
+function stateOf({ finished, lastDay, stopped }: PlanV2, today: Day): PrescriptionV3['state'] {
   if (finished || (lastDay !== null && lastDay < today)) return 'finished';
   if (finished === null) return 'unknown';
   return stopped ? 'silent' : 'reminding';
 }
 
 /** Version 2 didn't store where a pause began. Just after midnight, it could be the night before. */
-function pauseOf({ rhythm, movedTo, movedOn }: PlanV2, today: Day): Prescription['pause'] {
+function pauseOf({ rhythm, movedTo, movedOn }: PlanV2, today: Day): PrescriptionV3['pause'] {
   if (rhythm !== 'daily' || movedTo === null) return null;
   const firstDay = addDays(movedOn && movedOn < today ? movedOn : today, -1);
   return firstDay < movedTo ? { from: `${firstDay}T00:00`, to: `${movedTo}T00:00` } : null;
@@ -178,7 +193,7 @@ export function medicationToVersion3(doses: Doses, plan: PlanV2, today: Day) {
   const state = stateOf(plan, today);
   const { steps, answers, amountsToCheck } =
     state === 'unknown' ? noSteps() : stepsOf(doses, series, plan, today);
-  const prescription: Prescription = {
+  const prescription: PrescriptionV3 = {
     id: doses[0].id,
     dogId: plan.dogId,
     name: series.latest.product ?? '',

@@ -7,7 +7,7 @@ import * as z from 'zod/mini';
 export const optional = <T extends z.ZodMiniType>(schema: T) =>
   z._default(z.nullable(schema), null);
 
-const text = (max: number) =>
+export const text = (max: number) =>
   z.string().check(
     z.maxLength(max, { error: `Must be ${max} characters or fewer.`, abort: true }),
     z.refine(
@@ -15,7 +15,7 @@ const text = (max: number) =>
       'Has a character that cannot be stored.',
     ),
   );
-const line = text(200);
+export const line = text(200);
 export const notes = text(1000);
 
 function between(min: number, max: number, unit: string) {
@@ -23,7 +23,7 @@ function between(min: number, max: number, unit: string) {
   return z.number().check(z.gte(min, message), z.lte(max, message));
 }
 
-function wholeBetween(min: number, max: number) {
+export function wholeBetween(min: number, max: number) {
   const message = `Must be a whole number from ${min} to ${max}.`;
   return z.int(message).check(z.gte(min, message), z.lte(max, message));
 }
@@ -33,7 +33,7 @@ const inYears = z.refine<string>(
   'Must be in the years 1900 to 2999.',
 );
 
-const id = z.string().check(z.regex(/^[\w-]{1,64}$/, 'Is not an id.'));
+export const id = z.string().check(z.regex(/^[\w-]{1,64}$/, 'Is not an id.'));
 export const anyDay = z.iso.date('Must be a real date.');
 export const day = anyDay.check(inYears);
 const timestamp = z.string().check(
@@ -93,6 +93,18 @@ export const repeatV1 = z.object({
   unit: z.enum(['days', 'weeks', 'months', 'years']),
 });
 
+export const SUBTYPES_V1 = [
+  'rabies_1yr',
+  'rabies_3yr',
+  'dhpp',
+  'dhpp_3yr',
+  'bordetella',
+  'leptospirosis',
+  'lyme',
+  'influenza',
+  'other',
+] as const;
+
 /** With the kinds that 0.2.0 added, since it accepted them in a version 1 file too. */
 export const seriesV1 = z.object({
   dogId: id,
@@ -109,23 +121,11 @@ export const seriesV1 = z.object({
     'checkup',
     'vet_visit',
   ]),
-  subtype: optional(
-    z.enum([
-      'rabies_1yr',
-      'rabies_3yr',
-      'dhpp',
-      'dhpp_3yr',
-      'bordetella',
-      'leptospirosis',
-      'lyme',
-      'influenza',
-      'other',
-    ]),
-  ),
+  subtype: optional(z.enum(SUBTYPES_V1)),
   product: optional(line),
 });
 
-export type KindV1 = Omit<z.output<typeof seriesV1>, 'dogId'>;
+export type KindV1 = { type: string; subtype: string | null; product: string | null };
 
 const needsName = ({ type, subtype }: KindV1) => type === 'medication' || subtype === 'other';
 

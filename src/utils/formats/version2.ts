@@ -18,7 +18,9 @@ import {
 
 // What release 0.2.0 stored, frozen like version 1. Weights, check-ins and walks did not change.
 
-const time = z.string().check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Must be a time of day.'));
+export const time = z
+  .string()
+  .check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Must be a time of day.'));
 
 export const settingsV2 = z.extend(settingsV1, { missedCare: z.enum(['once', 'keep']) });
 

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { dayOf } from '@/utils/basics/dates';
-import { list, ONE_A_DAY, type Fields, type List, type Schema } from '@/utils/model/lists';
+import { list, LISTS, ONE_A_DAY, type Fields, type List, type Schema } from '@/utils/model/lists';
 import {
   careV1,
   checkInV1,
@@ -13,6 +13,7 @@ import {
   weightV1,
 } from './version1';
 import { careV2, dogV2, photoV2, planV2, seriesIdV2, seriesKeyV2, settingsV2 } from './version2';
+import { careV3, dogV3, marksV3, photoV3, prescriptionV3, settingsV3 } from './version3';
 
 type Lists = Record<string, List> & { dogs: List };
 
@@ -80,6 +81,19 @@ export const EARLIER_VERSIONS: Version[] = [
       dog: z.extend(dogV2, { photoBase64, photoSha256: z.nullable(z.string()) }),
       photo: photoV2,
     },
+  },
+  {
+    number: 3,
+    settings: settingsV3,
+    lists: alike({
+      dogs: list({ noun: 'dog', schema: dogV3 }),
+      prescriptions: list({ noun: 'prescription', schema: prescriptionV3 }),
+      careRecords: { ...LISTS.careRecords, schema: careV3, derived: { seriesKey: seriesKeyV2 } },
+      marks: { ...LISTS.marks, schema: marksV3, derived: { id: seriesIdV2 } },
+      ...daily,
+      photos: { ...LISTS.photos, schema: photoV3 },
+    }),
+    needsEveryKey: true,
   },
 ];
 

@@ -12,9 +12,10 @@ import {
   toStored,
 } from '@/utils/basics/units';
 import { repeatSchema } from '@/utils/model/care';
+import { daySchema } from '@/utils/model/fields';
 import type { Dog } from '@/utils/model/records';
 
-type FieldErrors = Partial<Record<string, string>>;
+export type FieldErrors = Partial<Record<string, string>>;
 /** `value` is null while any field has an error. */
 export type Checked<T> = { value: T | null; errors: FieldErrors };
 
@@ -30,6 +31,13 @@ export function checkRecord<T>(
   return { value: result.success && Object.keys(errors).length === 0 ? result.data : null, errors };
 }
 
+/** For a day that is needed. */
+export const dayError = (day: Day | null) =>
+  day === null ? 'Choose a day.' : daySchema.safeParse(day).error?.issues[0]?.message;
+
+export const hasErrors = (errors: FieldErrors) => Object.values(errors).some(Boolean);
+
+export const CHOOSE = 'Choose one.';
 export const IN_THE_FUTURE = 'Can’t be in the future.';
 
 /** A stored day is let through: it may lie ahead after a flight over the date line. */

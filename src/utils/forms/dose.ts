@@ -1,27 +1,29 @@
-import { dayOf, timeOf, type Day, type WallTime } from '@/utils/basics/dates';
+import { describeWhen } from '@/utils/agenda/dueText';
+import type { Choice } from '@/utils/basics/collections';
+import { daysBetween, type Day, type WallTime } from '@/utils/basics/dates';
 import { tidy } from '@/utils/basics/text';
-import { NO_NEXT_DUE, recordSchema, type Dose } from '@/utils/model/care';
-import { daySchema } from '@/utils/model/fields';
+import { dueOf, NO_NEXT_DUE, recordSchema, type Dose } from '@/utils/model/care';
+import { amountAt, type Step } from '@/utils/model/prescription';
 import type { Dog } from '@/utils/model/records';
-import { answersFor, type Answers } from '@/utils/prescriptions/answers';
 import { phasesAhead, type DueDose } from '@/utils/prescriptions/dueDoses';
 import { toMedicine, type Medicine } from '@/utils/prescriptions/medicine';
-import { checkRecord, entryDateError, IN_THE_FUTURE, textOrNull } from './check';
+import { phasesOf } from '@/utils/prescriptions/phases';
+import { momentAt } from '@/utils/prescriptions/wallClock';
+import { dosesToChoose, evidentDose } from '@/utils/prescriptions/whichDose';
+import { checkRecord, CHOOSE, dayError, entryDateError, IN_THE_FUTURE, textOrNull } from './check';
 import { asListedCare, isListed } from './listedCare';
 
-/** What the form fills in by itself until the owner says otherwise. */
-type Guess<T> = { by: 'form' } | { by: 'owner'; value: T };
-
-export const byOwner = <T>(value: T): Guess<T> => ({ by: 'owner', value });
-const GUESSED = { by: 'form' } as const;
+export const EXTRA_DOSE = 'extra';
 
 export type DoseDraft = {
   product: string;
-  /** The due time that it answers, or null for an extra dose. */
-  answers: Guess<string | null>;
-  dose: Guess<string>;
+  /** What it answers, or EXTRA_DOSE. Null until the owner has chosen. */
+  which: string | null;
+  /** Null goes by `which`. */
+  amount: string | null;
   dateGiven: Day;
-  timeGiven: Guess<string | null>;
+  /** Null goes by the clock, and empty is not known. */
+  timeGiven: string | null;
   /** A prescription's id, the listed care that it really is, or null for neither. */
   belongsTo: string | null;
   lot: string;
@@ -43,87 +45,69 @@ type DoseContext = {
 /** What a dose takes from the care form that led to it. */
 export type Visit = Pick<Dose, 'dateGiven' | 'clinic'>;
 
-export const newDoseDraft = (
-  today: Day,
-  prescriptionId: string | null,
-  visit?: Visit,
-): DoseDraft => ({
-  product: '',
-  answers: GUESSED,
-  dose: GUESSED,
-  dateGiven: visit?.dateGiven ?? today,
-  timeGiven: GUESSED,
-  belongsTo: prescriptionId,
-  lot: '',
-  clinic: visit?.clinic ?? '',
-  notes: '',
-});
+export function newDoseDraft(now: WallTime, medicine?: Medicine, visit?: Visit): DoseDraft {
+  const dateGiven = visit?.dateGiven ?? now.day;
+  return {
+    product: '',
+    which: (medicine && dateGiven === now.day && evidentDose(medicine, now)?.answers) || null,
+    amount: null,
+    dateGiven,
+    timeGiven: null,
+    belongsTo: medicine?.prescription.id ?? null,
+    lot: '',
+    clinic: visit?.clinic ?? '',
+    notes: '',
+  };
+}
 
 export const storedDoseDraft = (dose: Dose): DoseDraft => ({
   product: dose.product,
-  answers: byOwner(dose.answers),
-  dose: byOwner(dose.dose ?? ''),
+  which: dose.answers ?? EXTRA_DOSE,
+  amount: dose.dose ?? '',
   dateGiven: dose.dateGiven,
-  timeGiven: byOwner(dose.timeGiven),
+  timeGiven: dose.timeGiven ?? '',
   belongsTo: dose.prescriptionId,
   lot: dose.lot ?? '',
   clinic: dose.clinic ?? '',
   notes: dose.notes,
 });
 
-/** The draft, and the form as it opened. */
-type Drafts = { draft: DoseDraft; clean: DoseDraft };
-
-const answersADay = ({ answers }: DoseDraft) =>
-  answers.by === 'owner' && answers.value !== null && !timeOf(answers.value);
-
-/** Elsewhere, a dose answers another due time. Put back, or on any day at intervals, it answers what it did. */
-export function moved(
-  { draft, clean }: Drafts,
-  change: Partial<Pick<DoseDraft, 'dateGiven' | 'belongsTo'>>,
-): DoseDraft {
-  const after = { ...draft, ...change };
-  const isSameDose =
-    after.belongsTo === clean.belongsTo &&
-    (after.dateGiven === clean.dateGiven || answersADay(clean));
-  return { ...after, answers: isSameDose ? clean.answers : GUESSED };
+/** A date never chooses another dose, and one more than a day from the choice clears it. */
+export function withDateGiven({ which }: DoseDraft, dateGiven: Day): Partial<DoseDraft> {
+  const isFar =
+    which && which !== EXTRA_DOSE && Math.abs(daysBetween(dueOf(which).day, dateGiven)) > 1;
+  return { dateGiven, which: isFar && !dayError(dateGiven) ? null : which };
 }
 
-/** The owner's choice of dose stays if it is one of that day's, or an extra one. */
-export function withDateGiven(drafts: Drafts, dateGiven: Day): DoseDraft {
-  const { draft, clean } = drafts;
-  const { answers } = draft;
-  const isChosen = answers.by === 'owner' && answers !== clean.answers;
-  return isChosen && (answers.value === null || dayOf(answers.value) === dateGiven)
-    ? { ...draft, dateGiven }
-    : moved(drafts, { dateGiven });
+/** In another prescription, the owner says which dose it is. `clean` is the form as it opened. */
+export const withHome = (clean: DoseDraft, belongsTo: string | null): Partial<DoseDraft> => ({
+  belongsTo,
+  which: belongsTo === clean.belongsTo ? clean.which : null,
+});
+
+/** The amount of an extra dose is not for the form to guess, unless all are alike. */
+function usualAmount(step: Step | undefined) {
+  if (step?.kind !== 'times') return step?.amount;
+  return step.times.every(({ amount }) => amount === step.times[0].amount)
+    ? step.times[0].amount
+    : null;
 }
 
-/** The due time that the owner chose stays among the choices, whatever time is then typed. */
-function withChosen({ choices }: Answers, chosen: string | null): DueDose[] {
-  if (!chosen || choices.some(({ answers }) => answers === chosen)) return choices;
-  const time = timeOf(chosen) || null;
-  const others = choices.filter((choice) => time || choice.time);
-  return [...others, { day: dayOf(chosen), time, amount: null, answers: chosen }].sort((a, b) =>
+/** What the dose could be, in order. What was chosen or stored stays among them. */
+function choicesFor(draft: DoseDraft, medicine: Medicine, { now, stored }: DoseContext): DueDose[] {
+  const phases = phasesOf(medicine, now.day);
+  const kept = [draft.which, stored?.prescriptionId === draft.belongsTo && stored.answers].flatMap(
+    (answers) => {
+      if (!answers || answers === EXTRA_DOSE) return [];
+      const due = dueOf(answers);
+      const step = phases.filter(({ start }) => momentAt(start) <= `${answers}~`).at(-1)?.step;
+      return { ...due, answers, amount: step ? amountAt(step, due.time) : null };
+    },
+  );
+  const all = [...kept, ...dosesToChoose(medicine, draft.dateGiven, now)];
+  return [...new Map(all.map((due) => [due.answers, due])).values()].sort((a, b) =>
     a.answers < b.answers ? -1 : 1,
   );
-}
-
-function readAnswer(draft: DoseDraft, medicine: Medicine, timeGiven: string | null, now: WallTime) {
-  const found = answersFor(medicine, { day: draft.dateGiven, time: timeGiven }, now.day);
-  const answers =
-    draft.answers.by === 'owner' ? draft.answers.value : (found.likeliest?.answers ?? null);
-  const choices = withChosen(found, answers);
-  const step = phasesAhead(medicine, now)[0]?.step;
-  // The amount of an extra dose at set times is not for the form to guess, unless all are alike.
-  const amounts = new Set(
-    step?.kind === 'times'
-      ? step.times.map(({ amount }) => amount)
-      : [step?.amount ?? medicine.latest?.dose],
-  );
-  const usual = amounts.size === 1 ? [...amounts][0] : null;
-  const amount = choices.find((choice) => choice.answers === answers)?.amount ?? usual ?? '';
-  return { answers, choices, amount, isAsNeeded: step?.kind === 'asNeeded' };
 }
 
 function timeError({ dateGiven, timeGiven }: Dose, { now, stored }: DoseContext) {
@@ -137,13 +121,18 @@ function timeError({ dateGiven, timeGiven }: Dose, { now, stored }: DoseContext)
 export function checkDose(draft: DoseDraft, context: DoseContext) {
   const { dog, now, openedAt, stored } = context;
   const { dateGiven, belongsTo } = draft;
-  const isDated = daySchema.safeParse(dateGiven).success;
+  const isDated = !dayError(dateGiven);
   // The clock says nothing of another day, and a form that is left open stays with its dose.
-  const timeByClock = [openedAt, now].find(({ day }) => day === dateGiven)?.time ?? null;
-  const timeGiven = draft.timeGiven.by === 'owner' ? draft.timeGiven.value : timeByClock;
+  const timeByClock = [openedAt, now].find(({ day }) => day === dateGiven)?.time;
+  const timeGiven = (draft.timeGiven ?? timeByClock) || null;
   const medicine = context.medicines.find(({ prescription }) => prescription.id === belongsTo);
-  const due = medicine && isDated ? readAnswer(draft, medicine, timeGiven || null, now) : undefined;
-  const amount = draft.dose.by === 'owner' ? draft.dose.value : (due?.amount ?? '');
+  const choices = medicine && isDated ? choicesFor(draft, medicine, context) : [];
+  const chosen = choices.find(({ answers }) => answers === draft.which);
+  const step = medicine && phasesAhead(medicine, now)[0]?.step;
+  // While it is taken as needed, nothing is due that it could be.
+  const isAsNeeded = step?.kind === 'asNeeded';
+  const isOpen = !draft.which && choices.some(({ day }) => !isAsNeeded || day <= now.day);
+  const amount = draft.amount ?? (chosen ? chosen.amount : isOpen ? null : usualAmount(step)) ?? '';
 
   const dose: Dose = {
     id: stored?.id ?? context.id,
@@ -159,12 +148,13 @@ export function checkDose(draft: DoseDraft, context: DoseContext) {
     notes: draft.notes.trim(),
     ...NO_NEXT_DUE,
     prescriptionId: medicine?.prescription.id ?? null,
-    answers: due?.answers ?? null,
+    answers: chosen?.answers ?? null,
     createdAt: stored?.createdAt ?? context.createdAt,
   };
   const record =
     isDated && isListed(belongsTo) ? asListedCare(dose, belongsTo, dog.birthDate) : dose;
   const checked = checkRecord(recordSchema, record, {
+    which: isOpen ? CHOOSE : undefined,
     dateGiven: isDated
       ? entryDateError(dateGiven, { today: now.day, dog, stored: stored?.dateGiven })
       : undefined,
@@ -174,8 +164,11 @@ export function checkDose(draft: DoseDraft, context: DoseContext) {
     ...checked,
     dose,
     amount,
-    choices: due?.choices ?? [],
-    isAsNeeded: due?.isAsNeeded ?? false,
+    choices,
+    chosen,
+    isOpen,
+    /** A dose that answers a time, or is given as needed, is expected to share its day. */
+    isExpected: isAsNeeded || !!chosen?.time,
     after:
       medicine && checked.value
         ? toMedicine(medicine.prescription, [...medicine.doses, dose], now.day)
@@ -184,3 +177,11 @@ export function checkDose(draft: DoseDraft, context: DoseContext) {
 }
 
 export type CheckedDose = ReturnType<typeof checkDose>;
+
+export const labelDoses = (doses: DueDose[], today: Day, hour12: boolean): Choice<string>[] => [
+  ...doses.map((due) => ({
+    value: due.answers,
+    label: `${due.time ? '' : 'Due '}${describeWhen(due, today, hour12)}`,
+  })),
+  { value: EXTRA_DOSE, label: 'Extra dose' },
+];

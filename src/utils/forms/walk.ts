@@ -2,10 +2,10 @@ import * as z from 'zod/mini';
 import type { Unit } from '@/config/units';
 import { dayOf, offsetAt, offsetOf, timeOf, toDay, toTime } from '@/utils/basics/dates';
 import { parseWhole } from '@/utils/basics/units';
-import { daySchema } from '@/utils/model/fields';
 import { walkSchema, type Dog, type Walk } from '@/utils/model/records';
 import {
   checkRecord,
+  dayError,
   entryDateError,
   IN_THE_FUTURE,
   measureText,
@@ -58,7 +58,7 @@ function readStart(draft: Draft, { dogs, now, stored }: Context) {
   if (before && dayOf(before) === date && timeOf(before) === time) return { value: before };
   const days = { today: toDay(now), stored: before && dayOf(before) };
   const dateError =
-    daySchema.safeParse(date).error?.issues[0]?.message ??
+    dayError(date) ??
     dogs
       .filter(({ id }) => dogIds.includes(id))
       .map((dog) => entryDateError(date, { ...days, dog }))

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { LIMITS } from '@/config/limits';
 import { checkWhole, momentSchema, moveSchema, repeatSchema } from './care';
-import { id, nameSchema, text, timeSchema, wholeBetween } from './fields';
+import { daySchema, id, nameSchema, text, timeSchema, wholeBetween } from './fields';
 
 const amount = z.nullable(text(LIMITS.line));
 const count = wholeBetween(LIMITS.repeatEvery);
@@ -18,6 +18,9 @@ const span = {
   ),
 };
 
+const isAscending = (all: (string | number)[]) =>
+  all.every((one, index) => index === 0 || one > (all[index - 1] ?? one));
+
 const doseTime = z.object({ time: timeSchema, amount });
 
 const timedStep = z.object({
@@ -25,12 +28,18 @@ const timedStep = z.object({
   everyDays: count,
   times: z.tuple([doseTime], doseTime).check(
     z.maxLength(LIMITS.doseTimes, `Must be ${LIMITS.doseTimes} or fewer.`),
-    z.refine(
-      (times) => times.every(({ time }, index) => time > (times[index - 1]?.time ?? '')),
-      'Must all differ, earliest first.',
-    ),
+    z.refine((all) => isAscending(all.map(({ time }) => time)), 'Must all differ, earliest first.'),
   ),
   ...span,
+  /** From 1 for Monday to 7. With them, `everyDays` is 1. */
+  weekdays: z.nullable(
+    z
+      .array(wholeBetween({ min: 1, max: 7 }))
+      .check(
+        z.minLength(1, 'Choose at least one day.'),
+        z.refine(isAscending, 'Must all differ, earliest first.'),
+      ),
+  ),
 });
 
 const intervalStep = z.object({
@@ -45,6 +54,14 @@ const intervalStep = z.object({
 const asNeededStep = z.object({ kind: z.literal('asNeeded'), amount, ...span });
 
 export const stepSchema = z.discriminatedUnion('kind', [timedStep, intervalStep, asNeededStep]);
+
+export const untilOf = ({ end }: Step) => (end && 'until' in end ? end.until : null);
+export const lengthOf = ({ end }: Step) => (end && 'length' in end ? end.length : null);
+export const amountAt = (step: Step, time: string | null) =>
+  step.kind === 'times'
+    ? (step.times.find((one) => one.time === time)?.amount ?? null)
+    : step.amount;
+export const endsBeforeStart = (step: Step) => (untilOf(step) ?? '~') < (step.start ?? '');
 
 /** What the vet asked for. */
 export const prescriptionSchema = z
@@ -63,6 +80,8 @@ export const prescriptionSchema = z
       ),
     /** `silent` is still taken, with no reminders. `unknown` comes only from an earlier release. */
     state: z.enum(['reminding', 'silent', 'finished', 'unknown']),
+    /** When the owner said that it was finished. Earlier releases didn't store that. */
+    finishedOn: z.nullable(daySchema),
     /** No dose at set times is due from `from` until just before `to`. */
     pause: z.nullable(z.object({ from: momentSchema, to: momentSchema })),
     /** The due times that Skip left out. */
@@ -73,7 +92,12 @@ export const prescriptionSchema = z
     amountsToCheck: z.boolean(),
   })
   .check(
-    checkWhole(({ steps, state }) => {
+    checkWhole(({ steps, state, finishedOn, pause }) => {
+      if (finishedOn && state !== 'finished') return ['finishedOn', 'Is only for a finished one.'];
+      if (pause && pause.to <= pause.from) return ['pause', 'Must end after it starts.'];
+      if (steps.some(endsBeforeStart)) return ['steps', 'One ends before it starts.'];
+      if (steps.some((step) => step.kind === 'times' && step.weekdays && step.everyDays > 1))
+        return ['steps', 'One is both on weekdays and every few days.'];
       if (state === 'unknown' && steps.length > 0)
         return ['steps', 'One of unknown state has none.'];
       if (steps[0]?.start === null) return ['steps', 'The first needs a start.'];
@@ -91,6 +115,7 @@ export type AsNeededStep = z.output<typeof asNeededStep>;
 /** Of a prescription that has only just been written. */
 export const UNTOUCHED = {
   state: 'reminding',
+  finishedOn: null,
   pause: null,
   skipped: [],
   amountsToCheck: false,

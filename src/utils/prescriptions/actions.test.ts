@@ -59,7 +59,7 @@ describe('Skip', () => {
   test('takes a dose at set times before one at intervals that follows', () => {
     const medicine = aMedicine('01-05', [twiceDaily(until('01-05')), weekly()]);
     expect(doseDue(skip(medicine, '01-05T07:00'), '01-05T07:00')).toBe('01-05T20:00 6');
-    expect(move(medicine, '01-05T07:00', '01-20')).toEqual(medicine);
+    expect(daysToMoveTo(medicine, at('01-05T07:00'))).toBeNull();
   });
 });
 

@@ -8,12 +8,12 @@ import {
 } from '@/utils/basics/dates';
 import { isMisdated } from '@/utils/model/doseOrder';
 import type { Prescription } from '@/utils/model/prescription';
-import { isTimed, nextDose, pendingInterval } from './dueDoses';
-import { dueTimesAround, isPaused } from './dueTimes';
+import { isTimed, missedDoses, nextDose, pendingInterval } from './dueDoses';
+import { dueTimesBetween, isPaused } from './dueTimes';
 import { afterPause, lastDayOf } from './intervalPhase';
 import type { Medicine } from './medicine';
 import { phasesOf } from './phases';
-import { dayAt, earlier, later, momentOf } from './wallClock';
+import { DAY, dayAt, earlier, later, minuteOf, momentAt, momentOf } from './wallClock';
 
 // What Skip, Change date, Pause and Resume make of a prescription. None of them touches a dose.
 
@@ -35,7 +35,7 @@ export function daysToMoveTo(medicine: Medicine, now: WallTime) {
 
 export function movedTo(medicine: Medicine, to: Day, now: WallTime): Prescription {
   const { prescription } = medicine;
-  const phase = dueInterval(medicine, now);
+  const phase = pendingInterval(phasesOf(medicine, now.day));
   if (!phase?.next) return prescription;
   const step = { ...phase.step, moved: { from: phase.next.ownDay, to, on: now.day } };
   return {
@@ -56,7 +56,7 @@ export function skipped(medicine: Medicine, now: WallTime): Prescription {
   if (!due) return medicine.prescription;
   const phase = dueInterval(medicine, now);
   if (!phase) return withSkipped(medicine.prescription, [due.answers], now.day);
-  const countedFrom = phase.logged.at(-1)?.dateGiven ?? dayAt(phase.start);
+  const countedFrom = phase.latest?.dateGiven ?? dayAt(phase.start);
   const to = firstOccurrenceAfter(later(due.day, now.day), countedFrom, phase.step.repeat);
   return movedTo(medicine, to, now);
 }
@@ -76,10 +76,24 @@ export function paused(medicine: Medicine, day: Day, now: WallTime): Prescriptio
     return { ...prescription, pause: { from: earlier(prescription.pause.from, from), to } };
 
   // There is room for one pause, so the last doses of one that is over stay left out as skips.
-  const leftOut = dueTimesAround(prescription, phasesOf(medicine, now.day), now.day)
+  const leftOut = dueTimesBetween(
+    phasesOf(medicine, now.day),
+    minuteOf(now) - DAY,
+    minuteOf(now) + DAY,
+  )
     .filter((due) => isPaused(medicine, due))
     .map(({ answers }) => answers);
   return { ...withSkipped(prescription, leftOut, now.day), pause: { from, to } };
+}
+
+/** For when reminders begin again. Nothing was due meanwhile, so the last day's times become a pause. */
+export function withNoneMissed(medicine: Medicine, now: WallTime): Prescription {
+  const { prescription } = medicine;
+  const last = missedDoses(medicine, now).at(-1);
+  if (!last) return prescription;
+  const running = pausedUntil(prescription, now) && prescription.pause?.to;
+  const pause = { from: momentAt(minuteOf(now) - DAY), to: running || momentAt(last.minute + 1) };
+  return { ...prescription, pause };
 }
 
 /** Undoes Stop reminding or, failing that, a pause, skips and a moved date. Null if none applies. */
@@ -87,7 +101,8 @@ export function resumed(medicine: Medicine, now: WallTime): Prescription | null 
   const { prescription } = medicine;
   const { state, pause } = prescription;
   if (state === 'unknown') return null;
-  if (state !== 'reminding') return { ...prescription, state: 'reminding' };
+  if (state !== 'reminding')
+    return { ...withNoneMissed(medicine, now), state: 'reminding', finishedOn: null };
 
   const isPausedNow = pausedUntil(prescription, now) !== null;
   const steps = prescription.steps.map((step) =>

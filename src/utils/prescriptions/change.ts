@@ -1,146 +1,215 @@
-import type { WallTime } from '@/utils/basics/dates';
-import type { IntervalStep, Step, TimedStep } from '@/utils/model/prescription';
-import { pausedUntil } from './actions';
-import { firstOpenSlot, phasesAhead } from './dueDoses';
-import { endOfOffer } from './dueTimes';
+// What Change does to a prescription that has begun. It cuts the step under way in two, so that what
+// was due or given stays as it was, and nothing new falls due before now.
+import { isSame } from '@/utils/basics/collections';
+import { addDays, type Day, type WallTime } from '@/utils/basics/dates';
+import { dueOf } from '@/utils/model/care';
+import { amountAt, endsBeforeStart, lengthOf, type Step } from '@/utils/model/prescription';
+import { movedTo } from './actions';
+import { isTimed, nextDose, pendingInterval, phasesAhead, type DueDose } from './dueDoses';
+import { firstSlotFrom } from './dueTimes';
 import type { IntervalPhase } from './intervalPhase';
-import { minuteGiven, type Medicine } from './medicine';
-import { phasesOf, startAfter, type TimedPhase } from './phases';
-import { nextStart } from './start';
-import { timetableOf, type Timetable } from './timetable';
-import { minuteOf, momentAt } from './wallClock';
+import { lastChangeOf, minuteGiven, type Medicine } from './medicine';
+import { lastDayIn, phasesOf, type Phase } from './phases';
+import { nextStart, startAfter, timetableOf } from './timetable';
+import { DAY, dayAt, later, midnightOf, minuteOf, momentAt, momentOf, toMinute } from './wallClock';
 
-// A Change cuts a step at set times in two, so that what was due before stays as it was. The other
-// kinds have no past but their doses, and change in place.
-
-/**
- * Where a Change takes hold: in the step under way, or the last if none is. At set times, `cut` is
- * the slot of the first unlogged dose on offer, which Resume may bring back, and `open` passes over skips.
- */
-function placeOfChange(medicine: Medicine, now: WallTime) {
-  const phases = phasesOf(medicine, now.day);
-  const index = phases.length - Math.max(1, phasesAhead(medicine, now).length);
-  const [phase, following] = phases.slice(index);
-  const place = { before: phases.slice(0, index), phase };
-  if (phase?.kind !== 'times') return { ...place, timed: null };
-  const unskipped = { ...medicine, prescription: { ...medicine.prescription, skipped: [] } };
-  const cut = firstOpenSlot(unskipped, phase, now, following);
-  const open = firstOpenSlot(medicine, phase, now, following);
-  return { ...place, timed: { ...phase, cut, open } };
+/** Until then, Change edits everything in place. */
+export function hasBegun(medicine: Medicine, now: WallTime): boolean {
+  const { prescription, latest } = medicine;
+  const [first] = phasesOf(medicine, now.day);
+  if (!first) return false;
+  const age = minuteOf(now) - first.start;
+  const isMoved = first.kind === 'interval' && first.step.moved !== null;
+  const hasDose = latest !== null && (age >= 0 || latest.answers !== null);
+  return age >= DAY || hasDose || isMoved || lastChangeOf(prescription) > 0;
 }
 
-type Place = ReturnType<typeof placeOfChange>;
-
-/** A step's end as a moment, so that it stays where it is when the step starts afresh. */
-function fixedEnd({ step, timetable, end }: TimedPhase): Step['end'] {
-  if (!step.end || 'until' in step.end) return step.end;
-  const halfwayToNext = (timetable.minuteOf(end - 1) + timetable.minuteOf(end)) / 2;
-  return { until: momentAt(Math.ceil(halfwayToNext) - 1) };
+/** The phase that a Change edits, and its index. One whose last time has come gives way to the next. */
+export function underWay(medicine: Medicine, now: WallTime) {
+  const ahead = phasesAhead(medicine, now);
+  const isSpent = ({ kind, last }: Phase) => kind === 'times' && last <= minuteOf(now);
+  const phase = ahead.find((one) => !isSpent(one)) ?? ahead.at(-1);
+  return phase && { phase, index: medicine.prescription.steps.indexOf(phase.step) };
 }
 
-/** The steps that a Change can alter. `hasBegun` is false until a dose is given, moved or gone by. */
-export function changeableSteps(medicine: Medicine, now: WallTime) {
-  const { before, phase, timed } = placeOfChange(medicine, now);
-  const steps = medicine.prescription.steps.slice(before.length);
-  const isUnderWay = timed !== null && timed.cut > timed.first;
-  if (isUnderWay) steps[0] = { ...timed.step, end: fixedEnd(timed) };
-  const isMoved = phase?.kind === 'interval' && phase.step.moved !== null;
-  return {
-    steps,
-    hasBegun: isUnderWay || isMoved || before.length > 0 || medicine.latest !== null,
-  };
-}
+/** A Change: the phase under way, and the step that the owner has made of it. */
+export type Revision = {
+  medicine: Medicine;
+  phase: Phase;
+  index: number;
+  step: Step;
+  now: WallTime;
+};
 
-/** What was due at set times before the Change. */
-function pastPhases({ before, timed }: Place): TimedPhase[] {
-  const cutShort = timed ? [{ ...timed, end: Math.min(timed.end, timed.cut) }] : [];
-  return [...before, ...cutShort].flatMap((phase) =>
-    phase.kind === 'times' && phase.end > phase.first ? phase : [],
+const rhythmOf = (step: Step) =>
+  step.kind === 'times'
+    ? [step.everyDays, step.weekdays, step.times.map(({ time }) => time)]
+    : step.kind;
+
+const amountsOf = (step: Step) => (step.kind === 'times' ? step.times : step.amount);
+
+const intervalIn = (step: Step) => step.kind === 'interval' && step.repeat;
+
+const alters = (part: (step: Step) => unknown, { phase, step }: Revision) =>
+  !isSame(part(step), part(phase.step));
+
+// What the owner is asked
+
+/** Now or, if a dose was logged ahead of its time, that time. */
+function lastMinuteFixed({ medicine, now }: Revision): number {
+  const answered = medicine.doses.map(({ answers }) =>
+    answers && dueOf(answers).time ? answers : '',
   );
+  return toMinute(answered.reduce(later, momentOf(now)));
 }
 
-const lastDue = ({ timetable, end }: TimedPhase) => timetable.minuteOf(end - 1);
-
-/** A past phase as a step that depends on no other. */
-const toPastStep = (phase: TimedPhase): Step => ({
-  ...phase.step,
-  start: momentAt(phase.start),
-  end: { until: momentAt(lastDue(phase)) },
-});
-
-/** The first of new times that is half its spacing after `lastDose`, and still on offer or, in a pause, ahead. */
-function startOfNewTimes(
-  { prescription }: Medicine,
-  timetable: Timetable,
-  lastDose: number,
-  now: WallTime,
-): number {
-  const minute = minuteOf(now);
-  const slot = Math.max(timetable.slotAfterDose(lastDose), timetable.slotFrom(minute) - 1);
-  const [first, second] = [timetable.minuteOf(slot), timetable.minuteOf(slot + 1)];
-  const isOpen = pausedUntil(prescription, now)
-    ? first >= minute
-    : endOfOffer(first, second) > minute;
-  return isOpen ? first : second;
-}
-
-const timesOf = ({ times }: TimedStep) => times.map(({ time }) => time).join();
-
-function startOfChange(medicine: Medicine, place: Place, step: Step, now: WallTime): number {
-  const { timed } = place;
-  const lastGiven = medicine.latest ? minuteGiven(medicine.latest) : -Infinity;
-  const lastDose = Math.max(lastGiven, ...pastPhases(place).map(lastDue));
-
-  if (step.kind === 'times' && step.everyDays === timed?.step.everyDays) {
-    if (timesOf(step) === timesOf(timed.step)) return timed.timetable.minuteOf(timed.cut);
-    const onSameDays = timetableOf(step, timed.timetable.minuteOf(timed.cut));
-    const lastOver = timed.timetable.minuteOf(timed.open - 1);
-    return startOfNewTimes(medicine, onSameDays, Math.max(lastDose, lastOver), now);
+/** With new times, days or kind, the next two doses, of which the owner picks the first new one. */
+export function firstNewDoses(revision: Revision): number[] {
+  const { medicine, phase, step, now } = revision;
+  if (step.kind === 'asNeeded' || !alters(rhythmOf, revision)) return [];
+  const lastDose = medicine.latest ? minuteGiven(medicine.latest) : minuteOf(now);
+  if (step.kind === 'interval') {
+    const soonest = midnightOf(now.day) + (medicine.latest?.dateGiven === now.day ? DAY : 0);
+    return [soonest, Math.max(startAfter(step, lastDose), soonest + DAY)];
   }
-  if (lastDose === -Infinity || step.kind === 'asNeeded') return nextStart(step, now);
-  if (step.kind === 'times' && step.everyDays === 1)
-    return startOfNewTimes(medicine, timetableOf(step, lastDose), lastDose, now);
-  return Math.max(nextStart(step, now), startAfter(step, lastDose));
+  // Where doses are days apart, the second keeps to the old days, or else counts from the last dose.
+  const soonest = nextStart(step, lastMinuteFixed(revision) + 1);
+  const keepsDays = phase.kind === 'times' && phase.step.everyDays === step.everyDays;
+  return [soonest, timetableOf(step, keepsDays ? phase.start : lastDose).firstFrom(soonest + 1)];
 }
 
-const hasLength = ({ end }: Step) => end !== null && 'length' in end;
-
-const isSameInterval = ({ repeat }: IntervalStep, old: IntervalStep) =>
-  repeat.every === old.repeat.every && repeat.unit === old.repeat.unit;
-
-/** The latest dose as a step that is over. The step after it then follows that dose, also once corrected. */
-function latestAsStep({ step, logged }: IntervalPhase): Step | null {
-  const day = logged.at(-1)?.answers;
-  if (!day) return null;
-  const { length } = logged.filter(({ answers }) => answers && answers >= day);
-  return { ...step, moved: null, start: `${day}T00:00`, end: { length } };
+/** The dose on offer whose time has come, if the Change would give it another amount. */
+export function doseInQuestion(revision: Revision): DueDose | null {
+  const { medicine, phase, step, now } = revision;
+  const due = nextDose(medicine, now);
+  if (!due || alters(rhythmOf, revision) || medicine.prescription.amountsToCheck) return null;
+  const hasCome = isTimed(due)
+    ? due.minute >= phase.start && due.minute <= minuteOf(now)
+    : due.day <= now.day;
+  const isOwn = isTimed(due) === (step.kind === 'times') && step.kind !== 'asNeeded';
+  return hasCome && isOwn && amountAt(step, due.time) !== due.amount ? due : null;
 }
 
-/** A prescription's steps once `head` and `later` have replaced its `changeableSteps`. */
-export function changedSteps(medicine: Medicine, head: Step, later: Step[], now: WallTime): Step[] {
-  const place = placeOfChange(medicine, now);
-  const { before, phase } = place;
-  const past = pastPhases(place).map(toPastStep);
-  const startingAt = (start: number) => [...past, { ...head, start: momentAt(start) }, ...later];
-  const afresh = () => startingAt(startOfChange(medicine, place, head, now));
-  const inPlace = (step: Step) => [
-    ...before.map((one) => one.step),
-    { ...step, start: phase?.step.start ?? null },
-    ...later,
+// What stays as it was
+
+const until = (minute: number) => ({ until: momentAt(minute) });
+
+/** The last day that a step's doses were given on or answered. Empty if it has none. */
+const lastDayLogged = ({ logged }: IntervalPhase) =>
+  logged.flatMap(({ dateGiven, answers }) => [dateGiven, String(answers)]).reduce(later, '');
+
+/** As much of a phase as there was by the minute `through`, as a step that depends on no other. */
+function pastOf(phase: Phase, through: number): Step[] {
+  if (phase.kind === 'interval') {
+    const [first] = phase.logged.map(({ answers }) => `${answers}T00:00`).sort();
+    const end = { until: `${lastDayLogged(phase)}T23:59` };
+    return first ? [{ ...phase.step, moved: null, start: phase.step.start ?? first, end }] : [];
+  }
+  let last = Math.min(phase.last, through);
+  if (phase.kind === 'times')
+    last = phase.timetable.minuteOf(phase.timetable.slotFrom(last + 1) - 1);
+  return last < phase.start
+    ? []
+    : [{ ...phase.step, start: momentAt(phase.start), end: until(last) }];
+}
+
+/** The first `count` steps, with the last of them cut at the minute `through`. */
+function pastSteps(medicine: Medicine, count: number, through: number, today: Day): Step[] {
+  const lastChange = lastChangeOf(medicine.prescription);
+  return phasesOf(medicine, today)
+    .slice(0, count)
+    .flatMap((phase, at) =>
+      at < lastChange ? phase.step : pastOf(phase, at < count - 1 ? Infinity : through),
+    );
+}
+
+// What follows
+
+/** Null where the owner is not asked. With `keepsEnd`, the end was not touched. */
+export type Decisions = { firstDose: number | null; covers: boolean | null; keepsEnd: boolean };
+
+/** The doses that were left or, if it is now given more or less often, its whole last day. */
+function endOfNewRhythm({ phase, step }: Revision, cut: number, start: number): Step['end'] {
+  if (phase.last === Infinity) return null;
+  if (phase.kind === 'times' && step.kind === 'times') {
+    const { minuteOf, slotFrom, dosesADay } = timetableOf(step, start);
+    const left = phase.end - firstSlotFrom(phase, cut + 1);
+    if (dosesADay === phase.timetable.dosesADay) return until(minuteOf(slotFrom(start) + left - 1));
+  }
+  return { until: `${lastDayIn(phase)}T23:59` };
+}
+
+function withNewRhythm(revision: Revision, { firstDose, keepsEnd }: Decisions): Step[] {
+  const { medicine, phase, index, step, now } = revision;
+  const start = firstDose ?? minuteOf(now);
+  const cut = phase.kind === 'times' ? lastMinuteFixed(revision) : minuteOf(now) - 1;
+  const end = keepsEnd ? endOfNewRhythm(revision, cut, start) : step.end;
+  return [
+    ...pastSteps(medicine, index + 1, cut, now.day),
+    { ...step, start: momentAt(start), end },
   ];
-  // A length that the step didn't have counts from the Change.
-  const gainsLength = phase && hasLength(head) && !hasLength(phase.step);
+}
 
-  if (head.kind === 'asNeeded' && phase?.kind === 'asNeeded')
-    return gainsLength ? startingAt(Math.max(phase.start, nextStart(head, now))) : inPlace(head);
-  if (head.kind !== 'interval' || phase?.kind !== 'interval') return afresh();
+/** With the same times, days and kind: `step` from where its new amount or interval takes hold. */
+function withNewAmount(revision: Revision, { covers, keepsEnd }: Decisions): Step[] {
+  const { medicine, phase, index, now } = revision;
+  const { steps, amountsToCheck } = medicine.prescription;
+  const step = {
+    ...revision.step,
+    start: phase.step.start,
+    ...(keepsEnd && { end: phase.step.end }),
+  };
+  const isNew = alters(amountsOf, revision) || alters(intervalIn, revision);
+  const past = (through: number) => pastSteps(medicine, index + 1, through, now.day);
 
+  if (phase.kind !== 'interval' || step.kind !== 'interval') {
+    const due = covers && nextDose(medicine, now);
+    const from = due ? toMinute(due.answers) : minuteOf(now) + +(phase.kind === 'times');
+    const start = phase.kind === 'times' ? phase.timetable.firstFrom(from) : from;
+    // Amounts that an upgrade guessed are being corrected, not changed.
+    if (!isNew || amountsToCheck || start <= phase.start) return [...steps.slice(0, index), step];
+    const end = keepsEnd && phase.last < Infinity ? until(phase.last) : step.end;
+    return [...past(start - 1), { ...step, start: momentAt(start), end }];
+  }
+
+  const isCut = isNew && phase.logged.length > 0;
+  const before = isCut ? past(Infinity) : steps.slice(0, index);
+  const start = isCut ? `${addDays(lastDayLogged(phase), 1)}T00:00` : step.start;
+  const length = lengthOf(step);
+  const less = (doses: number) => (length ? { length: length - doses } : step.end);
+  const done = isCut ? phase.logged.length : 0;
+  if (covers === false) {
+    const dueDose = { ...phase.step, start, end: { length: 1 } };
+    return [...before, dueDose, { ...step, start: null, end: less(done + 1) }];
+  }
   // Skip and Change date outlast a Change that leaves the interval alone.
-  const isAsOften = isSameInterval(head, phase.step);
-  const step = isAsOften ? { ...head, moved: phase.step.moved } : head;
-  const latest = latestAsStep(phase);
-  if (latest && gainsLength) return [...past, latest, { ...step, start: null }, ...later];
-  // An earlier Change put its first day one of the old intervals after the last dose.
-  const wasPlaced = !latest && phase.step.start && (medicine.latest || past.length > 0);
-  return wasPlaced && !isAsOften ? afresh() : inPlace(step);
+  const moved = alters(intervalIn, revision) ? null : phase.step.moved;
+  return [...before, { ...step, start, moved, end: less(done) }];
+}
+
+const isEmpty = (step: Step) => endsBeforeStart(step) || (lengthOf(step) ?? 1) < 1;
+
+/** All of the prescription's steps, once `step` and `following` have replaced those still to come. */
+export function changedSteps(revision: Revision, following: Step[], decisions: Decisions): Step[] {
+  const { medicine, now } = revision;
+  const head = alters(rhythmOf, revision)
+    ? withNewRhythm(revision, decisions)
+    : withNewAmount(revision, decisions).filter((step) => !isEmpty(step));
+  const steps = [...head, ...following];
+  const changed = { ...medicine, prescription: { ...medicine.prescription, steps } };
+  const phases = phasesOf(changed, now.day);
+
+  // A step that was cut short, or a shorter interval, must not put the next dose in the past.
+  const next = phases[head.length];
+  if (next?.kind === 'times' && next.start <= minuteOf(now)) {
+    const start = momentAt(nextStart(next.step, minuteOf(now) + 1));
+    const past = pastSteps(changed, head.length, Infinity, now.day);
+    return [...past, { ...next.step, start }, ...following.slice(1)];
+  }
+  const [was, is] = [phasesOf(medicine, now.day), phases].map(
+    (all) => pendingInterval(all)?.next?.day,
+  );
+  const picked = revision.step.kind === 'interval' && decisions.firstDose;
+  const wanted = picked ? dayAt(picked) : is && is !== was && later(is, now.day);
+  return wanted && wanted !== is ? movedTo(changed, wanted, now).steps : steps;
 }

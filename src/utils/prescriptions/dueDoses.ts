@@ -1,6 +1,7 @@
 import type { Day, WallTime } from '@/utils/basics/dates';
 import {
   dueTimeOf,
+  dueTimesBetween,
   dueTimesFrom,
   firstSlotFrom,
   isLogged,
@@ -54,12 +55,9 @@ export const nextDose = (medicine: Medicine, now: WallTime) =>
 /** The due times of the last 24 hours that went by with no dose. */
 export function missedDoses(medicine: Medicine, now: WallTime): DueTime[] {
   const minute = minuteOf(now);
-  const missed: DueTime[] = [];
-  for (const due of dueTimesFrom(phasesOf(medicine, now.day), minute - DAY + 1)) {
-    if (due.offerEnds > minute) break;
-    if (isUnanswered(medicine, due)) missed.push(due);
-  }
-  return missed;
+  return dueTimesBetween(phasesOf(medicine, now.day), minute - DAY + 1, minute).filter(
+    (due) => due.offerEnds <= minute && isUnanswered(medicine, due),
+  );
 }
 
 /** The first of a phase's times that is on offer and neither logged nor skipped. It may be past its end. */

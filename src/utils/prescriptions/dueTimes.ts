@@ -1,9 +1,8 @@
 import { DOSE_WINDOW } from '@/config/limits';
 import type { Day } from '@/utils/basics/dates';
-import type { Prescription } from '@/utils/model/prescription';
-import { daysAround, type Medicine } from './medicine';
+import type { Medicine } from './medicine';
 import type { Phase, TimedPhase } from './phases';
-import { HOUR, midnightOf, momentAt, wallTimeAt } from './wallClock';
+import { HOUR, momentAt, wallTimeAt } from './wallClock';
 
 // The due times of steps at set times, and what has become of each.
 
@@ -15,6 +14,8 @@ export type DueTime = {
   answers: string;
   minute: number;
   offerEnds: number;
+  /** The gap from the step's time before, in minutes. */
+  spacing: number;
 };
 
 export const LONGEST_OFFER = DOSE_WINDOW.hoursAfter * HOUR;
@@ -39,6 +40,7 @@ export function dueTimeOf(phase: TimedPhase, slot: number, following?: Phase): D
     amount: phase.timetable.amountOf(slot),
     answers,
     minute,
+    spacing: phase.timetable.spacingBefore(slot),
     offerEnds: endOfOffer(minute, minuteAfter(phase, slot, following)),
   };
 }
@@ -58,12 +60,11 @@ export function* dueTimesFrom(phases: Phase[], from: number): Generator<DueTime,
   }
 }
 
-/** The due times of the days around `day`. */
-export function dueTimesAround(prescription: Prescription, phases: Phase[], day: Day): DueTime[] {
-  const { from, to } = daysAround(prescription, day);
+/** The due times from the minute `from` up to, but not including, `to`. */
+export function dueTimesBetween(phases: Phase[], from: number, to: number): DueTime[] {
   const times: DueTime[] = [];
-  for (const due of dueTimesFrom(phases, midnightOf(from))) {
-    if (due.day >= to) break;
+  for (const due of dueTimesFrom(phases, from)) {
+    if (due.minute >= to) break;
     times.push(due);
   }
   return times;

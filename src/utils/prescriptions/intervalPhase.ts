@@ -1,12 +1,27 @@
 import { LIMITS } from '@/config/limits';
 import { addInterval, countIntervals, dayOf, type Day } from '@/utils/basics/dates';
 import type { Dose } from '@/utils/model/care';
-import type { IntervalStep, Prescription } from '@/utils/model/prescription';
+import {
+  lengthOf,
+  untilOf,
+  type IntervalStep,
+  type Prescription,
+  type Step,
+} from '@/utils/model/prescription';
 import { minuteGiven } from './medicine';
 import { dayAt, later, noonOf } from './wallClock';
 
-/** Where a step lies. A dose counts for it only if it answers a day from `answersFrom` on. */
-type Bounds = { start: number; answersFrom: Day; pause: Prescription['pause'] };
+/** Where a step lies. */
+type Bounds = {
+  start: number;
+  /** A dose is the step's own only if it answers a day from this one on. */
+  answersFrom: Day;
+  pause: Prescription['pause'];
+  /** A Change has ended it, whatever is logged. */
+  isClosed: boolean;
+  /** A Change cut it from the step at intervals before, whose last dose it counts from. */
+  continues: boolean;
+};
 
 /** `ownDay` is the day that the interval gives, and `day` is where Skip, Change date or a pause put it. */
 type NextDose = { ownDay: Day; day: Day; answers: Day };
@@ -16,6 +31,8 @@ export type IntervalPhase = Bounds & {
   step: IntervalStep;
   /** All of its doses if the step has an end, and else at least the latest. */
   logged: Dose[];
+  /** The dose that the next is counted from. */
+  latest: Dose | undefined;
   /** Null once it is over. */
   next: NextDose | null;
   remaining: number;
@@ -24,8 +41,7 @@ export type IntervalPhase = Bounds & {
 
 const END_OF_CALENDAR = `${LIMITS.years.max}-12-31`;
 
-export const lastDayOf = ({ end }: IntervalStep) =>
-  end && 'until' in end ? dayOf(end.until) : null;
+export const lastDayOf = (step: Step): Day | null => untilOf(step)?.slice(0, 10) ?? null;
 
 /** A dose that would be due or overdue during a pause is due on the day that it ends. */
 export const afterPause = (day: Day, pause: Bounds['pause'], today: Day) =>
@@ -51,18 +67,22 @@ export function intervalPhase(
   doses: Dose[],
   today: Day,
 ): IntervalPhase {
-  const { end, repeat } = step;
-  const length = end && 'length' in end ? end.length : Infinity;
+  const { repeat } = step;
+  const length = lengthOf(step) ?? Infinity;
   const lastDay = lastDayOf(step);
   const isPastEnd = (day: Day) => lastDay !== null && day > lastDay;
+  const isEarlier = ({ answers }: Dose) => String(answers) < bounds.answersFrom;
   const logged = doses
-    .filter(({ answers }) => answers && answers >= bounds.answersFrom && !isPastEnd(answers))
+    .filter((dose) => !bounds.isClosed && !isEarlier(dose) && !isPastEnd(String(dose.answers)))
     .slice(0, length);
-  const latest = logged.at(-1);
+  const latest = doses
+    .filter((dose) => dose === logged.at(-1) || (bounds.continues && isEarlier(dose)))
+    .at(-1);
   const next = nextAfter(latest, step, bounds, today);
-  const phase = { kind: 'interval' as const, step, ...bounds, logged };
+  const phase = { kind: 'interval' as const, step, ...bounds, logged, latest };
   const over = { ...phase, next: null, remaining: 0 };
 
+  if (bounds.isClosed) return { ...over, last: noonOf(lastDay ?? bounds.answersFrom) };
   if (logged.length === length || isPastEnd(next.answers))
     return { ...over, last: latest ? minuteGiven(latest) : noonOf(next.ownDay) };
   // A last dose that was skipped still marks where the next step starts.

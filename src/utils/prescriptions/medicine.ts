@@ -21,10 +21,16 @@ export function toMedicine(prescription: Prescription, doses: Dose[], today: Day
 
 /** The days around `day` whose due times a dose on it could answer: two cycles each way. */
 export function daysAround({ steps }: Prescription, day: Day): DayRange {
-  const cycles = steps.map((step) => (step.kind === 'times' ? step.everyDays : 1));
+  const cycles = steps.map((step) =>
+    step.kind !== 'times' ? 1 : step.weekdays ? 7 : step.everyDays,
+  );
   const reach = 1 + 2 * Math.max(1, ...cycles);
   return { from: addDays(day, -reach), to: addDays(day, reach) };
 }
+
+/** The index of the last step with a start of its own. Those before it are over, and fixed. */
+export const lastChangeOf = ({ steps }: Prescription) =>
+  steps.map(({ start }) => start !== null).lastIndexOf(true);
 
 /**
  * The doses that what is due depends on: all that answer a time from `from` on and, at intervals,
@@ -32,12 +38,14 @@ export function daysAround({ steps }: Prescription, day: Day): DayRange {
  */
 export function historyNeeded(prescription: Prescription, today: Day) {
   const { steps } = prescription;
-  const intervals = steps.filter(({ kind }) => kind === 'interval');
-  const start = dayOf(steps.flatMap((step) => step.start ?? []).at(-1) ?? today);
+  const lastChange = lastChangeOf(prescription);
+  const intervals = steps.slice(lastChange).filter(({ kind }) => kind === 'interval');
+  const start = dayOf(steps[lastChange]?.start ?? today);
   const recent = daysAround(prescription, today).from;
+  const continues = steps[lastChange - 1]?.kind === 'interval' && intervals[0]?.start;
   return {
     from: intervals.some(({ end }) => end) ? earlier(start, recent) : recent,
-    intervalsFrom: intervals.length > 0 ? start : null,
+    intervalsFrom: intervals.length === 0 ? null : continues ? '' : start,
   };
 }
 

@@ -1,10 +1,10 @@
-import { addDays, addInterval, type Day } from '@/utils/basics/dates';
+import { addDays, type Day } from '@/utils/basics/dates';
 import { dueOf } from '@/utils/model/care';
 import type { AsNeededStep, Step, TimedStep } from '@/utils/model/prescription';
 import { intervalPhase, lastDayOf, type IntervalPhase } from './intervalPhase';
-import type { Medicine } from './medicine';
-import { timetableOf, type Timetable } from './timetable';
-import { DAY, dayAt, midnightOf, toMinute } from './wallClock';
+import { lastChangeOf, type Medicine } from './medicine';
+import { startAfter, timetableOf, type Timetable } from './timetable';
+import { DAY, dayAt, startOfDay, toMinute } from './wallClock';
 
 // A phase is a step with its place on the calendar worked out.
 
@@ -24,24 +24,18 @@ type AsNeededPhase = Span & { kind: 'asNeeded'; step: AsNeededStep };
 
 export type Phase = TimedPhase | IntervalPhase | AsNeededPhase;
 
-/** When a step starts that follows a dose at `minute`. */
-export function startAfter(step: Step, minute: number): number {
-  if (step.kind === 'asNeeded') return minute + 1;
-  if (step.kind === 'interval') return midnightOf(addInterval(dayAt(minute), step.repeat));
-  const timetable = timetableOf(step, minute);
-  const slot = step.everyDays === 1 ? timetable.slotAfterDose(minute) : step.times.length;
-  return timetable.minuteOf(slot);
-}
-
 function timedPhase(step: TimedStep, from: number): TimedPhase {
   const timetable = timetableOf(step, from);
   const first = timetable.slotFrom(from);
   const start = timetable.minuteOf(first);
   if (!step.end)
     return { kind: 'times', step, timetable, first, start, end: Infinity, last: Infinity };
+  // A length counts whole days' doses, whichever of the first day's it starts with.
+  const countIn = (days: number) =>
+    timetable.slotFrom(startOfDay(start) + days * DAY) - timetable.slotFrom(startOfDay(start));
   const end =
     'length' in step.end
-      ? first + timetable.countIn(step.end.length)
+      ? first + countIn(step.end.length)
       : Math.max(first, timetable.slotFrom(toMinute(step.end.until) + 1));
   return { kind: 'times', step, timetable, first, start, end, last: timetable.minuteOf(end - 1) };
 }
@@ -49,10 +43,13 @@ function timedPhase(step: TimedStep, from: number): TimedPhase {
 function asNeededPhase(step: AsNeededStep, start: number): AsNeededPhase {
   const { end } = step;
   if (!end) return { kind: 'asNeeded', step, start, last: Infinity };
-  const last =
-    'until' in end ? toMinute(end.until) : midnightOf(dayAt(start)) + end.length * DAY - 1;
+  const last = 'until' in end ? toMinute(end.until) : startOfDay(start) + end.length * DAY - 1;
   return { kind: 'asNeeded', step, start, last };
 }
+
+/** The last day of a phase that has an end. */
+export const lastDayIn = (phase: Phase): Day =>
+  (phase.kind === 'interval' && lastDayOf(phase.step)) || dayAt(phase.last);
 
 /** The first day that a step's doses can answer, which keeps them apart from those of the steps before. */
 function answersFrom(step: Step, start: number, before: Phase | undefined): Day {
@@ -66,7 +63,8 @@ function answersFrom(step: Step, start: number, before: Phase | undefined): Day 
 export function phasesOf({ prescription, doses }: Medicine, today: Day): Phase[] {
   const phases: Phase[] = [];
   let unclaimed = doses.filter(({ answers }) => answers !== null && !dueOf(answers).time);
-  for (const step of prescription.steps) {
+  const lastChange = lastChangeOf(prescription);
+  for (const [index, step] of prescription.steps.entries()) {
     const before = phases.at(-1);
     const after = before?.last ?? Infinity;
     if (!step.start && after === Infinity) break;
@@ -79,6 +77,8 @@ export function phasesOf({ prescription, doses }: Medicine, today: Day): Phase[]
         start,
         answersFrom: answersFrom(step, start, before),
         pause: prescription.pause,
+        isClosed: index < lastChange,
+        continues: step.start !== null && before?.kind === 'interval',
       };
       const phase = intervalPhase(step, bounds, unclaimed, today);
       const claimed = new Set(phase.logged);

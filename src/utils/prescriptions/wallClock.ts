@@ -26,6 +26,8 @@ export function wallTimeAt(minute: number): WallTime {
 
 export const dayAt = (minute: number): Day => momentAt(minute).slice(0, 10);
 
+export const startOfDay = (minute: number) => Math.floor(minute / DAY) * DAY;
+
 export const noonOf = (day: Day) => midnightOf(day) + DAY / 2;
 
 /** Of two days or two moments. */

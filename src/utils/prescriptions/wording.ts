@@ -1,10 +1,21 @@
+import { WEEKDAYS } from '@/config/care';
 import { INSTRUCTIONS_SHOWN } from '@/config/limits';
-import { describeRepeat, formatDay, formatTime, type WallTime } from '@/utils/basics/dates';
-import { listed, plural, tidy } from '@/utils/basics/text';
-import type { Prescription, Step } from '@/utils/model/prescription';
-import { lastDayOf, type IntervalPhase } from './intervalPhase';
+import {
+  daysBetween,
+  describeRepeat,
+  formatDay,
+  formatNearDay,
+  formatTime,
+  type WallTime,
+} from '@/utils/basics/dates';
+import { dotted, formatMinutes, plural, tidy } from '@/utils/basics/text';
+import type { Dose } from '@/utils/model/care';
+import { lengthOf, type Prescription, type Step, type TimedStep } from '@/utils/model/prescription';
+import { firstSlotFrom } from './dueTimes';
+import { lastDayOf } from './intervalPhase';
+import { minuteGiven } from './medicine';
 import type { Phase } from './phases';
-import { dayAt, minuteOf, momentAt } from './wallClock';
+import { DAY, dayAt, HOUR, midnightOf, minuteOf, wallTimeAt } from './wallClock';
 
 /** As much of the instructions as a row or a notification has room for. */
 export function briefInstructions({ instructions }: Prescription): string | null {
@@ -13,81 +24,83 @@ export function briefInstructions({ instructions }: Prescription): string | null
   return `${characters.slice(0, INSTRUCTIONS_SHOWN).join('').trimEnd()}…`;
 }
 
-const words = (...parts: (string | null)[]) => parts.filter(Boolean).join(' ');
+function describeDays({ weekdays, everyDays }: TimedStep): string {
+  if (weekdays) return weekdays.map((day) => WEEKDAYS[day - 1]).join(', ');
+  return describeRepeat({ every: everyDays, unit: 'days' }).toLowerCase();
+}
 
-/** "8 units at 08:00 and 6 units at 20:00, every day", as a vet would write it. */
-function describeStep(step: Step, hour12: boolean): string {
-  const sentence = (amount: string | null, when: string) =>
-    amount ? `${amount} ${when.replace(/^./, (first) => first.toLowerCase())}` : when;
-  if (step.kind === 'asNeeded') return sentence(step.amount, 'As needed');
-  if (step.kind === 'interval') {
-    const isOnce = step.end !== null && 'length' in step.end && step.end.length === 1;
-    return sentence(step.amount, isOnce ? 'Once' : describeRepeat(step.repeat));
-  }
-  const [{ amount }] = step.times;
-  const days = describeRepeat({ every: step.everyDays, unit: 'days' });
-  if (step.times.every((one) => one.amount === amount)) {
-    return sentence(
-      amount,
-      `${days} at ${listed(step.times.map(({ time }) => formatTime(time, hour12)))}`,
+/** "20 mg · 8 AM, 8 PM", as on its label. A document also says that this is every day. */
+export function describeStep(step: Step, hour12: boolean, onPaper: boolean): string {
+  if (step.kind === 'asNeeded') return dotted(step.amount, 'as needed');
+  if (step.kind === 'interval')
+    return dotted(
+      step.amount,
+      lengthOf(step) === 1 ? 'once' : describeRepeat(step.repeat).toLowerCase(),
     );
-  }
-  const doses = step.times.map((one) => words(one.amount, 'at', formatTime(one.time, hour12)));
-  return `${listed(doses)}, ${days.toLowerCase()}`;
-}
-
-/** The day, and at set times the time, of a phase's first or last dose. */
-export const describeEdge = (phase: Phase, edge: 'start' | 'last', hour12: boolean) =>
-  words(
-    formatDay(dayAt(phase[edge])),
-    phase.kind === 'times' ? `at ${formatTime(momentAt(phase[edge]).slice(11), hour12)}` : null,
+  const { times, weekdays, everyDays } = step;
+  const days = (onPaper || weekdays || everyDays > 1) && describeDays(step);
+  const clock = (time: string) => formatTime(time, hour12).replace(/:00(?=\s)/, '');
+  if (times.every(({ amount }) => amount === times[0].amount))
+    return dotted(times[0].amount, days, times.map(({ time }) => clock(time)).join(', '));
+  return dotted(
+    ...times.map(({ time, amount }) => `${amount ?? 'A dose'} at ${clock(time)}`),
+    days,
   );
-
-/** A step with one time a day has already named it. */
-const briefEdge = (phase: Phase, edge: 'start' | 'last', hour12: boolean) =>
-  phase.kind === 'times' && phase.step.times.length > 1
-    ? describeEdge(phase, edge, hour12)
-    : formatDay(dayAt(phase[edge]));
-
-/** Where a phase ends, or null if it is ongoing. A number of doses ends according to when they are given. */
-function describeEnd(phase: Phase, hour12: boolean): string | null {
-  if (phase.last === Infinity) return null;
-  const last = briefEdge(phase, 'last', hour12);
-  if (phase.kind !== 'interval') return `until ${last}`;
-  const lastDay = lastDayOf(phase.step);
-  const end = lastDay ? formatDay(lastDay) : `about ${last}`;
-  return `${plural(phase.remaining, 'dose')} to go, until ${end}`;
 }
 
-/** One of the phases ahead, by its place among them, with its start if that is still to come. */
-export function describePhase(phase: Phase, index: number, now: WallTime, hour12: boolean): string {
-  const isAhead = phase.kind !== 'interval' && phase.start > minuteOf(now);
-  const parts = [
-    describeStep(phase.step, hour12),
-    isAhead && `from ${briefEdge(phase, 'start', hour12)}`,
-    describeEnd(phase, hour12),
-  ];
-  return `${index > 0 ? 'Then: ' : ''}${parts.filter(Boolean).join(', ')}`;
+/** A dose's day and, at set times, its time. */
+export function describeMinute(minute: number, { kind }: Step, hour12: boolean): string {
+  const { day, time } = wallTimeAt(minute);
+  return kind === 'times' ? `${formatDay(day)} at ${formatTime(time, hour12)}` : formatDay(day);
 }
 
-/** What is left of a step at intervals that has begun. Only one with a length counts what is logged. */
-function describeRest({ step, logged, next, remaining, last }: IntervalPhase): string {
-  const count =
-    step.end && 'length' in step.end ? `${plural(logged.length, 'dose')} logged.` : null;
-  if (!next) return count ?? 'No more doses.';
-  if (last === Infinity) return words(count, `The next on ${formatDay(next.day)}.`);
-  return words(count, `${remaining} more, the last on ${formatDay(dayAt(last))}.`);
+/** A phase that is ahead, with its start if that is still to come, and its end. */
+export function describePhase(phase: Phase, now: WallTime, hour12: boolean, onPaper = false) {
+  const { step } = phase;
+  function edge(minute: number) {
+    if (!onPaper) return formatNearDay(dayAt(minute), now.day);
+    const needsTime = step.kind === 'times' && step.times.length > 1;
+    return needsTime ? describeMinute(minute, step, hour12) : formatDay(dayAt(minute));
+  }
+  const label = describeStep(step, hour12, onPaper);
+  if (phase.kind === 'interval') {
+    const lastDay = lastDayOf(step);
+    const left = (lengthOf(step) ?? 1) > 1 && `${phase.remaining} to go`;
+    return dotted(label, lastDay ? `to ${edge(midnightOf(lastDay))}` : left);
+  }
+  const from = phase.start > minuteOf(now) && edge(phase.start);
+  if (phase.last === Infinity) return dotted(label, from && `from ${from}`);
+  return dotted(label, `${from ? `${from} ` : ''}to ${edge(phase.last)}`);
 }
 
-/** How many doses a phase calls for, and when, for its form. */
-export function describeCount(phase: Phase, hour12: boolean): string {
-  if (phase.kind === 'interval' && phase.logged.length > 0) return describeRest(phase);
-  const first = describeEdge(phase, 'start', hour12);
-  if (phase.last === Infinity) return `From ${first}.`;
-  const last = describeEdge(phase, 'last', hour12);
-  if (phase.kind === 'asNeeded') return `From ${first} to ${last}.`;
-  const count = phase.kind === 'times' ? phase.end - phase.first : phase.remaining;
-  return count === 1
-    ? `1 dose, on ${last}.`
-    : `${plural(count, 'dose')}, from ${first} to ${last}.`;
+/** How many doses some phases call for from the minute `from` on, the first of them and the last. */
+export function describeCount(phases: Phase[], from: number, hour12: boolean): string {
+  const spans = phases.flatMap((phase) => {
+    if (phase.kind === 'asNeeded') return { ...phase, count: NaN };
+    if (phase.kind === 'interval')
+      return phase.next
+        ? { ...phase, start: midnightOf(phase.next.day), count: phase.remaining }
+        : [];
+    const slot = firstSlotFrom(phase, from);
+    return slot < phase.end
+      ? { ...phase, start: phase.timetable.minuteOf(slot), count: phase.end - slot }
+      : [];
+  });
+  const [first, final] = [spans[0], spans.at(-1)];
+  if (!first || !final) return 'No more doses.';
+  const start = describeMinute(first.start, first.step, hour12);
+  if (final.last === Infinity) return `From ${start}.`;
+  const last = describeMinute(final.last, final.step, hour12);
+  const count = spans.reduce((sum, span) => sum + span.count, 0);
+  if (count === 1) return `1 dose, on ${last}.`;
+  return `${count ? `${plural(count, 'dose')}, from` : 'From'} ${start} to ${last}.`;
+}
+
+/** How long after the last dose a first new one would be. */
+export function describeGap(minute: number, kind: Step['kind'], lastDose: Dose): string {
+  const gap = minute - minuteGiven(lastDose);
+  const days = daysBetween(lastDose.dateGiven, dayAt(minute));
+  if (kind !== 'times' || gap >= 3 * DAY) return `${plural(days, 'day')} after the last dose`;
+  const rounded = gap < 3 * HOUR ? gap : Math.round(gap / HOUR) * HOUR;
+  return `${formatMinutes(Math.max(0, rounded))} after the last dose`;
 }

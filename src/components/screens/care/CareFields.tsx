@@ -3,7 +3,7 @@ import { LotField, SuggestingField } from '@/components/shared/care/fields';
 import { useOpen } from '@/components/shared/routes';
 import { ChoiceField } from '@/components/ui/fields/ChoiceField';
 import { Folded } from '@/components/ui/fields/Folded';
-import { PickerField } from '@/components/ui/fields/PickerField';
+import { OneOfField, PickerField } from '@/components/ui/fields/PickerField';
 import { TextField } from '@/components/ui/fields/TextField';
 import type { Form } from '@/components/ui/useForm';
 import { useTask } from '@/components/ui/useTask';
@@ -20,7 +20,6 @@ export type CareFormProps = { form: Form<CareDraft, CheckedCare> };
 
 const ALL_TYPES = choicesOf(CARE_TYPES);
 const SCHEDULED_TYPES = ALL_TYPES.filter(({ value }) => value !== 'medication');
-const VACCINE_CHOICES = [{ value: null, label: 'Choose…' }, ...choicesOf(VACCINES)];
 
 type Props = CareFormProps & { dogId: string; isNew: boolean; names: Suggestions };
 
@@ -49,9 +48,9 @@ export function CareKindFields({ form, dogId, isNew, names }: Props) {
         onChange={chooseType}
       />
       {draft.type === 'vaccine' && (
-        <PickerField
+        <OneOfField
           label="Which vaccine"
-          choices={VACCINE_CHOICES}
+          choices={choicesOf(VACCINES)}
           {...form.field('vaccine')}
           onChange={(vaccine) => update(withVaccine(vaccine))}
         />

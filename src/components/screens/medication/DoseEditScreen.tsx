@@ -5,9 +5,9 @@ import { DogHeading } from '@/components/shared/dogs/DogAvatar';
 import { useJournal, useNow } from '@/components/shared/journal/JournalProvider';
 import { PhotosField } from '@/components/shared/photos/PhotosField';
 import { LastDose } from '@/components/shared/reminders/actions';
-import type { DogScreenProps } from '@/components/shared/routes';
+import { useOpen, type DogScreenProps } from '@/components/shared/routes';
 import { Button } from '@/components/ui/Button';
-import { ask } from '@/components/ui/dialogs';
+import { askAmong } from '@/components/ui/dialogs';
 import { DateField } from '@/components/ui/fields/DateField';
 import { Pair } from '@/components/ui/fields/Field';
 import { TextField } from '@/components/ui/fields/TextField';
@@ -21,18 +21,19 @@ import { describeNext } from '@/utils/agenda/dueText';
 import { medicineItem } from '@/utils/agenda/items';
 import type { Day } from '@/utils/basics/dates';
 import { dotted } from '@/utils/basics/text';
+import { dayError } from '@/utils/forms/check';
 import {
-  byOwner,
   checkDose,
-  moved,
+  labelDoses,
   newDoseDraft,
   storedDoseDraft,
   withDateGiven,
+  withHome,
   type CheckedDose,
 } from '@/utils/forms/dose';
 import { describeDose, describeRecording, linesOf } from '@/utils/forms/outcome';
+import type { Due } from '@/utils/model/care';
 import { careTitle, isSameName } from '@/utils/model/careKind';
-import { daySchema } from '@/utils/model/fields';
 import { isCurrent } from '@/utils/prescriptions/dueDoses';
 import { DoseDetailFields, PrescribedNotes, WhichDoseField } from './DoseFields';
 import { useMedicineContext, type MedicineContext } from './useMedicineContext';
@@ -40,31 +41,27 @@ import { useMedicineContext, type MedicineContext } from './useMedicineContext';
 type Props = DogScreenProps<'EditDose'> & MedicineContext & { onDay: (day: Day) => void };
 
 const askWhetherPrescribed = (name: string) =>
-  ask<boolean>(
-    { title: `${name} has a prescription`, message: 'Is this one of its doses?' },
-    (answer) => (
-      <>
-        <Button label="Yes, one of its doses" onPress={() => answer(true)} />
-        <Button kind="soft" label="No, a separate dose" onPress={() => answer(false)} />
-      </>
-    ),
+  askAmong(
+    { title: `${name} has a prescription`, message: 'Is this one of its doses?', isOpen: true },
+    { 'Yes, one of its doses': true, 'No, a separate dose': false },
   );
 
 function DoseForm(props: Props) {
   const { dog, stored, prescriptionId, visit, medicines, names, clinics, onDay } = props;
   const { hour12 } = useJournal();
+  const { replace } = useOpen();
   const now = useNow();
   const [identity] = useState(newIdentity);
   const [openedAt] = useState(now);
   const context = { ...identity, now, openedAt, dog, medicines, stored };
+  const opened = medicines.find(({ prescription }) => prescription.id === prescriptionId);
   const form = useForm(
-    stored ? storedDoseDraft(stored) : newDoseDraft(now.day, prescriptionId ?? null, visit),
+    stored ? storedDoseDraft(stored) : newDoseDraft(openedAt, opened, visit),
     (draft) => checkDose(draft, context),
   );
   const { photos, edited, save: store, mayLeave } = useRecordForm(form, stored?.id);
   const { draft, checked, update } = form;
   const { dose, value } = checked;
-  const opened = medicines.find(({ prescription }) => prescription.id === prescriptionId);
 
   const nextOf = ({ after }: CheckedDose) =>
     after && describeNext(medicineItem(after, dog, now), now, hour12);
@@ -81,19 +78,29 @@ function DoseForm(props: Props) {
     if (isPrescribed === undefined) return null;
     if (!isPrescribed) return checked;
     // The amount stays as the owner saw it, even if that is blank.
-    const joined = moved(form, { belongsTo: match.prescription.id });
-    return checkDose({ ...joined, dose: byOwner(checked.amount) }, context);
+    const joined = {
+      ...draft,
+      ...withHome(form.clean, match.prescription.id),
+      amount: checked.amount,
+    };
+    const settled = checkDose(joined, context);
+    if (!settled.isOpen) return settled;
+    const doses = labelDoses(settled.choices, now.day, hour12).map(({ label, value }) => [
+      label,
+      value,
+    ]);
+    const which = await askAmong<string>(
+      { title: 'Which dose?', isOpen: true },
+      Object.fromEntries(doses),
+    );
+    return which ? checkDose({ ...joined, which }, context) : null;
   }
 
   async function save() {
     const final = await settle();
     const record = final?.value;
     if (!record) return false;
-    // One that answers a time, or is given as needed, is expected to share its day.
-    const isExpected =
-      final.isAsNeeded ||
-      final.choices.some(({ time, answers }) => time && answers === record.answers);
-    if (!isExpected && !(await confirmSecond(record, stored, now.day))) return false;
+    if (!final.isExpected && !(await confirmSecond(record, stored, now.day))) return false;
     return (
       (await store(record)) &&
       [`Saved ${careTitle(record)}`, nextOf(final)].filter(Boolean).join('. ')
@@ -101,9 +108,17 @@ function DoseForm(props: Props) {
   }
 
   function chooseDay(dateGiven: Day) {
-    update(withDateGiven(form, dateGiven));
-    if (daySchema.safeParse(dateGiven).success) onDay(dateGiven);
+    update(withDateGiven(draft, dateGiven));
+    if (!dayError(dateGiven)) onDay(dateGiven);
   }
+
+  function setOnTime({ day, time }: Due) {
+    chooseDay(day);
+    update({ timeGiven: time ?? '' });
+  }
+
+  const openPrescription = (id: string) =>
+    replace(['EditPrescription', { dogId: dog.id, prescriptionId: id }]);
 
   return (
     <FormScreen
@@ -126,17 +141,17 @@ function DoseForm(props: Props) {
       confirmedAction={stored && deletion('dose', () => deleteRecord(stored.id))}
     >
       {opened && <LastDose item={medicineItem(opened, dog, now)} now={now} mayLeave={mayLeave} />}
-      {opened && <PrescribedNotes prescription={opened.prescription} />}
+      {opened && <PrescribedNotes medicine={opened} now={now} />}
       {!dose.prescriptionId && (
         <SuggestingField label="Name" used={names} {...form.field('product')} />
       )}
-      <WhichDoseField form={form} today={now.day} />
+      <WhichDoseField form={form} now={now} onTime={setOnTime} />
       <TextField
         label="Amount"
         autoCapitalize="none"
         {...form.status('dose', checked.amount)}
         value={checked.amount}
-        onChange={(amount) => update({ dose: byOwner(amount) })}
+        onChange={(amount) => update({ amount })}
       />
       <Pair>
         <DateField
@@ -150,7 +165,7 @@ function DoseForm(props: Props) {
           mode="time"
           {...form.status('timeGiven', dose.timeGiven)}
           value={dose.timeGiven}
-          onChange={(time) => update({ timeGiven: byOwner(time || null) })}
+          onChange={(timeGiven) => update({ timeGiven })}
         />
       </Pair>
       <DoseDetailFields
@@ -160,6 +175,13 @@ function DoseForm(props: Props) {
         now={now}
       />
       <PhotosField dog={dog} photos={photos} />
+      {stored?.prescriptionId && (
+        <Button
+          kind="soft"
+          label="Open its prescription"
+          onPress={() => openPrescription(String(stored.prescriptionId))}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -1,59 +1,74 @@
 import { LotField, SuggestingField } from '@/components/shared/care/fields';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
-import { useOpen } from '@/components/shared/routes';
-import { ChoiceField } from '@/components/ui/fields/ChoiceField';
+import { Button } from '@/components/ui/Button';
 import { Folded } from '@/components/ui/fields/Folded';
-import { PickerField } from '@/components/ui/fields/PickerField';
+import { OneOfField, PickerField } from '@/components/ui/fields/PickerField';
 import { TextField } from '@/components/ui/fields/TextField';
-import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { Form } from '@/components/ui/useForm';
-import { describeWhen } from '@/utils/agenda/dueText';
-import { CHECK_THE_AMOUNTS } from '@/utils/agenda/rowText';
-import type { Day, WallTime } from '@/utils/basics/dates';
-import { byOwner, moved, type CheckedDose, type DoseDraft } from '@/utils/forms/dose';
+import { isLate } from '@/utils/agenda/dueText';
+import type { WallTime } from '@/utils/basics/dates';
+import {
+  EXTRA_DOSE,
+  labelDoses,
+  withHome,
+  type CheckedDose,
+  type DoseDraft,
+} from '@/utils/forms/dose';
 import { homesFor } from '@/utils/forms/listedCare';
 import type { Suggestions } from '@/utils/forms/suggestions';
-import type { Prescription } from '@/utils/model/prescription';
+import type { Due } from '@/utils/model/care';
+import { nextDose } from '@/utils/prescriptions/dueDoses';
 import type { Medicine } from '@/utils/prescriptions/medicine';
+import { doubtAbout, isOnOffer } from '@/utils/prescriptions/whichDose';
 
 type FormProps = { form: Form<DoseDraft, CheckedDose> };
 
-/** What to know before giving a dose. */
-export function PrescribedNotes({ prescription }: { prescription: Prescription }) {
-  const { replace } = useOpen();
-  const { id, dogId, instructions, amountsToCheck } = prescription;
+const DOUBTS = {
+  amounts:
+    'The amounts were taken from earlier doses. Compare them with the label under Change, and Save.',
+  misdated: 'A dose is dated in the future. Check that this one hasn’t been given.',
+  unlogged: 'The dose before isn’t logged. Say which one this is.',
+  recent: 'Another dose was given or logged a short while ago. Check that this one is due.',
+};
+
+/** What to know before giving a dose, and why Done didn't log it. */
+export function PrescribedNotes({ medicine, now }: { medicine: Medicine; now: WallTime }) {
+  const { instructions, amountsToCheck } = medicine.prescription;
+  const due = nextDose(medicine, now);
+  const doubt = due && (amountsToCheck || isOnOffer(due, now)) && doubtAbout(medicine, due, now);
   return (
     <>
-      {amountsToCheck && (
-        <Row
-          leading={null}
-          tone="caution"
-          title={CHECK_THE_AMOUNTS}
-          details={['They were taken from earlier doses. Compare them with the label, and Save.']}
-          onPress={() => replace(['EditPrescription', { dogId, prescriptionId: id }])}
-        />
+      {doubt && (
+        <Text type="label" color="caution">
+          {DOUBTS[doubt]}
+        </Text>
       )}
       {instructions && <Text>{instructions}</Text>}
     </>
   );
 }
 
-export function WhichDoseField({ form, today }: FormProps & { today: Day }) {
+type WhichProps = FormProps & { now: WallTime; onTime: (due: Due) => void };
+
+export function WhichDoseField({ form, now, onTime }: WhichProps) {
   const { hour12 } = useJournal();
-  const { choices, dose } = form.checked;
+  const { choices, chosen, isOpen, dose } = form.checked;
   if (choices.length === 0) return null;
-  const due = choices.map((choice) => ({
-    value: choice.answers,
-    label: `${choice.time ? '' : 'Due '}${describeWhen(choice, today, hour12)}`,
-  }));
+  const isOnTime =
+    dose.dateGiven === chosen?.day && (!chosen.time || dose.timeGiven === chosen.time);
   return (
-    <ChoiceField
-      label="Which dose"
-      choices={[...due, { value: null, label: 'Extra dose' }]}
-      value={dose.answers}
-      onChange={(answers) => form.update({ answers: byOwner(answers) })}
-    />
+    <>
+      <OneOfField
+        label="Which dose"
+        choices={labelDoses(choices, now.day, hour12)}
+        {...form.field('which')}
+        value={chosen?.answers ?? (isOpen ? null : EXTRA_DOSE)}
+      />
+      {chosen && !isOnTime && isLate(chosen, now) && (
+        <Button kind="soft" icon="clock" label="On time" onPress={() => onTime(chosen)} />
+      )}
+    </>
   );
 }
 
@@ -79,7 +94,7 @@ export function DoseDetailFields({
           label="Belongs to"
           choices={[{ value: null, label: 'No prescription' }, ...homesFor(medicines, now)]}
           value={form.draft.belongsTo}
-          onChange={(belongsTo) => update(moved(form, { belongsTo }))}
+          onChange={(belongsTo) => update(withHome(clean, belongsTo))}
         />
       )}
       <LotField {...form.field('lot')} />

@@ -2,13 +2,14 @@ import { DogHeading } from '@/components/shared/dogs/DogAvatar';
 import { useNow } from '@/components/shared/journal/JournalProvider';
 import type { DogScreenProps } from '@/components/shared/routes';
 import { confirm } from '@/components/ui/dialogs';
-import { PickerField } from '@/components/ui/fields/PickerField';
+import { OneOfField } from '@/components/ui/fields/PickerField';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { LoadingScreen } from '@/components/ui/Pending';
 import { Text } from '@/components/ui/Text';
 import { useForm } from '@/components/ui/useForm';
 import { moveDoses } from '@/services/journal/prescriptions';
 import { medicineItem } from '@/utils/agenda/items';
+import { CHOOSE } from '@/utils/forms/check';
 import { homesFor } from '@/utils/forms/listedCare';
 import { useMedicineContext } from './useMedicineContext';
 
@@ -18,7 +19,7 @@ export function MoveDosesScreen({ dog, prescription }: DogScreenProps<'MoveDoses
   const query = useMedicineContext(dog.id);
   const form = useForm({ to: null as string | null }, ({ to }) => ({
     value: to,
-    errors: { to: to ? undefined : 'Choose one.' },
+    errors: { to: to ? undefined : CHOOSE },
   }));
   if (!query.data) return <LoadingScreen query={query} />;
   const { medicines } = query.data;
@@ -41,11 +42,7 @@ export function MoveDosesScreen({ dog, prescription }: DogScreenProps<'MoveDoses
         If {name} was entered twice, or is really listed care such as Flea and tick, move its doses
         there. The reminders then come from there too.
       </Text>
-      <PickerField
-        label="Move to"
-        choices={[{ value: null, label: 'Choose…' }, ...homes]}
-        {...form.field('to')}
-      />
+      <OneOfField label="Move to" choices={homes} {...form.field('to')} />
     </FormScreen>
   );
 }

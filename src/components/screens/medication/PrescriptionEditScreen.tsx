@@ -5,115 +5,133 @@ import { DogHeading } from '@/components/shared/dogs/DogAvatar';
 import { useJournal, useNow } from '@/components/shared/journal/JournalProvider';
 import { useOpen, type DogScreenProps } from '@/components/shared/routes';
 import { Button } from '@/components/ui/Button';
-import { ask } from '@/components/ui/dialogs';
+import { askAmong } from '@/components/ui/dialogs';
 import { Folded } from '@/components/ui/fields/Folded';
 import { TextField } from '@/components/ui/fields/TextField';
 import { deletion, FormScreen } from '@/components/ui/FormScreen';
 import { LoadingScreen } from '@/components/ui/Pending';
+import { Text } from '@/components/ui/Text';
 import { useForm } from '@/components/ui/useForm';
 import { newIdentity } from '@/services/device/crypto';
-import { deletePrescription, savePrescription } from '@/services/journal/prescriptions';
+import { deletePrescription, moveDoses, savePrescription } from '@/services/journal/prescriptions';
 import { askForExactAlarms } from '@/services/journal/reminders';
-import { describeNext } from '@/utils/agenda/dueText';
+import { describeGiven, describeNext, describeWhen } from '@/utils/agenda/dueText';
 import { medicineItem } from '@/utils/agenda/items';
 import { dotted } from '@/utils/basics/text';
 import { describeDose, describeRecording, linesOf } from '@/utils/forms/outcome';
 import { checkPrescription, type PrescriptionSave } from '@/utils/forms/prescription/check';
-import { changeDraft, NEW_PRESCRIPTION, withNextStep } from '@/utils/forms/prescription/draft';
+import {
+  againDraft,
+  changeDraft,
+  newPrescriptionDraft,
+  withNextStep,
+} from '@/utils/forms/prescription/draft';
 import { isSameName } from '@/utils/model/careKind';
-import type { Prescription } from '@/utils/model/prescription';
-import { isCurrent } from '@/utils/prescriptions/dueDoses';
+import { isCurrent, isFinished } from '@/utils/prescriptions/dueDoses';
 import type { Medicine } from '@/utils/prescriptions/medicine';
-import { StartFields } from './StartFields';
+import { minuteOf } from '@/utils/prescriptions/wallClock';
+import { describeCount } from '@/utils/prescriptions/wording';
+import { FirstDoseField, StartFields } from './StartFields';
 import { StepFields } from './StepFields';
 import { useMedicineContext, type MedicineContext } from './useMedicineContext';
 
-const askAboutTwin = (name: string) =>
-  ask<'open' | 'save'>(
+/** A new prescription can give way to the other, and a stored one can join it. */
+const askAboutTwin = (name: string, isStored: boolean) =>
+  askAmong<'open' | 'join' | 'keep'>(
     {
       title: `${name} already has a prescription`,
-      message: 'If the vet has changed it, change that one. Two would both remind you.',
+      message: isStored
+        ? 'Joining moves this one’s doses there. That one keeps its steps, and this one is removed.'
+        : 'If the vet has changed it, change that one. Two would both remind you.',
     },
-    (answer) => (
-      <>
-        <Button label="Open that one" onPress={() => answer('open')} />
-        <Button kind="soft" label="Keep both" onPress={() => answer('save')} />
-      </>
-    ),
+    { ...(isStored ? { Join: 'join' } : { 'Open that one': 'open' }), 'Keep both': 'keep' },
   );
 
-const askWhetherItRestarts = (name: string) =>
-  ask<Prescription['state']>(
-    { title: `${name} is finished`, message: 'Does it start again, with reminders?' },
-    (answer) => (
-      <>
-        <Button label="Start again" onPress={() => answer('reminding')} />
-        <Button kind="soft" label="Keep it finished" onPress={() => answer('finished')} />
-      </>
-    ),
+const askWhetherCovered = (when: string, amount: string | null) =>
+  askAmong(
+    {
+      title: `Does the change cover the dose of ${when}?`,
+      message: `That dose isn’t logged${amount ? `, and was to be ${amount}` : ''}.`,
+      isOpen: true,
+    },
+    { 'Yes, from that dose': true, 'No, from the next': false },
   );
 
-function PrescriptionForm({
-  dog,
-  prescriptionId,
-  medicines,
-  names,
-}: DogScreenProps<'EditPrescription'> & MedicineContext) {
+function PrescriptionForm(props: DogScreenProps<'EditPrescription'> & MedicineContext) {
+  const { dog, prescriptionId, againId, medicines, names } = props;
   const { replace } = useOpen();
   const { hour12 } = useJournal();
   const now = useNow();
-  const [{ id, doseIdentity, openedAt }] = useState(() => ({
+  const [{ openedAt, ...ids }] = useState(() => ({
     id: newIdentity().id,
     doseIdentity: newIdentity(),
     openedAt: now,
   }));
-  const medicine = medicines.find(({ prescription }) => prescription.id === prescriptionId);
-  const stored = medicine && { medicine, openedAt };
-  const form = useForm(medicine ? changeDraft(medicine, openedAt) : NEW_PRESCRIPTION, (draft) =>
-    checkPrescription(draft, { id, doseIdentity, dog, now, stored }),
+  const [medicine, earlier] = [prescriptionId, againId].map((id) =>
+    medicines.find(({ prescription }) => prescription.id === id),
+  );
+  const context = { ...ids, dog, now, stored: medicine && { medicine, openedAt } };
+  const blank = earlier ? againDraft(earlier, now.day) : newPrescriptionDraft(now.day);
+  const form = useForm(medicine ? changeDraft(medicine, openedAt) : blank, (draft) =>
+    checkPrescription(draft, context),
   );
   const { draft, checked } = form;
-  const { after, firstDose } = checked;
+  const { after, given, phases, inQuestion } = checked;
   const lastStep = draft.steps.at(-1);
+  const isOver = medicine && isFinished(medicine, openedAt);
+  const from = draft.start === 'underWay' ? minuteOf(now) + 1 : (phases[0]?.start ?? 0);
 
   function nextOf(saved: Medicine) {
     const item = medicineItem(saved, dog, now);
     return dotted(describeNext(item, now, hour12), item.due?.amount);
   }
 
-  async function save(value: PrescriptionSave) {
-    const { name } = value.prescription;
-    const isNamedAnew = !medicine || !isSameName(medicine.prescription.name, name);
-    const twin =
-      isNamedAnew &&
-      medicines.find((other) => isSameName(other.prescription.name, name) && isCurrent(other, now));
-    const choice = twin ? await askAboutTwin(twin.prescription.name) : 'save';
-    if (twin && choice === 'open') {
+  /** Another prescription that has the name that this one is given. Only a current one rivals a new one. */
+  function twinNamed(name: string) {
+    if (medicine && isSameName(medicine.prescription.name, name)) return undefined;
+    const twins = medicines.filter(({ prescription }) => isSameName(prescription.name, name));
+    return twins.find((twin) => isCurrent(twin, now)) ?? (medicine && twins.at(-1));
+  }
+
+  async function save({ prescription: { name } }: PrescriptionSave) {
+    const twin = twinNamed(name);
+    const choice = twin ? await askAboutTwin(twin.prescription.name, !!medicine) : 'keep';
+    if (twin && choice === 'open')
       replace(['EditPrescription', { dogId: dog.id, prescriptionId: twin.prescription.id }]);
+    if (twin && medicine && choice === 'join') {
+      await moveDoses(medicine.prescription, twin.prescription.id);
+      return `Joined to ${twin.prescription.name}`;
     }
-    if (choice !== 'save') return false;
-    if (firstDose && !(await confirmSecond(firstDose, undefined, now.day))) return false;
-    const state = checked.mayRestart ? await askWhetherItRestarts(name) : value.prescription.state;
-    if (!state) return false;
-    const prescription = { ...value.prescription, state };
-    await savePrescription({ ...value, prescription });
-    if (state !== 'finished' && draft.steps.some(({ kind }) => kind === 'times'))
-      void askForExactAlarms();
-    return `Saved ${name}. ${after && nextOf({ ...after, prescription })}`;
+    if (choice !== 'keep' || (given && !(await confirmSecond(given, undefined, now.day))))
+      return false;
+
+    const covers = inQuestion
+      ? await askWhetherCovered(describeWhen(inQuestion, now.day, hour12), inQuestion.amount)
+      : null;
+    if (covers === undefined) return false;
+    const final = checkPrescription({ ...draft, covers }, context);
+    if (!final.value || !final.after) return false;
+    await savePrescription(final.value);
+    if (draft.steps.some(({ kind }) => kind === 'times')) void askForExactAlarms();
+    return `Saved ${name}. ${nextOf(final.after)}`;
   }
 
   return (
     <FormScreen
       heading={
-        <DogHeading dog={dog} title={medicine ? 'Change prescription' : 'New prescription'} />
+        <DogHeading
+          dog={dog}
+          title={
+            medicine ? 'Change prescription' : earlier ? 'Prescribe again' : 'New prescription'
+          }
+        />
       }
       form={form}
       save={save}
       outcome={linesOf(
-        after &&
-          firstDose &&
-          describeRecording(firstDose, now.day, describeDose(firstDose, now.day, hour12)),
-        after && nextOf(after),
+        after && given && describeRecording(given, now.day, describeDose(given, now.day, hour12)),
+        after && lastStep && lastStep.end !== 'ongoing' && describeCount(phases, from, hour12),
+        after && !inQuestion && nextOf(after),
       )}
       confirmedAction={
         medicine && {
@@ -122,17 +140,32 @@ function PrescriptionForm({
         }
       }
     >
+      {earlier?.latest && <Text>{describeGiven(earlier.latest, now.day, hour12)}.</Text>}
       <SuggestingField label="Name" used={medicine ? [] : names} {...form.field('name')} />
       {draft.steps.map((_, index) => (
-        <StepFields key={index} form={form} index={index} />
+        <StepFields key={index} form={form} index={index} from={from}>
+          {index === 0 && draft.start === 'underWay' && (
+            <FirstDoseField form={form} now={now} lastDose={medicine?.latest} />
+          )}
+        </StepFields>
       ))}
-      {lastStep?.end.by !== 'ongoing' && (
+      {isOver ? (
         <Button
           kind="soft"
-          icon="add"
-          label={lastStep ? 'Then…' : 'Say how it is given'}
-          onPress={() => form.update(withNextStep(draft, medicine?.latest?.dose ?? ''))}
+          label="Prescribe again"
+          onPress={() => replace(['EditPrescription', { dogId: dog.id, againId: prescriptionId }])}
         />
+      ) : (
+        lastStep?.end !== 'ongoing' && (
+          <Button
+            kind="soft"
+            icon="add"
+            label={lastStep ? 'Then…' : 'Say how it is given'}
+            onPress={() =>
+              form.update({ steps: withNextStep(draft, medicine?.latest?.dose ?? '') })
+            }
+          />
+        )
       )}
       <StartFields form={form} now={now} />
       <Folded

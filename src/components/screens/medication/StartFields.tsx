@@ -3,81 +3,74 @@ import { ChoiceField } from '@/components/ui/fields/ChoiceField';
 import { DateField } from '@/components/ui/fields/DateField';
 import { Pair } from '@/components/ui/fields/Field';
 import { Folded } from '@/components/ui/fields/Folded';
+import { OneOfField } from '@/components/ui/fields/PickerField';
+import { describeWhen } from '@/utils/agenda/dueText';
 import { choicesOf } from '@/utils/basics/collections';
-import { formatDay, formatTime, type WallTime } from '@/utils/basics/dates';
+import { formatDay, type WallTime } from '@/utils/basics/dates';
+import { dotted } from '@/utils/basics/text';
 import { timeGivenOf } from '@/utils/forms/prescription/draft';
-import { describeEdge } from '@/utils/prescriptions/wording';
-import type { PrescriptionFormProps } from './prescriptionForm';
-import { useSetAside } from './useSetAside';
+import type { Dose } from '@/utils/model/care';
+import { wallTimeAt } from '@/utils/prescriptions/wallClock';
+import { describeGap, describeMinute } from '@/utils/prescriptions/wording';
+import type { PrescriptionFormProps } from './TimesFields';
+
+type Props = PrescriptionFormProps & { now: WallTime };
+
+/** Which due time comes first, where there is more than one. In a Change, each has its gap from `lastDose`. */
+export function FirstDoseField({ form, now, lastDose }: Props & { lastDose?: Dose | null }) {
+  const { hour12 } = useJournal();
+  const { firstDoses = [], firstDose = null } = form.checked;
+  const { start, steps } = form.draft;
+  const kind = steps[0]?.kind;
+  if (firstDoses.length < 2 || !kind) return null;
+  const choices = firstDoses.map((value) => {
+    const { day, time } = wallTimeAt(value);
+    const when = describeWhen({ day, time: kind === 'times' ? time : null }, now.day, hour12);
+    return { value, label: dotted(when, lastDose && describeGap(value, kind, lastDose)) };
+  });
+  const label =
+    start === 'underWay' ? 'First new dose' : start === 'given' ? 'Which dose' : 'First dose';
+  return (
+    <OneOfField label={label} choices={choices} {...form.field('firstDose')} value={firstDose} />
+  );
+}
 
 /** When a prescription that has not begun starts. */
-export function StartFields({ form, now }: PrescriptionFormProps & { now: WallTime }) {
+export function StartFields({ form, now }: Props) {
   const { hour12 } = useJournal();
-  const { start, steps } = form.draft;
-  const { phases, errors } = form.checked;
-  const switchTo = useSetAside(start);
-  const [step] = steps;
-  if (!step || start.by === 'underWay') return null;
+  const { start, startDay, steps } = form.draft;
+  const {
+    phases: [phase],
+    errors,
+  } = form.checked;
+  if (steps.length === 0 || start === 'underWay') return null;
 
-  const isTimed = step.kind === 'times';
-  const soonest = isTimed ? 'At its next time' : 'Today';
-  const blank = {
-    next: { by: 'next' },
-    chosen: { by: 'chosen', day: now.day, slot: 0 },
-    given: { by: 'given', day: now.day, time: null },
-  } as const;
-  const times = [...step.times]
-    .sort()
-    .map((time, value) => ({ value, label: formatTime(time, hour12) }));
-  const asTyped = start.by === 'next' ? soonest : formatDay(start.day);
+  const soonest = steps[0]?.kind === 'times' ? 'At its next time' : 'Today';
+  const asTyped = start === 'next' ? soonest : formatDay(startDay);
   return (
     <Folded
       label="Starts"
-      summary={phases[0] ? describeEdge(phases[0], 'start', hour12) : asTyped}
-      isNeeded={!!(errors.startDay || errors.startTime)}
+      summary={phase ? describeMinute(phase.start, phase.step, hour12) : asTyped}
+      isNeeded={!!(!start || errors.startDay || errors.timeGiven || errors.firstDose)}
     >
       <ChoiceField
         label="Starts"
         choices={choicesOf({ next: soonest, chosen: 'Pick a start', given: 'Already given' })}
-        value={start.by}
-        onChange={(by) => form.update({ start: switchTo(blank[by]) })}
+        {...form.field('start')}
       />
-      {start.by === 'chosen' && (
-        <>
-          <DateField
-            label="First day"
-            {...form.status('startDay', start.day)}
-            value={start.day}
-            onChange={(day) => form.update({ start: { ...start, day } })}
-          />
-          {isTimed && times.length > 1 && (
-            <ChoiceField
-              label="First dose"
-              choices={times}
-              value={start.slot}
-              onChange={(slot) => form.update({ start: { ...start, slot } })}
-            />
-          )}
-        </>
-      )}
-      {start.by === 'given' && (
+      {start === 'chosen' && <DateField label="First day" {...form.field('startDay')} />}
+      {start === 'given' && (
         <Pair>
-          <DateField
-            label="Date given"
-            max={now.day}
-            {...form.status('startDay', start.day)}
-            value={start.day}
-            onChange={(day) => form.update({ start: { ...start, day } })}
-          />
+          <DateField label="Date given" max={now.day} {...form.field('startDay')} />
           <DateField
             label="Time given"
             mode="time"
-            {...form.status('startTime', start.time)}
-            value={timeGivenOf(start, now)}
-            onChange={(time) => form.update({ start: { ...start, time: time || null } })}
+            {...form.field('timeGiven')}
+            value={timeGivenOf(form.draft, now)}
           />
         </Pair>
       )}
+      <FirstDoseField form={form} now={now} />
     </Folded>
   );
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
 import { Button } from '@/components/ui/Button';
@@ -10,11 +11,12 @@ import { layout, useColors } from '@/components/ui/theme';
 import { STEP_KINDS } from '@/config/care';
 import { GUTTER } from '@/config/theme';
 import { choicesOf } from '@/utils/basics/collections';
+import { endShown, mayHaveLength } from '@/utils/forms/prescription/draft';
 import type { StepDraft } from '@/utils/forms/prescription/stepDraft';
+import { lengthOf } from '@/utils/model/prescription';
+import { lastDayIn, type Phase } from '@/utils/prescriptions/phases';
 import { describeCount } from '@/utils/prescriptions/wording';
-import type { PrescriptionFormProps, StepProps } from './prescriptionForm';
-import { TimesFields } from './TimesFields';
-import { useSetAside } from './useSetAside';
+import { TimesFields, type PrescriptionFormProps, type StepProps } from './TimesFields';
 
 const KINDS = choicesOf(STEP_KINDS);
 
@@ -23,54 +25,52 @@ const styles = StyleSheet.create({
   heading: { justifyContent: 'space-between' },
 });
 
-/** `count` says how many doses the step comes to, and when. */
-function EndFields({ step, change, status, count }: StepProps & { count?: string }) {
-  const { today } = useJournal();
-  const { end } = step;
-  const switchTo = useSetAside(end);
+type EndProps = StepProps & { phase?: Phase; mayCount: boolean; hint?: string };
+
+function EndFields({ step, change, status, phase, mayCount, hint }: EndProps) {
+  const { end, length, lastDay } = step;
   const unit = step.kind === 'interval' ? 'Doses' : 'Days';
-  const blank = {
-    ongoing: { by: 'ongoing' },
-    length: { by: 'length', count: '' },
-    date: { by: 'date', day: today },
-  } as const;
+  const choices = choicesOf({
+    ongoing: 'Ongoing',
+    length: `Number of ${unit.toLowerCase()}`,
+    date: 'Until a date',
+  });
   return (
     <>
       <ChoiceField
         label="For how long"
-        choices={choicesOf({
-          ongoing: 'Ongoing',
-          length: `Number of ${unit.toLowerCase()}`,
-          date: 'Until a date',
-        })}
-        {...(end.by === 'ongoing' && status('end'))}
-        value={end.by}
-        onChange={(by) => change({ end: switchTo(blank[by]) })}
+        choices={choices.filter(({ value }) => mayCount || value !== 'length')}
+        {...(end === 'ongoing' && status('end'))}
+        value={end}
+        onChange={(next) => change({ end: next })}
       />
-      {end.by === 'length' && (
+      {end === 'length' && (
         <TextField
           label={unit}
-          hint={count}
+          hint={hint}
           inputMode="numeric"
-          {...status('end', end.count)}
-          value={end.count}
-          onChange={(typed) => change({ end: { by: 'length', count: typed } })}
+          {...status('end', length)}
+          value={length}
+          onChange={(typed) => change({ length: typed })}
         />
       )}
-      {end.by === 'date' && (
+      {end === 'date' && (
         <DateField
           label="Last day"
-          hint={count}
-          {...status('end', end.day)}
-          value={end.day}
-          onChange={(day) => change({ end: { by: 'date', day } })}
+          hint={hint}
+          {...status('end', lastDay)}
+          value={lastDay ?? (phase && phase.last < Infinity ? lastDayIn(phase) : null)}
+          onChange={(day) => change({ end, lastDay: day })}
         />
       )}
     </>
   );
 }
 
-export function StepFields({ form, index }: PrescriptionFormProps & { index: number }) {
+/** Its doses are counted from the minute `from`. `children` come before its end. */
+type Props = PrescriptionFormProps & { index: number; from: number; children?: ReactNode };
+
+export function StepFields({ form, index, from, children }: Props) {
   const colors = useColors();
   const { hour12 } = useJournal();
   const { steps } = form.draft;
@@ -85,6 +85,10 @@ export function StepFields({ form, index }: PrescriptionFormProps & { index: num
     change,
     status: (field, value) => form.status(`${index}.${field}`, value),
   };
+  const logged =
+    phase?.kind === 'interval' && phase.logged.length > 0 && lengthOf(phase.step)
+      ? `${phase.logged.length} logged.`
+      : undefined;
   const name = `Step ${index + 1}`;
   return (
     <View
@@ -127,7 +131,14 @@ export function StepFields({ form, index }: PrescriptionFormProps & { index: num
           onChange={(repeat) => change({ repeat })}
         />
       )}
-      <EndFields {...props} count={phase && describeCount(phase, hour12)} />
+      {children}
+      <EndFields
+        {...props}
+        step={{ ...step, end: endShown(form.draft, form.clean, index) }}
+        phase={phase}
+        mayCount={mayHaveLength(form.draft, form.clean, index)}
+        hint={phase && steps.length > 1 ? describeCount([phase], from, hour12) : logged}
+      />
     </View>
   );
 }

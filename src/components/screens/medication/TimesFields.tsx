@@ -1,58 +1,66 @@
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
 import { ChoiceField } from '@/components/ui/fields/ChoiceField';
 import { DateField } from '@/components/ui/fields/DateField';
-import { Pair } from '@/components/ui/fields/Field';
+import { Field, Pair } from '@/components/ui/fields/Field';
 import { TextField } from '@/components/ui/fields/TextField';
 import { layout } from '@/components/ui/theme';
-import { USUAL_TIMES } from '@/config/care';
-import { withAmounts, withTimesADay } from '@/utils/forms/prescription/stepDraft';
-import type { StepProps } from './prescriptionForm';
+import type { Form } from '@/components/ui/useForm';
+import { USUAL_TIMES, WEEKDAYS } from '@/config/care';
+import { choicesOf } from '@/utils/basics/collections';
+import type { CheckedPrescription } from '@/utils/forms/prescription/check';
+import type { PrescriptionDraft } from '@/utils/forms/prescription/draft';
+import {
+  withTimesADay,
+  type StepDraft,
+  type StepErrors,
+} from '@/utils/forms/prescription/stepDraft';
 
-const COUNTS = USUAL_TIMES.map(({ length }) => ({
-  value: length as number,
-  label: String(length),
-}));
+export type PrescriptionFormProps = { form: Form<PrescriptionDraft, CheckedPrescription> };
 
+/** What each group of a step's fields is given. */
+export type StepProps = {
+  step: StepDraft;
+  change: (part: Partial<StepDraft>) => void;
+  status: (
+    field: keyof StepErrors,
+    value?: unknown,
+  ) => ReturnType<PrescriptionFormProps['form']['status']>;
+};
+
+const COUNTS = USUAL_TIMES.map(({ length }) => ({ value: length as number, label: `${length}` }));
+const USUAL_COUNTS = [...COUNTS.slice(0, 4), { value: 5, label: 'More' }];
+
+const DAYS = choicesOf({
+  daily: 'Every day',
+  every: 'Every few days',
+  weekdays: 'Chosen weekdays',
+});
+
+/** `list` may be shorter than `index`. */
 const replaced = (list: string[], index: number, value: string) =>
-  list.map((old, at) => (at === index ? value : old));
+  Array.from({ length: Math.max(list.length, index + 1) }, (_, at) =>
+    at === index ? value : (list[at] ?? ''),
+  );
 
-/** The times of a step at set times, and where they differ, their amounts. */
-export function TimesFields({ step, change, status }: StepProps) {
-  const { times, amounts, everyDays } = step;
-  const { onBlur, ...ofTimes } = status('times');
+function DaysFields({ step, change, status }: StepProps) {
+  const { days, everyDays, weekdays } = step;
+  const toggle = (day: number) =>
+    change({
+      weekdays: weekdays.includes(day)
+        ? weekdays.filter((one) => one !== day)
+        : [...weekdays, day].sort(),
+    });
   return (
     <>
       <ChoiceField
-        label="Times a day"
-        choices={COUNTS}
-        {...ofTimes}
-        value={times.length}
-        onChange={(count) => change(withTimesADay(step, count))}
+        label="Which days"
+        choices={DAYS}
+        value={days}
+        onChange={(next) => change({ days: next })}
       />
-      <Pair>
-        {times.flatMap((time, index) => [
-          <DateField
-            key={`time ${index}`}
-            label={`Time ${index + 1}`}
-            mode="time"
-            value={time}
-            onBlur={onBlur}
-            onChange={(next) => change({ times: replaced(times, index, next) })}
-          />,
-          amounts && (
-            <TextField
-              key={`amount ${index}`}
-              label={`Amount ${index + 1}`}
-              autoCapitalize="none"
-              {...(index === 0 && status('amount'))}
-              value={amounts[index] ?? ''}
-              onChange={(next) => change(withAmounts(replaced(amounts, index, next)))}
-            />
-          ),
-        ])}
-      </Pair>
-      {everyDays !== null && (
+      {days === 'every' && (
         <TextField
           label="Every how many days"
           hint="2 is every other day."
@@ -63,20 +71,80 @@ export function TimesFields({ step, change, status }: StepProps) {
           onChange={(typed) => change({ everyDays: typed })}
         />
       )}
+      {days === 'weekdays' && (
+        <Field label="Days of the week" {...status('weekdays')}>
+          <View style={layout.chips}>
+            {WEEKDAYS.map((label, at) => (
+              <Chip
+                key={label}
+                role="checkbox"
+                grow
+                label={label}
+                chosen={weekdays.includes(at + 1)}
+                onPress={() => toggle(at + 1)}
+              />
+            ))}
+          </View>
+        </Field>
+      )}
+    </>
+  );
+}
+
+/** The times and days of a step at set times, and where they differ, their amounts. */
+export function TimesFields(props: StepProps) {
+  const { step, change, status } = props;
+  const { timesADay, times, amounts, days } = step;
+  const { onBlur, ...ofTimes } = status('times');
+  // The first time's amount is the one that is left if a single amount is wanted after all.
+  const setAmounts = (all: string[]) => change({ amounts: all, amount: all[0] ?? '' });
+  return (
+    <>
+      <ChoiceField
+        label="Times a day"
+        choices={timesADay > 4 ? COUNTS : USUAL_COUNTS}
+        {...ofTimes}
+        value={timesADay}
+        onChange={(count) => change(withTimesADay(step, count))}
+      />
+      <Pair>
+        {times
+          .slice(0, timesADay)
+          .flatMap((time, index) => [
+            <DateField
+              key={`time ${index}`}
+              label={`Time ${index + 1}`}
+              mode="time"
+              value={time}
+              onBlur={onBlur}
+              onChange={(next) => change({ times: replaced(times, index, next) })}
+            />,
+            amounts && (
+              <TextField
+                key={`amount ${index}`}
+                label={`Amount ${index + 1}`}
+                autoCapitalize="none"
+                {...(index === 0 && status('amount'))}
+                value={amounts[index] ?? ''}
+                onChange={(next) => setAmounts(replaced(amounts, index, next))}
+              />
+            ),
+          ])}
+      </Pair>
+      {days !== 'daily' && <DaysFields {...props} />}
       <View style={layout.wrap}>
-        {amounts ? (
+        {amounts && (
           <Button kind="plain" label="Same amount" onPress={() => change({ amounts: null })} />
-        ) : (
-          times.length > 1 && (
-            <Button
-              kind="plain"
-              label="Amounts differ"
-              onPress={() => change({ amounts: times.map(() => step.amount) })}
-            />
-          )
         )}
-        {everyDays === null && (
-          <Button kind="plain" label="Not every day" onPress={() => change({ everyDays: '2' })} />
+        {!amounts && timesADay > 1 && (
+          <Button
+            kind="plain"
+            label="Amounts differ"
+            onPress={() => setAmounts(times.map(() => step.amount))}
+          />
+        )}
+        {days === 'daily' && (
+          <Button kind="plain" label="Not every day" onPress={() => change({ days: 'every' })} />
         )}
       </View>
     </>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
 import { editRecord, useOpen, type Destination } from '@/components/shared/routes';
 import { Button } from '@/components/ui/Button';
-import { ask, confirm } from '@/components/ui/dialogs';
+import { askAmong } from '@/components/ui/dialogs';
 import { Row } from '@/components/ui/Row';
 import { layout } from '@/components/ui/theme';
 import { toast } from '@/components/ui/Toast';
@@ -21,6 +21,7 @@ export function formOf({ name }: Action, item: AgendaItem): Destination | null {
   const dogId = item.dog.id;
   if (name === 'Change date' || name === 'Pause') return ['PutOff', { dogId, item }];
   if (name === 'Change') return ['EditPrescription', { dogId, prescriptionId: item.id }];
+  if (name === 'Prescribe again') return ['EditPrescription', { dogId, againId: item.id }];
   return name === 'Rename' && item.kind === 'care'
     ? ['RenameSeries', { dogId, series: item.series }]
     : null;
@@ -37,21 +38,19 @@ async function askAbout(
   if (action.name === 'Skip') {
     const which = due?.time ? `the dose at ${describeWhen(due, now.day, hour12)}` : name;
     const message = `${describeNext(to, now, hour12)}. ${KEPT}`;
-    return (await confirm({ title: `Skip ${which}?`, message }, 'Skip')) ? to : undefined;
+    return askAmong({ title: `Skip ${which}?`, message }, { Skip: to });
   }
+  const message = 'The visit summary lists it as current until it is finished.';
+  if (action.name === 'Finished')
+    return askAmong({ title: `Is ${name} finished?`, message }, { Finished: to });
   if (action.name !== 'Stop reminding') return to;
   const title = `Stop reminding about ${name}?`;
-  const { finished } = action;
-  if (!finished) return (await confirm({ title, message: KEPT }, 'Stop')) ? to : undefined;
-  return ask<AgendaItem>(
-    { title, message: 'The visit summary lists it until it is finished.' },
-    (answer) => (
-      <>
-        <Button label="Finished" onPress={() => answer(finished)} />
-        <Button kind="soft" label="Still taking it" onPress={() => answer(to)} />
-      </>
-    ),
-  );
+  return action.finished
+    ? askAmong(
+        { title, message, isOpen: true },
+        { Finished: action.finished, 'Still taking it': to },
+      )
+    : askAmong({ title, message: KEPT }, { Stop: to });
 }
 
 /** Carries out an action that has no form. Resolves to whether the owner went through with it. */

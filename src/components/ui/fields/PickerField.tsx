@@ -4,7 +4,7 @@ import { Icon } from '@/components/ui/Icon';
 import { raiseTapShield } from '@/components/ui/TapShield';
 import { useColors } from '@/components/ui/theme';
 import { WEB_FONT } from '@/config/theme';
-import type { ChoiceProps } from './ChoiceField';
+import { ChoiceField, type ChoiceProps } from './ChoiceField';
 import { Field, useInputStyle } from './Field';
 import { askWithWheel, PickerButton } from './wheel';
 
@@ -74,3 +74,11 @@ export function PickerField<T>(props: ChoiceProps<T>) {
     </Field>
   );
 }
+
+/** For a list whose length varies, with nothing chosen while `value` is null. */
+export const OneOfField = <T,>(props: ChoiceProps<T | null>) =>
+  props.choices.length > 4 ? (
+    <PickerField {...props} choices={[{ value: null, label: 'Choose…' }, ...props.choices]} />
+  ) : (
+    <ChoiceField {...props} />
+  );

@@ -36,12 +36,12 @@ async function runInBatches(db: Db, sql: string, rows: object[]) {
   }
 }
 
-/** Sets `columns` of each care record that `changes` names by its id. */
-export const updateCare = (db: Db, columns: string, changes: { id: string }[]) =>
+/** Sets `columns` of each row that `changes` names by its id. */
+export const updateRows = (db: Db, table: string, columns: string, changes: { id: string }[]) =>
   runInBatches(
     db,
-    `UPDATE careRecords SET (${columns}) = (${fromJson(columns)})
-     FROM json_each(?) WHERE careRecords.id = value ->> 'id'`,
+    `UPDATE ${table} SET (${columns}) = (${fromJson(columns)})
+     FROM json_each(?) WHERE ${table}.id = value ->> 'id'`,
     changes,
   );
 

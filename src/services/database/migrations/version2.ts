@@ -5,7 +5,7 @@ import { photoDigest } from '@/services/device/crypto';
 import { seriesToVersion2, type GivenV1 } from '@/utils/formats/toVersion2';
 import type { KindV1 } from '@/utils/formats/version1';
 import { seriesIdV2, seriesKeyV2 } from '@/utils/formats/version2';
-import { eachBatchOfSeries, insertRows, updateCare } from './eachSeries';
+import { eachBatchOfSeries, insertRows, updateRows } from './eachSeries';
 
 const ADD = `
   ALTER TABLE settings ADD missedCare TEXT NOT NULL DEFAULT 'once';
@@ -79,8 +79,9 @@ async function joinNames(db: Connection): Promise<void> {
        WHERE seq > ? AND (type = 'medication' OR subtype = 'other') ORDER BY seq LIMIT ?`,
       [after, BATCH_SIZE],
     );
-    await updateCare(
+    await updateRows(
       db,
+      'careRecords',
       'seriesKey',
       rows.map((row) => ({ id: row.id, seriesKey: seriesKeyV2(row) })),
     );
@@ -100,8 +101,9 @@ const planCare = (db: Connection) =>
       seriesKey: seriesKeyV2(plan),
     }));
     await insertRows(db, 'plans', PLAN, plans);
-    await updateCare(
+    await updateRows(
       db,
+      'careRecords',
       'inCourse, nextDue, nextDueOverridden',
       upgraded.flatMap(({ changes }) => changes),
     );

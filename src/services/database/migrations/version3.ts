@@ -6,7 +6,7 @@ import type { Day } from '@/utils/basics/dates';
 import { careToVersion3, medicationToVersion3, type GivenV2 } from '@/utils/formats/toVersion3';
 import { planV2, seriesIdV2, type PlanV2 } from '@/utils/formats/version2';
 import { standInPlan } from '@/utils/formats/versions';
-import { eachBatchOfSeries, insertRows, updateCare } from './eachSeries';
+import { eachBatchOfSeries, insertRows, updateRows } from './eachSeries';
 
 const ADD = `
   CREATE TABLE prescriptions (
@@ -111,8 +111,9 @@ async function upgradeBatch(db: Connection, batch: [GivenRow, ...GivenRow[]][], 
     'id, dogId, type, subtype, product, moved, stoppedAfter',
     marked.map(({ plan, marks }) => ({ ...plan, ...marks, id: seriesIdV2(plan) })),
   );
-  await updateCare(
+  await updateRows(
     db,
+    'careRecords',
     'repeat, nextDue, nextDueOverridden',
     care.flatMap(({ changes }) => changes),
   );
@@ -122,8 +123,9 @@ async function upgradeBatch(db: Connection, batch: [GivenRow, ...GivenRow[]][], 
     'id, dogId, name, steps, state, pause, skipped, amountsToCheck',
     medications.map(({ prescription }) => prescription),
   );
-  await updateCare(
+  await updateRows(
     db,
+    'careRecords',
     'prescriptionId, answers',
     medications.flatMap(({ changes }) => changes),
   );

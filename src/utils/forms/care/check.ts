@@ -12,7 +12,7 @@ import {
   withSuggestedDates,
 } from '@/utils/care/intervals';
 import { reminderOf, toSeries } from '@/utils/care/reminder';
-import { checkRecord, entryDateError, readRepeat, textOrNull } from '@/utils/forms/check';
+import { checkRecord, CHOOSE, entryDateError, readRepeat, textOrNull } from '@/utils/forms/check';
 import { careSchema, NO_MARKS, NO_PRESCRIPTION, type Care, type Marks } from '@/utils/model/care';
 import { seriesKey, subtypesOf, vaccineCalled, type CareKind } from '@/utils/model/careKind';
 import { byTimeGiven } from '@/utils/model/doseOrder';
@@ -131,11 +131,11 @@ export function checkCare(draft: CareDraft, context: CareContext) {
     careSchema,
     { ...record, dateGiven: draft.dateGiven },
     {
-      vaccine: isUnchosen ? 'Choose one.' : undefined,
+      vaccine: isUnchosen ? CHOOSE : undefined,
       dateGiven: isDated
         ? entryDateError(draft.dateGiven, { today, dog, stored: stored?.dateGiven })
         : undefined,
-      inCourse: asksFirstDose && isNewHere && record.inCourse === null ? 'Choose one.' : undefined,
+      inCourse: asksFirstDose && isNewHere && record.inCourse === null ? CHOOSE : undefined,
       interval: intervalError,
     },
   );

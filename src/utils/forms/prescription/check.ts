@@ -1,21 +1,42 @@
+import { DOSE_WINDOW } from '@/config/limits';
+import { isSame } from '@/utils/basics/collections';
 import type { WallTime } from '@/utils/basics/dates';
 import { tidy } from '@/utils/basics/text';
-import { checkRecord, entryDateError, IN_THE_FUTURE, textOrNull } from '@/utils/forms/check';
-import type { Dose } from '@/utils/model/care';
-import { daySchema } from '@/utils/model/fields';
 import {
+  checkRecord,
+  CHOOSE,
+  dayError,
+  entryDateError,
+  hasErrors,
+  IN_THE_FUTURE,
+  textOrNull,
+  type FieldErrors,
+} from '@/utils/forms/check';
+import { dueOf, type Dose } from '@/utils/model/care';
+import {
+  amountAt,
+  endsBeforeStart,
+  lengthOf,
   prescriptionSchema,
   UNTOUCHED,
   type Prescription,
   type Step,
 } from '@/utils/model/prescription';
 import type { Dog } from '@/utils/model/records';
-import { changedSteps } from '@/utils/prescriptions/change';
+import {
+  changedSteps,
+  doseInQuestion,
+  firstNewDoses,
+  underWay,
+  type Revision,
+} from '@/utils/prescriptions/change';
+import type { DueDose } from '@/utils/prescriptions/dueDoses';
+import { lastDayOf } from '@/utils/prescriptions/intervalPhase';
 import { doseOf, toMedicine, type Medicine } from '@/utils/prescriptions/medicine';
 import { phasesOf, type Phase } from '@/utils/prescriptions/phases';
-import { nextStart, startOfGiven } from '@/utils/prescriptions/start';
-import { midnightOf, minuteOf, momentAt } from '@/utils/prescriptions/wallClock';
-import { changeDraft, timeGivenOf, type PrescriptionDraft, type StartDraft } from './draft';
+import { nextStart, timesToStart } from '@/utils/prescriptions/timetable';
+import { HOUR, midnightOf, minuteOf, momentAt } from '@/utils/prescriptions/wallClock';
+import { changeDraft, endShown, timeGivenOf, type PrescriptionDraft } from './draft';
 import { readStep } from './stepDraft';
 
 type PrescriptionContext = {
@@ -30,131 +51,186 @@ type PrescriptionContext = {
 
 export type PrescriptionSave = { prescription: Prescription; firstDose: Dose | null };
 
-const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
+/** Where the form's steps lie. `steps` are all of the prescription's, or null while that is open. */
+type Placed = {
+  steps: Step[] | null;
+  errors: FieldErrors;
+  /** The minutes that the first dose could be due at, and the one that it is. */
+  firstDoses?: number[];
+  firstDose?: number;
+  /** The dose that Save asks about. */
+  inQuestion?: DueDose | null;
+};
 
-function startErrors(start: StartDraft, isTimed: boolean, { dog, now }: PrescriptionContext) {
-  if (start.by !== 'chosen' && start.by !== 'given') return {};
-  // A start may lie ahead. A dose that was given may not.
-  const today = start.by === 'given' ? now.day : start.day;
-  const startDay =
-    daySchema.safeParse(start.day).error?.issues[0]?.message ??
-    entryDateError(start.day, { dog, today });
-  if (start.by === 'chosen') return { startDay };
-  const time = timeGivenOf(start, now);
-  if (!time) return { startDay, startTime: isTimed ? 'A time is needed.' : undefined };
-  return {
-    startDay,
-    startTime: start.day === now.day && time > now.time ? IN_THE_FUTURE : undefined,
-  };
-}
-
-function startOf(step: Step, start: StartDraft, now: WallTime): number {
-  if (start.by === 'given')
-    return startOfGiven(step, { day: start.day, time: timeGivenOf(start, now) ?? '00:00' });
-  if (start.by !== 'chosen') return nextStart(step, now);
-  if (step.kind !== 'times') return midnightOf(start.day);
-  return minuteOf({ day: start.day, time: (step.times[start.slot] ?? step.times[0]).time });
-}
-
-/** All of the prescription's steps, those that are over included. */
-function placeSteps(
-  [head, ...later]: Step[],
+function startErrors(
   draft: PrescriptionDraft,
-  { stored, now }: PrescriptionContext,
-): Step[] {
-  if (!head) return [];
-  const started = () => [{ ...head, start: momentAt(startOf(head, draft.start, now)) }, ...later];
-  if (!stored) return started();
+  step: Step,
+  { dog, now }: PrescriptionContext,
+): FieldErrors {
+  const { start, startDay: day } = draft;
+  if (start !== 'chosen' && start !== 'given') return { start: start ? undefined : CHOOSE };
+  // A start may lie ahead. A dose that was given may not.
+  const startDay =
+    dayError(day) ?? entryDateError(day, { dog, today: start === 'given' ? now.day : day });
+  if (start === 'chosen') return { startDay };
+  const time = timeGivenOf(draft, now);
+  if (!time)
+    return { startDay, timeGiven: step.kind === 'times' ? 'A time is needed.' : undefined };
+  return { startDay, timeGiven: day === now.day && time > now.time ? IN_THE_FUTURE : undefined };
+}
+
+/** What the first dose of a prescription that has not begun could be. */
+function firstDosesOf(draft: PrescriptionDraft, step: Step, now: WallTime): number[] {
+  if (draft.start === 'next') return [nextStart(step, minuteOf(now))];
+  if (step.kind !== 'times') return [midnightOf(draft.startDay)];
+  const { minuteOf: minuteOfSlot, slotFrom } = timesToStart(step);
+  if (draft.start === 'chosen')
+    return step.times.map((_, index) => minuteOfSlot(slotFrom(midnightOf(draft.startDay)) + index));
+  const given = minuteOf({ day: draft.startDay, time: timeGivenOf(draft, now) ?? '00:00' });
+  const around = [slotFrom(given) - 1, slotFrom(given)].map(minuteOfSlot);
+  const near = around.filter(
+    (minute) => Math.abs(minute - given) <= DOSE_WINDOW.hoursBefore * HOUR,
+  );
+  return near.length === 1 ? near : around;
+}
+
+/** One that the owner picked counts only while it is among those offered. */
+function pickFirstDose(firstDoses: number[], draft: PrescriptionDraft) {
+  const firstDose = firstDoses.find((one) => firstDoses.length === 1 || one === draft.firstDose);
+  const isOpen = firstDoses.length > 0 && firstDose === undefined;
+  return { firstDoses, firstDose, errors: { firstDose: isOpen ? CHOOSE : undefined } };
+}
+
+function placeNew(
+  draft: PrescriptionDraft,
+  step: Step,
+  following: Step[],
+  context: PrescriptionContext,
+): Placed {
+  const errors = startErrors(draft, step, context);
+  if (hasErrors(errors)) return { steps: null, errors };
+  const now = draft.start === 'next' ? (context.stored?.openedAt ?? context.now) : context.now;
+  const picked = pickFirstDose(firstDosesOf(draft, step, now), draft);
+  const start = picked.firstDose === undefined ? null : momentAt(picked.firstDose);
+  return { ...picked, steps: start ? [{ ...step, start }, ...following] : null };
+}
+
+function endError({ phase, step, now }: Revision) {
+  if ((lastDayOf(step) ?? now.day) < now.day) return 'Can’t be before today.';
+  const logged = phase.kind === 'interval' ? phase.logged.length : 0;
+  return (lengthOf(step) ?? logged) < logged ? `${logged} are already logged.` : undefined;
+}
+
+function placeChange(
+  draft: PrescriptionDraft,
+  revision: Revision,
+  following: Step[],
+  keepsEnd: boolean,
+): Placed {
+  const picked = pickFirstDose(firstNewDoses(revision), draft);
+  const errors = { ...picked.errors, '0.end': keepsEnd ? undefined : endError(revision) };
+  if (hasErrors(errors)) return { ...picked, steps: null, errors };
+  const inQuestion = doseInQuestion(revision);
+  const decisions = {
+    firstDose: picked.firstDose ?? null,
+    covers: inQuestion && draft.covers,
+    keepsEnd,
+  };
+  return { ...picked, inQuestion, steps: changedSteps(revision, following, decisions) };
+}
+
+function placeSteps(draft: PrescriptionDraft, context: PrescriptionContext): Placed {
+  const { stored, now } = context;
+  const clean = stored ? changeDraft(stored.medicine, stored.openedAt) : draft;
+  const untimed = ({ name, instructions, ...rest }: PrescriptionDraft) => rest;
+  if (stored && isSame(untimed(draft), untimed(clean)))
+    return { steps: stored.medicine.prescription.steps, errors: {} };
+
+  const typed = draft.steps.map((one, index) => ({ ...one, end: endShown(draft, clean, index) }));
+  const isEndUnset = typed[0]?.end === 'date' && !typed[0].lastDay;
+  const keepsEnd = draft.start === 'underWay' && isEndUnset && clean.steps[0]?.end !== 'ongoing';
+  const errors: FieldErrors = {};
+  const [step, ...following] = typed.flatMap((one, index) => {
+    const isKept = index === 0 && keepsEnd;
+    const read = readStep(
+      isKept ? { ...one, end: 'ongoing' } : one,
+      isKept || index === draft.steps.length - 1,
+    );
+    for (const [field, error] of Object.entries(read.errors)) errors[`${index}.${field}`] = error;
+    return read.step ?? [];
+  });
+  if (!step || hasErrors(errors)) return { steps: null, errors };
+  if (!stored || draft.start !== 'underWay') return placeNew(draft, step, following, context);
 
   const { medicine, openedAt } = stored;
-  const { steps } = medicine.prescription;
-  const clean = changeDraft(medicine, openedAt);
-  if (isSame([draft.steps[0], draft.start], [clean.steps[0], clean.start])) {
-    return [...steps.slice(0, steps.length - clean.steps.length + 1), ...later];
-  }
-  if (draft.start.by !== 'underWay') return started();
-  // A form that was left open may show a step that has ended since.
-  const isStillUnderWay = changeDraft(medicine, now).steps.length === clean.steps.length;
-  return changedSteps(medicine, head, later, isStillUnderWay ? now : openedAt);
+  const current = underWay(medicine, now);
+  if (!current || current.index !== underWay(medicine, openedAt)?.index)
+    return {
+      steps: null,
+      errors: { '0.end': 'This step has ended meanwhile. Open Change again.' },
+    };
+  return placeChange(draft, { medicine, ...current, step, now }, following, keepsEnd);
 }
 
+/** The dose that the owner says was already given. */
 function firstDoseOf(
   prescription: Prescription,
-  start: StartDraft,
-  { doseIdentity, now }: PrescriptionContext,
+  draft: PrescriptionDraft,
+  context: PrescriptionContext,
 ) {
   const [step] = prescription.steps;
-  if (start.by !== 'given' || !step?.start) return null;
-  const given = { ...doseIdentity, dateGiven: start.day, timeGiven: timeGivenOf(start, now) };
-  if (step.kind !== 'times') {
-    return doseOf(prescription, given, {
-      amount: step.amount,
-      answers: step.kind === 'interval' ? start.day : null,
-    });
-  }
-  const amount = step.times.find(({ time }) => step.start?.endsWith(time))?.amount ?? null;
-  return doseOf(prescription, given, { amount, answers: step.start });
+  if (draft.start !== 'given' || !step?.start) return null;
+  const timeGiven = timeGivenOf(draft, context.now);
+  const given = { ...context.doseIdentity, dateGiven: draft.startDay, timeGiven };
+  const answers = { times: step.start, interval: draft.startDay, asNeeded: null }[step.kind];
+  return doseOf(prescription, given, { amount: amountAt(step, dueOf(step.start).time), answers });
 }
 
 function hasNoDose(phase: Phase): boolean {
   if (phase.kind === 'times') return phase.end === phase.first;
-  return phase.kind === 'interval'
-    ? !phase.next && phase.logged.length === 0
-    : phase.last < phase.start;
+  return phase.kind === 'interval' ? !phase.next && !phase.latest : phase.last < phase.start;
 }
 
 /** Checks the form, and works out the prescription as Save will leave it. A step's errors are under "0.end" and so on. */
 export function checkPrescription(draft: PrescriptionDraft, context: PrescriptionContext) {
   const { dog, now, stored } = context;
   const before = stored?.medicine.prescription;
-  const read = draft.steps.map((step, index) => readStep(step, index === draft.steps.length - 1));
-  const errors: Record<string, string | undefined> = {};
-  for (const [index, step] of read.entries()) {
-    for (const [field, error] of Object.entries(step.errors)) errors[`${index}.${field}`] = error;
-  }
-  Object.assign(errors, startErrors(draft.start, draft.steps[0]?.kind === 'times', context));
-  const isReadable = !Object.values(errors).some(Boolean);
-
-  const steps = isReadable
-    ? placeSteps(
-        read.flatMap(({ step }) => step ?? []),
-        draft,
-        context,
-      )
-    : [];
-  const isAsBefore = isSame(steps, before?.steps);
+  const { steps, errors, ...questions } = placeSteps(draft, context);
+  const isAsBefore = steps === before?.steps;
   const prescription: Prescription = {
     ...(before ?? { id: context.id, dogId: dog.id, ...UNTOUCHED }),
     name: tidy(draft.name),
     instructions: textOrNull(draft.instructions),
-    steps,
-    amountsToCheck: false,
+    steps: steps ?? [],
+    // Only amounts that the form showed have been checked.
+    amountsToCheck: !!before?.amountsToCheck && draft.steps.length === 0,
   };
   // Saying how it is given says that it still is.
   if (!isAsBefore && prescription.state === 'unknown') prescription.state = 'reminding';
 
-  const firstDose = firstDoseOf(prescription, draft.start, context);
-  const after = toMedicine(
-    prescription,
-    [...(stored?.medicine.doses ?? []), ...(firstDose ? [firstDose] : [])],
-    now.day,
+  const given = firstDoseOf(prescription, draft, context);
+  const doses = [...(stored?.medicine.doses ?? []), ...(given ? [given] : [])];
+  const after = toMedicine(prescription, doses, now.day);
+  const phases = phasesOf(after, now.day).slice(
+    Math.max(0, prescription.steps.length - draft.steps.length),
   );
-  const phases = phasesOf(after, now.day).slice(steps.length - draft.steps.length);
   for (const [index, phase] of phases.entries()) {
-    if (!isAsBefore && hasNoDose(phase))
+    const isOver = phase.kind === 'interval' && phase.isClosed;
+    if (!isAsBefore && ((hasNoDose(phase) && !isOver) || endsBeforeStart(phase.step)))
       errors[`${index}.end`] = 'It would end before its first dose.';
   }
 
   const checked = checkRecord(prescriptionSchema, prescription, errors);
   return {
-    value: checked.value && ({ prescription: checked.value, firstDose } satisfies PrescriptionSave),
+    ...questions,
+    value:
+      checked.value &&
+      ({ prescription: checked.value, firstDose: given } satisfies PrescriptionSave),
     errors: checked.errors,
     /** One for each step of the form, or none while any can't be read. */
     phases,
-    firstDose,
-    /** New steps for a finished one may be a correction or a new start. Only the owner knows. */
-    mayRestart: !isAsBefore && prescription.state === 'finished',
-    after: Object.values(errors).some(Boolean) ? null : after,
+    given,
+    after: hasErrors(errors) ? null : after,
   };
 }
 

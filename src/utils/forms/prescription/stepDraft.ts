@@ -1,120 +1,118 @@
 import { USUAL_TIMES } from '@/config/care';
-import { dayOf, type Day } from '@/utils/basics/dates';
+import { isSame } from '@/utils/basics/collections';
+import type { Day } from '@/utils/basics/dates';
 import {
+  dayError,
+  hasErrors,
   readCount,
   readRepeat,
   repeatDraft,
   textOrNull,
   type RepeatDraft,
 } from '@/utils/forms/check';
-import { daySchema } from '@/utils/model/fields';
-import { stepSchema, type Step } from '@/utils/model/prescription';
-import type { Phase } from '@/utils/prescriptions/phases';
-import { dayAt } from '@/utils/prescriptions/wallClock';
+import { lengthOf, stepSchema, type Step } from '@/utils/model/prescription';
+import { lastDayOf } from '@/utils/prescriptions/intervalPhase';
 
-/** `until` is a stored end within the day, which stays until another day is chosen. */
-type EndDraft =
-  { by: 'ongoing' } | { by: 'length'; count: string } | { by: 'date'; day: Day; until?: string };
-
-/** It keeps what was typed for each kind of step, for a change of mind. */
+/** It keeps what was typed for each choice, for a change of mind. */
 export type StepDraft = {
   kind: Step['kind'];
   amount: string;
+  /** How many of `times` and `amounts` are in use. */
+  timesADay: number;
   times: string[];
-  /** One for each of `times`, or null while `amount` serves them all. */
+  /** Null while `amount` serves all the times. */
   amounts: string[] | null;
-  /** Null is every day. */
-  everyDays: string | null;
+  days: 'daily' | 'every' | 'weekdays';
+  everyDays: string;
+  weekdays: number[];
   repeat: RepeatDraft;
-  end: EndDraft;
+  end: 'ongoing' | 'length' | 'date';
+  length: string;
+  /** Null until one is chosen. A step under way keeps its end until then. */
+  lastDay: Day | null;
 };
 
 export const NEW_STEP: StepDraft = {
   kind: 'times',
   amount: '',
+  timesADay: 1,
   times: [...USUAL_TIMES[0]],
   amounts: null,
-  everyDays: null,
+  days: 'daily',
+  everyDays: '2',
+  weekdays: [],
   repeat: { every: '', unit: 'weeks' },
-  end: { by: 'ongoing' },
+  end: 'ongoing',
+  length: '',
+  lastDay: null,
 };
 
-function endDraft({ end }: Step, phase?: Phase): EndDraft {
-  if (!end) return { by: 'ongoing' };
-  if ('length' in end) return { by: 'length', count: String(end.length) };
-  // At set times, the end can lie in the night after the last dose.
-  const day = phase?.kind === 'times' ? dayAt(phase.last) : dayOf(end.until);
-  return { by: 'date', day, until: end.until };
-}
-
-export function stepDraft(step: Step, phase?: Phase): StepDraft {
-  const draft = { ...NEW_STEP, kind: step.kind, end: endDraft(step, phase) };
-  if (step.kind !== 'times') {
-    return {
-      ...draft,
-      amount: step.amount ?? '',
-      ...(step.kind === 'interval' && { repeat: repeatDraft(step.repeat) }),
-    };
-  }
-  const amounts = step.times.map(({ amount }) => amount ?? '');
+export function stepDraft(step: Step): StepDraft {
+  const length = lengthOf(step);
+  const draft: StepDraft = {
+    ...NEW_STEP,
+    kind: step.kind,
+    amount: (step.kind === 'times' ? step.times[0] : step).amount ?? '',
+    end: !step.end ? 'ongoing' : length ? 'length' : 'date',
+    length: String(length ?? ''),
+    lastDay: lastDayOf(step),
+  };
+  if (step.kind === 'asNeeded') return draft;
+  if (step.kind === 'interval') return { ...draft, repeat: repeatDraft(step.repeat) };
+  const { times, everyDays, weekdays } = step;
+  const amounts = times.map(({ amount }) => amount ?? '');
   return {
     ...draft,
-    amount: step.times[0].amount ?? '',
-    times: step.times.map(({ time }) => time),
+    timesADay: times.length,
+    times: times.map(({ time }) => time),
     amounts: new Set(amounts).size > 1 ? amounts : null,
-    everyDays: step.everyDays > 1 ? String(step.everyDays) : null,
+    ...(everyDays > 1 && { days: 'every', everyDays: String(everyDays) }),
+    ...(weekdays && { days: 'weekdays', weekdays }),
   };
 }
 
-/** Times that the owner has set stay, and more or fewer start from the usual ones. */
-export function withTimesADay({ times, amounts }: StepDraft, count: number): Partial<StepDraft> {
-  const usual: readonly string[] = USUAL_TIMES[count - 1] ?? [];
-  const areUsual = USUAL_TIMES.some((set) => set.join() === times.join());
-  return {
-    times: usual.map((time, index) => (areUsual ? time : (times[index] ?? time))),
-    amounts: amounts && usual.map((_, index) => amounts[index] ?? ''),
-  };
+/** Times that the owner has set stay, and any others are the usual ones. */
+export function withTimesADay({ times }: StepDraft, timesADay: number): Partial<StepDraft> {
+  const usual: readonly string[] = USUAL_TIMES[timesADay - 1] ?? [];
+  const own = USUAL_TIMES.some((set) => isSame(set, times)) ? [] : times;
+  return { timesADay, times: [...own, ...usual.slice(own.length)] };
 }
 
-/** The first time's amount is the one that is left if a single amount is wanted after all. */
-export const withAmounts = (amounts: string[]): Partial<StepDraft> => ({
-  amounts,
-  amount: amounts[0] ?? '',
-});
-
-function readEnd(end: EndDraft): { end: Step['end']; error?: string } {
-  if (end.by === 'ongoing') return { end: null };
-  if (end.by === 'date') {
-    const error = daySchema.safeParse(end.day).error?.issues[0]?.message;
-    return { end: { until: end.until ?? `${end.day}T23:59` }, error };
-  }
-  const { count, error } = readCount(end.count);
+function readEnd({ end, length, lastDay }: StepDraft): { end: Step['end']; error?: string } {
+  if (end === 'ongoing') return { end: null };
+  if (end === 'date') return { end: { until: `${lastDay}T23:59` }, error: dayError(lastDay) };
+  const { count, error } = readCount(length);
   return { end: { length: count }, error };
 }
 
 function readRhythm(draft: StepDraft) {
-  const { kind, times, amounts } = draft;
+  const { kind, amounts, days } = draft;
   const amount = textOrNull(draft.amount);
   if (kind === 'asNeeded') return { rhythm: { kind, amount }, errors: {} };
   if (kind === 'interval') {
     const { repeat, error } = readRepeat(draft.repeat);
     return { rhythm: { kind, amount, repeat, moved: null }, errors: { repeat: error } };
   }
-  const everyDays = readCount(draft.everyDays ?? '1');
+  const everyDays = readCount(days === 'every' ? draft.everyDays : '1');
+  const weekdays = days === 'weekdays' ? draft.weekdays : null;
+  const times = draft.times.slice(0, draft.timesADay);
   const doses = times
     .map((time, index) => ({ time, amount: amounts ? textOrNull(amounts[index] ?? '') : amount }))
     .sort((a, b) => (a.time < b.time ? -1 : 1));
-  const missing = times.includes('') ? 'Each needs a time.' : undefined;
   const repeated =
     new Set(times).size < times.length ? 'Each must be a different time.' : undefined;
   return {
-    rhythm: { kind, everyDays: everyDays.count, times: doses },
-    errors: { everyDays: everyDays.error, times: missing ?? repeated },
+    rhythm: { kind, everyDays: everyDays.count, weekdays, times: doses },
+    errors: {
+      times: times.includes('') ? 'Each needs a time.' : repeated,
+      everyDays: everyDays.error,
+      weekdays: weekdays?.length === 0 ? 'Choose at least one day.' : undefined,
+    },
   };
 }
 
 export type StepErrors = Partial<
-  Record<'amount' | 'times' | 'everyDays' | 'repeat' | 'end', string>
+  Record<'amount' | 'times' | 'everyDays' | 'weekdays' | 'repeat' | 'end', string>
 >;
 
 /** A step that follows the one before, or null with what is wrong. Only the last may be ongoing. */
@@ -123,12 +121,12 @@ export function readStep(
   isLast: boolean,
 ): { step: Step | null; errors: StepErrors } {
   const { rhythm, errors: rhythmErrors } = readRhythm(draft);
-  const { end, error } = readEnd(draft.end);
+  const { end, error } = readEnd(draft);
   const errors: StepErrors = {
     ...rhythmErrors,
     end: !end && !isLast ? 'It needs an end, since another step follows.' : error,
   };
-  if (Object.values(errors).some(Boolean)) return { step: null, errors };
+  if (hasErrors(errors)) return { step: null, errors };
   // Only an amount is left that could be wrong.
   const parsed = stepSchema.safeParse({ ...rhythm, start: null, end });
   return { step: parsed.data ?? null, errors: { amount: parsed.error?.issues[0]?.message } };

@@ -1,0 +1,12 @@
+import type { Connection } from '@/services/database/statements';
+import { defineTable } from '@/services/database/tables';
+import { prescriptionToVersion4 } from '@/utils/formats/toVersion4';
+import { prescriptionV3 } from '@/utils/formats/version3';
+import { updateRows } from './eachSeries';
+
+/** Lets a prescription have chosen weekdays, and say when it was finished. */
+export async function toVersion4(db: Connection): Promise<void> {
+  const old = await defineTable('prescriptions', prescriptionV3).select(db, '');
+  await updateRows(db, 'prescriptions', 'steps, state, pause', old.map(prescriptionToVersion4));
+  await db.execAsync('ALTER TABLE prescriptions ADD finishedOn TEXT');
+}
