@@ -29,10 +29,20 @@ const careTypes = {
 export type CareType = keyof typeof careTypes;
 export const CARE_TYPES: Record<CareType, CareKind> = careTypes;
 
+/** Names for DHPP in one shot with leptospirosis. */
+export const WITH_LEPTOSPIROSIS = [
+  'DHLPP',
+  'DHLPPi',
+  'DHPP-L',
+  'DHPPL',
+  'DA2PP-L',
+  'DA2PPL',
+] as const;
+
 /** What people call the listed vaccines. An "other" vaccine with such a name is the listed one. */
 export const VACCINE_NAMES = {
   rabies: ['Rabies'],
-  dhpp: ['DHPP', 'DHP', 'DAPP', 'DA2PP', 'C3'],
+  dhpp: ['DHPP', 'DHP', 'DAPP', 'DA2PP', 'C3', 'DHPPi', ...WITH_LEPTOSPIROSIS],
   bordetella: ['Bordetella', 'Kennel cough'],
   leptospirosis: ['Leptospirosis', 'Lepto'],
   lyme: ['Lyme'],
@@ -79,6 +89,9 @@ export const DURATIONS: Partial<Record<Subtype, string>> = {
 
 /** A vaccine's interval that is shorter than this belongs to a starting course. */
 export const COURSE_INTERVALS_UNDER = { days: 90, weeks: 13, months: 3, years: 1 } as const;
+
+/** A course's interval is not carried across a gap as long as this. */
+export const COURSE_GAP: Repeat = { every: 6, unit: 'months' };
 
 export const ADULT_AGE: Repeat = { every: 12, unit: 'months' };
 

@@ -73,8 +73,12 @@ export const COMMON_WALK_MINUTES = [15, 30, 45, 60] as const;
 /** How many check-ins of note the summary opens with, and how far back it looks for them and for treatment. */
 export const PAGE_ONE = { checkIns: 3, checkInDays: 30, careDays: 14 } as const;
 
-/** The long side of a stored photo. */
-export const PHOTO_PIXELS = { portrait: 1024, paper: 2000 } as const;
+/** A portrait is at most `side` long. A paper has about `area` pixels, so that a long one stays readable. */
+export const PHOTO_PIXELS = {
+  portrait: { side: 1024, area: 0 },
+  paper: { side: 2000, area: 3_000_000 },
+};
+export type PhotoKind = keyof typeof PHOTO_PIXELS;
 
 export const PHOTOS_IN_SUMMARY = 12;
 

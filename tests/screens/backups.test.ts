@@ -151,7 +151,7 @@ test('a PDF, a backup and a picked photo are gone from the cache at the next lau
   await press('No');
   await shareCard();
   phone.pickedPhoto = { width: 100, height: 100 };
-  await pickJpeg(100);
+  await pickJpeg('portrait');
   for (const kind of ['.pdf', '.json', '.heic', '.jpg']) expect(cached()).toContain(kind);
   screen.unmount();
   await deleteDog(dog.id);

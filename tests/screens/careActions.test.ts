@@ -1,4 +1,4 @@
-// Done, Change date, Skip, Stop reminding and Rename, for all care but medication.
+// Done, Change date, Skip, Stop reminding and corrected names, for all care but medication.
 import { fireEvent } from '@testing-library/react-native';
 import { sqlite } from '../fakes/expo-sqlite';
 import {
@@ -7,13 +7,34 @@ import {
   deleteRecord,
   goHome,
   isNotOffered,
+  openRecord,
   openSchedule,
+  pressAll,
   reads,
   seesRow,
 } from '../support/errands';
 import { dump, pending, rows } from '../support/journal';
-import { button, launchWith, pick, press, sees, setDate, type, wait } from '../support/owner';
-import { aCare, aDog, every, marksOn, stoppedAt } from '../support/records';
+import {
+  button,
+  choose,
+  launchWith,
+  pick,
+  press,
+  sees,
+  setDate,
+  type,
+  wait,
+} from '../support/owner';
+import {
+  aCare,
+  aDog,
+  aDose,
+  aPrescription,
+  asNeeded,
+  every,
+  marksOn,
+  stoppedAt,
+} from '../support/records';
 import { setClock } from '../support/time';
 
 const dog = aDog();
@@ -91,6 +112,7 @@ test('Change date left open over midnight refuses a day that has gone by', async
   await start(aCare(dog, 'dental', '2026-01-02'));
   await press(/^Dental/);
   await press('Change date');
+  await setDate('New date', '2027-01-05');
   await wait(120_000);
   await press('Save');
   sees('Can’t be before 6 Jan 2027.');
@@ -159,16 +181,20 @@ test('deleting the latest record leaves a series stopped, and a new dose resumes
   seesRow(/^Dental, Due in 12 months/);
 });
 
-test('Rename corrects a name throughout, and keeps the dates and a moved reminder', async () => {
+test('case 113: a name is corrected throughout after a question, and keeps the dates and a moved reminder', async () => {
   await start(
     other('Leishmaina', '2025-01-01', every(6, 'months')),
     other('Leishmaina', '2026-01-01', every(1, 'years')),
   );
   await changeDate(/^Leishmaina/, '2027-01-15');
   await press(/^Leishmaina/);
-  await press('Rename');
+  await press(/^Last given/);
   type({ Name: 'Leishmania' });
   await press('Save');
+  sees('1 other record has the name Leishmaina.');
+  await press('Cancel');
+  expect(rows('careRecords')[1]).toMatchObject({ product: 'Leishmaina' });
+  await pressAll('Save', 'Change all');
   seesRow('Leishmania, Due in 10 days, 15 Jan 2027');
   expect(rows('careRecords')).toMatchObject([
     { product: 'Leishmania', nextDue: '2025-07-01' },
@@ -176,7 +202,7 @@ test('Rename corrects a name throughout, and keeps the dates and a moved reminde
   ]);
 });
 
-test('Rename joins a stopped series after a question, and goes by the latest dose’s own date', async () => {
+test('a corrected name joins a stopped series, and goes by the latest dose’s own date', async () => {
   const latest = other('Leishmania', '2026-06-01', every(1, 'years'));
   await launchWith({
     dogs: [dog],
@@ -184,11 +210,10 @@ test('Rename joins a stopped series after a question, and goes by the latest dos
     marks: [stoppedAt(latest)],
   });
   await press(/^Leish,/);
-  await press('Rename');
+  await press(/^Last given/);
   type({ Name: 'Leishmania' });
+  reads('Next due 1 Jun 2027');
   await press('Save');
-  sees('Join Leish to Leishmania?');
-  await press('Join');
   expect(pending()).toEqual([
     ['Biscuit: Leishmania', 'Due 1 Jun 2027', '2027-05-29T09:00:00.000Z'],
   ]);
@@ -196,11 +221,87 @@ test('Rename joins a stopped series after a question, and goes by the latest dos
   expect(await card()).not.toContain('Overdue');
 });
 
-test('Rename makes a name a listed vaccine, with the date that it had', async () => {
+test('an “other” vaccine becomes a listed one, with the date that it had', async () => {
   await start(other('Canine flu', '2026-07-20', every(6, 'months')));
   await press(/^Canine flu/);
-  await press('Rename');
-  await pick('List it as', 'Influenza');
+  await press(/^Last given/);
+  await pick('Which vaccine', 'Influenza');
   await press('Save');
   seesRow('Influenza, Canine flu, Due in 15 days, 20 Jan 2027');
+});
+
+test('case 113: so is a single dose’s, and no prescription’s dose with it', async () => {
+  const single = (day) => aCare(dog, 'medication', day, { product: 'Cerena' });
+  const old = aPrescription(dog, 'Cerena', '2025-01-01', [asNeeded('1')], { state: 'finished' });
+  await launchWith({
+    dogs: [dog],
+    prescriptions: [old],
+    careRecords: [single('2026-01-01'), single('2026-02-01'), aDose(old, '2025-01-01')],
+  });
+  await openRecord(/^Cerena.*1 Feb/);
+  type({ Name: 'Cerenia' });
+  await pressAll('Save', 'Change all');
+  expect(rows('careRecords').map(({ product }) => product)).toEqual([
+    'Cerenia',
+    'Cerenia',
+    'Cerena',
+  ]);
+});
+
+describe.each([
+  ['never had a date', {}],
+  ['was said not to repeat', { nextDue: null }],
+])('case 111: an “other” vaccine that %s', (_, fields) => {
+  const nobivac = (day) => aCare(dog, 'other', day, { product: 'Nobivac Rabies', ...fields });
+
+  test.each([
+    ['picked', () => pick('Which vaccine', 'Rabies')],
+    ['typed', () => type({ Name: 'rabies' })],
+  ])(
+    'takes the suggestion of the listed one that is %s, as do its namesakes',
+    async (_, correct) => {
+      await start(
+        aCare(dog, 'rabies_1yr', '2025-01-15'),
+        nobivac('2024-01-10'),
+        nobivac('2026-01-20'),
+      );
+      await openRecord(/^Nobivac Rabies.*20 Jan/);
+      await correct();
+      await pressAll('Save', 'Change all');
+      expect(rows('careRecords').map(({ nextDue }) => nextDue)).toEqual([
+        '2026-01-15',
+        '2025-01-10',
+        '2027-01-20',
+      ]);
+      expect(pending().map(([, body]) => body)).toEqual(['Due 20 Jan 2027']);
+    },
+  );
+});
+
+test.each(['flea_tick', 'heartworm_dose', 'deworming'])(
+  'case 114: %s with a date and no interval has no Skip, and Done opens a form that asks',
+  async (kind) => {
+    await start(aCare(dog, kind, '2026-10-13', { product: 'Bravecto', nextDue: '2027-01-05' }));
+    await press(/^Done/);
+    isNotOffered('Skip');
+    await press('Save');
+    sees('Give an interval or a date, or choose Doesn’t repeat.');
+    expect(rows('careRecords')).toHaveLength(1);
+    await choose('Repeats');
+    type({ Every: '12' });
+    await choose('weeks');
+    await press('Save');
+    expect(rows('careRecords')[1]).toMatchObject({ nextDue: '2027-03-30' });
+  },
+);
+
+test.each([
+  ['overdue', '2026-01-02'],
+  ['ahead', '2026-01-20'],
+])('Change date saved untouched moves nothing that is %s', async (_, day) => {
+  await start(aCare(dog, 'dental', day));
+  const before = [dump(), pending()];
+  await pressAll(/^Dental/, 'Change date', 'Save');
+  sees('Nothing was moved.');
+  expect([dump(), pending()]).toEqual(before);
 });

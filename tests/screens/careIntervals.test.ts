@@ -65,7 +65,7 @@ test('a hand-set date and the owner’s interval can each be taken back', async 
   await press('Follow the interval');
   reads('Next due 1 Mar 2028');
   await press('Interval: Every 2 years');
-  await press('Use the suggested interval');
+  await press(/^Use the suggestion/);
   await press('Save');
   expect(rows('careRecords')).toMatchObject([{ nextDue: '2027-03-01', nextDueOverridden: 0 }]);
   expect(alarms()).toEqual(['2027-02-26T09:00']);
@@ -158,10 +158,10 @@ test('one tap makes a dose the last of its course, and one takes that back', asy
   await launchWith({ dogs: [puppy], careRecords: [aCare(puppy, 'dhpp', '2026-12-22')] });
   await press(/^DHPP/);
   doesNotSee('1-year');
-  await press('Last dose of the course');
-  await press('The course goes on');
+  await press('Make this the last dose of the course');
+  await press('Let the course go on');
   reads('Next due 26 Jan 2027');
-  await press('Last dose of the course');
+  await press('Make this the last dose of the course');
   await press('Save');
   sees('Saved DHPP. Next due 5 Jan 2028');
 });

@@ -5,11 +5,13 @@ import {
   deleteRecord,
   goHome,
   openRecord,
+  pressAll,
   reads,
   seesRow,
 } from '../support/errands';
 import { dump, pending, rows } from '../support/journal';
 import {
+  button,
   choose,
   doesNotSee,
   launchWith,
@@ -85,7 +87,7 @@ test('a course goes on when the dose that ended it is deleted', async () => {
   await launchWith({ dogs: [puppy], careRecords: [first] });
   const before = dump();
   await press(/^DHPP/);
-  await press('Last dose of the course');
+  await press('Make this the last dose of the course');
   await press('Save');
   await deleteRecord(/^DHPP, 5 Jan/);
   expect(dump()).toBe(before);
@@ -154,7 +156,7 @@ test('correcting Which vaccine keeps the owner’s date', async () => {
   expect(rows('careRecords')).toMatchObject([{ subtype: 'leptospirosis', nextDue: '2027-09-09' }]);
 });
 
-test('a corrected name moves that record alone, with the date that the form showed', async () => {
+test('a corrected name can move that record alone, with the date that the form showed', async () => {
   const leish = (day, fields) => aCare(dog, 'other', day, { product: 'Leish', ...fields });
   await start(
     leish('2026-01-20', { repeat: every(1, 'years') }),
@@ -162,8 +164,8 @@ test('a corrected name moves that record alone, with the date that the form show
   );
   await openRecord(/^Leish, 1 Jun/);
   type({ Name: 'Giardia' });
-  reads('Next due 1 Feb 2027');
-  await press('Save');
+  expect(button('Next due')).toHaveAccessibilityValue({ text: '1 Feb 2027' });
+  await pressAll('Save', 'Only this one');
   await goHome();
   seesRow('Leish, Due in 15 days, 20 Jan 2027');
   seesRow('Giardia, Due in 27 days, 1 Feb 2027');

@@ -238,7 +238,7 @@ test('Stop reminding keeps it current until it is finished, and Resume undoes ei
   await openSchedule();
   await pressAll(/^Insulin, Reminders stopped/, 'Finished', 'Finished');
   await goHome();
-  expect(await summary()).not.toContain('8 units at 08:00');
+  expect(await summary()).toMatch(/No prescription is current.*Insulin Prescription, ended/);
   await openSchedule();
   await pressAll(/^Insulin, Finished/, 'Resume');
   expect(alarms()[0]).toBe('2027-01-05T08:00');

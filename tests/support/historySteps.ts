@@ -160,7 +160,7 @@ export function stepsFor(dog, stored) {
       const draft = {
         ...newCareDraft(dayIn(-daysAgo), what.type),
         ...what,
-        product: what.vaccine === 'other' ? 'Leishmania' : '',
+        name: what.vaccine === 'other' ? 'Leishmania' : '',
         ...(repeat && { interval: { by: 'owner', ...repeat } }),
         ...(dueIn && { nextDue: { by: 'owner', day: dayIn(dueIn - daysAgo) } }),
       };

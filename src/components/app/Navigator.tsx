@@ -9,7 +9,6 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { CareEditScreen } from '@/components/screens/care/CareEditScreen';
-import { RenameSeriesScreen } from '@/components/screens/care/RenameSeriesScreen';
 import { CheckInEditScreen } from '@/components/screens/checkIn/CheckInEditScreen';
 import { DogDetailScreen } from '@/components/screens/dogs/DogDetailScreen';
 import { DogEditScreen } from '@/components/screens/dogs/DogEditScreen';
@@ -100,7 +99,6 @@ export function Navigator({ startOnAddDog }: { startOnAddDog: boolean }) {
         <Stack.Screen name="EditPrescription">{withDog(PrescriptionEditScreen)}</Stack.Screen>
         <Stack.Screen name="MoveDoses">{withDog(MoveDosesScreen)}</Stack.Screen>
         <Stack.Screen name="PutOff">{withDog(PutOffScreen)}</Stack.Screen>
-        <Stack.Screen name="RenameSeries">{withDog(RenameSeriesScreen)}</Stack.Screen>
         <Stack.Screen name="EditWeight">{withDog(WeightEditScreen)}</Stack.Screen>
         <Stack.Screen name="EditCheckIn">{withDog(CheckInEditScreen)}</Stack.Screen>
         <Stack.Screen name="EditWalk">{editWalk}</Stack.Screen>

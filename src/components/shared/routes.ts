@@ -5,7 +5,6 @@ import {
   type NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { AgendaItem } from '@/utils/agenda/items';
-import type { Series } from '@/utils/care/reminder';
 import type { Visit } from '@/utils/forms/dose';
 import {
   isDose,
@@ -50,7 +49,6 @@ export type Routes = Omit<EntryRoutes, 'EditWalk' | 'EditCare'> & {
   MoveDoses: { dogId: string; prescription: Prescription };
   /** Change date, or Pause. */
   PutOff: { dogId: string; item: AgendaItem };
-  RenameSeries: { dogId: string; series: Series };
 };
 
 /** A screen to open, and its parameters. */

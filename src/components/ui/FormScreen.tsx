@@ -13,15 +13,8 @@ import { layout } from './theme';
 import { toast } from './Toast';
 import { useTask } from './useTask';
 
-/** Something other than Save that ends the form, after a question. */
-type ConfirmedAction = {
-  label: string;
-  title: string;
-  message: string;
-  action: string;
-  done: string;
-  run: () => Promise<void>;
-};
+/** Ends the form after a question. `run` may give the words for the toast. */
+type Deletion = { noun: string; run: () => Promise<string | void>; warning: string };
 
 type Saved = void | false | string | { done: string; undo: () => Promise<void> };
 
@@ -35,7 +28,7 @@ type Props<T> = {
   another?: { label: string; run: (value: T) => void };
   /** What saving will lead to, shown beside Save. It may hold several lines. */
   outcome?: string;
-  confirmedAction?: ConfirmedAction;
+  deletion?: Deletion;
   children: ReactNode;
 };
 
@@ -46,13 +39,10 @@ const styles = StyleSheet.create({
   save: { flexGrow: 4 },
 });
 
-export const deletion = (noun: string, run: ConfirmedAction['run']): ConfirmedAction => ({
-  label: `Delete ${noun}`,
-  title: `Delete this ${noun}?`,
-  message: 'This can’t be undone.',
-  action: 'Delete',
-  done: 'Deleted',
+export const deletionOf = (noun: string, run: Deletion['run'], warning = '') => ({
+  noun,
   run,
+  warning,
 });
 
 export const confirmDiscard = () =>
@@ -65,7 +55,7 @@ export function FormScreen<T>({
   saveLabel = 'Save',
   another,
   outcome,
-  confirmedAction,
+  deletion,
   children,
 }: Props<T>) {
   const navigation = useNavigation();
@@ -110,14 +100,11 @@ export function FormScreen<T>({
       );
   }
 
-  async function end({ title, message, action, run, done }: ConfirmedAction) {
-    if (await confirm({ title, message }, action))
-      await finish(run, done, exit, 'Nothing was changed.');
+  async function remove({ noun, run, warning }: Deletion) {
+    const question = { title: `Delete this ${noun}?`, message: `${warning}This can’t be undone.` };
+    if (await confirm(question, 'Delete'))
+      await finish(run, 'Deleted', exit, 'Nothing was changed.');
   }
-
-  const endButton = confirmedAction && (
-    <Button kind="soft" label={confirmedAction.label} onPress={() => end(confirmedAction)} />
-  );
 
   function saveAndStay(value: T) {
     another?.run(value);
@@ -178,7 +165,13 @@ export function FormScreen<T>({
             {children}
             {cramped && outcomeLine}
             {cramped && anotherButton}
-            {endButton}
+            {deletion && (
+              <Button
+                kind="soft"
+                label={`Delete ${deletion.noun}`}
+                onPress={() => remove(deletion)}
+              />
+            )}
           </FormScroller>
         </Screen>
       </View>

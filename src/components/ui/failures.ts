@@ -16,7 +16,7 @@ export function explain(error: unknown): string {
 export const reportFailure = (what: string, error: unknown, action?: ToastAction) =>
   toastFailure(`${what} ${explain(error)}`, action);
 
-export const offerUndo = (done: string, undo: () => Promise<void>) =>
+export const offerUndo = (done: string, undo: () => Promise<unknown>) =>
   toast(done, {
     label: 'Undo',
     run: () =>

@@ -81,7 +81,7 @@ const typedDog = fc.record({
     duration: oneOf(Object.keys(SUBTYPES)),
     dateGiven: day,
     ...Object.fromEntries(
-      ['product', 'dose', 'lot', 'clinic', 'notes'].map((field) => [field, typedText]),
+      ['name', 'product', 'dose', 'lot', 'clinic', 'notes'].map((field) => [field, typedText]),
     ),
     interval: fc.oneof(
       oneOf([{ by: 'doseBefore' }, { by: 'suggestion' }]),

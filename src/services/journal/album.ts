@@ -4,8 +4,9 @@ import { photoDigest } from '@/services/device/crypto';
 import { keepPhotoFiles, writePhotoFile } from '@/services/device/photoFiles';
 import { groupsOf } from '@/utils/basics/collections';
 import { createQueue } from '@/utils/basics/queue';
+import type { PhotoLabel } from '@/utils/documents/photoPages';
 import { photoUri } from '@/utils/model/dogText';
-import { selectJpeg, selectPhotoLabels, type NewPhoto, type PhotoLabel } from './photos';
+import { selectJpeg, selectPhotoLabels, type NewPhoto } from './photos';
 
 /** Its URI is undefined until something has watched it, and null if it can't be read. */
 export type LazyPhoto = {

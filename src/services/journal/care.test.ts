@@ -2,10 +2,9 @@ import * as fc from 'fast-check';
 import { dayBetween } from '../../../tests/support/arbitraries';
 import { queriesOf, rows, seed } from '../../../tests/support/journal';
 import { aCare, aDog, every, marksOn, stoppedAt } from '../../../tests/support/records';
-import { deleteRecord, saveRecord as save } from './care';
+import { deleteRecord, saveRecord as save, saveRecord } from './care';
 import { saveDog } from './household';
 import { readSchedule } from './schedule';
-import { renameSeries } from './series';
 
 const puppy = aDog({ birthDate: '2026-01-01' });
 const readSeries = async () => (await readSchedule(puppy.id, '2027-01-05')).series;
@@ -77,12 +76,12 @@ test('a series’ marks outlast any record but its last', async () => {
   expect(rows('marks')).toEqual([]);
 });
 
-describe('Rename', () => {
+describe('a corrected name', () => {
   const other = (product, day, repeat) => aCare(puppy, 'other', day, { product, repeat });
   const leish = other('Leish', '2026-05-01', every(6, 'months'));
   const leishmania = other('Leishmania', '2026-06-01', every(1, 'years'));
   const moved = { from: leish.nextDue, to: '2027-02-01', on: '2027-01-05' };
-  const rename = async (to) => renameSeries((await readSeries())[0], { ...leish, ...to });
+  const rename = (to) => saveRecord({ ...leish, ...to }, undefined, true);
 
   beforeEach(() =>
     seed({

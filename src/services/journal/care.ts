@@ -8,7 +8,7 @@ import { Refusal } from '@/utils/basics/refusal';
 import { dueOf, isDose, type CareRecord } from '@/utils/model/care';
 import { seriesKey } from '@/utils/model/careKind';
 import { putPhotos, type PhotoChange } from './photos';
-import { selectCare, settleSeries } from './series';
+import { renameSeries, selectCare, settleSeries } from './series';
 
 const { careRecords } = entryTables;
 
@@ -64,10 +64,41 @@ async function checkUnanswered(db: Db, { id, prescriptionId, answers }: CareReco
   if (other) throw new Refusal('Another dose is already logged for that time.');
 }
 
-export const saveRecord = (record: CareRecord, photos?: PhotoChange) =>
+/** The other records of an "other" vaccine, or the other single doses, that have this one's name. */
+const selectNamesakes = (db: Db, record: CareRecord) =>
+  careRecords.select(
+    db,
+    'WHERE dogId = ? AND type = ? AND seriesKey = ? AND prescriptionId IS NULL AND id <> ?',
+    record.dogId,
+    record.type,
+    seriesKey(record),
+    record.id,
+  );
+
+export const readNamesakes = (record: CareRecord) => read((db) => selectNamesakes(db, record));
+
+async function renameAll(db: Db, from: CareRecord, to: CareRecord) {
+  const namesakes = await selectNamesakes(db, from);
+  if (isDose(to))
+    await careRecords.save(
+      db,
+      namesakes.filter(isDose).map((dose) => ({ ...dose, product: to.product })),
+    );
+  else if (!isDose(from))
+    await renameSeries(
+      db,
+      from,
+      namesakes.flatMap((one) => (isDose(one) ? [] : one)),
+      to,
+    );
+}
+
+/** With `renamesAll`, the records that shared its name take its new one. */
+export const saveRecord = (record: CareRecord, photos?: PhotoChange, renamesAll = false) =>
   write(photos ? ['careRecords', 'photos'] : ['careRecords'], async (db) => {
     const [before] = await careRecords.select(db, 'WHERE id = ?', record.id);
     await checkUnanswered(db, record);
+    if (before && renamesAll) await renameAll(db, before, record);
     await careRecords.save(db, record);
     if (photos) await putPhotos(db, record, photos);
     if (!isDose(record)) await settleSeries(db, record);
@@ -75,13 +106,15 @@ export const saveRecord = (record: CareRecord, photos?: PhotoChange) =>
       await settleSeries(db, before);
   });
 
-export async function deleteRecord(id: string): Promise<void> {
-  const hadPhotos = await write(['careRecords'], async (db) => {
+/** Resolves to whether that moved a suggested reminder, as the loss of a first dose can. */
+export async function deleteRecord(id: string): Promise<boolean> {
+  const { hadPhotos, hasMoved } = await write(['careRecords'], async (db) => {
     const [record] = await careRecords.select(db, 'WHERE id = ?', id);
     const photos = await db.getAllAsync('DELETE FROM photos WHERE recordId = ? RETURNING id', [id]);
     await db.runAsync('DELETE FROM careRecords WHERE id = ?', [id]);
-    if (record && !isDose(record)) await settleSeries(db, record);
-    return photos.length > 0;
+    const hasMoved = !!record && !isDose(record) && (await settleSeries(db, record));
+    return { hadPhotos: photos.length > 0, hasMoved };
   });
   if (hadPhotos) announce(['photos']);
+  return hasMoved;
 }

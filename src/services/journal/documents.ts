@@ -1,125 +1,175 @@
+// What the two documents are made from. Damage to a photo, or to their list, never stops one.
 import { DAYS_AHEAD, PAGE_ONE, PHOTOS_IN_SUMMARY } from '@/config/limits';
 import { read } from '@/services/database/connection';
+import { unlessDamaged } from '@/services/database/damage';
 import type { Db } from '@/services/database/statements';
-import { entryTables, WITHIN, within } from '@/services/database/tables';
+import { AMONG, entryTables, WITHIN, within } from '@/services/database/tables';
 import { currentTime } from '@/services/device/clock';
 import { usesHour12 } from '@/services/device/region';
-import { addDays, type DayRange } from '@/utils/basics/dates';
-import type { CheckInHistory } from '@/utils/documents/checkIns';
-import type { Present } from '@/utils/documents/firstPage';
+import { addDays, dayOf, earlier, type Day, type DayRange } from '@/utils/basics/dates';
+import { endedLately, firstRecentDay, type Present } from '@/utils/documents/firstPage';
 import type { Subject } from '@/utils/documents/page';
-import type { LikeCare } from '@/utils/documents/runs';
+import { choosePhotos, type PhotoPages } from '@/utils/documents/photoPages';
 import { certifiedDoses, vaccinationCard } from '@/utils/documents/vaccinationCard';
 import { visitSummary, type WalkGroup } from '@/utils/documents/visitSummary';
 import { lastLikelyDay } from '@/utils/model/doseOrder';
 import type { Dog, Settings } from '@/utils/model/records';
 import { selectWeights } from './dailyEntries';
-import { selectPhotographed, selectPhotoPages, selectPortrait } from './documentPhotos';
-import { selectMedicines } from './medicines';
-import { selectSeries } from './series';
-
-const selectWalksByDistance = (db: Db, dogId: string, range: DayRange) =>
-  db.getAllAsync<WalkGroup>(
-    `SELECT distanceKm AS km, count(*) AS count, total(durationMin) AS minutes
-     FROM walks ${WITHIN} GROUP BY distanceKm`,
-    within(dogId, range),
-  );
+import { selectJpeg, selectPhotoLabels } from './photos';
+import { selectSchedule } from './schedule';
 
 const { careRecords, checkIns, weights } = entryTables;
 const NEWEST_FIRST = 'ORDER BY position DESC';
-const LIKENESS = 'product, dose, type, subtype, lot, clinic, notes, prescriptionId';
-const OF_NOTE = "(appetite = 1 OR energy = 1 OR stool = 'diarrhea' OR note <> '')";
 
-async function selectSubject(db: Db, dog: Dog): Promise<Subject> {
+/** What both start from. For an archived dog, no dose after its last day counts. */
+async function selectDog(db: Db, dog: Dog) {
+  const { id, archivedOn } = dog;
   const now = currentTime();
-  const asOf = dog.archivedOn ? { day: dog.archivedOn, time: '23:59' } : now;
-  return { dog, photo: await selectPortrait(db, dog.id), today: now.day, asOf };
-}
-
-/** For an archived dog, no dose after its last day is a series' latest. */
-async function selectSeriesAsOf(db: Db, { dog: { id, archivedOn }, today }: Subject) {
-  if (!archivedOn) return selectSeries(db, [id], today);
-  // A series takes doses up to `DAYS_AHEAD` after the day that it is given.
-  const series = await selectSeries(db, [id], addDays(archivedOn, -DAYS_AHEAD));
-  return series.filter(({ latest }) => latest.dateGiven <= archivedOn);
-}
-
-async function selectLikeCare(db: Db, inRange: string[]): Promise<LikeCare[]> {
-  const groups = await db.getAllAsync<Omit<LikeCare, 'positions'> & { positions: string }>(
-    `SELECT ${LIKENESS}, group_concat(position) AS positions,
-       CASE WHEN length(answers) > 10 THEN substr(answers, 12)
-         WHEN timeGiven < '12:00' THEN 'am' WHEN timeGiven NOT NULL THEN 'pm' END AS partOfDay
-     FROM careRecords ${WITHIN} GROUP BY partOfDay, ${LIKENESS}`,
-    inRange,
-  );
-  return groups.map((group) => ({ ...group, positions: group.positions.split(',') }));
-}
-
-async function selectCheckIns(db: Db, inRange: string[]): Promise<CheckInHistory> {
-  const all = await db.getFirstAsync<{ days: string | null }>(
-    `SELECT group_concat(date) AS days FROM checkIns ${WITHIN}`,
-    inRange,
-  );
+  const asOf = archivedOn ? { day: archivedOn, time: '23:59' } : now;
+  const lastDay = archivedOn ?? lastLikelyDay(now.day);
+  // A schedule takes in doses up to `DAYS_AHEAD` after the day that it is given.
+  const schedule = await selectSchedule(db, [id], addDays(lastDay, -DAYS_AHEAD));
+  if (archivedOn) {
+    const asItStood = <T>(one: T) => ({ ...one, misdated: null });
+    schedule.series = schedule.series
+      .filter(({ latest }) => latest.dateGiven <= lastDay)
+      .map(asItStood);
+    schedule.medicines = schedule.medicines
+      .filter(({ prescription }) => dayOf(prescription.steps[0]?.start ?? '') <= lastDay)
+      .map(asItStood);
+  }
+  const labels = (await selectPhotoLabels(db).catch(unlessDamaged)) ?? [];
   return {
-    days: all?.days?.split(',') ?? [],
-    ofNote: await checkIns.select(db, `${WITHIN} AND ${OF_NOTE} ${NEWEST_FIRST}`, ...inRange),
+    dog,
+    today: now.day,
+    asOf,
+    lastDay,
+    schedule,
+    labels: labels.filter(({ dogId }) => dogId === id),
   };
 }
 
-async function selectPresent(db: Db, subject: Subject): Promise<Present> {
-  const { dog, today, asOf } = subject;
-  // What a wrong clock dated ahead is never the latest.
-  const to = dog.archivedOn ?? lastLikelyDay(today);
-  const lastDays = (count: number) => within(dog.id, { from: addDays(asOf.day, -count), to });
+type Known = Awaited<ReturnType<typeof selectDog>>;
+
+async function selectSubject(db: Db, { dog, today, asOf, labels }: Known): Promise<Subject> {
+  const portrait = labels.find(({ recordId }) => !recordId);
+  const photo = portrait ? await selectJpeg(db, portrait) : null;
+  return { dog, photo, today, asOf, hour12: usesHour12() };
+}
+
+async function selectPictures(
+  db: Db,
+  { sheets, leftOut }: ReturnType<typeof choosePhotos>,
+): Promise<PhotoPages> {
+  const pages = [];
+  for (const sheet of sheets) pages.push({ ...sheet, photo: await selectJpeg(db, sheet.photo) });
+  return { sheets: pages, leftOut };
+}
+
+const NO_PHOTOS = { sheets: [], leftOut: 0 };
+
+async function selectCard(db: Db, { dog, schedule, labels }: Known) {
+  const vaccines = await careRecords.select(
+    db,
+    `WHERE dogId = ? AND type = 'vaccine' ${NEWEST_FIRST}`,
+    dog.id,
+  );
+  return { vaccines, photos: choosePhotos(certifiedDoses(schedule.series, vaccines), labels) };
+}
+
+/** An archived dog's history ends on its last day. */
+function rangeFor({ archivedOn }: Dog, { from, to }: DayRange): DayRange {
+  return archivedOn
+    ? { from: earlier(from, archivedOn), to: earlier(to, archivedOn) }
+    : { from, to };
+}
+
+async function selectSummaryPhotos(db: Db, { dog, labels }: Known, range: DayRange) {
+  const photographed = await careRecords.select(
+    db,
+    `${WITHIN} AND seq IN (SELECT seq FROM careRecords WHERE ${AMONG}) ${NEWEST_FIRST}`,
+    ...within(dog.id, rangeFor(dog, range)),
+    JSON.stringify(labels.map(({ recordId }) => recordId)),
+  );
+  return choosePhotos(photographed, labels, PHOTOS_IN_SUMMARY);
+}
+
+async function selectPresent(
+  db: Db,
+  { dog, asOf, lastDay: to, schedule }: Known,
+): Promise<Present> {
+  const since = (from: Day) => within(dog.id, { from, to });
+  const ended = endedLately(schedule.medicines, asOf).map(({ prescription }) => prescription.id);
   return {
-    series: await selectSeriesAsOf(db, subject),
-    medicines: await selectMedicines(db, [dog.id], asOf.day),
-    weights: await weights.select(
+    ...schedule,
+    weights: await weights.select(db, `${WITHIN} ${NEWEST_FIRST} LIMIT 2`, ...since('')),
+    checkIns: await checkIns.select(
       db,
-      `${WITHIN} ${NEWEST_FIRST} LIMIT 2`,
-      ...within(dog.id, { from: '', to }),
+      `${WITHIN} ${NEWEST_FIRST}`,
+      ...since(addDays(asOf.day, -PAGE_ONE.checkInDays)),
     ),
-    checkInsOfNote: await checkIns.select(
+    recentCare: await careRecords.select(
       db,
-      `${WITHIN} AND ${OF_NOTE} ${NEWEST_FIRST} LIMIT ?`,
-      ...lastDays(PAGE_ONE.checkInDays),
-      PAGE_ONE.checkIns,
+      `${WITHIN} OR prescriptionId IN (SELECT value FROM json_each(?)) AND dateGiven <= ? ORDER BY position`,
+      ...since(firstRecentDay(asOf)),
+      JSON.stringify(ended),
+      to,
     ),
-    recentCare: await selectLikeCare(db, lastDays(PAGE_ONE.careDays)),
   };
 }
+
+/** How many photos of papers each document will carry. */
+export const countPhotos = (dog: Dog, range: DayRange) =>
+  read(async (db) => {
+    const known = await selectDog(db, dog);
+    return {
+      card: (await selectCard(db, known)).photos.sheets.length,
+      summary: (await selectSummaryPhotos(db, known, range)).sheets.length,
+    };
+  });
 
 export const makeVaccinationCard = (dog: Dog, withPhotos = true) =>
   read(async (db) => {
-    const subject = await selectSubject(db, dog);
-    const series = await selectSeriesAsOf(db, subject);
-    const vaccines = await careRecords.select(
-      db,
-      `WHERE dogId = ? AND type = 'vaccine' ${NEWEST_FIRST}`,
-      dog.id,
+    const known = await selectDog(db, dog);
+    const { vaccines, photos } = await selectCard(db, known);
+    const pictures = await selectPictures(db, withPhotos ? photos : NO_PHOTOS);
+    return vaccinationCard(
+      await selectSubject(db, known),
+      known.schedule.series,
+      vaccines,
+      pictures,
     );
-    const photos = await selectPhotoPages(db, withPhotos ? certifiedDoses(series, vaccines) : []);
-    return vaccinationCard(subject, series, vaccines, photos);
   });
 
 export const makeVisitSummary = (
   dog: Dog,
-  range: DayRange,
+  wanted: DayRange,
   settings: Settings,
   withPhotos = true,
 ) =>
   read(async (db) => {
-    const subject = await selectSubject(db, dog);
-    const present = await selectPresent(db, subject);
+    const known = await selectDog(db, dog);
+    const range = rangeFor(dog, wanted);
     const inRange = within(dog.id, range);
-    const photographed = withPhotos ? await selectPhotographed(db, inRange) : [];
     const history = {
       range,
-      care: await selectLikeCare(db, inRange),
-      photos: await selectPhotoPages(db, photographed, PHOTOS_IN_SUMMARY),
+      care: await careRecords.select(db, `${WITHIN} ORDER BY position`, ...inRange),
+      photos: await selectPictures(
+        db,
+        withPhotos ? await selectSummaryPhotos(db, known, range) : NO_PHOTOS,
+      ),
       weights: await selectWeights(db, dog.id, range),
-      checkIns: await selectCheckIns(db, inRange),
-      walks: await selectWalksByDistance(db, dog.id, range),
+      checkIns: await checkIns.select(db, `${WITHIN} ${NEWEST_FIRST}`, ...inRange),
+      walks: await db.getAllAsync<WalkGroup>(
+        `SELECT distanceKm AS km, count(*) AS count, total(durationMin) AS minutes
+         FROM walks ${WITHIN} GROUP BY distanceKm`,
+        inRange,
+      ),
     };
-    return visitSummary(subject, present, history, { ...settings, hour12: usesHour12() });
+    return visitSummary(
+      await selectSubject(db, known),
+      await selectPresent(db, known),
+      history,
+      settings,
+    );
   });

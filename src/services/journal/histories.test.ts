@@ -12,7 +12,7 @@ import { seriesId } from '@/utils/model/careKind';
 import { nextDose } from '@/utils/prescriptions/dueDoses';
 import { dueTimesBetween, dueTimesFrom } from '@/utils/prescriptions/dueTimes';
 import { phasesOf } from '@/utils/prescriptions/phases';
-import { DAY, minuteOf, momentOf } from '@/utils/prescriptions/wallClock';
+import { DAY, midnightOf, minuteOf, momentOf } from '@/utils/prescriptions/wallClock';
 import { phone } from '../../../tests/fakes/phone';
 import { anyHistory } from '../../../tests/support/anyHistory';
 import { daysLater } from '../../../tests/support/arbitraries';
@@ -207,6 +207,51 @@ function checkDueTimes(item, account, { notices }, { records }) {
   if (listed) assert.equal(item.due.amount, listed.amount);
 }
 
+const SUMMARY_ROW =
+  /^(?<days>.*?) ?(?<name>Drug \d+) (?:Prescription|Medication)(?:, ended)? (?<count>\d+) ?(?<what>.*)$/;
+
+/** Every prescription that ran is in the summary, and its rows add up to the Log and say only what is true. */
+async function checkSummary(dog, { log, schedule }) {
+  const range = { from: daysLater(now().day, -12), to: now().day };
+  const { html } = await makeVisitSummary(dog, range, SETTINGS);
+  const rows = html
+    .slice(html.indexOf('<h2>'))
+    .split('<tbody>')
+    .flatMap((row) => textOf(row.split('</tr>')[0]).trim().match(SUMMARY_ROW)?.groups ?? []);
+  const inRange = (day) => day >= range.from && day <= range.to;
+
+  for (const { id, name, medicine } of schedule.filter(({ kind }) => kind === 'medicine')) {
+    const own = rows.filter((row) => row.name === name);
+    const doses = log
+      .map(({ record }) => record)
+      .filter((one) => one.prescriptionId === id && inRange(one.dateGiven));
+    const { finishedOn } = medicine.prescription;
+    const due = dueTimesBetween(
+      phasesOf(medicine, now().day),
+      midnightOf(range.from),
+      minuteOf(now()),
+    );
+    if (due.some(({ day }) => day <= (finishedOn ?? day)))
+      assert.ok(own.length > 0, `${name} is left out`);
+    const total = (some) => some.reduce((sum, { count }) => sum + +count, 0);
+    assert.equal(total(own), doses.length, `${name}'s rows don't add up`);
+
+    for (const row of own) {
+      const timesOf = (text) => text.match(/\d\d:\d\d/g) ?? [];
+      const amounts = row.what.match(/\d+ mg/g) ?? [null];
+      const fitting = doses.filter(({ dose, answers, timeGiven }) => {
+        const time = answers?.slice(11);
+        const isAsStated =
+          amounts.length > 1 ? row.what.includes(`${dose} at ${time}`) : amounts[0] === dose;
+        const hasTime = (stated, its) =>
+          timesOf(stated).length === 0 || stated.includes(its || '?');
+        return isAsStated && hasTime(row.what, time) && hasTime(row.days, timeGiven);
+      });
+      assert.ok(fitting.length >= +row.count, `no ${row.count} doses are ${row.what}`);
+    }
+  }
+}
+
 async function play({ start, zone, age, first, steps, ...settings }, taken) {
   setTimeZone(zone);
   jest.setSystemTime(new Date(`${start}T10:00`));
@@ -233,6 +278,7 @@ async function play({ start, zone, age, first, steps, ...settings }, taken) {
     checkAgreement(shown, result);
     if (result.before) checkChange(result);
     checkFewDosesSuffice(shown, stored);
+    await checkSummary(dog, shown);
     if (momentOf(now()) > latestSeen) latestSeen = momentOf(now());
     for (const item of shown.schedule.filter(({ kind }) => kind === 'medicine')) {
       const account = updateAccount(accounts, step, result, item);

@@ -21,7 +21,10 @@ export async function selectHousehold(db: Db) {
 
 export const readHousehold = () => read(selectHousehold);
 
-/** `photo` is a JPEG in base64, null to remove the photo, or undefined to leave it. */
+/**
+ * `photo` is a JPEG in base64, null to remove the photo, or undefined to leave it. Resolves to whether
+ * a new birth date moved a reminder.
+ */
 export const saveDog = (dog: Dog, photo?: string | null) =>
   write(
     photo === undefined ? ['dogs', 'careRecords'] : ['dogs', 'careRecords', 'photos'],
@@ -30,7 +33,7 @@ export const saveDog = (dog: Dog, photo?: string | null) =>
       await dogsTable.save(db, dog);
       if (photo !== undefined) await putPortrait(db, dog.id, photo);
       if (before?.archivedOn && !dog.archivedOn) await resumePrescriptions(db, dog.id);
-      if (before && before.birthDate !== dog.birthDate) await suggestDatesAgain(db, dog.id);
+      return !!before && before.birthDate !== dog.birthDate && suggestDatesAgain(db, dog.id);
     },
   );
 

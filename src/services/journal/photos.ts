@@ -1,5 +1,5 @@
 // Dogs' portraits and photos of care records: how they are picked, stored and read.
-import { LIMITS } from '@/config/limits';
+import { LIMITS, type PhotoKind } from '@/config/limits';
 import { read } from '@/services/database/connection';
 import { unlessDamaged } from '@/services/database/damage';
 import type { Db } from '@/services/database/statements';
@@ -7,15 +7,13 @@ import { AMONG, photosTable } from '@/services/database/tables';
 import { photoDigest } from '@/services/device/crypto';
 import { pickJpeg } from '@/services/device/photoPicker';
 import { Refusal } from '@/utils/basics/refusal';
+import type { PhotoLabel } from '@/utils/documents/photoPages';
 import type { Photo } from '@/utils/model/records';
 
 export type NewPhoto = Pick<Photo, 'id' | 'base64'>;
 
 /** What a form did to its photos. `removed` has the ids of stored ones. */
 export type PhotoChange = { added: NewPhoto[]; removed: string[] };
-
-/** All of a photo but its picture. */
-export type PhotoLabel = Omit<Photo, 'base64'> & { size: number };
 
 async function checkRoom(db: Db, added: string[], removed: string[]): Promise<void> {
   const kept = await db.getFirstAsync<{ size: number }>(
@@ -31,8 +29,8 @@ async function checkRoom(db: Db, added: string[], removed: string[]): Promise<vo
 }
 
 /** A JPEG from the library that there is room for after `unsaved`. Null when the owner cancels. */
-export async function pickPhoto(pixels: number, unsaved: PhotoChange): Promise<string | null> {
-  const picked = await pickJpeg(pixels);
+export async function pickPhoto(kind: PhotoKind, unsaved: PhotoChange): Promise<string | null> {
+  const picked = await pickJpeg(kind);
   if (!picked) return null;
   const added = [...unsaved.added.map(({ base64 }) => base64), picked];
   await read((db) => checkRoom(db, added, unsaved.removed));

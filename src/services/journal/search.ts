@@ -20,12 +20,17 @@ type Group = Tally & { kind: EntryKind; dogId: string; text: string; seqs: strin
 const DAY_COLUMNS = { careRecords: 'dateGiven', weights: 'date', checkIns: 'date', walks: 'day' };
 
 async function selectGroupsOf(db: Db, kind: EntryKind): Promise<Group[]> {
-  const columns = [...SEARCHED[kind], 'dogId'].join();
+  const names = [...SEARCHED[kind], 'dogId'];
+  // A vaccine's name depends on its dates. No other record's does.
+  const values = names.map((name) =>
+    /^(dateGiven|nextDue)$/.test(name) ? `iif(subtype NOT NULL, ${name}, NULL)` : name,
+  );
+  const columns = values.map((value, index) => `${value} AS ${names[index]}`).join();
   const day = DAY_COLUMNS[kind];
   const rows = await db.getAllAsync<Omit<Group, 'kind' | 'text'> & Searched['record']>(
     `SELECT ${columns}, count(*) AS count, min(${day}) AS first, max(${day}) AS last,
        group_concat(seq) AS seqs
-     FROM ${kind} NOT INDEXED GROUP BY ${columns}`,
+     FROM ${kind} NOT INDEXED GROUP BY ${values.join()}`,
   );
   return rows.map((record) => {
     const { dogId, count, first, last, seqs } = record;

@@ -1,5 +1,4 @@
 import type { SQLiteBindValue } from 'expo-sqlite';
-import { write } from '@/services/database/connection';
 import type { Db } from '@/services/database/statements';
 import { entryTables, marksTable } from '@/services/database/tables';
 import { groupsOf } from '@/utils/basics/collections';
@@ -8,7 +7,7 @@ import { backgroundOf, keepingDate, rulesOf, withSuggestedDates } from '@/utils/
 import { toSeries, type Series } from '@/utils/care/reminder';
 import { NO_MARKS, type Care, type Marks } from '@/utils/model/care';
 import { needsName, seriesId, seriesKey } from '@/utils/model/careKind';
-import { lastLikelyDay } from '@/utils/model/doseOrder';
+import { byTimeGiven, lastLikelyDay } from '@/utils/model/doseOrder';
 
 const { careRecords } = entryTables;
 
@@ -56,14 +55,18 @@ export async function putMarks(db: Db, care: Care, { moved, stoppedAfter }: Mark
   await marksTable.save(db, { dogId, type, subtype, product, moved, stoppedAfter });
 }
 
-async function putSuggestedDates(db: Db, dogId: string, records: Care[]) {
+/** Resolves to whether a reminder moved, which is when a series' latest record got another date. */
+async function putSuggestedDates(db: Db, dogId: string, records: Care[]): Promise<boolean> {
   const birthDate = await selectBirthDate(db, dogId);
-  const changed = [...groupsOf(records, seriesKey).values()].flatMap((doses) =>
-    withSuggestedDates(doses, birthDate).filter(
+  let hasMoved = false;
+  for (const doses of groupsOf(records.sort(byTimeGiven), seriesKey).values()) {
+    const changed = withSuggestedDates(doses, birthDate).filter(
       ({ nextDue }, index) => nextDue !== doses[index]?.nextDue,
-    ),
-  );
-  await careRecords.save(db, changed);
+    );
+    hasMoved ||= changed.at(-1)?.id === doses.at(-1)?.id;
+    await careRecords.save(db, changed);
+  }
+  return hasMoved;
 }
 
 export async function selectBirthDate(db: Db, dogId: string) {
@@ -79,32 +82,28 @@ export const suggestDatesAgain = async (db: Db, dogId: string) =>
   putSuggestedDates(db, dogId, await selectCare(db, 'dogId = ?', dogId));
 
 /** After `care` has joined or left its series, whose first dose may now be another. Marks end with the series. */
-export async function settleSeries(db: Db, care: Care): Promise<void> {
-  if (rulesOf(care).some(({ firstDoseOnly }) => firstDoseOnly)) {
-    await putSuggestedDates(db, care.dogId, await selectDosesOf(db, care));
-  }
+export async function settleSeries(db: Db, care: Care): Promise<boolean> {
   await db.runAsync(
     `DELETE FROM marks WHERE id = ? AND NOT EXISTS (
        SELECT 1 FROM careRecords WHERE ${IS_CARE} AND dogId = ? AND seriesKey = ?)`,
     [seriesId(care), care.dogId, seriesKey(care)],
   );
+  const goesByFirst = rulesOf(care).some(({ firstDoseOnly }) => firstDoseOnly);
+  return goesByFirst && putSuggestedDates(db, care.dogId, await selectDosesOf(db, care));
 }
 
-/** Makes every record of a series the care that `to` is, with the date that it has. A join drops both series' marks. */
-export const renameSeries = ({ latest, marks }: Series, to: Care) =>
-  write(['careRecords'], async (db) => {
-    const doses = await selectDosesOf(db, latest);
-    const joined = seriesKey(to) === seriesKey(latest) ? [] : await selectDosesOf(db, to);
-    const background = backgroundOf([...doses, ...joined], await selectBirthDate(db, to.dogId));
-    const { type, subtype } = to;
-    const renamed = doses.map((dose) =>
-      keepingDate(
-        { ...dose, type, subtype, product: needsName(to) ? to.product : dose.product },
-        background,
-      ),
-    );
-    await careRecords.save(db, renamed);
-    await putMarks(db, latest, NO_MARKS);
-    await putMarks(db, to, joined.length > 0 ? NO_MARKS : marks);
-    await settleSeries(db, to);
-  });
+/** Makes `namesakes` the vaccine that `to` is, before `to` is saved. A join drops both series' marks. */
+export async function renameSeries(db: Db, from: Care, namesakes: Care[], to: Care) {
+  const joined = seriesKey(to) === seriesKey(from) ? [] : await selectDosesOf(db, to);
+  const background = backgroundOf(
+    [to, ...namesakes, ...joined],
+    await selectBirthDate(db, to.dogId),
+  );
+  const { subtype, product } = to;
+  await careRecords.save(
+    db,
+    namesakes.map((dose) => keepingDate({ ...dose, subtype, product }, background)),
+  );
+  const [marks = NO_MARKS] = await marksTable.select(db, 'WHERE id = ?', seriesId(from));
+  await putMarks(db, to, joined.length > 0 ? NO_MARKS : marks);
+}

@@ -19,7 +19,7 @@ const medicine = (steps, state = 'reminding') =>
 test.each([
   ['a preventive', care('flea_tick', '2027-01-01'), 'Change date, Skip, Stop reminding'],
   ['a vaccine', care('dhpp', '2027-01-01'), 'Change date, Stop reminding'],
-  ['a named vaccine with no date', care('other', '2027-01-01'), 'Change date, Rename'],
+  ['a named vaccine with no date', care('other', '2027-01-01'), 'Change date'],
   ['stopped care', care('dental', '2027-01-01', { stoppedAfter: '2027-01-01' }), 'Resume'],
   ['care with only a misdated record', care('dental', '2031-01-01'), ''],
   ['doses at set times', medicine([twiceDaily()]), 'Change, Skip, Pause, Stop reminding'],

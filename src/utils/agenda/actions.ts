@@ -8,7 +8,7 @@ import { careItem, medicineItem, type AgendaItem, type CareItem, type MedicineIt
 
 /** Something to do to a reminder in place of logging a dose. `to` is the item as it would leave it. */
 export type Action =
-  | { name: 'Change date' | 'Pause' | 'Rename' | 'Change' | 'Prescribe again' }
+  | { name: 'Change date' | 'Pause' | 'Change' | 'Prescribe again' }
   | { name: 'Skip' | 'Resume' | 'Finished' | 'Still taking it'; to: AgendaItem }
   /** With `finished`, the owner is asked which of the two it is. */
   | { name: 'Stop reminding'; to: AgendaItem; finished?: AgendaItem };
@@ -35,7 +35,6 @@ function careActions(item: CareItem, { day: today }: WallTime): Offered[] {
       to: withMarks(item, { ...marks, stoppedAfter: latest.dateGiven }),
     },
     isStopped(series) && { name: 'Resume', to: withMarks(item, { ...marks, stoppedAfter: null }) },
-    latest.subtype === 'other' && { name: 'Rename' },
   ];
 }
 

@@ -28,6 +28,8 @@ export const describeCheckIn = (checkIn: Findings) =>
 export const isException = ({ appetite, energy, stool }: Findings) =>
   appetite === 1 || energy === 1 || stool === 'diarrhea';
 
+export const isOfNote = (checkIn: Findings) => !!checkIn.note || isException(checkIn);
+
 export function entryDay({ kind, record }: Entry): Day {
   if (kind === 'careRecords') return record.dateGiven;
   return kind === 'walks' ? dayOf(record.startedAt) : record.date;

@@ -1,4 +1,5 @@
 import type { WallTime } from '@/utils/basics/dates';
+import { hasUnknownInterval } from '@/utils/care/intervals';
 import { isRoutine, reminderOf, type Series } from '@/utils/care/reminder';
 import type { CareRecord, Due } from '@/utils/model/care';
 import { careTitle, seriesId } from '@/utils/model/careKind';
@@ -76,5 +77,6 @@ export function doneOf(item: AgendaItem, now: WallTime): 'log' | 'form' | null {
     if (!isOnOffer(item.due, now)) return null;
     return doubtAbout(item.medicine, item.due, now) ? 'form' : 'log';
   }
-  return isRoutine(item.series, now.day) ? 'log' : null;
+  if (!isRoutine(item.series, now.day)) return null;
+  return hasUnknownInterval(item.series.latest) ? 'form' : 'log';
 }

@@ -7,7 +7,7 @@ import {
   type WallTime,
 } from '@/utils/basics/dates';
 import { listed } from '@/utils/basics/text';
-import { moveOf, statedRepeat } from '@/utils/care/reminder';
+import { moveOf, repeatOf } from '@/utils/care/reminder';
 import { productOf } from '@/utils/model/careKind';
 import { pausedUntil } from '@/utils/prescriptions/actions';
 import { missedDoses, pendingInterval, phasesAhead } from '@/utils/prescriptions/dueDoses';
@@ -97,7 +97,7 @@ export function describeOnSchedule(item: AgendaItem, now: WallTime, hour12: bool
     const { latest } = series;
     const move = due && moveOf(series);
     // A vaccine's name and date say how long it lasts.
-    const repeat = latest.type === 'vaccine' ? latest.repeat : statedRepeat(series, dog.birthDate);
+    const repeat = latest.type === 'vaccine' ? latest.repeat : repeatOf(series, dog.birthDate);
     return {
       ...head,
       what: present(productOf(latest)),

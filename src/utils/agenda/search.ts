@@ -8,7 +8,7 @@ import { describeCheckIn } from './entryText';
 
 /** The fields that decide whether a search finds an entry. */
 export const SEARCHED = {
-  careRecords: ['type', 'subtype', 'product', 'clinic', 'lot', 'notes'],
+  careRecords: ['type', 'subtype', 'product', 'dateGiven', 'nextDue', 'clinic', 'lot', 'notes'],
   weights: [],
   checkIns: ['appetite', 'energy', 'stool', 'note'],
   walks: ['notes'],

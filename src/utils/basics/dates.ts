@@ -96,3 +96,7 @@ export const dayOf = (timestamp: string): Day => timestamp.slice(0, 10);
 export const timeOf = (timestamp: string) => timestamp.slice(11, 16);
 export const offsetOf = (timestamp: string) =>
   timestamp.endsWith('Z') ? 'Z' : timestamp.slice(-6);
+
+/** Of two days or two moments. */
+export const later = (one: string, other: string) => (one > other ? one : other);
+export const earlier = (one: string, other: string) => (one < other ? one : other);

@@ -1,5 +1,6 @@
 import {
   CARE_TYPES,
+  COURSE_GAP,
   COURSE_INTERVALS_UNDER,
   COURSE_RULES,
   SUBTYPES,
@@ -53,7 +54,8 @@ export function intervalOf(dose: Given & Pick<Care, 'repeat'>, background: Backg
 /** The owner's interval that a new dose takes from the one `before` it. A course's ends with the course. */
 export function carriedInterval(dose: Given, before: Care | undefined, background: Background) {
   const repeat = before?.repeat ?? null;
-  if (!repeat || !isCourseInterval(dose, repeat)) return repeat;
+  if (!before || !repeat || !isCourseInterval(dose, repeat)) return repeat;
+  if (dose.dateGiven >= addInterval(before.dateGiven, COURSE_GAP)) return null;
   // Where no rule can tell when the course ends, it runs until the owner marks its last dose.
   const hasKnownEnd = rulesOf(dose).some(
     ({ isLimit, firstDoseOnly }) => !isLimit && (firstDoseOnly || background.birthDate !== null),
@@ -87,8 +89,13 @@ export function withSuggestedDates(doses: readonly Care[], birthDate: Day | null
   );
 }
 
-/** For a record that becomes other care: a date that its interval no longer gives becomes the owner's. */
-export const keepingDate = (record: Care, background: Background): Care =>
-  withNextDue(record, background).nextDue === record.nextDue
-    ? record
-    : { ...record, nextDueOverridden: true };
+/** For a record that becomes another vaccine. It keeps a date that it had, and else takes the suggestion. */
+export function keepingDate(record: Care, background: Background): Care {
+  const suggested = withNextDue({ ...record, nextDueOverridden: false }, background);
+  if (record.nextDue === null && !record.repeat) return suggested;
+  return suggested.nextDue === record.nextDue ? record : { ...record, nextDueOverridden: true };
+}
+
+/** The owner set or cleared its date, and gave no interval. The usual one may be quite wrong for it. */
+export const hasUnknownInterval = ({ nextDueOverridden, repeat }: Care) =>
+  nextDueOverridden && !repeat;

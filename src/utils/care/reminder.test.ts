@@ -71,13 +71,8 @@ test('Skip counts from the date given, past today and the date shown', () => {
     expect(reminderOf(series)).toBe(expected);
   }
   expect(skippedDay(aSeries(flea('2026-09-05')), null, today)).toBe('2027-02-05');
-  expect(
-    skippedDay(
-      aSeries(aCare(dog, 'deworming', today, { nextDue: '2027-01-19' })),
-      '2026-12-01',
-      today,
-    ),
-  ).toBe('2027-02-02');
+  const wormer = { ...aCare(dog, 'deworming', today), nextDue: '2027-01-19' };
+  expect(skippedDay(aSeries(wormer), '2026-12-01', today)).toBe('2027-02-02');
 });
 
 test('Skip is not for vaccines, nor for care with no interval or no reminder', () => {

@@ -2,7 +2,7 @@ import { CARE_TYPES } from '@/config/care';
 import { addDays, firstOccurrenceAfter, type Day } from '@/utils/basics/dates';
 import type { Care, Marks } from '@/utils/model/care';
 import { inOrderGiven } from '@/utils/model/doseOrder';
-import { carriedInterval, intervalOf, withNextDue } from './intervals';
+import { carriedInterval, hasUnknownInterval, intervalOf, withNextDue } from './intervals';
 
 /** One thing given to one dog: as much of it as its reminder depends on. */
 export type Series = {
@@ -36,13 +36,9 @@ export function reminderOf(series: Series): Day | null {
   return moveOf(series)?.to ?? latest.nextDue;
 }
 
-/** A series' interval, for care that has no rule about the first dose ever. */
-const repeatOf = ({ latest }: Series, birthDate: Day | null) =>
-  intervalOf(latest, { birthDate, firstDay: null }).repeat;
-
-/** The interval to show. A date that the owner set or cleared says nothing for the usual one. */
-export const statedRepeat = (series: Series, birthDate: Day | null) =>
-  series.latest.nextDueOverridden ? series.latest.repeat : repeatOf(series, birthDate);
+/** A series' interval, where that is known, for care that has no rule about the first dose ever. */
+export const repeatOf = ({ latest }: Series, birthDate: Day | null) =>
+  hasUnknownInterval(latest) ? null : intervalOf(latest, { birthDate, firstDay: null }).repeat;
 
 /** A reminder can be moved to today or later, and must follow the last dose. */
 export const earliestMove = ({ latest }: Series, today: Day) =>
@@ -61,7 +57,7 @@ export function skippedDay(series: Series, birthDate: Day | null, today: Day): D
   return firstOccurrenceAfter(due > today ? due : today, series.latest.dateGiven, repeat);
 }
 
-/** Whether one tap on Done may record the next dose. */
+/** Whether Done is offered for the next dose. */
 export function isRoutine(series: Series, today: Day): boolean {
   const due = reminderOf(series);
   return due !== null && due <= today && !!CARE_TYPES[series.latest.type].preventive;

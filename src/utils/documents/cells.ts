@@ -1,7 +1,7 @@
 // How dates and care read in a table, the same in both documents.
-import { formatDay, type Day } from '@/utils/basics/dates';
+import { formatDay, formatTime, type Day } from '@/utils/basics/dates';
 import type { CareRecord } from '@/utils/model/care';
-import { careTitle, type CareKind } from '@/utils/model/careKind';
+import { careTitle } from '@/utils/model/careKind';
 import { isMisdated } from '@/utils/model/doseOrder';
 import { aside, bold, flag, ownerText } from './html';
 import type { Subject } from './page';
@@ -12,7 +12,7 @@ export const dateCell = (day: Day, today: Day) => [
   isMisdated(day, today) && flag('Future date'),
 ];
 
-export const titleCell = (care: CareKind) => bold(ownerText(careTitle(care)));
+export const titleCell = (care: CareRecord) => bold(ownerText(careTitle(care)));
 
 export const lotAside = ({ lot }: Pick<CareRecord, 'lot'>) =>
   aside(lot && ['Lot ', ownerText(lot)]);
@@ -24,3 +24,6 @@ export function dueCell({ dateGiven, nextDue }: CareRecord, { today, asOf }: Sub
     ? [formatDay(nextDue), nextDue < asOf.day && flag('Overdue')]
     : 'No due date recorded';
 }
+
+export const formatWhen = (day: Day, time: string | null, hour12: boolean) =>
+  time ? `${formatDay(day)}, ${formatTime(time, hour12)}` : formatDay(day);

@@ -1,10 +1,10 @@
 import { RATINGS, STOOLS } from '@/config/choices';
 import { isException } from '@/utils/agenda/entryText';
-import { daysBetween, formatDay, type Day, type DayRange } from '@/utils/basics/dates';
+import { daysBetween, type Day, type DayRange } from '@/utils/basics/dates';
 import { formatCount, plural } from '@/utils/basics/text';
 import type { CheckIn, Dog } from '@/utils/model/records';
 import { dateCell } from './cells';
-import { bold, lead, ownerText, paragraph, section, table } from './html';
+import { bold, counted, lead, ownerText, paragraph, section, table } from './html';
 import type { Subject } from './page';
 
 /** What fits on two lines of the last column. A longer note takes the page's width. */
@@ -30,49 +30,43 @@ export const checkInTable = (checkIns: CheckIn[], today: Day, whenEmpty?: string
     whenEmpty,
   );
 
-/** The days of all of a range's check-ins, and the exceptions and those with a note, newest first. */
-export type CheckInHistory = { days: Day[]; ofNote: CheckIn[] };
-
 /** Counts only the days of the dog's life, so that those before its birth do not read as missed. */
 function describeCoverage(
-  checkedIn: Day[],
+  checkIns: CheckIn[],
   range: DayRange,
-  { birthDate, birthEstimated, archivedOn }: Dog,
+  { birthDate, birthEstimated }: Dog,
 ) {
   const from = birthDate && birthDate > range.from ? birthDate : range.from;
-  const to = archivedOn && archivedOn < range.to ? archivedOn : range.to;
+  const { to } = range;
   if (from > to) return null;
-  const made = checkedIn.filter((day) => day >= from && day <= to).length;
+  const made = checkIns.filter(({ date }) => date >= from && date <= to).length;
   const days = daysBetween(from, to) + 1;
   return [
     'A check-in was made on ',
     bold(`${formatCount(made)} of ${plural(days, 'day')}`),
     from !== range.from && (birthEstimated ? ' since the estimated birth' : ' since birth'),
-    to !== range.to && ` up to ${formatDay(to)}`,
     made < days ? '. Nothing is known of days without one.' : '.',
   ];
 }
 
-export function checkInHistory(
-  { days, ofNote }: CheckInHistory,
-  range: DayRange,
-  { dog, today }: Subject,
-) {
-  const coverage = describeCoverage(days, range, dog);
-  if (days.length === 0) {
+/** `checkIns` are all of the range's, newest first. */
+export function checkInHistory(checkIns: CheckIn[], range: DayRange, { dog, today }: Subject) {
+  const coverage = describeCoverage(checkIns, range, dog);
+  if (checkIns.length === 0) {
     return section('Check-ins', paragraph(coverage ?? 'No check-in was made in this period.'));
   }
-  const noted = ofNote.filter((checkIn) => !isException(checkIn));
+  const exceptions = checkIns.filter(isException);
+  const noted = checkIns.filter((checkIn) => checkIn.note && !isException(checkIn));
   return [
     section(
-      'Check-in exceptions',
+      counted('Check-in exceptions', exceptions),
       lead(coverage),
       checkInTable(
-        ofNote.filter(isException),
+        exceptions,
         today,
         'No check-in was rated as low appetite, low energy or diarrhea.',
       ),
     ),
-    noted.length > 0 && section('Other check-in notes', checkInTable(noted, today)),
+    noted.length > 0 && section(counted('Other check-in notes', noted), checkInTable(noted, today)),
   ];
 }

@@ -1,31 +1,34 @@
 import { CARE_TYPES, type CareType } from '@/config/care';
 import { PAGE_ONE } from '@/config/limits';
 import type { Unit } from '@/config/units';
+import { isOfNote } from '@/utils/agenda/entryText';
 import type { Schedule } from '@/utils/agenda/items';
-import { describeRepeat, formatDay } from '@/utils/basics/dates';
-import { isStopped, reminderOf, statedRepeat, type Series } from '@/utils/care/reminder';
+import { addDays, describeRepeat, formatDay, type WallTime } from '@/utils/basics/dates';
+import { isStopped, reminderOf, repeatOf, type Series } from '@/utils/care/reminder';
+import type { CareRecord } from '@/utils/model/care';
 import { productOf } from '@/utils/model/careKind';
 import type { CheckIn } from '@/utils/model/records';
-import { isCurrent } from '@/utils/prescriptions/dueDoses';
+import { isCurrent, isFinished } from '@/utils/prescriptions/dueDoses';
+import type { Medicine } from '@/utils/prescriptions/medicine';
+import { phasesOf } from '@/utils/prescriptions/phases';
 import type { WeightPoint } from '@/utils/weight/chart';
 import { describeChange, formatWeight, weightLabel } from '@/utils/weight/guidance';
-import { careTable } from './careTable';
+import { careRows, careTable, daysRun } from './careHistory';
 import { dateCell, dueCell, titleCell } from './cells';
 import { checkInTable } from './checkIns';
-import { aside, bold, markup, ownerText, section, table } from './html';
+import { aside, bold, counted, markup, ownerText, section, table } from './html';
 import type { Subject } from './page';
 import { currentPrescriptions, unknownMedications } from './prescriptions';
-import type { LikeCare } from './runs';
 import { latestVaccines } from './vaccinationCard';
 
 /** How the dog is now, whatever the range. */
 export type Present = Schedule & {
   /** The last two, newest first. */
   weights: WeightPoint[];
-  /** Newest first. */
-  checkInsOfNote: CheckIn[];
-  /** Of the last two weeks. */
-  recentCare: LikeCare[];
+  /** Of the last month, newest first. */
+  checkIns: CheckIn[];
+  /** In the order given: the last two weeks' care, and all the doses of `endedLately`. */
+  recentCare: CareRecord[];
 };
 
 const TREATMENTS: CareType[] = [
@@ -36,23 +39,37 @@ const TREATMENTS: CareType[] = [
   'dental',
 ];
 
-function recentTreatment({ recentCare, medicines }: Present, { asOf }: Subject, hour12: boolean) {
-  const current = medicines
-    .filter((medicine) => isCurrent(medicine, asOf))
-    .map(({ prescription }) => prescription.id);
-  const others = recentCare.filter(
-    ({ type, prescriptionId }) =>
-      TREATMENTS.includes(type) && !current.includes(prescriptionId ?? ''),
+export const firstRecentDay = ({ day }: WallTime) => addDays(day, -PAGE_ONE.careDays);
+
+export const endedLately = (medicines: Medicine[], asOf: WallTime) =>
+  medicines.filter(
+    (medicine) =>
+      isFinished(medicine, asOf) &&
+      phasesOf(medicine, asOf.day).some(
+        (phase) => daysRun(medicine, phase, asOf.day).to >= firstRecentDay(asOf),
+      ),
   );
-  const title = `Other medication, treatment and visits, last ${PAGE_ONE.careDays} days`;
-  return others.length > 0 && section(title, careTable(others, hour12));
+
+function recentTreatment({ recentCare, medicines }: Present, subject: Subject) {
+  const { asOf } = subject;
+  const current = medicines
+    .filter((one) => isCurrent(one, asOf))
+    .map(({ prescription }) => prescription.id);
+  const records = recentCare.filter(
+    ({ type, notes, prescriptionId }) =>
+      notes || (TREATMENTS.includes(type) && !current.includes(prescriptionId ?? '')),
+  );
+  const all = careRows(records, endedLately(medicines, asOf), { from: '', to: asOf.day }, asOf.day);
+  const rows = all.filter(({ to }) => to >= firstRecentDay(asOf));
+  const title = `Last ${PAGE_ONE.careDays} days: other medication, notes, treatment and visits`;
+  return rows.length > 0 && section(counted(title, rows), careTable(rows, subject));
 }
 
 function preventiveRow(series: Series, subject: Subject) {
   const { latest, misdated } = series;
   const { dog, today } = subject;
   const stopped = isStopped(series);
-  const repeat = !stopped && statedRepeat(series, dog.birthDate);
+  const repeat = !stopped && repeatOf(series, dog.birthDate);
   const reminder = reminderOf(series);
   const moved = reminder && reminder !== latest.nextDue && aside(`Moved to ${formatDay(reminder)}`);
   return {
@@ -74,13 +91,15 @@ function preventives(all: Series[], subject: Subject) {
     .filter(({ latest }) => CARE_TYPES[latest.type].preventive)
     .map((series) => preventiveRow(series, subject));
   const columns = { Name: 30, Dose: 14, 'How often': 17, 'Last logged': 17, 'Next due': 22 };
-  return rows.length > 0 && section('Preventives', table(columns, rows));
+  return rows.length > 0 && section(counted('Preventives', rows), table(columns, rows));
 }
 
 function latestWeight([last, before]: WeightPoint[], { dog, today }: Subject, unit: Unit) {
   if (!last) return 'Not known';
   return [
     bold(formatWeight(last.kg, dog, unit)),
+    // Vets dose by the kilogram.
+    unit !== 'kg' && [' (', bold(formatWeight(last.kg, dog, 'kg')), ')'],
     ' on ',
     dateCell(last.date, today),
     before && ` (${describeChange(before.kg, last.kg, dog, unit)} since ${formatDay(before.date)})`,
@@ -89,19 +108,20 @@ function latestWeight([last, before]: WeightPoint[], { dog, today }: Subject, un
 }
 
 /** The most urgent comes first, so that only the least urgent can spill onto a second page. */
-export function firstPage(subject: Subject, present: Present, unit: Unit, hour12: boolean) {
-  const { series, medicines, weights, checkInsOfNote } = present;
+export function firstPage(subject: Subject, present: Present, unit: Unit) {
+  const { series, medicines, weights, checkIns } = present;
+  const ofNote = checkIns.filter(isOfNote).slice(0, PAGE_ONE.checkIns);
   return [
-    checkInsOfNote.length > 0 &&
+    markup`<div class="inline">${section('Latest weight', ' ', latestWeight(weights, subject, unit))}</div>`,
+    ofNote.length > 0 &&
       section(
         `Latest check-ins of note, last ${PAGE_ONE.checkInDays} days`,
-        markup`<div class="urgent">${checkInTable(checkInsOfNote, subject.today)}</div>`,
+        markup`<div class="urgent">${checkInTable(ofNote, subject.today)}</div>`,
       ),
-    currentPrescriptions(medicines, subject, hour12),
-    recentTreatment(present, subject, hour12),
-    markup`<div class="inline">${section('Latest weight', ' ', latestWeight(weights, subject, unit))}</div>`,
+    currentPrescriptions(medicines, subject),
+    recentTreatment(present, subject),
     preventives(series, subject),
-    section('Latest vaccines', latestVaccines(series, subject)),
-    unknownMedications(medicines, subject, hour12),
+    latestVaccines('Latest vaccines', series, subject),
+    unknownMedications(medicines, subject),
   ];
 }

@@ -1,3 +1,5 @@
+import { formatCount } from '@/utils/basics/text';
+
 /** Markup that is safe to print as it is. */
 type Html = { markup: string };
 export type Content = Html | string | number | null | undefined | false | Content[];
@@ -29,6 +31,10 @@ export const flag = (text: string) => markup` <span class="flag">${text}</span>`
 
 export const section = (title: string, ...content: Content[]) =>
   markup`<h3>${title}</h3>${content}`;
+
+/** A list that runs over a page must not look complete, so its title says how long it is. */
+export const counted = (title: string, { length }: unknown[]) =>
+  length > 1 ? `${title} (${formatCount(length)})` : title;
 
 export const paragraph = (...content: Content[]) => markup`<p>${content}</p>`;
 

@@ -6,7 +6,13 @@ import { facts, markup, ownerText, type Content } from './html';
 import { style } from './style';
 
 /** `asOf` is now or, for an archived dog, the end of its last day. */
-export type Subject = { dog: Dog; photo: string | null; today: Day; asOf: WallTime };
+export type Subject = {
+  dog: Dog;
+  photo: string | null;
+  today: Day;
+  asOf: WallTime;
+  hour12: boolean;
+};
 /** `name` is the file's, without its extension. */
 export type Paper = { name: string; html: string };
 

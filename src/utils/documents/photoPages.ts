@@ -5,38 +5,37 @@ import { formatDay } from '@/utils/basics/dates';
 import { formatCount, plural } from '@/utils/basics/text';
 import type { CareRecord } from '@/utils/model/care';
 import { photoUri } from '@/utils/model/dogText';
-import type { Dog } from '@/utils/model/records';
+import type { Dog, Photo } from '@/utils/model/records';
 import { titleCell } from './cells';
 import { markup, ownerText, paragraph, section } from './html';
 
 /** One picture, and the records that it is on. */
-type Sheet<Photo> = { photo: Photo; records: CareRecord[] };
+type Sheet = { photo: string | null; records: CareRecord[] };
 
 /** A photo is its JPEG in base64, or null if it is damaged. `leftOut` counts those with no room. */
-export type PhotoPages = { sheets: Sheet<string | null>[]; leftOut: number };
+export type PhotoPages = { sheets: Sheet[]; leftOut: number };
 
-type Label = { dogId: string; recordId: string | null; digest: string; size: number };
+/** All of a photo but its picture. */
+export type PhotoLabel = Omit<Photo, 'base64'> & { size: number };
 
-/** The photos of `records`, in their order. A picture that is on several comes once. */
-export function sheetsOf<Photo extends Label>(records: CareRecord[], photos: Photo[]) {
+/**
+ * Those of a dog's `photos` that a document has room for, in the order of `records`. A picture that is
+ * on several comes once, and each record's first comes before any second.
+ */
+export function choosePhotos(records: CareRecord[], photos: PhotoLabel[], most = Infinity) {
   const byRecord = groupsOf(photos, ({ recordId }) => recordId ?? '');
   const uses = records.flatMap(
     (record) => byRecord.get(record.id)?.map((photo, rank) => ({ photo, record, rank })) ?? [],
   );
-  return [...groupsOf(uses, ({ photo }) => photo.digest).values()].map((same) => ({
+  const all = [...groupsOf(uses, ({ photo }) => photo.digest).values()].map((same) => ({
     photo: same[0].photo,
     records: [...new Set(same.map(({ record }) => record))],
-    /** 0 for a record's first photo, 1 for its second. */
     rank: Math.min(...same.map(({ rank }) => rank)),
   }));
-}
-
-/** Those that a phone can print beside `taken` bytes. Each record's first comes before any second. */
-export function printable<One extends Sheet<Label> & { rank: number }>(sheets: One[], taken = 0) {
-  let room = PRINTING.photoBytes - taken;
-  const byRank = [...sheets].sort((a, b) => a.rank - b.rank);
+  let room = PRINTING.photoBytes - (byRecord.get('')?.[0].size ?? 0);
+  const byRank = all.slice(0, most).sort((a, b) => a.rank - b.rank);
   const fitting = new Set(byRank.filter(({ photo }) => (room -= photo.size) >= 0));
-  return sheets.filter((sheet) => fitting.has(sheet));
+  return { sheets: all.filter((sheet) => fitting.has(sheet)), leftOut: all.length - fitting.size };
 }
 
 /** More would take the caption's room from the photo. */

@@ -1,17 +1,25 @@
-import { dayOf, formatDay, formatTime, timeOf, type Day } from '@/utils/basics/dates';
+import { dayOf, formatDay, timeOf } from '@/utils/basics/dates';
 import { pausedUntil } from '@/utils/prescriptions/actions';
 import { isCurrent, nextDose, phasesAhead } from '@/utils/prescriptions/dueDoses';
 import { skippedTimes } from '@/utils/prescriptions/dueTimes';
 import type { Medicine } from '@/utils/prescriptions/medicine';
 import { describePhase } from '@/utils/prescriptions/wording';
-import { dateCell } from './cells';
-import { aside, bold, flag, lead, markup, ownerText, paragraph, section, table } from './html';
+import { dateCell, formatWhen } from './cells';
+import {
+  aside,
+  bold,
+  counted,
+  flag,
+  lead,
+  markup,
+  ownerText,
+  paragraph,
+  section,
+  table,
+} from './html';
 import type { Subject } from './page';
 
-const formatWhen = (day: Day, time: string | null, hour12: boolean) =>
-  time ? `${formatDay(day)}, ${formatTime(time, hour12)}` : formatDay(day);
-
-function lastLogged({ latest, misdated }: Medicine, { today }: Subject, hour12: boolean) {
+function lastLogged({ latest, misdated }: Medicine, { today, hour12 }: Subject) {
   return [
     latest
       ? [
@@ -24,13 +32,17 @@ function lastLogged({ latest, misdated }: Medicine, { today }: Subject, hour12: 
 }
 
 /** The steps still to come, as the vet wrote them, and whatever a sitter must know besides. */
-function directions(medicine: Medicine, { asOf }: Subject, hour12: boolean) {
+function directions(medicine: Medicine, { asOf, hour12 }: Subject) {
   const { prescription } = medicine;
   const phases = phasesAhead(medicine, asOf);
   const next = nextDose(medicine, asOf);
   const paused = pausedUntil(prescription, asOf);
   const [current] = phases;
-  const isDaily = next?.time && current?.kind === 'times' && current.step.everyDays === 1;
+  const isDaily =
+    next?.time &&
+    current?.kind === 'times' &&
+    current.step.everyDays === 1 &&
+    !current.step.weekdays;
   const skipped = skippedTimes(medicine).filter((moment) => dayOf(moment) >= asOf.day);
   const lines = [
     paused && flag(`Paused until ${formatDay(paused)}`),
@@ -55,18 +67,18 @@ function directions(medicine: Medicine, { asOf }: Subject, hour12: boolean) {
 
 const isUnknown = ({ prescription }: Medicine) => prescription.state === 'unknown';
 
-export function currentPrescriptions(medicines: Medicine[], subject: Subject, hour12: boolean) {
+export function currentPrescriptions(medicines: Medicine[], subject: Subject) {
   const rows = medicines
     .filter((medicine) => isCurrent(medicine, subject.asOf))
     .map((medicine) => ({
       cells: [
         bold(ownerText(medicine.prescription.name)),
-        directions(medicine, subject, hour12),
-        lastLogged(medicine, subject, hour12),
+        directions(medicine, subject),
+        lastLogged(medicine, subject),
       ],
     }));
   return section(
-    'Current prescriptions',
+    counted('Current prescriptions', rows),
     rows.length > 0
       ? table({ Name: 17, 'As prescribed': 58, 'Last logged': 25 }, rows)
       : paragraph(
@@ -76,15 +88,15 @@ export function currentPrescriptions(medicines: Medicine[], subject: Subject, ho
   );
 }
 
-export function unknownMedications(medicines: Medicine[], subject: Subject, hour12: boolean) {
+export function unknownMedications(medicines: Medicine[], subject: Subject) {
   const rows = medicines.filter(isUnknown).map((medicine) => ({
-    cells: [bold(ownerText(medicine.prescription.name)), lastLogged(medicine, subject, hour12)],
+    cells: [bold(ownerText(medicine.prescription.name)), lastLogged(medicine, subject)],
     note: medicine.latest?.notes,
   }));
   return (
     rows.length > 0 &&
     section(
-      'Medications of unknown state',
+      counted('Medications of unknown state', rows),
       lead('The journal does not say whether these are still given. Ask the owner.'),
       table({ Name: 40, 'Last logged': 60 }, rows),
     )

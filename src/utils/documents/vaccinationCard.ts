@@ -4,7 +4,7 @@ import type { CareRecord } from '@/utils/model/care';
 import { productOf } from '@/utils/model/careKind';
 import { isMisdated } from '@/utils/model/doseOrder';
 import { dateCell, dueCell, lotAside, titleCell } from './cells';
-import { ownerText, section, table } from './html';
+import { counted, ownerText, section, table } from './html';
 import { page, type Subject } from './page';
 import { photoPages, type PhotoPages } from './photoPages';
 
@@ -30,20 +30,18 @@ const vaccineTable = (doses: CareRecord[], subject: Subject, { withDue }: { with
     'No vaccines recorded.',
   );
 
+const latestOf = (series: Series[]) =>
+  series.map(({ latest }) => latest).filter(({ type }) => type === 'vaccine');
+
 /** The most recent dose of each vaccine, newest first. */
-export const latestVaccines = (series: Series[], subject: Subject) =>
-  vaccineTable(
-    series
-      .map(({ latest }) => latest)
-      .filter(({ type }) => type === 'vaccine')
-      .sort((a, b) => b.dateGiven.localeCompare(a.dateGiven)),
-    subject,
-    { withDue: true },
-  );
+export function latestVaccines(title: string, series: Series[], subject: Subject) {
+  const doses = latestOf(series).sort((a, b) => b.dateGiven.localeCompare(a.dateGiven));
+  return section(counted(title, doses), vaccineTable(doses, subject, { withDue: true }));
+}
 
 /** The doses whose photos end the card. One certificate often covers all the vaccines of a visit. */
 export function certifiedDoses(series: Series[], vaccines: CareRecord[]) {
-  const latest = series.map((one) => one.latest).filter(({ type }) => type === 'vaccine');
+  const latest = latestOf(series);
   return vaccines.filter((dose) => latest.some(({ dateGiven }) => dateGiven === dose.dateGiven));
 }
 
@@ -59,11 +57,12 @@ export function vaccinationCard(
     archivedOn ? dateGiven > archivedOn : isMisdated(dateGiven, subject.today);
   const others = vaccines.filter(({ id }) => !series.some(({ latest }) => latest.id === id));
   const history = (title: string, doses: CareRecord[]) =>
-    doses.length > 0 && section(title, vaccineTable(doses, subject, { withDue: false }));
+    doses.length > 0 &&
+    section(counted(title, doses), vaccineTable(doses, subject, { withDue: false }));
   return page(
     'Vaccination card',
     subject,
-    section('Most recent doses', latestVaccines(series, subject)),
+    latestVaccines('Most recent doses', series, subject),
     history(
       'Earlier doses',
       others.filter((dose) => !isAhead(dose)),

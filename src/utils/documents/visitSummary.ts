@@ -2,26 +2,26 @@ import type { Unit } from '@/config/units';
 import { formatSpan, type DayRange } from '@/utils/basics/dates';
 import { formatCount, formatMinutes, plural } from '@/utils/basics/text';
 import { formatNumber, round, toShown } from '@/utils/basics/units';
-import type { Settings } from '@/utils/model/records';
+import type { CareRecord } from '@/utils/model/care';
+import type { CheckIn, Settings } from '@/utils/model/records';
 import type { WeightPoint } from '@/utils/weight/chart';
-import { careTable } from './careTable';
-import { checkInHistory, type CheckInHistory } from './checkIns';
+import { careRows, careTable } from './careHistory';
+import { checkInHistory } from './checkIns';
 import { firstPage, type Present } from './firstPage';
-import { facts, markup, paragraph, section } from './html';
+import { counted, facts, markup, paragraph, section } from './html';
 import { page, type Subject } from './page';
 import { photoPages, type PhotoPages } from './photoPages';
-import type { LikeCare } from './runs';
 import { weightTrend } from './weightTrend';
 
 /** The walks of one distance, or of none. */
 export type WalkGroup = { km: number | null; count: number; minutes: number };
 
-/** What lies within the range. Weights run oldest first. */
+/** What lies within the range. Check-ins run newest first, and the rest oldest first. */
 type History = {
   range: DayRange;
-  care: LikeCare[];
+  care: CareRecord[];
   weights: WeightPoint[];
-  checkIns: CheckInHistory;
+  checkIns: CheckIn[];
   walks: WalkGroup[];
   photos: PhotoPages;
 };
@@ -50,20 +50,29 @@ function walkTotals(groups: WalkGroup[], unit: Unit) {
   });
 }
 
-export const visitSummary = (
+export function visitSummary(
   subject: Subject,
   present: Present,
-  { range, care, weights, checkIns, walks, photos }: History,
-  { weightUnit, distanceUnit, hour12 }: Settings & { hour12: boolean },
-) =>
-  page(
+  history: History,
+  settings: Settings,
+) {
+  const { range, care, weights, checkIns, walks, photos } = history;
+  const rows = careRows(care, present.medicines, range, subject.asOf.day);
+  return page(
     'Visit summary',
     subject,
-    firstPage(subject, present, weightUnit, hour12),
+    firstPage(subject, present, settings.weightUnit),
     markup`<h2>History, ${formatSpan(range.from, range.to)}</h2>`,
-    section('Weight trend', weightTrend(weights, subject.dog, weightUnit)),
+    section(
+      counted('Weight trend', weights),
+      weightTrend(weights, subject.dog, settings.weightUnit),
+    ),
     checkInHistory(checkIns, range, subject),
-    section('Care records', careTable(care, hour12)),
-    section('Walk totals', walkTotals(walks, distanceUnit)),
+    section(
+      rows.length > 1 ? `Care records (${plural(rows.length, 'row')})` : 'Care records',
+      careTable(rows, subject),
+    ),
+    section('Walk totals', walkTotals(walks, settings.distanceUnit)),
     photoPages(photos, subject.dog),
   );
+}

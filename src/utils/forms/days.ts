@@ -3,12 +3,13 @@ import { addInterval, formatDay, type Day, type DayRange } from '@/utils/basics/
 import { daySchema } from '@/utils/model/fields';
 import { checkRecord, futureError } from './check';
 
-const schema = z.object({ day: daySchema });
+const schema = z.object({ day: z.nullable(daySchema) });
 
 /** Checks the day chosen for Change date or Pause. */
-export function checkPutOff({ day }: { day: Day }, { min, max }: { min: Day; max?: Day }) {
+export function checkPutOff({ day }: { day: Day | null }, { min, max }: { min: Day; max?: Day }) {
   const tooEarly = day && day < min ? `Can’t be before ${formatDay(min)}.` : undefined;
-  const tooLate = max && day > max ? `Can’t be after the last day, ${formatDay(max)}.` : undefined;
+  const tooLate =
+    max && day && day > max ? `Can’t be after the last day, ${formatDay(max)}.` : undefined;
   return checkRecord(schema, { day }, { day: tooEarly ?? tooLate });
 }
 

@@ -1,5 +1,5 @@
 import { CARE_TYPES, SUBTYPES, type Repeat, type Subtype } from '@/config/care';
-import { groupsOf, keysOf, type Choice } from '@/utils/basics/collections';
+import { choicesOf, groupsOf, keysOf, type Choice } from '@/utils/basics/collections';
 import { formatDay, type Day, type WallTime } from '@/utils/basics/dates';
 import { withNextDue } from '@/utils/care/intervals';
 import { NO_PRESCRIPTION, type Care, type Dose, type ScheduledType } from '@/utils/model/care';
@@ -10,17 +10,13 @@ import type { Medicine } from '@/utils/prescriptions/medicine';
 /** A vaccine's subtype or a preventive's type: what something entered by name may really be. */
 export type Listed = Subtype | ScheduledType;
 
-export const LISTED_VACCINES: Choice<Listed>[] = keysOf(SUBTYPES)
-  .filter((subtype) => subtype !== 'other')
-  .map((value) => ({ value, label: SUBTYPES[value].label }));
-
 const LISTED_CARE: Choice<Listed>[] = [
   ...keysOf(CARE_TYPES).flatMap((value) =>
     value !== 'medication' && CARE_TYPES[value].preventive
       ? { value, label: CARE_TYPES[value].label }
       : [],
   ),
-  ...LISTED_VACCINES,
+  ...choicesOf(SUBTYPES).filter(({ value }) => value !== 'other'),
 ];
 
 /** Where a dose can be moved to: a prescription, by its id, or listed care. Two of one name are told apart by their starts. */
@@ -42,7 +38,7 @@ export const isListed = (value: string | null): value is Listed =>
 
 const isSubtype = (listed: Listed): listed is Subtype => listed in SUBTYPES;
 
-export const kindListedAs = (listed: Listed): Pick<Care, 'type' | 'subtype'> =>
+const kindListedAs = (listed: Listed): Pick<Care, 'type' | 'subtype'> =>
   isSubtype(listed) ? { type: 'vaccine', subtype: listed } : { type: listed, subtype: null };
 
 /** A dose as listed care. Its name becomes the product. */

@@ -27,3 +27,5 @@ export function describeRecording(
 /** The lines beside Save. */
 export const linesOf = (...lines: (string | null | undefined | false)[]) =>
   lines.filter(Boolean).join('\n');
+
+export const REMINDER_MOVED = 'A suggested due date has moved: see Schedule.';

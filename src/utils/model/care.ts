@@ -121,6 +121,13 @@ export type ScheduledType = Care['type'];
 
 export const isDose = (record: CareRecord): record is Dose => record.type === 'medication';
 
+/** Whether a correction changes what an "other" vaccine or a single dose is called. */
+export const isRenamed = (stored: CareRecord, record: CareRecord) =>
+  needsName(stored) &&
+  stored.type === record.type &&
+  !(stored.prescriptionId ?? record.prescriptionId) &&
+  (stored.subtype !== record.subtype || stored.product !== record.product);
+
 export const NO_NEXT_DUE = {
   inCourse: null,
   repeat: null,

@@ -7,6 +7,7 @@ import {
   type Vaccine,
 } from '@/config/care';
 import { keysOf } from '@/utils/basics/collections';
+import { addInterval, type Day } from '@/utils/basics/dates';
 import { plainPunctuation } from '@/utils/basics/text';
 
 /** What tells one series of a dog from another. */
@@ -42,9 +43,14 @@ export const seriesKey = (care: CareKind) =>
 /** Tells a series from every other dog's too. It is the id of its marks in the database. */
 export const seriesId = (care: CareKind & { dogId: string }) => `${care.dogId} ${seriesKey(care)}`;
 
-export function careTitle(care: CareKind): string {
+/** A duration is part of a vaccine's name only where it gives the record's date. */
+export function careTitle(care: CareKind & { dateGiven: Day; nextDue: Day | null }): string {
   if (needsName(care) && care.product) return care.product;
-  return care.subtype ? SUBTYPES[care.subtype].label : CARE_TYPES[care.type].label;
+  if (!care.subtype) return CARE_TYPES[care.type].label;
+  const { label, vaccine, repeat } = SUBTYPES[care.subtype];
+  return !repeat || addInterval(care.dateGiven, repeat) === care.nextDue
+    ? label
+    : VACCINE_NAMES[vaccine][0];
 }
 
 /** The product, unless it already serves as the title. */

@@ -2,7 +2,9 @@ import { DAYS_AHEAD } from '@/config/limits';
 import {
   addDays,
   dayOf,
+  earlier,
   firstOccurrenceAfter,
+  later,
   type Day,
   type WallTime,
 } from '@/utils/basics/dates';
@@ -13,7 +15,7 @@ import { dueTimesBetween, isPaused } from './dueTimes';
 import { afterPause, lastDayOf } from './intervalPhase';
 import type { Medicine } from './medicine';
 import { phasesOf } from './phases';
-import { DAY, dayAt, earlier, later, minuteOf, momentAt, momentOf } from './wallClock';
+import { DAY, dayAt, minuteOf, momentAt, momentOf } from './wallClock';
 
 // What Skip, Change date, Pause and Resume make of a prescription. None of them touches a dose.
 

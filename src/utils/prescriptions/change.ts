@@ -1,7 +1,7 @@
 // What Change does to a prescription that has begun. It cuts the step under way in two, so that what
 // was due or given stays as it was, and nothing new falls due before now.
 import { isSame } from '@/utils/basics/collections';
-import { addDays, type Day, type WallTime } from '@/utils/basics/dates';
+import { addDays, later, type Day, type WallTime } from '@/utils/basics/dates';
 import { dueOf } from '@/utils/model/care';
 import { amountAt, endsBeforeStart, lengthOf, type Step } from '@/utils/model/prescription';
 import { movedTo } from './actions';
@@ -11,7 +11,7 @@ import type { IntervalPhase } from './intervalPhase';
 import { lastChangeOf, minuteGiven, type Medicine } from './medicine';
 import { lastDayIn, phasesOf, type Phase } from './phases';
 import { nextStart, startAfter, timetableOf } from './timetable';
-import { DAY, dayAt, later, midnightOf, minuteOf, momentAt, momentOf, toMinute } from './wallClock';
+import { DAY, dayAt, midnightOf, minuteOf, momentAt, momentOf, toMinute } from './wallClock';
 
 /** Until then, Change edits everything in place. */
 export function hasBegun(medicine: Medicine, now: WallTime): boolean {

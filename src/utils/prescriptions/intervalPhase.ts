@@ -1,5 +1,5 @@
 import { LIMITS } from '@/config/limits';
-import { addInterval, countIntervals, dayOf, type Day } from '@/utils/basics/dates';
+import { addInterval, countIntervals, dayOf, later, type Day } from '@/utils/basics/dates';
 import type { Dose } from '@/utils/model/care';
 import {
   lengthOf,
@@ -9,7 +9,7 @@ import {
   type Step,
 } from '@/utils/model/prescription';
 import { minuteGiven } from './medicine';
-import { dayAt, later, noonOf } from './wallClock';
+import { dayAt, noonOf } from './wallClock';
 
 /** Where a step lies. */
 type Bounds = {

@@ -1,8 +1,8 @@
-import { addDays, dayOf, type Day, type DayRange } from '@/utils/basics/dates';
+import { addDays, dayOf, earlier, type Day, type DayRange } from '@/utils/basics/dates';
 import { dueOf, NO_NEXT_DUE, type Dose } from '@/utils/model/care';
 import { inOrderGiven } from '@/utils/model/doseOrder';
 import type { Prescription } from '@/utils/model/prescription';
-import { earlier, minuteOf } from './wallClock';
+import { minuteOf } from './wallClock';
 
 /** A prescription, and as many of its doses as what is due depends on. */
 export type Medicine = {

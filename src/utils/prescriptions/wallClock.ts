@@ -29,7 +29,3 @@ export const dayAt = (minute: number): Day => momentAt(minute).slice(0, 10);
 export const startOfDay = (minute: number) => Math.floor(minute / DAY) * DAY;
 
 export const noonOf = (day: Day) => midnightOf(day) + DAY / 2;
-
-/** Of two days or two moments. */
-export const later = (one: string, other: string) => (one > other ? one : other);
-export const earlier = (one: string, other: string) => (one < other ? one : other);

@@ -1,12 +1,12 @@
 // Which dose the owner means. Where that is in any doubt, they are asked.
 import { DOSE_WINDOW } from '@/config/limits';
-import { toWallTime, type Day, type WallTime } from '@/utils/basics/dates';
+import { later, toWallTime, type Day, type WallTime } from '@/utils/basics/dates';
 import type { Dose } from '@/utils/model/care';
 import { isTimed, nextDose, openDoses, phasesAhead, type DueDose } from './dueDoses';
 import { dueTimesBetween, isLogged, isUnanswered } from './dueTimes';
 import { minuteGiven, type Medicine } from './medicine';
 import { phasesOf, type Phase } from './phases';
-import { DAY, dayAt, HOUR, later, midnightOf, minuteOf, momentAt } from './wallClock';
+import { DAY, dayAt, HOUR, midnightOf, minuteOf, momentAt } from './wallClock';
 
 /** Why one tap on Done could log the wrong dose, or one too many. */
 export type Doubt = 'amounts' | 'misdated' | 'unlogged' | 'recent';

@@ -9,12 +9,12 @@ import { LastDose } from '@/components/shared/reminders/actions';
 import { useOpen, type DogScreenProps } from '@/components/shared/routes';
 import { confirm } from '@/components/ui/dialogs';
 import { DateField } from '@/components/ui/fields/DateField';
-import { deletion, FormScreen } from '@/components/ui/FormScreen';
+import { FormScreen } from '@/components/ui/FormScreen';
 import { LoadingScreen } from '@/components/ui/Pending';
 import { Text } from '@/components/ui/Text';
 import { useForm } from '@/components/ui/useForm';
 import { newIdentity } from '@/services/device/crypto';
-import { deleteRecord, readCareHistory } from '@/services/journal/care';
+import { readCareHistory } from '@/services/journal/care';
 import { describeNext } from '@/utils/agenda/dueText';
 import { careItem } from '@/utils/agenda/items';
 import { dotted } from '@/utils/basics/text';
@@ -28,7 +28,7 @@ import {
 import { describeRecording, linesOf } from '@/utils/forms/outcome';
 import { otherVaccineNames, searchable, type Suggestions } from '@/utils/forms/suggestions';
 import type { Care } from '@/utils/model/care';
-import { careTitle } from '@/utils/model/careKind';
+import { careTitle, needsName, productOf } from '@/utils/model/careKind';
 import { CareKindFields, DetailFields, DurationField } from './CareFields';
 import { IntervalFields, NextDueField } from './IntervalFields';
 
@@ -44,12 +44,12 @@ function initialDraft({ stored, last, after, type }: Props, today: string) {
   return after ? sameVisitDraft(after) : newCareDraft(today, type);
 }
 
-/** Asks before a change of type drops stored details. */
+/** Asks before a change of type, or to an "other" vaccine, drops stored details. */
 async function confirmRetyping(record: Care, stored?: Care) {
-  if (!stored || stored.type === record.type) return true;
-  const dropped = dotted(
-    ...(['product', 'dose', 'lot'] as const).map((name) => !record[name] && stored[name]),
-  );
+  if (!stored) return true;
+  const lost = (['product', 'dose', 'lot'] as const).map((name) => !record[name] && stored[name]);
+  const lostProduct = !productOf(record) && needsName(record) && productOf(stored);
+  const dropped = stored.type === record.type ? lostProduct : dotted(...lost);
   const title = `Change it to ${careTitle(record)}?`;
   return (
     !dropped || confirm({ title, message: `These details will be dropped: ${dropped}` }, 'Change')
@@ -67,7 +67,7 @@ function CareForm(props: Props) {
   const form = useForm(initialDraft(props, today), (draft) =>
     checkCare(draft, { ...history, ...identity, today, dog, stored }),
   );
-  const { photos, edited, save: store, mayLeave } = useRecordForm(form, stored?.id);
+  const { photos, edited, save: store, mayLeave, removal } = useRecordForm(form, stored);
   const { record, series } = form.checked;
   const followed = last && seriesIn(history, last, today);
   const isIdle = after && !edited;
@@ -81,7 +81,9 @@ function CareForm(props: Props) {
   async function save(care: Care) {
     const isConfirmed =
       (await confirmRetyping(care, stored)) && (await confirmSecond(care, stored, today));
-    return isConfirmed && (await store(care)) && `Saved ${careTitle(care)}. ${next}`;
+    return (
+      isConfirmed && (await store(care)) && `Saved ${careTitle(care)}${next ? `. ${next}` : ''}`
+    );
   }
 
   function submit() {
@@ -100,7 +102,7 @@ function CareForm(props: Props) {
       save={save}
       outcome={outcome}
       another={stored ? undefined : { label: 'Save and add another', run: addAnother }}
-      confirmedAction={stored && deletion('record', () => deleteRecord(stored.id))}
+      deletion={removal}
     >
       {after && (
         <Text type="label" color="accent" role="alert">

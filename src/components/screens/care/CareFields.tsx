@@ -7,13 +7,21 @@ import { OneOfField, PickerField } from '@/components/ui/fields/PickerField';
 import { TextField } from '@/components/ui/fields/TextField';
 import type { Form } from '@/components/ui/useForm';
 import { useTask } from '@/components/ui/useTask';
-import { CARE_TYPES, DURATIONS, SUBTYPES, VACCINES, type CareType } from '@/config/care';
+import {
+  CARE_TYPES,
+  DURATIONS,
+  SUBTYPES,
+  VACCINES,
+  WITH_LEPTOSPIROSIS,
+  type CareType,
+} from '@/config/care';
 import { choicesOf } from '@/utils/basics/collections';
 import { dotted, listed } from '@/utils/basics/text';
 import type { CheckedCare } from '@/utils/forms/care/check';
-import { withDuration, withType, withVaccine, type CareDraft } from '@/utils/forms/care/draft';
+import { withInterval, withType, withVaccine, type CareDraft } from '@/utils/forms/care/draft';
+import { linesOf } from '@/utils/forms/outcome';
 import type { Suggestions } from '@/utils/forms/suggestions';
-import { careTitle, subtypesOf } from '@/utils/model/careKind';
+import { careTitle, isSameName, subtypesOf } from '@/utils/model/careKind';
 
 /** What each group of the care form's fields is given. */
 export type CareFormProps = { form: Form<CareDraft, CheckedCare> };
@@ -38,7 +46,12 @@ export function CareKindFields({ form, dogId, isNew, names }: Props) {
     }, 'The prescriptions couldn’t be read.');
   }
 
-  const isListed = checked.record.subtype !== 'other';
+  const hasLepto = WITH_LEPTOSPIROSIS.some((name) => isSameName(name, draft.name));
+  const listedAs = linesOf(
+    checked.record.subtype !== 'other' &&
+      `That is a listed vaccine, so it is saved as ${careTitle(checked.record)}.`,
+    hasLepto && 'A shot with an L is also recorded as leptospirosis: use Save and add another.',
+  );
   return (
     <>
       <PickerField
@@ -52,19 +65,16 @@ export function CareKindFields({ form, dogId, isNew, names }: Props) {
           label="Which vaccine"
           choices={choicesOf(VACCINES)}
           {...form.field('vaccine')}
-          onChange={(vaccine) => update(withVaccine(vaccine))}
+          onChange={(vaccine) => update(withVaccine(draft, vaccine))}
         />
       )}
       {draft.vaccine === 'other' && (
         <SuggestingField
           label="Name"
-          hint={
-            isListed
-              ? `That is a listed vaccine, so it is saved as ${careTitle(checked.record)}.`
-              : undefined
-          }
+          hint={listedAs || undefined}
           used={names}
-          {...form.field('product')}
+          {...form.field('name')}
+          {...form.status('product', draft.name)}
         />
       )}
     </>
@@ -72,7 +82,7 @@ export function CareKindFields({ form, dogId, isNew, names }: Props) {
 }
 
 /** How long a vaccine lasts, where it comes in more than one kind. A dose of a starting course lasts for neither. */
-export function DurationField({ form: { checked, update } }: CareFormProps) {
+export function DurationField({ form: { draft, checked, update } }: CareFormProps) {
   const { record, interval } = checked;
   const subtypes =
     record.subtype && interval.basis !== 'course'
@@ -85,7 +95,7 @@ export function DurationField({ form: { checked, update } }: CareFormProps) {
       choices={subtypes.map((value) => ({ value, label: DURATIONS[value] ?? '' }))}
       // With the owner's interval in use, neither applies, and either can be chosen in its place.
       value={record.repeat ? null : record.subtype}
-      onChange={(subtype) => subtype && update(withDuration(subtype))}
+      onChange={(duration) => update({ duration, ...withInterval(draft, { by: 'suggestion' }) })}
     />
   );
 }

@@ -5,8 +5,8 @@ import { Folded } from '@/components/ui/fields/Folded';
 import { RepeatField } from '@/components/ui/fields/RepeatField';
 import { YES_OR_NO } from '@/config/choices';
 import { addDays, describeRepeat } from '@/utils/basics/dates';
-import type { Interval } from '@/utils/care/intervals';
-import { AS_LAST_OF_COURSE, withInterval } from '@/utils/forms/care/draft';
+import { hasUnknownInterval, type Interval } from '@/utils/care/intervals';
+import { withInterval } from '@/utils/forms/care/draft';
 import { repeatDraft } from '@/utils/forms/check';
 import type { CareFormProps } from './CareFields';
 
@@ -22,41 +22,34 @@ const REASONS: Partial<Record<Interval['basis'], string>> = {
 
 function IntervalChoice({ form, hint }: CareFormProps & { hint?: string }) {
   const { draft, checked, update } = form;
-  const { interval, suggested, record } = checked;
-  const typed =
-    draft.interval.by === 'owner'
-      ? draft.interval
-      : interval.repeat && repeatDraft(interval.repeat);
+  const { interval, suggested, record, asksInterval } = checked;
+  const known = asksInterval ? null : interval.repeat && repeatDraft(interval.repeat);
+  const typed = draft.interval.by === 'owner' ? draft.interval : known;
   const shown = draft.nextDue.by === 'none' ? null : typed;
-
-  // Doesn't repeat only clears the date, so that Repeats brings back the interval that was there.
-  function setRepeats(repeats: boolean) {
-    if (!repeats) return update({ nextDue: { by: 'none' } });
-    update(withInterval(typed ? draft.interval : { by: 'owner', every: '1', unit: 'months' }));
-  }
-
+  const repeating = typed ? draft.interval : ({ by: 'owner', every: '', unit: 'months' } as const);
   return (
     <>
       <ChoiceField
         label="Interval"
         hint={hint}
         choices={REPEATS}
-        value={shown !== null}
-        onChange={setRepeats}
+        {...(asksInterval && form.status('interval'))}
+        value={asksInterval || (!shown && draft.nextDue.by === 'owner') ? null : shown !== null}
+        onChange={(repeats) => update(withInterval(draft, repeats ? repeating : null))}
       />
       {shown && (
         <RepeatField
           label="Every"
           {...form.status('interval', shown.every)}
           value={shown}
-          onChange={(repeat) => update(withInterval({ by: 'owner', ...repeat }))}
+          onChange={(repeat) => update(withInterval(draft, { by: 'owner', ...repeat }))}
         />
       )}
-      {record.repeat && suggested.repeat && (
+      {(record.repeat || asksInterval) && suggested.repeat && (
         <Button
           kind="plain"
-          label="Use the suggested interval"
-          onPress={() => update(withInterval({ by: 'suggestion' }))}
+          label={`Use the suggestion: ${describeRepeat(suggested.repeat).toLowerCase()}`}
+          onPress={() => update(withInterval(draft, { by: 'suggestion' }))}
         />
       )}
     </>
@@ -65,12 +58,14 @@ function IntervalChoice({ form, hint }: CareFormProps & { hint?: string }) {
 
 export function IntervalFields({ form }: CareFormProps) {
   const { draft, checked, update } = form;
-  const { interval, asksFirstDose, errors } = checked;
+  const { interval, asksFirstDose, errors, record } = checked;
   const repeat = draft.nextDue.by === 'none' ? null : interval.repeat;
   const hint = repeat ? REASONS[interval.basis] : undefined;
   // A visit has an appointment, not an interval, unless an earlier release gave it one.
   if (draft.type === 'vet_visit' && !repeat && draft.interval.by !== 'owner') return null;
 
+  const known = repeat ? describeRepeat(repeat) : 'Doesn’t repeat';
+  const summary = record.nextDue && hasUnknownInterval(record) ? 'Not set' : known;
   return (
     <>
       {asksFirstDose && (
@@ -83,13 +78,7 @@ export function IntervalFields({ form }: CareFormProps) {
       )}
       <Folded
         label="Interval"
-        summary={
-          errors.inCourse
-            ? 'Depends on your answer'
-            : repeat
-              ? describeRepeat(repeat)
-              : 'Doesn’t repeat'
-        }
+        summary={errors.inCourse ? 'Depends on your answer' : summary}
         hint={hint}
         isNeeded={!!errors.interval}
       >
@@ -97,16 +86,16 @@ export function IntervalFields({ form }: CareFormProps) {
       </Folded>
       {!asksFirstDose && repeat && interval.basis === 'course' && (
         <Button
-          kind="soft"
-          label="Last dose of the course"
-          onPress={() => update(AS_LAST_OF_COURSE)}
+          kind="plain"
+          label="Make this the last dose of the course"
+          onPress={() => update({ inCourse: false, ...withInterval(draft, { by: 'suggestion' }) })}
         />
       )}
       {!asksFirstDose && draft.inCourse === false && (
         <Button
           kind="plain"
-          label="The course goes on"
-          onPress={() => update({ inCourse: null, ...withInterval({ by: 'doseBefore' }) })}
+          label="Let the course go on"
+          onPress={() => update({ inCourse: null, ...withInterval(draft, { by: 'doseBefore' }) })}
         />
       )}
     </>
@@ -114,16 +103,17 @@ export function IntervalFields({ form }: CareFormProps) {
 }
 
 export function NextDueField({ form }: CareFormProps) {
-  const { record, interval } = form.checked;
-  const isSuggested = record.nextDue !== null && !record.nextDueOverridden;
+  const { record, interval, asksInterval } = form.checked;
+  const nextDue = asksInterval ? null : record.nextDue;
+  const isSuggested = nextDue !== null && !record.nextDueOverridden;
   return (
     <>
       <DateField
         label={record.type === 'vet_visit' ? 'Next appointment' : 'Next due'}
         hint={isSuggested ? 'A suggestion. Your vet’s date comes first.' : undefined}
         min={addDays(record.dateGiven, 1)}
-        {...form.status('nextDue', record.nextDue)}
-        value={record.nextDue}
+        {...form.status('nextDue', nextDue)}
+        value={nextDue}
         onChange={(day) => form.update({ nextDue: { by: 'owner', day } })}
         onClear={() => form.update({ nextDue: { by: 'none' } })}
       />

@@ -8,7 +8,7 @@ import { reportFailure } from '@/components/ui/failures';
 import { ChoiceField } from '@/components/ui/fields/ChoiceField';
 import { DateField } from '@/components/ui/fields/DateField';
 import { TextField } from '@/components/ui/fields/TextField';
-import { deletion, FormScreen } from '@/components/ui/FormScreen';
+import { deletionOf, FormScreen } from '@/components/ui/FormScreen';
 import { LoadingScreen } from '@/components/ui/Pending';
 import { useForm } from '@/components/ui/useForm';
 import { RATINGS, STOOLS } from '@/config/choices';
@@ -79,7 +79,7 @@ function CheckInForm({ dog, stored: opened, day, first }: Props & { day: Day; fi
       form={form}
       save={(checkIn) => saveEntry('checkIns', checkIn).then(() => 'Saved')}
       outcome={checked.errors.date ? undefined : checkInOutcome(draft.date, stored, loaded)}
-      confirmedAction={stored && deletion('check-in', () => deleteEntry('checkIns', stored.id))}
+      deletion={stored && deletionOf('check-in', () => deleteEntry('checkIns', stored.id))}
     >
       <DateField
         label="Date"

@@ -17,12 +17,12 @@ import { layout } from '@/components/ui/theme';
 import { useForm, type Form } from '@/components/ui/useForm';
 import { BREEDS, MIXED_BREED } from '@/config/breeds';
 import { SEXES, YES_OR_NO } from '@/config/choices';
-import { PHOTO_PIXELS } from '@/config/limits';
 import { newIdentity } from '@/services/device/crypto';
 import { saveDog } from '@/services/journal/household';
 import { readFirstEntry } from '@/services/journal/log';
 import { choicesOf } from '@/utils/basics/collections';
 import { checkDog, contactsToOffer, dogDraft } from '@/utils/forms/dog';
+import { REMINDER_MOVED } from '@/utils/forms/outcome';
 import { breedOf, photoUri } from '@/utils/model/dogText';
 import type { Dog } from '@/utils/model/records';
 import { useDogRemoval } from './removal';
@@ -81,7 +81,7 @@ export function DogEditScreen({ dog }: { dog?: Dog }) {
   const { name, photo, contacts } = form.draft;
   const storedUri = usePortraitUri(id);
   const uri = photo === undefined ? storedUri : photo && photoUri(photo);
-  const picking = usePhotoPicker(PHOTO_PIXELS.portrait);
+  const picking = usePhotoPicker('portrait');
   const edited = form.edited || picking.busy;
   const removal = useDogRemoval(edited);
   // A Save that waited for a photo needs the one that came.
@@ -95,8 +95,10 @@ export function DogEditScreen({ dog }: { dog?: Dog }) {
   // A portrait has its dog's id, and the new one takes the room of the old.
   const choosePhoto = () => picking.pick({ added: [], removed: [id] }, setPhoto);
 
-  const save = async (checked: Dog) =>
-    (await picking.arrived()) && saveDog(checked, latestPhoto.current);
+  async function save(checked: Dog) {
+    if (!(await picking.arrived())) return false;
+    return (await saveDog(checked, latestPhoto.current)) ? `Saved. ${REMINDER_MOVED}` : 'Saved';
+  }
 
   if (firstEntry.failed) return <LoadingScreen query={firstEntry} />;
   return (

@@ -1,7 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { DogHeading } from '@/components/shared/dogs/DogAvatar';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
+import { NEVER, useQuery } from '@/components/shared/journal/useQuery';
 import { useAlbum } from '@/components/shared/photos/PhotosProvider';
 import type { DogScreenProps } from '@/components/shared/routes';
 import { Block } from '@/components/ui/Block';
@@ -13,8 +14,9 @@ import { layout } from '@/components/ui/theme';
 import { useForm } from '@/components/ui/useForm';
 import { useTask } from '@/components/ui/useTask';
 import { printPaper, sharePaper } from '@/services/device/printing';
-import { makeVaccinationCard, makeVisitSummary } from '@/services/journal/documents';
+import { countPhotos, makeVaccinationCard, makeVisitSummary } from '@/services/journal/documents';
 import type { DayRange } from '@/utils/basics/dates';
+import { plural } from '@/utils/basics/text';
 import type { Paper } from '@/utils/documents/page';
 import { checkRange, defaultRange } from '@/utils/forms/days';
 import { SwitchRow } from './SwitchRow';
@@ -38,6 +40,14 @@ export function ExportScreen({ dog }: DogScreenProps<'Export'>) {
   const [pressed, setPressed] = useState('');
   const hasPhotos = useAlbum()?.dogsWithPapers.has(dog.id);
   const [withPhotos, setWithPhotos] = useState(true);
+
+  const counts = useQuery(
+    useCallback(() => countPhotos(dog, { from, to }), [dog, from, to]),
+    NEVER,
+    !!hasPhotos,
+  ).data;
+  const carrying = (count?: number) =>
+    count === undefined ? '' : `\nIt will carry ${plural(withPhotos ? count : 0, 'photo')}.`;
 
   async function makeSummary() {
     const range = form.submit();
@@ -93,19 +103,19 @@ export function ExportScreen({ dog }: DogScreenProps<'Export'>) {
         {hasPhotos && (
           <SwitchRow
             label="Include photos"
-            hint="Photos of papers go at the end, one to a page."
+            hint="They go at the end. The card takes only those on vaccine records."
             value={withPhotos}
             onChange={setWithPhotos}
           />
         )}
         {offer(
           'Vaccination card',
-          'For a kennel or groomer: each vaccine, when it was given and when it is next due.',
+          `For a kennel or groomer: each vaccine, when it was given and when it is next due.${carrying(counts?.card)}`,
           () => makeVaccinationCard(dog, withPhotos),
         )}
         {offer(
           'Visit summary',
-          'For the vet: allergies, medications, vaccines and weight on page one, then the history of these dates.',
+          `For the vet: weight, allergies, medications and vaccines on page one, then the history of these dates.${carrying(counts?.summary)}`,
           makeSummary,
           <>
             <DateField label="From" max={today} {...form.field('from')} value={from} />

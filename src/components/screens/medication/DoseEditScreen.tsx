@@ -11,12 +11,11 @@ import { askAmong } from '@/components/ui/dialogs';
 import { DateField } from '@/components/ui/fields/DateField';
 import { Pair } from '@/components/ui/fields/Field';
 import { TextField } from '@/components/ui/fields/TextField';
-import { deletion, FormScreen } from '@/components/ui/FormScreen';
+import { FormScreen } from '@/components/ui/FormScreen';
 import { LoadingScreen } from '@/components/ui/Pending';
 import { useForm } from '@/components/ui/useForm';
 import { currentDay } from '@/services/device/clock';
 import { newIdentity } from '@/services/device/crypto';
-import { deleteRecord } from '@/services/journal/care';
 import { describeNext } from '@/utils/agenda/dueText';
 import { medicineItem } from '@/utils/agenda/items';
 import type { Day } from '@/utils/basics/dates';
@@ -59,7 +58,7 @@ function DoseForm(props: Props) {
     stored ? storedDoseDraft(stored) : newDoseDraft(openedAt, opened, visit),
     (draft) => checkDose(draft, context),
   );
-  const { photos, edited, save: store, mayLeave } = useRecordForm(form, stored?.id);
+  const { photos, edited, save: store, mayLeave, removal } = useRecordForm(form, stored);
   const { draft, checked, update } = form;
   const { dose, value } = checked;
 
@@ -138,7 +137,7 @@ function DoseForm(props: Props) {
         value && !stored && describeRecording(value, now.day, describeDose(value, now.day, hour12)),
         nextOf(checked),
       )}
-      confirmedAction={stored && deletion('dose', () => deleteRecord(stored.id))}
+      deletion={removal}
     >
       {opened && <LastDose item={medicineItem(opened, dog, now)} now={now} mayLeave={mayLeave} />}
       {opened && <PrescribedNotes medicine={opened} now={now} />}

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { askAmong } from '@/components/ui/dialogs';
 import { Folded } from '@/components/ui/fields/Folded';
 import { TextField } from '@/components/ui/fields/TextField';
-import { deletion, FormScreen } from '@/components/ui/FormScreen';
+import { deletionOf, FormScreen } from '@/components/ui/FormScreen';
 import { LoadingScreen } from '@/components/ui/Pending';
 import { Text } from '@/components/ui/Text';
 import { useForm } from '@/components/ui/useForm';
@@ -133,11 +133,13 @@ function PrescriptionForm(props: DogScreenProps<'EditPrescription'> & MedicineCo
         after && lastStep && lastStep.end !== 'ongoing' && describeCount(phases, from, hour12),
         after && !inQuestion && nextOf(after),
       )}
-      confirmedAction={
-        medicine && {
-          ...deletion('prescription', () => deletePrescription(medicine.prescription.id)),
-          message: 'Its reminders end. The doses that were given stay in the history.',
-        }
+      deletion={
+        medicine &&
+        deletionOf(
+          'prescription',
+          () => deletePrescription(medicine.prescription.id),
+          'Its reminders end. The doses that were given stay in the history. ',
+        )
       }
     >
       {earlier?.latest && <Text>{describeGiven(earlier.latest, now.day, hour12)}.</Text>}

@@ -8,6 +8,7 @@ import { useForm } from '@/components/ui/useForm';
 import { saveReminder } from '@/services/journal/schedule';
 import { daysOffered, putOff } from '@/utils/agenda/actions';
 import { describeNext } from '@/utils/agenda/dueText';
+import { later, type Day } from '@/utils/basics/dates';
 import { checkPutOff } from '@/utils/forms/days';
 
 /** Change date or, for a prescription at set times, Pause. */
@@ -16,10 +17,12 @@ export function PutOffScreen({ dog, item }: DogScreenProps<'PutOff'>) {
   const now = useNow();
   const { name, due, latest } = item;
   const days = daysOffered(item, now);
-  const form = useForm({ day: due && due.day > days.min ? due.day : days.min }, (draft) =>
-    checkPutOff(draft, days),
-  );
-  const { value } = form.checked;
+  // Change date starts on the due day, or with none if that has passed, and left so it moves nothing.
+  const start = due?.time ? later(due.day, days.min) : due && due.day >= days.min ? due.day : null;
+  const form = useForm({ day: start }, (draft) => checkPutOff(draft, days));
+  const moved = (day: Day | null) =>
+    day && (due?.time || form.edited) ? putOff(item, day, now) : null;
+  const after = form.checked.value && moved(form.draft.day);
   const card = latest?.type === 'vaccine' ? ', and the vaccination card keeps its date' : '';
   const { title, label, effect } = due?.time
     ? {
@@ -36,8 +39,8 @@ export function PutOffScreen({ dog, item }: DogScreenProps<'PutOff'>) {
     <FormScreen
       heading={<DogHeading dog={dog} title={title} />}
       form={form}
-      save={({ day }) => saveReminder(putOff(item, day, now))}
-      outcome={value ? describeNext(putOff(item, value.day, now), now, hour12) : undefined}
+      save={async () => (after ? saveReminder(after) : 'Nothing was moved.')}
+      outcome={after ? describeNext(after, now, hour12) : undefined}
     >
       <Text>{effect}</Text>
       <DateField label={label} {...days} {...form.field('day')} />

@@ -7,7 +7,7 @@ import { Choices } from '@/components/ui/fields/ChoiceField';
 import { DateField } from '@/components/ui/fields/DateField';
 import { Field, type InputProps } from '@/components/ui/fields/Field';
 import { TextField, TextInputBox } from '@/components/ui/fields/TextField';
-import { deletion, FormScreen } from '@/components/ui/FormScreen';
+import { deletionOf, FormScreen } from '@/components/ui/FormScreen';
 import { LazyList } from '@/components/ui/LazyList';
 import { Text } from '@/components/ui/Text';
 import { layout } from '@/components/ui/theme';
@@ -102,7 +102,7 @@ export function WalkEditScreen({ dogId, stored }: Routes['EditWalk']) {
       }
       form={form}
       save={save}
-      confirmedAction={stored && deletion('walk', () => deleteEntry('walks', stored.id))}
+      deletion={stored && deletionOf('walk', () => deleteEntry('walks', stored.id))}
     >
       {!sole && <WalkersField label="Who went?" dogs={dogs} {...form.field('dogIds')} />}
       <Field {...duration}>

@@ -4,7 +4,7 @@ import { useJournal } from '@/components/shared/journal/JournalProvider';
 import type { DogScreenProps } from '@/components/shared/routes';
 import { DateField } from '@/components/ui/fields/DateField';
 import { TextField } from '@/components/ui/fields/TextField';
-import { deletion, FormScreen } from '@/components/ui/FormScreen';
+import { deletionOf, FormScreen } from '@/components/ui/FormScreen';
 import { useForm } from '@/components/ui/useForm';
 import { newIdentity } from '@/services/device/crypto';
 import { deleteEntry, saveEntry } from '@/services/journal/dailyEntries';
@@ -20,7 +20,7 @@ export function WeightEditScreen({ dog, stored }: DogScreenProps<'EditWeight'>) 
       heading={<DogHeading dog={dog} title={stored ? 'Edit weight' : 'Add weight'} />}
       form={form}
       save={(weight) => saveEntry('weights', weight)}
-      confirmedAction={stored && deletion('weight', () => deleteEntry('weights', stored.id))}
+      deletion={stored && deletionOf('weight', () => deleteEntry('weights', stored.id))}
     >
       <TextField
         label={`Weight (${context.unit})`}

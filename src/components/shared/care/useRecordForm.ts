@@ -1,9 +1,11 @@
 import { useRecordPhotos } from '@/components/shared/photos/usePhotos';
-import { confirm } from '@/components/ui/dialogs';
-import { confirmDiscard } from '@/components/ui/FormScreen';
-import { readIsSecond, saveRecord } from '@/services/journal/care';
+import { askAmong, confirm } from '@/components/ui/dialogs';
+import { confirmDiscard, deletionOf } from '@/components/ui/FormScreen';
+import { deleteRecord, readIsSecond, readNamesakes, saveRecord } from '@/services/journal/care';
 import { formatDay, type Day } from '@/utils/basics/dates';
-import type { CareRecord } from '@/utils/model/care';
+import { plural } from '@/utils/basics/text';
+import { REMINDER_MOVED } from '@/utils/forms/outcome';
+import { isDose, isRenamed, type CareRecord } from '@/utils/model/care';
 import { careTitle, seriesKey } from '@/utils/model/careKind';
 
 /** Asks before a record joins a day that already has one like it. */
@@ -20,19 +22,42 @@ export async function confirmSecond(
   return confirm({ title: 'Record a second one?', message }, 'Record it');
 }
 
-type Fields<Draft> = { edited: boolean; clean: Draft; reset: (draft: Draft) => void };
+/** Whether a corrected name applies to all that share it. Undefined if the owner backs out. */
+async function askAboutNamesakes(stored: CareRecord, record: CareRecord) {
+  const count = (await readNamesakes(stored)).length;
+  if (count === 0) return true;
+  const message = `${plural(count, 'other record')} ${count === 1 ? 'has' : 'have'} the name ${careTitle(stored)}.`;
+  return askAmong(
+    { title: `Change all of them to ${careTitle(record)}?`, message, isOpen: true },
+    { 'Change all': true, 'Only this one': false },
+  );
+}
 
-/** What the forms of care and of a dose share: their photos, saving with them, and leaving early. */
-export function useRecordForm<Draft>(form: Fields<Draft>, storedId: string | undefined) {
-  const photos = useRecordPhotos(storedId);
+type Resettable<Draft> = { edited: boolean; clean: Draft; reset: (draft: Draft) => void };
+
+/** What the forms of care and of a dose share: their photos, saving, deleting and leaving early. */
+export function useRecordForm<Draft>(form: Resettable<Draft>, stored: CareRecord | undefined) {
+  const photos = useRecordPhotos(stored?.id);
   const edited = form.edited || photos.edited;
 
-  /** False if a photo on its way failed to come. */
+  /** False if the owner backed out, or a photo on its way failed to come. */
   async function save(record: CareRecord) {
-    const change = await photos.settle();
-    if (change !== false) await saveRecord(record, change);
+    const renamesAll =
+      !!stored && isRenamed(stored, record) && (await askAboutNamesakes(stored, record));
+    const change = renamesAll !== undefined && (await photos.settle());
+    if (change !== false) await saveRecord(record, change, renamesAll);
     return change !== false;
   }
+
+  const goToo =
+    photos.storedCount === 1 ? 'Its photo goes too. ' : `Its ${photos.storedCount} photos go too. `;
+  const removal =
+    stored &&
+    deletionOf(
+      isDose(stored) ? 'dose' : 'record',
+      async () => ((await deleteRecord(stored.id)) ? `Deleted. ${REMINDER_MOVED}` : undefined),
+      photos.storedCount > 0 ? goToo : '',
+    );
 
   async function mayLeave() {
     if (edited && !(await confirmDiscard())) return false;
@@ -41,5 +66,5 @@ export function useRecordForm<Draft>(form: Fields<Draft>, storedId: string | und
     return true;
   }
 
-  return { photos, edited, save, mayLeave };
+  return { photos, edited, save, mayLeave, removal };
 }

@@ -12,7 +12,7 @@ import {
   describeEntry,
   describeSource,
   entryDay,
-  isException,
+  isOfNote,
 } from '@/utils/agenda/entryText';
 import { formatDay } from '@/utils/basics/dates';
 import { dotted, plural } from '@/utils/basics/text';
@@ -22,7 +22,7 @@ import type { CheckIn } from '@/utils/model/records';
 export function checkInLook(checkIn: CheckIn) {
   const { note } = checkIn;
   const said = describeCheckIn(checkIn);
-  return note || isException(checkIn)
+  return isOfNote(checkIn)
     ? { tone: 'caution' as const, finding: said, details: [], note }
     : { details: [said] };
 }

@@ -16,30 +16,46 @@ import type { Dog } from '@/utils/model/records';
 import { usePhotoUri } from './PhotosProvider';
 import { ZoomableImage } from './ZoomableImage';
 
-type Props = { photo: LazyPhoto; title: string; dog: Dog; onRemove: () => void };
+type Props = { photos: LazyPhoto[]; first: number; dog: Dog; onRemove: (id: string) => void };
+
+export const photoTitle = (index: number, { length }: LazyPhoto[]) =>
+  `Photo ${index + 1} of ${length}`;
 
 const styles = StyleSheet.create({ unreadable: { margin: 'auto', padding: GUTTER } });
 
-function PhotoViewer({ photo, title, dog, onRemove, close }: Props & { close: () => void }) {
-  const uri = usePhotoUri(photo);
+function Picture({ uri, title }: { uri?: string | null; title: string }) {
   const [size, setSize] = useState<Size | null>();
-  const task = useTask();
-
   useEffect(() => {
-    if (!uri) return;
-    Image.getSize(
-      uri,
-      (width, height) => setSize({ width, height }),
-      () => setSize(null),
-    );
+    if (uri)
+      Image.getSize(
+        uri,
+        (width, height) => setSize({ width, height }),
+        () => setSize(null),
+      );
   }, [uri]);
+  if (uri && size) return <ZoomableImage uri={uri} size={size} label={title} />;
+  return (
+    (uri === null || size === null) && (
+      <Text style={[layout.centered, styles.unreadable]}>
+        This photo can’t be read. Its record is not affected.
+      </Text>
+    )
+  );
+}
+
+function PhotoViewer({ photos, first, dog, onRemove, close }: Props & { close: () => void }) {
+  const [index, setIndex] = useState(first);
+  const photo = photos[index];
+  const title = photoTitle(index, photos);
+  const uri = usePhotoUri(photo);
+  const task = useTask();
 
   const share = (file: string) =>
     task.run(() => sharePhotoFile(file, `${fileSafe(dog.name)} - Photo`), 'Couldn’t share it.');
 
   function remove() {
     close();
-    onRemove();
+    if (photo) onRemove(photo.id);
   }
 
   return (
@@ -49,6 +65,13 @@ function PhotoViewer({ photo, title, dog, onRemove, close }: Props & { close: ()
           <Text type="heading" style={layout.fill}>
             {title}
           </Text>
+          {photos.length > 1 && (
+            <Button
+              kind="soft"
+              label="Next"
+              onPress={() => setIndex((index + 1) % photos.length)}
+            />
+          )}
           <Button kind="plain" label="Close" onPress={close} />
         </>
       }
@@ -74,12 +97,7 @@ function PhotoViewer({ photo, title, dog, onRemove, close }: Props & { close: ()
         </View>
       }
     >
-      {uri && size && <ZoomableImage uri={uri} size={size} label={title} />}
-      {(uri === null || size === null) && (
-        <Text style={[layout.centered, styles.unreadable]}>
-          This photo can’t be read. Its record is not affected.
-        </Text>
-      )}
+      <Picture key={index} uri={uri} title={title} />
     </Screen>
   );
 }
@@ -89,7 +107,7 @@ export function viewPhoto(props: Props): void {
   dismissToast();
   const close = () => dialog.close();
   const dialog = openDialog({
-    title: props.title,
+    title: 'Photos',
     fullScreen: true,
     dismiss: close,
     body: <PhotoViewer {...props} close={close} />,

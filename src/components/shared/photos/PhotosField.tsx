@@ -9,7 +9,7 @@ import { RADIUS } from '@/config/theme';
 import type { LazyPhoto } from '@/services/journal/album';
 import type { Dog } from '@/utils/model/records';
 import { usePhotoUri } from './PhotosProvider';
-import { viewPhoto } from './PhotoViewer';
+import { photoTitle, viewPhoto } from './PhotoViewer';
 import type { RecordPhotos } from './usePhotos';
 
 const styles = StyleSheet.create({
@@ -42,11 +42,14 @@ export function PhotosField({ dog, photos }: { dog: Dog; photos: RecordPhotos })
   const { shown, busy, add, remove } = photos;
   return (
     <View style={[layout.wrap, styles.field]}>
-      {shown.map((photo, index) => {
-        const title = `Photo ${index + 1} of ${shown.length}`;
-        const open = () => viewPhoto({ photo, title, dog, onRemove: () => remove(photo.id) });
-        return <Thumbnail key={photo.id} photo={photo} title={title} onPress={open} />;
-      })}
+      {shown.map((photo, first) => (
+        <Thumbnail
+          key={photo.id}
+          photo={photo}
+          title={photoTitle(first, shown)}
+          onPress={() => viewPhoto({ photos: shown, first, dog, onRemove: remove })}
+        />
+      ))}
       {shown.length < LIMITS.photosPerRecord ? (
         <Button kind="plain" icon="photo" label="Add photo" busy={busy} onPress={add} />
       ) : (

@@ -1,19 +1,19 @@
 import { useRef, useState } from 'react';
 import { useTask } from '@/components/ui/useTask';
-import { PHOTO_PIXELS } from '@/config/limits';
+import type { PhotoKind } from '@/config/limits';
 import { newIdentity } from '@/services/device/crypto';
 import { unsavedPhoto, type LazyPhoto } from '@/services/journal/album';
 import { pickPhoto, type NewPhoto, type PhotoChange } from '@/services/journal/photos';
 import { useAlbum } from './PhotosProvider';
 
-/** Picks one photo at a time for a form, at most `pixels` long. */
-export function usePhotoPicker(pixels: number) {
+/** Picks one photo at a time for a form. */
+export function usePhotoPicker(kind: PhotoKind) {
   const task = useTask();
   const arriving = useRef<Promise<unknown>>(null);
 
   const pick = (unsaved: PhotoChange, take: (base64: string) => void) =>
     task.run(() => {
-      arriving.current = pickPhoto(pixels, unsaved)
+      arriving.current = pickPhoto(kind, unsaved)
         .then((base64) => base64 && take(base64))
         .finally(() => (arriving.current = null));
       return arriving.current;
@@ -38,7 +38,7 @@ const isEdited = ({ added, removed }: Draft) => added.length + removed.length > 
 /** The photos in a record's form, for `PhotosField`. A new record has no `storedId`, and none. */
 export function useRecordPhotos(storedId: string | undefined) {
   const stored = useAlbum()?.papers.get(storedId ?? '') ?? [];
-  const picker = usePhotoPicker(PHOTO_PIXELS.paper);
+  const picker = usePhotoPicker('paper');
   const [draft, setDraft] = useState(UNCHANGED);
   // A Save that waited for a photo needs the draft as it is afterwards.
   const latest = useRef(draft);
@@ -59,6 +59,7 @@ export function useRecordPhotos(storedId: string | undefined) {
 
   return {
     shown: [...stored.filter(({ id }) => !hidden.includes(id)), ...draft.added],
+    storedCount: stored.length,
     busy: picker.busy,
     edited: picker.busy || isEdited(draft),
     add: () => picker.pick(draft, take),

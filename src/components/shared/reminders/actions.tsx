@@ -21,10 +21,7 @@ export function formOf({ name }: Action, item: AgendaItem): Destination | null {
   const dogId = item.dog.id;
   if (name === 'Change date' || name === 'Pause') return ['PutOff', { dogId, item }];
   if (name === 'Change') return ['EditPrescription', { dogId, prescriptionId: item.id }];
-  if (name === 'Prescribe again') return ['EditPrescription', { dogId, againId: item.id }];
-  return name === 'Rename' && item.kind === 'care'
-    ? ['RenameSeries', { dogId, series: item.series }]
-    : null;
+  return name === 'Prescribe again' ? ['EditPrescription', { dogId, againId: item.id }] : null;
 }
 
 /** The item as the owner wants it, or undefined if they back out. */

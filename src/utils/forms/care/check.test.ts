@@ -74,7 +74,11 @@ test.each([
   [{ dateGiven: '' }, { dateGiven: 'Must be a real date.' }],
   [{ dateGiven: '0202-01-01' }, { dateGiven: 'Must be in the years 1900 to 2999.' }],
   [{ nextDue: { by: 'owner', day: today } }, { nextDue: 'Must be after the date given.' }],
-  [{ vaccine: 'other', product: '  ' }, { product: 'A name is needed.' }],
+  [{ vaccine: 'other', name: '  ', nextDue: { by: 'none' } }, { product: 'A name is needed.' }],
+  [
+    { vaccine: 'other', name: 'Giardia' },
+    { interval: 'Give an interval or a date, or choose Doesn’t repeat.' },
+  ],
   [{ notes: 'x'.repeat(1001) }, { notes: 'Must be 1,000 characters or fewer.' }],
   ...['', '0', '1.5', '1000', 'two'].map((text) => [
     { interval: { by: 'owner', every: text, unit: 'days' } },

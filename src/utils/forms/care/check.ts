@@ -1,9 +1,10 @@
-import { ADULT_AGE, SUBTYPES } from '@/config/care';
+import { ADULT_AGE, CARE_TYPES, SUBTYPES } from '@/config/care';
 import type { Day } from '@/utils/basics/dates';
 import { tidy } from '@/utils/basics/text';
 import {
   backgroundOf,
   carriedInterval,
+  hasUnknownInterval,
   intervalOf,
   isUnder,
   rulesOf,
@@ -13,7 +14,14 @@ import {
 } from '@/utils/care/intervals';
 import { reminderOf, toSeries } from '@/utils/care/reminder';
 import { checkRecord, CHOOSE, entryDateError, readRepeat, textOrNull } from '@/utils/forms/check';
-import { careSchema, NO_MARKS, NO_PRESCRIPTION, type Care, type Marks } from '@/utils/model/care';
+import {
+  careSchema,
+  isRenamed,
+  NO_MARKS,
+  NO_PRESCRIPTION,
+  type Care,
+  type Marks,
+} from '@/utils/model/care';
 import { seriesKey, subtypesOf, vaccineCalled, type CareKind } from '@/utils/model/careKind';
 import { byTimeGiven } from '@/utils/model/doseOrder';
 import { daySchema } from '@/utils/model/fields';
@@ -39,12 +47,12 @@ export function seriesIn({ records, marks }: CareHistory, care: CareKind, today:
 
 /** An "other" vaccine with a listed vaccine's name is that one, unless the dog already has it as its own. */
 function readKind(
-  { type, vaccine, product: typed }: CareDraft,
+  { type, vaccine, name, product }: CareDraft,
   { records, stored }: CareContext,
 ): CareKind {
-  const product = tidy(typed) || null;
-  const kind = { type, subtype: (vaccine && subtypesOf(vaccine)[0]) ?? null, product };
-  const listed = vaccine === 'other' && vaccineCalled(typed);
+  const subtype = (vaccine && subtypesOf(vaccine)[0]) ?? null;
+  const kind = { type, subtype, product: tidy(vaccine === 'other' ? name : product) || null };
+  const listed = vaccine === 'other' && vaccineCalled(name);
   const isOwn = records.has(seriesKey(kind)) || (stored && seriesKey(stored) === seriesKey(kind));
   return listed && !isOwn ? { type, subtype: subtypesOf(listed)[0] ?? null, product: null } : kind;
 }
@@ -104,6 +112,7 @@ function readRecord(draft: CareDraft, context: CareContext) {
   return {
     record: withNextDue(record, background),
     others,
+    before,
     background,
     intervalError: typed?.error,
   };
@@ -114,7 +123,7 @@ export function checkCare(draft: CareDraft, context: CareContext) {
   const { dog, stored, today } = context;
   const isDated = daySchema.safeParse(draft.dateGiven).success;
   // Until the date is a real one, the rest of the form goes by today's.
-  const { record, others, background, intervalError } = readRecord(
+  const { record, others, before, background, intervalError } = readRecord(
     isDated ? draft : { ...draft, dateGiven: today },
     context,
   );
@@ -124,6 +133,16 @@ export function checkCare(draft: CareDraft, context: CareContext) {
     !isUnder(ADULT_AGE, record.dateGiven, dog.birthDate) &&
     others.length === 0 &&
     !record.nextDueOverridden &&
+    !record.repeat;
+  // The usual interval is no guide to an "other" vaccine, or to a preventive that last had a date of its own.
+  const isUnguided =
+    record.subtype === 'other'
+      ? others.length === 0 || before?.nextDue
+      : CARE_TYPES[record.type].preventive && before?.nextDue && hasUnknownInterval(before);
+  const asksInterval =
+    !!isUnguided &&
+    draft.interval.by === 'doseBefore' &&
+    draft.nextDue.by === 'interval' &&
     !record.repeat;
   const isNewHere = !stored || seriesKey(stored) !== seriesKey(record);
   const isUnchosen = draft.type === 'vaccine' && !draft.vaccine;
@@ -136,20 +155,26 @@ export function checkCare(draft: CareDraft, context: CareContext) {
         ? entryDateError(draft.dateGiven, { today, dog, stored: stored?.dateGiven })
         : undefined,
       inCourse: asksFirstDose && isNewHere && record.inCourse === null ? CHOOSE : undefined,
-      interval: intervalError,
+      interval: asksInterval
+        ? 'Give an interval or a date, or choose Doesn’t repeat.'
+        : intervalError,
     },
   );
 
+  // A corrected name takes its marks along, and a join drops them. What its other records do is asked at Save.
+  const from = stored && isNewHere && isRenamed(stored, record) ? seriesKey(stored) : null;
+  const marks = (!(from && others[0]) && context.marks.get(from ?? seriesKey(record))) || NO_MARKS;
   const isSettled =
     isDated &&
+    !(from && context.records.has(from)) &&
     !(errors.vaccine || errors.product || errors.inCourse || errors.interval || errors.nextDue);
-  const marks = context.marks.get(seriesKey(record)) ?? NO_MARKS;
   const doses = withSuggestedDates([...others, record], dog.birthDate) as [Care, ...Care[]];
   return {
     value,
     errors,
     record,
     asksFirstDose,
+    asksInterval,
     interval: intervalOf(record, background),
     suggested: suggestedInterval(record, background),
     /** Null while the form leaves that open. */

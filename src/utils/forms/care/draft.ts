@@ -6,16 +6,19 @@ import type { Care, ScheduledType } from '@/utils/model/care';
 /** `doseBefore` is the owner's interval on the dose before this one, if it has one, and else the suggestion. */
 type IntervalDraft = { by: 'doseBefore' } | { by: 'suggestion' } | ({ by: 'owner' } & RepeatDraft);
 
-type NextDueDraft = { by: 'interval' } | { by: 'owner'; day: Day } | { by: 'none' };
+/** `none` keeps a date that was typed, for a change of mind. */
+type NextDueDraft = { by: 'interval' } | { by: 'owner'; day: Day } | { by: 'none'; day?: Day };
+
+/** What belongs to one vaccine. A null `duration` goes by the dose before. */
+type VaccineDraft = { duration: Subtype | null; inCourse: boolean | null };
 
 /** What belongs to one type of care, and is never carried into another. */
-type TypeDraft = {
+type TypeDraft = VaccineDraft & {
   /** Null for other care, and until one is chosen. */
   vaccine: Vaccine | null;
-  /** Null goes by the dose before. */
-  duration: Subtype | null;
+  /** Of an "other" vaccine. */
+  name: string;
   product: string;
-  inCourse: boolean | null;
   interval: IntervalDraft;
   nextDue: NextDueDraft;
   dose: string;
@@ -29,11 +32,14 @@ export type CareDraft = TypeDraft & {
   notes: string;
   /** What was typed for each other type, kept for a change of mind. */
   setAside: Partial<Record<ScheduledType, TypeDraft>>;
+  /** Likewise for each other vaccine. */
+  vaccinesAside: Partial<Record<Vaccine, VaccineDraft & { isUndated: boolean }>>;
 };
 
 const BLANK: TypeDraft = {
   vaccine: null,
   duration: null,
+  name: '',
   product: '',
   inCourse: null,
   interval: { by: 'doseBefore' },
@@ -49,6 +55,7 @@ export const newCareDraft = (dateGiven: Day, type: ScheduledType = 'vaccine'): C
   clinic: '',
   notes: '',
   setAside: {},
+  vaccinesAside: {},
 });
 
 /** For more care from the same visit as `saved`. */
@@ -60,6 +67,8 @@ export const sameVisitDraft = (saved: Care): CareDraft => ({
 export const nextDoseDraft = (today: Day, last: Care): CareDraft => ({
   ...newCareDraft(today, last.type),
   vaccine: last.subtype && SUBTYPES[last.subtype].vaccine,
+  name: last.subtype === 'other' ? (last.product ?? '') : '',
+  // If an "other" vaccine turns out to be a listed one, its name is shown as the product.
   product: last.product ?? '',
   dose: last.dose ?? '',
   clinic: last.clinic ?? '',
@@ -68,12 +77,14 @@ export const nextDoseDraft = (today: Day, last: Care): CareDraft => ({
 export function storedCareDraft(record: Care): CareDraft {
   const { repeat, nextDue, nextDueOverridden } = record;
   const ownDate: NextDueDraft = nextDue ? { by: 'owner', day: nextDue } : { by: 'none' };
+  // It takes the suggestion of whichever listed vaccine it is corrected to.
+  const neverHadDate = record.subtype === 'other' && !nextDue && !repeat;
   return {
     ...nextDoseDraft(record.dateGiven, record),
     duration: record.subtype,
     inCourse: record.inCourse,
     interval: repeat ? { by: 'owner', ...repeatDraft(repeat) } : { by: 'suggestion' },
-    nextDue: nextDueOverridden ? ownDate : { by: 'interval' },
+    nextDue: nextDueOverridden && !neverHadDate ? ownDate : { by: 'interval' },
     lot: record.lot ?? '',
     notes: record.notes,
   };
@@ -81,29 +92,36 @@ export function storedCareDraft(record: Care): CareDraft {
 
 /** Another type starts from its own values, and going back brings the old ones back. */
 export function withType(draft: CareDraft, type: ScheduledType): Partial<CareDraft> {
-  const { type: left, dateGiven, clinic, notes, setAside, ...own } = draft;
+  const { type: left, dateGiven, clinic, notes, setAside, vaccinesAside, ...own } = draft;
   return { type, ...(setAside[type] ?? BLANK), setAside: { ...setAside, [left]: own } };
 }
 
-/** Correcting the vaccine keeps what the owner typed and the date that they set. */
-export const withVaccine = (vaccine: Vaccine | null): Partial<CareDraft> => ({
-  vaccine,
-  duration: null,
-  inCourse: null,
-});
+/** Doesn't repeat puts a typed date out of sight, and undoing it brings that back. */
+function withRepeats({ nextDue }: CareDraft, repeats: boolean): NextDueDraft {
+  const day = nextDue.by === 'interval' ? undefined : nextDue.day;
+  if (!repeats) return { by: 'none', day };
+  return day ? { by: 'owner', day } : { by: 'interval' };
+}
 
-export const withDuration = (duration: Subtype): Partial<CareDraft> => ({
-  duration,
-  interval: { by: 'suggestion' },
-});
+/** Correcting the vaccine keeps what the owner typed, and going back brings back what they chose. */
+export function withVaccine(draft: CareDraft, vaccine: Vaccine | null): Partial<CareDraft> {
+  const { duration, inCourse, nextDue, vaccinesAside } = draft;
+  const left = { duration, inCourse, isUndated: nextDue.by === 'none' };
+  const before = vaccine ? vaccinesAside[vaccine] : undefined;
+  return {
+    vaccine,
+    duration: before?.duration ?? null,
+    inCourse: before?.inCourse ?? null,
+    nextDue: withRepeats(draft, !before?.isUndated),
+    vaccinesAside: { ...vaccinesAside, ...(draft.vaccine && { [draft.vaccine]: left }) },
+  };
+}
 
-/** A new interval takes over from a date that was set or cleared by hand. */
-export const withInterval = (interval: IntervalDraft): Partial<CareDraft> => ({
-  interval,
-  nextDue: { by: 'interval' },
+/** A date that was typed stays. Null is Doesn't repeat, which keeps the interval for a change of mind. */
+export const withInterval = (
+  draft: CareDraft,
+  interval: IntervalDraft | null,
+): Partial<CareDraft> => ({
+  interval: interval ?? draft.interval,
+  nextDue: withRepeats(draft, interval !== null),
 });
-
-export const AS_LAST_OF_COURSE: Partial<CareDraft> = {
-  inCourse: false,
-  ...withInterval({ by: 'suggestion' }),
-};
