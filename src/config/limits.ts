@@ -57,8 +57,8 @@ export const SLEEP_WARNING_DAYS = 75;
 /** A flight over the date line can put a true dose this many days ahead. Any further is a mistake. */
 export const DAYS_AHEAD = 2;
 
-/** Done is offered from `hoursBefore` a dose's time until `hoursAfter` it at most. */
-export const DOSE_WINDOW = { hoursBefore: 2, hoursAfter: 12 } as const;
+/** Done is offered from `hoursBefore` a dose's time until `hoursAfter` it at most. It is late after `hoursOfGrace`. */
+export const DOSE_WINDOW = { hoursBefore: 2, hoursAfter: 12, hoursOfGrace: 1 } as const;
 
 /** How much of a prescription's instructions Home and a notification show, in characters. */
 export const INSTRUCTIONS_SHOWN = 60;

@@ -9,7 +9,7 @@ const light = {
   accent: '#653873',
   onAccent: '#FFFFFF',
   accentSoft: '#EADCEC',
-  portrait: '#E0CBE4',
+  band: '#E0CBE4',
   overdue: '#AE231B',
   overdueSoft: '#FBE6E2',
   caution: '#7A4A00',
@@ -28,7 +28,7 @@ const dark: typeof light = {
   accent: '#DDB4E6',
   onAccent: '#33133B',
   accentSoft: '#43304A',
-  portrait: '#533A5C',
+  band: '#533A5C',
   overdue: '#FFB0A5',
   overdueSoft: '#42211F',
   caution: '#F2C572',
@@ -38,6 +38,11 @@ const dark: typeof light = {
 
 export const COLORS = { light, dark };
 export type ColorRole = keyof typeof light;
+
+/** Each dog has the next of these behind its initial. None is near the accent or the red. */
+export const DOG_COLORS = ['#0B6E75', '#F2B84B', '#2F5FB3', '#9BCB6B', '#7A5A42', '#A9D3F0'].map(
+  (ground, index) => ({ ground, ink: index % 2 ? light.text : light.onAccent }),
+);
 
 export const TYPE = {
   title: { fontSize: 30, lineHeight: 36, fontWeight: '700', letterSpacing: -0.5 },

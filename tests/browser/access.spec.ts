@@ -47,7 +47,9 @@ function findFaults() {
       }),
     );
     for (let box = text; box; box = box.parentElement) {
-      const { overflowX, overflowY, webkitLineClamp } = getComputedStyle(box);
+      const { overflowX, overflowY, webkitLineClamp, textOverflow } = getComputedStyle(box);
+      // What ends in an ellipsis is a tap away.
+      if (textOverflow === 'ellipsis' && webkitLineClamp === 'none') break;
       const frame = box.getBoundingClientRect();
       const scrollsDown = /auto|scroll/.test(overflowY);
       const tooWide =

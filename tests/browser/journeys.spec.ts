@@ -55,18 +55,18 @@ test('one of a senior’s two medications ends', async ({ app }) => {
     await app.choose('Already given');
     await app.save();
   }
-  await app.press(/^Carprofen, 20 mg, Due/);
+  await app.press(/^Carprofen, 20 mg given/);
   await app.press('Stop reminding');
   await app.press('Finished');
-  await expect(app.button(/^Librela, 20 mg, Due in 28 days/)).toBeVisible();
+  await expect(app.button(/^Librela, 20 mg given at 10:3\d, Next 2 Feb/)).toBeVisible();
   await expect(app.button(/^Carprofen/)).toBeHidden();
 
   await app.openDog('Biscuit');
   await app.press('Export');
   const [current, history] = (await app.print('Print Visit summary')).text.split(
-    'Other medication',
+    'other medication',
   );
-  expect(current).toMatch(/Librela 20 mg every 4 weeks/);
+  expect(current).toMatch(/Librela 20 mg · every 4 weeks/);
   expect(current).not.toContain('Carprofen');
   expect(history).toContain('Carprofen');
 });
@@ -84,14 +84,14 @@ test('the Log scrolls through every page, and keeps its place after an edit', as
   await page.mouse.move(200, 400);
   await expect(async () => {
     await page.mouse.wheel(0, 1500);
-    await expect(app.button(/· 1 min$/)).toBeInViewport({ timeout: 200 });
+    await expect(app.button(/· 1 min,/)).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [100] });
-  await app.press(/· 1 min$/);
+  await app.press(/· 1 min,/);
   await app.fill({ Notes: 'The very first' });
   await app.save();
   await app.tab('Home');
   await app.tab('Log');
-  await expect(app.button(/The very first$/)).toBeInViewport();
+  await expect(app.button(/The very first,/)).toBeInViewport();
 });
 
 test('a field in error is scrolled into view, and a half-typed date is not taken for none', async ({

@@ -12,7 +12,7 @@ import {
   aWeight,
   every,
 } from '../support/records';
-import { test } from './preview';
+import { test, travelTo } from './preview';
 
 const dog = aDog();
 
@@ -70,7 +70,7 @@ const FORMS = {
   Weight: [quickAdd('Weight'), { 'Weight (kg)': '9' }],
   'Check-in': [quickAdd('Check-in'), { Note: 'Ate grass' }],
   Walk: [quickAdd('Walk'), { 'Duration (minutes)': '35' }],
-  Rename: [onSchedule(/^Leish/, 'Rename'), { Name: 'Leishmania' }],
+  'Other vaccine': [onSchedule(/^Leish/, 'Edit the last dose'), { Name: 'Leishmania' }],
   'Change date': [onSchedule(/^Librela/, 'Change date'), {}],
   Archive: [['Dogs', /^Biscuit/, 'Edit', 'Archive'], {}],
 };
@@ -198,4 +198,53 @@ test.describe('in American English', () => {
     await app.tab('Log');
     await expect(app.button(/8:25\sPM/)).toBeVisible();
   });
+});
+
+const NAMES = ['Levothyroxine', 'Prednisolone', 'Vetmedin', 'Apoquel', 'Insulin'];
+
+async function startAtMedicineTime(app) {
+  const dogs = ['Maggie', 'Milo'].map((name) => aDog({ name }));
+  const prescriptions = NAMES.map((name, index) =>
+    aPrescription(
+      dogs[index % 2],
+      name,
+      '2027-01-05',
+      [atTimes({ '08:00': '5 mg', '20:00': '5 mg' })],
+      {
+        instructions: 'After at least half of breakfast or dinner, and never on an empty stomach',
+      },
+    ),
+  );
+  await travelTo(app, '2027-01-05', '08:05');
+  await app.start(aBackup({ dogs, prescriptions }));
+}
+
+test('case 123: five due medicines show without scrolling', async ({ app }) => {
+  await startAtMedicineTime(app);
+  for (const name of NAMES)
+    await expect(app.button(new RegExp(`, ${name}, 5 mg`))).toBeInViewport({ ratio: 1 });
+});
+
+for (const scale of [1, 1.35, 2])
+  test(`at 320 pt with text at ${scale}×, no word breaks beside Done`, async ({ app, page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await startAtMedicineTime(app);
+    await enlargeText(page, scale);
+    for (const name of NAMES) {
+      const { height } = await app.text(name).boundingBox();
+      expect(height).toBeLessThan(TYPE.strong.lineHeight * scale * 1.5);
+    }
+  });
+
+test('a dog’s sections show without scrolling, however long its allergies are', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const long = 'Penicillin\n'.repeat(90);
+  await app.start(
+    aBackup({ dogs: [aDog({ allergies: long, contacts: long, microchip: '985112003456700' })] }),
+  );
+  await app.openDog('Biscuit');
+  await expect(page.getByRole('tab', { name: 'Walks' })).toBeInViewport({ ratio: 1 });
 });

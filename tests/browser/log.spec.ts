@@ -29,10 +29,10 @@ test('search finds an entry however it is typed, and scrolls to the first of the
   await page.getByRole('status').hover();
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
-    await expect(app.button(/^Check-in, 24 Jun 2026/)).toBeInViewport({ timeout: 300 });
+    await expect(app.button(/^Check-in,.* 24 Jun 2026/)).toBeInViewport({ timeout: 300 });
   }).toPass();
   await app.press('Clear search');
-  await expect(app.button(/^Check-in, 5 Jan 2027/)).toBeInViewport();
+  await expect(app.button(/^Check-in,.* 5 Jan 2027/)).toBeInViewport();
 });
 
 test('the dog that is chosen on one tab is in view on the other', async ({ app, page }) => {

@@ -48,19 +48,16 @@ async function prescribeInjection(app) {
   await app.fill({ 'Date given': '2026-12-09' });
 }
 
-test('through a taper that the vet changes, beside insulin and an injection, only what was given is stored', async ({
-  app,
-  page,
-}, { outputDir }) => {
-  test.slow();
+/** An owner's days with the app. Each `look` keeps a picture. */
+function owner(app, outputDir) {
   let pictures = 0;
   async function look(name) {
     const number = String(++pictures).padStart(2, '0');
-    await page.screenshot({ path: `${outputDir}/${number}-${name}.png` });
+    await app.page.screenshot({ path: `${outputDir}/${number}-${name}.png` });
   }
   async function at(day, time) {
-    await page.emulateMedia({ colorScheme: time > '18:00' ? 'dark' : 'light' });
-    await page.clock.fastForward(9000); // Past the last toast.
+    await app.page.emulateMedia({ colorScheme: time > '18:00' ? 'dark' : 'light' });
+    await app.page.clock.fastForward(9000); // Past the last toast.
     await travelTo(app, daysLater(TODAY, day), time);
   }
   const shows = (row) => expect(app.button(row)).toBeVisible();
@@ -71,6 +68,14 @@ test('through a taper that the vet changes, beside insulin and an injection, onl
     await expect(app.button(`Done: ${name}, Biscuit`)).toBeHidden();
   }
 
+  return { look, at, shows, give };
+}
+
+test('through a taper that the vet changes, beside insulin and an injection, only what was given is stored', async ({
+  app,
+}, { outputDir }) => {
+  test.slow();
+  const { look, at, shows, give } = owner(app, outputDir);
   await app.start(aBackup({ dogs: [aDog()] }));
   await at(0, '15:00');
   for (const fillIn of [prescribeTaper, prescribeInsulin, prescribeInjection]) {
@@ -89,7 +94,7 @@ test('through a taper that the vet changes, beside insulin and an injection, onl
   await at(1, '08:10');
   await give('Insulin', '8 units');
   await at(1, '20:05');
-  await shows(/^Prednisone, 20 mg, Was due at 20:00, 08:00 not logged/);
+  await shows(/^Prednisone, 20 mg, Due at 20:00, 08:00 not logged/);
   await look('missed');
   await give('Prednisone', '20 mg');
 
@@ -103,7 +108,7 @@ test('through a taper that the vet changes, beside insulin and an injection, onl
   await at(2, '08:00');
   await give('Insulin', '8 units');
   await give('Prednisone', '20 mg');
-  await shows(/^Prednisone, 20 mg, Due at 08:00 tomorrow/);
+  await shows(/^Prednisone, 20 mg given at 08:00$/);
 
   // He won't eat his supper, so there is no insulin.
   await at(2, '19:50');
@@ -111,7 +116,7 @@ test('through a taper that the vet changes, beside insulin and an injection, onl
   await app.press('Skip');
   await look('skip');
   await app.press('Skip');
-  await shows(/^Insulin, 8 units, Due at 08:00 tomorrow/);
+  await shows(/^Insulin, 8 units given at 08:00$/);
   await look('skipped');
   await at(3, '08:00');
   await expect(app.button(/not logged/)).toBeHidden();
@@ -125,10 +130,10 @@ test('through a taper that the vet changes, beside insulin and an injection, onl
   await app.step(1).fill({ Amount: '15 mg' });
   await look('change');
   await app.save();
-  await shows(/^Prednisone, 15 mg, Due at 08:00 tomorrow/);
+  await shows(/^Prednisone, 20 mg given at 08:00$/);
   await app.openDog('Biscuit');
   await app.tab('Schedule');
-  await shows(/^Prednisone.*15 mg every day.*until 10 Jan 2027.*Then: 10 mg every 2 days/);
+  await shows(/^Prednisone.*15 mg · 08:00 · .*to 10 Jan, 10 mg · every 2 days · 08:00 · to 14 Jan/);
   await look('schedule');
   await app.press('Back');
   await app.tab('Home');
@@ -148,7 +153,7 @@ test('through a taper that the vet changes, beside insulin and an injection, onl
   await look('last-dose');
   await at(10, '08:00');
   await expect(app.button(/^Prednisone.*[Dd]ue/)).toBeHidden();
-  await shows(/^Librela, 20 mg, Due in 26 days, 10 Feb 2027/);
+  await shows(/^Librela, 20 mg, Due in 26 days, 10 Feb$/);
   await app.tab('Log');
   await shows(/^Prednisone.*14 Jan 2027/);
   await look('log');
@@ -173,11 +178,115 @@ test('through a taper that the vet changes, beside insulin and an injection, onl
   await app.openDog('Biscuit');
   await app.press('Export');
   const [current, finished] = (await app.print('Print Visit summary')).text.split(
-    'Other medication',
+    'other medication',
   );
-  expect(current).toContain(
-    'Insulin 8 units at 08:00 and 6 units at 20:00, every day After a meal',
-  );
+  expect(current).toContain('Insulin 8 units at 08:00 · 6 units at 20:00 · every day After a meal');
   expect(current).not.toContain('Prednisone');
-  expect(finished).toMatch(/2 10 mg .* 2 15 mg .* 4 20 mg/);
+  expect(finished).toMatch(/2 10 mg .* 2 15 mg .* 1 20 mg .* 3 20 mg/);
+});
+
+const answersIn = async (app) =>
+  (await app.backUp()).contents.careRecords.map(
+    ({ answers, dose }) => `${answers.slice(8)} ${dose}`,
+  );
+
+test('drops every four hours are offered one at a time, through the night', async ({ app }, {
+  outputDir,
+}) => {
+  const { look, at, shows, give } = owner(app, outputDir);
+  await app.start(aBackup({ dogs: [aDog()] }));
+  await at(0, '13:00');
+  await prescribe(app, { Name: 'Ofloxacin', Amount: '1 drop' });
+  await app.choose('More', 'Times a day');
+  await app.choose('6', 'Times a day');
+  await app.choose('Number of days');
+  await app.fill({ Days: '1' });
+  await look('form');
+  await app.save();
+  for (const [day, time] of [
+    [0, '14:05'],
+    [0, '18:00'],
+    [0, '22:20'],
+    [1, '06:00'],
+    [1, '10:00'],
+  ]) {
+    await at(day, time);
+    if (time === '06:00') {
+      await shows(/^Ofloxacin, 1 drop, Due at 06:00, 02:00 not logged$/);
+      await look('slept');
+    }
+    await give('Ofloxacin', '1 drop');
+  }
+  await at(1, '14:00');
+  await expect(app.button('Done: Ofloxacin, Biscuit')).toBeHidden();
+  expect(await answersIn(app)).toEqual(
+    ['05T14:00', '05T18:00', '05T22:00', '06T06:00', '06T10:00'].map((due) => `${due} 1 drop`),
+  );
+});
+
+test('a tablet on Monday, Wednesday and Friday keeps its days when the vet halves it', async ({
+  app,
+}, { outputDir }) => {
+  const { look, at, give } = owner(app, outputDir);
+  await app.start(aBackup({ dogs: [aDog()] }));
+  await prescribe(app, { Name: 'Palladia', Amount: '20 mg' });
+  await app.press('Not every day');
+  await app.choose('Chosen weekdays');
+  for (const name of ['Mon', 'Wed', 'Fri']) await app.page.getByRole('checkbox', { name }).click();
+  await look('form');
+  await app.save();
+  await at(1, '08:00');
+  await give('Palladia', '20 mg');
+  await at(2, '12:00');
+  await app.press(/^Palladia/);
+  await app.press('Change');
+  await app.fill({ Amount: '10 mg' });
+  await look('change');
+  await app.save();
+  for (const day of [3, 4, 5, 6]) {
+    await at(day, '08:00');
+    if (day === 3 || day === 6) await give('Palladia', '10 mg');
+    else await expect(app.button('Done: Palladia, Biscuit')).toBeHidden();
+  }
+  expect(await answersIn(app)).toEqual(['06T08:00 20 mg', '08T08:00 10 mg', '11T08:00 10 mg']);
+});
+
+test('a weekend’s doses are caught up on Monday, and each is chosen by the owner', async ({ app }, {
+  outputDir,
+}) => {
+  const { look, at, shows, give } = owner(app, outputDir);
+  await app.start(aBackup({ dogs: [aDog()] }));
+  await at(3, '15:00');
+  await prescribeInsulin(app);
+  await app.save();
+  await at(3, '20:00');
+  await give('Insulin', '6 units');
+  await at(6, '07:00');
+  await shows(/^Insulin, 8 units, Due at 08:00, 2 not logged$/);
+  for (const [day, dose] of [
+    ['2027-01-09', '08:00 on 9 Jan'],
+    ['2027-01-09', '20:00 on 9 Jan'],
+    ['2027-01-10', '08:00 yesterday'],
+    ['2027-01-10', '20:00 yesterday'],
+  ]) {
+    await app.press(/^Insulin/);
+    await app.fill({ 'Date given': day });
+    await look('which');
+    await (day === '2027-01-09' ? app.pick('Which dose', dose) : app.choose(dose));
+    await app.press('On time');
+    await look('chosen');
+    await app.save();
+  }
+  // With doses logged a moment ago, Done asks.
+  await app.press('Done: Insulin, Biscuit');
+  await app.choose('08:00', 'Which dose');
+  await app.save();
+  expect(await answersIn(app)).toEqual([
+    '08T20:00 6 units',
+    '09T08:00 8 units',
+    '09T20:00 6 units',
+    '10T08:00 8 units',
+    '10T20:00 6 units',
+    '11T08:00 8 units',
+  ]);
 });

@@ -37,15 +37,15 @@ test('page one holds all that an emergency needs of a senior', async ({ app }) =
           '985112003456789',
           'Allergic to penicillin',
           'Licence 88213',
+          'Latest weight [\\d.]+ kg on',
           'on an empty stomach',
           'Left half of his dinner',
           'Drinking more than usual',
-          'Levothyroxine 0.7 mg every day at 08:00 and 20:00 4 Jan 2027, 20:00',
+          'Levothyroxine 0.7 mg · every day · 08:00, 20:00 4 Jan 2027, 20:00',
           'Gabapentin',
-          'Carprofen 75 mg every day at 08:00, until 12 Jan 2027 5 Jan 2027, 08:00',
+          'Carprofen 75 mg · every day · 08:00 · to 12 Jan 2027 5 Jan 2027, 08:00',
           'Librela',
-          'Trazodone 100 mg as needed An hour before fireworks',
-          'Latest weight [\\d.]+ kg on',
+          'Trazodone 100 mg · as needed An hour before fireworks',
           'Heartgard',
           'NexGard',
           'Drontal',
@@ -66,7 +66,7 @@ test('ten medicines push neither yesterday’s note nor any of themselves off pa
     const { pages } = await app.print('Print Visit summary', format);
     expect(pages[0]).toMatch(/4 Jan 2027 Good Good Normal Vomited blood Current prescriptions/);
     for (const { name } of journal.prescriptions) expect(pages[0]).toContain(name);
-    expect(pages[0]).toMatch(/Then: 20 mg every day.*Then: 10 mg every 2 days.*With food/);
+    expect(pages[0]).toMatch(/Then 20 mg · every day.*Then 10 mg · every 2 days.*With food/);
     expect(pages[0]).toContain('Furosemide Paused until 12 Jan 2027');
     expect(pages[0]).toContain('Latest weight');
   }
@@ -95,9 +95,9 @@ for (const [source, backup] of Object.entries({
     for (const format of FORMATS) {
       const { pages, text } = await app.print('Print Visit summary', format);
       expect(pages).toHaveLength(1);
-      expect(text).toContain('Insulin 8 units at 08:00 and 6 units at 20:00, every day 4 Jan 2027');
+      expect(text).toContain('Insulin 8 units at 08:00 · 6 units at 20:00 · every day 4 Jan 2027');
       expect(text).toContain(
-        '5 Jan 2026 to 4 Jan 2027 Insulin Medication 730 8 units at 08:00 6 units at 20:00',
+        '5 Jan 2026 to 5 Jan 2027 Insulin Prescription 730 8 units at 08:00 · 6 units at 20:00',
       );
     }
   });
@@ -122,7 +122,7 @@ test('page one calls a stopped preventive stopped, and passes over what a wrong 
   );
   for (const format of FORMATS) {
     const { pages, text } = await app.print('Print Visit summary', format);
-    expect(pages[0]).toMatch(/colour on 2027-01-04.*11.4 kg on 1 Dec 2026.*1 Jun 2022 Stopped/);
+    expect(pages[0]).toMatch(/11.4 kg on 1 Dec 2026.*colour on 2027-01-04.*1 Jun 2022 Stopped/);
     expect(text).not.toMatch(/2031|Overdue|Every month/);
   }
 });
@@ -238,7 +238,7 @@ test('a year of three twice-daily drugs, weekly weights and two check-ups is at 
   for (const format of FORMATS) {
     const { pages, text } = await app.print('Print Visit summary', format);
     expect(pages.length).toBeLessThanOrEqual(4);
-    expect(text.match(/5 Jan 2026 to 4 Jan 2027 \w+ Medication 730 16 mg/g)).toHaveLength(3);
+    expect(text.match(/5 Jan 2026 to 5 Jan 2027 \w+ Prescription 730 16 mg/g)).toHaveLength(3);
     expect(text.match(/11\.4 kg (no change )?In range/g)).toHaveLength(53);
   }
 });

@@ -34,7 +34,7 @@ test('each kind of entry is logged with the network off, and the summary adds th
   await add('Check-in', { Note: 'Ate grass' }, () => app.choose('Diarrhea'));
   await add('Walk', { 'Duration (minutes)': '45', 'Distance (mi)': '1.5' });
   await add('Walk', { 'Duration (minutes)': '30', Date: '2026-07-01', Time: '20:25' });
-  await expect(app.button('Walk, 1 Jul 2026, 20:25 · 30 min')).toBeVisible();
+  await expect(app.button('Walk, 20:25 · 30 min, 1 Jul 2026')).toBeVisible();
 
   await app.openDog('Biscuit');
   await app.press('Export');

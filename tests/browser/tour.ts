@@ -55,12 +55,12 @@ async function everyday(app, journal, at) {
   await scrollTo(app, app.button('Keep reminding'));
   await at('more-reminders', app.button('Keep reminding'));
   await app.press('Remind once');
-  await app.press(/^Heartworm dose.*3 days overdue/);
+  await app.press(/Heartworm dose.*3 days overdue/);
   await at('care', app.button('Save'));
   await app.press('Change date');
   await at('change-date', app.field('New date'));
   await app.press('Cancel');
-  await app.press(/^Done/);
+  await app.press(/^Done: Heartworm/);
   await at('undo', app.button('Undo'), { withToast: true });
   await app.press('Undo');
   await app.press('Add care');
@@ -112,12 +112,12 @@ async function everyday(app, journal, at) {
   await app.press(/Beagle/);
   await at('dog', app.button(/Next due/));
   await app.tab('Schedule');
-  await at('schedule', app.button(/Last given/));
+  await at('schedule', app.button(/^Apoquel/));
   await scrollTo(app, app.button(/^Leishmania/));
   await app.press(/^Leishmania/);
-  await at('schedule-actions', app.button('Rename'));
-  await app.press('Rename');
-  await at('rename', app.field('List it as'));
+  await at('schedule-actions', app.button('Edit the last dose'));
+  await app.press('Edit the last dose');
+  await at('other-vaccine', app.field('Name'));
   await app.press('Cancel');
   await app.tab('Weight');
   await at('weight', page.getByRole('img', { name: /^Weight chart/ }));
@@ -166,8 +166,11 @@ async function medication(app, { dogs: [dog] }, at) {
   await at('pause', app.field('Start again on'));
   await app.press('Cancel');
   await app.press(/^Insulin/);
-  await app.press(/^Check the amounts/);
+  await app.press('Change');
   await at('differing-amounts', app.field('Amount 2'));
+  await app.fill({ 'Time 2': '21:00' });
+  await at('first-new-dose', app.field('First new dose'));
+  await app.fill({ 'Time 2': '20:00' });
   await app.press('Move its doses');
   await at('move-doses', app.field('Move to'));
   await app.pick('Move to', 'Librela');
@@ -186,6 +189,8 @@ async function medication(app, { dogs: [dog] }, at) {
   await app.press('Save');
   await at('has-prescription', app.button('No, a separate dose'));
   await app.press('Yes, one of its doses');
+  await at('which-dose', app.button('Extra dose'));
+  await app.press(/^Due /);
 
   await openSheet();
   await app.press(/^New prescription/);
@@ -208,6 +213,9 @@ async function medication(app, { dogs: [dog] }, at) {
   await app.press('Then…');
   const then = app.step(2);
   await then.press('Not every day');
+  await then.choose('Chosen weekdays');
+  await at('weekdays', app.page.getByRole('checkbox', { name: 'Sun' }));
+  await then.choose('Every few days');
   await then.choose('Until a date');
   await then.fill({ Amount: '10 mg', 'Last day': '2027-01-25' });
   await at('taper', app.field('Every how many days'));
@@ -234,7 +242,7 @@ async function trouble(app, { dogs: [dog] }, at) {
   await app.start(backup);
 
   await failReminders(page);
-  await at('reminders-failed', app.text('Reminders couldn’t be set'));
+  await at('reminders-failed', app.button('Retry'));
   const mend = await breakSettings(page);
   await app.tab('Settings');
   await at('screen-failed', app.text('Something went wrong'));

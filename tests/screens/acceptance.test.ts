@@ -103,7 +103,7 @@ test('an overdue dose is logged in two taps, and gets a new reminder', async () 
     ],
   });
   sees('Overdue');
-  await press('Heartworm dose, Heartgard · 1 chew, 3 days overdue, 2 Jan 2027');
+  await press('Heartworm dose, Heartgard · 1 chew, 3 days overdue, 2 Jan');
   await press('Save');
   doesNotSee('Overdue');
   expect(rows('careRecords')[1]).toMatchObject({
@@ -128,7 +128,7 @@ test('20 kg on a female Beagle is drawn above the band and labelled', async () =
   sees(/guidance only, not a diagnosis/);
   expect(screen.getByTestId('point').props.cy).toBeLessThan(screen.getByTestId('band').props.y);
   expect(
-    field('Weight chart. 1 weight, 20.0 kg on 5 Jan 2027. Typical breed range: 6.80–13.61 kg.'),
+    field('Weight chart. 1 weight, 20.0 kg on 5 Jan 2027. Typical breed range: 6.8–13.6 kg.'),
   ).toBeOnTheScreen();
 });
 

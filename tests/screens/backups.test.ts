@@ -174,7 +174,7 @@ test('Share, Print and Restore keep within Expo Go’s folders', async () => {
 });
 
 test('Home asks for a backup once an entry has gone 90 days without one, and can be put off', async () => {
-  const line = 'Entries since 5 Jan 2027 have no backup.';
+  const line = 'It’s time for a backup';
   await launchWith({ dogs: [dog] });
   await addWeight();
   await tab('Home');
@@ -194,7 +194,7 @@ test('Home asks for a backup once an entry has gone 90 days without one, and can
   await press('Yes, it is saved');
   expect(phone.shared).toHaveLength(2);
   await returnOn('2028-01-01');
-  doesNotSee(/no backup/);
+  doesNotSee(line);
   await tab('Settings');
   sees('Last backup made 6 May 2027');
 });

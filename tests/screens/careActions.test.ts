@@ -81,19 +81,19 @@ test('Change date moves the reminder, records no dose and leaves the card overdu
   await start(aCare(dog, 'rabies_1yr', '2026-01-02'));
   const before = rows('careRecords');
   await press(/^Rabies \(1-year\), 3 days overdue/);
-  reads('Save records Rabies (1-year) as given today.');
+  reads('Saving logs Rabies (1-year) as given today.');
   isNotOffered('Skip');
   await press('Change date');
   await setDate('New date', '2027-01-15');
   await press('Save');
-  seesRow('Rabies (1-year), Due in 10 days, 15 Jan 2027');
+  seesRow('Rabies (1-year), Due in 10 days, 15 Jan');
   expect(rows('careRecords')).toEqual(before);
   expect(pending()).toEqual([
     ['Biscuit: Rabies (1-year)', 'Due 15 Jan 2027', '2027-01-12T09:00:00.000Z'],
   ]);
   expect(await card()).toContain('2 Jan 2027 Overdue');
   await openSchedule();
-  seesRow(/^Rabies.*15 Jan 2027, Moved from 2 Jan 2027/);
+  seesRow(/^Rabies.*15 Jan, Moved from 2 Jan,/);
 });
 
 test('a moved date gives way when the mistyped record is corrected', async () => {
@@ -171,12 +171,12 @@ test('deleting the latest record leaves a series stopped, and a new dose resumes
     careRecords: [aCare(dog, 'dental', '2024-10-01'), latest],
     marks: [stoppedAt(latest)],
   });
-  await deleteRecord(/^Dental, 1 Dec 2025/);
+  await deleteRecord(/^Dental,.* 1 Dec 2025/);
   await goHome();
   sees('All caught up.');
   await openSchedule();
   await press(/^Dental, Reminders stopped/);
-  await press('Log a dose');
+  await press('Log it');
   await press('Save');
   seesRow(/^Dental, Due in 12 months/);
 });
@@ -195,7 +195,7 @@ test('case 113: a name is corrected throughout after a question, and keeps the d
   await press('Cancel');
   expect(rows('careRecords')[1]).toMatchObject({ product: 'Leishmaina' });
   await pressAll('Save', 'Change all');
-  seesRow('Leishmania, Due in 10 days, 15 Jan 2027');
+  seesRow('Leishmania, Due in 10 days, 15 Jan');
   expect(rows('careRecords')).toMatchObject([
     { product: 'Leishmania', nextDue: '2025-07-01' },
     { product: 'Leishmania', nextDue: '2027-01-01' },
@@ -227,7 +227,7 @@ test('an “other” vaccine becomes a listed one, with the date that it had', a
   await press(/^Last given/);
   await pick('Which vaccine', 'Influenza');
   await press('Save');
-  seesRow('Influenza, Canine flu, Due in 15 days, 20 Jan 2027');
+  seesRow('Influenza, Canine flu, Due in 15 days, 20 Jan');
 });
 
 test('case 113: so is a single dose’s, and no prescription’s dose with it', async () => {

@@ -112,7 +112,7 @@ test('a puppy’s DHPP is due in three weeks', async () => {
   await setDate('Date given', '2026-12-27');
   sees('This dose is part of a starting course.');
   await press('Save');
-  seesRow('DHPP, Due in 12 days, 17 Jan 2027');
+  seesRow('DHPP, Due in 12 days, 17 Jan');
 });
 
 test.each([
@@ -191,7 +191,7 @@ test('a suggested date follows the series’ first dose, when one is added and w
   await setDate('Date given', '2026-12-15');
   await press('Save');
   expect(dueDates()).toEqual(['2028-01-05', '2027-01-05']);
-  await deleteRecord(/^Lyme, 15 Dec/);
+  await deleteRecord(/^Lyme,.* 15 Dec/);
   expect(dueDates()).toEqual(['2027-01-26']);
 });
 

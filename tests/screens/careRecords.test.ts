@@ -77,7 +77,7 @@ describe('a lapsed rabies shot is overdue again', () => {
     await takeAway();
     expect(rows('careRecords')[0]).toEqual(first);
     expect(await card()).toContain('1 Dec 2026 Overdue');
-    seesRow('Rabies (1-year), 35 days overdue, 1 Dec 2026');
+    seesRow('Rabies (1-year), 35 days overdue, 1 Dec');
   });
 });
 
@@ -89,7 +89,7 @@ test('a course goes on when the dose that ended it is deleted', async () => {
   await press(/^DHPP/);
   await press('Make this the last dose of the course');
   await press('Save');
-  await deleteRecord(/^DHPP, 5 Jan/);
+  await deleteRecord(/^DHPP,.* 5 Jan/);
   expect(dump()).toBe(before);
   await goHome();
   seesRow('DHPP, Due today');
@@ -162,19 +162,19 @@ test('a corrected name can move that record alone, with the date that the form s
     leish('2026-01-20', { repeat: every(1, 'years') }),
     leish('2026-06-01', { repeat: every(8, 'months') }),
   );
-  await openRecord(/^Leish, 1 Jun/);
+  await openRecord(/^Leish,.* 1 Jun/);
   type({ Name: 'Giardia' });
   expect(button('Next due')).toHaveAccessibilityValue({ text: '1 Feb 2027' });
   await pressAll('Save', 'Only this one');
   await goHome();
-  seesRow('Leish, Due in 15 days, 20 Jan 2027');
-  seesRow('Giardia, Due in 27 days, 1 Feb 2027');
+  seesRow('Leish, Due in 15 days, 20 Jan');
+  seesRow('Giardia, Due in 27 days, 1 Feb');
 });
 
 test('moving a dose onto a day that has one asks first', async () => {
   await start(aCare(dog, 'flea_tick', '2026-11-20'), aCare(dog, 'flea_tick', '2026-12-20'));
   const before = dump();
-  await openRecord(/^Flea and tick, 20 Nov/);
+  await openRecord(/^Flea and tick,.* 20 Nov/);
   await setDate('Date given', '2026-12-20');
   await press('Save');
   sees('Flea and tick is already recorded for 20 Dec 2026.');
@@ -189,9 +189,9 @@ test('a dose dated years ahead hides its series neither on Home nor in the Log, 
   );
   await tab('Log');
   seesRow('Heartworm dose, 1 Mar 2031');
-  seesRow('Heartworm dose, 5 Oct 2026, Next due 5 Nov 2026');
+  seesRow('Heartworm dose, Next due 5 Nov, 5 Oct 2026');
   await goHome();
-  seesRow('Heartworm dose, 2 months overdue, 5 Nov 2026');
+  seesRow('Heartworm dose, 2 months overdue, 5 Nov');
   await press(/^Heartworm dose · check the date/);
   await setDate('Date given', '2026-12-20');
   await press('Save');

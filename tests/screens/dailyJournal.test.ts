@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { rows } from '../support/journal';
+import { openRecord } from '../support/errands';
+import { dump, rows } from '../support/journal';
 import {
   choose,
   doesNotSee,
@@ -76,9 +77,9 @@ test('an evening in Los Angeles keeps its day in Auckland, also through an edit'
   setTimeZone('Pacific/Auckland');
   await relaunch();
   await tab('Log');
-  sees('5 Jan 2027');
-  doesNotSee(/6 Jan 2027/);
-  await press('Walk, 5 Jan 2027, 20:25 · 35 min');
+  sees('5 Jan');
+  doesNotSee(/6 Jan/);
+  await press('Walk, 20:25 · 35 min, 5 Jan 2027');
   await setDate('Time', '19:40');
   await press('Save');
   expect(rows('walks')).toMatchObject([
@@ -168,7 +169,7 @@ test('a weight at its breed’s limit reads the same in the list, its form and t
   await launchWith({ dogs: [collie], weights: [aWeight(collie, '2027-01-01', 24.95)] });
   await openDog('Biscuit');
   await tab('Weight');
-  await press('24.95 kg, 1 Jan 2027, In range');
+  await press('24.95 kg, In range, 1 Jan 2027');
   expect(field('Weight (kg)')).toHaveDisplayValue('24.95');
   await press('Save');
   await press('Export');
@@ -192,7 +193,7 @@ test('choosing a day that has a check-in loads it, after a question if a rating 
   await press('Keep editing');
   sees('Changes the check-in of 3 Jan 2027.');
   await setDate('Date', '2027-01-05');
-  await press('Open it');
+  await press('Open it without them');
   expect(field('Note')).toHaveDisplayValue('Today');
   await press('Save');
   expect(rows('checkIns')).toMatchObject(checkIns);
@@ -249,3 +250,51 @@ test.each([
     sees(empty);
   },
 );
+
+describe.each([
+  ['All fine', {}, 'Limping'],
+  ['noted too', { appetite: 2, note: 'Sunday' }, 'Sunday\nLimping'],
+])('case 122: to a day that is %s', (_, fields, note) => {
+  const sunday = aCheckIn(dog, '2027-01-03', fields);
+  const joined = { ...sunday, energy: 1, note };
+
+  async function takeToSunday() {
+    await setDate('Date', '2027-01-03');
+    await press('Take them there');
+  }
+
+  async function openMisplaced() {
+    await launchWith({
+      dogs: [dog],
+      checkIns: [sunday, aCheckIn(dog, '2027-01-04', { energy: 1, note: 'Limping' })],
+    });
+    await openRecord(/Limping/);
+  }
+
+  test('a stored check-in is moved, and none stays on the wrong day', async () => {
+    await openMisplaced();
+    await takeToSunday();
+    sees('Moves the check-in of 4 Jan 2027 to 3 Jan 2027.');
+    await press('Save');
+    expect(rows('checkIns')).toMatchObject([joined]);
+  });
+
+  test('going back to its own day leaves both as they were', async () => {
+    await openMisplaced();
+    const before = dump();
+    await takeToSunday();
+    await setDate('Date', '2027-01-04');
+    await press('Save');
+    expect(dump()).toBe(before);
+  });
+
+  test('what was just typed is taken there', async () => {
+    await launchWith({ dogs: [dog], checkIns: [sunday] });
+    await press(/^Check in/);
+    await choose('Low', 'Energy');
+    type({ Note: 'Limping' });
+    await takeToSunday();
+    await press('Save');
+    expect(rows('checkIns')).toMatchObject([joined]);
+  });
+});

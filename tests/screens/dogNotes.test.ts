@@ -17,8 +17,9 @@ test('allergies and contacts are kept as typed, up to 1,000 characters, and show
   type({ 'Allergies and conditions': 'Penicillin <b>\nEpilepsy ' });
   await press('Save');
   expect(rows('dogs')).toMatchObject([{ allergies: 'Penicillin <b>\nEpilepsy', contacts: null }]);
-  sees(/^Penicillin <b>\sEpilepsy$/);
-  doesNotSee('Contacts and ID');
+  await press(/^Allergies and conditions/);
+  sees(/Penicillin <b>\sEpilepsy$/);
+  doesNotSee(/Contacts and ID/);
 });
 
 test('a new dog takes another’s contacts in one tap, and never its allergies', async () => {

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
+import { saveEntry } from '@/services/journal/dailyEntries';
 import { addDays } from '@/utils/basics/dates';
 import { sqlite } from '../fakes/expo-sqlite';
 import {
@@ -52,8 +53,9 @@ test('search says how often and since when, for the dogs shown', async () => {
   });
   await tab('Log');
   await search(' seizure ');
-  sees('35 entries');
-  sees('First 1 Feb 2026 · Last 4 Jan 2027');
+  sees('Biscuit · 34 entries');
+  sees('First 27 Sep 2026 · Last 4 Jan 2027');
+  sees('Otis · 1 entry');
   doesNotSee(/All fine/);
   await scrollToEnd();
   expect(list().data).toHaveLength(35);
@@ -88,7 +90,7 @@ test('correcting a result changes the count', async () => {
   });
   await tab('Log');
   await search('cough');
-  await press(/^Check-in, 3 Jan/);
+  await press(/^Check-in,.* 3 Jan/);
   type({ Note: 'Sneeze' });
   await press('Save');
   sees('1 entry');
@@ -122,10 +124,10 @@ test('a check-in names only what was not fine, and one with a note is not called
   const hasAlert = (name) => button(name).findAllByProps({ name: 'alert' }).length > 0;
   expect(
     [
-      'Check-in, 4 Jan 2027, All fine',
-      'Check-in, 3 Jan 2027, Seizure',
-      'Check-in, 2 Jan 2027, Low appetite · Diarrhea',
-      'Check-in, 1 Jan 2027, OK energy · Soft stool',
+      'Check-in, All fine, 4 Jan 2027',
+      'Check-in, Seizure, 3 Jan 2027',
+      'Check-in, Low appetite · Diarrhea, 2 Jan 2027',
+      'Check-in, OK energy · Soft stool, 1 Jan 2027',
     ].map(hasAlert),
   ).toEqual([false, true, true, false]);
 });
@@ -147,3 +149,38 @@ test.each([29, 30, 35, 60])(
     expect(list().data.at(-1).record).toMatchObject({ date: '2026-01-01', kg: 9 });
   },
 );
+
+test('case 121: an archived dog and a living one each have a count, and a correction keeps the list’s place', async () => {
+  const gone = { ...otis, archivedOn: '2026-06-01' };
+  await launchWith({
+    dogs: [biscuit, gone],
+    checkIns: [
+      ...daysBack(52).map((day) => aCheckIn(biscuit, day, { note: 'Seizure' })),
+      aCheckIn(gone, '2026-05-01', { note: 'Two seizures' }),
+    ],
+  });
+  await tab('Log');
+  await search('seizures');
+  sees('Biscuit · 52 entries');
+  sees('Otis · 1 entry');
+  await scrollToEnd();
+  const before = screen.UNSAFE_getAllByType(FlatList).at(-1).instance;
+  await act(() => saveEntry('checkIns', { ...list().data.at(-1).record, date: '2026-04-01' }));
+  await wait();
+  sees('On 1 Apr 2026');
+  expect(screen.UNSAFE_getAllByType(FlatList).at(-1).instance).toBe(before);
+  expect(list().data).toHaveLength(53);
+});
+
+test('a day’s walks and doses are in order of time', async () => {
+  const dose = (timeGiven) =>
+    aCare(biscuit, 'medication', '2027-01-04', { product: 'Pill', timeGiven });
+  await launchWith({
+    dogs: [biscuit],
+    careRecords: [dose('20:00'), dose('08:00')],
+    walks: ['21:30', '07:00', '12:00'].map((time) => aWalk(biscuit, `2027-01-04T${time}:00Z`)),
+  });
+  await tab('Log');
+  const times = list().data.map(({ record }) => record.timeGiven ?? record.startedAt.slice(11, 16));
+  expect(times).toEqual(['21:30', '20:00', '12:00', '08:00', '07:00']);
+});

@@ -75,7 +75,7 @@ test('a course whose first dose was already given notifies each dose left, then 
   await press('Save');
   sees('Choose one.');
   await setDate('Time given', '08:05');
-  reads('Save records the dose of 08:00 (250 mg) as given today.');
+  reads('Saving logs the dose of 08:00 (250 mg) as given today.');
   await press('Save');
   await returnAt('2027-01-05T21:05');
   await press(/^Done/);
@@ -144,7 +144,7 @@ test('each time has its own amount on Home, in its notification, in Done’s rec
   await returnAt('2027-01-05T20:00');
   await press(/^Done/);
   await returnAt('2027-01-06T08:00');
-  seesRow('Insulin, 8 units, Due at 08:00, After food, Last given at 20:00 yesterday');
+  seesRow('Insulin, 8 units, Due at 08:00, After food');
   await press(/^Done/);
   expect(doses().map(([, amount]) => amount)).toEqual(['6 units', '8 units']);
   expect(await summary()).toMatch(/Current .*Insulin.*8 units at 08:00 · 6 units at 20:00/);

@@ -76,9 +76,9 @@ test.each([
 ])('left %s over midnight, what was due yesterday is overdue', async (_, passMidnight) => {
   setClock('2027-01-20T23:59');
   await launchWith(journal);
-  seesRow(/^Heartworm dose, Due today/);
+  seesRow(/^Biscuit, Heartworm dose, Due today/);
   await passMidnight();
-  seesRow(/^Heartworm dose, 1 day overdue/);
+  seesRow(/^Biscuit, Heartworm dose, 1 day overdue/);
 });
 
 test('of 70 series ahead and 5 overdue, the nearest 60 ahead are pending', async () => {
@@ -205,7 +205,7 @@ test('while notifications cannot be scheduled, Home says so and why', async () =
   };
   await launchWith(journal);
   sees('Reminders couldn’t be set');
-  sees('Cause: Too many alarms.');
+  sees(/Cause: Too many alarms\./);
   phone.onNotificationCall = () => {};
   await press('Retry');
   doesNotSee('Reminders couldn’t be set');
@@ -310,7 +310,7 @@ describe('a dose at 08:00', () => {
     expect(screen.queryAllByText('Dose reminders may be late')).toHaveLength(isAndroid ? 1 : 0);
 
     phone.exactAlarmsAnswer = true;
-    if (isAndroid) await press('Allow');
+    if (isAndroid) await press('Allow alarms');
     doesNotSee('Dose reminders may be late');
     expect([...phone.pending.values()].filter(({ exact }) => !exact)).toEqual([]);
   });

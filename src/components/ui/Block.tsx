@@ -2,12 +2,22 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/config/icons';
 import { GUTTER, RADIUS, type ColorRole } from '@/config/theme';
-import { RoundIcon } from './Icon';
+import { Icon, RoundIcon } from './Icon';
 import { Text } from './Text';
 import { layout, useColors } from './theme';
 
 const styles = StyleSheet.create({
   block: { borderRadius: RADIUS.block, padding: GUTTER, gap: 12 },
+  notice: { alignItems: 'center', gap: 8, paddingVertical: 28, paddingHorizontal: 16 },
+  actions: { marginTop: 8 },
+  banner: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    rowGap: 0,
+    borderRadius: RADIUS.block,
+    paddingHorizontal: 12,
+  },
+  words: { flexGrow: 1, flexBasis: 150, paddingVertical: 10 },
 });
 
 export function Block({ children }: { children: ReactNode }) {
@@ -28,14 +38,9 @@ export const Section = ({ title, color, gap = 8, children }: SectionProps) => (
 
 type Props = { icon: IconName; title: string; message: string; children?: ReactNode };
 
-const noticeStyles = StyleSheet.create({
-  notice: { alignItems: 'center', gap: 8, paddingVertical: 28, paddingHorizontal: 16 },
-  actions: { marginTop: 8 },
-});
-
 /** An empty or failed state, and what to do next. */
 export const Notice = ({ icon, title, message, children }: Props) => (
-  <View style={noticeStyles.notice}>
+  <View style={styles.notice}>
     <RoundIcon name={icon} size={64} />
     <Text type="heading" style={layout.centered}>
       {title}
@@ -43,6 +48,23 @@ export const Notice = ({ icon, title, message, children }: Props) => (
     <Text color="muted" style={layout.centered}>
       {message}
     </Text>
-    {children && <View style={[layout.stack, noticeStyles.actions]}>{children}</View>}
+    {children && <View style={[layout.stack, styles.actions]}>{children}</View>}
   </View>
 );
+
+type BannerProps = { icon?: IconName; title: string; reason?: string; children?: ReactNode };
+
+/** One line where it fits: a few words, and what can be done. */
+export function Banner({ icon, title, reason, children }: BannerProps) {
+  const colors = useColors();
+  return (
+    <View style={[layout.wrap, styles.banner, { backgroundColor: colors.block }]}>
+      {icon && <Icon name={icon} color="caution" size={20} />}
+      <Text type="detail" color="muted" style={styles.words}>
+        <Text type="label">{title}</Text>
+        {reason && ` ${reason}`}
+      </Text>
+      {children}
+    </View>
+  );
+}

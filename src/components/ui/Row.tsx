@@ -1,9 +1,9 @@
-import { memo, type FunctionComponent, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ComponentProps, type FunctionComponent, type ReactNode } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { RADIUS, type ColorRole } from '@/config/theme';
 import { isSame } from '@/utils/basics/collections';
 import { Icon } from './Icon';
-import { Hint, Text } from './Text';
+import { Text } from './Text';
 import { layout, useColors } from './theme';
 import { Touch } from './Touch';
 
@@ -23,25 +23,33 @@ type Props = {
   trailing?: ReactNode;
   /** A button of its own, beside the part that `onPress` belongs to. */
   action?: ReactNode;
-  tone?: 'overdue' | 'accent' | 'caution';
+  tone?: 'overdue' | 'accent' | 'caution' | 'quiet';
   onPress: () => void;
   spokenLabel?: string;
 };
 
+/** With less room than this for its words, a row's action drops to a line of its own. */
+const BESIDE_ACTION = 205;
+
 const styles = StyleSheet.create({
   block: { borderRadius: RADIUS.block },
-  row: { paddingVertical: 12, paddingLeft: 12, paddingRight: 8 },
-  // With large text, the action drops to a line of its own.
+  row: { paddingVertical: 10, paddingLeft: 10, paddingRight: 8, gap: 10 },
   pair: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  besideAction: { flexGrow: 1, flexBasis: '62%' },
   note: { marginTop: 4, paddingLeft: 8, borderLeftWidth: 3 },
-  action: { paddingVertical: 8, paddingRight: 10, maxWidth: '100%' },
+  action: { paddingVertical: 8, paddingRight: 8, maxWidth: '100%' },
 });
+
+/** Some of a row's words. The space keeps them apart from the next, for software that reads them. */
+export const Phrase = ({ children, ...props }: ComponentProps<typeof Text>) => (
+  <Text type="detail" color="muted" {...props}>
+    {children}{' '}
+  </Text>
+);
 
 /** A pressable item of a list. */
 export function Row({
@@ -59,37 +67,46 @@ export function Row({
   spokenLabel,
 }: Props) {
   const colors = useColors();
-  const ground: ColorRole = tone ? `${tone}Soft` : 'block';
+  const ink = tone === 'quiet' ? 'muted' : tone;
+  const ground: ColorRole = tone === 'quiet' ? 'ground' : tone ? `${tone}Soft` : 'block';
   const lines = details.filter(Boolean);
   const block = [styles.block, { backgroundColor: colors[ground] }];
+  const besideAction = {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingRight: 4,
+    flexBasis: BESIDE_ACTION * PixelRatio.getFontScale(),
+  };
   const pressable = (
     <Touch
       aria-label={spokenLabel ?? [title, finding, ...lines, note].filter(Boolean).join(', ')}
       onPress={onPress}
-      style={[layout.row, styles.row, action ? styles.besideAction : block]}
+      style={[layout.row, styles.row, action ? besideAction : block]}
     >
       {leading}
       <View style={layout.fill}>
         {children ?? (
-          <Text type="strong" color={tone}>
+          <Phrase type="strong" color={ink ?? 'text'}>
             {title}
-          </Text>
+          </Phrase>
         )}
         {finding ? (
-          <Text type="label" color={tone}>
+          <Phrase type="label" color={ink}>
             {finding}
-          </Text>
+          </Phrase>
         ) : null}
         {lines.map((line, index) => (
-          <Hint key={index}>{line}</Hint>
+          <Phrase key={index}>{line}</Phrase>
         ))}
         {note ? (
-          <Text
+          <Phrase
+            type="body"
+            color="text"
             numberOfLines={wholeNote ? undefined : 2}
-            style={[styles.note, { borderColor: colors[tone ?? 'accent'] }]}
+            style={[styles.note, { borderColor: colors[ink ?? 'accent'] }]}
           >
             {note}
-          </Text>
+          </Phrase>
         ) : null}
       </View>
       {trailing ?? (!action && <Icon name="next" color="muted" />)}

@@ -1,7 +1,7 @@
 import { BATCH_SIZE } from '@/config/limits';
 import type { Fields, Schema } from '@/utils/model/lists';
 import type { Db } from './statements';
-import { defineTable, type Row } from './tables';
+import { defineTable, type SqlRow } from './tables';
 
 /** No row that the app has numbered lies beyond this. */
 const LAST_ROW = 10_000_000;
@@ -30,7 +30,7 @@ export async function salvage(
   /** Undefined if damage is in the way. A `start` of 0 needs no search, so it can't be misled. */
   const select = (start: number, skip: number, count: number) =>
     db
-      .getAllAsync<Row>(
+      .getAllAsync<SqlRow>(
         `SELECT rowid AS number, ${fields.join()} FROM ${table} WHERE ${start ? 'rowid >=' : '0 ='} ?
          ORDER BY rowid LIMIT ? OFFSET ?`,
         [start, count, skip],
@@ -41,7 +41,7 @@ export async function salvage(
         isWhole = false;
       });
 
-  function toRecord(row: Row): Fields[] {
+  function toRecord(row: SqlRow): Fields[] {
     try {
       return [schema.parse(fromRow(row))];
     } catch {
@@ -64,7 +64,7 @@ export async function salvage(
   let passed = 0;
   let count = batch;
   while (start !== null) {
-    const rows: Row[] | void = await select(start, passed, count);
+    const rows: SqlRow[] | void = await select(start, passed, count);
     if (rows) {
       if (rows.length === 0) break;
       await take(rows.flatMap(toRecord));

@@ -7,7 +7,7 @@ import { LISTS, type Fields, type List, type Schema } from '@/utils/model/lists'
 import { settingsSchema, type Entries, type EntryKind } from '@/utils/model/records';
 import type { Db } from './statements';
 
-export type Row = Record<string, SQLiteBindValue>;
+export type SqlRow = Record<string, SQLiteBindValue>;
 
 /** The type of a field's values, under any default or null. */
 function typeOf(schema: z.core.$ZodType): string {
@@ -39,7 +39,7 @@ export function defineTable<T extends Fields>(
     .filter((column) => column !== 'id')
     .map((column) => `${column} = excluded.${column}`);
 
-  function fromRow(row: Row): T {
+  function fromRow(row: SqlRow): T {
     const record: Record<string, unknown> = {};
     for (const field of fields) record[field] = row[field];
     for (const field of booleans) record[field] = row[field] === null ? null : row[field] === 1;
@@ -82,7 +82,7 @@ export function defineTable<T extends Fields>(
       }
     },
     select: async (db: Db, clauses: string, ...values: SQLiteBindValue[]) =>
-      (await db.getAllAsync<Row>(`SELECT ${fields.join()} FROM ${name} ${clauses}`, values)).map(
+      (await db.getAllAsync<SqlRow>(`SELECT ${fields.join()} FROM ${name} ${clauses}`, values)).map(
         fromRow,
       ),
   };

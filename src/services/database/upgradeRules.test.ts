@@ -137,8 +137,8 @@ describe('a daily medication of 0.2.0', () => {
   test('if finished, asks for a check of doubtful amounts only once it is resumed', async () => {
     const item = await twiceADay([dose('2027-01-04T08:00', '8 units')], { finished: true });
     const resumed = actionsOf(item, now).find(({ name }) => name === 'Resume').to;
-    const warnings = [item, resumed].map((one) => describeOnSchedule(one, now, false).warnings);
-    expect(warnings).toEqual([[], ['Check the amounts']]);
+    const warnings = [item, resumed].map((one) => describeOnSchedule(one, now, false).warning);
+    expect(warnings).toEqual([null, 'Check the amounts']);
   });
 
   test('has doses that answer across midnight, or with no time the first free one, or none if double', async () => {

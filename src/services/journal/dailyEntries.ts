@@ -1,8 +1,10 @@
 import { read, write } from '@/services/database/connection';
 import type { Db } from '@/services/database/statements';
 import { AMONG, entryTables, WITHIN, within } from '@/services/database/tables';
+import { currentDay } from '@/services/device/clock';
 import type { Day, DayRange } from '@/utils/basics/dates';
-import type { Entries, EntryKind } from '@/utils/model/records';
+import { lastLikelyDay } from '@/utils/model/doseOrder';
+import type { CheckIn, Entries, EntryKind } from '@/utils/model/records';
 import type { WeightPoint } from '@/utils/weight/chart';
 
 /** Weights, check-ins and walks: the entries that affect no other. */
@@ -19,6 +21,13 @@ export const saveEntry = <K extends DailyKind>(kind: K, record: Entries[K]) =>
   saveEntries(kind, [record]);
 
 export const deleteEntry = (kind: DailyKind, id: string) => deleteEntries(kind, [id]);
+
+/** Saves a check-in that has taken in the one with the id `fromId`, which goes. */
+export const joinCheckIns = (checkIn: CheckIn, fromId: string) =>
+  write(['checkIns'], async (db) => {
+    await db.runAsync('DELETE FROM checkIns WHERE id = ?', [fromId]);
+    await entryTables.checkIns.save(db, checkIn);
+  });
 
 export async function readCheckIn(dogId: string, day: Day) {
   const [checkIn] = await read((db) =>
@@ -38,12 +47,14 @@ export const selectWeights = (db: Db, dogId: string, range: DayRange) =>
 
 export const readWeights = (dogId: string) => read((db) => selectWeights(db, dogId, ALL_DAYS));
 
-/** Each dog's latest weight in kg, by its id. */
+/** Each dog's latest weight in kg, by its id. One that a wrong clock dated ahead doesn't count. */
 export async function readLatestWeights(): Promise<Map<string, number | null>> {
   const rows = await read((db) =>
     db.getAllAsync<{ id: string; kg: number | null }>(
-      `SELECT id, (SELECT kg FROM weights WHERE dogId = dogs.id ORDER BY position DESC LIMIT 1) AS kg
-       FROM dogs`,
+      `SELECT id, (
+         SELECT kg FROM weights WHERE dogId = dogs.id AND position < coalesce(archivedOn, ?) || '~'
+         ORDER BY position DESC LIMIT 1) AS kg FROM dogs`,
+      [lastLikelyDay(currentDay())],
     ),
   );
   return new Map(rows.map(({ id, kg }) => [id, kg]));

@@ -2,7 +2,7 @@ import type { CareType } from '@/config/care';
 import { PAGE_SIZE } from '@/config/limits';
 import { read } from '@/services/database/connection';
 import type { Db } from '@/services/database/statements';
-import { entryTables, type Row } from '@/services/database/tables';
+import { entryTables, type SqlRow } from '@/services/database/tables';
 import { entryDay } from '@/utils/agenda/entryText';
 import { keysOf } from '@/utils/basics/collections';
 import type { Due } from '@/utils/model/care';
@@ -60,7 +60,7 @@ async function selectPage(
   const parts = filter.kinds.map((kind) =>
     selectKind(kind, columns, filter, before, seqsOf?.(kind)),
   );
-  const rows = await db.getAllAsync<Row & { kind: EntryKind; position: string }>(
+  const rows = await db.getAllAsync<SqlRow & { kind: EntryKind; position: string }>(
     `${parts.map(({ sql }) => sql).join(' UNION ALL ')} ORDER BY position DESC LIMIT ?`,
     [...parts.flatMap(({ values }) => values), size],
   );
@@ -85,12 +85,13 @@ async function selectPage(
 export const readLog = (filter: LogFilter, before?: string, size?: number) =>
   read((db) => selectPage(db, filter, { before, size }));
 
-/** A page of what `search` finds among a dog's entries of every kind, and the tally of it all. */
+/** A page of what `search` finds among a dog's entries of every kind, and each dog's tally. */
 export const searchLog = (dogId: string | null, search: string, before?: string, size?: number) =>
   read(async (db) => {
-    const { tally, kinds, seqsOf } = await selectMatches(db, dogId, search);
-    const entries = tally ? await selectPage(db, { dogId, kinds }, { before, size }, seqsOf) : [];
-    return { tally, entries };
+    const { tallies, kinds, seqsOf } = await selectMatches(db, dogId, search);
+    const entries =
+      tallies.size > 0 ? await selectPage(db, { dogId, kinds }, { before, size }, seqsOf) : [];
+    return { tallies, entries };
   });
 
 /** The dog's earliest entry of any kind. */

@@ -74,14 +74,16 @@ test('a search finds what a plain scan finds, in any script, through paging and 
         const waiting = [...added];
         for (let before = '~'; before;) {
           const expected = await scan(filter, query);
-          const { entries, tally } = await searchLog(dogId, query, before, size);
+          const { entries, tallies } = await searchLog(dogId, query, before, size);
           expect(entries).toEqual(
             expected.filter(({ position }) => position < before).slice(0, size),
           );
-          const days = expected.map(entryDay);
-          expect(tally).toEqual(
-            days.length ? { count: days.length, first: days.at(-1), last: days[0] } : null,
-          );
+          for (const { id } of dogs) {
+            const days = expected.filter(({ record }) => record.dogId === id).map(entryDay);
+            expect(tallies.get(id)).toEqual(
+              days[0] && { count: days.length, first: days.at(-1), last: days[0] },
+            );
+          }
           found += entries.length;
           before = entries.at(-1)?.position;
           await Promise.all(waiting.splice(0, 3).map((record) => saveEntry('walks', record)));
@@ -113,7 +115,9 @@ test.each([
   ['diarrhea', ['sick']],
   ['low appetite', ['sick']],
   ['all fine', ['fine']],
-  ['imrab hill', []],
+  ['hill imrab', ['rabies']],
+  ['imrab valley', []],
+  ['rabies 3-year', ['rabies']],
   ['rabies_3yr', []],
 ])('%j finds entries by what they are called: %j', async (query, names) => {
   const { rabies, flea, weight, walk: outing, fine, sick, noted } = named;
@@ -128,8 +132,33 @@ test.each([
   expect(entries.map(({ record }) => record.id)).toEqual(names.map((name) => named[name].id));
 });
 
+test.each([
+  ['seizures', ['first seizure', 'Seizure, 2 min', 'Two seizures'], ['Unseized']],
+  ['Seizures,', ['first seizure'], []],
+  ['limp left', ['left hind limp', 'Limping (left)'], ['Right limp', 'cleft, limp']],
+  ['ear', ['Ears red', 'left-ear drops'], ['Heartworm', 'near', '1 year']],
+  ['16mg', ['16 mg', '16mg'], ['116 mg']],
+  ['s', ['Sore'], ['Ears']],
+  ['%', ['lost 5%'], ['lost 5']],
+  ['吐', ['今天呕吐了'], []],
+  ['apoquel', ['吃了Apoquel'], []],
+  ['อาเจียน', ['หมาอาเจียนสองครั้ง'], []],
+])('case 120: %j finds %j, and not %j', async (query, found, passed) => {
+  const walks = [...found, ...passed].map((notes) =>
+    aWalk(dogs[0], '2027-01-01T08:00:00Z', { notes }),
+  );
+  await seed({ dogs, walks, careRecords: [aCare(dogs[0], 'heartworm_dose', '2027-01-01')] });
+  const { entries } = await searchLog(null, query);
+  expect(entries.map(({ record }) => record.notes).reverse()).toEqual(found);
+});
+
+test('an amount is found', async () => {
+  await seed({ dogs, careRecords: [aCare(dogs[0], 'flea_tick', '2027-01-01', { dose: '68 mg' })] });
+  expect((await searchLog(null, '68')).entries).toHaveLength(1);
+});
+
 test('a search follows an edit, a deletion and a restore', async () => {
-  const count = async () => (await searchLog(null, 'limp')).tally?.count;
+  const count = async () => (await searchLog(null, 'limp')).tallies.get(dogs[0].id)?.count;
   await seed({ dogs, walks: [named.walk], checkIns: [named.noted] });
   expect(await count()).toBe(1);
   await saveEntry('walks', { ...named.walk, notes: 'Limped home' });

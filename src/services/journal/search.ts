@@ -2,13 +2,13 @@ import { read } from '@/services/database/connection';
 import type { Db } from '@/services/database/statements';
 import {
   addTallies,
+  matcherOf,
   searchableText,
   SEARCHED,
   type Searched,
   type Tally,
 } from '@/utils/agenda/search';
-import { keysOf } from '@/utils/basics/collections';
-import { foldText } from '@/utils/basics/text';
+import { groupsOf, keysOf } from '@/utils/basics/collections';
 import type { EntryKind } from '@/utils/model/records';
 
 // SQLite knows the letter case of ASCII alone. So it only groups the entries that read alike, which
@@ -55,18 +55,23 @@ async function selectGroups(db: Db): Promise<Group[]> {
 /** Does the slow part of a search before its first keystroke. */
 export const prepareSearch = () => read(selectGroups);
 
-/** What `search` finds, for one dog or for all: its tally, its kinds, and a kind's rows as JSON. */
+/** What `search` finds, for one dog or for all: each dog's tally, its kinds, and a kind's rows as JSON. */
 export async function selectMatches(db: Db, dogId: string | null, search: string) {
-  const query = foldText(search);
+  const matches = matcherOf(search);
   const found = (await selectGroups(db)).filter(
-    (group) => (dogId === null || group.dogId === dogId) && group.text.includes(query),
+    (group) => (dogId === null || group.dogId === dogId) && matches(group.text),
   );
-  const groupsOf = (kind: EntryKind) => found.filter((group) => group.kind === kind);
+  const ofKind = (kind: EntryKind) => found.filter((group) => group.kind === kind);
   return {
-    tally: addTallies(found),
-    kinds: keysOf(SEARCHED).filter((kind) => groupsOf(kind).length > 0),
+    tallies: new Map(
+      Array.from(
+        groupsOf(found, (group) => group.dogId),
+        ([id, own]) => [id, addTallies(own)],
+      ),
+    ),
+    kinds: keysOf(SEARCHED).filter((kind) => ofKind(kind).length > 0),
     seqsOf: (kind: EntryKind) =>
-      `[${groupsOf(kind)
+      `[${ofKind(kind)
         .map(({ seqs }) => seqs)
         .join()}]`,
   };

@@ -16,7 +16,7 @@ test.each([
   ['2029-12-01', null, 'Due in 3 years'],
   ['2027-01-04', '23:00', 'Was due at 23:00 yesterday'],
   ['2027-01-05', '10:00', 'Due at 10:00'],
-  ['2027-01-12', '08:00', 'Due at 08:00 on 12 Jan 2027'],
+  ['2027-01-12', '08:00', 'Due at 08:00 on 12 Jan'],
 ])('%s at %s reads as %s', (day, time, words) => {
   expect(describeDue({ day, time }, now, false)).toBe(words);
 });

@@ -1,7 +1,9 @@
+import { DOSE_WINDOW } from '@/config/limits';
 import {
   addInterval,
   daysBetween,
   formatDay,
+  formatNearDay,
   formatTime,
   monthsBetween,
   type Day,
@@ -10,8 +12,10 @@ import {
 import { plural } from '@/utils/basics/text';
 import { isStopped } from '@/utils/care/reminder';
 import type { CareRecord, Due } from '@/utils/model/care';
+import { isGiven } from '@/utils/model/careKind';
 import { pausedUntil } from '@/utils/prescriptions/actions';
-import { isCurrent, phasesAhead } from '@/utils/prescriptions/dueDoses';
+import { asNeededStep, isCurrent } from '@/utils/prescriptions/dueDoses';
+import { HOUR, minuteOf } from '@/utils/prescriptions/wallClock';
 import type { AgendaItem } from './items';
 
 /** In days, and from two months on in months or years, rounded to the nearest. */
@@ -28,15 +32,18 @@ function describeSpan(from: Day, to: Day): string {
 const nearDay = (day: Day, today: Day) =>
   ['yesterday', 'today', 'tomorrow'][daysBetween(today, day) + 1];
 
-export const isLate = ({ day, time }: Due, now: WallTime) =>
-  day < now.day || (day === now.day && time !== null && time < now.time);
+/** Whether its day is over, or its time was more than `hours` ago. */
+export const isPast = ({ day, time }: Due, now: WallTime, hours = 0) =>
+  time ? minuteOf(now) > minuteOf({ day, time }) + hours * HOUR : day < now.day;
 
-/** "08:00", "08:00 yesterday", "08:00 on 12 Jan 2027", or with no time, "today" or "12 Jan 2027". */
+export const isLate = (due: Due, now: WallTime) => isPast(due, now, DOSE_WINDOW.hoursOfGrace);
+
+/** "08:00", "08:00 yesterday", "08:00 on 12 Jan", or with no time, "today" or "12 Jan". */
 export function describeWhen({ day, time }: Due, today: Day, hour12: boolean): string {
   const near = nearDay(day, today);
-  if (!time) return near ?? formatDay(day);
+  if (!time) return near ?? formatNearDay(day, today);
   const clock = formatTime(time, hour12);
-  return day === today ? clock : `${clock} ${near ?? `on ${formatDay(day)}`}`;
+  return day === today ? clock : `${clock} ${near ?? `on ${formatNearDay(day, today)}`}`;
 }
 
 /** "3 days overdue", "Due tomorrow", "Due at 20:00". */
@@ -48,8 +55,12 @@ export function describeDue(due: Due, now: WallTime, hour12: boolean): string {
   return `Due ${nearDay(day, now.day) ?? `in ${describeSpan(now.day, day)}`}`;
 }
 
-export const describeGiven = ({ dateGiven, timeGiven }: CareRecord, today: Day, hour12: boolean) =>
-  `Last given ${timeGiven ? 'at ' : ''}${describeWhen({ day: dateGiven, time: timeGiven }, today, hour12)}`;
+export const describeGiven = (
+  { type, dateGiven, timeGiven }: CareRecord,
+  today: Day,
+  hour12: boolean,
+) =>
+  `Last ${isGiven(type) ? 'given' : 'logged'} ${timeGiven ? 'at ' : ''}${describeWhen({ day: dateGiven, time: timeGiven }, today, hour12)}`;
 
 /** Why something has no reminder. */
 export function describeIdle(item: AgendaItem, now: WallTime): string {
@@ -59,7 +70,7 @@ export function describeIdle(item: AgendaItem, now: WallTime): string {
   const { state } = medicine.prescription;
   if (state === 'unknown') return 'Not known if still taken';
   if (!isCurrent(medicine, now)) return 'Finished';
-  if (phasesAhead(medicine, now)[0]?.kind === 'asNeeded') return 'As needed';
+  if (asNeededStep(medicine, now)) return 'As needed';
   if (state === 'silent') return 'Reminders stopped';
   return pausedUntil(medicine.prescription, now)
     ? 'No dose after the pause'

@@ -6,7 +6,7 @@ import type { Due } from '@/utils/model/care';
 import { careTitle, kindOf, productOf } from '@/utils/model/careKind';
 import type { CheckIn, Dog, Entry, Settings } from '@/utils/model/records';
 import { formatWeight, weightLabel } from '@/utils/weight/guidance';
-import { describeNextDue } from './dueText';
+import { describeWhen } from './dueText';
 
 type Findings = Pick<CheckIn, 'appetite' | 'energy' | 'stool' | 'note'>;
 
@@ -42,25 +42,26 @@ export const entryName = ({ kind, record }: Entry) =>
 export function describeEntry(
   { kind, record, nextDue }: Entry & { nextDue?: Due },
   dog: Dog,
-  { weightUnit, distanceUnit }: Settings,
-  hour12: boolean,
+  { settings, today, hour12 }: { settings: Settings; today: Day; hour12: boolean },
 ): { title: string; detail: string | null; due?: string | null; note?: string | null } {
   switch (kind) {
     case 'careRecords': {
-      const due = nextDue && describeNextDue(nextDue, hour12);
+      const due =
+        nextDue && `Next due ${nextDue.time ? 'at ' : ''}${describeWhen(nextDue, today, hour12)}`;
       const time = record.timeGiven && formatTime(record.timeGiven, hour12);
       const detail = dotted(kindOf(record), productOf(record), record.dose, time);
       return { title: careTitle(record), detail, due, note: record.notes };
     }
     case 'weights':
       return {
-        title: formatWeight(record.kg, dog, weightUnit),
+        title: formatWeight(record.kg, dog, settings.weightUnit),
         detail: weightLabel(record, dog),
       };
     case 'checkIns':
       return { title: ENTRY_KINDS.checkIns, detail: describeCheckIn(record), note: record.note };
     case 'walks': {
-      const distance = record.distanceKm !== null && formatMeasure(record.distanceKm, distanceUnit);
+      const distance =
+        record.distanceKm !== null && formatMeasure(record.distanceKm, settings.distanceUnit);
       const detail = dotted(
         formatTime(timeOf(record.startedAt), hour12),
         formatMinutes(record.durationMin),

@@ -39,7 +39,8 @@ test.each([
   ],
   ['a course that starts tomorrow', aMedicine('01-06', [twiceDaily()]), 'comingUp'],
   ['a dose at intervals that is late', aMedicine('01-04', [weekly()]), 'overdue'],
-  ['a dose at intervals given today', aMedicine('01-05', [weekly()], ['01-05']), 'comingUp'],
+  ['a dose at intervals given today', aMedicine('01-05', [weekly()], ['01-05']), 'today'],
+  ['one given yesterday', aMedicine('01-04', [weekly()], ['01-04']), 'comingUp'],
   [
     'a dose as needed, within 24 hours',
     aMedicine('01-01', [asNeeded('1')], ['01-04T10:01']),

@@ -1,21 +1,21 @@
 import { CARE_TYPES } from '@/config/care';
 import { COMING_UP_DAYS } from '@/config/limits';
 import { addDays, daysBetween, type WallTime } from '@/utils/basics/dates';
-import { isCurrent, missedDoses, phasesAhead } from '@/utils/prescriptions/dueDoses';
+import { asNeededStep, missedDoses } from '@/utils/prescriptions/dueDoses';
 import { minuteGiven } from '@/utils/prescriptions/medicine';
 import { DAY, minuteOf } from '@/utils/prescriptions/wallClock';
-import type { AgendaItem, MedicineItem } from './items';
+import { doneOf, type AgendaItem, type MedicineItem } from './items';
 
 /** Whether a medicine with nothing due today still has something to say of the last hours. */
-function isTodays({ medicine, due }: MedicineItem, now: WallTime): boolean {
-  const { prescription, latest } = medicine;
-  const isRecent = latest !== null && minuteOf(now) - minuteGiven(latest) < DAY;
-  if (isRecent && phasesAhead(medicine, now)[0]?.kind === 'asNeeded')
-    return isCurrent(medicine, now);
-  if (prescription.state !== 'reminding') return false;
-  if (missedDoses(medicine, now).length > 0) return true;
-  const isAtIntervals = due !== null && due.time === null;
-  return !isAtIntervals && latest?.dateGiven === now.day;
+function isTodays(item: MedicineItem, now: WallTime): boolean {
+  const { medicine } = item;
+  const { latest } = medicine;
+  if (asNeededStep(medicine, now))
+    return latest !== null && minuteOf(now) - minuteGiven(latest) < DAY;
+  if (medicine.prescription.state !== 'reminding') return false;
+  return (
+    latest?.dateGiven === now.day || missedDoses(medicine, now).length > 0 || !!doneOf(item, now)
+  );
 }
 
 /** Home's lists. A dose at set times is never under Overdue: it lapses when the next draws near. */

@@ -4,24 +4,95 @@ import {
   at,
   daily,
   dog,
+  lasting,
   twiceDaily,
   weekly,
 } from '../../../tests/support/medicines';
-import { aCare, every } from '../../../tests/support/records';
+import { aCare, atTimes, every } from '../../../tests/support/records';
 import { careItem, medicineItem } from './items';
 import { describeOnHome, describeOnSchedule } from './rowText';
 
 const now = at('01-05T19:00');
 const skipped = ['2027-01-04T20:00', '2027-01-05T20:00'];
 
+const lines = ({ what, when, aside, warning, lines: rest }) =>
+  [what, when, aside, warning, ...rest].filter(Boolean);
+const lastNight = '01-04T20:00';
+
 test.each([
-  [[twiceDaily()], ['01-05T08:00'], {}, ['Last given at 08:00']],
-  [[daily('08:00')], ['01-05T08:00'], {}, ['Last given at 08:00 today']],
-  [[twiceDaily()], ['01-05T08:00'], { skipped }, ['Last given at 08:00 today', '20:00 skipped']],
-  [[twiceDaily()], [['01-05T18:50', '01-05T20:00']], { skipped }, ['Last given at 18:50 today']],
-])('Home says what has become of today’s doses %#', (steps, doses, fields, details) => {
-  const item = medicineItem(aMedicine('01-04', steps, doses, fields), dog, now);
-  expect(describeOnHome(item, now, false).details).toEqual(details);
+  [
+    'one to give now',
+    [twiceDaily()],
+    [lastNight, '01-05T08:00'],
+    { instructions: 'With food' },
+    'due',
+    ['6', 'Due at 20:00', 'With food'],
+  ],
+  [
+    'one for later',
+    [atTimes({ '08:00': '8', '23:00': '6' })],
+    ['01-04T23:00', '01-05T08:00'],
+    {},
+    'ahead',
+    ['6', 'Due at 23:00', 'Last given at 08:00'],
+  ],
+  [
+    'all given',
+    [twiceDaily()],
+    [lastNight, '01-05T08:00', ['01-05T18:50', '01-05T20:00']],
+    {},
+    'given',
+    ['6 given at 18:50'],
+  ],
+  ['the rest skipped', [twiceDaily()], ['01-05T08:00'], { skipped }, 'given', ['8 given at 08:00']],
+  [
+    'a course’s last',
+    [daily('08:00', lasting(2))],
+    ['01-05T08:00'],
+    {},
+    'given',
+    ['1 given at 08:00', 'Finished'],
+  ],
+  [
+    'one given weekly',
+    [weekly()],
+    ['01-05T08:00'],
+    {},
+    'given',
+    ['w given at 08:00', 'Next 12 Jan'],
+  ],
+  [
+    'one warning in place of the instructions',
+    [twiceDaily()],
+    [],
+    { instructions: 'With food' },
+    'due',
+    ['6', 'Due at 20:00', '2 not logged'],
+  ],
+  ['an hour late', [daily('18:00')], [], {}, 'due', ['1', 'Due at 18:00']],
+  ['over an hour late', [daily('17:59')], [], {}, 'late', ['1', 'Was due at 17:59']],
+])('Home says what has become of today’s doses: %s', (_, steps, doses, fields, status, words) => {
+  const row = describeOnHome(
+    medicineItem(aMedicine('01-04', steps, doses, fields), dog, now),
+    now,
+    false,
+  );
+  expect([row.status, lines(row)]).toEqual([status, words]);
+});
+
+test('Schedule gives a taper a line for each step', () => {
+  const steps = [
+    twiceDaily(lasting(7)),
+    daily('08:00', lasting(7)),
+    daily('08:00', { everyDays: 2 }),
+  ];
+  expect(
+    describeOnSchedule(medicineItem(aMedicine('01-04', steps), dog, now), now, false).lines,
+  ).toEqual([
+    '8 at 08:00 · 6 at 20:00 · to 10 Jan',
+    '1 · 08:00 · to 17 Jan',
+    '1 · every 2 days · 08:00',
+  ]);
 });
 
 test.each([
@@ -31,9 +102,8 @@ test.each([
   [{ nextDue: '2027-03-01', repeat: every(12, 'weeks') }, ['Every 12 weeks']],
 ])('Schedule names no usual interval beside the owner’s own date %#', (fields, interval) => {
   const item = careItem(aSeries(aCare(dog, 'flea_tick', '2026-12-01', fields)), dog);
-  expect(describeOnSchedule(item, now, false).details).toEqual([
-    ...interval,
-    'Last given 1 Dec 2026',
+  expect(describeOnSchedule(item, now, false).lines).toEqual([
+    [...interval, 'Last given 1 Dec'].join(' · '),
   ]);
 });
 
@@ -46,8 +116,8 @@ test('Schedule says where a date was moved from, or that the owner set it', () =
   );
   const visit = aSeries(aCare(dog, 'vet_visit', '2026-12-01'), { moved: { ...move, from: null } });
   const items = [medicineItem(injection, dog, now), careItem(visit, dog)];
-  expect(items.map((item) => describeOnSchedule(item, now, false).details[0])).toEqual([
-    'Moved from 12 Jan 2027',
+  expect(items.map((item) => describeOnSchedule(item, now, false).lines[0])).toEqual([
+    'Moved from 12 Jan',
     'Date set by you',
   ]);
 });

@@ -1,125 +1,137 @@
 import {
-  dayOf,
+  addDays,
   describeRepeat,
-  formatDay,
+  formatNearDay,
   formatTime,
-  timeOf,
+  type Day,
   type WallTime,
 } from '@/utils/basics/dates';
-import { listed } from '@/utils/basics/text';
+import { dotted } from '@/utils/basics/text';
 import { moveOf, repeatOf } from '@/utils/care/reminder';
 import { productOf } from '@/utils/model/careKind';
 import { pausedUntil } from '@/utils/prescriptions/actions';
-import { missedDoses, pendingInterval, phasesAhead } from '@/utils/prescriptions/dueDoses';
-import { skippedTimes } from '@/utils/prescriptions/dueTimes';
+import {
+  asNeededStep,
+  isCurrent,
+  missedDoses,
+  pendingInterval,
+  phasesAhead,
+} from '@/utils/prescriptions/dueDoses';
 import { briefInstructions, describePhase } from '@/utils/prescriptions/wording';
 import { describeDue, describeGiven, describeIdle, describeWhen, isLate } from './dueText';
-import type { AgendaItem, MedicineItem } from './items';
+import { doneOf, type AgendaItem, type MedicineItem } from './items';
 
 /** A row of Home or Schedule. Each string is a phrase, which is not to be broken across lines. */
 export type RowText = {
   name: string;
-  /** The product and how much. */
-  what: string[];
+  /** The product, and how much to give. */
+  what: string;
   when: string;
-  date: string | null;
-  isLate: boolean;
-  details: string[];
-  warnings: string[];
+  aside: string | null;
+  /** `due` is to be given now, and `given` has nothing left today. */
+  status: 'late' | 'due' | 'ahead' | 'given';
+  warning: string | null;
+  lines: string[];
 };
+
+export const CHECK_THE_AMOUNTS = 'Check the amounts';
 
 const present = (...phrases: (string | null | undefined | false)[]) =>
   phrases.flatMap((phrase) => phrase || []);
 
-function headOf(item: AgendaItem, now: WallTime, hour12: boolean) {
+function rowOf(item: AgendaItem, now: WallTime, hour12: boolean): RowText {
   const { name, due } = item;
+  const isNow = due && (due.time ? doneOf(item, now) : due.day === now.day);
   return {
     name,
+    what: '',
     when: due ? describeDue(due, now, hour12) : describeIdle(item, now),
-    date: due && !due.time && due.day !== now.day ? formatDay(due.day) : null,
-    isLate: due !== null && isLate(due, now),
+    aside: due && !due.time && due.day !== now.day ? formatNearDay(due.day, now.day) : null,
+    status: due && isLate(due, now) ? 'late' : isNow ? 'due' : 'ahead',
+    warning: null,
+    lines: [],
   };
 }
 
 function describePause({ medicine }: MedicineItem, now: WallTime) {
   const until = pausedUntil(medicine.prescription, now);
-  return until && `Paused until ${formatDay(until)}`;
+  return until && `Paused until ${formatNearDay(until, now.day)}`;
 }
 
-/** Under a dose that is due on another day, a time alone would read as that day's. */
-function describeLatest({ latest, due }: AgendaItem, { day }: WallTime, hour12: boolean) {
-  if (!latest) return null;
-  const needsDay = latest.timeGiven && latest.dateGiven === day && due && due.day !== day;
-  return `${describeGiven(latest, day, hour12)}${needsDay ? ' today' : ''}`;
+function warningOf({ medicine }: MedicineItem, now: WallTime, hour12: boolean) {
+  if (medicine.prescription.amountsToCheck) return CHECK_THE_AMOUNTS;
+  const [first, ...more] = missedDoses(medicine, now);
+  return first
+    ? `${more[0] ? more.length + 1 : describeWhen(first, now.day, hour12)} not logged`
+    : null;
 }
 
-export const CHECK_THE_AMOUNTS = 'Check the amounts';
-
-/** A row of Home: the dose that is next, and what has become of the last ones. */
-export function describeOnHome(item: AgendaItem, now: WallTime, hour12: boolean): RowText {
-  const head = headOf(item, now, hour12);
-  if (item.kind === 'care') {
-    const { latest } = item.series;
-    return { ...head, what: present(productOf(latest), latest.dose), details: [], warnings: [] };
+function medicineOnHome(item: MedicineItem, now: WallTime, hour12: boolean): RowText {
+  const { medicine, due, latest } = item;
+  const row = { ...rowOf(item, now, hour12), warning: warningOf(item, now, hour12) };
+  const asNeeded = asNeededStep(medicine, now);
+  const todays = latest?.dateGiven === now.day ? latest : null;
+  if (todays && !asNeeded && !row.warning && row.status === 'ahead' && due?.day !== now.day) {
+    // Its amount isn't beside its name, where it would read as the one to give.
+    const time = todays.timeGiven ? `at ${formatTime(todays.timeGiven, hour12)}` : 'today';
+    const isDaily = due?.day === addDays(now.day, 1);
+    const aside = !due ? row.when : isDaily ? null : `Next ${formatNearDay(due.day, now.day)}`;
+    return {
+      ...row,
+      status: 'given',
+      when: `${todays.dose ? `${todays.dose} given` : 'Given'} ${time}`,
+      aside,
+    };
   }
-  const { medicine, due } = item;
-  const step = phasesAhead(medicine, now)[0]?.step;
-  const { prescription } = medicine;
-  const missed = missedDoses(medicine, now).map((dose) => describeWhen(dose, now.day, hour12));
-  const skipped = skippedTimes(medicine)
-    .filter((moment) => dayOf(moment) === now.day)
-    .map((moment) => formatTime(timeOf(moment), hour12));
+  const last = asNeeded ? latest : doneOf(item, now) !== 'log' && todays;
   return {
-    ...head,
-    what: present(step?.kind === 'asNeeded' ? step.amount : due?.amount),
-    details: present(
-      briefInstructions(prescription),
-      describePause(item, now),
-      describeLatest(item, now, hour12),
-      skipped.length > 0 && `${listed(skipped)} skipped`,
-    ),
-    warnings: present(
-      missed.length > 0 && `${listed(missed)} not logged`,
-      prescription.amountsToCheck && CHECK_THE_AMOUNTS,
+    ...row,
+    ...(asNeeded && { when: 'As needed' }),
+    what: (asNeeded ?? due)?.amount ?? '',
+    aside: last ? describeGiven(last, now.day, hour12) : row.aside,
+    lines: present(
+      !row.warning && (describePause(item, now) ?? briefInstructions(medicine.prescription)),
     ),
   };
 }
 
-const describeMove = (from: string | null | undefined) =>
-  from ? `Moved from ${formatDay(from)}` : 'Date set by you';
+/** Two lines, and a third only for one warning or the start of the instructions. */
+export function describeOnHome(item: AgendaItem, now: WallTime, hour12: boolean): RowText {
+  if (item.kind === 'medicine') return medicineOnHome(item, now, hour12);
+  const { latest } = item.series;
+  return { ...rowOf(item, now, hour12), what: dotted(productOf(latest), latest.dose) };
+}
 
-/** A row of Schedule: how it is given, and what is moved, paused or stopped. */
+const describeMove = (from: Day | null, today: Day) =>
+  from ? `Moved from ${formatNearDay(from, today)}` : 'Date set by you';
+
+/** How it is given, a step to a line, and what is moved, paused or stopped. */
 export function describeOnSchedule(item: AgendaItem, now: WallTime, hour12: boolean): RowText {
-  const head = headOf(item, now, hour12);
-  const given = describeLatest(item, now, hour12);
+  const row = rowOf(item, now, hour12);
   if (item.kind === 'care') {
     const { series, dog, due } = item;
     const { latest } = series;
     const move = due && moveOf(series);
     // A vaccine's name and date say how long it lasts.
     const repeat = latest.type === 'vaccine' ? latest.repeat : repeatOf(series, dog.birthDate);
+    const rhythm = dotted(repeat && describeRepeat(repeat), describeGiven(latest, now.day, hour12));
     return {
-      ...head,
-      what: present(productOf(latest)),
-      details: present(move && describeMove(move.from), repeat && describeRepeat(repeat), given),
-      warnings: [],
+      ...row,
+      what: productOf(latest) ?? '',
+      lines: present(move && describeMove(move.from, now.day), rhythm),
     };
   }
-  const { prescription } = item.medicine;
-  const phases = prescription.state === 'finished' ? [] : phasesAhead(item.medicine, now);
-  const steps = phases.map((phase) => describePhase(phase, now, hour12));
-  const next = item.due && !item.due.time ? pendingInterval(phases)?.next : null;
-  const isMoved = next && next.day !== next.ownDay;
+  const { medicine, due, latest } = item;
+  const phases = isCurrent(medicine, now) ? phasesAhead(medicine, now) : [];
+  const next = due && !due.time ? pendingInterval(phases)?.next : null;
   return {
-    ...head,
-    what: [],
-    details: present(
-      isMoved && describeMove(next.ownDay),
-      describePause(item, now),
-      ...steps,
-      briefInstructions(prescription),
-      given,
+    ...row,
+    warning: phases[0] && medicine.prescription.amountsToCheck ? CHECK_THE_AMOUNTS : null,
+    lines: present(
+      describePause(item, now) ??
+        (next && next.day !== next.ownDay && describeMove(next.ownDay, now.day)),
+      ...phases.map((phase) => describePhase(phase, now, hour12)),
+      !phases[0] && latest && describeGiven(latest, now.day, hour12),
     ),
-    warnings: present(phases.length > 0 && prescription.amountsToCheck && CHECK_THE_AMOUNTS),
   };
 }

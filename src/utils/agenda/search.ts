@@ -1,6 +1,6 @@
 import { CARE_TYPES } from '@/config/care';
 import { ENTRY_KINDS } from '@/config/choices';
-import { formatDay, type Day } from '@/utils/basics/dates';
+import { earlier, formatDay, later, type Day } from '@/utils/basics/dates';
 import { foldText } from '@/utils/basics/text';
 import { careTitle } from '@/utils/model/careKind';
 import type { Entries, EntryKind } from '@/utils/model/records';
@@ -8,7 +8,17 @@ import { describeCheckIn } from './entryText';
 
 /** The fields that decide whether a search finds an entry. */
 export const SEARCHED = {
-  careRecords: ['type', 'subtype', 'product', 'dateGiven', 'nextDue', 'clinic', 'lot', 'notes'],
+  careRecords: [
+    'type',
+    'subtype',
+    'product',
+    'dose',
+    'dateGiven',
+    'nextDue',
+    'clinic',
+    'lot',
+    'notes',
+  ],
   weights: [],
   checkIns: ['appetite', 'energy', 'stool', 'note'],
   walks: ['notes'],
@@ -27,8 +37,8 @@ export type Tally = { count: number; first: Day; last: Day };
 function textsOf({ kind, record }: Searched) {
   switch (kind) {
     case 'careRecords': {
-      const { type, product, clinic, lot, notes } = record;
-      return [careTitle(record), CARE_TYPES[type].label, product, clinic, lot, notes];
+      const { type, product, dose, clinic, lot, notes } = record;
+      return [careTitle(record), CARE_TYPES[type].label, product, dose, clinic, lot, notes];
     }
     case 'weights':
       return [ENTRY_KINDS.weights];
@@ -39,22 +49,39 @@ function textsOf({ kind, record }: Searched) {
   }
 }
 
-/** What a folded query is looked for in. No query holds a line break, so none spans two texts. */
-export const searchableText = (entry: Searched) =>
-  textsOf(entry)
-    .map((text) => (text ? foldText(text) : ''))
-    .join('\n');
+export const searchableText = (entry: Searched) => foldText(textsOf(entry).join(' '));
 
-/** Null if there is nothing to add up. */
-export const addTallies = (tallies: Tally[]) =>
-  tallies.reduce<Tally | null>(
-    (sum, { count, first, last }) => ({
-      count: count + (sum?.count ?? 0),
-      first: sum && sum.first < first ? sum.first : first,
-      last: sum && sum.last > last ? sum.last : last,
-    }),
-    null,
-  );
+/** Thai, Lao, Tibetan, Burmese, Khmer, Japanese and Chinese put no space between words. */
+const UNSPACED = /[\u0e00-\u109f\u1780-\u17ff\u2e80-\u9fff\uf900-\ufaff]/;
+
+/** Signs, and scripts without spaces, have no class and so match anywhere. */
+function classOf(character = '') {
+  if (UNSPACED.test(character)) return null;
+  if (/\p{N}/u.test(character)) return 'digit';
+  return /[\p{L}\p{M}]/u.test(character) ? 'letter' : null;
+}
+
+function startsWord(word: string, text: string): boolean {
+  const kind = classOf(word[0]);
+  for (let at = text.indexOf(word); at >= 0; at = text.indexOf(word, at + 1))
+    if (!kind || classOf(text[at - 1]) !== kind) return true;
+  return false;
+}
+
+/** Tests a `searchableText`: each word typed, less one final s, must start one of its words. */
+export function matcherOf(typed: string) {
+  const words = foldText(typed)
+    .replace(/(\d)(?=[A-Z])/g, '$1 ')
+    .split(' ')
+    .map((word) => word.replace(/(?<=.)[,.;:]+$/, '').replace(/(?<=.)S$/, ''));
+  return (text: string) => words.every((word) => startsWord(word, text));
+}
+
+export const addTallies = (tallies: Tally[]): Tally => ({
+  count: tallies.reduce((sum, { count }) => sum + count, 0),
+  first: tallies.map(({ first }) => first).reduce(earlier),
+  last: tallies.map(({ last }) => last).reduce(later),
+});
 
 export const describeDays = ({ first, last }: Tally) =>
   first === last ? `On ${formatDay(first)}` : `First ${formatDay(first)} · Last ${formatDay(last)}`;

@@ -5,13 +5,13 @@ const [INK, MUTED, RULE, ACCENT, OVERDUE] = ['#1a1a1a', '#4d4d4d', '#c4c4c4', '#
 
 const SHEET = `
 * { box-sizing: border-box; }
-body { margin: 0; color: ${INK}; font: 9pt/1.3 -apple-system, Roboto, "Helvetica Neue", Arial, sans-serif; overflow-wrap: anywhere; }
+body { margin: 0; color: ${INK}; font: 9pt/1.25 -apple-system, Roboto, "Helvetica Neue", Arial, sans-serif; overflow-wrap: anywhere; }
 header, h2 { padding-bottom: 4pt; border-bottom: 2pt solid ${ACCENT}; }
 header { display: flex; justify-content: space-between; align-items: baseline; gap: 12pt; }
 header b, h2 { font-size: 14pt; color: ${ACCENT}; white-space: nowrap; }
 h1 { margin: 0 0 2pt; font-size: 20pt; line-height: 1.15; }
 h2 { margin: 22pt 0 0; }
-h3 { margin: 11pt 0 2pt; font-size: 11pt; }
+h3 { margin: 9pt 0 2pt; font-size: 11pt; }
 h2, h3, .lead { break-after: avoid; page-break-after: avoid; }
 tbody, dl, svg { break-inside: avoid; page-break-inside: avoid; }
 p { margin: 0 0 3pt; }

@@ -63,7 +63,7 @@ export function weightTrend(weights: WeightPoint[], dog: Dog, unit: Unit) {
         bold(`From ${formatWeight(first.kg, dog, unit)} to ${formatWeight(last.kg, dog, unit)}`),
         ` (${describeChange(first.kg, last.kg, dog, unit)}). `,
       ],
-      range && `${describeRange(range, unit)} ${GUIDANCE_NOTE} `,
+      range && `${describeRange(dog, unit, weights)} ${GUIDANCE_NOTE} `,
       isPuppy(dog, first.date) && `${PUPPY_NOTE}.`,
     ),
     chart && draw(chart),

@@ -2,6 +2,7 @@ import { FINE } from '@/config/choices';
 import { formatDay, type Day } from '@/utils/basics/dates';
 import { checkInSchema, type CheckIn, type Dog } from '@/utils/model/records';
 import { checkRecord, entryDateError, textOrNull } from './check';
+import { linesOf } from './outcome';
 
 type Context = { id: string; dog: Dog; today: Day; stored?: CheckIn };
 
@@ -17,10 +18,19 @@ type Draft = ReturnType<typeof checkInDraft>;
 
 const ANSWERS = ['appetite', 'energy', 'stool', 'note'] as const;
 
-export const changedAnswers = (draft: Draft, start: Draft): Partial<Draft> =>
-  Object.fromEntries(
-    ANSWERS.filter((name) => draft[name] !== start[name]).map((name) => [name, draft[name]]),
-  );
+/** What `draft` says that `start` didn't. Of a note that was added to, that is the addition. */
+export function changedAnswers(draft: Draft, start: Draft): Partial<Draft> {
+  const names = ANSWERS.filter((name) => draft[name] !== start[name]);
+  const isAddition = start.note !== '' && draft.note.startsWith(`${start.note}\n`);
+  const added = isAddition && { note: draft.note.slice(start.note.length + 1) };
+  return { ...Object.fromEntries(names.map((name) => [name, draft[name]])), ...added };
+}
+
+/** For a day that has a check-in: changed ratings overwrite, and both notes are kept. */
+export const takenTo = ({ note }: CheckIn, answers: Partial<Draft>): Partial<Draft> => ({
+  ...answers,
+  note: linesOf(note, answers.note),
+});
 
 export const checkCheckIn = (draft: Draft, { id, dog, today, stored }: Context) =>
   checkRecord(

@@ -1,8 +1,7 @@
-import { CARE_TYPES } from '@/config/care';
 import { describeWhen } from '@/utils/agenda/dueText';
 import { formatDay, type Day } from '@/utils/basics/dates';
 import { dueOf, type CareRecord } from '@/utils/model/care';
-import { careTitle } from '@/utils/model/careKind';
+import { careTitle, isGiven } from '@/utils/model/careKind';
 
 /** "the dose of 08:00 (8 units)", or by its name if it answers no time. */
 export function describeDose(record: CareRecord, today: Day, hour12: boolean): string {
@@ -12,16 +11,16 @@ export function describeDose(record: CareRecord, today: Day, hour12: boolean): s
   return dose ? `${which} (${dose})` : which;
 }
 
-/** Says that Save records something as given. `what` is its name, unless more is known. */
+/** Says what Save records. `what` is its name, unless more is known. */
 export function describeRecording(
   record: CareRecord,
   today: Day,
   what = careTitle(record),
 ): string {
   const { type, dateGiven } = record;
-  const isGiven = type === 'vaccine' || type === 'medication' || CARE_TYPES[type].preventive;
-  const when = dateGiven === today ? 'today' : `on ${formatDay(dateGiven)}`;
-  return `Save records ${what} as ${isGiven ? 'given' : 'done'} ${when}.`;
+  const day = dateGiven === today ? 'today' : formatDay(dateGiven);
+  if (!isGiven(type)) return `Saving logs ${what} for ${day}.`;
+  return `Saving logs ${what} as given ${dateGiven === today ? day : `on ${day}`}.`;
 }
 
 /** The lines beside Save. */

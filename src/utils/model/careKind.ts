@@ -6,6 +6,7 @@ import {
   type Subtype,
   type Vaccine,
 } from '@/config/care';
+import type { IconName } from '@/config/icons';
 import { keysOf } from '@/utils/basics/collections';
 import { addInterval, type Day } from '@/utils/basics/dates';
 import { plainPunctuation } from '@/utils/basics/text';
@@ -58,3 +59,12 @@ export const productOf = (care: CareKind) => (needsName(care) ? null : care.prod
 
 /** The type of care, where the title is a name that does not tell it. */
 export const kindOf = (care: CareKind) => (needsName(care) ? CARE_TYPES[care.type].label : null);
+
+export function iconOf(type: CareType): IconName {
+  if (type === 'vaccine') return 'vaccine';
+  if (type === 'medication' || type === 'heartworm_treatment') return 'medicine';
+  return CARE_TYPES[type].preventive ? 'preventive' : 'careRecords';
+}
+
+/** A visit, a test or a grooming isn't "given". */
+export const isGiven = (type: CareType) => iconOf(type) !== 'careRecords';

@@ -1,5 +1,6 @@
 import { BREEDS, MIXED_BREED } from '@/config/breeds';
 import { SEXES } from '@/config/choices';
+import { DOG_COLORS } from '@/config/theme';
 import { daysBetween, formatDay, monthsBetween, type Day } from '@/utils/basics/dates';
 import { describeMonths, plural } from '@/utils/basics/text';
 import type { Dog } from './records';
@@ -36,3 +37,11 @@ export const describeArchive = ({ archivedOn }: Dog) =>
 export const initialOf = ({ name }: Pick<Dog, 'name'>) => ([...name.trim()][0] ?? '').toUpperCase();
 
 export const photoUri = (base64: string) => `data:image/jpeg;base64,${base64}`;
+
+/** By the order in which dogs were added, so that no two in a household of six are alike. */
+export function colorOf(dogId: string, dogs: Dog[]) {
+  const index = dogs.findIndex(({ id }) => id === dogId);
+  return DOG_COLORS[
+    (index < 0 ? dogs.length : index) % DOG_COLORS.length
+  ] as (typeof DOG_COLORS)[number];
+}

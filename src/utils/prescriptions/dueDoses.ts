@@ -93,5 +93,11 @@ export function isCurrent(medicine: Medicine, now: WallTime): boolean {
   return steps.length === 0 || phasesAhead(medicine, now).length > 0;
 }
 
+/** The step under way, if that is given as needed. */
+export function asNeededStep(medicine: Medicine, now: WallTime) {
+  const step = phasesAhead(medicine, now)[0]?.step;
+  return step?.kind === 'asNeeded' && isCurrent(medicine, now) ? step : null;
+}
+
 export const isFinished = (medicine: Medicine, now: WallTime) =>
   medicine.prescription.state !== 'unknown' && !isCurrent(medicine, now);

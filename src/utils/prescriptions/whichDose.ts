@@ -2,7 +2,7 @@
 import { DOSE_WINDOW } from '@/config/limits';
 import { later, toWallTime, type Day, type WallTime } from '@/utils/basics/dates';
 import type { Dose } from '@/utils/model/care';
-import { isTimed, nextDose, openDoses, phasesAhead, type DueDose } from './dueDoses';
+import { asNeededStep, isTimed, nextDose, openDoses, type DueDose } from './dueDoses';
 import { dueTimesBetween, isLogged, isUnanswered } from './dueTimes';
 import { minuteGiven, type Medicine } from './medicine';
 import { phasesOf, type Phase } from './phases';
@@ -42,10 +42,7 @@ export function doubtAbout(medicine: Medicine, due: DueDose, now: WallTime): Dou
 /** The dose that a new one's form starts on: the one that Done would log, or the next at intervals. */
 export function evidentDose(medicine: Medicine, now: WallTime): DueDose | null {
   const due = nextDose(medicine, now);
-  if (!due || !isTimed(due)) {
-    const isAsNeeded = phasesAhead(medicine, now)[0]?.kind === 'asNeeded';
-    return isAsNeeded ? null : due;
-  }
+  if (!due || !isTimed(due)) return asNeededStep(medicine, now) ? null : due;
   return isOnOffer(due, now) && !doubtAbout(medicine, due, now) ? due : null;
 }
 

@@ -54,7 +54,7 @@ export function describeMinute(minute: number, { kind }: Step, hour12: boolean):
   return kind === 'times' ? `${formatDay(day)} at ${formatTime(time, hour12)}` : formatDay(day);
 }
 
-/** A phase that is ahead, with its start if that is still to come, and its end. */
+/** A phase that is ahead, with its end, and with its start if that is still to come and doesn't go without saying. */
 export function describePhase(phase: Phase, now: WallTime, hour12: boolean, onPaper = false) {
   const { step } = phase;
   function edge(minute: number) {
@@ -68,7 +68,7 @@ export function describePhase(phase: Phase, now: WallTime, hour12: boolean, onPa
     const left = (lengthOf(step) ?? 1) > 1 && `${phase.remaining} to go`;
     return dotted(label, lastDay ? `to ${edge(midnightOf(lastDay))}` : left);
   }
-  const from = phase.start > minuteOf(now) && edge(phase.start);
+  const from = (onPaper || step.start) && phase.start > minuteOf(now) && edge(phase.start);
   if (phase.last === Infinity) return dotted(label, from && `from ${from}`);
   return dotted(label, `${from ? `${from} ` : ''}to ${edge(phase.last)}`);
 }

@@ -107,7 +107,7 @@ export function layOutChart(
     first === last
       ? reading(first)
       : `from ${reading(first)} to ${reading(last)}. Lowest ${formatWeight(lowest, dog, unit)}, highest ${formatWeight(highest, dog, unit)}`;
-  const band = range ? ` ${describeRange(range, unit)}` : '';
+  const band = range ? ` ${describeRange(dog, unit, weights)}` : '';
   return {
     band: range && {
       x: left,

@@ -28,8 +28,8 @@ test('both ends of all 35 breeds’ ranges are in range', () => {
 });
 
 test('unknown sex spans both ranges, and an unknown breed has none', () => {
-  expect(describeRange(breedRange(aDog({ breedId: 'boxer', sex: 'unknown' })), 'lb')).toBe(
-    'Typical breed range: 50.0–80.0 lb.',
+  expect(describeRange(aDog({ breedId: 'boxer', sex: 'unknown' }), 'lb', [])).toBe(
+    'Typical breed range: 50–80 lb.',
   );
   expect(label(20, { breedId: 'lagotto' })).toBeNull();
 });
@@ -56,7 +56,8 @@ test('a Border Collie of 55 lb is in range in kg too, with figures that agree', 
     '55.0 lb',
     '24.95 kg',
   ]);
-  expect(describeRange(breedRange(dog), 'kg')).toBe('Typical breed range: 13.61–24.95 kg.');
+  expect(describeRange(dog, 'kg', [{ kg }])).toBe('Typical breed range: 13.6–25 kg.');
+  expect(describeRange(dog, 'kg', [{ kg: 24.97 }])).toBe('Typical breed range: 13.61–24.95 kg.');
   expect(formatWeight(20.04, dog, 'kg')).toBe('20.0 kg');
 });
 
@@ -68,14 +69,14 @@ test.each(['kg', 'lb'])(
     );
     const contradictions = dogs.flatMap((dog) => {
       const range = breedRange(dog);
-      const [min, max] = describeRange(range, unit)
-        .match(/\d+\.\d+/g)
-        .map(Number);
       return [range.min, range.max]
         .flatMap((limit) =>
           Array.from({ length: 25 }, (_, step) => +(limit + (step - 12) / 100).toFixed(2)),
         )
         .filter((kg) => {
+          const [min, max] = describeRange(dog, unit, [{ kg }])
+            .match(/\d+(\.\d+)?/g)
+            .map(Number);
           const shown = parseFloat(formatWeight(kg, dog, unit));
           const holds = {
             'Below range': shown < min,

@@ -29,13 +29,6 @@ function shownRange(range: KgRange, unit: Unit): KgRange {
   return { min: toShown(range.min, unit), max: toShown(range.max, unit) };
 }
 
-export function describeRange(range: KgRange | null, unit: Unit): string {
-  if (!range) return 'No breed range.';
-  const { min, max } = shownRange(range, unit);
-  const decimals = unit === 'kg' ? 2 : 1;
-  return `Typical breed range: ${min.toFixed(decimals)}–${max.toFixed(decimals)} ${unit}.`;
-}
-
 function placeIn({ min, max }: KgRange, value: number) {
   if (value < min) return 'Below range';
   return value > max ? 'Above range' : 'In range';
@@ -57,6 +50,19 @@ function figureOf(kg: number, dog: Dog, unit: Unit) {
     range && placeIn(shownRange(range, unit), toShown(kg, unit)) !== labelOf(kg, range);
   const decimals = contradicts ? 2 : decimalsOf(kg, unit);
   return { value: round(kg / UNITS[unit].factor, decimals), decimals };
+}
+
+/** With one decimal at most, unless that would contradict the label of one of the `weights` shown with it. */
+export function describeRange(dog: Dog, unit: Unit, weights: Pick<Weight, 'kg'>[]): string {
+  const range = breedRange(dog);
+  if (!range) return 'No breed range.';
+  const exact = shownRange(range, unit);
+  const brief = { min: round(exact.min, 1), max: round(exact.max, 1) };
+  const agrees = weights.every(
+    ({ kg }) => placeIn(brief, figureOf(kg, dog, unit).value) === labelOf(kg, range),
+  );
+  const { min, max } = agrees ? brief : exact;
+  return `Typical breed range: ${min}–${max} ${unit}.`;
 }
 
 export function weightFigure(kg: number, dog: Dog, unit: Unit): string {

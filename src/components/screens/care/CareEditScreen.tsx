@@ -28,7 +28,7 @@ import {
 import { describeRecording, linesOf } from '@/utils/forms/outcome';
 import { otherVaccineNames, searchable, type Suggestions } from '@/utils/forms/suggestions';
 import type { Care } from '@/utils/model/care';
-import { careTitle, needsName, productOf } from '@/utils/model/careKind';
+import { careTitle, isGiven, needsName, productOf } from '@/utils/model/careKind';
 import { CareKindFields, DetailFields, DurationField } from './CareFields';
 import { IntervalFields, NextDueField } from './IntervalFields';
 
@@ -115,7 +115,11 @@ function CareForm(props: Props) {
         <CareKindFields form={form} dogId={dog.id} isNew={!stored} names={names} />
       )}
       <DurationField form={form} />
-      <DateField label="Date given" max={today} {...form.field('dateGiven')} />
+      <DateField
+        label={isGiven(record.type) ? 'Date given' : 'Date'}
+        max={today}
+        {...form.field('dateGiven')}
+      />
       {!form.checked.errors.vaccine && (
         <>
           <IntervalFields form={form} />

@@ -3,7 +3,7 @@ import { DogHeading } from '@/components/shared/dogs/DogAvatar';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
 import { NEVER, useQuery } from '@/components/shared/journal/useQuery';
 import type { DogScreenProps } from '@/components/shared/routes';
-import { confirm } from '@/components/ui/dialogs';
+import { askAmong } from '@/components/ui/dialogs';
 import { reportFailure } from '@/components/ui/failures';
 import { ChoiceField } from '@/components/ui/fields/ChoiceField';
 import { DateField } from '@/components/ui/fields/DateField';
@@ -13,24 +13,31 @@ import { LoadingScreen } from '@/components/ui/Pending';
 import { useForm } from '@/components/ui/useForm';
 import { RATINGS, STOOLS } from '@/config/choices';
 import { newIdentity } from '@/services/device/crypto';
-import { deleteEntry, readCheckIn, saveEntry } from '@/services/journal/dailyEntries';
+import { deleteEntry, joinCheckIns, readCheckIn, saveEntry } from '@/services/journal/dailyEntries';
 import { choicesOf } from '@/utils/basics/collections';
 import { formatDay, type Day } from '@/utils/basics/dates';
-import { changedAnswers, checkCheckIn, checkInDraft, checkInOutcome } from '@/utils/forms/checkIn';
+import {
+  changedAnswers,
+  checkCheckIn,
+  checkInDraft,
+  checkInOutcome,
+  takenTo,
+} from '@/utils/forms/checkIn';
 import type { CheckIn } from '@/utils/model/records';
 
 type Props = DogScreenProps<'EditCheckIn'>;
 
 const RATING_CHOICES = ([1, 2, 3] as const).map((value) => ({ value, label: RATINGS[value] }));
 
-const confirmOpen = (date: Day) =>
-  confirm(
+const askWhetherToTake = (date: Day) =>
+  askAmong(
     {
       title: `${formatDay(date)} already has a check-in`,
-      message: 'Opening it discards what you chose here.',
+      message:
+        'If you take your answers there, changed ratings overwrite, and both notes are kept.',
       cancel: 'Keep editing',
     },
-    'Open it',
+    { 'Take them there': true, 'Open it without them': false },
   );
 
 /**
@@ -41,6 +48,8 @@ function CheckInForm({ dog, stored: opened, day, first }: Props & { day: Day; fi
   const { today } = useJournal();
   const [{ id }] = useState(newIdentity);
   const [loaded, setLoaded] = useState(first);
+  /** The one that was opened from a list, once its answers have been taken to another day. */
+  const [taken, setTaken] = useState<CheckIn>();
   const moving = opened !== undefined && opened.id === loaded?.id;
   const writtenOver = (date: Day) => (moving || date === loaded?.date ? loaded : undefined);
   const form = useForm(checkInDraft(day, first), (draft) =>
@@ -63,9 +72,17 @@ function CheckInForm({ dog, stored: opened, day, first }: Props & { day: Day; fi
     else show(checkInDraft(date), changes);
     const found = await readCheckIn(dog.id, date);
     if (!found || (moving && found.id === loaded?.id)) return;
-    if (Object.keys(changes).length > 0 && !(await confirmOpen(date))) return keepDay();
+
+    // A check-in that is being moved would leave behind all that it says.
+    const answers = moving
+      ? { ...changedAnswers(draft, checkInDraft(date)), ...changes, note: draft.note }
+      : changes;
+    const isHome = found.id === taken?.id;
+    const takes = !isHome && Object.values(answers).some(Boolean) && (await askWhetherToTake(date));
+    if (takes === undefined) return keepDay();
     setLoaded(found);
-    form.reset(checkInDraft(date, found));
+    setTaken(takes ? (moving ? opened : taken) : undefined);
+    show(checkInDraft(date, found), isHome ? changes : takes ? takenTo(found, answers) : {});
   }
 
   function reportUnread(error: unknown) {
@@ -77,8 +94,14 @@ function CheckInForm({ dog, stored: opened, day, first }: Props & { day: Day; fi
     <FormScreen
       heading={<DogHeading dog={dog} title={stored ? 'Edit check-in' : 'Check-in'} />}
       form={form}
-      save={(checkIn) => saveEntry('checkIns', checkIn).then(() => 'Saved')}
-      outcome={checked.errors.date ? undefined : checkInOutcome(draft.date, stored, loaded)}
+      save={(checkIn) =>
+        (taken ? joinCheckIns(checkIn, taken.id) : saveEntry('checkIns', checkIn)).then(
+          () => 'Saved',
+        )
+      }
+      outcome={
+        checked.errors.date ? undefined : checkInOutcome(draft.date, taken ?? stored, loaded)
+      }
       deletion={stored && deletionOf('check-in', () => deleteEntry('checkIns', stored.id))}
     >
       <DateField

@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { Avatar } from '@/components/shared/dogs/DogAvatar';
+import { DogAvatar } from '@/components/shared/dogs/DogAvatar';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
 import { NEVER, useQuery } from '@/components/shared/journal/useQuery';
 import { usePortraitUri } from '@/components/shared/photos/PhotosProvider';
@@ -23,7 +23,7 @@ import { readFirstEntry } from '@/services/journal/log';
 import { choicesOf } from '@/utils/basics/collections';
 import { checkDog, contactsToOffer, dogDraft } from '@/utils/forms/dog';
 import { REMINDER_MOVED } from '@/utils/forms/outcome';
-import { breedOf, photoUri } from '@/utils/model/dogText';
+import { breedOf } from '@/utils/model/dogText';
 import type { Dog } from '@/utils/model/records';
 import { useDogRemoval } from './removal';
 
@@ -44,7 +44,7 @@ function BirthFields({ form }: Props) {
         hint={
           birthEstimated
             ? 'Documents give a rough age, and no birthday.'
-            : 'Optional, and a guess will do. With it, a puppy gets a puppy’s schedule.'
+            : 'Optional, and a guess will do. With it, a puppy’s doses get a puppy’s intervals.'
         }
         max={today}
         onClear={() => form.update({ birthDate: null, birthEstimated: false })}
@@ -80,7 +80,7 @@ export function DogEditScreen({ dog }: { dog?: Dog }) {
   );
   const { name, photo, contacts } = form.draft;
   const storedUri = usePortraitUri(id);
-  const uri = photo === undefined ? storedUri : photo && photoUri(photo);
+  const hasPhoto = !!(photo === undefined ? storedUri : photo);
   const picking = usePhotoPicker('portrait');
   const edited = form.edited || picking.busy;
   const removal = useDogRemoval(edited);
@@ -112,15 +112,15 @@ export function DogEditScreen({ dog }: { dog?: Dog }) {
       save={save}
     >
       <View style={layout.row}>
-        <Avatar uri={uri} name={name} size={72} />
+        <DogAvatar dog={{ id, name }} size={72} draft={photo} />
         <View style={[layout.fill, layout.wrap]}>
           <Button
             kind="soft"
-            label={uri ? 'Change photo' : 'Add photo'}
+            label={hasPhoto ? 'Change photo' : 'Add photo'}
             busy={picking.busy}
             onPress={choosePhoto}
           />
-          {uri && (
+          {hasPhoto && (
             <Button
               kind="plain"
               label="Remove"

@@ -1,26 +1,46 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { DogAvatar } from '@/components/shared/dogs/DogAvatar';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
 import { Block } from '@/components/ui/Block';
 import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Phrase, Row } from '@/components/ui/Row';
 import { Hint, Text } from '@/components/ui/Text';
 import { layout } from '@/components/ui/theme';
 import { toast } from '@/components/ui/Toast';
 import { useTask } from '@/components/ui/useTask';
 import { saveDog } from '@/services/journal/household';
-import { dotted } from '@/utils/basics/text';
+import { dotted, tidy } from '@/utils/basics/text';
+import { linesOf } from '@/utils/forms/outcome';
 import { breedName, describeAge, describeArchive, describeSex } from '@/utils/model/dogText';
 import type { Dog } from '@/utils/model/records';
 
-const Note = ({ label, text }: { label: string; text: string | null }) =>
-  text && (
-    <View>
-      <Text type="label" color="muted">
-        {label}
-      </Text>
-      <Text selectable>{text}</Text>
-    </View>
+/** However long they are, they leave room for the sections until they are opened. */
+function Notes({ dog: { allergies, contacts } }: { dog: Dog }) {
+  const [isOpen, setOpen] = useState(false);
+  const note = (label: string, text: string | null, lines: number) =>
+    text && (
+      <Phrase color="text" selectable={isOpen} numberOfLines={isOpen ? undefined : lines}>
+        <Text type="label">{label}: </Text>
+        {isOpen ? text : tidy(text)}
+      </Phrase>
+    );
+  return (
+    <Row
+      leading={null}
+      trailing={<Icon name={isOpen ? 'minus' : 'down'} />}
+      spokenLabel={linesOf(
+        allergies && `Allergies and conditions: ${allergies}`,
+        contacts && `Contacts and ID: ${contacts}`,
+      )}
+      onPress={() => setOpen(!isOpen)}
+    >
+      {note('Allergies and conditions', allergies, 3)}
+      {note('Contacts and ID', contacts, 1)}
+    </Row>
   );
+}
 
 function ArchiveNotice({ dog }: { dog: Dog }) {
   const task = useTask();
@@ -53,12 +73,7 @@ export function DogProfile({ dog }: { dog: Dog }) {
         </View>
       </View>
       {dog.archivedOn && <ArchiveNotice dog={dog} />}
-      {(dog.allergies || dog.contacts) && (
-        <Block>
-          <Note label="Allergies and conditions" text={dog.allergies} />
-          <Note label="Contacts and ID" text={dog.contacts} />
-        </Block>
-      )}
+      {(dog.allergies || dog.contacts) && <Notes dog={dog} />}
     </>
   );
 }

@@ -7,31 +7,40 @@ import { ItemRow } from '@/components/shared/reminders/ItemRow';
 import { editRecord, logNextDose, useOpen, type Destination } from '@/components/shared/routes';
 import { Notice } from '@/components/ui/Block';
 import { askAmong } from '@/components/ui/dialogs';
-import { RoundIcon } from '@/components/ui/Icon';
 import { LazyList } from '@/components/ui/LazyList';
 import { Pending } from '@/components/ui/Pending';
 import { layout } from '@/components/ui/theme';
 import { useTask } from '@/components/ui/useTask';
 import { readSchedule } from '@/services/journal/schedule';
 import { actionsOf, type Action } from '@/utils/agenda/actions';
+import { describeGiven } from '@/utils/agenda/dueText';
 import { agendaOf, type AgendaItem } from '@/utils/agenda/items';
 import { describeOnSchedule } from '@/utils/agenda/rowText';
 import type { WallTime } from '@/utils/basics/dates';
+import { linesOf } from '@/utils/forms/outcome';
+import { isGiven } from '@/utils/model/careKind';
 import type { Dog } from '@/utils/model/records';
 
 const CHANGES = ['careRecords'] as const;
 
-const askWhatToDo = (item: AgendaItem, now: WallTime) =>
-  askAmong<Destination | Action>(
-    { title: item.name },
+function askWhatToDo(item: AgendaItem, now: WallTime, hour12: boolean) {
+  const { name, latest } = item;
+  const isDose = !latest || isGiven(latest.type);
+  const instructions = item.kind === 'medicine' && item.medicine.prescription.instructions;
+  return askAmong<Destination | Action>(
     {
-      'Log a dose': logNextDose(item),
-      ...(item.latest && { 'Edit the last dose': editRecord(item.latest) }),
+      title: name,
+      message: linesOf(instructions, latest && describeGiven(latest, now.day, hour12)) || undefined,
+    },
+    {
+      [isDose ? 'Log a dose' : 'Log it']: logNextDose(item),
+      ...(latest && { [`Edit the last ${isDose ? 'dose' : 'one'}`]: editRecord(latest) }),
       ...Object.fromEntries(
         actionsOf(item, now).map((one) => [one.name, formOf(one, item) ?? one]),
       ),
     },
   );
+}
 
 function ScheduleRow({ item, now }: { item: AgendaItem; now: WallTime }) {
   const { open } = useOpen();
@@ -39,14 +48,15 @@ function ScheduleRow({ item, now }: { item: AgendaItem; now: WallTime }) {
   const task = useTask();
 
   async function offerActions() {
-    const chosen = await askWhatToDo(item, now);
+    const chosen = await askWhatToDo(item, now, hour12);
     if (Array.isArray(chosen)) open(chosen);
     else if (chosen) await task.run(() => performAction(chosen, item, now, hour12));
   }
 
   return (
     <ItemRow
-      leading={<RoundIcon name={item.due ? 'bell' : 'careRecords'} />}
+      inFull
+      item={item}
       text={describeOnSchedule(item, now, hour12)}
       onPress={offerActions}
     />

@@ -41,7 +41,7 @@ function Plot({ weights, range, dog, unit }: Props) {
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
     >
       <Svg width="100%" height={HEIGHT}>
-        {chart.band && <Rect testID="band" {...chart.band} fill={colors.portrait} />}
+        {chart.band && <Rect testID="band" {...chart.band} fill={colors.band} />}
         <Path d={chart.grid} stroke={colors.outline} strokeOpacity={0.3} />
         {chart.labels.map(({ text, ...place }) => (
           <Label
@@ -88,7 +88,7 @@ export function WeightChart({ dog }: { dog: Dog }) {
     <Block>
       <Plot weights={weights.data} range={range} dog={dog} unit={weightUnit} />
       <View>
-        <Text type="label">{describeRange(range, weightUnit)}</Text>
+        <Text type="label">{describeRange(dog, weightUnit, weights.data)}</Text>
         {range && (
           <Hint>
             {isPuppy(dog, today) && 'Adult ranges may not apply under 12 months. '}

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
 import { RemindersBanner } from '@/components/shared/reminders/RemindersBanner';
+import { useOpen } from '@/components/shared/routes';
 import { Notice } from '@/components/ui/Block';
+import { Button } from '@/components/ui/Button';
 import { LazyList } from '@/components/ui/LazyList';
 import { Text } from '@/components/ui/Text';
 import { layout } from '@/components/ui/theme';
@@ -11,7 +13,10 @@ import type { ColorRole } from '@/config/theme';
 import type { readHome } from '@/services/journal/home';
 import { agendaOf, type AgendaItem } from '@/utils/agenda/items';
 import { groupAgenda, isEasyToMiss } from '@/utils/agenda/lists';
-import { formatDay, type WallTime } from '@/utils/basics/dates';
+import { formatNearDay, type WallTime } from '@/utils/basics/dates';
+import { listed, plural } from '@/utils/basics/text';
+import { linesOf } from '@/utils/forms/outcome';
+import type { Dog } from '@/utils/model/records';
 import { AllFineButton, CheckInRow, DueRow, MisdatedRow } from './HomeRows';
 import { BackupNudge, MoreRemindersOffer } from './offers';
 
@@ -21,15 +26,9 @@ const styles = StyleSheet.create({
   heading: { alignItems: 'center', justifyContent: 'space-between', paddingTop: 8 },
 });
 
-const Heading = ({
-  title,
-  color,
-  children,
-}: {
-  title: string;
-  color?: ColorRole;
-  children?: ReactNode;
-}) => (
+type HeadingProps = { title: string; color?: ColorRole; children?: ReactNode };
+
+const Heading = ({ title, color, children }: HeadingProps) => (
   <View style={[layout.wrap, styles.heading]}>
     <Text type="heading" color={color}>
       {title}
@@ -45,11 +44,33 @@ const Banners = () => (
   </View>
 );
 
-function CaughtUp({ next }: { next?: AgendaItem }) {
-  const message = next?.due
-    ? `Nothing is due in the next ${COMING_UP_DAYS} days. After that: ${next.name} for ${next.dog.name} on ${formatDay(next.due.day)}.`
-    : 'Add a vaccine or a dose, and it will show here when it is next due.';
-  return <Notice icon="check" title="All caught up." message={message} />;
+/** A dog with no vaccine on record isn't caught up in the way that a tick would say. */
+function CaughtUp({ next, unvaccinated }: { next?: AgendaItem; unvaccinated: Dog[] }) {
+  const { open } = useOpen();
+  const { today, shownDogs } = useJournal();
+  const [first] = unvaccinated;
+  const whose = shownDogs.length > 1 && next ? ` for ${next.dog.name}` : '';
+  const after =
+    next?.due && `After that: ${next.name}${whose} on ${formatNearDay(next.due.day, today)}.`;
+  const lacking =
+    unvaccinated.length > 3
+      ? plural(unvaccinated.length, 'dog')
+      : listed(unvaccinated.map(({ name }) => name));
+  const message = linesOf(
+    first && `No vaccine is recorded for ${lacking}.`,
+    (!first || after) && `Nothing is due in the next ${COMING_UP_DAYS} days. ${after ?? ''}`.trim(),
+  );
+  return (
+    <Notice icon={first ? 'vaccine' : 'check'} title="All caught up." message={message}>
+      {first && (
+        <Button
+          kind="soft"
+          label="Add a vaccine"
+          onPress={() => open(['EditCare', { dogId: first.id }])}
+        />
+      )}
+    </Notice>
+  );
 }
 
 /** Overdue, Today and Coming up, as one list. */
@@ -61,6 +82,11 @@ export function Agenda({ home, now }: Props) {
   const checkIns = new Map(home.checkIns.map((checkIn) => [checkIn.dogId, checkIn]));
   const waiting = shownDogs.filter(({ id }) => !checkIns.has(id));
   const isCaughtUp = [misdated, overdue, today, comingUp].every(({ length }) => length === 0);
+
+  const vaccinated = new Set(
+    home.series.flatMap(({ latest }) => (latest.subtype ? latest.dogId : [])),
+  );
+  const unvaccinated = shownDogs.filter(({ id }) => !vaccinated.has(id));
 
   const rows = (list: AgendaItem[]) =>
     list.map((item) => <DueRow key={item.id} item={item} now={now} />);
@@ -88,14 +114,14 @@ export function Agenda({ home, now }: Props) {
     offersMore && <MoreRemindersOffer key="offer" />,
     comingUp.length > 0 && <Heading key="comingUp" title="Coming up" />,
     ...rows(comingUp),
-    isCaughtUp && <CaughtUp key="caughtUp" next={later[0]} />,
+    isCaughtUp && <CaughtUp key="caughtUp" next={later[0]} unvaccinated={unvaccinated} />,
   ];
 
   return (
     <LazyList
       items={lines.filter((line) => !!line)}
       renderItem={(line) => line}
-      screenful={9}
+      screenful={10}
       header={<Banners />}
       contentContainerStyle={[layout.page, layout.stack]}
     />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { DogAvatar } from '@/components/shared/dogs/DogAvatar';
 import { checkInLook } from '@/components/shared/entries/EntryRow';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
@@ -9,6 +10,7 @@ import { offerUndo } from '@/components/ui/failures';
 import { Icon } from '@/components/ui/Icon';
 import { memoByValue, Row } from '@/components/ui/Row';
 import { useTask } from '@/components/ui/useTask';
+import { TOUCH } from '@/config/theme';
 import { deleteRecord } from '@/services/journal/care';
 import { checkInAllFine } from '@/services/journal/home';
 import { logDone } from '@/services/journal/schedule';
@@ -21,12 +23,13 @@ import type { CareRecord } from '@/utils/model/care';
 import { careTitle, productOf } from '@/utils/model/careKind';
 import type { CheckIn, Dog } from '@/utils/model/records';
 
+const styles = StyleSheet.create({ done: { minHeight: TOUCH, paddingHorizontal: 14 } });
+
 function DueRowView({ item, now }: { item: AgendaItem; now: WallTime }) {
   const { open } = useOpen();
   const { hour12, shownDogs } = useJournal();
   const task = useTask();
   const { name, dog } = item;
-  const text = describeOnHome(item, now, hour12);
   const done = doneOf(item, now);
   const openForm = () => open(logNextDose(item));
   const log = () =>
@@ -41,13 +44,13 @@ function DueRowView({ item, now }: { item: AgendaItem; now: WallTime }) {
 
   return (
     <ItemRow
-      leading={<DogAvatar dog={dog} />}
-      text={text}
-      dogName={shownDogs.length > 1 ? dog.name : undefined}
+      item={item}
+      text={describeOnHome(item, now, hour12)}
+      namesDog={shownDogs.length > 1}
       action={
         done && (
           <Button
-            kind="soft"
+            style={styles.done}
             label="Done"
             spokenLabel={`Done: ${name}, ${dog.name}`}
             onPress={done === 'log' ? log : openForm}
@@ -64,12 +67,13 @@ export const DueRow = memoByValue(DueRowView);
 /** Points to a dose that is dated well ahead of today. */
 export function MisdatedRow({ record, dog }: { record: CareRecord; dog: Dog }) {
   const { open } = useOpen();
+  const { shownDogs } = useJournal();
   return (
     <Row
       leading={<DogAvatar dog={dog} />}
-      title={dotted(careTitle(record), 'check the date')}
-      details={[dotted(dog.name, `A dose is dated ${formatDay(record.dateGiven)}, in the future`)]}
-      tone="accent"
+      title={dotted(careTitle(record), shownDogs.length > 1 && dog.name, 'check the date')}
+      details={[`It is dated ${formatDay(record.dateGiven)}, in the future`]}
+      tone="caution"
       onPress={() => open(editRecord(record))}
     />
   );
@@ -98,5 +102,5 @@ export function AllFineButton({ dogs }: { dogs: Dog[] }) {
     const { count, undo } = await checkInAllFine(dogs);
     offerUndo(`Checked in ${plural(count, 'dog')}`, undo);
   }
-  return <Button kind="soft" icon="check" label="All fine" onPress={() => task.run(checkIn)} />;
+  return <Button kind="soft" label="All fine" onPress={() => task.run(checkIn)} />;
 }

@@ -6,7 +6,7 @@ import { OneOfField, PickerField } from '@/components/ui/fields/PickerField';
 import { TextField } from '@/components/ui/fields/TextField';
 import { Text } from '@/components/ui/Text';
 import type { Form } from '@/components/ui/useForm';
-import { isLate } from '@/utils/agenda/dueText';
+import { isPast } from '@/utils/agenda/dueText';
 import type { WallTime } from '@/utils/basics/dates';
 import {
   EXTRA_DOSE,
@@ -65,7 +65,7 @@ export function WhichDoseField({ form, now, onTime }: WhichProps) {
         {...form.field('which')}
         value={chosen?.answers ?? (isOpen ? null : EXTRA_DOSE)}
       />
-      {chosen && !isOnTime && isLate(chosen, now) && (
+      {chosen && !isOnTime && isPast(chosen, now) && (
         <Button kind="soft" icon="clock" label="On time" onPress={() => onTime(chosen)} />
       )}
     </>

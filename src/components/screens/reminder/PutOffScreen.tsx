@@ -33,7 +33,7 @@ export function PutOffScreen({ dog, item }: DogScreenProps<'PutOff'>) {
     : {
         title: 'Change date',
         label: 'New date',
-        effect: `This moves the reminder for ${name} until the next dose is logged. No dose is recorded${card}.`,
+        effect: `This moves the reminder for ${name} until it is next logged. Nothing is recorded${card}.`,
       };
   return (
     <FormScreen

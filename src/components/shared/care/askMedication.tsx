@@ -18,7 +18,7 @@ export async function askMedication(dogId: string, visit?: Visit) {
       {current.map(({ prescription: { id, name } }) => (
         <Row
           key={id}
-          leading={<RoundIcon name="check" />}
+          leading={<RoundIcon name="medicine" />}
           title={name}
           details={['Log a dose']}
           onPress={() => answer(['EditDose', { dogId, prescriptionId: id, visit }])}

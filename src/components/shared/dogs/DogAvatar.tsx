@@ -1,41 +1,26 @@
 import { View } from 'react-native';
+import { useJournal } from '@/components/shared/journal/JournalProvider';
 import { usePortraitUri } from '@/components/shared/photos/PhotosProvider';
-import { Icon } from '@/components/ui/Icon';
 import { Hint, Text } from '@/components/ui/Text';
-import { layout, useColors } from '@/components/ui/theme';
-import { initialOf } from '@/utils/model/dogText';
+import { layout } from '@/components/ui/theme';
+import { colorOf, initialOf, photoUri } from '@/utils/model/dogText';
 import type { Dog } from '@/utils/model/records';
-import { RoundImage } from './RoundImage';
+import { Portrait } from './Portrait';
 
-/** A round photo, or failing that an initial. It is decoration: the name is always beside it. */
-export function Avatar({ uri, name, size }: { uri?: string | null; name: string; size: number }) {
-  const colors = useColors();
-  if (uri) return <RoundImage uri={uri} size={size} />;
-  const initial = initialOf({ name });
+/** `draft` is what the dog's form holds, in place of what is stored. */
+type Props = { dog: Pick<Dog, 'id' | 'name'>; size?: number; draft?: string | null };
+
+export function DogAvatar({ dog, size = 40, draft }: Props) {
+  const stored = usePortraitUri(dog.id);
   return (
-    <View
-      aria-hidden
-      style={[layout.round, { width: size, height: size, backgroundColor: colors.portrait }]}
-    >
-      {initial ? (
-        <Text
-          type="strong"
-          color="accent"
-          allowFontScaling={false}
-          style={{ fontSize: size * 0.44, lineHeight: size * 0.6 }}
-        >
-          {initial}
-        </Text>
-      ) : (
-        <Icon name="paw" size={size / 2} />
-      )}
-    </View>
+    <Portrait
+      uri={draft === undefined ? stored : draft && photoUri(draft)}
+      initial={initialOf(dog)}
+      size={size}
+      colors={colorOf(dog.id, useJournal().dogs)}
+    />
   );
 }
-
-export const DogAvatar = ({ dog, size = 40 }: { dog: Dog; size?: number }) => (
-  <Avatar uri={usePortraitUri(dog.id)} name={dog.name} size={size} />
-);
 
 /** The title of a screen, and the dog that it is about. */
 export const DogHeading = ({ dog, title }: { dog: Dog; title: string }) => (

@@ -14,8 +14,9 @@ import {
   entryDay,
   isOfNote,
 } from '@/utils/agenda/entryText';
-import { formatDay } from '@/utils/basics/dates';
+import { formatDay, formatNearDay } from '@/utils/basics/dates';
 import { dotted, plural } from '@/utils/basics/text';
+import { iconOf } from '@/utils/model/careKind';
 import type { CheckIn } from '@/utils/model/records';
 
 /** The props of a check-in's row. It stands out if it has a note, a Low rating or diarrhea. */
@@ -37,14 +38,15 @@ const styles = StyleSheet.create({
 
 function EntryRowView({ entry, startsDay, showDog, inFull }: Props) {
   const { open } = useOpen();
-  const { dogs, settings, today, hour12 } = useJournal();
+  const journal = useJournal();
+  const { dogs, today } = journal;
   const papers = useAlbum()?.papers.get(entry.record.id);
   const dog = dogs.find(({ id }) => id === entry.record.dogId);
   if (!dog) return null;
 
   const day = entryDay(entry);
   const named = showDog && dogs.length > 1;
-  const { title, detail, due, note } = describeEntry(entry, dog, settings, hour12);
+  const { title, detail, due, note } = describeEntry(entry, dog, journal);
   const heading = dotted(title, named && dog.name);
   const source = inFull ? describeSource(entry) : null;
   const photos = entry.kind === 'careRecords' && papers ? plural(papers.length, 'photo') : null;
@@ -53,7 +55,7 @@ function EntryRowView({ entry, startsDay, showDog, inFull }: Props) {
     <View style={styles.entry}>
       {startsDay && (
         <Text type="label" color="muted" role="heading" style={styles.day}>
-          {dotted(day === today && 'Today', formatDay(day))}
+          {dotted(day === today && 'Today', formatNearDay(day, today))}
         </Text>
       )}
       <Row
@@ -63,7 +65,9 @@ function EntryRowView({ entry, startsDay, showDog, inFull }: Props) {
               <Icon name="alert" color="caution" size={32} />
             </View>
           ) : (
-            <RoundIcon name={entry.kind} />
+            <RoundIcon
+              name={entry.kind === 'careRecords' ? iconOf(entry.record.type) : entry.kind}
+            />
           )
         }
         title={heading}
@@ -72,7 +76,7 @@ function EntryRowView({ entry, startsDay, showDog, inFull }: Props) {
         wholeNote={inFull}
         {...look}
         trailing={named && <DogAvatar dog={dog} size={32} />}
-        spokenLabel={[heading, formatDay(day), detail, due, source, photos, note]
+        spokenLabel={[heading, detail, due, source, photos, note, formatDay(day)]
           .filter(Boolean)
           .join(', ')}
         onPress={() => open(editEntry(entry))}

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useContext, type ContextType } from 'react';
 import { StyleSheet } from 'react-native';
 import { DogAvatar } from '@/components/shared/dogs/DogAvatar';
-import { useJournal } from '@/components/shared/journal/JournalProvider';
-import { PhotosContext } from '@/components/shared/photos/PhotosProvider';
+import { JournalContext, useJournal } from '@/components/shared/journal/JournalProvider';
+import { PhotosContext, useAlbum } from '@/components/shared/photos/PhotosProvider';
 import { ENTRY_ROUTES } from '@/components/shared/routes';
 import { ask } from '@/components/ui/dialogs';
 import { RoundIcon } from '@/components/ui/Icon';
@@ -11,6 +10,7 @@ import { LazyList } from '@/components/ui/LazyList';
 import { Row } from '@/components/ui/Row';
 import { layout } from '@/components/ui/theme';
 import { ENTRY_KINDS } from '@/config/choices';
+import type { Album } from '@/services/journal/album';
 import { choicesOf } from '@/utils/basics/collections';
 import type { Dog, EntryKind } from '@/utils/model/records';
 
@@ -29,36 +29,39 @@ const askKind = () =>
 // Five rows and a half, so that a longer list shows that it scrolls, and Cancel stays in view.
 const styles = StyleSheet.create({ dogs: { maxHeight: 392 } });
 
-// The dialog is drawn outside the journal's providers, so it is handed the photos.
-const askDog = (dogs: Dog[], photos: ContextType<typeof PhotosContext>) =>
+// The dialog is drawn outside the journal's providers, so it is handed what they hold.
+const askDog = (journal: ReturnType<typeof useJournal>, album?: Album) =>
   ask<Dog>({ title: 'Which dog?' }, (answer) => (
-    <PhotosContext value={photos}>
-      <LazyList
-        style={styles.dogs}
-        contentContainerStyle={layout.stack}
-        screenful={7}
-        items={dogs}
-        renderItem={(dog) => (
-          <Row
-            key={dog.id}
-            leading={<DogAvatar dog={dog} />}
-            title={dog.name}
-            onPress={() => answer(dog)}
-          />
-        )}
-      />
-    </PhotosContext>
+    <JournalContext value={journal}>
+      <PhotosContext value={album}>
+        <LazyList
+          style={styles.dogs}
+          contentContainerStyle={layout.stack}
+          screenful={7}
+          items={journal.shownDogs}
+          renderItem={(dog) => (
+            <Row
+              key={dog.id}
+              leading={<DogAvatar dog={dog} />}
+              title={dog.name}
+              onPress={() => answer(dog)}
+            />
+          )}
+        />
+      </PhotosContext>
+    </JournalContext>
   ));
 
 /** Opens the form for a new entry, asking only what is not known: its kind, and which dog. */
 export function useAddEntry() {
   const navigation = useNavigation();
-  const { shownDogs } = useJournal();
-  const photos = useContext(PhotosContext);
+  const journal = useJournal();
+  const { shownDogs } = journal;
+  const album = useAlbum();
   return async (known?: EntryKind) => {
     const kind = known ?? (await askKind());
     if (!kind) return;
-    const dog = shownDogs.length === 1 ? shownDogs[0] : await askDog(shownDogs, photos);
+    const dog = shownDogs.length === 1 ? shownDogs[0] : await askDog(journal, album);
     if (dog) navigation.navigate(ENTRY_ROUTES[kind], { dogId: dog.id });
   };
 }

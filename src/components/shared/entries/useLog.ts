@@ -6,7 +6,7 @@ import { readLog, searchLog, type LogEntry, type LogFilter } from '@/services/jo
 import type { Tally } from '@/utils/agenda/search';
 
 type Question = { filter: LogFilter; search: string };
-type Pages = Question & { entries: LogEntry[]; tally?: Tally | null; ended: boolean };
+type Pages = Question & { entries: LogEntry[]; tallies?: Map<string, Tally>; ended: boolean };
 
 async function readPages({ filter, search }: Question, size: number, before?: string) {
   const read = search

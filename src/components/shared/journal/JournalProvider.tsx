@@ -20,7 +20,7 @@ type Journal = {
   select: (dogId: string | null) => void;
 };
 
-const JournalContext = createContext<Journal | null>(null);
+export const JournalContext = createContext<Journal | null>(null);
 
 export function useJournal(): Journal {
   const journal = useContext(JournalContext);

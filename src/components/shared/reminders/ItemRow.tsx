@@ -1,49 +1,78 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row } from '@/components/ui/Row';
-import { Hint, Text } from '@/components/ui/Text';
+import { DogAvatar } from '@/components/shared/dogs/DogAvatar';
+import { Icon, RoundIcon } from '@/components/ui/Icon';
+import { Phrase, Row } from '@/components/ui/Row';
+import type { AgendaItem } from '@/utils/agenda/items';
 import type { RowText } from '@/utils/agenda/rowText';
-import { dotted } from '@/utils/basics/text';
+import { iconOf } from '@/utils/model/careKind';
 
 type Props = {
+  item: AgendaItem;
   text: RowText;
-  dogName?: string;
-  leading: ReactNode;
+  /** In a list of several dogs. */
+  namesDog?: boolean;
+  /** Otherwise each of its `lines` is cut at the edge. */
+  inFull?: boolean;
   action?: ReactNode;
   onPress: () => void;
 };
 
+const TONES = { late: 'overdue', due: 'accent', ahead: undefined, given: 'quiet' } as const;
+
 // Each phrase is a view of its own, so a line breaks between phrases before it breaks inside one.
 const styles = StyleSheet.create({
-  phrases: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
+  phrases: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 1 },
+  when: { columnGap: 8 },
 });
 
-/** A series or a prescription in a list: what and how much, then when. */
-export function ItemRow({ text, dogName, ...row }: Props) {
-  const { name, when, date, isLate, details, warnings } = text;
-  const what = dotted(...text.what);
-  const aside = dotted(dogName, date);
-  const tone = isLate ? 'overdue' : undefined;
-  const spoken = [name, what, when, aside, ...warnings, ...details].filter(Boolean).join(', ');
+/** A series or a prescription in a list: whose it is, what and how much, then when. */
+export function ItemRow({ item, text, namesDog, inFull, ...row }: Props) {
+  const { name, what, when, aside, status, warning, lines } = text;
+  const { dog } = item;
+  const tone = TONES[status];
+  const ink = tone === 'quiet' ? 'muted' : 'text';
+  const icon = iconOf(item.kind === 'care' ? item.series.latest.type : 'medication');
   return (
-    <Row {...row} tone={tone} spokenLabel={spoken}>
+    <Row
+      {...row}
+      leading={namesDog ? <DogAvatar dog={dog} /> : <RoundIcon name={icon} />}
+      trailing={tone === 'quiet' ? <Icon name="check" color="muted" /> : undefined}
+      tone={tone}
+      spokenLabel={[namesDog && dog.name, name, what, when, aside, warning, ...lines]
+        .filter(Boolean)
+        .join(', ')}
+    >
       <View style={styles.phrases}>
-        <Text type="strong">{name}</Text>
-        {what !== '' && <Text>{what}</Text>}
+        {namesDog && (
+          <Phrase type="strong" color={ink}>
+            {dog.name}:
+          </Phrase>
+        )}
+        <Phrase type="strong" color={ink}>
+          {name}
+        </Phrase>
+        {what !== '' && (
+          <Phrase type="body" color="text">
+            {what}
+          </Phrase>
+        )}
       </View>
-      <View style={styles.phrases}>
-        <Text type="label" color={tone ?? 'accent'}>
+      <View style={[styles.phrases, styles.when]}>
+        <Phrase type="label" color={tone && tone !== 'quiet' ? tone : 'muted'}>
           {when}
-        </Text>
-        {aside !== '' && <Hint>{aside}</Hint>}
+        </Phrase>
+        {aside && <Phrase>{aside}</Phrase>}
       </View>
-      {warnings.map((warning, index) => (
-        <Text key={index} type="label" color="caution">
+      {warning && (
+        <Phrase type="label" color="caution">
           {warning}
-        </Text>
-      ))}
-      {details.map((detail, index) => (
-        <Hint key={index}>{detail}</Hint>
+        </Phrase>
+      )}
+      {lines.map((line, index) => (
+        <Phrase key={index} numberOfLines={inFull ? undefined : 1}>
+          {line}
+        </Phrase>
       ))}
     </Row>
   );

@@ -14,7 +14,7 @@ import { describeGiven, describeNext, describeWhen } from '@/utils/agenda/dueTex
 import type { AgendaItem } from '@/utils/agenda/items';
 import type { WallTime } from '@/utils/basics/dates';
 
-const KEPT = 'No dose is recorded, and earlier ones stay in the history.';
+const KEPT = 'Nothing is recorded, and earlier records stay.';
 
 /** The form of an action that has one. */
 export function formOf({ name }: Action, item: AgendaItem): Destination | null {

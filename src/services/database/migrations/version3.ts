@@ -1,6 +1,6 @@
 import { Damaged } from '@/services/database/damage';
 import type { Connection } from '@/services/database/statements';
-import { defineTable, type Row } from '@/services/database/tables';
+import { defineTable, type SqlRow } from '@/services/database/tables';
 import { currentDay } from '@/services/device/clock';
 import type { Day } from '@/utils/basics/dates';
 import { careToVersion3, medicationToVersion3, type GivenV2 } from '@/utils/formats/toVersion3';
@@ -78,7 +78,7 @@ type GivenRow = GivenV2 & { birthDate: Day | null; seriesKey: string };
 const plansTable = defineTable('plans', planV2);
 
 /** A plan that can't be read may have held a reminder, so the owner has to be told. */
-function toPlan(row: Row): PlanV2 {
+function toPlan(row: SqlRow): PlanV2 {
   try {
     return planV2.parse(plansTable.fromRow(row));
   } catch {
@@ -88,7 +88,7 @@ function toPlan(row: Row): PlanV2 {
 
 async function upgradeBatch(db: Connection, batch: [GivenRow, ...GivenRow[]][], today: Day) {
   const idOf = ([{ dogId, seriesKey }]: (typeof batch)[number]) => `${dogId} ${seriesKey}`;
-  const rows = await db.getAllAsync<Row>(
+  const rows = await db.getAllAsync<SqlRow>(
     'SELECT * FROM plans WHERE id IN (SELECT value FROM json_each(?))',
     [JSON.stringify(batch.map(idOf))],
   );

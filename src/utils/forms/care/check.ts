@@ -22,7 +22,13 @@ import {
   type Care,
   type Marks,
 } from '@/utils/model/care';
-import { seriesKey, subtypesOf, vaccineCalled, type CareKind } from '@/utils/model/careKind';
+import {
+  isGiven,
+  seriesKey,
+  subtypesOf,
+  vaccineCalled,
+  type CareKind,
+} from '@/utils/model/careKind';
 import { byTimeGiven } from '@/utils/model/doseOrder';
 import { daySchema } from '@/utils/model/fields';
 import type { Dog } from '@/utils/model/records';
@@ -154,6 +160,10 @@ export function checkCare(draft: CareDraft, context: CareContext) {
       dateGiven: isDated
         ? entryDateError(draft.dateGiven, { today, dog, stored: stored?.dateGiven })
         : undefined,
+      nextDue:
+        !isGiven(record.type) && record.nextDue && record.nextDue <= record.dateGiven
+          ? 'Must be after its own date.'
+          : undefined,
       inCourse: asksFirstDose && isNewHere && record.inCourse === null ? CHOOSE : undefined,
       interval: asksInterval
         ? 'Give an interval or a date, or choose Doesn’t repeat.'
