@@ -40,9 +40,14 @@ export const COLORS = { light, dark };
 export type ColorRole = keyof typeof light;
 
 /** Each dog has the next of these behind its initial. None is near the accent or the red. */
-export const DOG_COLORS = ['#0B6E75', '#F2B84B', '#2F5FB3', '#9BCB6B', '#7A5A42', '#A9D3F0'].map(
-  (ground, index) => ({ ground, ink: index % 2 ? light.text : light.onAccent }),
-);
+export const DOG_COLORS = [
+  { ground: '#0B6E75', ink: light.onAccent },
+  { ground: '#F2B84B', ink: light.text },
+  { ground: '#2F5FB3', ink: light.onAccent },
+  { ground: '#9BCB6B', ink: light.text },
+  { ground: '#7A5A42', ink: light.onAccent },
+  { ground: '#A9D3F0', ink: light.text },
+] as const;
 
 export const TYPE = {
   title: { fontSize: 30, lineHeight: 36, fontWeight: '700', letterSpacing: -0.5 },

@@ -1,5 +1,5 @@
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
-import { NEVER, useQuery } from '@/components/shared/journal/useQuery';
+import { useQuery } from '@/components/shared/journal/useQuery';
 import * as entryText from '@/utils/agenda/entryText';
 import { sqlite } from '../fakes/expo-sqlite';
 import { phone } from '../fakes/phone';
@@ -89,12 +89,12 @@ test('a list that was never read says so, and doesn’t pass for empty', async (
 
 test('a read that was superseded is dropped, even if it ends last', async () => {
   const answer = {};
-  const reading = (name) => () => new Promise((resolve) => (answer[name] = () => resolve(name)));
+  const read = (name) => new Promise((resolve) => (answer[name] = () => resolve(name)));
   const seen = [];
-  const { rerender } = renderHook((load) => seen.push(useQuery(load, NEVER).data), {
-    initialProps: reading('old'),
+  const { rerender } = renderHook((name) => seen.push(useQuery(read, [name]).data), {
+    initialProps: 'old',
   });
-  rerender(reading('new'));
+  rerender('new');
   await act(async () => answer.new());
   await act(async () => answer.old());
   expect(seen.at(-1)).toBe('new');

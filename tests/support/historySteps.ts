@@ -71,7 +71,7 @@ export function stepsFor(dog, stored) {
 
   async function checkDoseForm(draft, record?) {
     const focus = { day: draft.dateGiven, withoutId: record?.id };
-    const loaded = (await readMedicineContext(dog.id, now().day, focus)).medicines;
+    const loaded = (await readMedicineContext(dog.id, focus)).medicines;
     const context = { ...newIdentity(), now: now(), openedAt: now(), dog, stored: record };
     const others = stored().records.filter(({ id }) => id !== record?.id);
     const [few, all] = [loaded, loaded.map((one) => withAllDoses(one, others))].map((medicines) =>

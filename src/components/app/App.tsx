@@ -1,16 +1,15 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { TapShield } from '@/components/ui/TapShield';
-import { ColorsContext, layout } from '@/components/ui/theme';
+import { Box, ColorsContext, layout } from '@/components/ui/themed';
 import { ToastHost } from '@/components/ui/Toast';
 import { COLORS } from '@/config/theme';
 import { clearLeftovers } from '@/services/device/files';
 import { showWhileOpen } from '@/services/device/notifications';
-import { ErrorBoundary } from './ErrorBoundary';
-import { JournalGate } from './JournalGate';
+import { ErrorBoundary, JournalGate } from './JournalGate';
 
 export function App() {
   const colors = useColorScheme() === 'dark' ? COLORS.dark : COLORS.light;
@@ -19,7 +18,7 @@ export function App() {
   useEffect(() => void clearLeftovers().catch(() => {}), []);
   return (
     <ColorsContext value={colors}>
-      <View style={[layout.fill, { backgroundColor: colors.ground }]}>
+      <Box ground="ground" style={layout.fill}>
         <SafeAreaProvider>
           <StatusBar style="auto" />
           <ErrorBoundary>
@@ -30,7 +29,7 @@ export function App() {
           <ToastHost />
           <TapShield />
         </SafeAreaProvider>
-      </View>
+      </Box>
     </ColorsContext>
   );
 }

@@ -1,12 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import {
-  DefaultTheme,
-  NavigationContainer,
-  useNavigationContainerRef,
-  type NavigationState,
-} from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type NavigationState } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { CareEditScreen } from '@/components/screens/care/CareEditScreen';
 import { CheckInEditScreen } from '@/components/screens/checkIn/CheckInEditScreen';
@@ -24,16 +19,38 @@ import { PutOffScreen } from '@/components/screens/reminder/PutOffScreen';
 import { SettingsScreen } from '@/components/screens/settings/SettingsScreen';
 import { WalkEditScreen } from '@/components/screens/walk/WalkEditScreen';
 import { WeightEditScreen } from '@/components/screens/weight/WeightEditScreen';
-import type { Routes, TabRoutes } from '@/components/shared/routes';
+import { useJournal } from '@/components/shared/journal/JournalProvider';
+import { navigationRef, type Routes } from '@/components/shared/routes';
 import { raiseTapShield } from '@/components/ui/TapShield';
-import { layout, useColors } from '@/components/ui/theme';
+import { layout, useColors } from '@/components/ui/themed';
 import { dismissToast } from '@/components/ui/Toast';
+import { onNotificationTap } from '@/services/device/notifications';
+import { tidyJournal } from '@/services/journal/household';
+import { keepRemindersInSync } from '@/services/journal/reminders';
 import { screenLayout, withDog } from './screenLayout';
 import { TabBar } from './TabBar';
-import { Upkeep } from './Upkeep';
+
+/** Keeps notifications planned, tidies the journal's file, and opens Home for a tapped one's dog. */
+function Upkeep() {
+  const { select } = useJournal();
+
+  useEffect(() => keepRemindersInSync(), []);
+  useEffect(() => void tidyJournal(), []);
+
+  useEffect(
+    () =>
+      onNotificationTap((dogId) => {
+        select(dogId);
+        navigationRef.navigate('Tabs', { screen: 'Home' }, { pop: true });
+      }),
+    [select],
+  );
+
+  return null;
+}
 
 const Stack = createStackNavigator<Routes>();
-const Tab = createBottomTabNavigator<TabRoutes>();
+const Tab = createBottomTabNavigator();
 
 const editWalk = ({ route: { params } }: { route: { params: Routes['EditWalk'] } }) => (
   <WalkEditScreen key={JSON.stringify(params)} {...params} />
@@ -62,7 +79,7 @@ const Tabs = () => (
 
 export function Navigator({ startOnAddDog }: { startOnAddDog: boolean }) {
   const colors = useColors();
-  const navigation = useNavigationContainerRef<Routes>();
+
   const [ready, setReady] = useState(false);
 
   const depth = useRef(startOnAddDog ? 2 : 1);
@@ -77,7 +94,7 @@ export function Navigator({ startOnAddDog }: { startOnAddDog: boolean }) {
 
   return (
     <NavigationContainer
-      ref={navigation}
+      ref={navigationRef}
       onReady={() => {
         raiseTapShield();
         setReady(true);
@@ -103,7 +120,7 @@ export function Navigator({ startOnAddDog }: { startOnAddDog: boolean }) {
         <Stack.Screen name="EditCheckIn">{withDog(CheckInEditScreen)}</Stack.Screen>
         <Stack.Screen name="EditWalk">{editWalk}</Stack.Screen>
       </Stack.Navigator>
-      {ready && <Upkeep navigation={navigation} />}
+      {ready && <Upkeep />}
     </NavigationContainer>
   );
 }

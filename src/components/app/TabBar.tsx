@@ -1,10 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
-import type { TabRoutes } from '@/components/shared/routes';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { layout, useColors } from '@/components/ui/theme';
-import { Touch } from '@/components/ui/Touch';
+import { Box, Icon, layout, Text, Touch } from '@/components/ui/themed';
 
 const ICON_OF = { Home: 'home', Log: 'log', Dogs: 'paw', Settings: 'settings' } as const;
 
@@ -16,12 +12,8 @@ const styles = StyleSheet.create({
 
 /** Unlike the stock bar, it has no fixed height, so it grows with large text. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const colors = useColors();
   return (
-    <View
-      role="tablist"
-      style={[styles.bar, { paddingBottom: insets.bottom, backgroundColor: colors.ground }]}
-    >
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => {
         const selected = index === state.index;
         const color = selected ? 'accent' : 'muted';
@@ -37,15 +29,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             }}
             style={styles.tab}
           >
-            <View
-              style={[
-                layout.round,
-                styles.pill,
-                { backgroundColor: selected ? colors.accentSoft : colors.ground },
-              ]}
-            >
-              <Icon name={ICON_OF[name as keyof TabRoutes]} color={color} size={22} />
-            </View>
+            <Box ground={selected ? 'accentSoft' : 'ground'} style={[layout.round, styles.pill]}>
+              <Icon name={ICON_OF[name as keyof typeof ICON_OF]} color={color} size={22} />
+            </Box>
             <Text type="tab" color={color} maxFontSizeMultiplier={1.5}>
               {name}
             </Text>

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ComponentType, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
-import { layout } from '@/components/ui/theme';
+import { layout } from '@/components/ui/themed';
 import { InViewContext } from '@/components/ui/Toast';
 import type { Dog } from '@/utils/model/records';
 

@@ -1,8 +1,7 @@
 import {
   CommonActions,
+  createNavigationContainerRef,
   StackActions,
-  useNavigation,
-  type NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { AgendaItem } from '@/utils/agenda/items';
 import type { Visit } from '@/utils/forms/dose';
@@ -14,9 +13,7 @@ import {
   type ScheduledType,
 } from '@/utils/model/care';
 import type { Prescription } from '@/utils/model/prescription';
-import type { Dog, Entries, Entry, EntryKind } from '@/utils/model/records';
-
-export type TabRoutes = Record<'Home' | 'Log' | 'Dogs' | 'Settings', undefined>;
+import type { CheckIn, Dog, Entry, Walk, Weight } from '@/utils/model/records';
 
 /** The form for each kind of entry. */
 export const ENTRY_ROUTES = {
@@ -27,15 +24,13 @@ export const ENTRY_ROUTES = {
 } as const;
 
 /** With `stored`, a form edits that entry. */
-type EntryRoutes = {
-  [K in EntryKind as (typeof ENTRY_ROUTES)[K]]: { dogId: string; stored?: Entries[K] };
-};
-
-export type Routes = Omit<EntryRoutes, 'EditWalk' | 'EditCare'> & {
+export type Routes = {
+  Tabs: { screen: 'Home' } | undefined;
+  EditWeight: { dogId: string; stored?: Weight };
+  EditCheckIn: { dogId: string; stored?: CheckIn };
   /** With no `dogId`, the form asks which dogs went. */
-  EditWalk: Partial<EntryRoutes['EditWalk']>;
-  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  AddDog: undefined;
+  EditWalk: { dogId?: string; stored?: Walk };
+  AddDog: object;
   EditDog: { dogId: string };
   ArchiveDog: { dogId: string };
   DogDetail: { dogId: string };
@@ -74,20 +69,12 @@ export const logNextDose = (item: AgendaItem): Destination =>
 /** What a screen about one dog is given: its route's parameters, and the dog. */
 export type DogScreenProps<Name extends keyof Routes> = Routes[Name] & { dog: Dog };
 
-declare global {
-  namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- the library's way to type useNavigation
-    interface RootParamList extends Routes {}
-  }
-}
+export const navigationRef = createNavigationContainerRef<Routes>();
 
-/** Opens a screen over the one in view, or in its place. */
-export function useOpen() {
-  const navigation = useNavigation();
-  return {
-    open: ([name, params]: Destination) =>
-      navigation.dispatch(CommonActions.navigate(name, params)),
-    replace: ([name, params]: Destination) =>
-      navigation.dispatch(StackActions.replace(name, params)),
-  };
-}
+/** Opens a screen over the one in view. */
+export const navigate = ([name, params]: Destination) =>
+  navigationRef.dispatch(CommonActions.navigate(name, params));
+
+/** Opens a screen in place of the one in view. */
+export const replace = ([name, params]: Destination) =>
+  navigationRef.dispatch(StackActions.replace(name, params));

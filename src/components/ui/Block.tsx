@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/config/icons';
-import { GUTTER, RADIUS, type ColorRole } from '@/config/theme';
-import { Icon, RoundIcon } from './Icon';
-import { Text } from './Text';
-import { layout, useColors } from './theme';
+import { GUTTER, RADIUS } from '@/config/theme';
+import { Box, Hint, Icon, layout, RoundIcon, Text } from './themed';
 
 const styles = StyleSheet.create({
   block: { borderRadius: RADIUS.block, padding: GUTTER, gap: 12 },
@@ -20,18 +18,15 @@ const styles = StyleSheet.create({
   words: { flexGrow: 1, flexBasis: 150, paddingVertical: 10 },
 });
 
-export function Block({ children }: { children: ReactNode }) {
-  const colors = useColors();
-  return <View style={[styles.block, { backgroundColor: colors.block }]}>{children}</View>;
-}
+export const Block = ({ children }: { children: ReactNode }) => (
+  <Box ground="block" style={styles.block}>
+    {children}
+  </Box>
+);
 
-type SectionProps = { title: string; color?: ColorRole; gap?: number; children: ReactNode };
-
-export const Section = ({ title, color, gap = 8, children }: SectionProps) => (
-  <View style={{ gap }}>
-    <Text type="heading" color={color}>
-      {title}
-    </Text>
+export const Section = ({ title, children }: { title: string; children: ReactNode }) => (
+  <View style={{ gap: 12 }}>
+    <Text type="heading">{title}</Text>
     {children}
   </View>
 );
@@ -55,16 +50,13 @@ export const Notice = ({ icon, title, message, children }: Props) => (
 type BannerProps = { icon?: IconName; title: string; reason?: string; children?: ReactNode };
 
 /** One line where it fits: a few words, and what can be done. */
-export function Banner({ icon, title, reason, children }: BannerProps) {
-  const colors = useColors();
-  return (
-    <View style={[layout.wrap, styles.banner, { backgroundColor: colors.block }]}>
-      {icon && <Icon name={icon} color="caution" size={20} />}
-      <Text type="detail" color="muted" style={styles.words}>
-        <Text type="label">{title}</Text>
-        {reason && ` ${reason}`}
-      </Text>
-      {children}
-    </View>
-  );
-}
+export const Banner = ({ icon, title, reason, children }: BannerProps) => (
+  <Box ground="block" style={[layout.wrap, styles.banner]}>
+    {icon && <Icon name={icon} color="caution" size={20} />}
+    <Hint style={styles.words}>
+      <Text type="label">{title}</Text>
+      {reason && ` ${reason}`}
+    </Hint>
+    {children}
+  </Box>
+);

@@ -1,10 +1,7 @@
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, type ViewProps } from 'react-native';
 import type { IconName } from '@/config/icons';
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { layout, useColors } from './theme';
-import { Touch } from './Touch';
-import { useSlow } from './useTask';
+import { useSlow } from './tasks';
+import { Icon, layout, Text, Touch, useColors } from './themed';
 
 type ButtonProps = {
   label: string;
@@ -14,7 +11,7 @@ type ButtonProps = {
   busy?: boolean;
   /** For a screen reader, where the label alone would be ambiguous. */
   spokenLabel?: string;
-  style?: StyleProp<ViewStyle>;
+  style?: ViewProps['style'];
 };
 
 const styles = StyleSheet.create({
@@ -30,27 +27,20 @@ const styles = StyleSheet.create({
   plain: { paddingHorizontal: 8 },
 });
 
-export function Button({
-  label,
-  onPress,
-  kind = 'filled',
-  icon,
-  busy,
-  spokenLabel,
-  style,
-}: ButtonProps) {
+const GROUNDS = { filled: 'accent', soft: 'accentSoft', plain: undefined } as const;
+
+export function Button(props: ButtonProps) {
+  const { label, onPress, kind = 'filled', icon, busy, spokenLabel, style } = props;
   const colors = useColors();
   const slow = useSlow(!!busy);
   const color = kind === 'filled' ? 'onAccent' : 'accent';
-  const backgroundColor = { filled: colors.accent, soft: colors.accentSoft, plain: undefined }[
-    kind
-  ];
   return (
     <Touch
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
       onPress={() => onPress()}
-      style={[layout.round, styles.button, styles[kind], { backgroundColor }, style]}
+      ground={GROUNDS[kind]}
+      style={[layout.round, styles.button, styles[kind], style]}
     >
       {slow ? (
         <ActivityIndicator aria-hidden color={colors[color]} />

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text } from './Text';
-import { layout, useColors } from './theme';
-import { Touch } from './Touch';
+import { layout, Text, Touch, useColors } from './themed';
 
 type Props = {
   label: string;
@@ -10,7 +8,7 @@ type Props = {
   onPress: () => void;
   leading?: ReactNode;
   grow?: boolean;
-  role?: 'radio' | 'checkbox' | 'tab';
+  role?: 'radio' | 'checkbox';
 };
 
 const styles = StyleSheet.create({
@@ -28,23 +26,15 @@ const styles = StyleSheet.create({
 
 /** One of a set of one-tap choices. */
 export function Chip({ label, chosen, onPress, leading, grow, role = 'radio' }: Props) {
-  const colors = useColors();
+  const border = { borderColor: useColors()[chosen ? 'accent' : 'block'] };
   return (
     <Touch
       role={role}
       aria-label={label}
-      {...(role === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen })}
+      aria-checked={chosen}
       onPress={onPress}
-      style={[
-        layout.round,
-        styles.chip,
-        !!leading && styles.led,
-        grow && styles.grow,
-        {
-          backgroundColor: chosen ? colors.accentSoft : colors.block,
-          borderColor: chosen ? colors.accent : colors.block,
-        },
-      ]}
+      ground={chosen ? 'accentSoft' : 'block'}
+      style={[layout.round, styles.chip, !!leading && styles.led, grow && styles.grow, border]}
     >
       {leading}
       <Text type="label" color={chosen ? 'accent' : 'text'}>

@@ -14,8 +14,7 @@ import { GUTTER } from '@/config/theme';
 import { holdReload } from '@/services/device/timeZone';
 import { createSlot } from './slot';
 import { raiseTapShield } from './TapShield';
-import { Text } from './Text';
-import { layout, useColors } from './theme';
+import { Box, layout, Text } from './themed';
 
 /** With no `dismiss`, the dialog stays until its work is done. One that is `fullScreen` is only its body. */
 type Dialog = {
@@ -65,8 +64,7 @@ const styles = StyleSheet.create({
  * present a share sheet, a picker or a second modal while a modal is still closing.
  */
 export function DialogHost({ children }: { children: ReactNode }) {
-  const colors = useColors();
-  const { bottom } = useSafeAreaInsets();
+  const sheet = [layout.column, styles.sheet, { paddingBottom: useSafeAreaInsets().bottom }];
   const dialog = slot.useValue()?.at(-1);
   const title = dialog?.title;
 
@@ -96,28 +94,21 @@ export function DialogHost({ children }: { children: ReactNode }) {
         {children}
       </View>
       {dialog && (
-        <View style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: colors.scrim }]}>
+        <Box ground="scrim" style={[StyleSheet.absoluteFill, styles.scrim]}>
           <Pressable
             aria-hidden
             tabIndex={-1}
             style={StyleSheet.absoluteFill}
             onPress={dialog.dismiss}
           />
-          <View
+          <Box
             key={dialog.id}
             role="dialog"
             aria-modal
             aria-label={dialog.title}
             onAccessibilityEscape={dialog.dismiss}
-            style={
-              dialog.fullScreen
-                ? layout.fill
-                : [
-                    layout.column,
-                    styles.sheet,
-                    { backgroundColor: colors.ground, paddingBottom: bottom },
-                  ]
-            }
+            ground="ground"
+            style={dialog.fullScreen ? layout.fill : sheet}
           >
             {dialog.fullScreen ? (
               dialog.body
@@ -128,8 +119,8 @@ export function DialogHost({ children }: { children: ReactNode }) {
                 {dialog.body}
               </ScrollView>
             )}
-          </View>
-        </View>
+          </Box>
+        </Box>
       )}
     </>
   );

@@ -10,7 +10,7 @@ import {
 } from 'react-native';
 import { GUTTER } from '@/config/theme';
 import { RevealContext } from './fields/Field';
-import { layout } from './theme';
+import { layout } from './themed';
 
 type Part = 'room' | 'header' | 'outcome';
 

@@ -19,15 +19,8 @@ type Props<T> = Omit<ScrollViewProps, 'children'> & {
  * Draws a screenful of items, and another whenever the end is near. It measures and recycles
  * nothing, so it opens faster than a FlatList, can lie inside another scroller, and suits hundreds of items but not thousands.
  */
-export function LazyList<T>({
-  items,
-  renderItem,
-  header,
-  footer,
-  screenful = 10,
-  through = 0,
-  ...scroller
-}: Props<T>) {
+export function LazyList<T>(props: Props<T>) {
+  const { items, renderItem, header, footer, screenful = 10, through = 0, ...scroller } = props;
   const [count, setCount] = useState(screenful);
   if (through >= count) setCount(through + screenful);
   const lengths = useRef({ view: 0, content: Infinity, scrolled: 0 });

@@ -2,10 +2,9 @@ import type { ComponentProps } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Notice } from './Block';
 import { Button } from './Button';
-import { explain } from './failures';
 import { BackButton, Page, Screen } from './Screen';
-import { useColors } from './theme';
-import { useSlow } from './useTask';
+import { explain, useSlow } from './tasks';
+import { useColors } from './themed';
 
 type Props = { query: { failed: boolean; error: unknown; retry: () => void } };
 

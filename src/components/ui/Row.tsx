@@ -2,10 +2,8 @@ import { memo, type ComponentProps, type FunctionComponent, type ReactNode } fro
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { RADIUS, type ColorRole } from '@/config/theme';
 import { isSame } from '@/utils/basics/collections';
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { layout, useColors } from './theme';
-import { Touch } from './Touch';
+import { spoken } from '@/utils/basics/text';
+import { Icon, layout, Text, Touch, useColors } from './themed';
 
 type Props = {
   leading: ReactNode;
@@ -34,12 +32,8 @@ const BESIDE_ACTION = 205;
 const styles = StyleSheet.create({
   block: { borderRadius: RADIUS.block },
   row: { paddingVertical: 10, paddingLeft: 10, paddingRight: 8, gap: 10 },
-  pair: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-  },
+  pair: { flexWrap: 'wrap', justifyContent: 'flex-end', gap: 0 },
+  beside: { flexGrow: 1, flexShrink: 1, paddingRight: 4 },
   note: { marginTop: 4, paddingLeft: 8, borderLeftWidth: 3 },
   action: { paddingVertical: 8, paddingRight: 8, maxWidth: '100%' },
 });
@@ -52,40 +46,24 @@ export const Phrase = ({ children, ...props }: ComponentProps<typeof Text>) => (
 );
 
 /** A pressable item of a list. */
-export function Row({
-  leading,
-  title,
-  children,
-  details = [],
-  finding,
-  note,
-  wholeNote,
-  trailing,
-  action,
-  tone,
-  onPress,
-  spokenLabel,
-}: Props) {
+export function Row(props: Props) {
+  const { title, details = [], finding, note, action, tone } = props;
   const colors = useColors();
   const ink = tone === 'quiet' ? 'muted' : tone;
   const ground: ColorRole = tone === 'quiet' ? 'ground' : tone ? `${tone}Soft` : 'block';
   const lines = details.filter(Boolean);
   const block = [styles.block, { backgroundColor: colors[ground] }];
-  const besideAction = {
-    flexGrow: 1,
-    flexShrink: 1,
-    paddingRight: 4,
-    flexBasis: BESIDE_ACTION * PixelRatio.getFontScale(),
-  };
+  const room = { flexBasis: BESIDE_ACTION * PixelRatio.getFontScale() };
+
   const pressable = (
     <Touch
-      aria-label={spokenLabel ?? [title, finding, ...lines, note].filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={[layout.row, styles.row, action ? besideAction : block]}
+      aria-label={props.spokenLabel ?? spoken(title, finding, ...lines, note)}
+      onPress={props.onPress}
+      style={[layout.row, styles.row, action ? [styles.beside, room] : block]}
     >
-      {leading}
+      {props.leading}
       <View style={layout.fill}>
-        {children ?? (
+        {props.children ?? (
           <Phrase type="strong" color={ink ?? 'text'}>
             {title}
           </Phrase>
@@ -102,19 +80,19 @@ export function Row({
           <Phrase
             type="body"
             color="text"
-            numberOfLines={wholeNote ? undefined : 2}
+            numberOfLines={props.wholeNote ? undefined : 2}
             style={[styles.note, { borderColor: colors[ink ?? 'accent'] }]}
           >
             {note}
           </Phrase>
         ) : null}
       </View>
-      {trailing ?? (!action && <Icon name="next" color="muted" />)}
+      {props.trailing ?? (!action && <Icon name="next" color="muted" />)}
     </Touch>
   );
   if (!action) return pressable;
   return (
-    <View style={[styles.pair, block]}>
+    <View style={[layout.row, styles.pair, block]}>
       {pressable}
       <View style={styles.action}>{action}</View>
     </View>

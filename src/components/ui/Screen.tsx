@@ -3,11 +3,8 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '@/config/theme';
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { layout, useColors } from './theme';
+import { Box, Icon, layout, Text, Touch, useColors } from './themed';
 import { ToastPlace } from './Toast';
-import { Touch } from './Touch';
 
 type Props = {
   header?: ReactNode;
@@ -33,11 +30,9 @@ export function Screen({ header, footer, inTabs, plainHeader, children }: Props)
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <View
-      style={[
-        layout.fill,
-        { backgroundColor: colors.ground, paddingTop: top, paddingBottom: inTabs ? 0 : bottom },
-      ]}
+    <Box
+      ground="ground"
+      style={[layout.fill, { paddingTop: top, paddingBottom: inTabs ? 0 : bottom }]}
     >
       {header && (
         <View style={[layout.row, styles.header]}>
@@ -51,7 +46,7 @@ export function Screen({ header, footer, inTabs, plainHeader, children }: Props)
           {footer}
         </View>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -76,16 +71,8 @@ export const Page = ({ children }: { children: ReactNode }) => (
   <ScrollView contentContainerStyle={layout.page}>{children}</ScrollView>
 );
 
-export function BackButton() {
-  const navigation = useNavigation();
-  const colors = useColors();
-  return (
-    <Touch
-      aria-label="Back"
-      onPress={() => navigation.goBack()}
-      style={[layout.round, { backgroundColor: colors.block }]}
-    >
-      <Icon name="back" size={22} />
-    </Touch>
-  );
-}
+export const BackButton = () => (
+  <Touch aria-label="Back" ground="block" onPress={useNavigation().goBack} style={layout.round}>
+    <Icon name="back" size={22} />
+  </Touch>
+);

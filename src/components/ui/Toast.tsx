@@ -1,13 +1,10 @@
 import { createContext, useContext, useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, StyleSheet, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, PHONE_WIDTH, RADIUS } from '@/config/theme';
-import { Icon } from './Icon';
 import { createSlot } from './slot';
 import { raiseTapShield } from './TapShield';
-import { Text } from './Text';
-import { layout, useColors } from './theme';
-import { Touch } from './Touch';
+import { Box, Icon, layout, Text, Touch } from './themed';
 
 export type ToastAction = { label: string; run: () => unknown };
 
@@ -18,15 +15,11 @@ export const InViewContext = createContext(true);
 
 const slot = createSlot<Toast>();
 
-function show(next: Toast) {
-  slot.set(next);
-  if (next.action) raiseTapShield();
+export function toast(message: string, action?: ToastAction, failed = false) {
+  slot.set({ message, failed, action });
+  if (action) raiseTapShield();
 }
 
-export const toast = (message: string, action?: ToastAction) =>
-  show({ message, failed: false, action });
-export const toastFailure = (message: string, action?: ToastAction) =>
-  show({ message, failed: true, action });
 export const dismissToast = () => slot.set(null);
 
 /** Clears the tab bar and a button above it. */
@@ -48,10 +41,9 @@ const styles = StyleSheet.create({
   action: { paddingHorizontal: 8 },
 });
 
-function Bar({ message, failed, action, style }: Toast & { style: StyleProp<ViewStyle> }) {
-  const colors = useColors();
+function Bar({ message, failed, action, style }: Toast & { style: ViewProps['style'] }) {
   return (
-    <View role="alert" style={[layout.row, styles.toast, style, { backgroundColor: colors.text }]}>
+    <Box role="alert" ground="text" style={[layout.row, styles.toast, style]}>
       <Icon name={failed ? 'alert' : 'check'} color="ground" size={20} />
       <Text type={action ? 'detail' : 'body'} color="ground" style={styles.message}>
         {message}
@@ -71,7 +63,7 @@ function Bar({ message, failed, action, style }: Toast & { style: StyleProp<View
           </Text>
         </Touch>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -91,7 +83,7 @@ export function ToastHost() {
   return <Bar {...shown} style={[styles.floating, { bottom: bottom + CLEARANCE }]} />;
 }
 
-type PlaceProps = { style: StyleProp<ViewStyle>; children?: ReactNode };
+type PlaceProps = { style: ViewProps['style']; children?: ReactNode };
 
 /**
  * A toast with an action takes taps, so it never floats: the screen in view gives it room here, in

@@ -3,8 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { RADIUS } from '@/config/theme';
 import { Button } from './Button';
 import { openDialog } from './DialogHost';
-import { Text } from './Text';
-import { layout, useColors } from './theme';
+import { Box, layout, Text, useColors } from './themed';
 import { dismissToast } from './Toast';
 
 const styles = StyleSheet.create({
@@ -26,9 +25,9 @@ function ProgressBar({ label, percent }: { label: string; percent: number }) {
     >
       {/* The system turns this even while JavaScript is busy parsing a large file. */}
       <ActivityIndicator aria-hidden color={colors.accent} />
-      <View style={[layout.fill, styles.bar, { backgroundColor: colors.accentSoft }]}>
-        <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.accent }]} />
-      </View>
+      <Box ground="accentSoft" style={[layout.fill, styles.bar]}>
+        <Box ground="accent" style={[styles.bar, { width: `${percent}%` }]} />
+      </Box>
       <Text type="label" color="muted">
         {percent}%
       </Text>

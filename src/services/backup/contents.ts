@@ -1,8 +1,8 @@
 import { Damaged, isSound } from '@/services/database/damage';
 import { countRows, salvage } from '@/services/database/salvage';
-import type { Db } from '@/services/database/statements';
+import type { Db } from '@/services/database/tables';
+import { phoneRegion } from '@/services/device/clock';
 import { photoDigest } from '@/services/device/crypto';
-import { phoneRegion } from '@/services/device/region';
 import { findVersion, FORMAT } from '@/utils/backup/format';
 import { createSieve, describeLosses, idOf, standInDog, type Losses } from '@/utils/backup/partial';
 import type { Progress } from '@/utils/backup/read';
@@ -23,7 +23,7 @@ async function intactPhotos(photos: Fields[]) {
 /** Reads tables as far as they can be read and restored, and keeps count of the rest. */
 async function createReader(db: Db, tables: string[], progress: Progress) {
   const source = { db, isSound: await isSound(db) };
-  const counts = new Map<string, number | null>();
+  const counts = new Map<string, number | undefined>();
   for (const table of tables) counts.set(table, await countRows(db, table));
   const total = [...counts.values()].reduce<number>((sum, count) => sum + (count ?? 0), 0);
   const sieveFor = createSieve();

@@ -1,7 +1,6 @@
 import { ENTRY_KINDS } from '@/config/choices';
 import { LIMITS } from '@/config/limits';
-import type { Db } from '@/services/database/statements';
-import { defineTable } from '@/services/database/tables';
+import { defineTable, selectNumber, type Db } from '@/services/database/tables';
 import { photoDigest } from '@/services/device/crypto';
 import { placeOf } from '@/utils/backup/faults';
 import { idOf } from '@/utils/backup/partial';
@@ -14,15 +13,11 @@ import { TOO_MANY_PHOTOS, type Fields, type List } from '@/utils/model/lists';
 // A file's records go into empty tables, where each one's row number is its place in its list. The
 // database then checks how they refer to each other, so that nothing has to be kept in memory.
 
-/** The number in the first row of a query, if it has one. */
-const first = async (db: Db, sql: string, ...values: (string | number)[]) =>
-  (await db.getFirstAsync<{ n: number }>(`${sql} LIMIT 1`, values))?.n;
-
 const usedTwice = (place: string) => `The id of ${place} is used twice.`;
 
 async function insert(db: Db, name: string, list: List, records: Fields[], before: number) {
   await defineTable(name, list.schema, list.derived).add(db, records);
-  if ((await first(db, 'SELECT changes() AS n')) === records.length) return;
+  if ((await selectNumber(db, 'SELECT changes()')) === records.length) return;
 
   const added = await db.getAllAsync<{ id: string }>(
     `SELECT id FROM ${name} WHERE rowid > ? ORDER BY rowid`,
@@ -31,7 +26,11 @@ async function insert(db: Db, name: string, list: List, records: Fields[], befor
   const index = records.findIndex((record, at) => idOf(list, record) !== added[at]?.id);
   const refused = records[index] as Fields;
   const place = placeOf(list, before + index + 1);
-  const twin = await first(db, `SELECT rowid AS n FROM ${name} WHERE id = ?`, idOf(list, refused));
+  const twin = await selectNumber(
+    db,
+    `SELECT rowid FROM ${name} WHERE id = ?`,
+    idOf(list, refused),
+  );
   if (list.quota && !twin) throw new Refusal(list.quota.fault(refused));
   if (twin && list.derived?.id) {
     throw new Refusal(`The same care has both ${placeOf(list, twin)} and ${place}.`);
@@ -57,12 +56,11 @@ async function insertPortraits(db: Db, schema: List['schema'], dogs: Fields[]) {
 }
 
 async function checkLinks(db: Db, { lists }: Version) {
-  async function refuseFirst(name: string, condition: string, fault: (place: string) => string) {
-    const number = await first(
-      db,
-      `SELECT rowid AS n FROM ${name} AS one WHERE ${condition} ORDER BY +rowid`,
-    );
-    if (number) throw new Refusal(fault(placeOf(lists[name] as List, number)));
+  /** In `fault`, # stands for the record. */
+  async function refuseFirst(name: string, condition: string, fault: string) {
+    const sql = `SELECT rowid FROM ${name} AS one WHERE ${condition} ORDER BY +rowid LIMIT 1`;
+    const number = await selectNumber(db, sql);
+    if (number) throw new Refusal(fault.replace('#', placeOf(lists[name] as List, number)));
   }
   const sameDog = (table: string, condition: string) =>
     `EXISTS (SELECT 1 FROM ${table} WHERE ${condition} AND dogId = one.dogId)`;
@@ -73,38 +71,30 @@ async function checkLinks(db: Db, { lists }: Version) {
     await refuseFirst(
       name,
       'dogId NOT IN (SELECT id FROM dogs)',
-      (place) => `The dog of ${place} is not in the file.`,
+      'The dog of # is not in the file.',
     );
     for (const [field, { to }] of Object.entries(links)) {
       await refuseFirst(
         name,
         `${field} NOT NULL AND NOT ${sameDog(to, `id = one.${field}`)}`,
-        (place) => `The ${lists[to]?.noun} of ${place} is not in the file, or is another dog’s.`,
+        `The ${lists[to]?.noun} of # is not in the file, or is another dog’s.`,
       );
     }
     // The Log mixes the kinds of entry, and tells them apart by id.
     for (const other of name in ENTRY_KINDS ? kinds.slice(0, kinds.indexOf(name)) : []) {
-      await refuseFirst(name, `id IN (SELECT id FROM ${other})`, usedTwice);
+      await refuseFirst(name, `id IN (SELECT id FROM ${other})`, usedTwice('#'));
     }
   }
 
   if (lists.plans) {
     const without = (table: string) => `NOT ${sameDog(table, 'seriesKey = one.seriesKey')}`;
-    await refuseFirst(
-      'careRecords',
-      without('plans'),
-      (place) => `There is no care plan for ${place}.`,
-    );
-    await refuseFirst(
-      'plans',
-      without('careRecords'),
-      (place) => `There is no care record for ${place}.`,
-    );
+    await refuseFirst('careRecords', without('plans'), 'There is no care plan for #.');
+    await refuseFirst('plans', without('careRecords'), 'There is no care record for #.');
   }
   if (lists.photos) {
     const crowded =
-      'SELECT 1 AS n FROM photos WHERE recordId NOT NULL GROUP BY recordId HAVING count(*) > ?';
-    if (await first(db, crowded, LIMITS.photosPerRecord)) throw new Refusal(TOO_MANY_PHOTOS);
+      'SELECT 1 FROM photos WHERE recordId NOT NULL GROUP BY recordId HAVING count(*) > ? LIMIT 1';
+    if (await selectNumber(db, crowded, LIMITS.photosPerRecord)) throw new Refusal(TOO_MANY_PHOTOS);
   }
 }
 

@@ -7,7 +7,7 @@ import {
   dropReplacement,
   read,
 } from '@/services/database/connection';
-import type { Db } from '@/services/database/statements';
+import { dogsTable, selectNumber, type Db } from '@/services/database/tables';
 import { currentDay } from '@/services/device/clock';
 import type { PickedFile } from '@/services/device/files';
 import { blameDisk } from '@/services/device/room';
@@ -25,18 +25,12 @@ export type Inspected = Summary & Origin;
 
 async function count(db: Db, tables: string[], clause = '', ...values: string[]) {
   const counts = tables.map((table) => `(SELECT count(*) FROM ${table} ${clause})`);
-  const row = await db.getFirstAsync<{ n: number }>(
-    `SELECT ${counts.join(' + ')} AS n`,
-    tables.flatMap(() => values),
-  );
-  return row?.n ?? 0;
+  const sum = `SELECT ${counts.join(' + ')}`;
+  return (await selectNumber(db, sum, ...tables.flatMap(() => values))) ?? 0;
 }
 
 async function summarize(db: Db): Promise<Summary> {
-  const named = await db.getAllAsync<{ name: string }>(
-    'SELECT name FROM dogs ORDER BY seq LIMIT ?',
-    [DOGS_NAMED],
-  );
+  const named = await dogsTable.select(db, 'ORDER BY seq LIMIT ?', DOGS_NAMED);
   return {
     dogs: await count(db, ['dogs']),
     names: named.map(({ name }) => name),
@@ -63,6 +57,12 @@ async function finish(db: Db, origin: Origin): Promise<Inspected> {
   return { ...(await summarize(db)), ...origin };
 }
 
+async function giveUp(error: unknown, bytes?: number): Promise<never> {
+  const cause = await blameDisk(error, bytes);
+  await dropReplacement();
+  throw cause;
+}
+
 /**
  * Checks a file by building a journal from it, beside the present one, and closes it. Follow it with
  * `restore` or `cancelRestore`. Throws a Refusal that names what is wrong with the file.
@@ -70,18 +70,13 @@ async function finish(db: Db, origin: Origin): Promise<Inspected> {
 export async function inspectBackup(file: PickedFile, progress: Progress): Promise<Inspected> {
   try {
     const version = await readVersion(file);
-    const backup = await buildReplacement(
-      version.number,
-      (db) => loadBackup(db, file, version, progress),
-      finish,
-    );
+    const fill = (db: Db) => loadBackup(db, file, version, progress);
+    const backup = await buildReplacement(version.number, fill, finish);
     progress(1);
     // Before 0.4.0, only its name said that a backup was partial.
     return { ...backup, isPartial: backup.isPartial || /\d-partial\b/.test(file.name) };
   } catch (error) {
-    const cause = await blameDisk(error, file.size * BACKUP_LIMITS.roomPerByte);
-    await dropReplacement();
-    throw cause;
+    return await giveUp(error, file.size * BACKUP_LIMITS.roomPerByte);
   } finally {
     file.close();
   }
@@ -91,8 +86,4 @@ export const cancelRestore = dropReplacement;
 
 /** Puts the backup that was last inspected in the journal's place, whatever state that is in. */
 export const restore = () =>
-  adoptReplacement(['dogs', 'photos', 'settings', ...KINDS]).catch(async (error: unknown) => {
-    const cause = await blameDisk(error);
-    await dropReplacement();
-    throw cause;
-  });
+  adoptReplacement(['dogs', 'photos', 'settings', ...KINDS]).catch(giveUp);

@@ -1,6 +1,6 @@
 import type { BackupState } from '@/utils/backup/nudge';
 import { toDay } from '@/utils/basics/dates';
-import type { Db } from './statements';
+import type { Db } from './tables';
 
 // The table has one row from the start. It belongs to the phone, and is not in a backup.
 

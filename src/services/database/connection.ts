@@ -17,7 +17,8 @@ import {
   type Location,
 } from './files';
 import { LATEST, migrate, runMigrations, selectKnownVersion, SHRINKABLE, TUNING } from './migrate';
-import { transact, type Connection, type Db } from './statements';
+import { transact, type Connection } from './statements';
+import type { Db } from './tables';
 
 type Work<T> = (db: Db) => Promise<T>;
 

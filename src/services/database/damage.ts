@@ -1,5 +1,5 @@
 import { Refusal } from '@/utils/basics/refusal';
-import type { Db } from './statements';
+import type { Db } from './tables';
 
 export class Damaged extends Refusal {
   constructor(

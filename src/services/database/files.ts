@@ -1,7 +1,8 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
 import { unlessDamaged } from './damage';
 import { openFile } from './openFile';
-import { keepingStatements, type Connection, type Db } from './statements';
+import { keepingStatements, type Connection } from './statements';
+import { selectNumber, type Db } from './tables';
 
 // A database can't be renamed. So the journal is in one of two files, a restore builds in the other,
 // and the `user_version` of a third, the pointer, says which is which: 1 or 2. In case the pointer is
@@ -28,7 +29,7 @@ export async function withFile<T>(file: string, work: (db: Connection) => Promis
 
 /** The value of a pragma that is a number. */
 export async function pragma(db: Db, name: string): Promise<number> {
-  const value = (await db.getFirstAsync<Record<string, number>>(`PRAGMA ${name}`))?.[name];
+  const value = await selectNumber(db, `PRAGMA ${name}`);
   if (value === undefined) throw new Error(`The database has no ${name}.`);
   return value;
 }

@@ -5,7 +5,8 @@ import { toVersion1 } from './migrations/version1';
 import { toVersion2 } from './migrations/version2';
 import { toVersion3 } from './migrations/version3';
 import { toVersion4 } from './migrations/version4';
-import { transact, type Connection, type Db } from './statements';
+import { transact, type Connection } from './statements';
+import type { Db } from './tables';
 
 /**
  * Append only: migration n takes a database from `user_version` n − 1 to n, and owners' phones have

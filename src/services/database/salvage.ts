@@ -1,15 +1,13 @@
 import { BATCH_SIZE } from '@/config/limits';
 import type { Fields, Schema } from '@/utils/model/lists';
-import type { Db } from './statements';
-import { defineTable, type SqlRow } from './tables';
+import { defineTable, selectNumber, type Db, type SqlRow } from './tables';
 
 /** No row that the app has numbered lies beyond this. */
 const LAST_ROW = 10_000_000;
 
-/** Null when damage hides the number. */
-export const countRows = async (db: Db, table: string) =>
-  (await db.getFirstAsync<{ n: number }>(`SELECT count(*) AS n FROM ${table}`).catch(() => null))
-    ?.n ?? null;
+/** Undefined when damage hides the number. */
+export const countRows = (db: Db, table: string) =>
+  selectNumber(db, `SELECT count(*) FROM ${table}`).catch(() => undefined);
 
 /**
  * Passes every valid record that SQLite can read from a table to `take`, in the order of entry and

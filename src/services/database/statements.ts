@@ -1,12 +1,5 @@
 import type { SQLiteBindValue, SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
-
-/** The handle that queued work is given. Calling `read` or `write` from such work would deadlock. */
-export type Db = {
-  getAllAsync: <T>(sql: string, values?: SQLiteBindValue[]) => Promise<T[]>;
-  /** For a query of one row at most. */
-  getFirstAsync: <T>(sql: string, values?: SQLiteBindValue[]) => Promise<T | null>;
-  runAsync: (sql: string, values?: SQLiteBindValue[]) => Promise<void>;
-};
+import type { Db } from './tables';
 
 /** A statement with more values than this is a batch, whose text changes with its size. */
 const MOST_VALUES = 32;

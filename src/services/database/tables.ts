@@ -5,7 +5,18 @@ import { keysOf } from '@/utils/basics/collections';
 import type { DayRange } from '@/utils/basics/dates';
 import { LISTS, type Fields, type List, type Schema } from '@/utils/model/lists';
 import { settingsSchema, type Entries, type EntryKind } from '@/utils/model/records';
-import type { Db } from './statements';
+
+/** The handle that queued work is given. Calling `read` or `write` from such work would deadlock. */
+export type Db = {
+  getAllAsync: <T>(sql: string, values?: SQLiteBindValue[]) => Promise<T[]>;
+  /** For a query of one row at most. */
+  getFirstAsync: <T>(sql: string, values?: SQLiteBindValue[]) => Promise<T | null>;
+  runAsync: (sql: string, values?: SQLiteBindValue[]) => Promise<void>;
+};
+
+/** The number that a query of one column and at most one row gives. */
+export const selectNumber = async (db: Db, sql: string, ...values: SQLiteBindValue[]) =>
+  Object.values((await db.getFirstAsync<Record<string, number>>(sql, values)) ?? {})[0];
 
 export type SqlRow = Record<string, SQLiteBindValue>;
 
@@ -17,6 +28,11 @@ function typeOf(schema: z.core.$ZodType): string {
 
 const encode = (value: unknown) =>
   (value !== null && typeof value === 'object' ? JSON.stringify(value) : value) as SQLiteBindValue;
+
+export const batchesOf = <T>(rows: T[]) =>
+  Array.from({ length: Math.ceil(rows.length / BATCH_SIZE) }, (_, at) =>
+    rows.slice(at * BATCH_SIZE, (at + 1) * BATCH_SIZE),
+  );
 
 /** Maps a table to the records of a schema. `derived` gives the columns that exist to be searched. */
 export function defineTable<T extends Fields>(
@@ -65,6 +81,11 @@ export function defineTable<T extends Fields>(
   const put = (db: Db, records: readonly T[]) =>
     insert(db, records, `(id) DO UPDATE SET ${update.join()}`);
 
+  async function select(db: Db, clauses: string, ...values: SQLiteBindValue[]) {
+    const sql = `SELECT ${fields.join()} FROM ${name} ${clauses}`;
+    return (await db.getAllAsync<SqlRow>(sql, values)).map(fromRow);
+  }
+
   return {
     fields,
     fromRow,
@@ -73,18 +94,12 @@ export function defineTable<T extends Fields>(
     add: (db: Db, records: readonly T[]) => insert(db, records, 'DO NOTHING'),
     /** Checks records before writing them, so that all that is stored can be restored from a backup. */
     async save(db: Db, given: T | readonly T[]): Promise<void> {
-      const records = [given].flat() as T[];
-      for (let start = 0; start < records.length; start += BATCH_SIZE) {
-        await put(
-          db,
-          records.slice(start, start + BATCH_SIZE).map((record) => schema.parse(record)),
-        );
-      }
+      const records = [given].flat().map((record) => schema.parse(record));
+      for (const batch of batchesOf(records)) await put(db, batch);
     },
-    select: async (db: Db, clauses: string, ...values: SQLiteBindValue[]) =>
-      (await db.getAllAsync<SqlRow>(`SELECT ${fields.join()} FROM ${name} ${clauses}`, values)).map(
-        fromRow,
-      ),
+    select,
+    get: async (db: Db, id: string) => (await select(db, 'WHERE id = ?', id))[0],
+    remove: (db: Db, id: string) => db.runAsync(`DELETE FROM ${name} WHERE id = ?`, [id]),
   };
 }
 

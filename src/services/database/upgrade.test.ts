@@ -1,15 +1,14 @@
 // What the real code of earlier releases stored opens whole, and shows what they showed.
 import { readFileSync, writeFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
-import { readHome } from '@/services/journal/home';
 import { readHousehold } from '@/services/journal/household';
+import { readHome } from '@/services/journal/schedule';
 import { actionsOf } from '@/utils/agenda/actions';
 import { agendaOf } from '@/utils/agenda/items';
 import { addInterval } from '@/utils/basics/dates';
 import { backgroundOf, withNextDue } from '@/utils/care/intervals';
 import { seriesId } from '@/utils/model/careKind';
-import { isCurrent, missedDoses, openDoses } from '@/utils/prescriptions/dueDoses';
-import { dueTimesFrom } from '@/utils/prescriptions/dueTimes';
+import { dueTimesFrom, isCurrent, missedDoses, openDoses } from '@/utils/prescriptions/dueDoses';
 import { phasesOf } from '@/utils/prescriptions/phases';
 import { phone } from '../../../tests/fakes/phone';
 import { daysLater } from '../../../tests/support/arbitraries';

@@ -1,8 +1,7 @@
 // What an upgrade makes of journals that the older model could not describe well.
 import { makeVisitSummary } from '@/services/journal/documents';
-import { readHome } from '@/services/journal/home';
 import { syncReminders } from '@/services/journal/reminders';
-import { logDone } from '@/services/journal/schedule';
+import { logDone, readHome } from '@/services/journal/schedule';
 import { actionsOf } from '@/utils/agenda/actions';
 import { agendaOf, doneOf } from '@/utils/agenda/items';
 import { describeOnSchedule } from '@/utils/agenda/rowText';
@@ -137,7 +136,7 @@ describe('a daily medication of 0.2.0', () => {
   test('if finished, asks for a check of doubtful amounts only once it is resumed', async () => {
     const item = await twiceADay([dose('2027-01-04T08:00', '8 units')], { finished: true });
     const resumed = actionsOf(item, now).find(({ name }) => name === 'Resume').to;
-    const warnings = [item, resumed].map((one) => describeOnSchedule(one, now, false).warning);
+    const warnings = [item, resumed].map((one) => describeOnSchedule(one, now).warning);
     expect(warnings).toEqual([null, 'Check the amounts']);
   });
 

@@ -1,3 +1,4 @@
+import { getCalendars, getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 import { announce } from '@/services/changes';
 import { addDays, toDay, toMoment, toWallTime } from '@/utils/basics/dates';
@@ -23,4 +24,13 @@ export function watchClock(): () => void {
     clearTimeout(timer);
     foreground.remove();
   };
+}
+
+export const phoneRegion = () => getLocales()[0].regionCode ?? '';
+
+export function usesHour12(): boolean {
+  const [{ uses24hourClock }] = getCalendars();
+  if (uses24hourClock !== null) return !uses24hourClock;
+  // A browser has no such setting, so its language decides.
+  return !!new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12;
 }

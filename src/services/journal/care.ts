@@ -1,11 +1,10 @@
 import { SUGGESTIONS } from '@/config/limits';
 import { announce } from '@/services/changes';
 import { read, write } from '@/services/database/connection';
-import type { Db } from '@/services/database/statements';
-import { entryTables, marksTable, WITHIN, within } from '@/services/database/tables';
+import { entryTables, marksTable, within, WITHIN, type Db } from '@/services/database/tables';
 import { groupsOf } from '@/utils/basics/collections';
 import { Refusal } from '@/utils/basics/refusal';
-import { dueOf, isDose, type CareRecord } from '@/utils/model/care';
+import { dueOf, isDose, type CareRecord, type Dose } from '@/utils/model/care';
 import { seriesKey } from '@/utils/model/careKind';
 import { putPhotos, type PhotoChange } from './photos';
 import { renameSeries, selectCare, settleSeries } from './series';
@@ -40,63 +39,47 @@ export const readCareHistory = (dogId: string, storedId = '') =>
 /** Whether the same care, or a medication of the same name, has another record on this one's day. */
 export async function readIsSecond(record: CareRecord): Promise<boolean> {
   const { id, dogId, dateGiven } = record;
-  const others = await read((db) =>
-    careRecords.select(
-      db,
-      `${WITHIN} AND id <> ?`,
-      ...within(dogId, { from: dateGiven, to: dateGiven }),
-      id,
-    ),
-  );
+  const day = within(dogId, { from: dateGiven, to: dateGiven });
+  const others = await read((db) => careRecords.select(db, `${WITHIN} AND id <> ?`, ...day, id));
   return others.some((other) => seriesKey(other) === seriesKey(record));
 }
 
 async function checkUnanswered(db: Db, { id, prescriptionId, answers }: CareRecord) {
   // At intervals, an early dose can make the next fall due on the day that it answered.
   if (!answers || !dueOf(answers).time) return;
-  const [other] = await careRecords.select(
-    db,
-    'WHERE prescriptionId = ? AND answers = ? AND id <> ?',
-    prescriptionId,
-    answers,
-    id,
-  );
+  const rival = 'WHERE prescriptionId = ? AND answers = ? AND id <> ?';
+  const [other] = await careRecords.select(db, rival, prescriptionId, answers, id);
   if (other) throw new Refusal('Another dose is already logged for that time.');
 }
 
+const NAMESAKES =
+  'WHERE dogId = ? AND type = ? AND seriesKey = ? AND prescriptionId IS NULL AND id <> ?';
+
 /** The other records of an "other" vaccine, or the other single doses, that have this one's name. */
-const selectNamesakes = (db: Db, record: CareRecord) =>
-  careRecords.select(
+const selectNamesakes = async <T extends CareRecord>(db: Db, record: T) =>
+  (await careRecords.select(
     db,
-    'WHERE dogId = ? AND type = ? AND seriesKey = ? AND prescriptionId IS NULL AND id <> ?',
+    NAMESAKES,
     record.dogId,
     record.type,
     seriesKey(record),
     record.id,
-  );
+  )) as T[];
 
 export const readNamesakes = (record: CareRecord) => read((db) => selectNamesakes(db, record));
 
 async function renameAll(db: Db, from: CareRecord, to: CareRecord) {
-  const namesakes = await selectNamesakes(db, from);
-  if (isDose(to))
-    await careRecords.save(
-      db,
-      namesakes.filter(isDose).map((dose) => ({ ...dose, product: to.product })),
-    );
-  else if (!isDose(from))
-    await renameSeries(
-      db,
-      from,
-      namesakes.flatMap((one) => (isDose(one) ? [] : one)),
-      to,
-    );
+  if (isDose(from) && isDose(to)) {
+    const renamed = (dose: Dose) => ({ ...dose, product: to.product });
+    await careRecords.save(db, (await selectNamesakes(db, from)).map(renamed));
+  } else if (!isDose(from) && !isDose(to))
+    await renameSeries(db, from, await selectNamesakes(db, from), to);
 }
 
 /** With `renamesAll`, the records that shared its name take its new one. */
 export const saveRecord = (record: CareRecord, photos?: PhotoChange, renamesAll = false) =>
   write(photos ? ['careRecords', 'photos'] : ['careRecords'], async (db) => {
-    const [before] = await careRecords.select(db, 'WHERE id = ?', record.id);
+    const before = await careRecords.get(db, record.id);
     await checkUnanswered(db, record);
     if (before && renamesAll) await renameAll(db, before, record);
     await careRecords.save(db, record);
@@ -109,9 +92,9 @@ export const saveRecord = (record: CareRecord, photos?: PhotoChange, renamesAll 
 /** Resolves to whether that moved a suggested reminder, as the loss of a first dose can. */
 export async function deleteRecord(id: string): Promise<boolean> {
   const { hadPhotos, hasMoved } = await write(['careRecords'], async (db) => {
-    const [record] = await careRecords.select(db, 'WHERE id = ?', id);
+    const record = await careRecords.get(db, id);
     const photos = await db.getAllAsync('DELETE FROM photos WHERE recordId = ? RETURNING id', [id]);
-    await db.runAsync('DELETE FROM careRecords WHERE id = ?', [id]);
+    await careRecords.remove(db, id);
     const hasMoved = !!record && !isDose(record) && (await settleSeries(db, record));
     return { hadPhotos: photos.length > 0, hasMoved };
   });

@@ -1,6 +1,5 @@
 import { read, write } from '@/services/database/connection';
-import type { Db } from '@/services/database/statements';
-import { AMONG, entryTables, WITHIN, within } from '@/services/database/tables';
+import { AMONG, entryTables, WITHIN, within, type Db } from '@/services/database/tables';
 import { currentDay } from '@/services/device/clock';
 import type { Day, DayRange } from '@/utils/basics/dates';
 import { lastLikelyDay } from '@/utils/model/doseOrder';
@@ -25,12 +24,12 @@ export const deleteEntry = (kind: DailyKind, id: string) => deleteEntries(kind, 
 /** Saves a check-in that has taken in the one with the id `fromId`, which goes. */
 export const joinCheckIns = (checkIn: CheckIn, fromId: string) =>
   write(['checkIns'], async (db) => {
-    await db.runAsync('DELETE FROM checkIns WHERE id = ?', [fromId]);
+    await entryTables.checkIns.remove(db, fromId);
     await entryTables.checkIns.save(db, checkIn);
   });
 
 export async function readCheckIn(dogId: string, day: Day) {
-  const [checkIn] = await read((db) =>
+  const [checkIn = null] = await read((db) =>
     entryTables.checkIns.select(db, 'WHERE dogId = ? AND date = ?', dogId, day),
   );
   return checkIn;

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { formatDay } from '@/utils/basics/dates';
+import { formatDay } from '@/utils/basics/text';
 import { phone } from '../../../tests/fakes/phone';
 import { daysLater } from '../../../tests/support/arbitraries';
 import { seed, textOf } from '../../../tests/support/journal';

@@ -2,12 +2,10 @@
 import { DAYS_AHEAD, PAGE_ONE, PHOTOS_IN_SUMMARY } from '@/config/limits';
 import { read } from '@/services/database/connection';
 import { unlessDamaged } from '@/services/database/damage';
-import type { Db } from '@/services/database/statements';
-import { AMONG, entryTables, WITHIN, within } from '@/services/database/tables';
-import { currentTime } from '@/services/device/clock';
-import { usesHour12 } from '@/services/device/region';
+import { AMONG, entryTables, WITHIN, within, type Db } from '@/services/database/tables';
+import { currentTime, usesHour12 } from '@/services/device/clock';
 import { addDays, dayOf, earlier, type Day, type DayRange } from '@/utils/basics/dates';
-import { endedLately, firstRecentDay, type Present } from '@/utils/documents/firstPage';
+import { endedLately, firstRecentDay } from '@/utils/documents/firstPage';
 import type { Subject } from '@/utils/documents/page';
 import { choosePhotos, type PhotoPages } from '@/utils/documents/photoPages';
 import { certifiedDoses, vaccinationCard } from '@/utils/documents/vaccinationCard';
@@ -17,6 +15,7 @@ import type { Dog, Settings } from '@/utils/model/records';
 import { selectWeights } from './dailyEntries';
 import { selectJpeg, selectPhotoLabels } from './photos';
 import { selectSchedule } from './schedule';
+import { selectCare } from './series';
 
 const { careRecords, checkIns, weights } = entryTables;
 const NEWEST_FIRST = 'ORDER BY position DESC';
@@ -25,7 +24,7 @@ const NEWEST_FIRST = 'ORDER BY position DESC';
 async function selectDog(db: Db, dog: Dog) {
   const { id, archivedOn } = dog;
   const now = currentTime();
-  const asOf = archivedOn ? { day: archivedOn, time: '23:59' } : now;
+  const asOf = { ...(archivedOn ? { day: archivedOn, time: '23:59' } : now), hour12: usesHour12() };
   const lastDay = archivedOn ?? lastLikelyDay(now.day);
   // A schedule takes in doses up to `DAYS_AHEAD` after the day that it is given.
   const schedule = await selectSchedule(db, [id], addDays(lastDay, -DAYS_AHEAD));
@@ -39,14 +38,8 @@ async function selectDog(db: Db, dog: Dog) {
       .map(asItStood);
   }
   const labels = (await selectPhotoLabels(db).catch(unlessDamaged)) ?? [];
-  return {
-    dog,
-    today: now.day,
-    asOf,
-    lastDay,
-    schedule,
-    labels: labels.filter(({ dogId }) => dogId === id),
-  };
+  const own = labels.filter(({ dogId }) => dogId === id);
+  return { dog, today: now.day, asOf, lastDay, schedule, labels: own };
 }
 
 type Known = Awaited<ReturnType<typeof selectDog>>;
@@ -54,35 +47,24 @@ type Known = Awaited<ReturnType<typeof selectDog>>;
 async function selectSubject(db: Db, { dog, today, asOf, labels }: Known): Promise<Subject> {
   const portrait = labels.find(({ recordId }) => !recordId);
   const photo = portrait ? await selectJpeg(db, portrait) : null;
-  return { dog, photo, today, asOf, hour12: usesHour12() };
+  return { dog, photo, today, asOf };
 }
 
-async function selectPictures(
-  db: Db,
-  { sheets, leftOut }: ReturnType<typeof choosePhotos>,
-): Promise<PhotoPages> {
-  const pages = [];
-  for (const sheet of sheets) pages.push({ ...sheet, photo: await selectJpeg(db, sheet.photo) });
-  return { sheets: pages, leftOut };
+async function selectPictures(db: Db, chosen: ReturnType<typeof choosePhotos> | false) {
+  const pages: PhotoPages = { sheets: [], leftOut: chosen ? chosen.leftOut : 0 };
+  for (const sheet of chosen ? chosen.sheets : [])
+    pages.sheets.push({ ...sheet, photo: await selectJpeg(db, sheet.photo) });
+  return pages;
 }
-
-const NO_PHOTOS = { sheets: [], leftOut: 0 };
 
 async function selectCard(db: Db, { dog, schedule, labels }: Known) {
-  const vaccines = await careRecords.select(
-    db,
-    `WHERE dogId = ? AND type = 'vaccine' ${NEWEST_FIRST}`,
-    dog.id,
-  );
+  const vaccines = await selectCare(db, `dogId = ? AND type = 'vaccine' ${NEWEST_FIRST}`, dog.id);
   return { vaccines, photos: choosePhotos(certifiedDoses(schedule.series, vaccines), labels) };
 }
 
 /** An archived dog's history ends on its last day. */
-function rangeFor({ archivedOn }: Dog, { from, to }: DayRange): DayRange {
-  return archivedOn
-    ? { from: earlier(from, archivedOn), to: earlier(to, archivedOn) }
-    : { from, to };
-}
+const rangeFor = ({ archivedOn }: Dog, { from, to }: DayRange): DayRange =>
+  archivedOn ? { from: earlier(from, archivedOn), to: earlier(to, archivedOn) } : { from, to };
 
 async function selectSummaryPhotos(db: Db, { dog, labels }: Known, range: DayRange) {
   const photographed = await careRecords.select(
@@ -94,20 +76,14 @@ async function selectSummaryPhotos(db: Db, { dog, labels }: Known, range: DayRan
   return choosePhotos(photographed, labels, PHOTOS_IN_SUMMARY);
 }
 
-async function selectPresent(
-  db: Db,
-  { dog, asOf, lastDay: to, schedule }: Known,
-): Promise<Present> {
+async function selectPresent(db: Db, { dog, asOf, lastDay: to, schedule }: Known) {
   const since = (from: Day) => within(dog.id, { from, to });
+  const lastMonth = since(addDays(asOf.day, -PAGE_ONE.checkInDays));
   const ended = endedLately(schedule.medicines, asOf).map(({ prescription }) => prescription.id);
   return {
     ...schedule,
     weights: await weights.select(db, `${WITHIN} ${NEWEST_FIRST} LIMIT 2`, ...since('')),
-    checkIns: await checkIns.select(
-      db,
-      `${WITHIN} ${NEWEST_FIRST}`,
-      ...since(addDays(asOf.day, -PAGE_ONE.checkInDays)),
-    ),
+    checkIns: await checkIns.select(db, `${WITHIN} ${NEWEST_FIRST}`, ...lastMonth),
     recentCare: await careRecords.select(
       db,
       `${WITHIN} OR prescriptionId IN (SELECT value FROM json_each(?)) AND dateGiven <= ? ORDER BY position`,
@@ -132,13 +108,9 @@ export const makeVaccinationCard = (dog: Dog, withPhotos = true) =>
   read(async (db) => {
     const known = await selectDog(db, dog);
     const { vaccines, photos } = await selectCard(db, known);
-    const pictures = await selectPictures(db, withPhotos ? photos : NO_PHOTOS);
-    return vaccinationCard(
-      await selectSubject(db, known),
-      known.schedule.series,
-      vaccines,
-      pictures,
-    );
+    const pictures = await selectPictures(db, withPhotos && photos);
+    const subject = await selectSubject(db, known);
+    return vaccinationCard(subject, known.schedule.series, vaccines, pictures);
   });
 
 export const makeVisitSummary = (
@@ -154,10 +126,7 @@ export const makeVisitSummary = (
     const history = {
       range,
       care: await careRecords.select(db, `${WITHIN} ORDER BY position`, ...inRange),
-      photos: await selectPictures(
-        db,
-        withPhotos ? await selectSummaryPhotos(db, known, range) : NO_PHOTOS,
-      ),
+      photos: await selectPictures(db, withPhotos && (await selectSummaryPhotos(db, known, range))),
       weights: await selectWeights(db, dog.id, range),
       checkIns: await checkIns.select(db, `${WITHIN} ${NEWEST_FIRST}`, ...inRange),
       walks: await db.getAllAsync<WalkGroup>(
@@ -166,10 +135,6 @@ export const makeVisitSummary = (
         inRange,
       ),
     };
-    return visitSummary(
-      await selectSubject(db, known),
-      await selectPresent(db, known),
-      history,
-      settings,
-    );
+    const subject = await selectSubject(db, known);
+    return visitSummary(subject, await selectPresent(db, known), history, settings);
   });

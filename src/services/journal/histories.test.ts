@@ -7,10 +7,10 @@ import { actionsOf } from '@/utils/agenda/actions';
 import { agendaOf, doneOf, medicineItem } from '@/utils/agenda/items';
 import { groupAgenda } from '@/utils/agenda/lists';
 import { describeOnHome, describeOnSchedule } from '@/utils/agenda/rowText';
-import { formatDay, toWallTime } from '@/utils/basics/dates';
+import { toWallTime } from '@/utils/basics/dates';
+import { formatDay } from '@/utils/basics/text';
 import { seriesId } from '@/utils/model/careKind';
-import { nextDose } from '@/utils/prescriptions/dueDoses';
-import { dueTimesBetween, dueTimesFrom } from '@/utils/prescriptions/dueTimes';
+import { dueTimesBetween, dueTimesFrom, nextDose } from '@/utils/prescriptions/dueDoses';
 import { phasesOf } from '@/utils/prescriptions/phases';
 import { DAY, midnightOf, minuteOf, momentOf } from '@/utils/prescriptions/wallClock';
 import { phone } from '../../../tests/fakes/phone';
@@ -21,11 +21,10 @@ import { textOf } from '../../../tests/support/journal';
 import { aDog, SETTINGS } from '../../../tests/support/records';
 import { setClock, setTimeZone } from '../../../tests/support/time';
 import { makeVisitSummary } from './documents';
-import { readHome } from './home';
 import { saveDog, saveSettings } from './household';
 import { readLog } from './log';
 import { syncReminders } from './reminders';
-import { readSchedule } from './schedule';
+import { readHome, readSchedule } from './schedule';
 
 /** All that the app shows and has scheduled. */
 async function look(dog) {
@@ -102,8 +101,8 @@ function checkFewDosesSuffice({ schedule }, { records }) {
   const describe = (item) => [
     item.due,
     doneOf(item, now()),
-    describeOnHome(item, now(), false),
-    describeOnSchedule(item, now(), false),
+    describeOnHome(item, now()),
+    describeOnSchedule(item, now()),
     actionsOf(item, now()).map(({ name, to }) => [name, to?.medicine.prescription, to?.due]),
   ];
   for (const item of schedule.filter(({ kind }) => kind === 'medicine')) {

@@ -1,9 +1,9 @@
 import { ENTRY_KINDS } from '@/config/choices';
+import type { Change } from '@/services/changes';
 import { read, write } from '@/services/database/connection';
 import { giveSpaceBack } from '@/services/database/space';
-import type { Db } from '@/services/database/statements';
-import { dogsTable, settingsTable } from '@/services/database/tables';
-import { phoneRegion } from '@/services/device/region';
+import { dogsTable, settingsTable, type Db } from '@/services/database/tables';
+import { phoneRegion } from '@/services/device/clock';
 import { keysOf } from '@/utils/basics/collections';
 import { defaultSettings, type Dog, type Settings } from '@/utils/model/records';
 import { putPortrait } from './photos';
@@ -25,23 +25,20 @@ export const readHousehold = () => read(selectHousehold);
  * `photo` is a JPEG in base64, null to remove the photo, or undefined to leave it. Resolves to whether
  * a new birth date moved a reminder.
  */
-export const saveDog = (dog: Dog, photo?: string | null) =>
-  write(
-    photo === undefined ? ['dogs', 'careRecords'] : ['dogs', 'careRecords', 'photos'],
-    async (db) => {
-      const [before] = await dogsTable.select(db, 'WHERE id = ?', dog.id);
-      await dogsTable.save(db, dog);
-      if (photo !== undefined) await putPortrait(db, dog.id, photo);
-      if (before?.archivedOn && !dog.archivedOn) await resumePrescriptions(db, dog.id);
-      return !!before && before.birthDate !== dog.birthDate && suggestDatesAgain(db, dog.id);
-    },
-  );
+export function saveDog(dog: Dog, photo?: string | null) {
+  const changes: Change[] = photo === undefined ? [] : ['photos'];
+  return write(['dogs', 'careRecords', ...changes], async (db) => {
+    const before = await dogsTable.get(db, dog.id);
+    await dogsTable.save(db, dog);
+    if (photo !== undefined) await putPortrait(db, dog.id, photo);
+    if (before?.archivedOn && !dog.archivedOn) await resumePrescriptions(db, dog.id);
+    return !!before && before.birthDate !== dog.birthDate && suggestDatesAgain(db, dog.id);
+  });
+}
 
 /** The foreign keys take the dog's photo and entries with it. */
 export const deleteDog = (id: string) =>
-  write(['dogs', 'photos', ...keysOf(ENTRY_KINDS)], (db) =>
-    db.runAsync('DELETE FROM dogs WHERE id = ?', [id]),
-  );
+  write(['dogs', 'photos', ...keysOf(ENTRY_KINDS)], (db) => dogsTable.remove(db, id));
 
 /** For after a launch. What can't be done now is tried again at the next. */
 export const tidyJournal = () => giveSpaceBack().catch(() => {});

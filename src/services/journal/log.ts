@@ -1,8 +1,7 @@
 import type { CareType } from '@/config/care';
 import { PAGE_SIZE } from '@/config/limits';
 import { read } from '@/services/database/connection';
-import type { Db } from '@/services/database/statements';
-import { entryTables, type SqlRow } from '@/services/database/tables';
+import { entryTables, type Db, type SqlRow } from '@/services/database/tables';
 import { entryDay } from '@/utils/agenda/entryText';
 import { keysOf } from '@/utils/basics/collections';
 import type { Due } from '@/utils/model/care';
@@ -64,21 +63,13 @@ async function selectPage(
     `${parts.map(({ sql }) => sql).join(' UNION ALL ')} ORDER BY position DESC LIMIT ?`,
     [...parts.flatMap(({ values }) => values), size],
   );
-  const entries = rows.map(
-    (row) =>
-      ({
-        kind: row.kind,
-        record: entryTables[row.kind].fromRow(row),
-        position: row.position,
-      }) as LogEntry,
-  );
-  const dogIds = entries.flatMap(({ kind, record }) =>
-    kind === 'careRecords' ? record.dogId : [],
-  );
+  const dogIds = rows.flatMap(({ kind, dogId }) => (kind === 'careRecords' ? String(dogId) : []));
   const reminders = await selectReminders(db, [...new Set(dogIds)]);
-  return entries.map((entry) =>
-    entry.kind === 'careRecords' ? { ...entry, nextDue: reminders.get(entry.record.id) } : entry,
-  );
+  return rows.map((row) => {
+    const { kind, position } = row;
+    const record = entryTables[kind].fromRow(row);
+    return { kind, record, position, nextDue: reminders.get(record.id) } as LogEntry;
+  });
 }
 
 /** A page of entries, newest first, from just below the position `before`. */
@@ -94,16 +85,14 @@ export const searchLog = (dogId: string | null, search: string, before?: string,
     return { tallies, entries };
   });
 
+const EARLIEST = 'WHERE dogId = ? ORDER BY position LIMIT 1';
+
 /** The dog's earliest entry of any kind. */
 export const readFirstEntry = (dogId: string) =>
   read(async (db) => {
     let first: Entry | undefined;
     for (const kind of keysOf(entryTables)) {
-      const [record] = await entryTables[kind].select(
-        db,
-        'WHERE dogId = ? ORDER BY position LIMIT 1',
-        dogId,
-      );
+      const [record] = await entryTables[kind].select(db, EARLIEST, dogId);
       const entry = record && ({ kind, record } as Entry);
       if (entry && (!first || entryDay(entry) < entryDay(first))) first = entry;
     }

@@ -1,18 +1,13 @@
 import { SUGGESTIONS } from '@/config/limits';
 import { read } from '@/services/database/connection';
-import type { Db } from '@/services/database/statements';
-import { entryTables, prescriptionsTable } from '@/services/database/tables';
+import { entryTables, prescriptionsTable, type Db } from '@/services/database/tables';
+import { currentDay } from '@/services/device/clock';
 import { groupsOf } from '@/utils/basics/collections';
 import type { Day } from '@/utils/basics/dates';
 import type { Dose } from '@/utils/model/care';
 import { lastLikelyDay } from '@/utils/model/doseOrder';
 import type { Prescription } from '@/utils/model/prescription';
-import {
-  daysAround,
-  historyNeeded,
-  toMedicine,
-  type Medicine,
-} from '@/utils/prescriptions/medicine';
+import { daysAround, historyNeeded, toMedicine } from '@/utils/prescriptions/medicine';
 import { selectClinics } from './care';
 import { LATEST, OF_DOGS } from './series';
 
@@ -22,12 +17,7 @@ type Focus = { day: Day; withoutId?: string };
 const ANSWERS_A_DAY = "answers NOT LIKE '%T%'";
 
 /** Each prescription with the doses that its reminder depends on. That is a few, however long its history. */
-async function withDoses(
-  db: Db,
-  prescriptions: Prescription[],
-  today: Day,
-  focus?: Focus,
-): Promise<Medicine[]> {
+async function withDoses(db: Db, prescriptions: Prescription[], today: Day, focus?: Focus) {
   if (prescriptions.length === 0) return [];
   const ranges = prescriptions.flatMap((prescription) => {
     const { id } = prescription;
@@ -62,31 +52,24 @@ async function withDoses(
 }
 
 export async function selectMedicines(db: Db, dogIds: string[], today: Day, focus?: Focus) {
-  const prescriptions = await prescriptionsTable.select(
-    db,
-    `WHERE ${OF_DOGS} ORDER BY seq`,
-    JSON.stringify(dogIds),
-  );
+  const dogs = JSON.stringify(dogIds);
+  const prescriptions = await prescriptionsTable.select(db, `WHERE ${OF_DOGS} ORDER BY seq`, dogs);
   return withDoses(db, prescriptions, today, focus);
 }
 
-export async function selectMedicine(
-  db: Db,
-  id: string,
-  today: Day,
-): Promise<Medicine | undefined> {
-  const prescriptions = await prescriptionsTable.select(db, 'WHERE id = ?', id);
-  return (await withDoses(db, prescriptions, today))[0];
+export async function selectMedicine(db: Db, id: string, today: Day) {
+  const prescription = await prescriptionsTable.get(db, id);
+  return prescription && (await withDoses(db, [prescription], today))[0];
 }
 
 export const readMedicines = (dogId: string, today: Day) =>
   read((db) => selectMedicines(db, [dogId], today));
 
 /** What the forms of a dose and of a prescription need. `names` are those used before, the most recent first. */
-export const readMedicineContext = (dogId: string, today: Day, focus?: Focus) =>
+export const readMedicineContext = (dogId: string, focus?: Focus) =>
   read(async (db) => {
     const [medicines, clinics, singles] = await Promise.all([
-      selectMedicines(db, [dogId], today, focus),
+      selectMedicines(db, [dogId], currentDay(), focus),
       selectClinics(db),
       db.getAllAsync<{ product: string }>(
         `SELECT product FROM careRecords WHERE type = 'medication' AND prescriptionId IS NULL AND dogId = ?
@@ -98,3 +81,5 @@ export const readMedicineContext = (dogId: string, today: Day, focus?: Focus) =>
     const names = [...new Set([...prescribed, ...singles.map(({ product }) => product)])];
     return { medicines, names, clinics };
   });
+
+export type MedicineContext = Awaited<ReturnType<typeof readMedicineContext>>;

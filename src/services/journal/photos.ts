@@ -2,12 +2,12 @@
 import { LIMITS, type PhotoKind } from '@/config/limits';
 import { read } from '@/services/database/connection';
 import { unlessDamaged } from '@/services/database/damage';
-import type { Db } from '@/services/database/statements';
-import { AMONG, photosTable } from '@/services/database/tables';
+import { AMONG, photosTable, selectNumber, type Db } from '@/services/database/tables';
 import { photoDigest } from '@/services/device/crypto';
 import { pickJpeg } from '@/services/device/photoPicker';
 import { Refusal } from '@/utils/basics/refusal';
 import type { PhotoLabel } from '@/utils/documents/photoPages';
+import type { CareRecord } from '@/utils/model/care';
 import type { Photo } from '@/utils/model/records';
 
 export type NewPhoto = Pick<Photo, 'id' | 'base64'>;
@@ -16,11 +16,9 @@ export type NewPhoto = Pick<Photo, 'id' | 'base64'>;
 export type PhotoChange = { added: NewPhoto[]; removed: string[] };
 
 async function checkRoom(db: Db, added: string[], removed: string[]): Promise<void> {
-  const kept = await db.getFirstAsync<{ size: number }>(
-    `SELECT total(size) AS size FROM photos WHERE NOT ${AMONG}`,
-    [JSON.stringify(removed)],
-  );
-  const size = added.reduce((sum, base64) => sum + base64.length, kept?.size ?? 0);
+  const others = `SELECT total(size) FROM photos WHERE NOT ${AMONG}`;
+  const kept = await selectNumber(db, others, JSON.stringify(removed));
+  const size = added.reduce((sum, base64) => sum + base64.length, kept ?? 0);
   if (size > LIMITS.allPhotosBytes) {
     throw new Refusal(
       `A backup holds ${LIMITS.allPhotosBytes / 1e6} MB of photos, and there is no room for another. Remove one that you no longer need.`,
@@ -43,11 +41,8 @@ async function addPhoto(db: Db, photo: Omit<Photo, 'digest'>): Promise<void> {
 }
 
 /** For the transaction that saves `record`, once its row is there. It must announce `photos`. */
-export async function putPhotos(
-  db: Db,
-  { id: recordId, dogId }: { id: string; dogId: string },
-  { added, removed }: PhotoChange,
-): Promise<void> {
+export async function putPhotos(db: Db, record: CareRecord, { added, removed }: PhotoChange) {
+  const { id: recordId, dogId } = record;
   await db.runAsync(`DELETE FROM photos WHERE ${AMONG}`, [JSON.stringify(removed)]);
   const kept = await db.getAllAsync('SELECT id FROM photos WHERE recordId = ?', [recordId]);
   if (kept.length + added.length > LIMITS.photosPerRecord) {

@@ -56,7 +56,7 @@ test.each([
     await store(medicine);
     const dose = aDose(medicine.prescription, today + time);
     const logDose = async () => {
-      await readMedicineContext(dog.id, today, { day: today });
+      await readMedicineContext(dog.id, { day: today });
       await saveRecord(dose);
       await readMedicines(dog.id, today);
     };

@@ -1,6 +1,5 @@
 import { write } from '@/services/database/connection';
-import type { Db } from '@/services/database/statements';
-import { entryTables, prescriptionsTable } from '@/services/database/tables';
+import { entryTables, prescriptionsTable, type Db } from '@/services/database/tables';
 import { currentTime } from '@/services/device/clock';
 import { asListedCare, isListed, type Listed } from '@/utils/forms/listedCare';
 import type { PrescriptionSave } from '@/utils/forms/prescription/check';
@@ -11,7 +10,7 @@ import type { Prescription } from '@/utils/model/prescription';
 import { withNoneMissed } from '@/utils/prescriptions/actions';
 import { isCurrent } from '@/utils/prescriptions/dueDoses';
 import { selectMedicine, selectMedicines } from './medicines';
-import { putMarks, selectBirthDate, selectCare, settleSeries } from './series';
+import { putMarks, selectBirthDate, selectDosesOf, settleSeries } from './series';
 
 const { careRecords } = entryTables;
 
@@ -25,7 +24,7 @@ const nameDoses = (db: Db, { id, name }: Prescription) =>
 /** A corrected name applies to the doses too. Nothing else about them changes. */
 export const savePrescription = ({ prescription, firstDose }: PrescriptionSave) =>
   write(['careRecords'], async (db) => {
-    const [before] = await prescriptionsTable.select(db, 'WHERE id = ?', prescription.id);
+    const before = await prescriptionsTable.get(db, prescription.id);
     await prescriptionsTable.save(db, prescription);
     if (firstDose) await careRecords.save(db, firstDose);
     if (before && before.name !== prescription.name) await nameDoses(db, prescription);
@@ -36,7 +35,7 @@ async function remove(db: Db, id: string): Promise<void> {
     'UPDATE careRecords SET prescriptionId = NULL, answers = NULL WHERE prescriptionId = ?',
     [id],
   );
-  await db.runAsync('DELETE FROM prescriptions WHERE id = ?', [id]);
+  await prescriptionsTable.remove(db, id);
 }
 
 /** Its doses stay, with no prescription. */
@@ -54,12 +53,7 @@ async function listDoses(db: Db, { id, dogId, steps, state }: Prescription, list
     .sort(byTimeGiven);
   const latest = records.at(-1);
   if (!latest) return;
-  const [joined] = await selectCare(
-    db,
-    'dogId = ? AND seriesKey = ? LIMIT 1',
-    dogId,
-    seriesKey(latest),
-  );
+  const [joined] = await selectDosesOf(db, latest);
   const now = currentTime();
   const medicine = await selectMedicine(db, id, now.day);
   const isRunning = state === 'reminding' && medicine && isCurrent(medicine, now);
@@ -83,7 +77,7 @@ async function joinDoses(db: Db, from: string, to: Prescription) {
 /** Gives up a prescription, and hands its doses to the one with the id `to`, or makes them that listed care. */
 export const moveDoses = (prescription: Prescription, to: string) =>
   write(['careRecords'], async (db) => {
-    const [target] = await prescriptionsTable.select(db, 'WHERE id = ?', to);
+    const target = await prescriptionsTable.get(db, to);
     if (target) await joinDoses(db, prescription.id, target);
     else if (isListed(to)) await listDoses(db, prescription, to);
     await remove(db, prescription.id);
@@ -93,8 +87,6 @@ export const moveDoses = (prescription: Prescription, to: string) =>
 export async function resumePrescriptions(db: Db, dogId: string): Promise<void> {
   const now = currentTime();
   const medicines = await selectMedicines(db, [dogId], now.day);
-  await prescriptionsTable.save(
-    db,
-    medicines.map((medicine) => withNoneMissed(medicine, now)),
-  );
+  for (const medicine of medicines)
+    await prescriptionsTable.save(db, withNoneMissed(medicine, now));
 }

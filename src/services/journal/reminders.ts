@@ -1,5 +1,6 @@
 import { announce, onChange } from '@/services/changes';
 import { read } from '@/services/database/connection';
+import { usesHour12 } from '@/services/device/clock';
 import {
   dismissAnswered,
   needsExactAlarms,
@@ -9,7 +10,6 @@ import {
   requestPermission,
   systemSleeps,
 } from '@/services/device/notifications';
-import { usesHour12 } from '@/services/device/region';
 import { whileNative } from '@/services/device/timeZone';
 import { planNotifications, type NotificationPlan } from '@/utils/agenda/notificationPlan';
 import { toDay } from '@/utils/basics/dates';
@@ -28,12 +28,8 @@ const readPlan = () =>
     const phone = { now: new Date(), hour12: usesHour12(), sleeps: systemSleeps() };
     const dogs = all.filter(({ archivedOn }) => !archivedOn);
     const dogIds = dogs.map(({ id }) => id);
-    return planNotifications(
-      await selectSchedule(db, dogIds, toDay(phone.now)),
-      dogs,
-      settings,
-      phone,
-    );
+    const schedule = await selectSchedule(db, dogIds, toDay(phone.now));
+    return planNotifications(schedule, dogs, settings, phone);
   });
 
 /** `error` is why some could not be set. `inexact` means that a dose's may come late. */

@@ -1,7 +1,13 @@
+import { FINE } from '@/config/choices';
 import { read, write } from '@/services/database/connection';
-import type { Db } from '@/services/database/statements';
-import { AMONG, dogsTable, entryTables, prescriptionsTable } from '@/services/database/tables';
-import { currentTime } from '@/services/device/clock';
+import {
+  AMONG,
+  dogsTable,
+  entryTables,
+  prescriptionsTable,
+  type Db,
+} from '@/services/database/tables';
+import { currentDay, currentTime } from '@/services/device/clock';
 import { newIdentity } from '@/services/device/crypto';
 import {
   agendaOf,
@@ -17,7 +23,9 @@ import { Refusal } from '@/utils/basics/refusal';
 import { repeatedDose } from '@/utils/care/reminder';
 import type { CareRecord, Due } from '@/utils/model/care';
 import { seriesId } from '@/utils/model/careKind';
+import type { CheckIn, Dog } from '@/utils/model/records';
 import { doseOf } from '@/utils/prescriptions/medicine';
+import { deleteEntries, saveEntries } from './dailyEntries';
 import { selectMedicine, selectMedicines } from './medicines';
 import { putMarks, selectSeries } from './series';
 
@@ -89,3 +97,31 @@ export const logDone = (shown: AgendaItem) =>
     await entryTables.careRecords.save(db, record);
     return record;
   });
+
+// Naming the dogs keeps SQLite on its index of a dog's days.
+const selectCheckInsOn = (db: Db, day: Day) =>
+  entryTables.checkIns.select(db, 'WHERE dogId IN (SELECT id FROM dogs) AND date = ?', day);
+
+/** All that can fall due for these dogs, and today's check-ins. */
+export const readHome = (dogs: Dog[], today: Day) =>
+  read(async (db) => {
+    const dogIds = dogs.map(({ id }) => id);
+    const [schedule, checkIns] = await Promise.all([
+      selectSchedule(db, dogIds, today),
+      selectCheckInsOn(db, today),
+    ]);
+    return { ...schedule, checkIns };
+  });
+
+/** Checks in each of `dogs` that has no check-in today, and gives the way to undo it. */
+export async function checkInAllFine(dogs: Dog[]) {
+  const date = currentDay();
+  const today = await read((db) => selectCheckInsOn(db, date));
+  const done = new Set(today.map(({ dogId }) => dogId));
+  const checkIns = dogs
+    .filter(({ id }) => !done.has(id))
+    .map((dog): CheckIn => ({ id: newIdentity().id, dogId: dog.id, date, ...FINE, note: null }));
+  await saveEntries('checkIns', checkIns);
+  const ids = checkIns.map(({ id }) => id);
+  return { count: ids.length, undo: () => deleteEntries('checkIns', ids) };
+}

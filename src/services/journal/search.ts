@@ -1,5 +1,5 @@
 import { read } from '@/services/database/connection';
-import type { Db } from '@/services/database/statements';
+import { selectNumber, type Db } from '@/services/database/tables';
 import {
   addTallies,
   matcherOf,
@@ -43,12 +43,12 @@ const kept = new WeakMap<Db, { writes?: number; groups: Group[] }>();
 
 /** The groups serve every keystroke until something is written. */
 async function selectGroups(db: Db): Promise<Group[]> {
-  const now = await db.getFirstAsync<{ writes: number }>('SELECT total_changes() AS writes');
+  const writes = await selectNumber(db, 'SELECT total_changes()');
   const before = kept.get(db);
-  if (before && before.writes === now?.writes) return before.groups;
+  if (before && before.writes === writes) return before.groups;
   let groups: Group[] = [];
   for (const kind of keysOf(SEARCHED)) groups = groups.concat(await selectGroupsOf(db, kind));
-  kept.set(db, { ...now, groups });
+  kept.set(db, { writes, groups });
   return groups;
 }
 
@@ -61,18 +61,11 @@ export async function selectMatches(db: Db, dogId: string | null, search: string
   const found = (await selectGroups(db)).filter(
     (group) => (dogId === null || group.dogId === dogId) && matches(group.text),
   );
-  const ofKind = (kind: EntryKind) => found.filter((group) => group.kind === kind);
+  const byKind = groupsOf(found, (group) => group.kind);
+  const byDog = groupsOf(found, (group) => group.dogId);
   return {
-    tallies: new Map(
-      Array.from(
-        groupsOf(found, (group) => group.dogId),
-        ([id, own]) => [id, addTallies(own)],
-      ),
-    ),
-    kinds: keysOf(SEARCHED).filter((kind) => ofKind(kind).length > 0),
-    seqsOf: (kind: EntryKind) =>
-      `[${ofKind(kind)
-        .map(({ seqs }) => seqs)
-        .join()}]`,
+    tallies: new Map(Array.from(byDog, ([id, own]) => [id, addTallies(own)])),
+    kinds: keysOf(SEARCHED).filter((kind) => byKind.has(kind)),
+    seqsOf: (kind: EntryKind) => `[${byKind.get(kind)?.map(({ seqs }) => seqs)}]`,
   };
 }

@@ -1,6 +1,5 @@
 import type { SQLiteBindValue } from 'expo-sqlite';
-import type { Db } from '@/services/database/statements';
-import { entryTables, marksTable } from '@/services/database/tables';
+import { dogsTable, entryTables, marksTable, type Db } from '@/services/database/tables';
 import { groupsOf } from '@/utils/basics/collections';
 import type { Day } from '@/utils/basics/dates';
 import { backgroundOf, keepingDate, rulesOf, withSuggestedDates } from '@/utils/care/intervals';
@@ -19,7 +18,7 @@ const IS_CARE = "type <> 'medication'";
 export const selectCare = async (db: Db, where: string, ...values: SQLiteBindValue[]) =>
   (await careRecords.select(db, `WHERE ${IS_CARE} AND ${where}`, ...values)) as Care[];
 
-const selectDosesOf = (db: Db, care: Care) =>
+export const selectDosesOf = (db: Db, care: Care) =>
   selectCare(db, 'dogId = ? AND seriesKey = ? ORDER BY seq', care.dogId, seriesKey(care));
 
 export const OF_DOGS = 'dogId IN (SELECT value FROM json_each(?))';
@@ -49,8 +48,7 @@ export async function selectSeries(db: Db, dogIds: string[], today: Day): Promis
 
 export async function putMarks(db: Db, care: Care, { moved, stoppedAfter }: Marks) {
   const { dogId, type, subtype } = care;
-  if (!moved && !stoppedAfter)
-    return db.runAsync('DELETE FROM marks WHERE id = ?', [seriesId(care)]);
+  if (!moved && !stoppedAfter) return marksTable.remove(db, seriesId(care));
   const product = needsName(care) ? care.product : null;
   await marksTable.save(db, { dogId, type, subtype, product, moved, stoppedAfter });
 }
@@ -69,13 +67,8 @@ async function putSuggestedDates(db: Db, dogId: string, records: Care[]): Promis
   return hasMoved;
 }
 
-export async function selectBirthDate(db: Db, dogId: string) {
-  const dog = await db.getFirstAsync<{ birthDate: Day | null }>(
-    'SELECT birthDate FROM dogs WHERE id = ?',
-    [dogId],
-  );
-  return dog?.birthDate ?? null;
-}
+export const selectBirthDate = async (db: Db, dogId: string) =>
+  (await dogsTable.get(db, dogId))?.birthDate ?? null;
 
 /** After a change of birth date, for the care whose suggested dates go by age. */
 export const suggestDatesAgain = async (db: Db, dogId: string) =>
@@ -95,15 +88,11 @@ export async function settleSeries(db: Db, care: Care): Promise<boolean> {
 /** Makes `namesakes` the vaccine that `to` is, before `to` is saved. A join drops both series' marks. */
 export async function renameSeries(db: Db, from: Care, namesakes: Care[], to: Care) {
   const joined = seriesKey(to) === seriesKey(from) ? [] : await selectDosesOf(db, to);
-  const background = backgroundOf(
-    [to, ...namesakes, ...joined],
-    await selectBirthDate(db, to.dogId),
-  );
+  const birthDate = await selectBirthDate(db, to.dogId);
+  const background = backgroundOf([to, ...namesakes, ...joined], birthDate);
   const { subtype, product } = to;
-  await careRecords.save(
-    db,
-    namesakes.map((dose) => keepingDate({ ...dose, subtype, product }, background)),
-  );
-  const [marks = NO_MARKS] = await marksTable.select(db, 'WHERE id = ?', seriesId(from));
+  const renamed = namesakes.map((dose) => keepingDate({ ...dose, subtype, product }, background));
+  await careRecords.save(db, renamed);
+  const marks = (await marksTable.get(db, seriesId(from))) ?? NO_MARKS;
   await putMarks(db, to, joined.length > 0 ? NO_MARKS : marks);
 }

@@ -17,24 +17,19 @@ type Offered = Action | false | null;
 
 const withMarks = ({ series, dog }: CareItem, marks: Marks) => careItem({ ...series, marks }, dog);
 
-const withPrescription = (
-  { medicine, dog }: MedicineItem,
-  prescription: Prescription,
-  now: WallTime,
-) => medicineItem({ ...medicine, prescription }, dog, now);
+const withPrescription = (item: MedicineItem, prescription: Prescription, now: WallTime) =>
+  medicineItem({ ...item.medicine, prescription }, item.dog, now);
 
 function careActions(item: CareItem, { day: today }: WallTime): Offered[] {
   const { series, dog, due } = item;
   const { latest, misdated, marks } = series;
+  const stoppedAfter = (day: Day | null) => withMarks(item, { ...marks, stoppedAfter: day });
   const skipTo = skippedDay(series, dog.birthDate, today);
   return [
     !isStopped(series) && latest !== misdated && { name: 'Change date' },
     skipTo !== null && { name: 'Skip', to: withMarks(item, movedMarks(series, skipTo, today)) },
-    due && {
-      name: 'Stop reminding',
-      to: withMarks(item, { ...marks, stoppedAfter: latest.dateGiven }),
-    },
-    isStopped(series) && { name: 'Resume', to: withMarks(item, { ...marks, stoppedAfter: null }) },
+    due && { name: 'Stop reminding', to: stoppedAfter(latest.dateGiven) },
+    isStopped(series) && { name: 'Resume', to: stoppedAfter(null) },
   ];
 }
 

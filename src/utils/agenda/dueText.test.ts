@@ -18,7 +18,7 @@ test.each([
   ['2027-01-05', '10:00', 'Due at 10:00'],
   ['2027-01-12', '08:00', 'Due at 08:00 on 12 Jan'],
 ])('%s at %s reads as %s', (day, time, words) => {
-  expect(describeDue({ day, time }, now, false)).toBe(words);
+  expect(describeDue({ day, time }, now)).toBe(words);
 });
 
 test.each([
@@ -34,5 +34,5 @@ test.each([
   ],
 ])('a prescription says what comes next: %s', (words, steps, fields) => {
   const item = medicineItem(aMedicine('01-01', steps, [], fields), dog, now);
-  expect(describeNext(item, now, false)).toBe(words);
+  expect(describeNext(item, now)).toBe(words);
 });

@@ -2,14 +2,12 @@ import { DOSE_WINDOW } from '@/config/limits';
 import {
   addInterval,
   daysBetween,
-  formatDay,
-  formatNearDay,
-  formatTime,
   monthsBetween,
+  type Clock,
   type Day,
   type WallTime,
 } from '@/utils/basics/dates';
-import { plural } from '@/utils/basics/text';
+import { formatDay, formatNearDay, formatTime, plural } from '@/utils/basics/text';
 import { isStopped } from '@/utils/care/reminder';
 import type { CareRecord, Due } from '@/utils/model/care';
 import { isGiven } from '@/utils/model/careKind';
@@ -39,28 +37,27 @@ export const isPast = ({ day, time }: Due, now: WallTime, hours = 0) =>
 export const isLate = (due: Due, now: WallTime) => isPast(due, now, DOSE_WINDOW.hoursOfGrace);
 
 /** "08:00", "08:00 yesterday", "08:00 on 12 Jan", or with no time, "today" or "12 Jan". */
-export function describeWhen({ day, time }: Due, today: Day, hour12: boolean): string {
-  const near = nearDay(day, today);
-  if (!time) return near ?? formatNearDay(day, today);
-  const clock = formatTime(time, hour12);
-  return day === today ? clock : `${clock} ${near ?? `on ${formatNearDay(day, today)}`}`;
+export function describeWhen({ day, time }: Due, now: Omit<Clock, 'time'>): string {
+  const near = nearDay(day, now.day);
+  if (!time) return near ?? formatNearDay(day, now.day);
+  const clock = formatTime(time, now.hour12);
+  return day === now.day ? clock : `${clock} ${near ?? `on ${formatNearDay(day, now.day)}`}`;
 }
 
+export const describeAt = (due: Due, now: Omit<Clock, 'time'>) =>
+  `${due.time ? 'at ' : ''}${describeWhen(due, now)}`;
+
 /** "3 days overdue", "Due tomorrow", "Due at 20:00". */
-export function describeDue(due: Due, now: WallTime, hour12: boolean): string {
+export function describeDue(due: Due, now: Clock): string {
   const { day, time } = due;
-  if (time)
-    return `${isLate(due, now) ? 'Was due' : 'Due'} at ${describeWhen(due, now.day, hour12)}`;
+  if (time) return `${isLate(due, now) ? 'Was due' : 'Due'} at ${describeWhen(due, now)}`;
   if (day < now.day) return `${describeSpan(day, now.day)} overdue`;
   return `Due ${nearDay(day, now.day) ?? `in ${describeSpan(now.day, day)}`}`;
 }
 
-export const describeGiven = (
-  { type, dateGiven, timeGiven }: CareRecord,
-  today: Day,
-  hour12: boolean,
-) =>
-  `Last ${isGiven(type) ? 'given' : 'logged'} ${timeGiven ? 'at ' : ''}${describeWhen({ day: dateGiven, time: timeGiven }, today, hour12)}`;
+export function describeGiven({ type, dateGiven: day, timeGiven: time }: CareRecord, now: Clock) {
+  return `Last ${isGiven(type) ? 'given' : 'logged'} ${describeAt({ day, time }, now)}`;
+}
 
 /** Why something has no reminder. */
 export function describeIdle(item: AgendaItem, now: WallTime): string {
@@ -77,9 +74,9 @@ export function describeIdle(item: AgendaItem, now: WallTime): string {
     : 'No further reminder';
 }
 
-export const describeNextDue = ({ day, time }: Due, hour12: boolean) =>
+export const describeNextDue = ({ day, time }: Due, { hour12 }: Clock) =>
   `Next due ${formatDay(day)}${time ? ` at ${formatTime(time, hour12)}` : ''}`;
 
 /** What a series or a prescription does next, for the line beside Save and for toasts. */
-export const describeNext = (item: AgendaItem, now: WallTime, hour12: boolean) =>
-  item.due ? describeNextDue(item.due, hour12) : describeIdle(item, now);
+export const describeNext = (item: AgendaItem, now: Clock) =>
+  item.due ? describeNextDue(item.due, now) : describeIdle(item, now);

@@ -1,12 +1,12 @@
 import { ENTRY_KINDS, FINE, RATINGS } from '@/config/choices';
-import { dayOf, formatTime, timeOf, type Day } from '@/utils/basics/dates';
-import { dotted, formatMinutes } from '@/utils/basics/text';
+import { dayOf, timeOf, type Day } from '@/utils/basics/dates';
+import { dotted, formatMinutes, formatTime } from '@/utils/basics/text';
 import { formatMeasure } from '@/utils/basics/units';
 import type { Due } from '@/utils/model/care';
 import { careTitle, kindOf, productOf } from '@/utils/model/careKind';
 import type { CheckIn, Dog, Entry, Settings } from '@/utils/model/records';
 import { formatWeight, weightLabel } from '@/utils/weight/guidance';
-import { describeWhen } from './dueText';
+import { describeAt } from './dueText';
 
 type Findings = Pick<CheckIn, 'appetite' | 'energy' | 'stool' | 'note'>;
 
@@ -46,8 +46,7 @@ export function describeEntry(
 ): { title: string; detail: string | null; due?: string | null; note?: string | null } {
   switch (kind) {
     case 'careRecords': {
-      const due =
-        nextDue && `Next due ${nextDue.time ? 'at ' : ''}${describeWhen(nextDue, today, hour12)}`;
+      const due = nextDue && `Next due ${describeAt(nextDue, { day: today, hour12 })}`;
       const time = record.timeGiven && formatTime(record.timeGiven, hour12);
       const detail = dotted(kindOf(record), productOf(record), record.dose, time);
       return { title: careTitle(record), detail, due, note: record.notes };
@@ -60,14 +59,11 @@ export function describeEntry(
     case 'checkIns':
       return { title: ENTRY_KINDS.checkIns, detail: describeCheckIn(record), note: record.note };
     case 'walks': {
-      const distance =
-        record.distanceKm !== null && formatMeasure(record.distanceKm, settings.distanceUnit);
-      const detail = dotted(
-        formatTime(timeOf(record.startedAt), hour12),
-        formatMinutes(record.durationMin),
-        distance,
-      );
-      return { title: ENTRY_KINDS.walks, detail, note: record.notes };
+      const { startedAt, durationMin, distanceKm, notes } = record;
+      const distance = distanceKm !== null && formatMeasure(distanceKm, settings.distanceUnit);
+      const start = formatTime(timeOf(startedAt), hour12);
+      const detail = dotted(start, formatMinutes(durationMin), distance);
+      return { title: ENTRY_KINDS.walks, detail, note: notes };
     }
   }
 }

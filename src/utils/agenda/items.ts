@@ -1,3 +1,4 @@
+import { byText } from '@/utils/basics/collections';
 import type { WallTime } from '@/utils/basics/dates';
 import { hasUnknownInterval } from '@/utils/care/intervals';
 import { isRoutine, reminderOf, type Series } from '@/utils/care/reminder';
@@ -29,16 +30,8 @@ export function careItem(series: Series, dog: Dog): CareItem {
   const { latest, misdated } = series;
   const day = dog.archivedOn ? null : reminderOf(series);
   const due = day ? { day, time: null } : null;
-  return {
-    kind: 'care',
-    id: seriesId(latest),
-    name: careTitle(latest),
-    dog,
-    latest,
-    misdated,
-    series,
-    due,
-  };
+  const [id, name] = [seriesId(latest), careTitle(latest)];
+  return { kind: 'care', id, name, dog, latest, misdated, series, due };
 }
 
 export function medicineItem(medicine: Medicine, dog: Dog, now: WallTime): MedicineItem {
@@ -49,11 +42,7 @@ export function medicineItem(medicine: Medicine, dog: Dog, now: WallTime): Medic
 }
 
 /** The series and prescriptions of these dogs, soonest first, and those with no reminder last. */
-export function agendaOf(
-  { series, medicines }: Schedule,
-  dogs: Dog[],
-  now: WallTime,
-): AgendaItem[] {
+export function agendaOf({ series, medicines }: Schedule, dogs: Dog[], now: WallTime) {
   const dogById = new Map(dogs.map((dog) => [dog.id, dog]));
   const items: AgendaItem[] = [];
   for (const medicine of medicines) {
@@ -64,10 +53,7 @@ export function agendaOf(
     const dog = dogById.get(one.latest.dogId);
     if (dog) items.push(careItem(one, dog));
   }
-  return items
-    .map((item) => ({ item, order: item.due ? `${item.due.day} ${item.due.time ?? '~'}` : '~' }))
-    .sort((a, b) => (a.order < b.order ? -1 : +(a.order > b.order)))
-    .map(({ item }) => item);
+  return items.sort(byText(({ due }) => (due ? `${due.day} ${due.time ?? '~'}` : '~')));
 }
 
 /** What Done does: log the dose that the row shows, or open its form. Null where it isn't offered. */

@@ -21,12 +21,8 @@ function isTodays(item: MedicineItem, now: WallTime): boolean {
 /** Home's lists. A dose at set times is never under Overdue: it lapses when the next draws near. */
 export function groupAgenda(items: AgendaItem[], now: WallTime) {
   const horizon = addDays(now.day, COMING_UP_DAYS);
-  const lists: Record<'overdue' | 'today' | 'comingUp' | 'later', AgendaItem[]> = {
-    overdue: [],
-    today: [],
-    comingUp: [],
-    later: [],
-  };
+  const list = (): AgendaItem[] => [];
+  const lists = { overdue: list(), today: list(), comingUp: list(), later: list() };
   for (const item of items) {
     const { due } = item;
     if (due && due.day <= now.day)

@@ -4,34 +4,20 @@ import { groupsOf } from '@/utils/basics/collections';
 import {
   addDays,
   firstMomentFrom,
-  formatDay,
-  formatHour,
-  formatTime,
   toWallTime,
   type Day,
   type WallTime,
 } from '@/utils/basics/dates';
-import { dotted, listed } from '@/utils/basics/text';
+import { dotted, formatDay, formatHour, formatTime, listed } from '@/utils/basics/text';
 import { moveOf } from '@/utils/care/reminder';
 import type { Due } from '@/utils/model/care';
 import type { Dog, Settings } from '@/utils/model/records';
-import {
-  openDoses,
-  pendingInterval,
-  phasesAhead,
-  type DueDose,
-} from '@/utils/prescriptions/dueDoses';
-import { afterPause } from '@/utils/prescriptions/intervalPhase';
-import { phasesOf } from '@/utils/prescriptions/phases';
-import { midnightOf } from '@/utils/prescriptions/wallClock';
+import { openDoses, pendingInterval, phasesAhead } from '@/utils/prescriptions/dueDoses';
+import type { Medicine } from '@/utils/prescriptions/medicine';
+import { afterPause, phasesOf } from '@/utils/prescriptions/phases';
+import { midnightOf, momentOf } from '@/utils/prescriptions/wallClock';
 import { briefInstructions } from '@/utils/prescriptions/wording';
-import {
-  agendaOf,
-  type AgendaItem,
-  type CareItem,
-  type MedicineItem,
-  type Schedule,
-} from './items';
+import { agendaOf, type AgendaItem, type CareItem, type Schedule } from './items';
 import { CHECK_THE_AMOUNTS } from './rowText';
 
 export type Notice = {
@@ -61,11 +47,11 @@ export type NotificationPlan = {
 /** `sleeps` is whether the system drops the alarms of an app that goes unused. */
 type Phone = { now: Date; hour12: boolean; sleeps: boolean };
 
-/** When to tell of something that is due. The words are made only if it is among those that fit. */
-type Occasion = WallTime & { due: Due; text: () => string };
+/** When to tell of something that is due. */
+type Occasion = WallTime & { due: Due; details?: string };
 
 /** One item's part in a notification. */
-type Alert = Occasion & { item: AgendaItem; at: Date; wallTime: string; isNext: boolean };
+type Alert = Occasion & { item: AgendaItem; at: Date; isNext: boolean };
 
 const subjectOf = ({ id }: AgendaItem, { day, time }: Due) => JSON.stringify([id, day, time]);
 
@@ -78,18 +64,13 @@ function daysToTell(day: Day, setOn: Day, { leadDays, missedCare }: Settings): D
   return [ahead > setOn ? ahead : day, ...after.map((count) => addDays(day, count))];
 }
 
-const onDays = (
-  days: Day[],
-  due: Due,
-  settings: Settings,
-  details: (string | null | false)[] = [],
-): Occasion[] =>
-  [...new Set(days)].sort().map((day) => ({
-    day,
-    time: formatHour(settings.reminderHour),
-    due,
-    text: () => dotted(`${day > due.day ? 'Was due' : 'Due'} ${formatDay(due.day)}`, ...details),
-  }));
+const onDays = (days: Day[], due: Due, { reminderHour }: Settings, details?: string): Occasion[] =>
+  [...new Set(days)].sort().map((day) => ({ day, time: formatHour(reminderHour), due, details }));
+
+function textOf({ day, due, details }: Occasion, hour12: boolean): string {
+  const when = due.time ? `at ${formatTime(due.time, hour12)}` : formatDay(due.day);
+  return dotted(`${day > due.day ? 'Was due' : 'Due'} ${when}`, details);
+}
 
 function careOccasions({ series, due }: CareItem, settings: Settings): Occasion[] {
   if (!due) return [];
@@ -97,34 +78,20 @@ function careOccasions({ series, due }: CareItem, settings: Settings): Occasion[
   return onDays(daysToTell(due.day, setOn, settings), due, settings);
 }
 
-function* medicineOccasions(
-  { medicine }: MedicineItem,
-  settings: Settings,
-  now: WallTime,
-  hour12: boolean,
-): Generator<Occasion> {
+function* medicineOccasions(medicine: Medicine, settings: Settings, now: WallTime) {
   const { prescription, latest } = medicine;
-  const details = ({ amount }: DueDose) => [
-    amount,
-    prescription.amountsToCheck && CHECK_THE_AMOUNTS,
-    briefInstructions(prescription),
-  ];
+  const notes = [prescription.amountsToCheck && CHECK_THE_AMOUNTS, briefInstructions(prescription)];
   for (const due of openDoses(medicine, now)) {
     const { day, time } = due;
-    if (time) {
-      yield {
-        day,
-        time,
-        due,
-        text: () => dotted(`Due at ${formatTime(time, hour12)}`, ...details(due)),
-      };
-    } else {
+    const details = dotted(due.amount, ...notes);
+    if (time) yield { day, time, due, details };
+    else {
       const moved = pendingInterval(phasesOf(medicine, now.day))?.step.moved;
       const setOn = moved?.to === day ? moved.on : (latest?.dateGiven ?? '');
       const days = [day, ...daysToTell(day, setOn, settings)].filter(
         (one) => afterPause(one, prescription.pause, now.day) === one,
       );
-      yield* onDays(days, due, settings, details(due));
+      yield* onDays(days, due, settings, details);
     }
   }
 }
@@ -135,36 +102,29 @@ function alertsOf(item: AgendaItem, settings: Settings, phone: Phone, now: WallT
   const occasions =
     item.kind === 'care'
       ? careOccasions(item, settings)
-      : medicineOccasions(item, settings, now, phone.hour12);
+      : medicineOccasions(item.medicine, settings, now);
   const alerts: Alert[] = [];
   for (const occasion of occasions) {
-    const { day, time } = occasion;
-    const at = firstMomentFrom(day, time);
-    if (at > phone.now)
-      alerts.push({
-        ...occasion,
-        item,
-        at,
-        wallTime: `${day}T${time}`,
-        isNext: alerts.length === 0,
-      });
+    const at = firstMomentFrom(occasion.day, occasion.time);
+    if (at > phone.now) alerts.push({ ...occasion, item, at, isNext: alerts.length === 0 });
     if (alerts.length > NOTIFICATIONS.planned) break;
   }
   return alerts;
 }
 
-function toNotice([id, alerts]: [string, [Alert, ...Alert[]]]): Notice {
-  const [{ at, wallTime, item, text }] = alerts;
-  const lines = alerts.map((alert) => `${alert.item.name}: ${alert.text()}`);
+function toNotice([id, alerts]: [string, [Alert, ...Alert[]]], hour12: boolean): Notice {
+  const [first] = alerts;
+  const { at, item } = first;
+  const lines = alerts.map((alert) => `${alert.item.name}: ${textOf(alert, hour12)}`);
   return {
     id,
     at,
-    wallTime,
+    wallTime: momentOf(first),
     subjects: alerts.map((alert) => subjectOf(alert.item, alert.due)),
     dogId: item.dog.id,
     isPunctual: alerts.some(({ due }) => due.time !== null),
     title: `${item.dog.name}: ${listed([...new Set(alerts.map((alert) => alert.item.name))])}`,
-    body: alerts.length > 1 ? lines.join('\n') : text(),
+    body: alerts.length > 1 ? lines.join('\n') : textOf(first, hour12),
   };
 }
 
@@ -198,7 +158,7 @@ export function planNotifications(
   dogs: Dog[],
   settings: Settings,
   phone: Phone,
-): NotificationPlan {
+) {
   const now = toWallTime(phone.now);
   const items = agendaOf(schedule, dogs, now);
   const alerts = items
@@ -207,11 +167,11 @@ export function planNotifications(
   const warnings = phone.sleeps ? sleepWarnings(items, settings, now) : [];
 
   // One dog's alerts at one moment are one notification, and each item's next comes first.
-  const moments = [...groupsOf(alerts, ({ item, wallTime }) => `${item.dog.id}:${wallTime}`)];
+  const moments = [...groupsOf(alerts, (alert) => `${alert.item.dog.id}:${momentOf(alert)}`)];
   const hasNext = ([, group]: (typeof moments)[number]) => group.some(({ isNext }) => isNext);
   const ranked = [...moments.filter(hasNext), ...moments.filter((moment) => !hasNext(moment))];
   const fitting = new Set(ranked.slice(0, NOTIFICATIONS.planned - warnings.length));
-  const notices = moments.filter((moment) => fitting.has(moment)).map(toNotice);
+  const notices = moments.flatMap((one) => (fitting.has(one) ? toNotice(one, phone.hour12) : []));
 
   // The last one before the first gap asks for the app to be opened, while there is still time.
   const last = notices[moments.findIndex((moment) => !fitting.has(moment)) - 1];

@@ -72,11 +72,7 @@ test.each([
   ['an hour late', [daily('18:00')], [], {}, 'due', ['1', 'Due at 18:00']],
   ['over an hour late', [daily('17:59')], [], {}, 'late', ['1', 'Was due at 17:59']],
 ])('Home says what has become of today’s doses: %s', (_, steps, doses, fields, status, words) => {
-  const row = describeOnHome(
-    medicineItem(aMedicine('01-04', steps, doses, fields), dog, now),
-    now,
-    false,
-  );
+  const row = describeOnHome(medicineItem(aMedicine('01-04', steps, doses, fields), dog, now), now);
   expect([row.status, lines(row)]).toEqual([status, words]);
 });
 
@@ -86,9 +82,7 @@ test('Schedule gives a taper a line for each step', () => {
     daily('08:00', lasting(7)),
     daily('08:00', { everyDays: 2 }),
   ];
-  expect(
-    describeOnSchedule(medicineItem(aMedicine('01-04', steps), dog, now), now, false).lines,
-  ).toEqual([
+  expect(describeOnSchedule(medicineItem(aMedicine('01-04', steps), dog, now), now).lines).toEqual([
     '8 at 08:00 · 6 at 20:00 · to 10 Jan',
     '1 · 08:00 · to 17 Jan',
     '1 · every 2 days · 08:00',
@@ -102,7 +96,7 @@ test.each([
   [{ nextDue: '2027-03-01', repeat: every(12, 'weeks') }, ['Every 12 weeks']],
 ])('Schedule names no usual interval beside the owner’s own date %#', (fields, interval) => {
   const item = careItem(aSeries(aCare(dog, 'flea_tick', '2026-12-01', fields)), dog);
-  expect(describeOnSchedule(item, now, false).lines).toEqual([
+  expect(describeOnSchedule(item, now).lines).toEqual([
     [...interval, 'Last given 1 Dec'].join(' · '),
   ]);
 });
@@ -116,7 +110,7 @@ test('Schedule says where a date was moved from, or that the owner set it', () =
   );
   const visit = aSeries(aCare(dog, 'vet_visit', '2026-12-01'), { moved: { ...move, from: null } });
   const items = [medicineItem(injection, dog, now), careItem(visit, dog)];
-  expect(items.map((item) => describeOnSchedule(item, now, false).lines[0])).toEqual([
+  expect(items.map((item) => describeOnSchedule(item, now).lines[0])).toEqual([
     'Moved from 12 Jan',
     'Date set by you',
   ]);

@@ -1,12 +1,5 @@
-import {
-  addDays,
-  describeRepeat,
-  formatNearDay,
-  formatTime,
-  type Day,
-  type WallTime,
-} from '@/utils/basics/dates';
-import { dotted } from '@/utils/basics/text';
+import { addDays, type Clock, type Day, type WallTime } from '@/utils/basics/dates';
+import { describeRepeat, dotted, formatNearDay, formatTime, present } from '@/utils/basics/text';
 import { moveOf, repeatOf } from '@/utils/care/reminder';
 import { productOf } from '@/utils/model/careKind';
 import { pausedUntil } from '@/utils/prescriptions/actions';
@@ -36,16 +29,13 @@ export type RowText = {
 
 export const CHECK_THE_AMOUNTS = 'Check the amounts';
 
-const present = (...phrases: (string | null | undefined | false)[]) =>
-  phrases.flatMap((phrase) => phrase || []);
-
-function rowOf(item: AgendaItem, now: WallTime, hour12: boolean): RowText {
+function rowOf(item: AgendaItem, now: Clock): RowText {
   const { name, due } = item;
   const isNow = due && (due.time ? doneOf(item, now) : due.day === now.day);
   return {
     name,
     what: '',
-    when: due ? describeDue(due, now, hour12) : describeIdle(item, now),
+    when: due ? describeDue(due, now) : describeIdle(item, now),
     aside: due && !due.time && due.day !== now.day ? formatNearDay(due.day, now.day) : null,
     status: due && isLate(due, now) ? 'late' : isNow ? 'due' : 'ahead',
     warning: null,
@@ -58,37 +48,31 @@ function describePause({ medicine }: MedicineItem, now: WallTime) {
   return until && `Paused until ${formatNearDay(until, now.day)}`;
 }
 
-function warningOf({ medicine }: MedicineItem, now: WallTime, hour12: boolean) {
+function warningOf({ medicine }: MedicineItem, now: Clock) {
   if (medicine.prescription.amountsToCheck) return CHECK_THE_AMOUNTS;
   const [first, ...more] = missedDoses(medicine, now);
-  return first
-    ? `${more[0] ? more.length + 1 : describeWhen(first, now.day, hour12)} not logged`
-    : null;
+  return first ? `${more[0] ? more.length + 1 : describeWhen(first, now)} not logged` : null;
 }
 
-function medicineOnHome(item: MedicineItem, now: WallTime, hour12: boolean): RowText {
+function medicineOnHome(item: MedicineItem, now: Clock): RowText {
   const { medicine, due, latest } = item;
-  const row = { ...rowOf(item, now, hour12), warning: warningOf(item, now, hour12) };
+  const row = { ...rowOf(item, now), warning: warningOf(item, now) };
   const asNeeded = asNeededStep(medicine, now);
   const todays = latest?.dateGiven === now.day ? latest : null;
   if (todays && !asNeeded && !row.warning && row.status === 'ahead' && due?.day !== now.day) {
     // Its amount isn't beside its name, where it would read as the one to give.
-    const time = todays.timeGiven ? `at ${formatTime(todays.timeGiven, hour12)}` : 'today';
+    const time = todays.timeGiven ? `at ${formatTime(todays.timeGiven, now.hour12)}` : 'today';
     const isDaily = due?.day === addDays(now.day, 1);
     const aside = !due ? row.when : isDaily ? null : `Next ${formatNearDay(due.day, now.day)}`;
-    return {
-      ...row,
-      status: 'given',
-      when: `${todays.dose ? `${todays.dose} given` : 'Given'} ${time}`,
-      aside,
-    };
+    const when = `${todays.dose ? `${todays.dose} given` : 'Given'} ${time}`;
+    return { ...row, status: 'given', when, aside };
   }
   const last = asNeeded ? latest : doneOf(item, now) !== 'log' && todays;
   return {
     ...row,
     ...(asNeeded && { when: 'As needed' }),
     what: (asNeeded ?? due)?.amount ?? '',
-    aside: last ? describeGiven(last, now.day, hour12) : row.aside,
+    aside: last ? describeGiven(last, now) : row.aside,
     lines: present(
       !row.warning && (describePause(item, now) ?? briefInstructions(medicine.prescription)),
     ),
@@ -96,25 +80,25 @@ function medicineOnHome(item: MedicineItem, now: WallTime, hour12: boolean): Row
 }
 
 /** Two lines, and a third only for one warning or the start of the instructions. */
-export function describeOnHome(item: AgendaItem, now: WallTime, hour12: boolean): RowText {
-  if (item.kind === 'medicine') return medicineOnHome(item, now, hour12);
+export function describeOnHome(item: AgendaItem, now: Clock): RowText {
+  if (item.kind === 'medicine') return medicineOnHome(item, now);
   const { latest } = item.series;
-  return { ...rowOf(item, now, hour12), what: dotted(productOf(latest), latest.dose) };
+  return { ...rowOf(item, now), what: dotted(productOf(latest), latest.dose) };
 }
 
 const describeMove = (from: Day | null, today: Day) =>
   from ? `Moved from ${formatNearDay(from, today)}` : 'Date set by you';
 
 /** How it is given, a step to a line, and what is moved, paused or stopped. */
-export function describeOnSchedule(item: AgendaItem, now: WallTime, hour12: boolean): RowText {
-  const row = rowOf(item, now, hour12);
+export function describeOnSchedule(item: AgendaItem, now: Clock): RowText {
+  const row = rowOf(item, now);
   if (item.kind === 'care') {
     const { series, dog, due } = item;
     const { latest } = series;
     const move = due && moveOf(series);
     // A vaccine's name and date say how long it lasts.
     const repeat = latest.type === 'vaccine' ? latest.repeat : repeatOf(series, dog.birthDate);
-    const rhythm = dotted(repeat && describeRepeat(repeat), describeGiven(latest, now.day, hour12));
+    const rhythm = dotted(repeat && describeRepeat(repeat), describeGiven(latest, now));
     return {
       ...row,
       what: productOf(latest) ?? '',
@@ -130,8 +114,8 @@ export function describeOnSchedule(item: AgendaItem, now: WallTime, hour12: bool
     lines: present(
       describePause(item, now) ??
         (next && next.day !== next.ownDay && describeMove(next.ownDay, now.day)),
-      ...phases.map((phase) => describePhase(phase, now, hour12)),
-      !phases[0] && latest && describeGiven(latest, now.day, hour12),
+      ...phases.map((phase) => describePhase(phase, now)),
+      !phases[0] && latest && describeGiven(latest, now),
     ),
   };
 }

@@ -1,24 +1,16 @@
 import { CARE_TYPES } from '@/config/care';
 import { ENTRY_KINDS } from '@/config/choices';
-import { earlier, formatDay, later, type Day } from '@/utils/basics/dates';
-import { foldText } from '@/utils/basics/text';
+import { earlier, later, type Day } from '@/utils/basics/dates';
+import { foldText, formatDay } from '@/utils/basics/text';
 import { careTitle } from '@/utils/model/careKind';
 import type { Entries, EntryKind } from '@/utils/model/records';
 import { describeCheckIn } from './entryText';
 
+const TITLED = ['type', 'subtype', 'product', 'dateGiven', 'nextDue'] as const;
+
 /** The fields that decide whether a search finds an entry. */
 export const SEARCHED = {
-  careRecords: [
-    'type',
-    'subtype',
-    'product',
-    'dose',
-    'dateGiven',
-    'nextDue',
-    'clinic',
-    'lot',
-    'notes',
-  ],
+  careRecords: [...TITLED, 'dose', 'clinic', 'lot', 'notes'],
   weights: [],
   checkIns: ['appetite', 'energy', 'stool', 'note'],
   walks: ['notes'],

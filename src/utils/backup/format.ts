@@ -9,7 +9,7 @@ export const FORMAT = 'dog-journal-backup';
 
 export const VERSIONS: Version[] = [
   ...EARLIER_VERSIONS,
-  { number: 4, settings: settingsSchema, lists: alike(LISTS), needsEveryKey: true },
+  { number: 4, settings: settingsSchema, lists: alike(LISTS) },
 ];
 
 export const findVersion = (number: unknown) =>

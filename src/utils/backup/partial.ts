@@ -1,7 +1,7 @@
 import { ENTRY_KINDS } from '@/config/choices';
 import { plural } from '@/utils/basics/text';
 import type { Fields, List } from '@/utils/model/lists';
-import type { Dog } from '@/utils/model/records';
+import { dogSchema } from '@/utils/model/records';
 
 /** The id of a record's row. */
 export const idOf = (list: List, record: Fields) => String(list.derived?.id?.(record) ?? record.id);
@@ -48,21 +48,10 @@ export function createSieve() {
 
 const STAND_IN = 'Unknown dog';
 
-export const standInDog = (id: string, index: number, createdAt: string): Dog => ({
-  id,
-  name: `${STAND_IN} ${index + 1}`,
-  breedId: null,
-  breedName: null,
-  sex: 'unknown',
-  birthDate: null,
-  birthEstimated: false,
-  neutered: false,
-  microchip: null,
-  allergies: null,
-  contacts: null,
-  archivedOn: null,
-  createdAt,
-});
+export function standInDog(id: string, index: number, createdAt: string) {
+  const unknown = { sex: 'unknown', birthEstimated: false, neutered: false };
+  return dogSchema.parse({ id, name: `${STAND_IN} ${index + 1}`, ...unknown, createdAt });
+}
 
 /** How many of each kind a backup lacks, by the kind's noun. Null is an unknown number. */
 export type Losses = Map<string, number | null>;

@@ -28,7 +28,9 @@ const exportSchema = z.object({ exportedAt: instantSchema });
 /** Apart from the lists, these are all that is kept of a file. Unknown parts may be huge. */
 const HEAD = ['format', 'schemaVersion', 'exportedAt', 'settings', 'partial'];
 
-const isKnownList = (key: string) => VERSIONS.some(({ lists }) => Object.hasOwn(lists, key));
+/** Whether a list is in any version after the one that is named. */
+const isKnownList = (key: string, after = 0) =>
+  VERSIONS.slice(after).some(({ lists }) => Object.hasOwn(lists, key));
 
 function checkSize(size: Size): void {
   const excess = excessOf(size);
@@ -64,8 +66,9 @@ export async function readVersion(file: Bytes): Promise<Version> {
   );
 }
 
-function checker(schema: Schema, { needsEveryKey }: Version) {
-  const required = needsEveryKey ? Object.keys(schema.shape) : [];
+function checker(schema: Schema, { number }: Version) {
+  // Where a key may be left out, as in version 1, a misspelt one reads as empty.
+  const required = number > 1 ? Object.keys(schema.shape) : [];
   return (value: unknown, place: () => string): Fields => {
     if (typeof value === 'object' && value !== null && !Array.isArray(value)) {
       for (const key of required) if (!(key in value)) throw missing(place(), key);
@@ -98,18 +101,14 @@ export async function readRecords(file: Bytes, version: Version, take: Take, pro
   const head = new Map<string, unknown>();
   const counts = new Map<string, number>();
   const size = { ...NO_SIZE };
+  const { number } = version;
   const countSeries = createSeriesCount();
 
   await scan(file, {
     isList(key) {
       const isOwn = Object.hasOwn(version.lists, key);
-      const isOfLater = VERSIONS.slice(version.number).some(({ lists }) =>
-        Object.hasOwn(lists, key),
-      );
-      if (isOfLater && !isOwn)
-        throw new Refusal(
-          `Its version number is wrong: version ${version.number} has no “${key}”.`,
-        );
+      if (!isOwn && isKnownList(key, number))
+        throw new Refusal(`Its version number is wrong: version ${number} has no “${key}”.`);
       return isOwn;
     },
     member(key, value) {
@@ -126,7 +125,7 @@ export async function readRecords(file: Bytes, version: Version, take: Take, pro
       counts.set(name, before + records.length);
       addTo(size, name, records);
       checkSize({ ...size, bytes });
-      if (name === 'careRecords' && version.number < 3) countSeries(list, records);
+      if (name === 'careRecords' && number < 3) countSeries(list, records);
       await take(name, list, records, before);
       progress(bytes / file.size);
     },

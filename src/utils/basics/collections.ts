@@ -29,3 +29,11 @@ export function groupsOf<T>(items: Iterable<T>, keyOf: (item: T) => string) {
 
 /** For plain data whose keys are in the same order. */
 export const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
+
+/** For `sort`: in the order of a text that is made from each item. */
+export const byText =
+  <T>(textOf: (item: T) => string) =>
+  (a: T, b: T) => {
+    const [first, second] = [textOf(a), textOf(b)];
+    return first < second ? -1 : +(first > second);
+  };

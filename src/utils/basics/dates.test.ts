@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 import { dayBetween, daysLater, utcDay } from '../../../tests/support/arbitraries';
 import { setTimeZone, ZONES } from '../../../tests/support/time';
-import { addDays, addInterval, daysBetween, formatDay, offsetAt, toDay, toMoment } from './dates';
+import { addDays, addInterval, daysBetween, offsetAt, toDay, toMoment } from './dates';
+import { formatDay } from './text';
 
 const day = dayBetween('2000-01-01', '2045-12-31');
 const runs = { numRuns: 500 };

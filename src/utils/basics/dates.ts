@@ -1,7 +1,6 @@
 import { add } from 'date-fns/add';
 import { formatISO } from 'date-fns/formatISO';
 import type { Repeat } from '@/config/care';
-import { NEAR_DAYS } from '@/config/limits';
 
 /** A calendar date, YYYY-MM-DD, with no time zone. Days compare as text. */
 export type Day = string;
@@ -11,7 +10,8 @@ export type DayRange = { from: Day; to: Day };
 /** A day and its HH:MM, as a clock on the wall shows them. */
 export type WallTime = { day: Day; time: string };
 
-const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+/** The present, and whether the phone shows times with AM and PM. */
+export type Clock = WallTime & { hour12: boolean };
 
 export const toDay = (moment: Date): Day => formatISO(moment, { representation: 'date' });
 
@@ -56,9 +56,6 @@ export function countIntervals(from: Day, to: Day, { every, unit }: Repeat): num
 export const firstOccurrenceAfter = (day: Day, from: Day, repeat: Repeat) =>
   addInterval(from, repeat, countIntervals(from, day, repeat) + 1);
 
-export const describeRepeat = ({ every, unit }: Repeat) =>
-  every === 1 ? `Every ${unit.slice(0, -1)}` : `Every ${every} ${unit}`;
-
 /** A bare date parses as UTC, where every day is as long as the next. */
 export const daysBetween = (from: Day, to: Day) => (Date.parse(to) - Date.parse(from)) / 86_400_000;
 
@@ -67,25 +64,6 @@ export function monthsBetween(from: Day, to: Day): number {
   const monthOf = (day: Day) => +day.slice(0, 4) * 12 + +day.slice(5, 7);
   const begun = monthOf(to) - monthOf(from);
   return addInterval(from, { every: begun, unit: 'months' }) > to ? begun - 1 : begun;
-}
-
-export const formatMonth = (day: Day) => `${MONTHS[+day.slice(5, 7) - 1]} ${day.slice(0, 4)}`;
-
-export const formatDay = (day: Day) => `${+day.slice(8, 10)} ${formatMonth(day)}`;
-
-/** Without its year, where that goes without saying. */
-export const formatNearDay = (day: Day, today: Day) =>
-  Math.abs(daysBetween(today, day)) <= NEAR_DAYS ? formatDay(day).slice(0, -5) : formatDay(day);
-
-export const formatSpan = (from: Day, to: Day) =>
-  from === to ? formatDay(from) : `${formatDay(from)} to ${formatDay(to)}`;
-
-export const formatHour = (hour: number) => `${String(hour).padStart(2, '0')}:00`;
-
-/** HH:MM as the phone's clock shows it. */
-export function formatTime(time: string, hour12: boolean): string {
-  const hour = +time.slice(0, 2);
-  return hour12 ? `${hour % 12 || 12}${time.slice(2)}\u00a0${hour < 12 ? 'AM' : 'PM'}` : time;
 }
 
 /** The local UTC offset at a time of a day: "-08:00" or "Z". */

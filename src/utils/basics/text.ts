@@ -1,3 +1,7 @@
+import type { Repeat } from '@/config/care';
+import { NEAR_DAYS } from '@/config/limits';
+import { daysBetween, type Day } from './dates';
+
 export const formatCount = (count: number) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 
 export const plural = (count: number, noun: string) =>
@@ -8,9 +12,20 @@ const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 /** Left-to-right marks stop a Hebrew or Arabic name from drawing the digits after it to its other side. */
 const fenced = (text: string) => (RIGHT_TO_LEFT.test(text) ? `\u200e${text}\u200e` : text);
 
+type Part = string | null | undefined | false;
+
+export const present = (...parts: Part[]) => parts.flatMap((part) => part || []);
+
 /** Joins the parts that are there with a middle dot. */
-export const dotted = (...parts: (string | null | undefined | false)[]) =>
-  parts.flatMap((part) => (part ? [fenced(part)] : [])).join(' · ');
+export const dotted = (...parts: Part[]) =>
+  present(...parts)
+    .map(fenced)
+    .join(' · ');
+
+export const linesOf = (...parts: Part[]) => present(...parts).join('\n');
+
+/** A control's name, from the words on it. */
+export const spoken = (...parts: Part[]) => present(...parts).join(', ');
 
 export const tidy = (text: string) => text.trim().replace(/\s+/g, ' ');
 
@@ -48,3 +63,27 @@ export const listed = (items: string[]) =>
 /** In whole years from two on. */
 export const describeMonths = (months: number) =>
   months < 24 ? plural(months, 'month') : plural(Math.floor(months / 12), 'year');
+
+const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+
+export const formatMonth = (day: Day) => `${MONTHS[+day.slice(5, 7) - 1]} ${day.slice(0, 4)}`;
+
+export const formatDay = (day: Day) => `${+day.slice(8, 10)} ${formatMonth(day)}`;
+
+/** Without its year, where that goes without saying. */
+export const formatNearDay = (day: Day, today: Day) =>
+  Math.abs(daysBetween(today, day)) <= NEAR_DAYS ? formatDay(day).slice(0, -5) : formatDay(day);
+
+export const formatSpan = (from: Day, to: Day) =>
+  from === to ? formatDay(from) : `${formatDay(from)} to ${formatDay(to)}`;
+
+export const formatHour = (hour: number) => `${String(hour).padStart(2, '0')}:00`;
+
+/** HH:MM as the phone's clock shows it. */
+export function formatTime(time: string, hour12: boolean): string {
+  const hour = +time.slice(0, 2);
+  return hour12 ? `${hour % 12 || 12}${time.slice(2)}\u00a0${hour < 12 ? 'AM' : 'PM'}` : time;
+}
+
+export const describeRepeat = ({ every, unit }: Repeat) =>
+  every === 1 ? `Every ${unit.slice(0, -1)}` : `Every ${every} ${unit}`;

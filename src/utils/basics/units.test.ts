@@ -1,7 +1,17 @@
 import * as fc from 'fast-check';
-import { measureText, readMeasure } from '@/utils/forms/check';
+import { readMeasure } from '@/utils/forms/check';
+import { checkWalks, walkDraft } from '@/utils/forms/walk';
+import { checkWeight, weightDraft } from '@/utils/forms/weight';
 import { defaultSettings } from '@/utils/model/records';
-import { describeLimits, formatMeasure, parseNumber, parseWhole } from './units';
+import { aDog, aWalk, aWeight } from '../../../tests/support/records';
+import {
+  describeLimits,
+  formatMeasure,
+  formatNumber,
+  parseNumber,
+  parseWhole,
+  toShown,
+} from './units';
 
 test.each([
   ['kg', 5, 1200, 1],
@@ -14,9 +24,9 @@ test.each([
     fc.assert(
       fc.property(fc.integer({ min, max }), fc.constantFrom('.', ','), (steps, mark) => {
         const typed = (steps / 10 ** decimals).toFixed(decimals);
-        const { value, error } = readMeasure(typed.replace('.', mark), unit, null);
+        const { value, error } = readMeasure(typed.replace('.', mark), unit);
         expect(error).toBeUndefined();
-        expect(Number(measureText(value, unit))).toBe(Number(typed));
+        expect(toShown(value, unit)).toBe(Number(typed));
       }),
       {
         numRuns: 2000,
@@ -35,7 +45,21 @@ test('a number that was not edited keeps its stored value, in any unit', () => {
       fc.double({ min: 0.5, max: 50, noNaN: true }),
       fc.constantFrom('kg', 'lb', 'km', 'mi'),
       (stored, unit) => {
-        expect(readMeasure(measureText(stored, unit), unit, stored)).toEqual({ value: stored });
+        const dog = aDog();
+        const context = {
+          dog,
+          dogs: [dog],
+          unit,
+          today: '2027-01-05',
+          now: new Date('2027-01-05T12:00'),
+        };
+        const weight = { ...context, stored: aWeight(dog, '2027-01-01', stored) };
+        const walk = {
+          ...context,
+          stored: aWalk(dog, '2027-01-01T08:00:00Z', { distanceKm: stored }),
+        };
+        expect(checkWeight(weightDraft(weight), weight).value.kg).toBe(stored);
+        expect(checkWalks(walkDraft(walk, dog.id), walk).value[0].distanceKm).toBe(stored);
       },
     ),
   );
@@ -78,7 +102,7 @@ test('a weight under 5 kg shows its second decimal', () => {
     '5.0 kg',
     '5.0 kg',
   ]);
-  expect(measureText(0.64, 'kg')).toBe('0.64');
+  expect(formatNumber(toShown(0.64, 'kg'))).toBe('0.64');
 });
 
 test('a thousands separator is not read as a decimal comma in a whole number', () => {
@@ -99,13 +123,13 @@ test('limits are shown rounded inward, and one step past them is refused', () =>
     ['31.1', 'mi'],
     ['-0.0001', 'km'],
   ]) {
-    expect(readMeasure(text, unit, null).error).toMatch(/^Must be from/);
+    expect(readMeasure(text, unit).error).toMatch(/^Must be from/);
   }
-  expect(readMeasure('0.495', 'kg', null)).toEqual({ value: 0.5 });
+  expect(readMeasure('0.495', 'kg')).toEqual({ value: 0.5 });
 });
 
 test('halves round up, as on paper', () => {
-  expect(readMeasure('1.005', 'kg', null).value).toBe(1.01);
+  expect(readMeasure('1.005', 'kg').value).toBe(1.01);
   expect(formatMeasure(9.95, 'kg')).toBe('10.0 kg');
 });
 

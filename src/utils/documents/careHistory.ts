@@ -1,31 +1,21 @@
 // Shortens a dog's care to rows: one for each step of a prescription, and one for each run of like doses.
 import { CARE_TYPES } from '@/config/care';
-import { groupsOf } from '@/utils/basics/collections';
-import {
-  dayOf,
-  daysBetween,
-  earlier,
-  formatSpan,
-  later,
-  type Day,
-  type DayRange,
-} from '@/utils/basics/dates';
-import { dotted, formatCount } from '@/utils/basics/text';
+import { byText, groupsOf } from '@/utils/basics/collections';
+import { dayOf, daysBetween, earlier, later, type Day, type DayRange } from '@/utils/basics/dates';
+import { dotted, formatCount, formatSpan } from '@/utils/basics/text';
 import { dueOf, isDose, type CareRecord, type Dose } from '@/utils/model/care';
 import { kindOf, productOf } from '@/utils/model/careKind';
 import { amountAt, lengthOf } from '@/utils/model/prescription';
 import { isFinished } from '@/utils/prescriptions/dueDoses';
-import { lastDayOf } from '@/utils/prescriptions/intervalPhase';
 import { minuteGiven, type Medicine } from '@/utils/prescriptions/medicine';
-import { lastDayIn, phasesOf, type Phase } from '@/utils/prescriptions/phases';
+import { lastDayIn, lastDayOf, phasesOf, type Phase } from '@/utils/prescriptions/phases';
 import { dayAt, toMinute } from '@/utils/prescriptions/wallClock';
 import { describeStep } from '@/utils/prescriptions/wording';
-import { formatWhen, lotAside, titleCell } from './cells';
 import { aside, bold, flag, ownerText, table } from './html';
-import type { Subject } from './page';
+import { formatWhen, lotAside, titleCell, type Subject } from './page';
 
 /** `records` are in the order given. Only a step's row can have none. */
-export type CareRow = DayRange & {
+type CareRow = DayRange & {
   records: CareRecord[];
   step?: { medicine: Medicine; phase: Phase };
 };
@@ -97,16 +87,10 @@ function runsOf(like: CareRecord[]): CareRow[] {
   });
 }
 
-const likenessOf = (record: CareRecord) =>
-  canShareRow(record)
-    ? JSON.stringify([
-        record.type,
-        record.product,
-        record.dose,
-        record.clinic,
-        record.prescriptionId,
-      ])
-    : record.id;
+function likenessOf(record: CareRecord) {
+  const { id, type, product, dose, clinic, prescriptionId } = record;
+  return canShareRow(record) ? JSON.stringify([type, product, dose, clinic, prescriptionId]) : id;
+}
 
 /** `records` are a range's, in the order given. Each is in one row, and the one that ends latest comes first. */
 export function careRows(
@@ -114,41 +98,31 @@ export function careRows(
   medicines: Medicine[],
   range: DayRange,
   today: Day,
-): CareRow[] {
+) {
   const doses = groupsOf(records.filter(isDose), ({ prescriptionId }) => String(prescriptionId));
   const steps = medicines.flatMap((one) =>
     stepRows(one, doses.get(one.prescription.id) ?? [], range, today),
   );
   const taken = new Set(steps.flatMap((row) => row.records));
-  const others = groupsOf(
-    records.filter((record) => !taken.has(record)),
-    likenessOf,
-  );
+  const rest = records.filter((record) => !taken.has(record));
   const order = ({ from, to, records: own }: CareRow) =>
     `${to} ${from} ${own.at(-1)?.timeGiven ?? ''}`;
-  return [...steps, ...[...others.values()].flatMap(runsOf)].sort((a, b) =>
-    order(a) < order(b) ? 1 : -1,
-  );
+  const runs = [...groupsOf(rest, likenessOf).values()].flatMap(runsOf);
+  return [...steps, ...runs].sort(byText(order)).reverse();
 }
 
-function describeStepRow(
-  row: CareRow,
-  { medicine, phase }: NonNullable<CareRow['step']>,
-  all: CareRow[],
-  subject: Subject,
-) {
+function describeStepRow(row: Required<CareRow>, all: CareRow[], subject: Subject) {
+  const { medicine, phase } = row.step;
   const { id, name, amountsToCheck } = medicine.prescription;
+  const kind = isFinished(medicine, subject.asOf) ? 'Prescription, ended' : 'Prescription';
   const hasOthers = all.some(
     ({ step, records, from, to }) =>
       !step && records[0]?.prescriptionId === id && from <= row.to && to >= row.from,
   );
   return {
-    title: [
-      bold(ownerText(name)),
-      aside(isFinished(medicine, subject.asOf) ? 'Prescription, ended' : 'Prescription'),
-    ],
+    title: [bold(ownerText(name)), aside(kind)],
     what: [
-      ownerText(describeStep(phase.step, subject.hour12, true)),
+      ownerText(describeStep(phase.step, subject.asOf.hour12, true)),
       amountsToCheck && flag('Not confirmed'),
       row.records.length === 0 && flag(hasOthers ? 'no other dose logged' : 'no dose logged'),
     ],
@@ -166,11 +140,13 @@ export const careTable = (rows: CareRow[], subject: Subject) =>
     rows.map((row) => {
       const { from, to, step, records } = row;
       const [first, second] = records;
-      const words = step ? describeStepRow(row, step, rows, subject) : first && describeLike(first);
+      const words = step
+        ? describeStepRow({ ...row, step }, rows, subject)
+        : first && describeLike(first);
       const time = !step && !second && first?.timeGiven;
       return {
         cells: [
-          time ? formatWhen(from, time, subject.hour12) : formatSpan(from, to),
+          time ? formatWhen(from, time, subject.asOf) : formatSpan(from, to),
           words?.title,
           formatCount(records.length),
           words?.what,

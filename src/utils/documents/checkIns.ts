@@ -3,9 +3,8 @@ import { isException } from '@/utils/agenda/entryText';
 import { daysBetween, type Day, type DayRange } from '@/utils/basics/dates';
 import { formatCount, plural } from '@/utils/basics/text';
 import type { CheckIn, Dog } from '@/utils/model/records';
-import { dateCell } from './cells';
 import { bold, counted, lead, ownerText, paragraph, section, table } from './html';
-import type { Subject } from './page';
+import { dateCell, type Subject } from './page';
 
 /** What fits on two lines of the last column. A longer note takes the page's width. */
 const SHORT_NOTE = 120;
@@ -31,11 +30,8 @@ export const checkInTable = (checkIns: CheckIn[], today: Day, whenEmpty?: string
   );
 
 /** Counts only the days of the dog's life, so that those before its birth do not read as missed. */
-function describeCoverage(
-  checkIns: CheckIn[],
-  range: DayRange,
-  { birthDate, birthEstimated }: Dog,
-) {
+function describeCoverage(checkIns: CheckIn[], range: DayRange, dog: Dog) {
+  const { birthDate, birthEstimated } = dog;
   const from = birthDate && birthDate > range.from ? birthDate : range.from;
   const { to } = range;
   if (from > to) return null;
@@ -57,16 +53,10 @@ export function checkInHistory(checkIns: CheckIn[], range: DayRange, { dog, toda
   }
   const exceptions = checkIns.filter(isException);
   const noted = checkIns.filter((checkIn) => checkIn.note && !isException(checkIn));
+  const none = 'No check-in was rated as low appetite, low energy or diarrhea.';
+  const list = checkInTable(exceptions, today, none);
   return [
-    section(
-      counted('Check-in exceptions', exceptions),
-      lead(coverage),
-      checkInTable(
-        exceptions,
-        today,
-        'No check-in was rated as low appetite, low energy or diarrhea.',
-      ),
-    ),
+    section(counted('Check-in exceptions', exceptions), lead(coverage), list),
     noted.length > 0 && section(counted('Other check-in notes', noted), checkInTable(noted, today)),
   ];
 }

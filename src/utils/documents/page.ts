@@ -1,18 +1,16 @@
-import { formatDay, type Day, type WallTime } from '@/utils/basics/dates';
-import { tidy } from '@/utils/basics/text';
+import type { Clock, Day } from '@/utils/basics/dates';
+import { formatDay, formatTime, tidy } from '@/utils/basics/text';
+import type { CareRecord } from '@/utils/model/care';
+import { careTitle } from '@/utils/model/careKind';
 import { breedName, describeAge, describeSex, photoUri } from '@/utils/model/dogText';
+import { isMisdated } from '@/utils/model/doseOrder';
 import type { Dog } from '@/utils/model/records';
-import { facts, markup, ownerText, type Content } from './html';
+import { aside, bold, facts, flag, markup, ownerText, type Content } from './html';
 import { style } from './style';
 
 /** `asOf` is now or, for an archived dog, the end of its last day. */
-export type Subject = {
-  dog: Dog;
-  photo: string | null;
-  today: Day;
-  asOf: WallTime;
-  hour12: boolean;
-};
+export type Subject = { dog: Dog; photo: string | null; today: Day; asOf: Clock };
+
 /** `name` is the file's, without its extension. */
 export type Paper = { name: string; html: string };
 
@@ -53,3 +51,27 @@ ${identity(subject)}
 ${body}</body></html>`;
   return { name, html: html.markup };
 }
+
+// How dates and care read in a table, the same in both documents.
+
+/** A day well ahead of today is flagged, so that it is not taken for something that happened. */
+export const dateCell = (day: Day, today: Day) => [
+  formatDay(day),
+  isMisdated(day, today) && flag('Future date'),
+];
+
+export const titleCell = (care: CareRecord) => bold(ownerText(careTitle(care)));
+
+export const lotAside = ({ lot }: Pick<CareRecord, 'lot'>) =>
+  aside(lot && ['Lot ', ownerText(lot)]);
+
+/** The record's own date. Moving or stopping a reminder does not make a dose last longer. */
+export function dueCell({ dateGiven, nextDue }: CareRecord, { today, asOf }: Subject) {
+  if (isMisdated(dateGiven, today)) return 'Not known';
+  return nextDue
+    ? [formatDay(nextDue), nextDue < asOf.day && flag('Overdue')]
+    : 'No due date recorded';
+}
+
+export const formatWhen = (day: Day, time: string | null, { hour12 }: Clock) =>
+  time ? `${formatDay(day)}, ${formatTime(time, hour12)}` : formatDay(day);

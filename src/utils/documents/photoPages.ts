@@ -1,13 +1,12 @@
 // The photos of papers that a document ends with.
 import { PRINTING } from '@/config/limits';
 import { groupsOf } from '@/utils/basics/collections';
-import { formatDay } from '@/utils/basics/dates';
-import { formatCount, plural } from '@/utils/basics/text';
+import { formatCount, formatDay, plural } from '@/utils/basics/text';
 import type { CareRecord } from '@/utils/model/care';
 import { photoUri } from '@/utils/model/dogText';
 import type { Dog, Photo } from '@/utils/model/records';
-import { titleCell } from './cells';
 import { markup, ownerText, paragraph, section } from './html';
+import { titleCell } from './page';
 
 /** One picture, and the records that it is on. */
 type Sheet = { photo: string | null; records: CareRecord[] };
@@ -41,17 +40,13 @@ export function choosePhotos(records: CareRecord[], photos: PhotoLabel[], most =
 /** More would take the caption's room from the photo. */
 const MOST_NAMED = 4;
 
-const nameRecords = (records: CareRecord[]) => [
-  records
+function nameRecords(records: CareRecord[]) {
+  const names = records
     .slice(0, MOST_NAMED)
-    .map((record, index) => [
-      index > 0 && '; ',
-      titleCell(record),
-      ', ',
-      formatDay(record.dateGiven),
-    ]),
-  records.length > MOST_NAMED && ` and ${formatCount(records.length - MOST_NAMED)} more`,
-];
+    .map((one, at) => [at > 0 && '; ', titleCell(one), ', ', formatDay(one.dateGiven)]);
+  const more = records.length - MOST_NAMED;
+  return [names, more > 0 && ` and ${formatCount(more)} more`];
+}
 
 export function photoPages({ sheets, leftOut }: PhotoPages, dog: Dog) {
   const notes = sheets

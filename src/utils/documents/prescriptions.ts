@@ -1,10 +1,9 @@
-import { dayOf, formatDay, timeOf } from '@/utils/basics/dates';
+import { dayOf, timeOf } from '@/utils/basics/dates';
+import { formatDay } from '@/utils/basics/text';
 import { pausedUntil } from '@/utils/prescriptions/actions';
-import { isCurrent, nextDose, phasesAhead } from '@/utils/prescriptions/dueDoses';
-import { skippedTimes } from '@/utils/prescriptions/dueTimes';
+import { isCurrent, nextDose, phasesAhead, skippedTimes } from '@/utils/prescriptions/dueDoses';
 import type { Medicine } from '@/utils/prescriptions/medicine';
 import { describePhase } from '@/utils/prescriptions/wording';
-import { dateCell, formatWhen } from './cells';
 import {
   aside,
   bold,
@@ -17,13 +16,13 @@ import {
   section,
   table,
 } from './html';
-import type { Subject } from './page';
+import { dateCell, formatWhen, type Subject } from './page';
 
-function lastLogged({ latest, misdated }: Medicine, { today, hour12 }: Subject) {
+function lastLogged({ latest, misdated }: Medicine, { today, asOf }: Subject) {
   return [
     latest
       ? [
-          formatWhen(latest.dateGiven, latest.timeGiven, hour12),
+          formatWhen(latest.dateGiven, latest.timeGiven, asOf),
           aside(latest.dose && ['· ', ownerText(latest.dose)]),
         ]
       : 'No dose logged',
@@ -32,7 +31,7 @@ function lastLogged({ latest, misdated }: Medicine, { today, hour12 }: Subject) 
 }
 
 /** The steps still to come, as the vet wrote them, and whatever a sitter must know besides. */
-function directions(medicine: Medicine, { asOf, hour12 }: Subject) {
+function directions(medicine: Medicine, { asOf }: Subject) {
   const { prescription } = medicine;
   const phases = phasesAhead(medicine, asOf);
   const next = nextDose(medicine, asOf);
@@ -48,17 +47,15 @@ function directions(medicine: Medicine, { asOf, hour12 }: Subject) {
     paused && flag(`Paused until ${formatDay(paused)}`),
     ...phases.map((phase, index) => [
       index > 0 && 'Then ',
-      ownerText(describePhase(phase, asOf, hour12, true)),
+      ownerText(describePhase(phase, asOf, true)),
     ]),
     phases.length === 0 && 'How it is given is not recorded.',
     next &&
       !isDaily && [
-        `Next due ${formatWhen(next.day, next.time, hour12)}`,
+        `Next due ${formatWhen(next.day, next.time, asOf)}`,
         next.day < asOf.day && flag('Not logged'),
       ],
-    ...skipped.map((moment) =>
-      flag(`Skipped: ${formatWhen(dayOf(moment), timeOf(moment), hour12)}`),
-    ),
+    ...skipped.map((moment) => flag(`Skipped: ${formatWhen(dayOf(moment), timeOf(moment), asOf)}`)),
     prescription.amountsToCheck && flag('Amounts not confirmed by the owner'),
     prescription.instructions && markup`<i>${ownerText(prescription.instructions)}</i>`,
   ];

@@ -1,11 +1,10 @@
-import { formatDay } from '@/utils/basics/dates';
+import { formatDay } from '@/utils/basics/text';
 import type { Series } from '@/utils/care/reminder';
 import type { CareRecord } from '@/utils/model/care';
 import { productOf } from '@/utils/model/careKind';
 import { isMisdated } from '@/utils/model/doseOrder';
-import { dateCell, dueCell, lotAside, titleCell } from './cells';
 import { counted, ownerText, section, table } from './html';
-import { page, type Subject } from './page';
+import { dateCell, dueCell, lotAside, page, titleCell, type Subject } from './page';
 import { photoPages, type PhotoPages } from './photoPages';
 
 /** Only a vaccine's latest dose shows a due date, so that the others do not look lapsed. */
@@ -59,18 +58,14 @@ export function vaccinationCard(
   const history = (title: string, doses: CareRecord[]) =>
     doses.length > 0 &&
     section(counted(title, doses), vaccineTable(doses, subject, { withDue: false }));
+  const past = others.filter((dose) => !isAhead(dose));
+  const ahead = archivedOn ? `Doses dated after ${formatDay(archivedOn)}` : 'Dates to check';
   return page(
     'Vaccination card',
     subject,
     latestVaccines('Most recent doses', series, subject),
-    history(
-      'Earlier doses',
-      others.filter((dose) => !isAhead(dose)),
-    ),
-    history(
-      archivedOn ? `Doses dated after ${formatDay(archivedOn)}` : 'Dates to check',
-      others.filter(isAhead),
-    ),
+    history('Earlier doses', past),
+    history(ahead, others.filter(isAhead)),
     photoPages(photos, subject.dog),
   );
 }

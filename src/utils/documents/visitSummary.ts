@@ -1,6 +1,6 @@
 import type { Unit } from '@/config/units';
-import { formatSpan, type DayRange } from '@/utils/basics/dates';
-import { formatCount, formatMinutes, plural } from '@/utils/basics/text';
+import type { DayRange } from '@/utils/basics/dates';
+import { formatCount, formatMinutes, formatSpan, plural } from '@/utils/basics/text';
 import { formatNumber, round, toShown } from '@/utils/basics/units';
 import type { CareRecord } from '@/utils/model/care';
 import type { CheckIn, Settings } from '@/utils/model/records';
@@ -33,20 +33,13 @@ function walkTotals(groups: WalkGroup[], unit: Unit) {
   if (walks === 0) return paragraph('No walk was logged in this period.');
   const measured = sum(({ km, count }) => (km === null ? 0 : count));
   // Each distance is rounded as the Log shows it, so that the total is the one an owner would add up.
-  const distance = round(
-    sum(({ km, count }) => toShown(km ?? 0, unit) * count),
-    2,
-  );
+  const distance = sum(({ km, count }) => toShown(km ?? 0, unit) * count);
+  const total = formatNumber(round(distance, 2)).replace(/^\d+/, (whole) => formatCount(+whole));
+  const share = measured < walks ? ` (recorded on ${plural(measured, 'walk')})` : '';
   return facts({
     Walks: formatCount(walks),
     'Total time': formatMinutes(sum(({ minutes }) => minutes)),
-    'Total distance':
-      measured === 0
-        ? 'Not recorded'
-        : [
-            `${formatNumber(distance).replace(/^\d+/, (whole) => formatCount(+whole))} ${unit}`,
-            measured < walks && ` (recorded on ${plural(measured, 'walk')})`,
-          ],
+    'Total distance': measured === 0 ? 'Not recorded' : `${total} ${unit}${share}`,
   });
 }
 
@@ -54,25 +47,21 @@ export function visitSummary(
   subject: Subject,
   present: Present,
   history: History,
-  settings: Settings,
+  { weightUnit, distanceUnit }: Settings,
 ) {
+  const { dog } = subject;
   const { range, care, weights, checkIns, walks, photos } = history;
   const rows = careRows(care, present.medicines, range, subject.asOf.day);
+  const title = rows.length > 1 ? `Care records (${plural(rows.length, 'row')})` : 'Care records';
   return page(
     'Visit summary',
     subject,
-    firstPage(subject, present, settings.weightUnit),
+    firstPage(subject, present, weightUnit),
     markup`<h2>History, ${formatSpan(range.from, range.to)}</h2>`,
-    section(
-      counted('Weight trend', weights),
-      weightTrend(weights, subject.dog, settings.weightUnit),
-    ),
+    section(counted('Weight trend', weights), weightTrend(weights, dog, weightUnit)),
     checkInHistory(checkIns, range, subject),
-    section(
-      rows.length > 1 ? `Care records (${plural(rows.length, 'row')})` : 'Care records',
-      careTable(rows, subject),
-    ),
-    section('Walk totals', walkTotals(walks, settings.distanceUnit)),
-    photoPages(photos, subject.dog),
+    section(title, careTable(rows, subject)),
+    section('Walk totals', walkTotals(walks, distanceUnit)),
+    photoPages(photos, dog),
   );
 }

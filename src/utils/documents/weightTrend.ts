@@ -1,7 +1,7 @@
 import type { Unit } from '@/config/units';
-import { formatDay } from '@/utils/basics/dates';
+import { formatDay } from '@/utils/basics/text';
 import type { Dog } from '@/utils/model/records';
-import { layOutChart, type WeightPoint } from '@/utils/weight/chart';
+import { layOutChart, type Chart, type WeightPoint } from '@/utils/weight/chart';
 import {
   breedRange,
   describeChange,
@@ -18,14 +18,7 @@ const SIZE = { width: 760, height: 180 };
 /** A longer table is set in two columns. */
 const SHORT_TABLE = 6;
 
-function draw({
-  band,
-  grid,
-  labels,
-  line,
-  dots,
-  description,
-}: NonNullable<ReturnType<typeof layOutChart>>) {
+function draw({ band, grid, labels, line, dots, description }: Chart) {
   return markup`<svg role="img" aria-label="${description}" viewBox="0 0 ${SIZE.width} ${SIZE.height}">${[
     band &&
       markup`<rect x="${band.x}" y="${band.y}" width="${band.width}" height="${band.height}"/>`,

@@ -1,14 +1,7 @@
 import { groupsOf } from '@/utils/basics/collections';
 import { addDays, type Day } from '@/utils/basics/dates';
 import { byTimeGiven, isMisdated } from '@/utils/model/doseOrder';
-import {
-  dayAfter,
-  isCourseInterval,
-  isPuppy,
-  isRabies,
-  suggestedInterval,
-  YEARLY,
-} from './rulesOfVersion2';
+import * as v2 from './rulesOfVersion2';
 import { seriesKeyV1, type CareRecordV1 } from './version1';
 import type { PlanV2 } from './version2';
 
@@ -37,7 +30,7 @@ function remindingOf(doses: GivenV1[], today: Day): GivenV1 {
 /** When the joined series is due: on the running reminder's date or, if the last dose is later, an interval after that dose. */
 function joinedReminder(reminding: GivenV1, latest: GivenV1): Day {
   if (reminding.nextDue && reminding.nextDue > latest.dateGiven) return reminding.nextDue;
-  return dayAfter(latest, reminding.repeat) ?? addDays(latest.dateGiven, 1);
+  return v2.dayAfter(latest, reminding.repeat) ?? addDays(latest.dateGiven, 1);
 }
 
 /** Takes the records of what is one series in version 2. Gives its plan, and what changes in each. */
@@ -49,19 +42,22 @@ export function seriesToVersion2(doses: GivenV1[], birthDate: Day | null, today:
   const background = { birthDate, firstDay };
 
   const changes = doses.map((old) => {
-    const inCourse = (old.repeatOverridden && isCourseInterval(old, old.repeat)) || null;
+    const inCourse = (old.repeatOverridden && v2.isCourseInterval(old, old.repeat)) || null;
     // A date that came from another interval of the owner's stays theirs.
     const nextDueOverridden =
       old.nextDueOverridden ||
       (old.repeatOverridden && (!repeat || JSON.stringify(old.repeat) !== JSON.stringify(repeat)));
     const given = { ...old, inCourse };
     const isLimited =
-      !nextDueOverridden && !old.repeatOverridden && isRabies(given) && isPuppy(given, background);
+      !nextDueOverridden &&
+      !old.repeatOverridden &&
+      v2.isRabies(given) &&
+      v2.isPuppy(given, background);
     return {
       id: old.id,
       inCourse,
       nextDueOverridden,
-      nextDue: isLimited ? dayAfter(old, YEARLY) : old.nextDue,
+      nextDue: isLimited ? v2.dayAfter(old, v2.YEARLY) : old.nextDue,
     };
   });
 
@@ -69,7 +65,7 @@ export function seriesToVersion2(doses: GivenV1[], birthDate: Day | null, today:
   const isMedication = type === 'medication';
   const isRunning = reminding.nextDue !== null;
   const couldRepeat =
-    (repeat ?? suggestedInterval({ ...latest, inCourse: null }, background)) !== null;
+    (repeat ?? v2.suggestedInterval({ ...latest, inCourse: null }, background)) !== null;
   const plan: PlanV2 = {
     dogId,
     type,

@@ -1,23 +1,15 @@
 import { addDays, dayOf, daysBetween, type Day } from '@/utils/basics/dates';
 import { inOrderGiven } from '@/utils/model/doseOrder';
-import {
-  courseInterval,
-  dayAfter,
-  dueDay,
-  isPuppy,
-  nearestDueTime,
-  ownersInterval,
-  suggestedInterval,
-  YEARLY,
-  type Background,
-} from './rulesOfVersion2';
+import * as v2 from './rulesOfVersion2';
 import type { CareRecordV2, PlanV2 } from './version2';
 import type { MarksV3, PrescriptionV3, StepV3 } from './version3';
 
 export type GivenV2 = Omit<CareRecordV2, 'lot' | 'clinic' | 'notes'>;
 
+type Doses = [GivenV2, ...GivenV2[]];
+
 /** A series' records in the order given, and the one that 0.2.0 took for the latest. */
-function readSeriesV2(doses: [GivenV2, ...GivenV2[]], birthDate: Day | null, today: Day) {
+function readSeriesV2(doses: Doses, birthDate: Day | null, today: Day) {
   const { given, misdated } = inOrderGiven(doses, today);
   const latest = given.at(-1) ?? misdated ?? doses[0];
   const firstDay = doses.reduce((day, { dateGiven }) => (dateGiven < day ? dateGiven : day), '~');
@@ -25,35 +17,30 @@ function readSeriesV2(doses: [GivenV2, ...GivenV2[]], birthDate: Day | null, tod
 }
 
 /** A record keeps its date, and takes the plan's interval if that gave it or the next dose is to have it. */
-function ownInterval(old: GivenV2, isLatest: boolean, plan: PlanV2, background: Background) {
-  const owners = ownersInterval(old, plan, background);
-  const repeat = isLatest || dayAfter(old, owners) === old.nextDue ? owners : null;
+function ownInterval(old: GivenV2, isLatest: boolean, plan: PlanV2, background: v2.Background) {
+  const owners = v2.ownersInterval(old, plan, background);
+  const repeat = isLatest || v2.dayAfter(old, owners) === old.nextDue ? owners : null;
   const nextDueOverridden =
     old.nextDueOverridden ||
-    old.nextDue !== dayAfter(old, repeat ?? suggestedInterval(old, background));
+    old.nextDue !== v2.dayAfter(old, repeat ?? v2.suggestedInterval(old, background));
   const isSuggested = !repeat && !nextDueOverridden;
   const isLimited =
     isSuggested &&
     old.subtype === 'dhpp_3yr' &&
-    isPuppy(old, background) &&
-    !courseInterval(old, background);
+    v2.isPuppy(old, background) &&
+    !v2.courseInterval(old, background);
   return {
     id: old.id,
     repeat,
     nextDueOverridden,
-    nextDue: isLimited ? dayAfter(old, YEARLY) : old.nextDue,
+    nextDue: isLimited ? v2.dayAfter(old, v2.YEARLY) : old.nextDue,
   };
 }
 
 /** Hands a plan's interval to the series' records, and turns the rest of it into marks. */
-export function careToVersion3(
-  doses: [GivenV2, ...GivenV2[]],
-  plan: PlanV2,
-  birthDate: Day | null,
-  today: Day,
-) {
+export function careToVersion3(doses: Doses, plan: PlanV2, birthDate: Day | null, today: Day) {
   const { latest, background } = readSeriesV2(doses, birthDate, today);
-  const due = dueDay(latest, plan, background);
+  const due = v2.dueDay(latest, plan, background);
   const from = ownInterval(latest, true, plan, background).nextDue;
   const on = plan.movedOn && plan.movedOn > latest.dateGiven ? plan.movedOn : latest.dateGiven;
   const marks: MarksV3 = {
@@ -63,13 +50,10 @@ export function careToVersion3(
   return { marks, changes: doses.map((old) => ownInterval(old, old === latest, plan, background)) };
 }
 
-type Doses = [GivenV2, ...GivenV2[]];
 type SeriesV2 = ReturnType<typeof readSeriesV2>;
 
 /** `answers` gives each dose's due time or day by its id. */
-type Upgraded = { steps: StepV3[]; answers: Map<string, string>; amountsToCheck: boolean };
-
-const noSteps = (): Upgraded => ({ steps: [], answers: new Map(), amountsToCheck: false });
+type Upgraded = { steps: StepV3[]; answers?: Map<string, string>; amountsToCheck?: boolean };
 
 const endOf = ({ lastDay }: PlanV2) => (lastDay ? { until: `${lastDay}T23:59` } : null);
 
@@ -79,15 +63,14 @@ const gapOf = ({ dateGiven, timeGiven }: GivenV2, due: string) =>
     ? Math.abs(Date.parse(`${dateGiven}T${timeGiven}Z`) - Date.parse(`${due}Z`)) / 60_000
     : 9999;
 
+const nearest = ({ dateGiven, timeGiven }: GivenV2, times: string[]) =>
+  timeGiven && v2.nearestDueTime(dateGiven, timeGiven, times);
+
 /** The closest of a time's doses answers it. One with no time takes its day's earliest free one. */
-function answeredTimes(
-  doses: GivenV2[],
-  nearest: (dose: GivenV2) => string | null,
-  times: string[],
-) {
+function answeredTimes(doses: GivenV2[], times: string[]) {
   const answered = new Map<string, GivenV2>();
   for (const dose of doses) {
-    const due = nearest(dose);
+    const due = nearest(dose, times);
     const rival = due && answered.get(due);
     if (due && (!rival || gapOf(dose, due) < gapOf(rival, due))) answered.set(due, dose);
   }
@@ -99,14 +82,15 @@ function answeredTimes(
 }
 
 function atSetTimes(given: GivenV2[], plan: PlanV2, today: Day): Upgraded {
-  const nearest = ({ dateGiven, timeGiven }: GivenV2) =>
-    timeGiven && nearestDueTime(dateGiven, timeGiven, plan.times);
-  const answered = answeredTimes(given, nearest, plan.times);
+  const answered = answeredTimes(given, plan.times);
   const answers = new Map([...answered].map(([due, { id }]) => [id, due]));
   const dueTimes = [...answered.keys()].sort();
   // The week is the medication's last, so an amount from an earlier course is never taken on trust.
   const weekStart = addDays(dayOf(dueTimes.at(-1) ?? today), -6);
-  const placed = given.map((dose) => ({ dose, due: answers.get(dose.id) ?? nearest(dose) ?? '' }));
+  const placed = given.map((dose) => ({
+    dose,
+    due: answers.get(dose.id) ?? nearest(dose, plan.times) ?? '',
+  }));
 
   const amounts = plan.times.map((time) => {
     const own = placed.filter(({ due }) => due.endsWith(time));
@@ -133,42 +117,26 @@ function stepsOf(doses: Doses, series: SeriesV2, plan: PlanV2, today: Day): Upgr
   const { given, latest, background } = series;
   if (plan.rhythm === 'daily') return atSetTimes(given, plan, today);
 
-  const amount = latest.dose;
+  const { repeat, lastDay } = plan;
+  const [amount, end] = [latest.dose, endOf(plan)];
   const start = `${background.firstDay}T00:00`;
-  const due = dueDay(latest, plan, background);
-  const upgraded = noSteps();
-  if (plan.rhythm === 'asNeeded') {
-    upgraded.steps.push({ kind: 'asNeeded', amount, start, end: endOf(plan) });
-  } else if (plan.repeat && due) {
-    const from = dayAfter(latest, plan.repeat);
-    const moved = due === from ? null : { from, to: due, on: plan.movedOn ?? latest.dateGiven };
-    // A step has no dose past its last day to move, so one brought forward from there starts it.
-    const { lastDay } = plan;
-    const isBroughtIn = lastDay !== null && due <= lastDay && String(from) > lastDay;
-    upgraded.steps.push({
-      kind: 'interval',
-      repeat: plan.repeat,
-      amount,
-      ...(isBroughtIn ? { moved: null, start: `${due}T00:00` } : { moved, start }),
-      end: endOf(plan),
-    });
-    upgraded.answers = new Map(doses.map(({ id, dateGiven }) => [id, dateGiven]));
-  } else if (due) {
+  const due = v2.dueDay(latest, plan, background);
+  if (plan.rhythm === 'asNeeded') return { steps: [{ kind: 'asNeeded', amount, start, end }] };
+  if (!due) return { steps: [] };
+  const step = { kind: 'interval', amount, moved: null, start: `${due}T00:00` } as const;
+  if (!repeat) {
     // Only Skip goes by this interval.
-    const repeat = {
-      every: Math.min(daysBetween(latest.dateGiven, due), 999),
-      unit: 'days',
-    } as const;
-    upgraded.steps.push({
-      kind: 'interval',
-      repeat,
-      amount,
-      moved: null,
-      start: `${due}T00:00`,
-      end: { length: 1 },
-    });
+    const every = Math.min(daysBetween(latest.dateGiven, due), 999);
+    return { steps: [{ ...step, repeat: { every, unit: 'days' }, end: { length: 1 } }] };
   }
-  return upgraded;
+  const from = v2.dayAfter(latest, repeat);
+  const moved = due === from ? null : { from, to: due, on: plan.movedOn ?? latest.dateGiven };
+  // A step has no dose past its last day to move, so one brought forward from there starts it.
+  const isBroughtIn = lastDay !== null && due <= lastDay && String(from) > lastDay;
+  return {
+    steps: [{ ...step, repeat, ...(!isBroughtIn && { moved, start }), end }],
+    answers: new Map(doses.map(({ id, dateGiven }) => [id, dateGiven])),
+  };
 }
 
 function stateOf({ finished, lastDay, stopped }: PlanV2, today: Day): PrescriptionV3['state'] {
@@ -191,8 +159,11 @@ function pauseOf({ rhythm, movedTo, movedOn }: PlanV2, today: Day): Prescription
 export function medicationToVersion3(doses: Doses, plan: PlanV2, today: Day) {
   const series = readSeriesV2(doses, null, today);
   const state = stateOf(plan, today);
-  const { steps, answers, amountsToCheck } =
-    state === 'unknown' ? noSteps() : stepsOf(doses, series, plan, today);
+  const {
+    steps,
+    answers,
+    amountsToCheck = false,
+  }: Upgraded = state === 'unknown' ? { steps: [] } : stepsOf(doses, series, plan, today);
   const prescription: PrescriptionV3 = {
     id: doses[0].id,
     dogId: plan.dogId,
@@ -207,7 +178,7 @@ export function medicationToVersion3(doses: Doses, plan: PlanV2, today: Day) {
   const changes = doses.map(({ id }) => ({
     id,
     prescriptionId: prescription.id,
-    answers: answers.get(id) ?? null,
+    answers: answers?.get(id) ?? null,
   }));
   return { prescription, changes };
 }

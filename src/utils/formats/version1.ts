@@ -1,50 +1,19 @@
 import * as z from 'zod/mini';
-
-// What release 0.1.0 stored. Frozen: it shares nothing with today's schemas, so that no change to
-// them can make an owner's old backup unreadable.
-
-/** A missing value reads as null. */
-export const optional = <T extends z.ZodMiniType>(schema: T) =>
-  z._default(z.nullable(schema), null);
-
-export const text = (max: number) =>
-  z.string().check(
-    z.maxLength(max, { error: `Must be ${max} characters or fewer.`, abort: true }),
-    z.refine(
-      (value) => !/[\0\uD800-\uDFFF]/u.test(value),
-      'Has a character that cannot be stored.',
-    ),
-  );
-export const line = text(200);
-export const notes = text(1000);
-
-function between(min: number, max: number, unit: string) {
-  const message = `Must be from ${min} to ${max} ${unit}.`;
-  return z.number().check(z.gte(min, message), z.lte(max, message));
-}
-
-export function wholeBetween(min: number, max: number) {
-  const message = `Must be a whole number from ${min} to ${max}.`;
-  return z.int(message).check(z.gte(min, message), z.lte(max, message));
-}
-
-const inYears = z.refine<string>(
-  (value) => /^(19|2)/.test(value),
-  'Must be in the years 1900 to 2999.',
-);
-
-export const id = z.string().check(z.regex(/^[\w-]{1,64}$/, 'Is not an id.'));
-export const anyDay = z.iso.date('Must be a real date.');
-export const day = anyDay.check(inYears);
-const timestamp = z.string().check(
-  z.overwrite((value: string) => value.replace(' ', 'T')),
-  z.iso.datetime({ offset: true, error: 'Must be a real date and time.' }),
-  inYears,
-);
-const instant = z.pipe(
+import {
+  anyDay,
+  between,
+  day,
+  id,
+  instant,
+  line,
+  notes,
+  optional,
+  text,
   timestamp,
-  z.transform((value) => new Date(value).toISOString()),
-);
+  wholeBetween,
+} from './fields';
+
+// What release 0.1.0 stored. Frozen.
 
 export const settingsV1 = z.object({
   weightUnit: z.enum(['kg', 'lb']),

@@ -1,13 +1,10 @@
 import * as z from 'zod/mini';
+import { anyDay, day, notes, optional, time } from './fields';
 import {
-  anyDay,
   careChecksV1,
-  day,
   dogV1,
   givenV1,
   keyedBy,
-  notes,
-  optional,
   photoV1,
   repeatV1,
   seriesChecksV1,
@@ -17,10 +14,6 @@ import {
 } from './version1';
 
 // What release 0.2.0 stored, frozen like version 1. Weights, check-ins and walks did not change.
-
-export const time = z
-  .string()
-  .check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Must be a time of day.'));
 
 export const settingsV2 = z.extend(settingsV1, { missedCare: z.enum(['once', 'keep']) });
 

@@ -1,20 +1,14 @@
 import * as z from 'zod/mini';
+import { anyDay, day, id, line, notes, text, time, wholeBetween } from './fields';
 import {
-  anyDay,
   careChecksV1,
-  day,
-  id,
-  line,
-  notes,
   repeatV1,
   seriesChecksV1,
   seriesV1,
   settingsV1,
   SUBTYPES_V1,
-  text,
-  wholeBetween,
 } from './version1';
-import { careV2, dogV2, photoV2, time } from './version2';
+import { careV2, dogV2, photoV2 } from './version2';
 
 // What release 0.3.0 stored, frozen like version 1. Weights, check-ins and walks did not change.
 

@@ -1,11 +1,11 @@
 import * as z from 'zod/mini';
 import { dayOf } from '@/utils/basics/dates';
 import { list, LISTS, ONE_A_DAY, type Fields, type List, type Schema } from '@/utils/model/lists';
+import { optional } from './fields';
 import {
   careV1,
   checkInV1,
   dogV1,
-  optional,
   photoV1,
   seriesKeyV1,
   settingsV1,
@@ -22,8 +22,6 @@ export type Version = {
   number: number;
   settings: Schema;
   lists: Lists;
-  /** Where a key may be left out, a misspelt one reads as empty. */
-  needsEveryKey: boolean;
   /** Before version 3, a file held each portrait in its `dog`, and the database in a `photo`. */
   portraits?: { dog: Schema; photo: Schema };
 };
@@ -43,40 +41,31 @@ const daily = {
   }),
 };
 
+const dogs = (schema: Schema) => ({ noun: 'dog', schema });
+
+const care = (schema: Schema, seriesKey: typeof seriesKeyV1) => ({
+  noun: 'care record',
+  schema,
+  derived: { seriesKey },
+});
+
+const plans = list({
+  noun: 'care plan',
+  schema: planV2,
+  derived: { id: seriesIdV2, seriesKey: seriesKeyV2 },
+});
+
 export const EARLIER_VERSIONS: Version[] = [
   {
     number: 1,
     settings: settingsV1,
-    lists: alike({
-      dogs: list({ noun: 'dog', schema: dogV1 }),
-      careRecords: list({
-        noun: 'care record',
-        schema: careV1,
-        derived: { seriesKey: seriesKeyV1 },
-      }),
-      ...daily,
-    }),
-    needsEveryKey: false,
+    lists: alike({ dogs: dogs(dogV1), careRecords: care(careV1, seriesKeyV1), ...daily }),
     portraits: { dog: z.extend(dogV1, { photoBase64 }), photo: photoV1 },
   },
   {
     number: 2,
     settings: settingsV2,
-    lists: alike({
-      dogs: list({ noun: 'dog', schema: dogV2 }),
-      careRecords: list({
-        noun: 'care record',
-        schema: careV2,
-        derived: { seriesKey: seriesKeyV2 },
-      }),
-      plans: list({
-        noun: 'care plan',
-        schema: planV2,
-        derived: { id: seriesIdV2, seriesKey: seriesKeyV2 },
-      }),
-      ...daily,
-    }),
-    needsEveryKey: true,
+    lists: alike({ dogs: dogs(dogV2), careRecords: care(careV2, seriesKeyV2), plans, ...daily }),
     portraits: {
       dog: z.extend(dogV2, { photoBase64, photoSha256: z.nullable(z.string()) }),
       photo: photoV2,
@@ -86,14 +75,13 @@ export const EARLIER_VERSIONS: Version[] = [
     number: 3,
     settings: settingsV3,
     lists: alike({
-      dogs: list({ noun: 'dog', schema: dogV3 }),
+      dogs: dogs(dogV3),
       prescriptions: list({ noun: 'prescription', schema: prescriptionV3 }),
-      careRecords: { ...LISTS.careRecords, schema: careV3, derived: { seriesKey: seriesKeyV2 } },
+      careRecords: { ...LISTS.careRecords, ...care(careV3, seriesKeyV2) },
       marks: { ...LISTS.marks, schema: marksV3, derived: { id: seriesIdV2 } },
       ...daily,
       photos: { ...LISTS.photos, schema: photoV3 },
     }),
-    needsEveryKey: true,
   },
 ];
 

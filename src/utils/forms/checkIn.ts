@@ -1,8 +1,9 @@
 import { FINE } from '@/config/choices';
-import { formatDay, type Day } from '@/utils/basics/dates';
+import type { Day } from '@/utils/basics/dates';
+import { formatDay, linesOf } from '@/utils/basics/text';
 import { checkInSchema, type CheckIn, type Dog } from '@/utils/model/records';
-import { checkRecord, entryDateError, textOrNull } from './check';
-import { linesOf } from './outcome';
+import { checkRecord, textOrNull } from './check';
+import { entryDateError } from './days';
 
 type Context = { id: string; dog: Dog; today: Day; stored?: CheckIn };
 

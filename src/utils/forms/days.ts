@@ -1,7 +1,31 @@
 import * as z from 'zod/mini';
-import { addInterval, formatDay, type Day, type DayRange } from '@/utils/basics/dates';
+import { addInterval, type Day, type DayRange } from '@/utils/basics/dates';
+import { formatDay } from '@/utils/basics/text';
 import { daySchema } from '@/utils/model/fields';
-import { checkRecord, futureError } from './check';
+import type { Dog } from '@/utils/model/records';
+import { checkRecord } from './check';
+
+/** For a day that is needed. */
+export const dayError = (day: Day | null) =>
+  day === null ? 'Choose a day.' : daySchema.safeParse(day).error?.issues[0]?.message;
+
+export const IN_THE_FUTURE = 'Can’t be in the future.';
+
+/** A stored day is let through: it may lie ahead after a flight over the date line. */
+const futureError = (day: Day | null, today: Day, stored?: Day | null) =>
+  day !== null && day > today && day !== stored ? IN_THE_FUTURE : undefined;
+
+type EntryDateContext = { today: Day; dog: Dog; stored?: Day | null };
+
+/** An entry lies between its dog's birth and today. A stored day is let through here too. */
+export function entryDateError(day: Day, { today, dog, stored }: EntryDateContext) {
+  const { name, birthDate, birthEstimated } = dog;
+  if (dayError(day)) return dayError(day);
+  if (day === stored || !birthDate || day >= birthDate) return futureError(day, today, stored);
+  return birthEstimated
+    ? `Can’t be before ${name}’s estimated birth date, ${formatDay(birthDate)}. Edit the dog to change that.`
+    : `Can’t be before ${name} was born, on ${formatDay(birthDate)}.`;
+}
 
 const schema = z.object({ day: z.nullable(daySchema) });
 

@@ -1,9 +1,11 @@
 import { OFFERED_CONTACTS } from '@/config/limits';
 import { entryDay, entryName } from '@/utils/agenda/entryText';
-import { formatDay, type Day } from '@/utils/basics/dates';
+import type { Day } from '@/utils/basics/dates';
+import { formatDay } from '@/utils/basics/text';
 import { breedOf } from '@/utils/model/dogText';
 import { dogSchema, type Dog, type Entry } from '@/utils/model/records';
-import { checkRecord, entryDateError, IN_THE_FUTURE, textOrNull } from './check';
+import { checkRecord, textOrNull, type Identity } from './check';
+import { entryDateError, IN_THE_FUTURE } from './days';
 
 export const dogDraft = (dog?: Dog) => ({
   name: dog?.name ?? '',
@@ -21,7 +23,7 @@ export const dogDraft = (dog?: Dog) => ({
 });
 
 /** `firstEntry` is the earliest in the dog's journal. */
-type Context = { id: string; createdAt: string; today: Day; stored?: Dog; firstEntry?: Entry };
+type Context = Identity & { today: Day; stored?: Dog; firstEntry?: Entry };
 
 /** A stored birth date is let through, so that the rest of the dog can be corrected. */
 function birthDateError(birthDate: Day | null, { today, stored, firstEntry }: Context) {
@@ -62,12 +64,7 @@ export const contactsToOffer = (dogs: Dog[]) =>
     -OFFERED_CONTACTS,
   );
 
-export const checkArchive = (
-  { archivedOn }: { archivedOn: Day },
-  context: { dog: Dog; today: Day },
-) =>
-  checkRecord(
-    dogSchema,
-    { ...context.dog, archivedOn },
-    { archivedOn: entryDateError(archivedOn, context) },
-  );
+export function checkArchive({ archivedOn }: { archivedOn: Day }, dog: Dog, today: Day) {
+  const error = entryDateError(archivedOn, { dog, today });
+  return checkRecord(dogSchema, { ...dog, archivedOn }, { archivedOn: error });
+}

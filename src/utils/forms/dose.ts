@@ -1,6 +1,6 @@
 import { describeWhen } from '@/utils/agenda/dueText';
-import type { Choice } from '@/utils/basics/collections';
-import { daysBetween, type Day, type WallTime } from '@/utils/basics/dates';
+import { byText, type Choice } from '@/utils/basics/collections';
+import { daysBetween, type Clock, type Day, type WallTime } from '@/utils/basics/dates';
 import { tidy } from '@/utils/basics/text';
 import { dueOf, NO_NEXT_DUE, recordSchema, type Dose } from '@/utils/model/care';
 import { amountAt, type Step } from '@/utils/model/prescription';
@@ -10,7 +10,8 @@ import { toMedicine, type Medicine } from '@/utils/prescriptions/medicine';
 import { phasesOf } from '@/utils/prescriptions/phases';
 import { momentAt } from '@/utils/prescriptions/wallClock';
 import { dosesToChoose, evidentDose } from '@/utils/prescriptions/whichDose';
-import { checkRecord, CHOOSE, dayError, entryDateError, IN_THE_FUTURE, textOrNull } from './check';
+import { checkRecord, CHOOSE, textOrNull, type Identity } from './check';
+import { dayError, entryDateError, IN_THE_FUTURE } from './days';
 import { asListedCare, isListed } from './listedCare';
 
 export const EXTRA_DOSE = 'extra';
@@ -32,9 +33,7 @@ export type DoseDraft = {
 };
 
 /** `medicines` are the dog's, as they would be without `stored`. */
-type DoseContext = {
-  id: string;
-  createdAt: string;
+type DoseContext = Identity & {
   now: WallTime;
   openedAt: WallTime;
   dog: Dog;
@@ -105,9 +104,8 @@ function choicesFor(draft: DoseDraft, medicine: Medicine, { now, stored }: DoseC
     },
   );
   const all = [...kept, ...dosesToChoose(medicine, draft.dateGiven, now)];
-  return [...new Map(all.map((due) => [due.answers, due])).values()].sort((a, b) =>
-    a.answers < b.answers ? -1 : 1,
-  );
+  const distinct = new Map(all.map((due) => [due.answers, due]));
+  return [...distinct.values()].sort(byText(({ answers }) => answers));
 }
 
 function timeError({ dateGiven, timeGiven }: Dose, { now, stored }: DoseContext) {
@@ -155,9 +153,7 @@ export function checkDose(draft: DoseDraft, context: DoseContext) {
     isDated && isListed(belongsTo) ? asListedCare(dose, belongsTo, dog.birthDate) : dose;
   const checked = checkRecord(recordSchema, record, {
     which: isOpen ? CHOOSE : undefined,
-    dateGiven: isDated
-      ? entryDateError(dateGiven, { today: now.day, dog, stored: stored?.dateGiven })
-      : undefined,
+    dateGiven: entryDateError(dateGiven, { today: now.day, dog, stored: stored?.dateGiven }),
     timeGiven: timeError(dose, context),
   });
   return {
@@ -178,10 +174,10 @@ export function checkDose(draft: DoseDraft, context: DoseContext) {
 
 export type CheckedDose = ReturnType<typeof checkDose>;
 
-export const labelDoses = (doses: DueDose[], today: Day, hour12: boolean): Choice<string>[] => [
+export const labelDoses = (doses: DueDose[], now: Clock): Choice<string>[] => [
   ...doses.map((due) => ({
     value: due.answers,
-    label: `${due.time ? '' : 'Due '}${describeWhen(due, today, hour12)}`,
+    label: `${due.time ? '' : 'Due '}${describeWhen(due, now)}`,
   })),
   { value: EXTRA_DOSE, label: 'Extra dose' },
 ];

@@ -1,6 +1,7 @@
 import { CARE_TYPES, SUBTYPES, type Repeat, type Subtype } from '@/config/care';
 import { choicesOf, groupsOf, keysOf, type Choice } from '@/utils/basics/collections';
-import { formatDay, type Day, type WallTime } from '@/utils/basics/dates';
+import type { Day, WallTime } from '@/utils/basics/dates';
+import { formatDay } from '@/utils/basics/text';
 import { withNextDue } from '@/utils/care/intervals';
 import { NO_PRESCRIPTION, type Care, type Dose, type ScheduledType } from '@/utils/model/care';
 import { foldName } from '@/utils/model/careKind';

@@ -1,17 +1,10 @@
 import * as z from 'zod/mini';
 import type { Unit } from '@/config/units';
 import { dayOf, offsetAt, offsetOf, timeOf, toDay, toTime } from '@/utils/basics/dates';
-import { parseWhole } from '@/utils/basics/units';
+import { formatNumber, parseWhole, toShown } from '@/utils/basics/units';
 import { walkSchema, type Dog, type Walk } from '@/utils/model/records';
-import {
-  checkRecord,
-  dayError,
-  entryDateError,
-  IN_THE_FUTURE,
-  measureText,
-  readMeasure,
-  textOrNull,
-} from './check';
+import { checkRecord, readMeasure, textOrNull } from './check';
+import { dayError, entryDateError, IN_THE_FUTURE } from './days';
 
 type Context = { dogs: Dog[]; now: Date; unit: Unit; stored?: Walk };
 
@@ -30,10 +23,13 @@ export function walkCandidates(
   return [given, ...activeDogs.filter((dog) => dog !== given)];
 }
 
+const distanceText = ({ stored, unit }: Pick<Context, 'stored' | 'unit'>) =>
+  stored && stored.distanceKm !== null ? formatNumber(toShown(stored.distanceKm, unit)) : '';
+
 export const walkDraft = ({ now, unit, stored }: Context, dogId?: string) => ({
   dogIds: dogId ? [dogId] : [],
   durationMin: String(stored?.durationMin ?? ''),
-  distanceKm: measureText(stored?.distanceKm, unit),
+  distanceKm: distanceText({ unit, stored }),
   date: stored ? dayOf(stored.startedAt) : toDay(now),
   time: stored ? timeOf(stored.startedAt) : toTime(now),
   notes: stored?.notes ?? '',
@@ -73,15 +69,16 @@ function readStart(draft: Draft, { dogs, now, stored }: Context) {
 export function checkWalks(draft: Draft, context: Context) {
   const { unit, stored } = context;
   const start = readStart(draft, context);
-  const distance = draft.distanceKm.trim()
-    ? readMeasure(draft.distanceKm, unit, stored?.distanceKm)
-    : null;
+  // Text that was not edited keeps the stored value.
+  const isAsStored = draft.distanceKm === distanceText(context);
+  const distance =
+    !isAsStored && draft.distanceKm.trim() ? readMeasure(draft.distanceKm, unit) : null;
   const { value, errors } = checkRecord(
     outingSchema,
     {
       startedAt: start.value,
       durationMin: parseWhole(draft.durationMin),
-      distanceKm: distance?.value ?? null,
+      distanceKm: (isAsStored ? stored?.distanceKm : distance?.value) ?? null,
       notes: textOrNull(draft.notes),
     },
     {

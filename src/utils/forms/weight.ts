@@ -2,7 +2,8 @@ import type { Unit } from '@/config/units';
 import type { Day } from '@/utils/basics/dates';
 import { weightSchema, type Dog, type Weight } from '@/utils/model/records';
 import { weightFigure } from '@/utils/weight/guidance';
-import { checkRecord, entryDateError, readMeasure } from './check';
+import { checkRecord, readMeasure } from './check';
+import { entryDateError } from './days';
 
 type Context = { id: string; dog: Dog; today: Day; unit: Unit; stored?: Weight };
 
@@ -11,12 +12,10 @@ export const weightDraft = ({ dog, today, unit, stored }: Context) => ({
   kg: stored ? weightFigure(stored.kg, dog, unit) : '',
 });
 
-export function checkWeight(
-  draft: ReturnType<typeof weightDraft>,
-  { id, dog, today, unit, stored }: Context,
-) {
+export function checkWeight(draft: ReturnType<typeof weightDraft>, context: Context) {
+  const { id, dog, today, unit, stored } = context;
   const unedited = stored && draft.kg === weightFigure(stored.kg, dog, unit);
-  const kg = unedited ? { value: stored.kg, error: undefined } : readMeasure(draft.kg, unit, null);
+  const kg = unedited ? { value: stored.kg, error: undefined } : readMeasure(draft.kg, unit);
   return checkRecord(
     weightSchema,
     { id, dogId: dog.id, ...stored, date: draft.date, kg: kg.value },

@@ -6,6 +6,7 @@ import { dayOf, timeOf, type Day } from '@/utils/basics/dates';
 import { needsName, type CareKind } from './careKind';
 import {
   anyDay,
+  checkWhole,
   daySchema,
   id,
   instantSchema,
@@ -33,16 +34,6 @@ const series = {
   subtype: optional(z.enum(keysOf(SUBTYPES))),
   product: optional(text(LIMITS.line)),
 };
-
-/** A check of a whole record, which blames `field` with the message that `faultOf` gives. */
-export const checkWhole = <T>(
-  faultOf: (value: T) => [field: string, message: string] | undefined,
-) =>
-  z.check<T>(({ value, issues }) => {
-    const fault = faultOf(value);
-    if (fault)
-      issues.push({ code: 'custom', path: [fault[0]], message: fault[1], input: undefined });
-  });
 
 function faultOfKind(care: CareKind): [string, string] | undefined {
   if ((care.type === 'vaccine') !== (care.subtype !== null)) {

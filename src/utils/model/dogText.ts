@@ -1,8 +1,8 @@
 import { BREEDS, MIXED_BREED } from '@/config/breeds';
 import { SEXES } from '@/config/choices';
 import { DOG_COLORS } from '@/config/theme';
-import { daysBetween, formatDay, monthsBetween, type Day } from '@/utils/basics/dates';
-import { describeMonths, plural } from '@/utils/basics/text';
+import { daysBetween, monthsBetween, type Day } from '@/utils/basics/dates';
+import { describeMonths, formatDay, plural } from '@/utils/basics/text';
 import type { Dog } from './records';
 
 export const breedOf = ({ breedId }: Pick<Dog, 'breedId'>) =>
@@ -41,7 +41,5 @@ export const photoUri = (base64: string) => `data:image/jpeg;base64,${base64}`;
 /** By the order in which dogs were added, so that no two in a household of six are alike. */
 export function colorOf(dogId: string, dogs: Dog[]) {
   const index = dogs.findIndex(({ id }) => id === dogId);
-  return DOG_COLORS[
-    (index < 0 ? dogs.length : index) % DOG_COLORS.length
-  ] as (typeof DOG_COLORS)[number];
+  return DOG_COLORS[(index < 0 ? dogs.length : index) % DOG_COLORS.length] ?? DOG_COLORS[0];
 }

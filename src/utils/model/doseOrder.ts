@@ -1,15 +1,13 @@
 import { DAYS_AHEAD } from '@/config/limits';
+import { byText } from '@/utils/basics/collections';
 import { addDays, type Day } from '@/utils/basics/dates';
 
 type Dated = { dateGiven: Day; timeGiven?: string | null; createdAt: string };
 
 /** By the day and time given, so that a morning's dose typed in at night is not the latest. */
-export function byTimeGiven(a: Dated, b: Dated): number {
-  const [first, second] = [a, b].map(
-    (one) => `${one.dateGiven} ${one.timeGiven ?? ''} ${one.createdAt}`,
-  ) as [string, string];
-  return first < second ? -1 : +(first > second);
-}
+export const byTimeGiven = byText(
+  (one: Dated) => `${one.dateGiven} ${one.timeGiven ?? ''} ${one.createdAt}`,
+);
 
 /** A record dated after this day was made by a wrong clock. */
 export const lastLikelyDay = (today: Day) => addDays(today, DAYS_AHEAD);

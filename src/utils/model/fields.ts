@@ -52,3 +52,13 @@ export const instantSchema = z.pipe(
 export const timeSchema = z
   .string()
   .check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Must be a time of day.'));
+
+/** A check of a whole record, which blames `field` with the message that `faultOf` gives. */
+export const checkWhole = <T>(
+  faultOf: (value: T) => [field: string, message: string] | undefined,
+) =>
+  z.check<T>(({ value, issues }) => {
+    const fault = faultOf(value);
+    if (fault)
+      issues.push({ code: 'custom', path: [fault[0]], message: fault[1], input: undefined });
+  });

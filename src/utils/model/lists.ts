@@ -1,6 +1,7 @@
 import type * as z from 'zod/mini';
 import { LIMITS } from '@/config/limits';
-import { dayOf, formatDay } from '@/utils/basics/dates';
+import { dayOf } from '@/utils/basics/dates';
+import { formatDay } from '@/utils/basics/text';
 import { marksSchema, NO_PRESCRIPTION, recordSchema } from './care';
 import { seriesId, seriesKey } from './careKind';
 import { prescriptionSchema } from './prescription';

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { LIMITS } from '@/config/limits';
-import { checkWhole, momentSchema, moveSchema, repeatSchema } from './care';
-import { daySchema, id, nameSchema, text, timeSchema, wholeBetween } from './fields';
+import { momentSchema, moveSchema, repeatSchema } from './care';
+import { checkWhole, daySchema, id, nameSchema, text, timeSchema, wholeBetween } from './fields';
 
 const amount = z.nullable(text(LIMITS.line));
 const count = wholeBetween(LIMITS.repeatEvery);
@@ -18,27 +18,28 @@ const span = {
   ),
 };
 
-const isAscending = (all: (string | number)[]) =>
-  all.every((one, index) => index === 0 || one > (all[index - 1] ?? one));
+const atMost = (count: number) => z.maxLength(count, `Must be ${count} or fewer.`);
 
+const ascending = <T>(keyOf: (item: T) => string) =>
+  z.refine<T[]>(
+    (all) => all.map(keyOf).every((key, index, keys) => key > (keys[index - 1] ?? '')),
+    'Must all differ, earliest first.',
+  );
+
+const weekday = wholeBetween({ min: 1, max: 7 });
 const doseTime = z.object({ time: timeSchema, amount });
 
 const timedStep = z.object({
   kind: z.literal('times'),
   everyDays: count,
   times: z.tuple([doseTime], doseTime).check(
-    z.maxLength(LIMITS.doseTimes, `Must be ${LIMITS.doseTimes} or fewer.`),
-    z.refine((all) => isAscending(all.map(({ time }) => time)), 'Must all differ, earliest first.'),
+    atMost(LIMITS.doseTimes),
+    ascending(({ time }) => time),
   ),
   ...span,
   /** From 1 for Monday to 7. With them, `everyDays` is 1. */
   weekdays: z.nullable(
-    z
-      .array(wholeBetween({ min: 1, max: 7 }))
-      .check(
-        z.minLength(1, 'Choose at least one day.'),
-        z.refine(isAscending, 'Must all differ, earliest first.'),
-      ),
+    z.array(weekday).check(z.minLength(1, 'Choose at least one day.'), ascending(String)),
   ),
 });
 
@@ -63,6 +64,8 @@ export const amountAt = (step: Step, time: string | null) =>
     : step.amount;
 export const endsBeforeStart = (step: Step) => (untilOf(step) ?? '~') < (step.start ?? '');
 
+const TOO_MANY_STEPS = `Must be ${LIMITS.steps} or fewer. Finish this prescription, and add it anew.`;
+
 /** What the vet asked for. */
 export const prescriptionSchema = z
   .object({
@@ -70,14 +73,7 @@ export const prescriptionSchema = z
     dogId: id,
     name: nameSchema(LIMITS.line),
     instructions: z.nullable(text(LIMITS.notes)),
-    steps: z
-      .array(stepSchema)
-      .check(
-        z.maxLength(
-          LIMITS.steps,
-          `Must be ${LIMITS.steps} or fewer. Finish this prescription, and add it anew.`,
-        ),
-      ),
+    steps: z.array(stepSchema).check(z.maxLength(LIMITS.steps, TOO_MANY_STEPS)),
     /** `silent` is still taken, with no reminders. `unknown` comes only from an earlier release. */
     state: z.enum(['reminding', 'silent', 'finished', 'unknown']),
     /** When the owner said that it was finished. Earlier releases didn't store that. */
@@ -85,9 +81,7 @@ export const prescriptionSchema = z
     /** No dose at set times is due from `from` until just before `to`. */
     pause: z.nullable(z.object({ from: momentSchema, to: momentSchema })),
     /** The due times that Skip left out. */
-    skipped: z
-      .array(momentSchema)
-      .check(z.maxLength(LIMITS.skippedDoses, `Must be ${LIMITS.skippedDoses} or fewer.`)),
+    skipped: z.array(momentSchema).check(atMost(LIMITS.skippedDoses)),
     /** An upgrade took the amounts from doses that didn't agree, and the owner has yet to look. */
     amountsToCheck: z.boolean(),
   })

@@ -6,6 +6,7 @@ import { keysOf } from '@/utils/basics/collections';
 import type { CareRecord } from './care';
 import {
   between,
+  checkWhole,
   daySchema,
   id,
   instantSchema,
@@ -71,13 +72,10 @@ export const dogSchema = z
     createdAt: instantSchema,
   })
   .check(
-    z.refine((dog) => dog.breedName === null || dog.breedId === null, {
-      path: ['breedName'],
-      error: 'Is only for a breed that is not listed.',
-    }),
-    z.refine((dog) => !dog.birthEstimated || dog.birthDate !== null, {
-      path: ['birthEstimated'],
-      error: 'It needs a birth date.',
+    checkWhole(({ breedName, breedId, birthEstimated, birthDate }) => {
+      if (breedName !== null && breedId !== null)
+        return ['breedName', 'Is only for a breed that is not listed.'];
+      if (birthEstimated && !birthDate) return ['birthEstimated', 'It needs a birth date.'];
     }),
   );
 

@@ -10,11 +10,16 @@ import {
 } from '@/utils/basics/dates';
 import { isMisdated } from '@/utils/model/doseOrder';
 import type { Prescription } from '@/utils/model/prescription';
-import { isTimed, missedDoses, nextDose, pendingInterval } from './dueDoses';
-import { dueTimesBetween, isPaused } from './dueTimes';
-import { afterPause, lastDayOf } from './intervalPhase';
+import {
+  dueTimesBetween,
+  isPaused,
+  isTimed,
+  missedDoses,
+  nextDose,
+  pendingInterval,
+} from './dueDoses';
 import type { Medicine } from './medicine';
-import { phasesOf } from './phases';
+import { afterPause, lastDayOf, phasesOf } from './phases';
 import { DAY, dayAt, minuteOf, momentAt, momentOf } from './wallClock';
 
 // What Skip, Change date, Pause and Resume make of a prescription. None of them touches a dose.
@@ -40,10 +45,8 @@ export function movedTo(medicine: Medicine, to: Day, now: WallTime): Prescriptio
   const phase = pendingInterval(phasesOf(medicine, now.day));
   if (!phase?.next) return prescription;
   const step = { ...phase.step, moved: { from: phase.next.ownDay, to, on: now.day } };
-  return {
-    ...prescription,
-    steps: prescription.steps.map((one) => (one === phase.step ? step : one)),
-  };
+  const steps = prescription.steps.map((one) => (one === phase.step ? step : one));
+  return { ...prescription, steps };
 }
 
 /** Adds due times to those that are skipped, and forgets any that no flight can bring back onto Home. */
@@ -78,13 +81,12 @@ export function paused(medicine: Medicine, day: Day, now: WallTime): Prescriptio
     return { ...prescription, pause: { from: earlier(prescription.pause.from, from), to } };
 
   // There is room for one pause, so the last doses of one that is over stay left out as skips.
-  const leftOut = dueTimesBetween(
+  const near = dueTimesBetween(
     phasesOf(medicine, now.day),
     minuteOf(now) - DAY,
     minuteOf(now) + DAY,
-  )
-    .filter((due) => isPaused(medicine, due))
-    .map(({ answers }) => answers);
+  );
+  const leftOut = near.filter((due) => isPaused(medicine, due)).map(({ answers }) => answers);
   return { ...withSkipped(prescription, leftOut, now.day), pause: { from, to } };
 }
 

@@ -5,11 +5,16 @@ import { addDays, later, type Day, type WallTime } from '@/utils/basics/dates';
 import { dueOf } from '@/utils/model/care';
 import { amountAt, endsBeforeStart, lengthOf, type Step } from '@/utils/model/prescription';
 import { movedTo } from './actions';
-import { isTimed, nextDose, pendingInterval, phasesAhead, type DueDose } from './dueDoses';
-import { firstSlotFrom } from './dueTimes';
-import type { IntervalPhase } from './intervalPhase';
+import {
+  firstSlotFrom,
+  isTimed,
+  nextDose,
+  pendingInterval,
+  phasesAhead,
+  type DueDose,
+} from './dueDoses';
 import { lastChangeOf, minuteGiven, type Medicine } from './medicine';
-import { lastDayIn, phasesOf, type Phase } from './phases';
+import { lastDayIn, phasesOf, type IntervalPhase, type Phase } from './phases';
 import { nextStart, startAfter, timetableOf } from './timetable';
 import { DAY, dayAt, midnightOf, minuteOf, momentAt, momentOf, toMinute } from './wallClock';
 
@@ -126,7 +131,7 @@ function pastSteps(medicine: Medicine, count: number, through: number, today: Da
 // What follows
 
 /** Null where the owner is not asked. With `keepsEnd`, the end was not touched. */
-export type Decisions = { firstDose: number | null; covers: boolean | null; keepsEnd: boolean };
+type Decisions = { firstDose: number | null; covers: boolean | null; keepsEnd: boolean };
 
 /** The doses that were left or, if it is now given more or less often, its whole last day. */
 function endOfNewRhythm({ phase, step }: Revision, cut: number, start: number): Step['end'] {

@@ -2,14 +2,22 @@
 import { DOSE_WINDOW } from '@/config/limits';
 import { later, toWallTime, type Day, type WallTime } from '@/utils/basics/dates';
 import type { Dose } from '@/utils/model/care';
-import { asNeededStep, isTimed, nextDose, openDoses, type DueDose } from './dueDoses';
-import { dueTimesBetween, isLogged, isUnanswered } from './dueTimes';
+import {
+  asNeededStep,
+  dueTimesBetween,
+  isLogged,
+  isTimed,
+  isUnanswered,
+  nextDose,
+  openDoses,
+  type DueDose,
+} from './dueDoses';
 import { minuteGiven, type Medicine } from './medicine';
 import { phasesOf, type Phase } from './phases';
 import { DAY, dayAt, HOUR, midnightOf, minuteOf, momentAt } from './wallClock';
 
 /** Why one tap on Done could log the wrong dose, or one too many. */
-export type Doubt = 'amounts' | 'misdated' | 'unlogged' | 'recent';
+type Doubt = 'amounts' | 'misdated' | 'unlogged' | 'recent';
 
 export const isOnOffer = (due: DueDose, now: WallTime) =>
   minuteOf(now) >=

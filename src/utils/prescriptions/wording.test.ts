@@ -30,11 +30,13 @@ test.each([
   [weekly(lasting(1)), 'w · once'],
   [asNeeded('1 tablet', lasting(3)), '1 tablet · as needed · to 7 Jan'],
 ])('a step reads like its label %#', (step, words) => {
-  expect(describePhase(phaseOf(step), now, true).replaceAll('\u00a0', ' ')).toBe(words);
+  expect(describePhase(phaseOf(step), { ...now, hour12: true }).replaceAll('\u00a0', ' ')).toBe(
+    words,
+  );
 });
 
 test('on paper it also says how often, the year and the last dose’s time', () => {
-  expect(describePhase(phaseOf(twiceDaily(lasting(10))), now, false, true)).toBe(
+  expect(describePhase(phaseOf(twiceDaily(lasting(10))), now, true)).toBe(
     '8 at 08:00 · 6 at 20:00 · every day · to 14 Jan 2027 at 20:00',
   );
 });
@@ -71,5 +73,5 @@ test.each([
 
 test('a step at intervals names the last day that the owner gave, however late its doses are', () => {
   const phase = phaseOf(weekly(until('2026-03-31')), ['2026-03-01'], '2026-03-01');
-  expect(describePhase(phase, now, false)).toBe('w · every week · to 31 Mar 2026');
+  expect(describePhase(phase, now)).toBe('w · every week · to 31 Mar 2026');
 });

@@ -1,20 +1,21 @@
-import { WEEKDAYS } from '@/config/care';
+import { WEEKDAYS, type Repeat } from '@/config/care';
 import { INSTRUCTIONS_SHOWN } from '@/config/limits';
+import { daysBetween, type Clock } from '@/utils/basics/dates';
 import {
-  daysBetween,
   describeRepeat,
+  dotted,
   formatDay,
+  formatMinutes,
   formatNearDay,
   formatTime,
-  type WallTime,
-} from '@/utils/basics/dates';
-import { dotted, formatMinutes, plural, tidy } from '@/utils/basics/text';
+  plural,
+  tidy,
+} from '@/utils/basics/text';
 import type { Dose } from '@/utils/model/care';
-import { lengthOf, type Prescription, type Step, type TimedStep } from '@/utils/model/prescription';
-import { firstSlotFrom } from './dueTimes';
-import { lastDayOf } from './intervalPhase';
+import { lengthOf, type Prescription, type Step } from '@/utils/model/prescription';
+import { firstSlotFrom } from './dueDoses';
 import { minuteGiven } from './medicine';
-import type { Phase } from './phases';
+import { lastDayOf, type Phase } from './phases';
 import { DAY, dayAt, HOUR, midnightOf, minuteOf, wallTimeAt } from './wallClock';
 
 /** As much of the instructions as a row or a notification has room for. */
@@ -24,28 +25,21 @@ export function briefInstructions({ instructions }: Prescription): string | null
   return `${characters.slice(0, INSTRUCTIONS_SHOWN).join('').trimEnd()}…`;
 }
 
-function describeDays({ weekdays, everyDays }: TimedStep): string {
-  if (weekdays) return weekdays.map((day) => WEEKDAYS[day - 1]).join(', ');
-  return describeRepeat({ every: everyDays, unit: 'days' }).toLowerCase();
-}
+const every = (repeat: Repeat) => describeRepeat(repeat).toLowerCase();
 
 /** "20 mg · 8 AM, 8 PM", as on its label. A document also says that this is every day. */
 export function describeStep(step: Step, hour12: boolean, onPaper: boolean): string {
   if (step.kind === 'asNeeded') return dotted(step.amount, 'as needed');
   if (step.kind === 'interval')
-    return dotted(
-      step.amount,
-      lengthOf(step) === 1 ? 'once' : describeRepeat(step.repeat).toLowerCase(),
-    );
+    return dotted(step.amount, lengthOf(step) === 1 ? 'once' : every(step.repeat));
   const { times, weekdays, everyDays } = step;
-  const days = (onPaper || weekdays || everyDays > 1) && describeDays(step);
+  const named = weekdays?.map((day) => WEEKDAYS[day - 1]).join(', ');
+  const days = named ?? ((onPaper || everyDays > 1) && every({ every: everyDays, unit: 'days' }));
   const clock = (time: string) => formatTime(time, hour12).replace(/:00(?=\s)/, '');
   if (times.every(({ amount }) => amount === times[0].amount))
     return dotted(times[0].amount, days, times.map(({ time }) => clock(time)).join(', '));
-  return dotted(
-    ...times.map(({ time, amount }) => `${amount ?? 'A dose'} at ${clock(time)}`),
-    days,
-  );
+  const doses = times.map(({ time, amount }) => `${amount ?? 'A dose'} at ${clock(time)}`);
+  return dotted(...doses, days);
 }
 
 /** A dose's day and, at set times, its time. */
@@ -55,14 +49,14 @@ export function describeMinute(minute: number, { kind }: Step, hour12: boolean):
 }
 
 /** A phase that is ahead, with its end, and with its start if that is still to come and doesn't go without saying. */
-export function describePhase(phase: Phase, now: WallTime, hour12: boolean, onPaper = false) {
+export function describePhase(phase: Phase, now: Clock, onPaper = false) {
   const { step } = phase;
   function edge(minute: number) {
     if (!onPaper) return formatNearDay(dayAt(minute), now.day);
     const needsTime = step.kind === 'times' && step.times.length > 1;
-    return needsTime ? describeMinute(minute, step, hour12) : formatDay(dayAt(minute));
+    return needsTime ? describeMinute(minute, step, now.hour12) : formatDay(dayAt(minute));
   }
-  const label = describeStep(step, hour12, onPaper);
+  const label = describeStep(step, now.hour12, onPaper);
   if (phase.kind === 'interval') {
     const lastDay = lastDayOf(step);
     const left = (lengthOf(step) ?? 1) > 1 && `${phase.remaining} to go`;

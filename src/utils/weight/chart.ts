@@ -1,6 +1,6 @@
 import { UNITS, type Unit } from '@/config/units';
-import { addInterval, daysBetween, formatDay, formatMonth, type Day } from '@/utils/basics/dates';
-import { plural } from '@/utils/basics/text';
+import { addInterval, daysBetween, type Day } from '@/utils/basics/dates';
+import { formatDay, formatMonth, plural } from '@/utils/basics/text';
 import { round } from '@/utils/basics/units';
 import type { Dog, Weight } from '@/utils/model/records';
 import { describeRange, formatWeight, type KgRange } from './guidance';
@@ -83,24 +83,14 @@ export function layOutChart(
   const level = (kg: number) => y(weight.place(kg / factor));
   const points = weights.map(({ date, kg }) => ({ cx: x(time.place(date)), cy: level(kg), r: 4 }));
 
-  const labels: Label[] = [
-    { x: left - 6, y: 10, textAnchor: 'end', text: unit },
-    ...weight.ticks.map(({ at, label }): Label => ({
-      x: left - 6,
-      y: y(at) + 4,
-      textAnchor: 'end',
-      text: label,
-    })),
-    ...time.ticks.map(({ at, label }): Label => {
-      const halfWidth = label.length * LABEL_SIZE * 0.3;
-      return {
-        x: Math.min(x(at), width - halfWidth),
-        y: height - 4,
-        textAnchor: 'middle',
-        text: label,
-      };
-    }),
-  ];
+  const beside = (text: string, y: number): Label => ({ x: left - 6, y, textAnchor: 'end', text });
+  function below({ at, label: text }: Tick): Label {
+    const halfWidth = text.length * LABEL_SIZE * 0.3;
+    return { x: Math.min(x(at), width - halfWidth), y: height - 4, textAnchor: 'middle', text };
+  }
+  const figures = weight.ticks.map(({ at, label }) => beside(label, y(at) + 4));
+  const labels = [beside(unit, 10), ...figures, ...time.ticks.map(below)];
+
   const reading = ({ kg, date }: WeightPoint) =>
     `${formatWeight(kg, dog, unit)} on ${formatDay(date)}`;
   const course =
@@ -125,3 +115,5 @@ export function layOutChart(
     description: `Weight chart. ${plural(weights.length, 'weight')}, ${course}.${band}`,
   };
 }
+
+export type Chart = NonNullable<ReturnType<typeof layOutChart>>;

@@ -1,23 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { confirmSecond, useRecordForm } from '@/components/shared/care/useRecordForm';
-import { DogHeading } from '@/components/shared/dogs/DogAvatar';
-import { useJournal, useNow } from '@/components/shared/journal/JournalProvider';
-import { NEVER, useQuery } from '@/components/shared/journal/useQuery';
+import { FormScreen } from '@/components/shared/FormScreen';
+import { useNow } from '@/components/shared/journal/JournalProvider';
+import { useQuery } from '@/components/shared/journal/useQuery';
 import { PhotosField } from '@/components/shared/photos/PhotosField';
 import { LastDose } from '@/components/shared/reminders/actions';
-import { useOpen, type DogScreenProps } from '@/components/shared/routes';
+import { navigationRef, replace, type DogScreenProps } from '@/components/shared/routes';
 import { confirm } from '@/components/ui/dialogs';
 import { DateField } from '@/components/ui/fields/DateField';
-import { FormScreen } from '@/components/ui/FormScreen';
 import { LoadingScreen } from '@/components/ui/Pending';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/themed';
 import { useForm } from '@/components/ui/useForm';
 import { newIdentity } from '@/services/device/crypto';
 import { readCareHistory } from '@/services/journal/care';
 import { describeNext } from '@/utils/agenda/dueText';
 import { careItem } from '@/utils/agenda/items';
-import { dotted } from '@/utils/basics/text';
+import { dotted, linesOf } from '@/utils/basics/text';
 import { checkCare, seriesIn, type CareHistory } from '@/utils/forms/care/check';
 import {
   newCareDraft,
@@ -25,18 +23,13 @@ import {
   sameVisitDraft,
   storedCareDraft,
 } from '@/utils/forms/care/draft';
-import { describeRecording, linesOf } from '@/utils/forms/outcome';
-import { otherVaccineNames, searchable, type Suggestions } from '@/utils/forms/suggestions';
+import { describeRecording } from '@/utils/forms/outcome';
 import type { Care } from '@/utils/model/care';
 import { careTitle, isGiven, needsName, productOf } from '@/utils/model/careKind';
 import { CareKindFields, DetailFields, DurationField } from './CareFields';
 import { IntervalFields, NextDueField } from './IntervalFields';
 
-type Props = DogScreenProps<'EditCare'> & {
-  history: CareHistory;
-  names: Suggestions;
-  clinics: Suggestions;
-};
+type Props = DogScreenProps<'EditCare'> & { history: CareHistory & { clinics: string[] } };
 
 function initialDraft({ stored, last, after, type }: Props, today: string) {
   if (stored) return storedCareDraft(stored);
@@ -57,10 +50,7 @@ async function confirmRetyping(record: Care, stored?: Care) {
 }
 
 function CareForm(props: Props) {
-  const { dog, stored, last, after, history, names, clinics } = props;
-  const navigation = useNavigation();
-  const { replace } = useOpen();
-  const { hour12 } = useJournal();
+  const { dog, stored, last, after, history } = props;
   const now = useNow();
   const today = now.day;
   const [identity] = useState(newIdentity);
@@ -73,7 +63,7 @@ function CareForm(props: Props) {
   const isIdle = after && !edited;
 
   const place = series && series.latest.id !== record.id ? 'Earlier record. ' : '';
-  const next = series && `${place}${describeNext(careItem(series, dog), now, hour12)}`;
+  const next = series && `${place}${describeNext(careItem(series, dog), now)}`;
   const outcome = isIdle
     ? 'Nothing more is recorded. Save closes this form.'
     : linesOf(series && !stored && describeRecording(record, today), next);
@@ -88,7 +78,7 @@ function CareForm(props: Props) {
 
   function submit() {
     if (!isIdle) return form.submit();
-    navigation.goBack();
+    navigationRef.goBack();
     return null;
   }
 
@@ -97,7 +87,8 @@ function CareForm(props: Props) {
 
   return (
     <FormScreen
-      heading={<DogHeading dog={dog} title={title} />}
+      title={title}
+      dog={dog}
       form={{ edited, submit }}
       save={save}
       outcome={outcome}
@@ -112,7 +103,7 @@ function CareForm(props: Props) {
       {followed ? (
         <LastDose item={careItem(followed, dog)} now={now} mayLeave={mayLeave} />
       ) : (
-        <CareKindFields form={form} dogId={dog.id} isNew={!stored} names={names} />
+        <CareKindFields form={form} dogId={dog.id} isNew={!stored} history={history} />
       )}
       <DurationField form={form} />
       <DateField
@@ -129,7 +120,7 @@ function CareForm(props: Props) {
       <DetailFields
         key={form.draft.type}
         form={form}
-        clinics={clinics}
+        clinics={history.clinics}
         isWanted={!!(after?.lot || after?.product)}
       />
       <PhotosField dog={dog} photos={photos} />
@@ -137,21 +128,11 @@ function CareForm(props: Props) {
   );
 }
 
-async function readBackground(dogId: string, storedId?: string) {
-  const { clinics, ...history } = await readCareHistory(dogId, storedId);
-  return {
-    history,
-    names: searchable(otherVaccineNames(history.records.values())),
-    clinics: searchable(clinics),
-  };
-}
-
 export function CareEditScreen(props: DogScreenProps<'EditCare'>) {
-  const { dogId } = props;
-  const storedId = props.stored?.id;
-  const query = useQuery(
-    useCallback(() => readBackground(dogId, storedId), [dogId, storedId]),
-    NEVER,
+  const query = useQuery(readCareHistory, [props.dogId, props.stored?.id]);
+  return query.data ? (
+    <CareForm {...props} history={query.data} />
+  ) : (
+    <LoadingScreen query={query} />
   );
-  return query.data ? <CareForm {...props} {...query.data} /> : <LoadingScreen query={query} />;
 }

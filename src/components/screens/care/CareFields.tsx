@@ -1,12 +1,11 @@
 import { askMedication } from '@/components/shared/care/askMedication';
 import { LotField, SuggestingField } from '@/components/shared/care/fields';
-import { useOpen } from '@/components/shared/routes';
-import { ChoiceField } from '@/components/ui/fields/ChoiceField';
+import { replace } from '@/components/shared/routes';
+import { ChoiceField, OneOfField, PickerField } from '@/components/ui/fields/choices';
 import { Folded } from '@/components/ui/fields/Folded';
-import { OneOfField, PickerField } from '@/components/ui/fields/PickerField';
 import { TextField } from '@/components/ui/fields/TextField';
+import { useTask } from '@/components/ui/tasks';
 import type { Form } from '@/components/ui/useForm';
-import { useTask } from '@/components/ui/useTask';
 import {
   CARE_TYPES,
   DURATIONS,
@@ -16,11 +15,10 @@ import {
   type CareType,
 } from '@/config/care';
 import { choicesOf } from '@/utils/basics/collections';
-import { dotted, listed } from '@/utils/basics/text';
-import type { CheckedCare } from '@/utils/forms/care/check';
+import { dotted, linesOf, listed } from '@/utils/basics/text';
+import type { CareHistory, CheckedCare } from '@/utils/forms/care/check';
 import { withInterval, withType, withVaccine, type CareDraft } from '@/utils/forms/care/draft';
-import { linesOf } from '@/utils/forms/outcome';
-import type { Suggestions } from '@/utils/forms/suggestions';
+import { otherVaccineNames } from '@/utils/forms/suggestions';
 import { careTitle, isSameName, subtypesOf } from '@/utils/model/careKind';
 
 /** What each group of the care form's fields is given. */
@@ -29,12 +27,11 @@ export type CareFormProps = { form: Form<CareDraft, CheckedCare> };
 const ALL_TYPES = choicesOf(CARE_TYPES);
 const SCHEDULED_TYPES = ALL_TYPES.filter(({ value }) => value !== 'medication');
 
-type Props = CareFormProps & { dogId: string; isNew: boolean; names: Suggestions };
+type Props = CareFormProps & { dogId: string; isNew: boolean; history: CareHistory };
 
 /** The type of care and, for a vaccine, which one. Medication leads to forms of its own. */
-export function CareKindFields({ form, dogId, isNew, names }: Props) {
+export function CareKindFields({ form, dogId, isNew, history }: Props) {
   const { draft, checked, update } = form;
-  const { replace } = useOpen();
   const task = useTask();
 
   function chooseType(type: CareType) {
@@ -72,7 +69,7 @@ export function CareKindFields({ form, dogId, isNew, names }: Props) {
         <SuggestingField
           label="Name"
           hint={listedAs || undefined}
-          used={names}
+          used={otherVaccineNames(history.records.values())}
           {...form.field('name')}
           {...form.status('product', draft.name)}
         />
@@ -107,13 +104,8 @@ function detailsOf(
   { type, vaccine }: CareDraft,
   clean: CareDraft,
 ): Record<'shown' | 'folded', Detail[]> {
-  const ofProduct: Detail[] = ['product', 'dose', 'lot'];
-  if (type === 'vaccine') {
-    return {
-      shown: [],
-      folded: [...ofProduct.slice(vaccine === 'other' ? 1 : 0), 'clinic', 'notes'],
-    };
-  }
+  const ofProduct: Detail[] = vaccine === 'other' ? ['dose', 'lot'] : ['product', 'dose', 'lot'];
+  if (type === 'vaccine') return { shown: [], folded: [...ofProduct, 'clinic', 'notes'] };
   if (CARE_TYPES[type].preventive)
     return { shown: ['product', 'dose'], folded: ['lot', 'clinic', 'notes'] };
   // A visit has none of these, unless an earlier release stored them.
@@ -124,13 +116,13 @@ function detailsOf(
 }
 
 /** `isWanted` opens them all, for an owner who is copying out papers. */
-export function DetailFields({
-  form,
-  clinics,
-  isWanted,
-}: CareFormProps & { clinics: Suggestions; isWanted: boolean }) {
+type DetailProps = CareFormProps & { clinics: string[]; isWanted: boolean };
+
+export function DetailFields({ form, clinics, isWanted }: DetailProps) {
   const { draft, clean, checked } = form;
   const { shown, folded } = detailsOf(draft, clean);
+  const needsShowing = (name: Detail) =>
+    checked.errors[name] || (clean[name] && (name === 'lot' || name === 'notes'));
   const fields = {
     product: (
       <TextField key="product" label="Product" autoCapitalize="words" {...form.field('product')} />
@@ -149,13 +141,7 @@ export function DetailFields({
         <Folded
           label="More"
           summary={dotted(...folded.map((name) => draft[name])) || listed(folded)}
-          isNeeded={
-            isWanted ||
-            folded.some(
-              (name) =>
-                checked.errors[name] || (clean[name] && (name === 'lot' || name === 'notes')),
-            )
-          }
+          isNeeded={isWanted || folded.some(needsShowing)}
         >
           {folded.map((name) => fields[name])}
         </Folded>

@@ -1,10 +1,11 @@
 import { Button } from '@/components/ui/Button';
-import { ChoiceField } from '@/components/ui/fields/ChoiceField';
+import { ChoiceField } from '@/components/ui/fields/choices';
 import { DateField } from '@/components/ui/fields/DateField';
 import { Folded } from '@/components/ui/fields/Folded';
 import { RepeatField } from '@/components/ui/fields/RepeatField';
 import { YES_OR_NO } from '@/config/choices';
-import { addDays, describeRepeat } from '@/utils/basics/dates';
+import { addDays } from '@/utils/basics/dates';
+import { describeRepeat } from '@/utils/basics/text';
 import { hasUnknownInterval, type Interval } from '@/utils/care/intervals';
 import { withInterval } from '@/utils/forms/care/draft';
 import { repeatDraft } from '@/utils/forms/check';

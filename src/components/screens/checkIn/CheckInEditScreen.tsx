@@ -1,21 +1,21 @@
-import { useCallback, useState } from 'react';
-import { DogHeading } from '@/components/shared/dogs/DogAvatar';
+import { useState } from 'react';
+import { FormScreen } from '@/components/shared/FormScreen';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
-import { NEVER, useQuery } from '@/components/shared/journal/useQuery';
+import { useQuery } from '@/components/shared/journal/useQuery';
 import type { DogScreenProps } from '@/components/shared/routes';
 import { askAmong } from '@/components/ui/dialogs';
-import { reportFailure } from '@/components/ui/failures';
-import { ChoiceField } from '@/components/ui/fields/ChoiceField';
+import { ChoiceField } from '@/components/ui/fields/choices';
 import { DateField } from '@/components/ui/fields/DateField';
 import { TextField } from '@/components/ui/fields/TextField';
-import { deletionOf, FormScreen } from '@/components/ui/FormScreen';
 import { LoadingScreen } from '@/components/ui/Pending';
+import { reportFailure } from '@/components/ui/tasks';
 import { useForm } from '@/components/ui/useForm';
 import { RATINGS, STOOLS } from '@/config/choices';
 import { newIdentity } from '@/services/device/crypto';
 import { deleteEntry, joinCheckIns, readCheckIn, saveEntry } from '@/services/journal/dailyEntries';
 import { choicesOf } from '@/utils/basics/collections';
-import { formatDay, type Day } from '@/utils/basics/dates';
+import type { Day } from '@/utils/basics/dates';
+import { formatDay } from '@/utils/basics/text';
 import {
   changedAnswers,
   checkCheckIn,
@@ -92,7 +92,8 @@ function CheckInForm({ dog, stored: opened, day, first }: Props & { day: Day; fi
 
   return (
     <FormScreen
-      heading={<DogHeading dog={dog} title={stored ? 'Edit check-in' : 'Check-in'} />}
+      title={stored ? 'Edit check-in' : 'Check-in'}
+      dog={dog}
       form={form}
       save={(checkIn) =>
         (taken ? joinCheckIns(checkIn, taken.id) : saveEntry('checkIns', checkIn)).then(
@@ -102,7 +103,7 @@ function CheckInForm({ dog, stored: opened, day, first }: Props & { day: Day; fi
       outcome={
         checked.errors.date ? undefined : checkInOutcome(draft.date, taken ?? stored, loaded)
       }
-      deletion={stored && deletionOf('check-in', () => deleteEntry('checkIns', stored.id))}
+      deletion={stored && { noun: 'check-in', run: () => deleteEntry('checkIns', stored.id) }}
     >
       <DateField
         label="Date"
@@ -122,13 +123,7 @@ export function CheckInEditScreen(props: Props) {
   const { dogId, stored } = props;
   const { today } = useJournal();
   const [day] = useState(stored?.date ?? today);
-  const query = useQuery(
-    useCallback(async () => ({ first: await readCheckIn(dogId, day) }), [dogId, day]),
-    NEVER,
-  );
-  return query.data ? (
-    <CheckInForm {...props} {...query.data} day={day} />
-  ) : (
-    <LoadingScreen query={query} />
-  );
+  const query = useQuery(readCheckIn, [dogId, day]);
+  if (query.data === undefined) return <LoadingScreen query={query} />;
+  return <CheckInForm {...props} first={query.data ?? undefined} day={day} />;
 }

@@ -1,27 +1,88 @@
-import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { askMedication } from '@/components/shared/care/askMedication';
 import { EntryList } from '@/components/shared/entries/EntryList';
-import { ENTRY_ROUTES, useOpen, type DogScreenProps } from '@/components/shared/routes';
-import { Notice } from '@/components/ui/Block';
+import { ENTRY_ROUTES, navigate, type DogScreenProps } from '@/components/shared/routes';
 import { Button } from '@/components/ui/Button';
-import { PickerField } from '@/components/ui/fields/PickerField';
+import { PickerField } from '@/components/ui/fields/choices';
 import { BackButton, Screen } from '@/components/ui/Screen';
-import { layout } from '@/components/ui/theme';
-import { useTask } from '@/components/ui/useTask';
+import { useTask } from '@/components/ui/tasks';
+import { layout, Text, Touch, useColors } from '@/components/ui/themed';
 import { CARE_TYPES, type CareType } from '@/config/care';
-import { choicesOf } from '@/utils/basics/collections';
+import { choicesOf, keysOf } from '@/utils/basics/collections';
 import { DogProfile } from './DogProfile';
 import { ScheduleList } from './ScheduleList';
-import { SECTIONS, SectionTabs, type SectionName } from './SectionTabs';
 import { WeightChart } from './WeightChart';
+
+/** The words of each section of Dog Detail. */
+const SECTIONS = {
+  careRecords: {
+    label: 'Care',
+    add: 'Add care',
+    empty: 'No care recorded',
+    hint: 'Add a vaccine or a dose, and its next date is worked out for you.',
+  },
+  schedule: { label: 'Schedule' },
+  weights: {
+    label: 'Weight',
+    add: 'Add weight',
+    empty: 'No weights yet',
+    hint: 'Add one to start the chart.',
+  },
+  checkIns: {
+    label: 'Check-ins',
+    add: 'Check in',
+    empty: 'No check-ins yet',
+    hint: 'A daily note of appetite, energy and stool shows a vet what changed.',
+  },
+  walks: {
+    label: 'Walks',
+    add: 'Add walk',
+    empty: 'No walks yet',
+    hint: 'Walks add up in the visit summary.',
+  },
+};
+
+type SectionName = keyof typeof SECTIONS;
+
+const styles = StyleSheet.create({
+  // Only large text takes a second row.
+  tabs: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 2, borderBottomWidth: 1 },
+  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderBottomWidth: 3 },
+});
+
+type Props = { archived: boolean; chosen: SectionName; onChoose: (name: SectionName) => void };
+
+function SectionTabs({ archived, chosen, onChoose }: Props) {
+  const colors = useColors();
+  const names = keysOf(SECTIONS).filter((name) => !archived || name !== 'schedule');
+  return (
+    <View role="tablist" style={[styles.tabs, { borderColor: colors.rule }]}>
+      {names.map((name) => {
+        const section = SECTIONS[name];
+        const selected = name === chosen;
+        return (
+          <Touch
+            key={name}
+            role="tab"
+            aria-label={name === 'careRecords' ? 'Care history' : section.label}
+            aria-selected={selected}
+            onPress={() => onChoose(name)}
+            style={[styles.tab, { borderColor: selected ? colors.accent : 'transparent' }]}
+          >
+            <Text type="label" color={selected ? 'accent' : 'muted'}>
+              {section.label}
+            </Text>
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}
 
 const CARE_FILTERS = [{ value: null, label: 'All types' }, ...choicesOf(CARE_TYPES)];
 
 export function DogDetailScreen({ dog }: DogScreenProps<'DogDetail'>) {
-  const navigation = useNavigation();
-  const { open } = useOpen();
   const task = useTask();
   const [chosen, choose] = useState<SectionName>();
   const [careType, setCareType] = useState<CareType | null>(null);
@@ -31,15 +92,16 @@ export function DogDetailScreen({ dog }: DogScreenProps<'DogDetail'>) {
   const kind = wanted === 'schedule' ? 'careRecords' : wanted;
   const shown = archived ? kind : wanted;
   const type = shown === 'careRecords' ? careType : null;
-  // The list reads again whenever it is handed a new filter.
-  const filter = useMemo(() => ({ dogId, kinds: [kind], careType: type }), [dogId, kind, type]);
   const section = SECTIONS[kind];
 
+  const edit = () => navigate(['EditDog', { dogId }]);
+  const makePapers = () => navigate(['Export', { dogId }]);
+
   async function add() {
-    if (kind !== 'careRecords') return open([ENTRY_ROUTES[kind], { dogId }]);
-    if (type !== 'medication') return open(['EditCare', { dogId, type: type ?? undefined }]);
+    if (kind !== 'careRecords') return navigate([ENTRY_ROUTES[kind], { dogId }]);
+    if (type !== 'medication') return navigate(['EditCare', { dogId, type: type ?? undefined }]);
     const destination = await askMedication(dogId);
-    if (destination) open(destination);
+    if (destination) navigate(destination);
   }
 
   const top = (
@@ -55,17 +117,8 @@ export function DogDetailScreen({ dog }: DogScreenProps<'DogDetail'>) {
         <>
           <BackButton />
           <View style={layout.fill} />
-          <Button
-            kind="plain"
-            label="Edit"
-            onPress={() => navigation.navigate('EditDog', { dogId })}
-          />
-          <Button
-            kind="soft"
-            label="Export"
-            icon="share"
-            onPress={() => navigation.navigate('Export', { dogId })}
-          />
+          <Button kind="plain" label="Edit" onPress={edit} />
+          <Button kind="soft" label="Export" icon="share" onPress={makePapers} />
         </>
       }
       footer={
@@ -80,15 +133,13 @@ export function DogDetailScreen({ dog }: DogScreenProps<'DogDetail'>) {
         <ScheduleList dog={dog}>{top}</ScheduleList>
       ) : (
         <EntryList
-          filter={filter}
+          filter={{ dogId, kinds: [kind], careType: type }}
           continues={chosen !== undefined}
-          empty={
-            <Notice
-              icon={kind}
-              title={type ? 'None of this type' : section.empty}
-              message={section.hint}
-            />
-          }
+          empty={{
+            icon: kind,
+            title: type ? 'None of this type' : section.empty,
+            message: section.hint,
+          }}
         >
           {top}
           {kind === 'careRecords' && (

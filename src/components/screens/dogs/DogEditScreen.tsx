@@ -1,19 +1,16 @@
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { DogAvatar } from '@/components/shared/dogs/DogAvatar';
+import { FormScreen } from '@/components/shared/FormScreen';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
-import { NEVER, useQuery } from '@/components/shared/journal/useQuery';
-import { usePortraitUri } from '@/components/shared/photos/PhotosProvider';
-import { usePhotoPicker } from '@/components/shared/photos/usePhotos';
+import { useQuery } from '@/components/shared/journal/useQuery';
+import { usePhotoPicker, usePortraitUri } from '@/components/shared/photos/usePhotos';
 import { Button } from '@/components/ui/Button';
-import { ChoiceField, Choices } from '@/components/ui/fields/ChoiceField';
+import { ChoiceField, Choices, PickerField } from '@/components/ui/fields/choices';
 import { DateField } from '@/components/ui/fields/DateField';
-import { PickerField } from '@/components/ui/fields/PickerField';
 import { TextField } from '@/components/ui/fields/TextField';
-import { FormScreen } from '@/components/ui/FormScreen';
 import { LoadingScreen } from '@/components/ui/Pending';
-import { Text } from '@/components/ui/Text';
-import { layout } from '@/components/ui/theme';
+import { layout } from '@/components/ui/themed';
 import { useForm, type Form } from '@/components/ui/useForm';
 import { BREEDS, MIXED_BREED } from '@/config/breeds';
 import { SEXES, YES_OR_NO } from '@/config/choices';
@@ -70,11 +67,7 @@ export function DogEditScreen({ dog }: { dog?: Dog }) {
   const { dogs, today } = useJournal();
   const [identity] = useState(newIdentity);
   const id = dog?.id ?? identity.id;
-  const firstEntry = useQuery(
-    useCallback(() => readFirstEntry(id), [id]),
-    NEVER,
-    !!dog,
-  );
+  const firstEntry = useQuery(readFirstEntry, [id], [], !!dog);
   const form = useForm(dogDraft(dog), (draft) =>
     checkDog(draft, { ...identity, today, stored: dog, firstEntry: firstEntry.data }),
   );
@@ -103,11 +96,7 @@ export function DogEditScreen({ dog }: { dog?: Dog }) {
   if (firstEntry.failed) return <LoadingScreen query={firstEntry} />;
   return (
     <FormScreen
-      heading={
-        <Text type="heading" style={layout.fill}>
-          {dog ? 'Edit Dog' : 'Add Dog'}
-        </Text>
-      }
+      title={dog ? 'Edit Dog' : 'Add Dog'}
       form={{ ...form, edited: edited && !removal.busy }}
       save={save}
     >

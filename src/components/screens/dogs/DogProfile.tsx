@@ -4,15 +4,12 @@ import { DogAvatar } from '@/components/shared/dogs/DogAvatar';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
 import { Block } from '@/components/ui/Block';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
 import { Phrase, Row } from '@/components/ui/Row';
-import { Hint, Text } from '@/components/ui/Text';
-import { layout } from '@/components/ui/theme';
+import { useTask } from '@/components/ui/tasks';
+import { Hint, Icon, layout, Text } from '@/components/ui/themed';
 import { toast } from '@/components/ui/Toast';
-import { useTask } from '@/components/ui/useTask';
 import { saveDog } from '@/services/journal/household';
-import { dotted, tidy } from '@/utils/basics/text';
-import { linesOf } from '@/utils/forms/outcome';
+import { dotted, linesOf, tidy } from '@/utils/basics/text';
 import { breedName, describeAge, describeArchive, describeSex } from '@/utils/model/dogText';
 import type { Dog } from '@/utils/model/records';
 

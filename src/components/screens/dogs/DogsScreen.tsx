@@ -1,28 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 import { DogAvatar } from '@/components/shared/dogs/DogAvatar';
 import { NoDogs } from '@/components/shared/dogs/NoDogs';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
 import { useScreenQuery } from '@/components/shared/journal/useQuery';
+import { navigate } from '@/components/shared/routes';
 import { Section } from '@/components/ui/Block';
 import { Button } from '@/components/ui/Button';
 import { LazyList } from '@/components/ui/LazyList';
 import { Pending } from '@/components/ui/Pending';
 import { Row } from '@/components/ui/Row';
 import { TabScreen } from '@/components/ui/Screen';
-import { layout } from '@/components/ui/theme';
+import { layout } from '@/components/ui/themed';
 import { readLatestWeights } from '@/services/journal/dailyEntries';
 import { dotted } from '@/utils/basics/text';
 import { breedName, describeAge, describeArchive } from '@/utils/model/dogText';
 import type { Dog } from '@/utils/model/records';
 import { formatWeight } from '@/utils/weight/guidance';
 
-const CHANGES = ['weights'] as const;
-
-const styles = StyleSheet.create({ apart: { paddingTop: 12 } });
-
 function DogRow({ dog, kg }: { dog: Dog; kg?: number | null }) {
-  const navigation = useNavigation();
   const { settings, today } = useJournal();
   return (
     <Row
@@ -33,22 +27,21 @@ function DogRow({ dog, kg }: { dog: Dog; kg?: number | null }) {
         dotted(describeAge(dog, today), kg ? formatWeight(kg, dog, settings.weightUnit) : null),
         describeArchive(dog),
       ]}
-      onPress={() => navigation.navigate('DogDetail', { dogId: dog.id })}
+      onPress={() => navigate(['DogDetail', { dogId: dog.id }])}
     />
   );
 }
 
 export function DogsScreen() {
-  const navigation = useNavigation();
   const { dogs, activeDogs } = useJournal();
-  const weights = useScreenQuery(readLatestWeights, CHANGES);
+  const weights = useScreenQuery(readLatestWeights, [], ['weights']);
   const archived = dogs.filter(({ archivedOn }) => archivedOn);
   return (
     <TabScreen
       title="Dogs"
       footer={
         dogs.length > 0 && (
-          <Button label="Add Dog" icon="add" onPress={() => navigation.navigate('AddDog')} />
+          <Button label="Add Dog" icon="add" onPress={() => navigate(['AddDog', {}])} />
         )
       }
     >
@@ -59,11 +52,12 @@ export function DogsScreen() {
         header={dogs.length === 0 ? <NoDogs /> : weights.failed && <Pending query={weights} />}
         renderItem={(dog) => {
           const row = <DogRow key={dog.id} dog={dog} kg={weights.data?.get(dog.id)} />;
-          if (dog !== archived[0]) return row;
-          return (
-            <View key={dog.id} style={styles.apart}>
-              <Section title="Archived">{row}</Section>
-            </View>
+          return dog === archived[0] ? (
+            <Section key={dog.id} title="Archived">
+              {row}
+            </Section>
+          ) : (
+            row
           );
         }}
       />

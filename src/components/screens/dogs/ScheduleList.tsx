@@ -1,36 +1,34 @@
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useJournal, useNow } from '@/components/shared/journal/JournalProvider';
+import { useNow } from '@/components/shared/journal/JournalProvider';
 import { useScreenQuery } from '@/components/shared/journal/useQuery';
 import { formOf, performAction } from '@/components/shared/reminders/actions';
 import { ItemRow } from '@/components/shared/reminders/ItemRow';
-import { editRecord, logNextDose, useOpen, type Destination } from '@/components/shared/routes';
+import { editRecord, logNextDose, navigate, type Destination } from '@/components/shared/routes';
 import { Notice } from '@/components/ui/Block';
 import { askAmong } from '@/components/ui/dialogs';
 import { LazyList } from '@/components/ui/LazyList';
 import { Pending } from '@/components/ui/Pending';
-import { layout } from '@/components/ui/theme';
-import { useTask } from '@/components/ui/useTask';
+import { useTask } from '@/components/ui/tasks';
+import { layout } from '@/components/ui/themed';
 import { readSchedule } from '@/services/journal/schedule';
 import { actionsOf, type Action } from '@/utils/agenda/actions';
 import { describeGiven } from '@/utils/agenda/dueText';
 import { agendaOf, type AgendaItem } from '@/utils/agenda/items';
 import { describeOnSchedule } from '@/utils/agenda/rowText';
-import type { WallTime } from '@/utils/basics/dates';
-import { linesOf } from '@/utils/forms/outcome';
+import type { Clock } from '@/utils/basics/dates';
+import { linesOf } from '@/utils/basics/text';
 import { isGiven } from '@/utils/model/careKind';
 import type { Dog } from '@/utils/model/records';
 
-const CHANGES = ['careRecords'] as const;
-
-function askWhatToDo(item: AgendaItem, now: WallTime, hour12: boolean) {
+function askWhatToDo(item: AgendaItem, now: Clock) {
   const { name, latest } = item;
   const isDose = !latest || isGiven(latest.type);
   const instructions = item.kind === 'medicine' && item.medicine.prescription.instructions;
   return askAmong<Destination | Action>(
     {
       title: name,
-      message: linesOf(instructions, latest && describeGiven(latest, now.day, hour12)) || undefined,
+      message: linesOf(instructions, latest && describeGiven(latest, now)) || undefined,
     },
     {
       [isDose ? 'Log a dose' : 'Log it']: logNextDose(item),
@@ -42,34 +40,28 @@ function askWhatToDo(item: AgendaItem, now: WallTime, hour12: boolean) {
   );
 }
 
-function ScheduleRow({ item, now }: { item: AgendaItem; now: WallTime }) {
-  const { open } = useOpen();
-  const { hour12 } = useJournal();
+function ScheduleRow({ item, now }: { item: AgendaItem; now: Clock }) {
   const task = useTask();
 
   async function offerActions() {
-    const chosen = await askWhatToDo(item, now, hour12);
-    if (Array.isArray(chosen)) open(chosen);
-    else if (chosen) await task.run(() => performAction(chosen, item, now, hour12));
+    const chosen = await askWhatToDo(item, now);
+    if (Array.isArray(chosen)) navigate(chosen);
+    else if (chosen) await task.run(() => performAction(chosen, item, now));
   }
 
-  return (
-    <ItemRow
-      inFull
-      item={item}
-      text={describeOnSchedule(item, now, hour12)}
-      onPress={offerActions}
-    />
-  );
+  return <ItemRow inFull item={item} text={describeOnSchedule(item, now)} onPress={offerActions} />;
 }
+
+const EMPTY = {
+  icon: 'bell',
+  title: 'Nothing scheduled',
+  message: 'Add a vaccine or a dose, and it will show here.',
+} as const;
 
 /** Every series and prescription of a dog, however far off. `children` scroll above them. */
 export function ScheduleList({ dog, children }: { dog: Dog; children: ReactNode }) {
   const now = useNow();
-  const query = useScreenQuery(
-    useCallback(() => readSchedule(dog.id, now.day), [dog.id, now.day]),
-    CHANGES,
-  );
+  const query = useScreenQuery(readSchedule, [dog.id, now.day], ['careRecords']);
   const items = query.data ? agendaOf(query.data, [dog], now) : [];
   return (
     <LazyList
@@ -78,19 +70,7 @@ export function ScheduleList({ dog, children }: { dog: Dog; children: ReactNode 
       renderItem={(item) => <ScheduleRow key={item.id} item={item} now={now} />}
       contentContainerStyle={[layout.page, layout.stack]}
       header={<View style={{ gap: 16, paddingBottom: 8 }}>{children}</View>}
-      footer={
-        !query.data ? (
-          <Pending query={query} />
-        ) : (
-          items.length === 0 && (
-            <Notice
-              icon="bell"
-              title="Nothing scheduled"
-              message="Add a vaccine or a dose, and it will show here."
-            />
-          )
-        )
-      }
+      footer={query.data ? items.length === 0 && <Notice {...EMPTY} /> : <Pending query={query} />}
     />
   );
 }

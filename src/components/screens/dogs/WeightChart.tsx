@@ -1,12 +1,11 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { Platform, View } from 'react-native';
 import Svg, { Circle, Path, Polyline, Rect, Text as Label } from 'react-native-svg';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
 import { useScreenQuery } from '@/components/shared/journal/useQuery';
 import { Block } from '@/components/ui/Block';
 import { Pending } from '@/components/ui/Pending';
-import { Hint, Text } from '@/components/ui/Text';
-import { useColors } from '@/components/ui/theme';
+import { Hint, Text, useColors } from '@/components/ui/themed';
 import { WEB_FONT } from '@/config/theme';
 import type { Unit } from '@/config/units';
 import { readWeights } from '@/services/journal/dailyEntries';
@@ -69,26 +68,18 @@ function Plot({ weights, range, dog, unit }: Props) {
   );
 }
 
-const CHANGES = ['weights'] as const;
-
 export function WeightChart({ dog }: { dog: Dog }) {
-  const {
-    settings: { weightUnit },
-    today,
-  } = useJournal();
-  const weights = useScreenQuery(
-    useCallback(() => readWeights(dog.id), [dog.id]),
-    CHANGES,
-  );
+  const { settings, today } = useJournal();
+  const weights = useScreenQuery(readWeights, [dog.id], ['weights']);
   const range = breedRange(dog);
 
   if (!weights.data) return <Pending query={weights} />;
   if (weights.data.length === 0) return null;
   return (
     <Block>
-      <Plot weights={weights.data} range={range} dog={dog} unit={weightUnit} />
+      <Plot weights={weights.data} range={range} dog={dog} unit={settings.weightUnit} />
       <View>
-        <Text type="label">{describeRange(dog, weightUnit, weights.data)}</Text>
+        <Text type="label">{describeRange(dog, settings.weightUnit, weights.data)}</Text>
         {range && (
           <Hint>
             {isPuppy(dog, today) && 'Adult ranges may not apply under 12 months. '}

@@ -1,15 +1,14 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { offeringBackup } from '@/components/shared/backup/BackupButton';
-import { DogHeading } from '@/components/shared/dogs/DogAvatar';
+import { confirmDiscard, FormScreen } from '@/components/shared/FormScreen';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
-import type { DogScreenProps } from '@/components/shared/routes';
+import { navigationRef, replace, type DogScreenProps } from '@/components/shared/routes';
 import { askAmong } from '@/components/ui/dialogs';
 import { DateField } from '@/components/ui/fields/DateField';
-import { confirmDiscard, FormScreen } from '@/components/ui/FormScreen';
-import { Text } from '@/components/ui/Text';
+import { useTask } from '@/components/ui/tasks';
+import { Text } from '@/components/ui/themed';
 import { toast } from '@/components/ui/Toast';
 import { useForm } from '@/components/ui/useForm';
-import { useTask } from '@/components/ui/useTask';
 import { deleteDog, saveDog } from '@/services/journal/household';
 import { checkArchive } from '@/utils/forms/dog';
 import type { Dog } from '@/utils/model/records';
@@ -31,11 +30,9 @@ const askDelete = ({ name, archivedOn }: Dog) =>
 
 /** Archive and Delete, from a dog's form. While `busy`, it asks about unsaved edits itself. */
 export function useDogRemoval(edited: boolean) {
-  const navigation = useNavigation();
   const { run, busy } = useTask();
 
-  const archive = (dog: Dog) =>
-    navigation.dispatch(StackActions.replace('ArchiveDog', { dogId: dog.id }));
+  const archive = (dog: Dog) => replace(['ArchiveDog', { dogId: dog.id }]);
 
   const remove = (dog: Dog) =>
     run(async () => {
@@ -44,7 +41,7 @@ export function useDogRemoval(edited: boolean) {
       if (choice !== 'delete') return;
       await deleteDog(dog.id);
       toast('Deleted');
-      navigation.dispatch(StackActions.popToTop());
+      navigationRef.dispatch(StackActions.popToTop());
     }, 'Nothing was changed.');
 
   return { archive, remove, busy };
@@ -52,10 +49,11 @@ export function useDogRemoval(edited: boolean) {
 
 export function ArchiveScreen({ dog }: DogScreenProps<'ArchiveDog'>) {
   const { today } = useJournal();
-  const form = useForm({ archivedOn: today }, (draft) => checkArchive(draft, { dog, today }));
+  const form = useForm({ archivedOn: today }, (draft) => checkArchive(draft, dog, today));
   return (
     <FormScreen
-      heading={<DogHeading dog={dog} title="Archive" />}
+      title="Archive"
+      dog={dog}
       form={form}
       saveLabel="Archive"
       save={async (archived) => {

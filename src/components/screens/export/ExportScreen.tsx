@@ -1,25 +1,52 @@
-import { useCallback, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { Switch, View } from 'react-native';
 import { DogHeading } from '@/components/shared/dogs/DogAvatar';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
-import { NEVER, useQuery } from '@/components/shared/journal/useQuery';
-import { useAlbum } from '@/components/shared/photos/PhotosProvider';
+import { useQuery } from '@/components/shared/journal/useQuery';
+import { useAlbum } from '@/components/shared/photos/usePhotos';
 import type { DogScreenProps } from '@/components/shared/routes';
 import { Block } from '@/components/ui/Block';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/fields/DateField';
 import { BackButton, Page, Screen } from '@/components/ui/Screen';
-import { Hint, Text } from '@/components/ui/Text';
-import { layout } from '@/components/ui/theme';
+import { useTask } from '@/components/ui/tasks';
+import { Hint, layout, Text, Touch, useColors } from '@/components/ui/themed';
 import { useForm } from '@/components/ui/useForm';
-import { useTask } from '@/components/ui/useTask';
 import { printPaper, sharePaper } from '@/services/device/printing';
 import { countPhotos, makeVaccinationCard, makeVisitSummary } from '@/services/journal/documents';
 import type { DayRange } from '@/utils/basics/dates';
 import { plural } from '@/utils/basics/text';
 import type { Paper } from '@/utils/documents/page';
 import { checkRange, defaultRange } from '@/utils/forms/days';
-import { SwitchRow } from './SwitchRow';
+
+type Props = { label: string; hint: string; value: boolean; onChange: (value: boolean) => void };
+
+/** The whole row is the control, and the system's switch only shows its state. */
+function SwitchRow({ label, hint, value, onChange }: Props) {
+  const colors = useColors();
+  return (
+    <Touch
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={layout.row}
+    >
+      <View style={layout.fill}>
+        <Text type="strong">{label}</Text>
+        <Hint>{hint}</Hint>
+      </View>
+      <View aria-hidden style={{ pointerEvents: 'none' }} {...{ inert: true }}>
+        <Switch
+          value={value}
+          trackColor={{ false: colors.outline, true: colors.accent }}
+          thumbColor={colors.accentSoft}
+          {...{ activeThumbColor: colors.accentSoft }}
+        />
+      </View>
+    </Touch>
+  );
+}
 
 const OUTLETS = [
   { label: 'Share', kind: 'filled', send: sharePaper },
@@ -41,11 +68,7 @@ export function ExportScreen({ dog }: DogScreenProps<'Export'>) {
   const hasPhotos = useAlbum()?.dogsWithPapers.has(dog.id);
   const [withPhotos, setWithPhotos] = useState(true);
 
-  const counts = useQuery(
-    useCallback(() => countPhotos(dog, { from, to }), [dog, from, to]),
-    NEVER,
-    !!hasPhotos,
-  ).data;
+  const counts = useQuery(countPhotos, [dog, { from, to }], [], !!hasPhotos).data;
   const carrying = (count?: number) =>
     count === undefined ? '' : `\nIt will carry ${plural(withPhotos ? count : 0, 'photo')}.`;
 

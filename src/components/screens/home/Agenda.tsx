@@ -1,39 +1,36 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
 import { RemindersBanner } from '@/components/shared/reminders/RemindersBanner';
-import { useOpen } from '@/components/shared/routes';
+import { navigate } from '@/components/shared/routes';
 import { Notice } from '@/components/ui/Block';
 import { Button } from '@/components/ui/Button';
 import { LazyList } from '@/components/ui/LazyList';
-import { Text } from '@/components/ui/Text';
-import { layout } from '@/components/ui/theme';
+import { layout, Text } from '@/components/ui/themed';
 import { COMING_UP_DAYS } from '@/config/limits';
-import type { ColorRole } from '@/config/theme';
-import type { readHome } from '@/services/journal/home';
+import type { readHome } from '@/services/journal/schedule';
 import { agendaOf, type AgendaItem } from '@/utils/agenda/items';
 import { groupAgenda, isEasyToMiss } from '@/utils/agenda/lists';
-import { formatNearDay, type WallTime } from '@/utils/basics/dates';
-import { listed, plural } from '@/utils/basics/text';
-import { linesOf } from '@/utils/forms/outcome';
+import type { Clock } from '@/utils/basics/dates';
+import { formatNearDay, linesOf, listed, plural } from '@/utils/basics/text';
 import type { Dog } from '@/utils/model/records';
 import { AllFineButton, CheckInRow, DueRow, MisdatedRow } from './HomeRows';
 import { BackupNudge, MoreRemindersOffer } from './offers';
 
-type Props = { home: Awaited<ReturnType<typeof readHome>>; now: WallTime };
+type Props = { home: Awaited<ReturnType<typeof readHome>>; now: Clock };
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', justifyContent: 'space-between', paddingTop: 8 },
 });
 
-type HeadingProps = { title: string; color?: ColorRole; children?: ReactNode };
+type HeadingProps = ComponentProps<typeof Text> & { title: string; action?: ReactNode };
 
-const Heading = ({ title, color, children }: HeadingProps) => (
+const Heading = ({ title, action, ...look }: HeadingProps) => (
   <View style={[layout.wrap, styles.heading]}>
-    <Text type="heading" color={color}>
+    <Text type="heading" {...look}>
       {title}
     </Text>
-    {children}
+    {action}
   </View>
 );
 
@@ -46,7 +43,6 @@ const Banners = () => (
 
 /** A dog with no vaccine on record isn't caught up in the way that a tick would say. */
 function CaughtUp({ next, unvaccinated }: { next?: AgendaItem; unvaccinated: Dog[] }) {
-  const { open } = useOpen();
   const { today, shownDogs } = useJournal();
   const [first] = unvaccinated;
   const whose = shownDogs.length > 1 && next ? ` for ${next.dog.name}` : '';
@@ -66,7 +62,7 @@ function CaughtUp({ next, unvaccinated }: { next?: AgendaItem; unvaccinated: Dog
         <Button
           kind="soft"
           label="Add a vaccine"
-          onPress={() => open(['EditCare', { dogId: first.id }])}
+          onPress={() => navigate(['EditCare', { dogId: first.id }])}
         />
       )}
     </Notice>
@@ -88,6 +84,7 @@ export function Agenda({ home, now }: Props) {
   );
   const unvaccinated = shownDogs.filter(({ id }) => !vaccinated.has(id));
 
+  const allFine = waiting.length > 0 && <AllFineButton dogs={waiting} />;
   const rows = (list: AgendaItem[]) =>
     list.map((item) => <DueRow key={item.id} item={item} now={now} />);
   const lines = [
@@ -97,18 +94,11 @@ export function Agenda({ home, now }: Props) {
     ),
     overdue.length > 0 && <Heading key="overdue" title="Overdue" color="overdue" />,
     ...rows(overdue),
-    <Heading key="today" title="Today">
-      {today.length === 0 && waiting.length > 0 && <AllFineButton dogs={waiting} />}
-    </Heading>,
+    <Heading key="today" title="Today" action={today.length === 0 && allFine} />,
     ...rows(today),
     // Beside a heading above doses, All fine would seem to speak of them too.
     today.length > 0 && (
-      <View key="checkIns" style={[layout.wrap, styles.heading]}>
-        <Text type="label" color="muted">
-          Check-in
-        </Text>
-        {waiting.length > 0 && <AllFineButton dogs={waiting} />}
-      </View>
+      <Heading key="checkIns" title="Check-in" type="label" color="muted" action={allFine} />
     ),
     ...shownDogs.map((dog) => <CheckInRow key={dog.id} dog={dog} checkIn={checkIns.get(dog.id)} />),
     offersMore && <MoreRemindersOffer key="offer" />,

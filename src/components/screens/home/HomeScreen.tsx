@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { View } from 'react-native';
 import { RestoreButton } from '@/components/shared/backup/RestoreButton';
 import { DogSwitcher } from '@/components/shared/dogs/DogSwitcher';
@@ -8,36 +6,24 @@ import { useAddEntry } from '@/components/shared/entries/useAddEntry';
 import { useJournal, useNow } from '@/components/shared/journal/JournalProvider';
 import { useScreenQuery } from '@/components/shared/journal/useQuery';
 import { RemindersBanner } from '@/components/shared/reminders/RemindersBanner';
+import { navigate } from '@/components/shared/routes';
 import { Button } from '@/components/ui/Button';
 import { PendingPage } from '@/components/ui/Pending';
 import { Page, TabScreen } from '@/components/ui/Screen';
-import { layout } from '@/components/ui/theme';
-import { useSlow } from '@/components/ui/useTask';
-import { readHome } from '@/services/journal/home';
+import { useSlow } from '@/components/ui/tasks';
+import { layout } from '@/components/ui/themed';
+import { readHome } from '@/services/journal/schedule';
 import { Agenda } from './Agenda';
 
-const CHANGES = ['careRecords', 'checkIns'] as const;
-
 function AddButtons() {
-  const navigation = useNavigation();
-  const { shownDogs } = useJournal();
+  const [first, second] = useJournal().shownDogs;
   const addEntry = useAddEntry();
-  const dogId = shownDogs.length === 1 ? shownDogs[0]?.id : undefined;
+  const addWalk = () => navigate(['EditWalk', { dogId: second ? undefined : first?.id }]);
+  const addCare = () => addEntry('careRecords');
   return (
     <View style={layout.wrap}>
-      <Button
-        kind="soft"
-        label="Add walk"
-        icon="walks"
-        style={layout.grow}
-        onPress={() => navigation.navigate('EditWalk', { dogId })}
-      />
-      <Button
-        label="Add care"
-        icon="add"
-        style={layout.grow}
-        onPress={() => addEntry('careRecords')}
-      />
+      <Button kind="soft" label="Add walk" icon="walks" style={layout.grow} onPress={addWalk} />
+      <Button label="Add care" icon="add" style={layout.grow} onPress={addCare} />
     </View>
   );
 }
@@ -45,10 +31,7 @@ function AddButtons() {
 export function HomeScreen() {
   const { shownDogs } = useJournal();
   const now = useNow();
-  const home = useScreenQuery(
-    useCallback(() => readHome(shownDogs, now.day), [shownDogs, now.day]),
-    CHANGES,
-  );
+  const home = useScreenQuery(readHome, [shownDogs, now.day], ['careRecords', 'checkIns']);
 
   const slow = useSlow(!home.data);
 

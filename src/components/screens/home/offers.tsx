@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { useBackup, useBackupState } from '@/components/shared/backup/BackupButton';
+import { makeBackup, useBackupState } from '@/components/shared/backup/BackupButton';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
 import { Banner } from '@/components/ui/Block';
 import { Button } from '@/components/ui/Button';
-import { layout } from '@/components/ui/theme';
+import { useTask } from '@/components/ui/tasks';
+import { layout } from '@/components/ui/themed';
 import { toast } from '@/components/ui/Toast';
-import { useTask } from '@/components/ui/useTask';
 import { putOffBackup } from '@/services/backup/backup';
 import { saveSettings } from '@/services/journal/household';
 import { isBackupDue } from '@/utils/backup/nudge';
@@ -31,12 +31,11 @@ export function MoreRemindersOffer() {
 export function BackupNudge() {
   const { today } = useJournal();
   const state = useBackupState();
-  const backUp = useBackup();
   const task = useTask();
   if (!state || !isBackupDue(state, today)) return null;
   return (
     <Banner title="It’s time for a backup">
-      <Button kind="plain" label="Backup" onPress={backUp} />
+      <Button kind="plain" label="Backup" onPress={() => task.run(makeBackup)} />
       <Button kind="plain" label="Later" onPress={() => task.run(putOffBackup)} />
     </Banner>
   );

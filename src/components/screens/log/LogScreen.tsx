@@ -1,17 +1,14 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { DogSwitcher } from '@/components/shared/dogs/DogSwitcher';
 import { NoDogs } from '@/components/shared/dogs/NoDogs';
 import { EntryList } from '@/components/shared/entries/EntryList';
 import { useAddEntry } from '@/components/shared/entries/useAddEntry';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
-import { Notice } from '@/components/ui/Block';
 import { Button } from '@/components/ui/Button';
 import { useInputStyle } from '@/components/ui/fields/Field';
-import { Icon } from '@/components/ui/Icon';
 import { Page, TabScreen } from '@/components/ui/Screen';
-import { layout, useColors } from '@/components/ui/theme';
-import { Touch } from '@/components/ui/Touch';
+import { Icon, layout, Touch, useColors } from '@/components/ui/themed';
 import { ENTRY_KINDS } from '@/config/choices';
 import { RADIUS, TOUCH } from '@/config/theme';
 import { prepareSearch } from '@/services/journal/search';
@@ -62,11 +59,16 @@ function SearchField({ value, onChange }: Props) {
   );
 }
 
+const EMPTY = {
+  icon: 'log',
+  title: 'Nothing logged yet',
+  message: 'Care, weights, check-ins and walks all appear here, newest first.',
+} as const;
+
 export function LogScreen() {
   const { dogs, activeDogs, selectedId } = useJournal();
   const addEntry = useAddEntry();
   const [typed, setTyped] = useState('');
-  const filter = useMemo(() => ({ dogId: selectedId, kinds: keysOf(ENTRY_KINDS) }), [selectedId]);
 
   if (dogs.length === 0) {
     return (
@@ -85,15 +87,9 @@ export function LogScreen() {
     >
       {dogs.length > 1 && <DogSwitcher />}
       <EntryList
-        filter={filter}
+        filter={{ dogId: selectedId, kinds: keysOf(ENTRY_KINDS) }}
         search={typed.trim()}
-        empty={
-          <Notice
-            icon="log"
-            title="Nothing logged yet"
-            message="Care, weights, check-ins and walks all appear here, newest first."
-          />
-        }
+        empty={EMPTY}
       />
     </TabScreen>
   );

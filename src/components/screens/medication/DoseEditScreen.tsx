@@ -1,26 +1,27 @@
 import { useState } from 'react';
 import { SuggestingField } from '@/components/shared/care/fields';
 import { confirmSecond, useRecordForm } from '@/components/shared/care/useRecordForm';
-import { DogHeading } from '@/components/shared/dogs/DogAvatar';
-import { useJournal, useNow } from '@/components/shared/journal/JournalProvider';
+import { FormScreen } from '@/components/shared/FormScreen';
+import { useNow } from '@/components/shared/journal/JournalProvider';
+import { useQuery } from '@/components/shared/journal/useQuery';
 import { PhotosField } from '@/components/shared/photos/PhotosField';
 import { LastDose } from '@/components/shared/reminders/actions';
-import { useOpen, type DogScreenProps } from '@/components/shared/routes';
+import { replace, type DogScreenProps } from '@/components/shared/routes';
 import { Button } from '@/components/ui/Button';
 import { askAmong } from '@/components/ui/dialogs';
 import { DateField } from '@/components/ui/fields/DateField';
 import { Pair } from '@/components/ui/fields/Field';
 import { TextField } from '@/components/ui/fields/TextField';
-import { FormScreen } from '@/components/ui/FormScreen';
 import { LoadingScreen } from '@/components/ui/Pending';
 import { useForm } from '@/components/ui/useForm';
 import { currentDay } from '@/services/device/clock';
 import { newIdentity } from '@/services/device/crypto';
+import { readMedicineContext, type MedicineContext } from '@/services/journal/medicines';
 import { describeNext } from '@/utils/agenda/dueText';
 import { medicineItem } from '@/utils/agenda/items';
 import type { Day } from '@/utils/basics/dates';
-import { dotted } from '@/utils/basics/text';
-import { dayError } from '@/utils/forms/check';
+import { dotted, linesOf } from '@/utils/basics/text';
+import { dayError } from '@/utils/forms/days';
 import {
   checkDose,
   labelDoses,
@@ -30,12 +31,11 @@ import {
   withHome,
   type CheckedDose,
 } from '@/utils/forms/dose';
-import { describeDose, describeRecording, linesOf } from '@/utils/forms/outcome';
+import { describeDose, describeRecording } from '@/utils/forms/outcome';
 import type { Due } from '@/utils/model/care';
 import { careTitle, isSameName } from '@/utils/model/careKind';
 import { isCurrent } from '@/utils/prescriptions/dueDoses';
 import { DoseDetailFields, PrescribedNotes, WhichDoseField } from './DoseFields';
-import { useMedicineContext, type MedicineContext } from './useMedicineContext';
 
 type Props = DogScreenProps<'EditDose'> & MedicineContext & { onDay: (day: Day) => void };
 
@@ -47,8 +47,6 @@ const askWhetherPrescribed = (name: string) =>
 
 function DoseForm(props: Props) {
   const { dog, stored, prescriptionId, visit, medicines, names, clinics, onDay } = props;
-  const { hour12 } = useJournal();
-  const { replace } = useOpen();
   const now = useNow();
   const [identity] = useState(newIdentity);
   const [openedAt] = useState(now);
@@ -62,8 +60,9 @@ function DoseForm(props: Props) {
   const { draft, checked, update } = form;
   const { dose, value } = checked;
 
+  const name = opened?.prescription.name ?? 'Single dose';
   const nextOf = ({ after }: CheckedDose) =>
-    after && describeNext(medicineItem(after, dog, now), now, hour12);
+    after && describeNext(medicineItem(after, dog, now), now);
 
   /** A single dose with the name of a current prescription may well be one of its doses. */
   async function settle() {
@@ -84,14 +83,10 @@ function DoseForm(props: Props) {
     };
     const settled = checkDose(joined, context);
     if (!settled.isOpen) return settled;
-    const doses = labelDoses(settled.choices, now.day, hour12).map(({ label, value }) => [
-      label,
-      value,
-    ]);
-    const which = await askAmong<string>(
-      { title: 'Which dose?', isOpen: true },
-      Object.fromEntries(doses),
+    const doses = labelDoses(settled.choices, now).map(
+      ({ label, value }) => [label, value] as const,
     );
+    const which = await askAmong({ title: 'Which dose?', isOpen: true }, Object.fromEntries(doses));
     return which ? checkDose({ ...joined, which }, context) : null;
   }
 
@@ -116,25 +111,15 @@ function DoseForm(props: Props) {
     update({ timeGiven: time ?? '' });
   }
 
-  const openPrescription = (id: string) =>
-    replace(['EditPrescription', { dogId: dog.id, prescriptionId: id }]);
-
+  const ownId = stored?.prescriptionId;
   return (
     <FormScreen
-      heading={
-        <DogHeading
-          dog={dog}
-          title={
-            stored
-              ? dotted('Edit dose', dose.prescriptionId && dose.product)
-              : (opened?.prescription.name ?? 'Single dose')
-          }
-        />
-      }
+      title={stored ? dotted('Edit dose', dose.prescriptionId && dose.product) : name}
+      dog={dog}
       form={{ edited, submit: form.submit }}
       save={save}
       outcome={linesOf(
-        value && !stored && describeRecording(value, now.day, describeDose(value, now.day, hour12)),
+        value && !stored && describeRecording(value, now.day, describeDose(value, now)),
         nextOf(checked),
       )}
       deletion={removal}
@@ -174,11 +159,11 @@ function DoseForm(props: Props) {
         now={now}
       />
       <PhotosField dog={dog} photos={photos} />
-      {stored?.prescriptionId && (
+      {ownId && (
         <Button
           kind="soft"
           label="Open its prescription"
-          onPress={() => openPrescription(String(stored.prescriptionId))}
+          onPress={() => replace(['EditPrescription', { dogId: dog.id, prescriptionId: ownId }])}
         />
       )}
     </FormScreen>
@@ -189,10 +174,7 @@ export function DoseEditScreen(props: DogScreenProps<'EditDose'>) {
   const { dogId, stored, visit } = props;
   // Which due times are free is read for the day that the form shows.
   const [day, setDay] = useState((stored ?? visit)?.dateGiven ?? currentDay());
-  const query = useMedicineContext(dogId, day, stored?.id);
-  return query.data ? (
-    <DoseForm {...props} {...query.data} onDay={setDay} />
-  ) : (
-    <LoadingScreen query={query} />
-  );
+  const query = useQuery(readMedicineContext, [dogId, { day, withoutId: stored?.id }]);
+  if (!query.data) return <LoadingScreen query={query} />;
+  return <DoseForm {...props} {...query.data} onDay={setDay} />;
 }

@@ -1,13 +1,12 @@
 import { LotField, SuggestingField } from '@/components/shared/care/fields';
-import { useJournal } from '@/components/shared/journal/JournalProvider';
 import { Button } from '@/components/ui/Button';
+import { OneOfField, PickerField } from '@/components/ui/fields/choices';
 import { Folded } from '@/components/ui/fields/Folded';
-import { OneOfField, PickerField } from '@/components/ui/fields/PickerField';
 import { TextField } from '@/components/ui/fields/TextField';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/themed';
 import type { Form } from '@/components/ui/useForm';
 import { isPast } from '@/utils/agenda/dueText';
-import type { WallTime } from '@/utils/basics/dates';
+import type { Clock } from '@/utils/basics/dates';
 import {
   EXTRA_DOSE,
   labelDoses,
@@ -16,13 +15,12 @@ import {
   type DoseDraft,
 } from '@/utils/forms/dose';
 import { homesFor } from '@/utils/forms/listedCare';
-import type { Suggestions } from '@/utils/forms/suggestions';
 import type { Due } from '@/utils/model/care';
 import { nextDose } from '@/utils/prescriptions/dueDoses';
 import type { Medicine } from '@/utils/prescriptions/medicine';
 import { doubtAbout, isOnOffer } from '@/utils/prescriptions/whichDose';
 
-type FormProps = { form: Form<DoseDraft, CheckedDose> };
+type FormProps = { form: Form<DoseDraft, CheckedDose>; now: Clock };
 
 const DOUBTS = {
   amounts:
@@ -33,7 +31,7 @@ const DOUBTS = {
 };
 
 /** What to know before giving a dose, and why Done didn't log it. */
-export function PrescribedNotes({ medicine, now }: { medicine: Medicine; now: WallTime }) {
+export function PrescribedNotes({ medicine, now }: { medicine: Medicine; now: Clock }) {
   const { instructions, amountsToCheck } = medicine.prescription;
   const due = nextDose(medicine, now);
   const doubt = due && (amountsToCheck || isOnOffer(due, now)) && doubtAbout(medicine, due, now);
@@ -49,10 +47,9 @@ export function PrescribedNotes({ medicine, now }: { medicine: Medicine; now: Wa
   );
 }
 
-type WhichProps = FormProps & { now: WallTime; onTime: (due: Due) => void };
+type WhichProps = FormProps & { onTime: (due: Due) => void };
 
 export function WhichDoseField({ form, now, onTime }: WhichProps) {
-  const { hour12 } = useJournal();
   const { choices, chosen, isOpen, dose } = form.checked;
   if (choices.length === 0) return null;
   const isOnTime =
@@ -61,7 +58,7 @@ export function WhichDoseField({ form, now, onTime }: WhichProps) {
     <>
       <OneOfField
         label="Which dose"
-        choices={labelDoses(choices, now.day, hour12)}
+        choices={labelDoses(choices, now)}
         {...form.field('which')}
         value={chosen?.answers ?? (isOpen ? null : EXTRA_DOSE)}
       />
@@ -73,21 +70,18 @@ export function WhichDoseField({ form, now, onTime }: WhichProps) {
 }
 
 /** With null `medicines`, the dose's prescription is settled. */
-export function DoseDetailFields({
-  form,
-  clinics,
-  medicines,
-  now,
-}: FormProps & { clinics: Suggestions; medicines: Medicine[] | null; now: WallTime }) {
+type DetailProps = FormProps & { clinics: string[]; medicines: Medicine[] | null };
+
+export function DoseDetailFields({ form, clinics, medicines, now }: DetailProps) {
   const { clean, checked, update } = form;
-  const { errors } = checked;
+  const isNeeded = (['lot', 'clinic', 'notes'] as const).some(
+    (name) => clean[name] || checked.errors[name],
+  );
   return (
     <Folded
       label="More"
       summary={`${medicines ? 'prescription, ' : ''}lot, clinic and notes`}
-      isNeeded={
-        !!(clean.lot || clean.clinic || clean.notes || errors.lot || errors.clinic || errors.notes)
-      }
+      isNeeded={isNeeded}
     >
       {medicines && (
         <PickerField

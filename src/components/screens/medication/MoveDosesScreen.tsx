@@ -1,22 +1,22 @@
-import { DogHeading } from '@/components/shared/dogs/DogAvatar';
+import { FormScreen } from '@/components/shared/FormScreen';
 import { useNow } from '@/components/shared/journal/JournalProvider';
+import { useQuery } from '@/components/shared/journal/useQuery';
 import type { DogScreenProps } from '@/components/shared/routes';
 import { confirm } from '@/components/ui/dialogs';
-import { OneOfField } from '@/components/ui/fields/PickerField';
-import { FormScreen } from '@/components/ui/FormScreen';
+import { OneOfField } from '@/components/ui/fields/choices';
 import { LoadingScreen } from '@/components/ui/Pending';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/themed';
 import { useForm } from '@/components/ui/useForm';
+import { readMedicineContext } from '@/services/journal/medicines';
 import { moveDoses } from '@/services/journal/prescriptions';
 import { medicineItem } from '@/utils/agenda/items';
 import { CHOOSE } from '@/utils/forms/check';
 import { homesFor } from '@/utils/forms/listedCare';
-import { useMedicineContext } from './useMedicineContext';
 
 export function MoveDosesScreen({ dog, prescription }: DogScreenProps<'MoveDoses'>) {
   const { id, name } = prescription;
   const now = useNow();
-  const query = useMedicineContext(dog.id);
+  const query = useQuery(readMedicineContext, [dog.id]);
   const form = useForm({ to: null as string | null }, ({ to }) => ({
     value: to,
     errors: { to: to ? undefined : CHOOSE },
@@ -37,7 +37,7 @@ export function MoveDosesScreen({ dog, prescription }: DogScreenProps<'MoveDoses
   }
 
   return (
-    <FormScreen heading={<DogHeading dog={dog} title="Move its doses" />} form={form} save={save}>
+    <FormScreen title="Move its doses" dog={dog} form={form} save={save}>
       <Text>
         If {name} was entered twice, or is really listed care such as Flea and tick, move its doses
         there. The reminders then come from there too.

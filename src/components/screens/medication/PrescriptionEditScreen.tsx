@@ -1,24 +1,25 @@
 import { useState } from 'react';
 import { SuggestingField } from '@/components/shared/care/fields';
 import { confirmSecond } from '@/components/shared/care/useRecordForm';
-import { DogHeading } from '@/components/shared/dogs/DogAvatar';
-import { useJournal, useNow } from '@/components/shared/journal/JournalProvider';
-import { useOpen, type DogScreenProps } from '@/components/shared/routes';
+import { FormScreen } from '@/components/shared/FormScreen';
+import { useNow } from '@/components/shared/journal/JournalProvider';
+import { useQuery } from '@/components/shared/journal/useQuery';
+import { replace, type DogScreenProps } from '@/components/shared/routes';
 import { Button } from '@/components/ui/Button';
 import { askAmong } from '@/components/ui/dialogs';
 import { Folded } from '@/components/ui/fields/Folded';
 import { TextField } from '@/components/ui/fields/TextField';
-import { deletionOf, FormScreen } from '@/components/ui/FormScreen';
 import { LoadingScreen } from '@/components/ui/Pending';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/themed';
 import { useForm } from '@/components/ui/useForm';
 import { newIdentity } from '@/services/device/crypto';
+import { readMedicineContext, type MedicineContext } from '@/services/journal/medicines';
 import { deletePrescription, moveDoses, savePrescription } from '@/services/journal/prescriptions';
 import { askForExactAlarms } from '@/services/journal/reminders';
 import { describeGiven, describeNext, describeWhen } from '@/utils/agenda/dueText';
 import { medicineItem } from '@/utils/agenda/items';
-import { dotted } from '@/utils/basics/text';
-import { describeDose, describeRecording, linesOf } from '@/utils/forms/outcome';
+import { dotted, linesOf } from '@/utils/basics/text';
+import { describeDose, describeRecording } from '@/utils/forms/outcome';
 import { checkPrescription, type PrescriptionSave } from '@/utils/forms/prescription/check';
 import {
   againDraft,
@@ -33,7 +34,6 @@ import { minuteOf } from '@/utils/prescriptions/wallClock';
 import { describeCount } from '@/utils/prescriptions/wording';
 import { FirstDoseField, StartFields } from './StartFields';
 import { StepFields } from './StepFields';
-import { useMedicineContext, type MedicineContext } from './useMedicineContext';
 
 /** A new prescription can give way to the other, and a stored one can join it. */
 const askAboutTwin = (name: string, isStored: boolean) =>
@@ -59,18 +59,14 @@ const askWhetherCovered = (when: string, amount: string | null) =>
 
 function PrescriptionForm(props: DogScreenProps<'EditPrescription'> & MedicineContext) {
   const { dog, prescriptionId, againId, medicines, names } = props;
-  const { replace } = useOpen();
-  const { hour12 } = useJournal();
   const now = useNow();
-  const [{ openedAt, ...ids }] = useState(() => ({
-    id: newIdentity().id,
-    doseIdentity: newIdentity(),
-    openedAt: now,
-  }));
-  const [medicine, earlier] = [prescriptionId, againId].map((id) =>
-    medicines.find(({ prescription }) => prescription.id === id),
+  const [{ id }] = useState(newIdentity);
+  const [doseIdentity] = useState(newIdentity);
+  const [openedAt] = useState(now);
+  const [medicine, earlier] = [prescriptionId, againId].map((wanted) =>
+    medicines.find(({ prescription }) => prescription.id === wanted),
   );
-  const context = { ...ids, dog, now, stored: medicine && { medicine, openedAt } };
+  const context = { id, doseIdentity, dog, now, stored: medicine && { medicine, openedAt } };
   const blank = earlier ? againDraft(earlier, now.day) : newPrescriptionDraft(now.day);
   const form = useForm(medicine ? changeDraft(medicine, openedAt) : blank, (draft) =>
     checkPrescription(draft, context),
@@ -83,7 +79,7 @@ function PrescriptionForm(props: DogScreenProps<'EditPrescription'> & MedicineCo
 
   function nextOf(saved: Medicine) {
     const item = medicineItem(saved, dog, now);
-    return dotted(describeNext(item, now, hour12), item.due?.amount);
+    return dotted(describeNext(item, now), item.due?.amount);
   }
 
   /** Another prescription that has the name that this one is given. Only a current one rivals a new one. */
@@ -106,7 +102,7 @@ function PrescriptionForm(props: DogScreenProps<'EditPrescription'> & MedicineCo
       return false;
 
     const covers = inQuestion
-      ? await askWhetherCovered(describeWhen(inQuestion, now.day, hour12), inQuestion.amount)
+      ? await askWhetherCovered(describeWhen(inQuestion, now), inQuestion.amount)
       : null;
     if (covers === undefined) return false;
     const final = checkPrescription({ ...draft, covers }, context);
@@ -118,31 +114,24 @@ function PrescriptionForm(props: DogScreenProps<'EditPrescription'> & MedicineCo
 
   return (
     <FormScreen
-      heading={
-        <DogHeading
-          dog={dog}
-          title={
-            medicine ? 'Change prescription' : earlier ? 'Prescribe again' : 'New prescription'
-          }
-        />
-      }
+      title={medicine ? 'Change prescription' : earlier ? 'Prescribe again' : 'New prescription'}
+      dog={dog}
       form={form}
       save={save}
       outcome={linesOf(
-        after && given && describeRecording(given, now.day, describeDose(given, now.day, hour12)),
-        after && lastStep && lastStep.end !== 'ongoing' && describeCount(phases, from, hour12),
+        after && given && describeRecording(given, now.day, describeDose(given, now)),
+        after && lastStep && lastStep.end !== 'ongoing' && describeCount(phases, from, now.hour12),
         after && !inQuestion && nextOf(after),
       )}
       deletion={
-        medicine &&
-        deletionOf(
-          'prescription',
-          () => deletePrescription(medicine.prescription.id),
-          'Its reminders end. The doses that were given stay in the history. ',
-        )
+        medicine && {
+          noun: 'prescription',
+          run: () => deletePrescription(medicine.prescription.id),
+          warning: 'Its reminders end. The doses that were given stay in the history. ',
+        }
       }
     >
-      {earlier?.latest && <Text>{describeGiven(earlier.latest, now.day, hour12)}.</Text>}
+      {earlier?.latest && <Text>{describeGiven(earlier.latest, now)}.</Text>}
       <SuggestingField label="Name" used={medicine ? [] : names} {...form.field('name')} />
       {draft.steps.map((_, index) => (
         <StepFields key={index} form={form} index={index} from={from}>
@@ -191,10 +180,7 @@ function PrescriptionForm(props: DogScreenProps<'EditPrescription'> & MedicineCo
 }
 
 export function PrescriptionEditScreen(props: DogScreenProps<'EditPrescription'>) {
-  const query = useMedicineContext(props.dogId);
-  return query.data ? (
-    <PrescriptionForm {...props} {...query.data} />
-  ) : (
-    <LoadingScreen query={query} />
-  );
+  const query = useQuery(readMedicineContext, [props.dogId]);
+  if (!query.data) return <LoadingScreen query={query} />;
+  return <PrescriptionForm {...props} {...query.data} />;
 }

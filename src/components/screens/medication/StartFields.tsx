@@ -1,31 +1,28 @@
-import { useJournal } from '@/components/shared/journal/JournalProvider';
-import { ChoiceField } from '@/components/ui/fields/ChoiceField';
+import { ChoiceField, OneOfField } from '@/components/ui/fields/choices';
 import { DateField } from '@/components/ui/fields/DateField';
 import { Pair } from '@/components/ui/fields/Field';
 import { Folded } from '@/components/ui/fields/Folded';
-import { OneOfField } from '@/components/ui/fields/PickerField';
 import { describeWhen } from '@/utils/agenda/dueText';
 import { choicesOf } from '@/utils/basics/collections';
-import { formatDay, type WallTime } from '@/utils/basics/dates';
-import { dotted } from '@/utils/basics/text';
+import type { Clock } from '@/utils/basics/dates';
+import { dotted, formatDay } from '@/utils/basics/text';
 import { timeGivenOf } from '@/utils/forms/prescription/draft';
 import type { Dose } from '@/utils/model/care';
 import { wallTimeAt } from '@/utils/prescriptions/wallClock';
 import { describeGap, describeMinute } from '@/utils/prescriptions/wording';
 import type { PrescriptionFormProps } from './TimesFields';
 
-type Props = PrescriptionFormProps & { now: WallTime };
+type Props = PrescriptionFormProps & { now: Clock };
 
 /** Which due time comes first, where there is more than one. In a Change, each has its gap from `lastDose`. */
 export function FirstDoseField({ form, now, lastDose }: Props & { lastDose?: Dose | null }) {
-  const { hour12 } = useJournal();
   const { firstDoses = [], firstDose = null } = form.checked;
   const { start, steps } = form.draft;
   const kind = steps[0]?.kind;
   if (firstDoses.length < 2 || !kind) return null;
   const choices = firstDoses.map((value) => {
     const { day, time } = wallTimeAt(value);
-    const when = describeWhen({ day, time: kind === 'times' ? time : null }, now.day, hour12);
+    const when = describeWhen({ day, time: kind === 'times' ? time : null }, now);
     return { value, label: dotted(when, lastDose && describeGap(value, kind, lastDose)) };
   });
   const label =
@@ -37,12 +34,9 @@ export function FirstDoseField({ form, now, lastDose }: Props & { lastDose?: Dos
 
 /** When a prescription that has not begun starts. */
 export function StartFields({ form, now }: Props) {
-  const { hour12 } = useJournal();
   const { start, startDay, steps } = form.draft;
-  const {
-    phases: [phase],
-    errors,
-  } = form.checked;
+  const { errors } = form.checked;
+  const [phase] = form.checked.phases;
   if (steps.length === 0 || start === 'underWay') return null;
 
   const soonest = steps[0]?.kind === 'times' ? 'At its next time' : 'Today';
@@ -50,7 +44,7 @@ export function StartFields({ form, now }: Props) {
   return (
     <Folded
       label="Starts"
-      summary={phase ? describeMinute(phase.start, phase.step, hour12) : asTyped}
+      summary={phase ? describeMinute(phase.start, phase.step, now.hour12) : asTyped}
       isNeeded={!!(!start || errors.startDay || errors.timeGiven || errors.firstDose)}
     >
       <ChoiceField

@@ -2,21 +2,19 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
 import { Button } from '@/components/ui/Button';
-import { ChoiceField } from '@/components/ui/fields/ChoiceField';
+import { ChoiceField } from '@/components/ui/fields/choices';
 import { DateField } from '@/components/ui/fields/DateField';
 import { RepeatField } from '@/components/ui/fields/RepeatField';
 import { TextField } from '@/components/ui/fields/TextField';
-import { Text } from '@/components/ui/Text';
-import { layout, useColors } from '@/components/ui/theme';
+import { layout, Text, useColors } from '@/components/ui/themed';
 import { STEP_KINDS } from '@/config/care';
 import { GUTTER } from '@/config/theme';
 import { choicesOf } from '@/utils/basics/collections';
 import { endShown, mayHaveLength } from '@/utils/forms/prescription/draft';
-import type { StepDraft } from '@/utils/forms/prescription/stepDraft';
 import { lengthOf } from '@/utils/model/prescription';
 import { lastDayIn, type Phase } from '@/utils/prescriptions/phases';
 import { describeCount } from '@/utils/prescriptions/wording';
-import { TimesFields, type PrescriptionFormProps, type StepProps } from './TimesFields';
+import { stepOf, TimesFields, type PrescriptionFormProps, type StepProps } from './TimesFields';
 
 const KINDS = choicesOf(STEP_KINDS);
 
@@ -27,8 +25,8 @@ const styles = StyleSheet.create({
 
 type EndProps = StepProps & { phase?: Phase; mayCount: boolean; hint?: string };
 
-function EndFields({ step, change, status, phase, mayCount, hint }: EndProps) {
-  const { end, length, lastDay } = step;
+function EndFields({ step, change, field, phase, mayCount, hint }: EndProps) {
+  const { end, lastDay } = step;
   const unit = step.kind === 'interval' ? 'Doses' : 'Days';
   const choices = choicesOf({
     ongoing: 'Ongoing',
@@ -40,25 +38,18 @@ function EndFields({ step, change, status, phase, mayCount, hint }: EndProps) {
       <ChoiceField
         label="For how long"
         choices={choices.filter(({ value }) => mayCount || value !== 'length')}
-        {...(end === 'ongoing' && status('end'))}
+        {...(end === 'ongoing' && field('end'))}
         value={end}
-        onChange={(next) => change({ end: next })}
+        onChange={field('end').onChange}
       />
       {end === 'length' && (
-        <TextField
-          label={unit}
-          hint={hint}
-          inputMode="numeric"
-          {...status('end', length)}
-          value={length}
-          onChange={(typed) => change({ length: typed })}
-        />
+        <TextField label={unit} hint={hint} inputMode="numeric" {...field('length', 'end')} />
       )}
       {end === 'date' && (
         <DateField
           label="Last day"
           hint={hint}
-          {...status('end', lastDay)}
+          {...field('lastDay', 'end')}
           value={lastDay ?? (phase && phase.last < Infinity ? lastDayIn(phase) : null)}
           onChange={(day) => change({ end, lastDay: day })}
         />
@@ -78,13 +69,7 @@ export function StepFields({ form, index, from, children }: Props) {
   if (!step) return null;
 
   const phase = form.checked.phases[index];
-  const change = (part: Partial<StepDraft>) =>
-    form.update({ steps: steps.map((one, at) => (at === index ? { ...one, ...part } : one)) });
-  const props: StepProps = {
-    step,
-    change,
-    status: (field, value) => form.status(`${index}.${field}`, value),
-  };
+  const props = stepOf(form, step, index);
   const logged =
     phase?.kind === 'interval' && phase.logged.length > 0 && lengthOf(phase.step)
       ? `${phase.logged.length} logged.`
@@ -108,27 +93,15 @@ export function StepFields({ form, index, from, children }: Props) {
         </View>
       )}
       {!(step.kind === 'times' && step.amounts) && (
-        <TextField
-          label="Amount"
-          autoCapitalize="none"
-          {...props.status('amount', step.amount)}
-          value={step.amount}
-          onChange={(amount) => change({ amount })}
-        />
+        <TextField label="Amount" autoCapitalize="none" {...props.field('amount')} />
       )}
-      <ChoiceField
-        label="How it is given"
-        choices={KINDS}
-        value={step.kind}
-        onChange={(kind) => change({ kind })}
-      />
+      <ChoiceField label="How it is given" choices={KINDS} {...props.field('kind')} />
       {step.kind === 'times' && <TimesFields {...props} />}
       {step.kind === 'interval' && (
         <RepeatField
           label="Every"
-          {...props.status('repeat', step.repeat.every)}
-          value={step.repeat}
-          onChange={(repeat) => change({ repeat })}
+          {...props.field('repeat')}
+          {...form.status(`${index}.repeat`, step.repeat.every)}
         />
       )}
       {children}

@@ -1,33 +1,35 @@
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
-import { ChoiceField } from '@/components/ui/fields/ChoiceField';
+import { ChoiceField } from '@/components/ui/fields/choices';
 import { DateField } from '@/components/ui/fields/DateField';
 import { Field, Pair } from '@/components/ui/fields/Field';
 import { TextField } from '@/components/ui/fields/TextField';
-import { layout } from '@/components/ui/theme';
+import { layout } from '@/components/ui/themed';
 import type { Form } from '@/components/ui/useForm';
 import { USUAL_TIMES, WEEKDAYS } from '@/config/care';
 import { choicesOf } from '@/utils/basics/collections';
 import type { CheckedPrescription } from '@/utils/forms/prescription/check';
 import type { PrescriptionDraft } from '@/utils/forms/prescription/draft';
-import {
-  withTimesADay,
-  type StepDraft,
-  type StepErrors,
-} from '@/utils/forms/prescription/stepDraft';
+import { withTimesADay, type StepDraft } from '@/utils/forms/prescription/stepDraft';
 
 export type PrescriptionFormProps = { form: Form<PrescriptionDraft, CheckedPrescription> };
 
-/** What each group of a step's fields is given. */
-export type StepProps = {
-  step: StepDraft;
-  change: (part: Partial<StepDraft>) => void;
-  status: (
-    field: keyof StepErrors,
-    value?: unknown,
-  ) => ReturnType<PrescriptionFormProps['form']['status']>;
-};
+/** What each group of a step's fields is given. `field` binds one, whose error may have another name. */
+export function stepOf(form: PrescriptionFormProps['form'], step: StepDraft, index: number) {
+  const change = (part: Partial<StepDraft>) =>
+    form.update({
+      steps: form.draft.steps.map((one, at) => (at === index ? { ...one, ...part } : one)),
+    });
+  const field = <Name extends keyof StepDraft>(name: Name, errorName: string = name) => ({
+    value: step[name],
+    onChange: (value: StepDraft[Name]) => change({ [name]: value }),
+    ...form.status(`${index}.${errorName}`, step[name]),
+  });
+  return { step, change, field };
+}
+
+export type StepProps = ReturnType<typeof stepOf>;
 
 const COUNTS = USUAL_TIMES.map(({ length }) => ({ value: length as number, label: `${length}` }));
 const USUAL_COUNTS = [...COUNTS.slice(0, 4), { value: 5, label: 'More' }];
@@ -44,8 +46,8 @@ const replaced = (list: string[], index: number, value: string) =>
     at === index ? value : (list[at] ?? ''),
   );
 
-function DaysFields({ step, change, status }: StepProps) {
-  const { days, everyDays, weekdays } = step;
+function DaysFields({ step, change, field }: StepProps) {
+  const { days, weekdays } = step;
   const toggle = (day: number) =>
     change({
       weekdays: weekdays.includes(day)
@@ -54,25 +56,18 @@ function DaysFields({ step, change, status }: StepProps) {
     });
   return (
     <>
-      <ChoiceField
-        label="Which days"
-        choices={DAYS}
-        value={days}
-        onChange={(next) => change({ days: next })}
-      />
+      <ChoiceField label="Which days" choices={DAYS} {...field('days')} />
       {days === 'every' && (
         <TextField
           label="Every how many days"
           hint="2 is every other day."
           inputMode="numeric"
           selectTextOnFocus
-          {...status('everyDays', everyDays)}
-          value={everyDays}
-          onChange={(typed) => change({ everyDays: typed })}
+          {...field('everyDays')}
         />
       )}
       {days === 'weekdays' && (
-        <Field label="Days of the week" {...status('weekdays')}>
+        <Field label="Days of the week" {...field('weekdays')}>
           <View style={layout.chips}>
             {WEEKDAYS.map((label, at) => (
               <Chip
@@ -93,9 +88,9 @@ function DaysFields({ step, change, status }: StepProps) {
 
 /** The times and days of a step at set times, and where they differ, their amounts. */
 export function TimesFields(props: StepProps) {
-  const { step, change, status } = props;
+  const { step, change, field } = props;
   const { timesADay, times, amounts, days } = step;
-  const { onBlur, ...ofTimes } = status('times');
+  const { onBlur, ...ofTimes } = field('timesADay', 'times');
   // The first time's amount is the one that is left if a single amount is wanted after all.
   const setAmounts = (all: string[]) => change({ amounts: all, amount: all[0] ?? '' });
   return (
@@ -104,7 +99,6 @@ export function TimesFields(props: StepProps) {
         label="Times a day"
         choices={timesADay > 4 ? COUNTS : USUAL_COUNTS}
         {...ofTimes}
-        value={timesADay}
         onChange={(count) => change(withTimesADay(step, count))}
       />
       <Pair>
@@ -124,7 +118,7 @@ export function TimesFields(props: StepProps) {
                 key={`amount ${index}`}
                 label={`Amount ${index + 1}`}
                 autoCapitalize="none"
-                {...(index === 0 && status('amount'))}
+                {...(index === 0 && field('amount'))}
                 value={amounts[index] ?? ''}
                 onChange={(next) => setAmounts(replaced(amounts, index, next))}
               />

@@ -1,10 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { RoundIcon } from '@/components/ui/Icon';
 import { Page, Screen } from '@/components/ui/Screen';
-import { Hint, Text } from '@/components/ui/Text';
-import { layout } from '@/components/ui/theme';
-import { useTask } from '@/components/ui/useTask';
+import { useTask } from '@/components/ui/tasks';
+import { Hint, layout, RoundIcon, Text } from '@/components/ui/themed';
 import { saveSettings } from '@/services/journal/household';
 import { askForReminders } from '@/services/journal/reminders';
 

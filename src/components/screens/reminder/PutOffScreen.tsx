@@ -1,9 +1,8 @@
-import { DogHeading } from '@/components/shared/dogs/DogAvatar';
-import { useJournal, useNow } from '@/components/shared/journal/JournalProvider';
+import { FormScreen } from '@/components/shared/FormScreen';
+import { useNow } from '@/components/shared/journal/JournalProvider';
 import type { DogScreenProps } from '@/components/shared/routes';
 import { DateField } from '@/components/ui/fields/DateField';
-import { FormScreen } from '@/components/ui/FormScreen';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/themed';
 import { useForm } from '@/components/ui/useForm';
 import { saveReminder } from '@/services/journal/schedule';
 import { daysOffered, putOff } from '@/utils/agenda/actions';
@@ -13,7 +12,6 @@ import { checkPutOff } from '@/utils/forms/days';
 
 /** Change date or, for a prescription at set times, Pause. */
 export function PutOffScreen({ dog, item }: DogScreenProps<'PutOff'>) {
-  const { hour12 } = useJournal();
   const now = useNow();
   const { name, due, latest } = item;
   const days = daysOffered(item, now);
@@ -37,10 +35,11 @@ export function PutOffScreen({ dog, item }: DogScreenProps<'PutOff'>) {
       };
   return (
     <FormScreen
-      heading={<DogHeading dog={dog} title={title} />}
+      title={title}
+      dog={dog}
       form={form}
       save={async () => (after ? saveReminder(after) : 'Nothing was moved.')}
-      outcome={after ? describeNext(after, now, hour12) : undefined}
+      outcome={after ? describeNext(after, now) : undefined}
     >
       <Text>{effect}</Text>
       <DateField label={label} {...days} {...form.field('day')} />

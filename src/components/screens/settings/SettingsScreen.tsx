@@ -5,36 +5,27 @@ import { useJournal } from '@/components/shared/journal/JournalProvider';
 import { RemindersBanner, usePermission } from '@/components/shared/reminders/RemindersBanner';
 import { Section } from '@/components/ui/Block';
 import { Button } from '@/components/ui/Button';
-import { reportFailure } from '@/components/ui/failures';
-import { ChoiceField } from '@/components/ui/fields/ChoiceField';
-import { PickerField } from '@/components/ui/fields/PickerField';
+import { ChoiceField, PickerField } from '@/components/ui/fields/choices';
 import { Page, TabScreen } from '@/components/ui/Screen';
-import { Hint, Text } from '@/components/ui/Text';
+import { reportFailure } from '@/components/ui/tasks';
+import { Hint, Text } from '@/components/ui/themed';
 import { LEAD_DAYS, MISSED_CARE } from '@/config/choices';
 import { DISTANCE_UNITS, WEIGHT_UNITS } from '@/config/units';
 import { saveSettings } from '@/services/journal/household';
+import type { BackupState } from '@/utils/backup/nudge';
 import { asChoices, choicesOf } from '@/utils/basics/collections';
-import { formatDay, formatHour, formatTime, toDay } from '@/utils/basics/dates';
-import { plural } from '@/utils/basics/text';
+import { toDay } from '@/utils/basics/dates';
+import { formatDay, formatHour, formatTime, plural } from '@/utils/basics/text';
 import type { Settings } from '@/utils/model/records';
 
-function LastBackup() {
-  const state = useBackupState();
-  if (!state) return null;
-  return (
-    <Text type="strong">
-      {state.madeAt
-        ? `Last backup made ${formatDay(toDay(new Date(state.madeAt)))}`
-        : 'No backup on record'}
-    </Text>
-  );
-}
+const describeBackup = ({ madeAt }: BackupState) =>
+  madeAt ? `Last backup made ${formatDay(toDay(new Date(madeAt)))}` : 'No backup on record';
 
-function SystemSettingsLink() {
-  const { permission, openSettings } = usePermission();
-  if (permission === 'unavailable') return null;
-  return <Button kind="plain" label="Open system settings" onPress={openSettings} />;
-}
+const ADVICE = Platform.select({
+  android:
+    'So that reminders keep coming, and on time, turn off “Pause app activity if unused” and allow “Alarms & reminders” in the system settings.',
+  ios: 'So that reminders come on time, allow this app in each Focus, and choose Immediate Delivery if you use Scheduled Summary.',
+});
 
 const LEADS = LEAD_DAYS.map((value) => ({
   value,
@@ -48,6 +39,8 @@ const hours = (hour12: boolean) =>
 
 export function SettingsScreen() {
   const { settings, hour12 } = useJournal();
+  const { permission, openSettings } = usePermission();
+  const backup = useBackupState();
 
   const setting = <Name extends keyof Settings>(name: Name) => ({
     value: settings[name],
@@ -58,7 +51,7 @@ export function SettingsScreen() {
   return (
     <TabScreen title="Settings">
       <Page>
-        <Section title="Reminders" gap={12}>
+        <Section title="Reminders">
           <RemindersBanner />
           <ChoiceField label="Lead time" choices={LEADS} {...setting('leadDays')} />
           <PickerField label="Reminder hour" choices={hours(hour12)} {...setting('reminderHour')} />
@@ -68,21 +61,12 @@ export function SettingsScreen() {
             {...setting('missedCare')}
             value={settings.missedCare ?? 'once'}
           />
-          {Platform.OS === 'android' && (
-            <Hint>
-              So that reminders keep coming, and on time, turn off “Pause app activity if unused”
-              and allow “Alarms &amp; reminders” in the system settings.
-            </Hint>
+          {ADVICE && <Hint>{ADVICE}</Hint>}
+          {permission !== 'unavailable' && (
+            <Button kind="plain" label="Open system settings" onPress={openSettings} />
           )}
-          {Platform.OS === 'ios' && (
-            <Hint>
-              So that reminders come on time, allow this app in each Focus, and choose Immediate
-              Delivery if you use Scheduled Summary.
-            </Hint>
-          )}
-          <SystemSettingsLink />
         </Section>
-        <Section title="Units" gap={12}>
+        <Section title="Units">
           <ChoiceField
             label="Weight unit"
             choices={asChoices(WEIGHT_UNITS)}
@@ -94,12 +78,12 @@ export function SettingsScreen() {
             {...setting('distanceUnit')}
           />
         </Section>
-        <Section title="Your records" gap={12}>
+        <Section title="Your records">
           <Hint>
             They are only on this phone. A backup is one file with every dog, record and photo: keep
             it somewhere else.
           </Hint>
-          <LastBackup />
+          {backup && <Text type="strong">{describeBackup(backup)}</Text>}
           <BackupButton />
           <RestoreButton />
         </Section>

@@ -1,16 +1,15 @@
 import { StyleSheet } from 'react-native';
-import { DogAvatar, DogHeading } from '@/components/shared/dogs/DogAvatar';
+import { DogAvatar } from '@/components/shared/dogs/DogAvatar';
+import { FormScreen } from '@/components/shared/FormScreen';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
 import type { Routes } from '@/components/shared/routes';
 import { Chip } from '@/components/ui/Chip';
-import { Choices } from '@/components/ui/fields/ChoiceField';
+import { Choices } from '@/components/ui/fields/choices';
 import { DateField } from '@/components/ui/fields/DateField';
 import { Field, type InputProps } from '@/components/ui/fields/Field';
 import { TextField, TextInputBox } from '@/components/ui/fields/TextField';
-import { deletionOf, FormScreen } from '@/components/ui/FormScreen';
 import { LazyList } from '@/components/ui/LazyList';
-import { Text } from '@/components/ui/Text';
-import { layout } from '@/components/ui/theme';
+import { layout } from '@/components/ui/themed';
 import { useForm } from '@/components/ui/useForm';
 import { COMMON_WALK_MINUTES } from '@/config/limits';
 import { newIdentity } from '@/services/device/crypto';
@@ -75,7 +74,7 @@ export function WalkEditScreen({ dogId, stored }: Routes['EditWalk']) {
   const form = useForm(walkDraft(context(), sole?.id ?? dogId), (draft) =>
     checkWalks(draft, context()),
   );
-  const title = stored ? 'Edit walk' : 'Add walk';
+
   const duration = { label: 'Duration (minutes)', ...form.field('durationMin') };
 
   async function save(walks: Omit<Walk, 'id'>[]) {
@@ -91,18 +90,11 @@ export function WalkEditScreen({ dogId, stored }: Routes['EditWalk']) {
 
   return (
     <FormScreen
-      heading={
-        sole ? (
-          <DogHeading dog={sole} title={title} />
-        ) : (
-          <Text type="heading" style={layout.fill}>
-            {title}
-          </Text>
-        )
-      }
+      title={stored ? 'Edit walk' : 'Add walk'}
+      dog={sole}
       form={form}
       save={save}
-      deletion={stored && deletionOf('walk', () => deleteEntry('walks', stored.id))}
+      deletion={stored && { noun: 'walk', run: () => deleteEntry('walks', stored.id) }}
     >
       {!sole && <WalkersField label="Who went?" dogs={dogs} {...form.field('dogIds')} />}
       <Field {...duration}>

@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { DogHeading } from '@/components/shared/dogs/DogAvatar';
+import { FormScreen } from '@/components/shared/FormScreen';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
 import type { DogScreenProps } from '@/components/shared/routes';
 import { DateField } from '@/components/ui/fields/DateField';
 import { TextField } from '@/components/ui/fields/TextField';
-import { deletionOf, FormScreen } from '@/components/ui/FormScreen';
 import { useForm } from '@/components/ui/useForm';
 import { newIdentity } from '@/services/device/crypto';
 import { deleteEntry, saveEntry } from '@/services/journal/dailyEntries';
@@ -17,10 +16,11 @@ export function WeightEditScreen({ dog, stored }: DogScreenProps<'EditWeight'>) 
   const form = useForm(weightDraft(context), (draft) => checkWeight(draft, context));
   return (
     <FormScreen
-      heading={<DogHeading dog={dog} title={stored ? 'Edit weight' : 'Add weight'} />}
+      title={stored ? 'Edit weight' : 'Add weight'}
+      dog={dog}
       form={form}
       save={(weight) => saveEntry('weights', weight)}
-      deletion={stored && deletionOf('weight', () => deleteEntry('weights', stored.id))}
+      deletion={stored && { noun: 'weight', run: () => deleteEntry('weights', stored.id) }}
     >
       <TextField
         label={`Weight (${context.unit})`}

@@ -1,8 +1,7 @@
 import { useScreenQuery } from '@/components/shared/journal/useQuery';
 import { Button } from '@/components/ui/Button';
 import { confirm, tell, withProgress } from '@/components/ui/dialogs';
-import { explain } from '@/components/ui/failures';
-import { useTask } from '@/components/ui/useTask';
+import { explain, useTask } from '@/components/ui/tasks';
 import { backUp, noteBackup, readBackupState } from '@/services/backup/backup';
 
 // The share sheet closes alike whether the file was kept or not.
@@ -12,7 +11,7 @@ const WAS_IT_SAVED = {
   cancel: 'No',
 };
 
-async function makeBackup() {
+export async function makeBackup() {
   try {
     const { missing, exportedAt } = await withProgress('Preparing the backup', backUp);
     if (missing) await tell('Part of the journal is missing', missing);
@@ -30,16 +29,9 @@ export async function offeringBackup<T>(question: () => Promise<T | 'backUp'>): 
   return offeringBackup(question);
 }
 
-/** What a press on Backup does. */
-export function useBackup() {
-  const task = useTask();
-  return () => task.run(makeBackup);
-}
-
-const CHANGES = ['settings', 'clock'] as const;
-
-export const useBackupState = () => useScreenQuery(readBackupState, CHANGES).data;
+export const useBackupState = () => useScreenQuery(readBackupState, [], ['settings', 'clock']).data;
 
 export function BackupButton({ kind }: { kind?: 'soft' }) {
-  return <Button kind={kind} label="Backup" icon="share" onPress={useBackup()} />;
+  const task = useTask();
+  return <Button kind={kind} label="Backup" icon="share" onPress={() => task.run(makeBackup)} />;
 }

@@ -2,10 +2,9 @@ import { View } from 'react-native';
 import { Block } from '@/components/ui/Block';
 import { Button } from '@/components/ui/Button';
 import { askAmong, tell, withProgress } from '@/components/ui/dialogs';
-import { explain } from '@/components/ui/failures';
-import { Text } from '@/components/ui/Text';
+import { explain, useTask } from '@/components/ui/tasks';
+import { Text } from '@/components/ui/themed';
 import { toast } from '@/components/ui/Toast';
-import { useTask } from '@/components/ui/useTask';
 import {
   cancelRestore,
   inspectBackup,
@@ -14,12 +13,12 @@ import {
   type Inspected,
   type Summary,
 } from '@/services/backup/restore';
+import { usesHour12 } from '@/services/device/clock';
 import { pickFile } from '@/services/device/files';
-import { usesHour12 } from '@/services/device/region';
 import { NoRoom } from '@/services/device/room';
-import { formatDay, formatTime, toWallTime } from '@/utils/basics/dates';
+import { toWallTime } from '@/utils/basics/dates';
 import { Refusal } from '@/utils/basics/refusal';
-import { dotted, plural } from '@/utils/basics/text';
+import { dotted, formatDay, formatTime, plural } from '@/utils/basics/text';
 import { offeringBackup } from './BackupButton';
 
 const describeSize = ({ dogs, records }: Summary) =>
@@ -96,11 +95,6 @@ const tellFailure = (error: unknown) =>
 
 export function RestoreButton() {
   const task = useTask();
-  return (
-    <Button
-      kind="soft"
-      label="Restore"
-      onPress={() => task.run(() => pickAndRestore().catch(tellFailure))}
-    />
-  );
+  const start = () => task.run(() => pickAndRestore().catch(tellFailure));
+  return <Button kind="soft" label="Restore" onPress={start} />;
 }

@@ -1,7 +1,7 @@
 import type { Destination } from '@/components/shared/routes';
 import { ask } from '@/components/ui/dialogs';
-import { RoundIcon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
+import { RoundIcon } from '@/components/ui/themed';
 import { currentTime } from '@/services/device/clock';
 import { readMedicines } from '@/services/journal/medicines';
 import type { Visit } from '@/utils/forms/dose';

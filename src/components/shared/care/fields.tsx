@@ -2,11 +2,11 @@ import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Field, type InputProps } from '@/components/ui/fields/Field';
 import { TextField, TextInputBox } from '@/components/ui/fields/TextField';
-import { layout } from '@/components/ui/theme';
-import { narrow, type Suggestions } from '@/utils/forms/suggestions';
+import { layout } from '@/components/ui/themed';
+import { narrow } from '@/utils/forms/suggestions';
 
 type Props = InputProps<string> & {
-  used: Suggestions;
+  used: string[];
 };
 
 /** A name, with the few used most recently a tap away. They narrow as the owner types. */

@@ -1,9 +1,9 @@
+import { confirmDiscard } from '@/components/shared/FormScreen';
 import { useRecordPhotos } from '@/components/shared/photos/usePhotos';
 import { askAmong, confirm } from '@/components/ui/dialogs';
-import { confirmDiscard, deletionOf } from '@/components/ui/FormScreen';
 import { deleteRecord, readIsSecond, readNamesakes, saveRecord } from '@/services/journal/care';
-import { formatDay, type Day } from '@/utils/basics/dates';
-import { plural } from '@/utils/basics/text';
+import type { Day } from '@/utils/basics/dates';
+import { formatDay, plural } from '@/utils/basics/text';
 import { REMINDER_MOVED } from '@/utils/forms/outcome';
 import { isDose, isRenamed, type CareRecord } from '@/utils/model/care';
 import { careTitle, seriesKey } from '@/utils/model/careKind';
@@ -51,13 +51,11 @@ export function useRecordForm<Draft>(form: Resettable<Draft>, stored: CareRecord
 
   const goToo =
     photos.storedCount === 1 ? 'Its photo goes too. ' : `Its ${photos.storedCount} photos go too. `;
-  const removal =
-    stored &&
-    deletionOf(
-      isDose(stored) ? 'dose' : 'record',
-      async () => ((await deleteRecord(stored.id)) ? `Deleted. ${REMINDER_MOVED}` : undefined),
-      photos.storedCount > 0 ? goToo : '',
-    );
+  const removal = stored && {
+    noun: isDose(stored) ? 'dose' : 'record',
+    run: async () => ((await deleteRecord(stored.id)) ? `Deleted. ${REMINDER_MOVED}` : undefined),
+    warning: photos.storedCount > 0 ? goToo : '',
+  };
 
   async function mayLeave() {
     if (edited && !(await confirmDiscard())) return false;

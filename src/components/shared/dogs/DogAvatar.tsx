@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
-import { usePortraitUri } from '@/components/shared/photos/PhotosProvider';
-import { Hint, Text } from '@/components/ui/Text';
-import { layout } from '@/components/ui/theme';
+import { usePortraitUri } from '@/components/shared/photos/usePhotos';
+import { Hint, layout, Text } from '@/components/ui/themed';
 import { colorOf, initialOf, photoUri } from '@/utils/model/dogText';
 import type { Dog } from '@/utils/model/records';
 import { Portrait } from './Portrait';
@@ -22,13 +21,13 @@ export function DogAvatar({ dog, size = 40, draft }: Props) {
   );
 }
 
-/** The title of a screen, and the dog that it is about. */
-export const DogHeading = ({ dog, title }: { dog: Dog; title: string }) => (
+/** The title of a screen, and any dog that it is about. */
+export const DogHeading = ({ dog, title }: { dog?: Dog; title: string }) => (
   <>
-    <DogAvatar dog={dog} />
+    {dog && <DogAvatar dog={dog} />}
     <View style={layout.fill}>
       <Text type="heading">{title}</Text>
-      <Hint>{dog.name}</Hint>
+      {dog && <Hint>{dog.name}</Hint>}
     </View>
   </>
 );

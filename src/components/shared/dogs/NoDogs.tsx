@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
+import { navigate } from '@/components/shared/routes';
 import { Notice } from '@/components/ui/Block';
 import { Button } from '@/components/ui/Button';
 
@@ -16,11 +16,10 @@ const ALL_ARCHIVED = {
 
 /** Stands in for a screen's content while no dog is active. */
 export function NoDogs({ children }: { children?: ReactNode }) {
-  const navigation = useNavigation();
   const { dogs } = useJournal();
   return (
     <Notice icon="paw" {...(dogs.length === 0 ? NONE : ALL_ARCHIVED)}>
-      <Button label="Add Dog" icon="add" onPress={() => navigation.navigate('AddDog')} />
+      <Button label="Add Dog" icon="add" onPress={() => navigate(['AddDog', {}])} />
       {dogs.length === 0 && children}
     </Notice>
   );

@@ -1,6 +1,5 @@
 import { Image, View } from 'react-native';
-import { Text } from '@/components/ui/Text';
-import { layout } from '@/components/ui/theme';
+import { layout, Text } from '@/components/ui/themed';
 
 export type PortraitProps = {
   uri?: string | null;

@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { DogAvatar } from '@/components/shared/dogs/DogAvatar';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
-import { useAlbum } from '@/components/shared/photos/PhotosProvider';
-import { editEntry, useOpen } from '@/components/shared/routes';
-import { Icon, RoundIcon } from '@/components/ui/Icon';
+import { useAlbum } from '@/components/shared/photos/usePhotos';
+import { editEntry, navigate } from '@/components/shared/routes';
 import { memoByValue, Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
+import { Icon, RoundIcon, Text } from '@/components/ui/themed';
 import type { LogEntry } from '@/services/journal/log';
 import {
   describeCheckIn,
@@ -14,8 +13,7 @@ import {
   entryDay,
   isOfNote,
 } from '@/utils/agenda/entryText';
-import { formatDay, formatNearDay } from '@/utils/basics/dates';
-import { dotted, plural } from '@/utils/basics/text';
+import { dotted, formatDay, formatNearDay, plural, spoken } from '@/utils/basics/text';
 import { iconOf } from '@/utils/model/careKind';
 import type { CheckIn } from '@/utils/model/records';
 
@@ -37,7 +35,6 @@ const styles = StyleSheet.create({
 });
 
 function EntryRowView({ entry, startsDay, showDog, inFull }: Props) {
-  const { open } = useOpen();
   const journal = useJournal();
   const { dogs, today } = journal;
   const papers = useAlbum()?.papers.get(entry.record.id);
@@ -76,10 +73,8 @@ function EntryRowView({ entry, startsDay, showDog, inFull }: Props) {
         wholeNote={inFull}
         {...look}
         trailing={named && <DogAvatar dog={dog} size={32} />}
-        spokenLabel={[heading, detail, due, source, photos, note, formatDay(day)]
-          .filter(Boolean)
-          .join(', ')}
-        onPress={() => open(editEntry(entry))}
+        spokenLabel={spoken(heading, detail, due, source, photos, note, formatDay(day))}
+        onPress={() => navigate(editEntry(entry))}
       />
     </View>
   );

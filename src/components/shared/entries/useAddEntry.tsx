@@ -1,14 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { DogAvatar } from '@/components/shared/dogs/DogAvatar';
 import { JournalContext, useJournal } from '@/components/shared/journal/JournalProvider';
-import { PhotosContext, useAlbum } from '@/components/shared/photos/PhotosProvider';
-import { ENTRY_ROUTES } from '@/components/shared/routes';
+import { PhotosContext, useAlbum } from '@/components/shared/photos/usePhotos';
+import { ENTRY_ROUTES, navigate } from '@/components/shared/routes';
 import { ask } from '@/components/ui/dialogs';
-import { RoundIcon } from '@/components/ui/Icon';
 import { LazyList } from '@/components/ui/LazyList';
 import { Row } from '@/components/ui/Row';
-import { layout } from '@/components/ui/theme';
+import { layout, RoundIcon } from '@/components/ui/themed';
 import { ENTRY_KINDS } from '@/config/choices';
 import type { Album } from '@/services/journal/album';
 import { choicesOf } from '@/utils/basics/collections';
@@ -54,7 +52,6 @@ const askDog = (journal: ReturnType<typeof useJournal>, album?: Album) =>
 
 /** Opens the form for a new entry, asking only what is not known: its kind, and which dog. */
 export function useAddEntry() {
-  const navigation = useNavigation();
   const journal = useJournal();
   const { shownDogs } = journal;
   const album = useAlbum();
@@ -62,6 +59,6 @@ export function useAddEntry() {
     const kind = known ?? (await askKind());
     if (!kind) return;
     const dog = shownDogs.length === 1 ? shownDogs[0] : await askDog(journal, album);
-    if (dog) navigation.navigate(ENTRY_ROUTES[kind], { dogId: dog.id });
+    if (dog) navigate([ENTRY_ROUTES[kind], { dogId: dog.id }]);
   };
 }

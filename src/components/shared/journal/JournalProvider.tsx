@@ -1,9 +1,8 @@
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
-import { PhotosProvider } from '@/components/shared/photos/PhotosProvider';
+import { PhotosProvider } from '@/components/shared/photos/usePhotos';
 import { onChange } from '@/services/changes';
-import { currentDay, currentTime, watchClock } from '@/services/device/clock';
-import { usesHour12 } from '@/services/device/region';
-import type { Day } from '@/utils/basics/dates';
+import { currentDay, currentTime, usesHour12, watchClock } from '@/services/device/clock';
+import type { Clock, Day } from '@/utils/basics/dates';
 import type { Dog, Settings } from '@/utils/model/records';
 
 type Journal = {
@@ -70,7 +69,7 @@ export function JournalProvider({ dogs, settings, children }: Props) {
 const MINUTE = 60_000;
 
 /** The day and time, to the minute. */
-export function useNow() {
+export function useNow(): Clock {
   const [now, setNow] = useState(currentTime);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
@@ -87,5 +86,5 @@ export function useNow() {
       stop();
     };
   }, []);
-  return now;
+  return { ...now, hour12: useJournal().hour12 };
 }

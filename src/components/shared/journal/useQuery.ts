@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useReducer, useState } from 'react';
-import { reportFailure } from '@/components/ui/failures';
+import { reportFailure } from '@/components/ui/tasks';
 import { onChange, type Change } from '@/services/changes';
+import { isSame } from '@/utils/basics/collections';
 
-type Result<T> = { load: unknown; version: number; data?: T; error?: unknown; failed: boolean };
+type Result<T> = { asked: unknown; version: number; data?: T; error?: unknown; failed: boolean };
 
 const outdated = new Set<() => void>();
 
@@ -20,41 +21,45 @@ function reportOutdated(error: unknown, retry: () => void) {
 }
 
 /**
- * Reads with `load`, and again when it or one of `kinds` changes; both must be stable between
- * renders. The last data stays while the next is read, and also, with a message, if reading the
- * same thing again fails. While not `active`, it waits.
+ * Calls `read` with `args`, which are plain data, and again when they or one of `kinds` change. What
+ * a form starts from has no `kinds`, so that nothing changes under the owner's hands. The last data
+ * stays while the next is read, and also, with a message, if reading the same thing again fails.
  */
-export function useQuery<T>(load: () => Promise<T>, kinds: readonly Change[], active = true) {
+export function useQuery<Args extends unknown[], T>(
+  read: (...args: Args) => Promise<T>,
+  args: Args,
+  kinds: readonly Change[] = [],
+  active = true,
+) {
+  const [asked, setAsked] = useState(args);
+  if (!isSame(asked, args)) setAsked(args);
   const [version, retry] = useReducer((count: number) => count + 1, 0);
   const [result, setResult] = useState<Result<T>>();
-  const stale = result?.load !== load || result.version !== version;
-  const rereading = result?.load === load && !result.failed;
+  const stale = result?.asked !== asked || result.version !== version;
+  const rereading = result?.asked === asked && !result.failed;
 
   useEffect(() => onChange(kinds, retry), [kinds]);
 
   useEffect(() => {
     if (!stale || !active) return;
     let wanted = true;
-    load().then(
-      (data) => wanted && setResult({ load, version, data, failed: false }),
+    read(...asked).then(
+      (data) => wanted && setResult({ asked, version, data, failed: false }),
       (error: unknown) => {
         if (!wanted) return;
         // The result stays stale, so it is also read again when its screen comes back into view.
         if (rereading) reportOutdated(error, retry);
-        else setResult({ load, version, error, failed: true });
+        else setResult({ asked, version, error, failed: true });
       },
     );
     return () => {
       wanted = false;
     };
-  }, [load, version, stale, rereading, active]);
+  }, [read, asked, version, stale, rereading, active]);
 
   return { data: result?.data, error: result?.error, failed: result?.failed ?? false, retry };
 }
 
 /** A query that reads only while its screen is in view. */
-export const useScreenQuery = <T>(load: () => Promise<T>, kinds: readonly Change[]) =>
-  useQuery(load, kinds, useIsFocused());
-
-/** For what a form starts from: it is read once, so that nothing changes under the owner's hands. */
-export const NEVER = [] as const;
+export const useScreenQuery: typeof useQuery = (read, args, kinds) =>
+  useQuery(read, args, kinds, useIsFocused());

@@ -1,18 +1,115 @@
+import { useEffect, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
-import { Hint } from '@/components/ui/Text';
-import { layout, useColors } from '@/components/ui/theme';
-import { Touch } from '@/components/ui/Touch';
+import { openDialog } from '@/components/ui/DialogHost';
+import { Screen } from '@/components/ui/Screen';
+import { useTask } from '@/components/ui/tasks';
+import { Hint, Icon, layout, Text, Touch } from '@/components/ui/themed';
+import { dismissToast } from '@/components/ui/Toast';
 import { LIMITS } from '@/config/limits';
-import { RADIUS } from '@/config/theme';
+import { GUTTER, RADIUS } from '@/config/theme';
+import { sharePhotoFile } from '@/services/device/photoFiles';
 import type { LazyPhoto } from '@/services/journal/album';
+import type { Size } from '@/utils/basics/zoom';
+import { fileSafe } from '@/utils/documents/page';
 import type { Dog } from '@/utils/model/records';
-import { usePhotoUri } from './PhotosProvider';
-import { photoTitle, viewPhoto } from './PhotoViewer';
-import type { RecordPhotos } from './usePhotos';
+import { usePhotoUri, type RecordPhotos } from './usePhotos';
+import { ZoomableImage } from './ZoomableImage';
 
-const styles = StyleSheet.create({
+type Props = { photos: LazyPhoto[]; first: number; dog: Dog; onRemove: (id: string) => void };
+
+const photoTitle = (index: number, { length }: LazyPhoto[]) => `Photo ${index + 1} of ${length}`;
+
+const styles = StyleSheet.create({ unreadable: { margin: 'auto', padding: GUTTER } });
+
+function Picture({ uri, title }: { uri?: string | null; title: string }) {
+  const [size, setSize] = useState<Size | null>();
+  useEffect(() => {
+    if (uri)
+      Image.getSize(
+        uri,
+        (width, height) => setSize({ width, height }),
+        () => setSize(null),
+      );
+  }, [uri]);
+  if (uri && size) return <ZoomableImage uri={uri} size={size} label={title} />;
+  return (
+    (uri === null || size === null) && (
+      <Text style={[layout.centered, styles.unreadable]}>
+        This photo can’t be read. Its record is not affected.
+      </Text>
+    )
+  );
+}
+
+function PhotoViewer({ photos, first, dog, onRemove, close }: Props & { close: () => void }) {
+  const [index, setIndex] = useState(first);
+  const photo = photos[index];
+  const title = photoTitle(index, photos);
+  const uri = usePhotoUri(photo);
+  const task = useTask();
+
+  const share = (file: string) =>
+    task.run(() => sharePhotoFile(file, `${fileSafe(dog.name)} - Photo`), 'Couldn’t share it.');
+
+  const next = () => setIndex((index + 1) % photos.length);
+
+  function remove() {
+    close();
+    if (photo) onRemove(photo.id);
+  }
+
+  return (
+    <Screen
+      header={
+        <>
+          <Text type="heading" style={layout.fill}>
+            {title}
+          </Text>
+          {photos.length > 1 && <Button kind="soft" label="Next" onPress={next} />}
+          <Button kind="plain" label="Close" onPress={close} />
+        </>
+      }
+      footer={
+        <View style={[layout.wrap, layout.column]}>
+          <Button
+            kind="soft"
+            label="Remove"
+            spokenLabel="Remove photo"
+            style={layout.grow}
+            onPress={remove}
+          />
+          {uri && (
+            <Button
+              icon="share"
+              label="Share"
+              spokenLabel="Share photo"
+              busy={task.busy}
+              style={layout.grow}
+              onPress={() => share(uri)}
+            />
+          )}
+        </View>
+      }
+    >
+      <Picture key={index} uri={uri} title={title} />
+    </Screen>
+  );
+}
+
+/** Shows a photo over the whole screen. The form beneath keeps its contents. */
+function viewPhoto(props: Props): void {
+  dismissToast();
+  const close = () => dialog.close();
+  const dialog = openDialog({
+    title: 'Photos',
+    fullScreen: true,
+    dismiss: close,
+    body: <PhotoViewer {...props} close={close} />,
+  });
+}
+
+const photosFieldStyles = StyleSheet.create({
   field: { alignItems: 'center' },
   thumbnail: { width: 64, height: 64, borderRadius: RADIUS.input, overflow: 'hidden' },
 });
@@ -20,16 +117,16 @@ const styles = StyleSheet.create({
 type ThumbnailProps = { photo: LazyPhoto; title: string; onPress: () => void };
 
 function Thumbnail({ photo, title, onPress }: ThumbnailProps) {
-  const colors = useColors();
   const uri = usePhotoUri(photo);
   return (
     <Touch
       aria-label={uri === null ? `${title}, can’t be read` : title}
       onPress={onPress}
-      style={[layout.round, styles.thumbnail, { backgroundColor: colors.block }]}
+      ground="block"
+      style={[layout.round, photosFieldStyles.thumbnail]}
     >
       {uri ? (
-        <Image aria-hidden source={{ uri }} style={styles.thumbnail} />
+        <Image aria-hidden source={{ uri }} style={photosFieldStyles.thumbnail} />
       ) : (
         <Icon name={uri === null ? 'alert' : 'photo'} color={uri === null ? 'caution' : 'muted'} />
       )}
@@ -41,7 +138,7 @@ function Thumbnail({ photo, title, onPress }: ThumbnailProps) {
 export function PhotosField({ dog, photos }: { dog: Dog; photos: RecordPhotos }) {
   const { shown, busy, add, remove } = photos;
   return (
-    <View style={[layout.wrap, styles.field]}>
+    <View style={[layout.wrap, photosFieldStyles.field]}>
       {shown.map((photo, first) => (
         <Thumbnail
           key={photo.id}

@@ -7,9 +7,7 @@ import {
   View,
   type GestureResponderEvent,
 } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
-import { layout, useColors } from '@/components/ui/theme';
-import { Touch } from '@/components/ui/Touch';
+import { Box, Icon, layout, Touch } from '@/components/ui/themed';
 import { GUTTER } from '@/config/theme';
 import { CENTRE, fitScale, moved, type Point, type Size } from '@/utils/basics/zoom';
 
@@ -32,13 +30,11 @@ const styles = StyleSheet.create({
     // A browser would zoom its own page.
     ...(Platform.OS === 'web' && { touchAction: 'none', userSelect: 'none' }),
   },
-  picture: { pointerEvents: 'none' },
   steps: { position: 'absolute', right: GUTTER, bottom: GUTTER },
 });
 
 /** A picture of `size` pixels, which is dragged, and zoomed by a pinch or with two buttons. */
 export function ZoomableImage({ uri, size, label }: Props) {
-  const colors = useColors();
   const [frame, setFrame] = useState<Size>({ width: 0, height: 0 });
   const [placement, setPlacement] = useState({ ...CENTRE, zoom: 1 });
   const centreOnPage = useRef(CENTRE);
@@ -47,6 +43,7 @@ export function ZoomableImage({ uri, size, label }: Props) {
   // A phone decodes no more than is laid out, so it is laid out pixel for pixel and then scaled.
   const picture = { width: size.width / PixelRatio.get(), height: size.height / PixelRatio.get() };
   const scale = fitScale(picture, frame) * placement.zoom;
+  const transform = [{ translateX: placement.x }, { translateY: placement.y }, { scale }];
 
   const move = (factor: number, from: Point, to: Point) =>
     setPlacement((before) => moved(before, { factor, from, to }, picture, frame));
@@ -78,7 +75,8 @@ export function ZoomableImage({ uri, size, label }: Props) {
 
   return (
     <>
-      <View
+      <Box
+        ground="block"
         accessible
         role="img"
         aria-label={label}
@@ -86,24 +84,20 @@ export function ZoomableImage({ uri, size, label }: Props) {
         onStartShouldSetResponder={() => true}
         onResponderGrant={begin}
         onResponderMove={follow}
-        style={[styles.frame, { backgroundColor: colors.block }]}
+        style={styles.frame}
       >
-        <View
-          style={[
-            styles.picture,
-            { transform: [{ translateX: placement.x }, { translateY: placement.y }, { scale }] },
-          ]}
-        >
+        <View style={{ pointerEvents: 'none', transform }}>
           <Image aria-hidden source={{ uri }} resizeMethod="none" style={picture} />
         </View>
-      </View>
+      </Box>
       <View style={[layout.row, styles.steps]}>
         {STEPS.map((step) => (
           <Touch
             key={step.label}
             aria-label={step.label}
             onPress={() => move(step.factor, CENTRE, CENTRE)}
-            style={[layout.round, { backgroundColor: colors.accentSoft }]}
+            ground="accentSoft"
+            style={layout.round}
           >
             <Icon name={step.icon} />
           </Touch>

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DogAvatar } from '@/components/shared/dogs/DogAvatar';
-import { Icon, RoundIcon } from '@/components/ui/Icon';
 import { Phrase, Row } from '@/components/ui/Row';
+import { Icon, RoundIcon } from '@/components/ui/themed';
 import type { AgendaItem } from '@/utils/agenda/items';
 import type { RowText } from '@/utils/agenda/rowText';
+import { spoken } from '@/utils/basics/text';
 import { iconOf } from '@/utils/model/careKind';
 
 type Props = {
@@ -39,9 +40,7 @@ export function ItemRow({ item, text, namesDog, inFull, ...row }: Props) {
       leading={namesDog ? <DogAvatar dog={dog} /> : <RoundIcon name={icon} />}
       trailing={tone === 'quiet' ? <Icon name="check" color="muted" /> : undefined}
       tone={tone}
-      spokenLabel={[namesDog && dog.name, name, what, when, aside, warning, ...lines]
-        .filter(Boolean)
-        .join(', ')}
+      spokenLabel={spoken(namesDog && dog.name, name, what, when, aside, warning, ...lines)}
     >
       <View style={styles.phrases}>
         {namesDog && (

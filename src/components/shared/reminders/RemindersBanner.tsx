@@ -1,8 +1,7 @@
 import { useScreenQuery } from '@/components/shared/journal/useQuery';
 import { Banner } from '@/components/ui/Block';
 import { Button } from '@/components/ui/Button';
-import { explain } from '@/components/ui/failures';
-import { useTask } from '@/components/ui/useTask';
+import { explain, useTask } from '@/components/ui/tasks';
 import { openSystemSettings, readPermission } from '@/services/device/notifications';
 import {
   allowExactAlarms,
@@ -11,11 +10,9 @@ import {
   syncReminders,
 } from '@/services/journal/reminders';
 
-const PERMISSION_CHANGES = ['permission', 'clock'] as const;
-
 /** The system's notification permission, and the ways to change it. */
 export function usePermission() {
-  const { data, failed } = useScreenQuery(readPermission, PERMISSION_CHANGES);
+  const { data, failed } = useScreenQuery(readPermission, [], ['permission', 'clock']);
   const task = useTask();
   const run = (work: () => Promise<void>) => task.run(work, 'Couldn’t open the system settings.');
   return {
@@ -26,12 +23,10 @@ export function usePermission() {
   };
 }
 
-const CHANGES = ['reminders'] as const;
-
 /** Shows nothing while reminders are on and all of them are set. */
 export function RemindersBanner() {
   const { permission, turnOn, allowExact } = usePermission();
-  const trouble = useScreenQuery(readReminderTrouble, CHANGES).data;
+  const trouble = useScreenQuery(readReminderTrouble, [], ['reminders']).data;
   if (permission && permission !== 'granted') {
     return permission === 'unavailable' ? (
       <Banner icon="bell" title="Reminders off" reason="in this browser preview" />

@@ -1,18 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useJournal } from '@/components/shared/journal/JournalProvider';
-import { editRecord, useOpen, type Destination } from '@/components/shared/routes';
+import { editRecord, navigationRef, replace, type Destination } from '@/components/shared/routes';
 import { Button } from '@/components/ui/Button';
 import { askAmong } from '@/components/ui/dialogs';
 import { Row } from '@/components/ui/Row';
-import { layout } from '@/components/ui/theme';
+import { useTask } from '@/components/ui/tasks';
+import { layout } from '@/components/ui/themed';
 import { toast } from '@/components/ui/Toast';
-import { useTask } from '@/components/ui/useTask';
 import { saveReminder } from '@/services/journal/schedule';
 import { actionsOf, type Action } from '@/utils/agenda/actions';
 import { describeGiven, describeNext, describeWhen } from '@/utils/agenda/dueText';
 import type { AgendaItem } from '@/utils/agenda/items';
-import type { WallTime } from '@/utils/basics/dates';
+import type { Clock } from '@/utils/basics/dates';
 
 const KEPT = 'Nothing is recorded, and earlier records stay.';
 
@@ -28,13 +26,12 @@ export function formOf({ name }: Action, item: AgendaItem): Destination | null {
 async function askAbout(
   action: Action & { to: AgendaItem },
   { name, due }: AgendaItem,
-  now: WallTime,
-  hour12: boolean,
+  now: Clock,
 ) {
   const { to } = action;
   if (action.name === 'Skip') {
-    const which = due?.time ? `the dose at ${describeWhen(due, now.day, hour12)}` : name;
-    const message = `${describeNext(to, now, hour12)}. ${KEPT}`;
+    const which = due?.time ? `the dose at ${describeWhen(due, now)}` : name;
+    const message = `${describeNext(to, now)}. ${KEPT}`;
     return askAmong({ title: `Skip ${which}?`, message }, { Skip: to });
   }
   const message = 'The visit summary lists it as current until it is finished.';
@@ -51,24 +48,19 @@ async function askAbout(
 }
 
 /** Carries out an action that has no form. Resolves to whether the owner went through with it. */
-export async function performAction(
-  action: Action,
-  item: AgendaItem,
-  now: WallTime,
-  hour12: boolean,
-) {
-  const changed = 'to' in action && (await askAbout(action, item, now, hour12));
+export async function performAction(action: Action, item: AgendaItem, now: Clock) {
+  const changed = 'to' in action && (await askAbout(action, item, now));
   if (!changed) return false;
   await saveReminder(changed);
   const next =
     action.name === 'Still taking it'
       ? 'Current. Change says how it is given'
-      : describeNext(changed, now, hour12);
+      : describeNext(changed, now);
   toast(`${item.name}: ${action.name === 'Skip' ? 'Skipped. ' : ''}${next}`);
   return true;
 }
 
-type Props = { item: AgendaItem; now: WallTime; mayLeave: () => Promise<boolean> };
+type Props = { item: AgendaItem; now: Clock; mayLeave: () => Promise<boolean> };
 
 const styles = StyleSheet.create({ action: { flexGrow: 1, paddingHorizontal: 10 } });
 
@@ -77,9 +69,6 @@ const styles = StyleSheet.create({ action: { flexGrow: 1, paddingHorizontal: 10 
  * recording one. Each of those ends the form, which would otherwise be out of date.
  */
 export function LastDose({ item, now, mayLeave }: Props) {
-  const navigation = useNavigation();
-  const { replace } = useOpen();
-  const { hour12 } = useJournal();
   const task = useTask();
   const { latest } = item;
 
@@ -87,8 +76,8 @@ export function LastDose({ item, now, mayLeave }: Props) {
     task.run(async () => {
       const form = formOf(action, item);
       if (form) replace(form);
-      else if ((await mayLeave()) && (await performAction(action, item, now, hour12)))
-        navigation.goBack();
+      else if ((await mayLeave()) && (await performAction(action, item, now)))
+        navigationRef.goBack();
     });
 
   return (
@@ -96,7 +85,7 @@ export function LastDose({ item, now, mayLeave }: Props) {
       {latest && (
         <Row
           leading={null}
-          title={describeGiven(latest, now.day, hour12)}
+          title={describeGiven(latest, now)}
           details={[latest.dose]}
           onPress={() => replace(editRecord(latest))}
         />

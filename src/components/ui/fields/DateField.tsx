@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { layout } from '@/components/ui/theme';
+import { layout } from '@/components/ui/themed';
 import type { Day } from '@/utils/basics/dates';
 import { DateInput } from './DateInput';
 import { Field, type InputProps } from './Field';

@@ -1,9 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Keyboard, Platform } from 'react-native';
 import { raiseTapShield } from '@/components/ui/TapShield';
-import { currentDay } from '@/services/device/clock';
-import { usesHour12 } from '@/services/device/region';
-import { formatDay, formatTime, toDay, toMoment, toTime } from '@/utils/basics/dates';
+import { currentDay, usesHour12 } from '@/services/device/clock';
+import { toDay, toMoment, toTime } from '@/utils/basics/dates';
+import { formatDay, formatTime } from '@/utils/basics/text';
 import type { DateInputProps } from './DateField';
 import { askWithWheel, PickerButton } from './wheel';
 

@@ -4,17 +4,8 @@ import { WEB_FONT } from '@/config/theme';
 import type { DateInputProps } from './DateField';
 import { useInputStyle } from './Field';
 
-export function DateInput({
-  label,
-  value,
-  onChange,
-  onBlur,
-  onClear,
-  error,
-  mode = 'date',
-  min,
-  max,
-}: DateInputProps) {
+export function DateInput(props: DateInputProps) {
+  const { label, value, onChange, onBlur, onClear, error, mode = 'date', min, max } = props;
   const { box, text } = useInputStyle(error);
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
 

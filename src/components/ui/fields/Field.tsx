@@ -1,4 +1,12 @@
-import { Children, createContext, useContext, useEffect, useRef, type ReactNode } from 'react';
+import {
+  Children,
+  createContext,
+  useContext,
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import {
   AccessibilityInfo,
   StyleSheet,
@@ -6,9 +14,7 @@ import {
   View,
   type ViewInstance,
 } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
-import { Hint, Text } from '@/components/ui/Text';
-import { layout, useColors } from '@/components/ui/theme';
+import { Hint, Icon, layout, Text, useColors } from '@/components/ui/themed';
 import { RADIUS, TYPE } from '@/config/theme';
 
 export type FieldProps = {
@@ -28,13 +34,7 @@ export type InputProps<T> = FieldProps & {
 export const RevealContext = createContext((_field: ViewInstance) => {});
 
 /** The label, hint and error around a control. */
-export function Field({
-  label,
-  hint,
-  error,
-  reveal,
-  children,
-}: FieldProps & { children: ReactNode }) {
+export function Field({ label, hint, error, reveal, children }: PropsWithChildren<FieldProps>) {
   const view = useRef<ViewInstance>(null);
   const scrollTo = useContext(RevealContext);
 
@@ -82,17 +82,13 @@ export function useInputStyle(error?: string) {
 
 const NARROWEST = 160;
 
-const styles = StyleSheet.create({ pair: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 } });
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexShrink: 1 } });
 
 /** Short fields, two to a line where there is room. */
 export function Pair({ children }: { children: ReactNode }) {
-  const half = {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: NARROWEST * useWindowDimensions().fontScale,
-  };
+  const half = [styles.half, { flexBasis: NARROWEST * useWindowDimensions().fontScale }];
   return (
-    <View style={styles.pair}>
+    <View style={[layout.wrap, { gap: 12 }]}>
       {Children.map(children, (child) => child && <View style={half}>{child}</View>)}
     </View>
   );

@@ -1,9 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
-import { Hint, Text } from '@/components/ui/Text';
-import { layout } from '@/components/ui/theme';
-import { Touch } from '@/components/ui/Touch';
+import { Hint, Icon, layout, Text, Touch } from '@/components/ui/themed';
 
 type Props = {
   label: string;

@@ -1,9 +1,9 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { layout } from '@/components/ui/theme';
+import { layout } from '@/components/ui/themed';
 import { REPEAT_UNITS } from '@/config/care';
 import { asChoices } from '@/utils/basics/collections';
 import type { RepeatDraft } from '@/utils/forms/check';
-import { Choices } from './ChoiceField';
+import { Choices } from './choices';
 import { Field, type InputProps } from './Field';
 import { TextInputBox } from './TextField';
 

@@ -1,10 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ask } from '@/components/ui/dialogs';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { layout } from '@/components/ui/theme';
-import { Touch } from '@/components/ui/Touch';
+import { Icon, layout, Text, Touch } from '@/components/ui/themed';
 import type { IconName } from '@/config/icons';
 import { useInputStyle, type FieldProps } from './Field';
 
@@ -23,15 +20,9 @@ export function PickerButton({ label, error, text, icon, onPress }: Props) {
 
 type Draw<T> = (value: T, turn: (value: T) => void) => ReactNode;
 
-function Wheel<T>({
-  initial,
-  draw,
-  onDone,
-}: {
-  initial: T;
-  draw: Draw<T>;
-  onDone: (value: T) => void;
-}) {
+type WheelProps<T> = { initial: T; draw: Draw<T>; onDone: (value: T) => void };
+
+function Wheel<T>({ initial, draw, onDone }: WheelProps<T>) {
   const [value, turn] = useState(initial);
   return (
     <>

@@ -1,5 +1,5 @@
 import { BATCH_SIZE } from '@/config/limits';
-import type { Db } from '@/services/database/statements';
+import { batchesOf, type Db } from '@/services/database/tables';
 import { groupsOf } from '@/utils/basics/collections';
 
 type Keyed = { dogId: string; seriesKey: string };
@@ -31,9 +31,7 @@ export async function eachBatchOfSeries<SqlRow>(
 const fromJson = (columns: string) => columns.replace(/\w+/g, "value ->> '$&'");
 
 async function runInBatches(db: Db, sql: string, rows: object[]) {
-  for (let start = 0; start < rows.length; start += BATCH_SIZE) {
-    await db.runAsync(sql, [JSON.stringify(rows.slice(start, start + BATCH_SIZE))]);
-  }
+  for (const batch of batchesOf(rows)) await db.runAsync(sql, [JSON.stringify(batch)]);
 }
 
 /** Sets `columns` of each row that `changes` names by its id. */
@@ -51,3 +49,9 @@ export const insertRows = (db: Db, table: string, columns: string, rows: object[
     `INSERT INTO ${table} (${columns}) SELECT ${fromJson(columns)} FROM json_each(?)`,
     rows,
   );
+
+/** Stores what an upgrade changes in the records of some series. */
+export function changeCare(db: Db, columns: string, series: { changes: { id: string }[] }[]) {
+  const changes = series.flatMap((one) => one.changes);
+  return updateRows(db, 'careRecords', columns, changes);
+}

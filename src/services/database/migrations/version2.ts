@@ -1,11 +1,12 @@
 import { BATCH_SIZE } from '@/config/limits';
 import type { Connection } from '@/services/database/statements';
+import { defineTable } from '@/services/database/tables';
 import { currentDay } from '@/services/device/clock';
 import { photoDigest } from '@/services/device/crypto';
 import { seriesToVersion2, type GivenV1 } from '@/utils/formats/toVersion2';
-import type { KindV1 } from '@/utils/formats/version1';
+import { photoV1, type KindV1 } from '@/utils/formats/version1';
 import { seriesIdV2, seriesKeyV2 } from '@/utils/formats/version2';
-import { eachBatchOfSeries, insertRows, updateRows } from './eachSeries';
+import { changeCare, eachBatchOfSeries, insertRows } from './eachSeries';
 
 const ADD = `
   ALTER TABLE settings ADD missedCare TEXT NOT NULL DEFAULT 'once';
@@ -79,12 +80,8 @@ async function joinNames(db: Connection): Promise<void> {
        WHERE seq > ? AND (type = 'medication' OR subtype = 'other') ORDER BY seq LIMIT ?`,
       [after, BATCH_SIZE],
     );
-    await updateRows(
-      db,
-      'careRecords',
-      'seriesKey',
-      rows.map((row) => ({ id: row.id, seriesKey: seriesKeyV2(row) })),
-    );
+    const changes = rows.map((row) => ({ id: row.id, seriesKey: seriesKeyV2(row) }));
+    await changeCare(db, 'seriesKey', [{ changes }]);
     after = rows.at(-1)?.seq ?? Infinity;
   }
 }
@@ -101,24 +98,14 @@ const planCare = (db: Connection) =>
       seriesKey: seriesKeyV2(plan),
     }));
     await insertRows(db, 'plans', PLAN, plans);
-    await updateRows(
-      db,
-      'careRecords',
-      'inCourse, nextDue, nextDueOverridden',
-      upgraded.flatMap(({ changes }) => changes),
-    );
+    await changeCare(db, 'inCourse, nextDue, nextDueOverridden', upgraded);
   });
 
 async function digestPhotos(db: Connection): Promise<void> {
   for (const { id } of await db.getAllAsync<{ id: string }>('SELECT id FROM photos')) {
-    const photo = await db.getFirstAsync<{ base64: string }>(
-      'SELECT base64 FROM photos WHERE id = ?',
-      [id],
-    );
-    await db.runAsync('UPDATE photos SET digest = ? WHERE id = ?', [
-      await photoDigest(photo?.base64 ?? ''),
-      id,
-    ]);
+    const photo = await defineTable('photos', photoV1).get(db, id);
+    const digest = await photoDigest(photo?.base64 ?? '');
+    await db.runAsync('UPDATE photos SET digest = ? WHERE id = ?', [digest, id]);
   }
 }
 

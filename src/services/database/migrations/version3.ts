@@ -6,9 +6,12 @@ import type { Day } from '@/utils/basics/dates';
 import { careToVersion3, medicationToVersion3, type GivenV2 } from '@/utils/formats/toVersion3';
 import { planV2, seriesIdV2, type PlanV2 } from '@/utils/formats/version2';
 import { standInPlan } from '@/utils/formats/versions';
-import { eachBatchOfSeries, insertRows, updateRows } from './eachSeries';
+import { changeCare, eachBatchOfSeries, insertRows } from './eachSeries';
 
 const ADD = `
+  ALTER TABLE dogs ADD breedName TEXT;
+  ALTER TABLE dogs ADD birthEstimated INTEGER NOT NULL DEFAULT 0;
+
   CREATE TABLE prescriptions (
     seq INTEGER PRIMARY KEY,
     id TEXT NOT NULL UNIQUE,
@@ -73,6 +76,8 @@ const FINISH = `
 const GIVEN =
   'id, type, subtype, product, dateGiven, timeGiven, dose, inCourse, nextDue, nextDueOverridden, createdAt';
 
+const PRESCRIPTION = 'id, dogId, name, steps, state, pause, skipped, amountsToCheck';
+
 type GivenRow = GivenV2 & { birthDate: Day | null; seriesKey: string };
 
 const plansTable = defineTable('plans', planV2);
@@ -104,45 +109,15 @@ async function upgradeBatch(db: Connection, batch: [GivenRow, ...GivenRow[]][], 
     } else if (plan.rhythm !== 'once') medications.push(medicationToVersion3(doses, plan, today));
   }
 
-  const marked = care.filter(({ marks }) => marks.moved || marks.stoppedAfter);
-  await insertRows(
-    db,
-    'marks',
-    'id, dogId, type, subtype, product, moved, stoppedAfter',
-    marked.map(({ plan, marks }) => ({ ...plan, ...marks, id: seriesIdV2(plan) })),
-  );
-  await updateRows(
-    db,
-    'careRecords',
-    'repeat, nextDue, nextDueOverridden',
-    care.flatMap(({ changes }) => changes),
-  );
-  await insertRows(
-    db,
-    'prescriptions',
-    'id, dogId, name, steps, state, pause, skipped, amountsToCheck',
-    medications.map(({ prescription }) => prescription),
-  );
-  await updateRows(
-    db,
-    'careRecords',
-    'prescriptionId, answers',
-    medications.flatMap(({ changes }) => changes),
-  );
+  const marks = care
+    .filter((one) => one.marks.moved || one.marks.stoppedAfter)
+    .map((one) => ({ ...one.plan, ...one.marks, id: seriesIdV2(one.plan) }));
+  const prescriptions = medications.map(({ prescription }) => prescription);
+  await insertRows(db, 'marks', 'id, dogId, type, subtype, product, moved, stoppedAfter', marks);
+  await insertRows(db, 'prescriptions', PRESCRIPTION, prescriptions);
+  await changeCare(db, 'repeat, nextDue, nextDueOverridden', care);
+  await changeCare(db, 'prescriptionId, answers', medications);
 }
-
-/** Replaces the plans: records own their intervals, series get marks, and medications become prescriptions. */
-async function replacePlans(db: Connection): Promise<void> {
-  const today = currentDay();
-  await db.execAsync(ADD);
-  await eachBatchOfSeries<GivenRow>(db, GIVEN, (batch) => upgradeBatch(db, batch, today));
-  await db.execAsync(FINISH);
-}
-
-const DOGS = `
-  ALTER TABLE dogs ADD breedName TEXT;
-  ALTER TABLE dogs ADD birthEstimated INTEGER NOT NULL DEFAULT 0;
-`;
 
 const PHOTOS = `
   ALTER TABLE photos RENAME TO portraits;
@@ -162,8 +137,10 @@ const PHOTOS = `
   CREATE UNIQUE INDEX onePortrait ON photos (dogId) WHERE recordId IS NULL;
 `;
 
-/** Gives dogs two more details, lets care records have photos, and brings in prescriptions. */
+/** Care records get photos and own their intervals, series get marks, and medications become prescriptions. */
 export async function toVersion3(db: Connection): Promise<void> {
-  await db.execAsync(DOGS + PHOTOS);
-  await replacePlans(db);
+  const today = currentDay();
+  await db.execAsync(PHOTOS + ADD);
+  await eachBatchOfSeries<GivenRow>(db, GIVEN, (batch) => upgradeBatch(db, batch, today));
+  await db.execAsync(FINISH);
 }

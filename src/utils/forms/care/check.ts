@@ -13,7 +13,8 @@ import {
   withSuggestedDates,
 } from '@/utils/care/intervals';
 import { reminderOf, toSeries } from '@/utils/care/reminder';
-import { checkRecord, CHOOSE, entryDateError, readRepeat, textOrNull } from '@/utils/forms/check';
+import { checkRecord, CHOOSE, readRepeat, textOrNull, type Identity } from '@/utils/forms/check';
+import { dayError, entryDateError } from '@/utils/forms/days';
 import {
   careSchema,
   isRenamed,
@@ -30,20 +31,13 @@ import {
   type CareKind,
 } from '@/utils/model/careKind';
 import { byTimeGiven } from '@/utils/model/doseOrder';
-import { daySchema } from '@/utils/model/fields';
 import type { Dog } from '@/utils/model/records';
 import type { CareDraft } from './draft';
 
 /** A dog's records and marks, by series key. The record being edited is not among them. */
 export type CareHistory = { records: Map<string, [Care, ...Care[]]>; marks: Map<string, Marks> };
 
-type CareContext = CareHistory & {
-  id: string;
-  createdAt: string;
-  today: Day;
-  dog: Dog;
-  stored?: Care;
-};
+type CareContext = CareHistory & Identity & { today: Day; dog: Dog; stored?: Care };
 
 export function seriesIn({ records, marks }: CareHistory, care: CareKind, today: Day) {
   const key = seriesKey(care);
@@ -52,10 +46,8 @@ export function seriesIn({ records, marks }: CareHistory, care: CareKind, today:
 }
 
 /** An "other" vaccine with a listed vaccine's name is that one, unless the dog already has it as its own. */
-function readKind(
-  { type, vaccine, name, product }: CareDraft,
-  { records, stored }: CareContext,
-): CareKind {
+function readKind(draft: CareDraft, { records, stored }: CareContext): CareKind {
+  const { type, vaccine, name, product } = draft;
   const subtype = (vaccine && subtypesOf(vaccine)[0]) ?? null;
   const kind = { type, subtype, product: tidy(vaccine === 'other' ? name : product) || null };
   const listed = vaccine === 'other' && vaccineCalled(name);
@@ -115,24 +107,16 @@ function readRecord(draft: CareDraft, context: CareContext) {
     nextDueOverridden: nextDue.by !== 'interval' || appointment !== null,
     ...NO_PRESCRIPTION,
   };
-  return {
-    record: withNextDue(record, background),
-    others,
-    before,
-    background,
-    intervalError: typed?.error,
-  };
+  return { record: withNextDue(record, background), others, before, background, typed };
 }
 
 /** Checks the form, and works out what it should show, down to the series as Save will leave it. */
 export function checkCare(draft: CareDraft, context: CareContext) {
   const { dog, stored, today } = context;
-  const isDated = daySchema.safeParse(draft.dateGiven).success;
+  const isDated = !dayError(draft.dateGiven);
   // Until the date is a real one, the rest of the form goes by today's.
-  const { record, others, before, background, intervalError } = readRecord(
-    isDated ? draft : { ...draft, dateGiven: today },
-    context,
-  );
+  const dated = isDated ? draft : { ...draft, dateGiven: today };
+  const { record, others, before, background, typed } = readRecord(dated, context);
 
   const asksFirstDose =
     rulesOf(record).some(({ firstDoseOnly }) => firstDoseOnly) &&
@@ -157,9 +141,7 @@ export function checkCare(draft: CareDraft, context: CareContext) {
     { ...record, dateGiven: draft.dateGiven },
     {
       vaccine: isUnchosen ? CHOOSE : undefined,
-      dateGiven: isDated
-        ? entryDateError(draft.dateGiven, { today, dog, stored: stored?.dateGiven })
-        : undefined,
+      dateGiven: entryDateError(draft.dateGiven, { today, dog, stored: stored?.dateGiven }),
       nextDue:
         !isGiven(record.type) && record.nextDue && record.nextDue <= record.dateGiven
           ? 'Must be after its own date.'
@@ -167,7 +149,7 @@ export function checkCare(draft: CareDraft, context: CareContext) {
       inCourse: asksFirstDose && isNewHere && record.inCourse === null ? CHOOSE : undefined,
       interval: asksInterval
         ? 'Give an interval or a date, or choose Doesn’t repeat.'
-        : intervalError,
+        : typed?.error,
     },
   );
 

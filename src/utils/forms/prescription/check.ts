@@ -5,13 +5,12 @@ import { tidy } from '@/utils/basics/text';
 import {
   checkRecord,
   CHOOSE,
-  dayError,
-  entryDateError,
   hasErrors,
-  IN_THE_FUTURE,
   textOrNull,
   type FieldErrors,
+  type Identity,
 } from '@/utils/forms/check';
+import { entryDateError, IN_THE_FUTURE } from '@/utils/forms/days';
 import { dueOf, type Dose } from '@/utils/model/care';
 import {
   amountAt,
@@ -31,18 +30,17 @@ import {
   type Revision,
 } from '@/utils/prescriptions/change';
 import type { DueDose } from '@/utils/prescriptions/dueDoses';
-import { lastDayOf } from '@/utils/prescriptions/intervalPhase';
 import { doseOf, toMedicine, type Medicine } from '@/utils/prescriptions/medicine';
-import { phasesOf, type Phase } from '@/utils/prescriptions/phases';
+import { lastDayOf, phasesOf, type Phase } from '@/utils/prescriptions/phases';
 import { nextStart, timesToStart } from '@/utils/prescriptions/timetable';
 import { HOUR, midnightOf, minuteOf, momentAt } from '@/utils/prescriptions/wallClock';
 import { changeDraft, endShown, timeGivenOf, type PrescriptionDraft } from './draft';
 import { readStep } from './stepDraft';
 
-type PrescriptionContext = {
+type Context = {
   id: string;
   /** For the dose that the owner says was already given. */
-  doseIdentity: { id: string; createdAt: string };
+  doseIdentity: Identity;
   dog: Dog;
   now: WallTime;
   /** The prescription being changed, and when its form was opened, which settles the step under way. */
@@ -62,16 +60,11 @@ type Placed = {
   inQuestion?: DueDose | null;
 };
 
-function startErrors(
-  draft: PrescriptionDraft,
-  step: Step,
-  { dog, now }: PrescriptionContext,
-): FieldErrors {
+function startErrors(draft: PrescriptionDraft, step: Step, { dog, now }: Context) {
   const { start, startDay: day } = draft;
   if (start !== 'chosen' && start !== 'given') return { start: start ? undefined : CHOOSE };
   // A start may lie ahead. A dose that was given may not.
-  const startDay =
-    dayError(day) ?? entryDateError(day, { dog, today: start === 'given' ? now.day : day });
+  const startDay = entryDateError(day, { dog, today: start === 'given' ? now.day : day });
   if (start === 'chosen') return { startDay };
   const time = timeGivenOf(draft, now);
   if (!time)
@@ -105,7 +98,7 @@ function placeNew(
   draft: PrescriptionDraft,
   step: Step,
   following: Step[],
-  context: PrescriptionContext,
+  context: Context,
 ): Placed {
   const errors = startErrors(draft, step, context);
   if (hasErrors(errors)) return { steps: null, errors };
@@ -131,15 +124,14 @@ function placeChange(
   const errors = { ...picked.errors, '0.end': keepsEnd ? undefined : endError(revision) };
   if (hasErrors(errors)) return { ...picked, steps: null, errors };
   const inQuestion = doseInQuestion(revision);
-  const decisions = {
-    firstDose: picked.firstDose ?? null,
-    covers: inQuestion && draft.covers,
-    keepsEnd,
-  };
+  const covers = inQuestion && draft.covers;
+  const decisions = { firstDose: picked.firstDose ?? null, covers, keepsEnd };
   return { ...picked, inQuestion, steps: changedSteps(revision, following, decisions) };
 }
 
-function placeSteps(draft: PrescriptionDraft, context: PrescriptionContext): Placed {
+const ENDED_MEANWHILE = 'This step has ended meanwhile. Open Change again.';
+
+function placeSteps(draft: PrescriptionDraft, context: Context): Placed {
   const { stored, now } = context;
   const clean = stored ? changeDraft(stored.medicine, stored.openedAt) : draft;
   const untimed = ({ name, instructions, ...rest }: PrescriptionDraft) => rest;
@@ -152,10 +144,8 @@ function placeSteps(draft: PrescriptionDraft, context: PrescriptionContext): Pla
   const errors: FieldErrors = {};
   const [step, ...following] = typed.flatMap((one, index) => {
     const isKept = index === 0 && keepsEnd;
-    const read = readStep(
-      isKept ? { ...one, end: 'ongoing' } : one,
-      isKept || index === draft.steps.length - 1,
-    );
+    const isLast = isKept || index === draft.steps.length - 1;
+    const read = readStep(isKept ? { ...one, end: 'ongoing' } : one, isLast);
     for (const [field, error] of Object.entries(read.errors)) errors[`${index}.${field}`] = error;
     return read.step ?? [];
   });
@@ -164,20 +154,13 @@ function placeSteps(draft: PrescriptionDraft, context: PrescriptionContext): Pla
 
   const { medicine, openedAt } = stored;
   const current = underWay(medicine, now);
-  if (!current || current.index !== underWay(medicine, openedAt)?.index)
-    return {
-      steps: null,
-      errors: { '0.end': 'This step has ended meanwhile. Open Change again.' },
-    };
+  const hasEnded = !current || current.index !== underWay(medicine, openedAt)?.index;
+  if (hasEnded) return { steps: null, errors: { '0.end': ENDED_MEANWHILE } };
   return placeChange(draft, { medicine, ...current, step, now }, following, keepsEnd);
 }
 
 /** The dose that the owner says was already given. */
-function firstDoseOf(
-  prescription: Prescription,
-  draft: PrescriptionDraft,
-  context: PrescriptionContext,
-) {
+function firstDoseOf(prescription: Prescription, draft: PrescriptionDraft, context: Context) {
   const [step] = prescription.steps;
   if (draft.start !== 'given' || !step?.start) return null;
   const timeGiven = timeGivenOf(draft, context.now);
@@ -192,7 +175,7 @@ function hasNoDose(phase: Phase): boolean {
 }
 
 /** Checks the form, and works out the prescription as Save will leave it. A step's errors are under "0.end" and so on. */
-export function checkPrescription(draft: PrescriptionDraft, context: PrescriptionContext) {
+export function checkPrescription(draft: PrescriptionDraft, context: Context) {
   const { dog, now, stored } = context;
   const before = stored?.medicine.prescription;
   const { steps, errors, ...questions } = placeSteps(draft, context);
@@ -223,9 +206,7 @@ export function checkPrescription(draft: PrescriptionDraft, context: Prescriptio
   const checked = checkRecord(prescriptionSchema, prescription, errors);
   return {
     ...questions,
-    value:
-      checked.value &&
-      ({ prescription: checked.value, firstDose: given } satisfies PrescriptionSave),
+    value: checked.value && { prescription: checked.value, firstDose: given },
     errors: checked.errors,
     /** One for each step of the form, or none while any can't be read. */
     phases,

@@ -49,11 +49,8 @@ export function againDraft({ prescription }: Medicine, today: Day): Prescription
   const last = prescription.steps.at(-1);
   const step = last ? stepDraft(last) : NEW_STEP;
   const end = step.end === 'date' ? 'length' : step.end;
-  return {
-    ...namedDraft(prescription, today),
-    steps: [{ ...step, end, lastDay: null }],
-    start: null,
-  };
+  const steps = [{ ...step, end, lastDay: null }];
+  return { ...namedDraft(prescription, today), steps, start: null };
 }
 
 /** For Change: the steps that are still to come. A finished prescription has none. */
@@ -67,11 +64,11 @@ export function changeDraft(medicine: Medicine, now: WallTime): PrescriptionDraf
   if (hasBegun(medicine, now)) {
     const { end, ...head } = stepDraft(phase.step);
     const shownEnd = end === 'length' && phase.kind !== 'interval' ? 'date' : end;
-    const following = steps.slice(index + 1).map(stepDraft);
+    const rest = steps.slice(index + 1).map(stepDraft);
     return {
       ...draft,
       start: 'underWay',
-      steps: [{ ...head, end: shownEnd, lastDay: null }, ...following],
+      steps: [{ ...head, end: shownEnd, lastDay: null }, ...rest],
     };
   }
   const [first = phase] = phasesOf(medicine, now.day);
@@ -92,12 +89,7 @@ export function endShown(draft: PrescriptionDraft, clean: PrescriptionDraft, ind
 }
 
 /** The step that Then… adds is like the one before, since a taper changes one thing at a time. */
-export const withNextStep = ({ steps }: PrescriptionDraft, lastAmount: string): StepDraft[] => [
-  ...steps,
-  {
-    ...(steps.at(-1) ?? { ...NEW_STEP, amount: lastAmount }),
-    end: 'ongoing',
-    length: '',
-    lastDay: null,
-  },
-];
+export function withNextStep({ steps }: PrescriptionDraft, lastAmount: string): StepDraft[] {
+  const before = steps.at(-1) ?? { ...NEW_STEP, amount: lastAmount };
+  return [...steps, { ...before, end: 'ongoing', length: '', lastDay: null }];
+}

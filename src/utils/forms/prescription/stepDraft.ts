@@ -1,17 +1,18 @@
 import { USUAL_TIMES } from '@/config/care';
-import { isSame } from '@/utils/basics/collections';
+import { byText, isSame } from '@/utils/basics/collections';
 import type { Day } from '@/utils/basics/dates';
 import {
-  dayError,
   hasErrors,
   readCount,
   readRepeat,
   repeatDraft,
   textOrNull,
+  type FieldErrors,
   type RepeatDraft,
 } from '@/utils/forms/check';
+import { dayError } from '@/utils/forms/days';
 import { lengthOf, stepSchema, type Step } from '@/utils/model/prescription';
-import { lastDayOf } from '@/utils/prescriptions/intervalPhase';
+import { lastDayOf } from '@/utils/prescriptions/phases';
 
 /** It keeps what was typed for each choice, for a change of mind. */
 export type StepDraft = {
@@ -98,7 +99,7 @@ function readRhythm(draft: StepDraft) {
   const times = draft.times.slice(0, draft.timesADay);
   const doses = times
     .map((time, index) => ({ time, amount: amounts ? textOrNull(amounts[index] ?? '') : amount }))
-    .sort((a, b) => (a.time < b.time ? -1 : 1));
+    .sort(byText(({ time }) => time));
   const repeated =
     new Set(times).size < times.length ? 'Each must be a different time.' : undefined;
   return {
@@ -111,18 +112,11 @@ function readRhythm(draft: StepDraft) {
   };
 }
 
-export type StepErrors = Partial<
-  Record<'amount' | 'times' | 'everyDays' | 'weekdays' | 'repeat' | 'end', string>
->;
-
 /** A step that follows the one before, or null with what is wrong. Only the last may be ongoing. */
-export function readStep(
-  draft: StepDraft,
-  isLast: boolean,
-): { step: Step | null; errors: StepErrors } {
+export function readStep(draft: StepDraft, isLast: boolean) {
   const { rhythm, errors: rhythmErrors } = readRhythm(draft);
   const { end, error } = readEnd(draft);
-  const errors: StepErrors = {
+  const errors: FieldErrors = {
     ...rhythmErrors,
     end: !end && !isLast ? 'It needs an end, since another step follows.' : error,
   };

@@ -1,10 +1,33 @@
-import { useRef, useState } from 'react';
-import { useTask } from '@/components/ui/useTask';
+import {
+  createContext,
+  useContext,
+  useRef,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
+import { useQuery } from '@/components/shared/journal/useQuery';
+import { useTask } from '@/components/ui/tasks';
 import type { PhotoKind } from '@/config/limits';
 import { newIdentity } from '@/services/device/crypto';
-import { unsavedPhoto, type LazyPhoto } from '@/services/journal/album';
+import { readAlbum, unsavedPhoto, type Album, type LazyPhoto } from '@/services/journal/album';
 import { pickPhoto, type NewPhoto, type PhotoChange } from '@/services/journal/photos';
-import { useAlbum } from './PhotosProvider';
+
+const NO_PHOTO: Omit<LazyPhoto, 'id'> = { uri: () => undefined, watch: () => () => {} };
+
+export const PhotosContext = createContext<Album | undefined>(undefined);
+
+/** Photos load after what the first screen reads, so they hold up nothing. */
+export function PhotosProvider({ children }: { children: ReactNode }) {
+  const album = useQuery(readAlbum, [], ['photos']).data;
+  return <PhotosContext value={album}>{children}</PhotosContext>;
+}
+
+export const useAlbum = () => useContext(PhotosContext);
+
+export const usePhotoUri = ({ watch, uri } = NO_PHOTO) => useSyncExternalStore(watch, uri);
+
+export const usePortraitUri = (dogId: string) => usePhotoUri(useAlbum()?.portraits.get(dogId));
 
 /** Picks one photo at a time for a form. */
 export function usePhotoPicker(kind: PhotoKind) {

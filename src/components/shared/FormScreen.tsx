@@ -2,24 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from './Button';
-import { confirm } from './dialogs';
-import { offerUndo } from './failures';
-import { FormScroller, useCramped } from './FormScroller';
-import { Screen } from './Screen';
-import { raiseTapShield } from './TapShield';
-import { Text } from './Text';
-import { layout } from './theme';
-import { toast } from './Toast';
-import { useTask } from './useTask';
+import { Button } from '@/components/ui/Button';
+import { confirm } from '@/components/ui/dialogs';
+import { FormScroller, useCramped } from '@/components/ui/FormScroller';
+import { Screen } from '@/components/ui/Screen';
+import { raiseTapShield } from '@/components/ui/TapShield';
+import { offerUndo, useTask } from '@/components/ui/tasks';
+import { layout, Text } from '@/components/ui/themed';
+import { toast } from '@/components/ui/Toast';
+import type { Dog } from '@/utils/model/records';
+import { DogHeading } from './dogs/DogAvatar';
 
 /** Ends the form after a question. `run` may give the words for the toast. */
-type Deletion = { noun: string; run: () => Promise<string | void>; warning: string };
+type Deletion = { noun: string; run: () => Promise<string | void>; warning?: string };
 
 type Saved = void | false | string | { done: string; undo: () => Promise<void> };
 
 type Props<T> = {
-  heading: ReactNode;
+  title: string;
+  /** The one that it is about. */
+  dog?: Dog;
   form: { edited: boolean; submit: () => T | null };
   /** Resolves to false if the owner backed out of a question, or to the words for the toast, with any Undo. */
   save: (value: T) => Promise<Saved>;
@@ -39,25 +41,11 @@ const styles = StyleSheet.create({
   save: { flexGrow: 4 },
 });
 
-export const deletionOf = (noun: string, run: Deletion['run'], warning = '') => ({
-  noun,
-  run,
-  warning,
-});
-
 export const confirmDiscard = () =>
   confirm({ title: 'Discard your changes?', cancel: 'Keep editing' }, 'Discard');
 
-export function FormScreen<T>({
-  heading,
-  form,
-  save,
-  saveLabel = 'Save',
-  another,
-  outcome,
-  deletion,
-  children,
-}: Props<T>) {
+export function FormScreen<T>(props: Props<T>) {
+  const { title, dog, form, save, saveLabel = 'Save', another, outcome, deletion } = props;
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const task = useTask();
@@ -100,7 +88,7 @@ export function FormScreen<T>({
       );
   }
 
-  async function remove({ noun, run, warning }: Deletion) {
+  async function remove({ noun, run, warning = '' }: Deletion) {
     const question = { title: `Delete this ${noun}?`, message: `${warning}This can’t be undone.` };
     if (await confirm(question, 'Delete'))
       await finish(run, 'Deleted', exit, 'Nothing was changed.');
@@ -123,7 +111,9 @@ export function FormScreen<T>({
 
   const header = (
     <View onLayout={(event) => measure('header', event)} style={[layout.wrap, styles.header]}>
-      <View style={[layout.row, styles.heading]}>{heading}</View>
+      <View style={[layout.row, styles.heading]}>
+        <DogHeading dog={dog} title={title} />
+      </View>
       <Button kind="plain" label="Cancel" onPress={navigation.goBack} />
     </View>
   );
@@ -162,7 +152,7 @@ export function FormScreen<T>({
         >
           <FormScroller cramped={cramped}>
             {cramped && header}
-            {children}
+            {props.children}
             {cramped && outcomeLine}
             {cramped && anotherButton}
             {deletion && (

@@ -1,12 +1,35 @@
 import { Picker } from '@react-native-picker/picker';
 import { Platform, View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
+import { Chip } from '@/components/ui/Chip';
 import { raiseTapShield } from '@/components/ui/TapShield';
-import { useColors } from '@/components/ui/theme';
+import { Icon, layout, useColors } from '@/components/ui/themed';
 import { WEB_FONT } from '@/config/theme';
-import { ChoiceField, type ChoiceProps } from './ChoiceField';
-import { Field, useInputStyle } from './Field';
+import type { Choice } from '@/utils/basics/collections';
+import { Field, useInputStyle, type InputProps } from './Field';
 import { askWithWheel, PickerButton } from './wheel';
+
+type ChoiceProps<T> = InputProps<T> & { choices: readonly Choice<T>[] };
+
+export const Choices = <T,>({ label, value, onChange, choices }: ChoiceProps<T>) => (
+  <View role="radiogroup" aria-label={label} style={layout.chips}>
+    {choices.map((choice) => (
+      <Chip
+        key={choice.label}
+        grow
+        label={choice.label}
+        chosen={choice.value === value}
+        onPress={() => choice.value !== value && onChange(choice.value)}
+      />
+    ))}
+  </View>
+);
+
+/** One-tap buttons, for four choices or fewer. */
+export const ChoiceField = <T,>(props: ChoiceProps<T>) => (
+  <Field {...props}>
+    <Choices {...props} />
+  </Field>
+);
 
 // The browser's own arrow ignores the padding, so it is drawn again.
 const SELECT = { appearance: 'none', fontFamily: WEB_FONT, paddingRight: 36 };
