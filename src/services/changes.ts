@@ -18,3 +18,21 @@ export function onChange(kinds: readonly Change[], react: () => void): () => voi
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
+
+/** In milliseconds: longer than a tap takes to answer. */
+const PAUSE = 250;
+
+/** Like `onChange`, but it calls `react` after a pause, or on being stopped if that comes sooner. */
+export function onChangeLater(kinds: readonly Change[], react: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function catchUp() {
+    clearTimeout(timer);
+    if (timer) react();
+    timer = undefined;
+  }
+  const stop = onChange(kinds, () => (timer ??= setTimeout(catchUp, PAUSE)));
+  return () => {
+    stop();
+    catchUp();
+  };
+}

@@ -3,13 +3,14 @@ import { useQuery } from '@/components/shared/journal/useQuery';
 import * as entryText from '@/utils/agenda/entryText';
 import { sqlite } from '../fakes/expo-sqlite';
 import { phone } from '../fakes/phone';
-import { rows } from '../support/journal';
+import { queriesOf, rows } from '../support/journal';
 import {
   button,
   choose,
   doesNotSee,
   field,
   launchWith,
+  openDog,
   press,
   quickAdd,
   sees,
@@ -78,10 +79,11 @@ test('a list that can’t be read again keeps its rows, and is read when it is n
 
 test('a list that was never read says so, and doesn’t pass for empty', async () => {
   await launchWith(journal);
+  await openDog('Biscuit');
   failOn(/^\s*SELECT/);
-  await tab('Log');
+  await tab('Weight');
   sees(/^Cause: disk I\/O error/);
-  doesNotSee('Nothing logged yet');
+  doesNotSee('No weights yet');
   failOn(null);
   await press('Retry');
   sees('10.0 kg');
@@ -101,14 +103,37 @@ test('a read that was superseded is dropped, even if it ends last', async () => 
   expect(seen).not.toContain('old');
 });
 
-test('a screen that can’t be drawn gives its cause and a way back', async () => {
+test('a tab that can’t be drawn gives its cause and a way back, and spares the others', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.spyOn(entryText, 'describeEntry').mockImplementation(() => {
+    throw new Error('No such unit');
+  });
+  await launchWith(journal);
+  await tab('Settings');
+  expect(button('Backup')).toBeOnTheScreen();
+  await tab('Log');
+  sees('Cause: No such unit. What you had saved is still there.');
+  await press('Back to Home');
+  expect(button(/^Check in/)).toBeOnTheScreen();
+});
+
+test('any other screen that can’t be drawn starts the app afresh', async () => {
   await launchWith(journal);
   jest.spyOn(console, 'error').mockImplementation(() => {});
   jest.spyOn(entryText, 'describeEntry').mockImplementation(() => {
     throw new Error('No such unit');
   });
-  await tab('Log');
+  await openDog('Biscuit');
+  await tab('Weight');
   sees('Cause: No such unit. What you had saved is still there.');
   await press('Back to Home');
   expect(button(/^Check in/)).toBeOnTheScreen();
+});
+
+test('a tab that was drawn out of sight has caught up with a save by the time it is opened', async () => {
+  await launchWith(journal);
+  await press('All fine');
+  const queries = await queriesOf(() => tab('Log'));
+  expect(button(/^Check-in, All fine/)).toBeOnTheScreen();
+  expect(queries).toEqual([]);
 });

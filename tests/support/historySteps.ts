@@ -6,8 +6,7 @@ import { entryTables, marksTable, prescriptionsTable } from '@/services/database
 import { newIdentity } from '@/services/device/crypto';
 import { deleteRecord, readCareHistory, saveRecord } from '@/services/journal/care';
 import { saveDog } from '@/services/journal/household';
-import { readMedicineContext } from '@/services/journal/medicines';
-import { savePrescription } from '@/services/journal/prescriptions';
+import { readMedicineContext, savePrescription } from '@/services/journal/prescriptions';
 import { logDone, readSchedule, saveReminder } from '@/services/journal/schedule';
 import { actionsOf, daysOffered, putOff } from '@/utils/agenda/actions';
 import { agendaOf, careItem, doneOf, medicineItem } from '@/utils/agenda/items';

@@ -9,7 +9,8 @@ import { ToastHost } from '@/components/ui/Toast';
 import { COLORS } from '@/config/theme';
 import { clearLeftovers } from '@/services/device/files';
 import { showWhileOpen } from '@/services/device/notifications';
-import { ErrorBoundary, JournalGate } from './JournalGate';
+import { ErrorBoundary } from './ErrorBoundary';
+import { JournalGate } from './JournalGate';
 
 export function App() {
   const colors = useColorScheme() === 'dark' ? COLORS.dark : COLORS.light;

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type NavigationState } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { CareEditScreen } from '@/components/screens/care/CareEditScreen';
 import { CheckInEditScreen } from '@/components/screens/checkIn/CheckInEditScreen';
@@ -27,7 +27,7 @@ import { dismissToast } from '@/components/ui/Toast';
 import { onNotificationTap } from '@/services/device/notifications';
 import { tidyJournal } from '@/services/journal/household';
 import { keepRemindersInSync } from '@/services/journal/reminders';
-import { screenLayout, withDog } from './screenLayout';
+import { screenLayout, tabLayout, withDog } from './screenLayout';
 import { TabBar } from './TabBar';
 
 /** Keeps notifications planned, tidies the journal's file, and opens Home for a tapped one's dog. */
@@ -64,24 +64,33 @@ const STACK_OPTIONS = {
   ...(Platform.OS === 'web' && ({ detachPreviousScreen: false, headerMode: 'float' } as const)),
 };
 
-const Tabs = () => (
-  <Tab.Navigator
-    tabBar={(props) => <TabBar {...props} />}
-    screenLayout={screenLayout}
-    screenOptions={{ headerShown: false }}
-  >
-    <Tab.Screen name="Home" component={HomeScreen} />
-    <Tab.Screen name="Log" component={LogScreen} />
-    <Tab.Screen name="Dogs" component={DogsScreen} />
-    <Tab.Screen name="Settings" component={SettingsScreen} />
-  </Tab.Navigator>
-);
+/** By this many milliseconds after the tabs, Home has been drawn. */
+const HOME_FIRST = 400;
+
+/** The other tabs are drawn out of sight, so that each is ready when it is first opened. */
+function Tabs() {
+  const [lazy, setLazy] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setLazy(false)), HOME_FIRST);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={tabLayout}
+      screenOptions={{ headerShown: false, lazy }}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Log" component={LogScreen} />
+      <Tab.Screen name="Dogs" component={DogsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
 
 export function Navigator({ startOnAddDog }: { startOnAddDog: boolean }) {
   const colors = useColors();
-
   const [ready, setReady] = useState(false);
-
   const depth = useRef(startOnAddDog ? 2 : 1);
 
   function noteScreenChange(state?: NavigationState) {

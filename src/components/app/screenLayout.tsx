@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ComponentType, ReactNode } from 'react';
+import { useDeferredValue, type ComponentType, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { useJournal } from '@/components/shared/journal/JournalProvider';
+import { JournalContext, useJournal } from '@/components/shared/journal/JournalProvider';
 import { layout } from '@/components/ui/themed';
 import { InViewContext } from '@/components/ui/Toast';
 import type { Dog } from '@/utils/model/records';
+import { ErrorBoundary } from './ErrorBoundary';
 
 // A browser then neither restyles a screen that is out of view nor moves the focus into it.
 const COVERED = Platform.select<object>({
@@ -13,9 +14,14 @@ const COVERED = Platform.select<object>({
 
 function Coverable({ children }: { children: ReactNode }) {
   const inView = useIsFocused();
+  const journal = useJournal();
+  // A screen that is out of view is redrawn after the one in view.
+  const earlier = useDeferredValue(journal);
   return (
     <View style={layout.fill} {...(!inView && COVERED)}>
-      <InViewContext value={inView}>{children}</InViewContext>
+      <JournalContext value={inView ? journal : earlier}>
+        <InViewContext value={inView}>{children}</InViewContext>
+      </JournalContext>
     </View>
   );
 }
@@ -38,3 +44,7 @@ export function withDog<Params extends { dogId: string }>(screen: Props<Params>[
     return <DogScreen params={route.params} Screen={screen} />;
   };
 }
+
+/** Tabs are drawn out of sight too, and one that fails there must not take Home or Backup with it. */
+export const tabLayout = ({ children }: { children: ReactNode }) =>
+  screenLayout({ children: <ErrorBoundary>{children}</ErrorBoundary> });

@@ -101,12 +101,7 @@ export function FormScreen<T>(props: Props<T>) {
   }
 
   const anotherButton = another && (
-    <Button
-      kind="soft"
-      label={another.label}
-      style={layout.grow}
-      onPress={() => submit(saveAndStay)}
-    />
+    <Button label={another.label} style={layout.grow} onPress={() => submit(saveAndStay)} />
   );
 
   const header = (
@@ -141,6 +136,7 @@ export function FormScreen<T>(props: Props<T>) {
               <View style={layout.wrap}>
                 {!cramped && anotherButton}
                 <Button
+                  kind="filled"
                   label={saveLabel}
                   busy={task.busy}
                   style={styles.save}
@@ -156,11 +152,7 @@ export function FormScreen<T>(props: Props<T>) {
             {cramped && outcomeLine}
             {cramped && anotherButton}
             {deletion && (
-              <Button
-                kind="soft"
-                label={`Delete ${deletion.noun}`}
-                onPress={() => remove(deletion)}
-              />
+              <Button label={`Delete ${deletion.noun}`} onPress={() => remove(deletion)} />
             )}
           </FormScroller>
         </Screen>

@@ -4,14 +4,9 @@ import {
   StackActions,
 } from '@react-navigation/native';
 import type { AgendaItem } from '@/utils/agenda/items';
+import type { CareStart } from '@/utils/forms/care/draft';
 import type { Visit } from '@/utils/forms/dose';
-import {
-  isDose,
-  type Care,
-  type CareRecord,
-  type Dose,
-  type ScheduledType,
-} from '@/utils/model/care';
+import { isDose, type CareRecord, type Dose } from '@/utils/model/care';
 import type { Prescription } from '@/utils/model/prescription';
 import type { CheckIn, Dog, Entry, Walk, Weight } from '@/utils/model/records';
 
@@ -35,8 +30,7 @@ export type Routes = {
   ArchiveDog: { dogId: string };
   DogDetail: { dogId: string };
   Export: { dogId: string };
-  /** `last` asks for the next dose of that record's series, and `after` for more care of its visit. */
-  EditCare: { dogId: string; stored?: Care; last?: Care; after?: Care; type?: ScheduledType };
+  EditCare: { dogId: string } & CareStart;
   /** With neither `stored` nor `prescriptionId`, it is a single dose. */
   EditDose: { dogId: string; stored?: Dose; prescriptionId?: string; visit?: Visit };
   /** `againId` is the finished one that a new one repeats. */

@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
 const GROUNDS = { filled: 'accent', soft: 'accentSoft', plain: undefined } as const;
 
 export function Button(props: ButtonProps) {
-  const { label, onPress, kind = 'filled', icon, busy, spokenLabel, style } = props;
+  const { label, onPress, kind = 'soft', icon, busy, spokenLabel, style } = props;
   const colors = useColors();
   const slow = useSlow(!!busy);
   const color = kind === 'filled' ? 'onAccent' : 'accent';

@@ -25,7 +25,7 @@ export function Pending({ query }: Props) {
       title="This couldn’t be read"
       message={`${explain(query.error)} Your records have not been changed.`}
     >
-      <Button label="Retry" onPress={query.retry} />
+      <Button kind="filled" label="Retry" onPress={query.retry} />
     </Notice>
   );
 }

@@ -56,7 +56,7 @@ export function ask<T>(
       body: (
         <>
           {body(answer)}
-          <Button kind="soft" label={cancel} onPress={dismiss} />
+          <Button label={cancel} onPress={dismiss} />
         </>
       ),
     });

@@ -1,6 +1,7 @@
 import { ENTRY_KINDS } from '@/config/choices';
 import { LIMITS } from '@/config/limits';
-import { defineTable, selectNumber, type Db } from '@/services/database/tables';
+import { selectNumber } from '@/services/database/statements';
+import { defineTable, type Db } from '@/services/database/tables';
 import { photoDigest } from '@/services/device/crypto';
 import { placeOf } from '@/utils/backup/faults';
 import { idOf } from '@/utils/backup/partial';

@@ -7,7 +7,8 @@ import {
   dropReplacement,
   read,
 } from '@/services/database/connection';
-import { dogsTable, selectNumber, type Db } from '@/services/database/tables';
+import { selectNumber } from '@/services/database/statements';
+import { dogsTable, type Db } from '@/services/database/tables';
 import { currentDay } from '@/services/device/clock';
 import type { PickedFile } from '@/services/device/files';
 import { blameDisk } from '@/services/device/room';

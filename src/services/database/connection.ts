@@ -4,18 +4,7 @@ import { whileNative } from '@/services/device/timeZone';
 import { createQueue } from '@/utils/basics/queue';
 import { noteEntry } from './backupState';
 import { Damaged, isDamage } from './damage';
-import {
-  confirmSpare,
-  holdsNoJournal,
-  locateJournal,
-  open,
-  pointAt,
-  remove,
-  renewPointer,
-  spareOf,
-  withFile,
-  type Location,
-} from './files';
+import * as files from './files';
 import { LATEST, migrate, runMigrations, selectKnownVersion, SHRINKABLE, TUNING } from './migrate';
 import { transact, type Connection } from './statements';
 import type { Db } from './tables';
@@ -25,7 +14,7 @@ type Work<T> = (db: Db) => Promise<T>;
 // There is one connection, so reads wait their turn too: none may see half of a transaction.
 const queue = createQueue();
 let connection: Connection | null = null;
-let location: Location | null = null;
+let location: files.Location | null = null;
 /** From the start of a restore until it is adopted or dropped, the spare file is not a leftover. */
 let isRestoring = false;
 
@@ -34,10 +23,10 @@ const enqueue = <T>(job: () => Promise<T>) =>
     throw isDamage(error) && !(error instanceof Damaged) ? new Damaged() : error;
   });
 
-const locate = async () => (location ??= await locateJournal());
+const locate = async () => (location ??= await files.locateJournal());
 
-async function openJournal({ file, isPointedAt }: Location): Promise<Connection> {
-  const db = await open(file);
+async function openJournal({ file, isPointedAt }: files.Location): Promise<Connection> {
+  const db = await files.open(file);
   try {
     await migrate(db, isPointedAt);
     return db;
@@ -51,17 +40,18 @@ async function openJournal({ file, isPointedAt }: Location): Promise<Connection>
 async function connect(): Promise<Connection> {
   if (connection) return connection;
   const found = await locate();
-  const spare = spareOf(found.file);
+  const spare = files.spareOf(found.file);
   const maySweep = found.isPointedAt && !isRestoring;
   connection = await openJournal(found).catch(async (error: unknown) => {
     location = null;
     // What an unfinished restore left may be taking the room that is needed.
-    if (maySweep && (await holdsNoJournal(spare).catch(() => false))) await remove(spare);
+    if (maySweep && (await files.holdsNoJournal(spare).catch(() => false)))
+      await files.remove(spare);
     throw error;
   });
-  if (maySweep) await remove(spare);
+  if (maySweep) await files.remove(spare);
   // The journal is usable without its pointer, as on a full disk.
-  if (found.isOnlyJournal) await renewPointer(found.file).catch(() => {});
+  if (found.isOnlyJournal) await files.renewPointer(found.file).catch(() => {});
   return connection;
 }
 
@@ -94,7 +84,7 @@ export async function write<T>(changes: readonly Change[], work: Work<T>): Promi
 export const readAsFound = <T>(work: (db: Db, version: number) => Promise<T>): Promise<T> =>
   enqueue(async () => {
     await disconnect();
-    return withFile((await locate()).file, async (db) => {
+    return files.withFile((await locate()).file, async (db) => {
       // With the first of these, SQLite reads a file whose end is cut off.
       await db.execAsync('PRAGMA writable_schema = ON; PRAGMA query_only = ON');
       return work(db, await selectKnownVersion(db));
@@ -106,7 +96,7 @@ export const dropReplacement = () =>
   enqueue(async () => {
     isRestoring = false;
     const { file, isPointedAt } = await locate();
-    if (isPointedAt) await remove(spareOf(file));
+    if (isPointedAt) await files.remove(files.spareOf(file));
   }).catch(() => {});
 
 /**
@@ -120,13 +110,13 @@ export async function buildReplacement<Filled, Result>(
 ): Promise<Result> {
   const spare = await enqueue(async () => {
     const { file, isPointedAt } = await locate();
-    if (!isPointedAt) await renewPointer(file);
+    if (!isPointedAt) await files.renewPointer(file);
     location = { file, isPointedAt: true };
     isRestoring = true;
-    await remove(spareOf(file));
-    return spareOf(file);
+    await files.remove(files.spareOf(file));
+    return files.spareOf(file);
   });
-  return withFile(spare, async (db) => {
+  return files.withFile(spare, async (db) => {
     await db.execAsync(
       `${SHRINKABLE} ${TUNING} PRAGMA foreign_keys = OFF; PRAGMA synchronous = EXTRA`,
     );
@@ -143,13 +133,13 @@ export async function buildReplacement<Filled, Result>(
 export async function adoptReplacement(changes: readonly Change[]): Promise<void> {
   await enqueue(async () => {
     const { file } = await locate();
-    const spare = spareOf(file);
+    const spare = files.spareOf(file);
     await disconnect();
-    await confirmSpare(file, LATEST);
+    await files.confirmSpare(file, LATEST);
     location = null;
-    await pointAt(spare).catch(async (error: unknown) => {
+    await files.pointAt(spare).catch(async (error: unknown) => {
       // A write can fail after it has reached the disk.
-      const found = await locateJournal();
+      const found = await files.locateJournal();
       if (!found.isPointedAt || found.file !== spare) throw error;
     });
     location = { file: spare, isPointedAt: true };

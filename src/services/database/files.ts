@@ -1,8 +1,8 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
 import { unlessDamaged } from './damage';
 import { openFile } from './openFile';
-import { keepingStatements, type Connection } from './statements';
-import { selectNumber, type Db } from './tables';
+import { keepingStatements, selectNumber, type Connection } from './statements';
+import type { Db } from './tables';
 
 // A database can't be renamed. So the journal is in one of two files, a restore builds in the other,
 // and the `user_version` of a third, the pointer, says which is which: 1 or 2. In case the pointer is

@@ -1,6 +1,8 @@
+import * as z from 'zod/mini';
 import { BATCH_SIZE } from '@/config/limits';
 import type { Fields, Schema } from '@/utils/model/lists';
-import { defineTable, selectNumber, type Db, type SqlRow } from './tables';
+import { selectNumber } from './statements';
+import { defineTable, type Db, type SqlRow } from './tables';
 
 /** No row that the app has numbered lies beyond this. */
 const LAST_ROW = 10_000_000;
@@ -23,6 +25,8 @@ export async function salvage(
   const { fields, fromRow } = defineTable(table, schema);
   // Photos are too large to fetch many at once.
   const batch = table === 'photos' ? 1 : BATCH_SIZE;
+  // Checking is most of a backup's work. Where code can't be compiled, zod checks as it always does.
+  const checker = z.compile(schema);
   let isWhole = true;
 
   /** Undefined if damage is in the way. A `start` of 0 needs no search, so it can't be misled. */
@@ -41,7 +45,7 @@ export async function salvage(
 
   function toRecord(row: SqlRow): Fields[] {
     try {
-      return [schema.parse(fromRow(row))];
+      return [checker.parse(fromRow(row))];
     } catch {
       isWhole = false;
       return [];

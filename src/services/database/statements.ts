@@ -39,6 +39,10 @@ export function keepingStatements(db: SQLiteDatabase) {
   };
 }
 
+/** The number that a query of one column and at most one row gives. */
+export const selectNumber = async (db: Db, sql: string, ...values: SQLiteBindValue[]) =>
+  Object.values((await db.getFirstAsync<Record<string, number>>(sql, values)) ?? {})[0];
+
 export type Connection = ReturnType<typeof keepingStatements>;
 
 export async function transact<T>(db: Connection, work: (db: Db) => Promise<T>): Promise<T> {

@@ -14,10 +14,6 @@ export type Db = {
   runAsync: (sql: string, values?: SQLiteBindValue[]) => Promise<void>;
 };
 
-/** The number that a query of one column and at most one row gives. */
-export const selectNumber = async (db: Db, sql: string, ...values: SQLiteBindValue[]) =>
-  Object.values((await db.getFirstAsync<Record<string, number>>(sql, values)) ?? {})[0];
-
 export type SqlRow = Record<string, SQLiteBindValue>;
 
 /** The type of a field's values, under any default or null. */

@@ -2,7 +2,7 @@ import { read, write } from '@/services/database/connection';
 import { AMONG, entryTables, WITHIN, within, type Db } from '@/services/database/tables';
 import { currentDay } from '@/services/device/clock';
 import type { Day, DayRange } from '@/utils/basics/dates';
-import { lastLikelyDay } from '@/utils/model/doseOrder';
+import { lastLikelyDay } from '@/utils/model/care';
 import type { CheckIn, Entries, EntryKind } from '@/utils/model/records';
 import type { WeightPoint } from '@/utils/weight/chart';
 

@@ -10,7 +10,7 @@ import type { Subject } from '@/utils/documents/page';
 import { choosePhotos, type PhotoPages } from '@/utils/documents/photoPages';
 import { certifiedDoses, vaccinationCard } from '@/utils/documents/vaccinationCard';
 import { visitSummary, type WalkGroup } from '@/utils/documents/visitSummary';
-import { lastLikelyDay } from '@/utils/model/doseOrder';
+import { lastLikelyDay } from '@/utils/model/care';
 import type { Dog, Settings } from '@/utils/model/records';
 import { selectWeights } from './dailyEntries';
 import { selectJpeg, selectPhotoLabels } from './photos';

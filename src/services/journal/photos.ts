@@ -2,7 +2,8 @@
 import { LIMITS, type PhotoKind } from '@/config/limits';
 import { read } from '@/services/database/connection';
 import { unlessDamaged } from '@/services/database/damage';
-import { AMONG, photosTable, selectNumber, type Db } from '@/services/database/tables';
+import { selectNumber } from '@/services/database/statements';
+import { AMONG, photosTable, type Db } from '@/services/database/tables';
 import { photoDigest } from '@/services/device/crypto';
 import { pickJpeg } from '@/services/device/photoPicker';
 import { Refusal } from '@/utils/basics/refusal';

@@ -12,8 +12,13 @@ import {
 import { aDose, asNeeded, atIntervals, every } from '../../../tests/support/records';
 import { setClock } from '../../../tests/support/time';
 import { saveRecord } from './care';
-import { readMedicineContext, readMedicines } from './medicines';
-import { deletePrescription, moveDoses, savePrescription } from './prescriptions';
+import {
+  deletePrescription,
+  moveDoses,
+  readMedicineContext,
+  readMedicines,
+  savePrescription,
+} from './prescriptions';
 
 const today = '2027-01-05';
 const store = (...medicines) =>

@@ -1,15 +1,7 @@
 import { announce, onChange } from '@/services/changes';
 import { read } from '@/services/database/connection';
 import { usesHour12 } from '@/services/device/clock';
-import {
-  dismissAnswered,
-  needsExactAlarms,
-  readPermission,
-  replacePending,
-  requestExactAlarms,
-  requestPermission,
-  systemSleeps,
-} from '@/services/device/notifications';
+import * as system from '@/services/device/notifications';
 import { whileNative } from '@/services/device/timeZone';
 import { planNotifications, type NotificationPlan } from '@/utils/agenda/notificationPlan';
 import { toDay } from '@/utils/basics/dates';
@@ -25,7 +17,7 @@ const readPlan = () =>
   read(async (db) => {
     const { settings, dogs: all } = await selectHousehold(db);
     if (!settings) return NOTHING;
-    const phone = { now: new Date(), hour12: usesHour12(), sleeps: systemSleeps() };
+    const phone = { now: new Date(), hour12: usesHour12(), sleeps: system.systemSleeps() };
     const dogs = all.filter(({ archivedOn }) => !archivedOn);
     const dogIds = dogs.map(({ id }) => id);
     const schedule = await selectSchedule(db, dogIds, toDay(phone.now));
@@ -41,11 +33,11 @@ let trouble: Trouble = null;
 export const readReminderTrouble = async () => trouble;
 
 async function sync(): Promise<Trouble> {
-  const plan = (await readPermission()) === 'granted' ? await readPlan() : NOTHING;
+  const plan = (await system.readPermission()) === 'granted' ? await readPlan() : NOTHING;
   // A tray that can't be cleared must not keep reminders from being set. The next sync tries again.
-  await dismissAnswered(plan).catch(() => {});
-  await replacePending(plan);
-  return plan.hasDoseTimes && (await needsExactAlarms()) ? { kind: 'inexact' } : null;
+  await system.dismissAnswered(plan).catch(() => {});
+  await system.replacePending(plan);
+  return plan.hasDoseTimes && (await system.needsExactAlarms()) ? { kind: 'inexact' } : null;
 }
 
 /** Brings the phone's notifications in line with the journal, one run at a time. */
@@ -65,18 +57,19 @@ export function keepRemindersInSync(): () => void {
 }
 
 export async function askForReminders(): Promise<void> {
-  await requestPermission();
+  await system.requestPermission();
   announce(['permission']);
 }
 
 /** Alarms that are already set stay inexact, so all are set again afterwards. */
 export async function allowExactAlarms(): Promise<void> {
-  await requestExactAlarms();
+  await system.requestExactAlarms();
   announce(['permission']);
 }
 
 /** For after a save, so it never fails: Home goes on asking until they are allowed. */
 export const askForExactAlarms = (): Promise<void> =>
-  needsExactAlarms()
+  system
+    .needsExactAlarms()
     .then((needed) => (needed ? allowExactAlarms() : undefined))
     .catch(() => {});

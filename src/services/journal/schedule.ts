@@ -26,7 +26,7 @@ import { seriesId } from '@/utils/model/careKind';
 import type { CheckIn, Dog } from '@/utils/model/records';
 import { doseOf } from '@/utils/prescriptions/medicine';
 import { deleteEntries, saveEntries } from './dailyEntries';
-import { selectMedicine, selectMedicines } from './medicines';
+import { selectMedicine, selectMedicines } from './prescriptions';
 import { putMarks, selectSeries } from './series';
 
 /** All that can fall due for these dogs. */

@@ -1,5 +1,6 @@
 import { read } from '@/services/database/connection';
-import { selectNumber, type Db } from '@/services/database/tables';
+import { selectNumber } from '@/services/database/statements';
+import type { Db } from '@/services/database/tables';
 import {
   addTallies,
   matcherOf,

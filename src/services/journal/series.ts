@@ -4,9 +4,8 @@ import { groupsOf } from '@/utils/basics/collections';
 import type { Day } from '@/utils/basics/dates';
 import { backgroundOf, keepingDate, rulesOf, withSuggestedDates } from '@/utils/care/intervals';
 import { toSeries, type Series } from '@/utils/care/reminder';
-import { NO_MARKS, type Care, type Marks } from '@/utils/model/care';
+import { byTimeGiven, lastLikelyDay, NO_MARKS, type Care, type Marks } from '@/utils/model/care';
 import { needsName, seriesId, seriesKey } from '@/utils/model/careKind';
-import { byTimeGiven, lastLikelyDay } from '@/utils/model/doseOrder';
 
 const { careRecords } = entryTables;
 

@@ -1,7 +1,6 @@
 import { CARE_TYPES } from '@/config/care';
 import { addDays, firstOccurrenceAfter, type Day } from '@/utils/basics/dates';
-import type { Care, Marks } from '@/utils/model/care';
-import { inOrderGiven } from '@/utils/model/doseOrder';
+import { inOrderGiven, type Care, type Marks } from '@/utils/model/care';
 import { carriedInterval, hasUnknownInterval, intervalOf, withNextDue } from './intervals';
 
 /** One thing given to one dog: as much of it as its reminder depends on. */

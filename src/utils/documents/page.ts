@@ -1,9 +1,8 @@
 import type { Clock, Day } from '@/utils/basics/dates';
 import { formatDay, formatTime, tidy } from '@/utils/basics/text';
-import type { CareRecord } from '@/utils/model/care';
+import { isMisdated, type CareRecord } from '@/utils/model/care';
 import { careTitle } from '@/utils/model/careKind';
 import { breedName, describeAge, describeSex, photoUri } from '@/utils/model/dogText';
-import { isMisdated } from '@/utils/model/doseOrder';
 import type { Dog } from '@/utils/model/records';
 import { aside, bold, facts, flag, markup, ownerText, type Content } from './html';
 import { style } from './style';

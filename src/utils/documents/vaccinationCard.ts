@@ -1,8 +1,7 @@
 import { formatDay } from '@/utils/basics/text';
 import type { Series } from '@/utils/care/reminder';
-import type { CareRecord } from '@/utils/model/care';
+import { isMisdated, type CareRecord } from '@/utils/model/care';
 import { productOf } from '@/utils/model/careKind';
-import { isMisdated } from '@/utils/model/doseOrder';
 import { counted, ownerText, section, table } from './html';
 import { dateCell, dueCell, lotAside, page, titleCell, type Subject } from './page';
 import { photoPages, type PhotoPages } from './photoPages';

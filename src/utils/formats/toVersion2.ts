@@ -1,6 +1,6 @@
 import { groupsOf } from '@/utils/basics/collections';
 import { addDays, type Day } from '@/utils/basics/dates';
-import { byTimeGiven, isMisdated } from '@/utils/model/doseOrder';
+import { byTimeGiven, isMisdated } from '@/utils/model/care';
 import * as v2 from './rulesOfVersion2';
 import { seriesKeyV1, type CareRecordV1 } from './version1';
 import type { PlanV2 } from './version2';

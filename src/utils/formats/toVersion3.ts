@@ -1,5 +1,5 @@
 import { addDays, dayOf, daysBetween, type Day } from '@/utils/basics/dates';
-import { inOrderGiven } from '@/utils/model/doseOrder';
+import { inOrderGiven } from '@/utils/model/care';
 import * as v2 from './rulesOfVersion2';
 import type { CareRecordV2, PlanV2 } from './version2';
 import type { MarksV3, PrescriptionV3, StepV3 } from './version3';

@@ -1,7 +1,6 @@
 import { SUGGESTIONS } from '@/config/limits';
-import type { Care } from '@/utils/model/care';
+import { byTimeGiven, type Care } from '@/utils/model/care';
 import { foldName } from '@/utils/model/careKind';
-import { byTimeGiven } from '@/utils/model/doseOrder';
 
 /** The few of `names` that hold what has been typed, in their order. */
 export function narrow(names: string[], typed: string): string[] {

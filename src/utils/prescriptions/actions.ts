@@ -8,7 +8,7 @@ import {
   type Day,
   type WallTime,
 } from '@/utils/basics/dates';
-import { isMisdated } from '@/utils/model/doseOrder';
+import { isMisdated } from '@/utils/model/care';
 import type { Prescription } from '@/utils/model/prescription';
 import {
   dueTimesBetween,

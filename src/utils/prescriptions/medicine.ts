@@ -1,6 +1,5 @@
 import { addDays, dayOf, earlier, type Day, type DayRange } from '@/utils/basics/dates';
-import { dueOf, NO_NEXT_DUE, type Dose } from '@/utils/model/care';
-import { inOrderGiven } from '@/utils/model/doseOrder';
+import { dueOf, inOrderGiven, NO_NEXT_DUE, type Dose } from '@/utils/model/care';
 import type { Prescription } from '@/utils/model/prescription';
 import { minuteOf } from './wallClock';
 

@@ -17,12 +17,7 @@ import { describeNext } from '@/utils/agenda/dueText';
 import { careItem } from '@/utils/agenda/items';
 import { dotted, linesOf } from '@/utils/basics/text';
 import { checkCare, seriesIn, type CareHistory } from '@/utils/forms/care/check';
-import {
-  newCareDraft,
-  nextDoseDraft,
-  sameVisitDraft,
-  storedCareDraft,
-} from '@/utils/forms/care/draft';
+import { careDraft } from '@/utils/forms/care/draft';
 import { describeRecording } from '@/utils/forms/outcome';
 import type { Care } from '@/utils/model/care';
 import { careTitle, isGiven, needsName, productOf } from '@/utils/model/careKind';
@@ -30,12 +25,6 @@ import { CareKindFields, DetailFields, DurationField } from './CareFields';
 import { IntervalFields, NextDueField } from './IntervalFields';
 
 type Props = DogScreenProps<'EditCare'> & { history: CareHistory & { clinics: string[] } };
-
-function initialDraft({ stored, last, after, type }: Props, today: string) {
-  if (stored) return storedCareDraft(stored);
-  if (last) return nextDoseDraft(today, last);
-  return after ? sameVisitDraft(after) : newCareDraft(today, type);
-}
 
 /** Asks before a change of type, or to an "other" vaccine, drops stored details. */
 async function confirmRetyping(record: Care, stored?: Care) {
@@ -54,7 +43,7 @@ function CareForm(props: Props) {
   const now = useNow();
   const today = now.day;
   const [identity] = useState(newIdentity);
-  const form = useForm(initialDraft(props, today), (draft) =>
+  const form = useForm(careDraft(props, today), (draft) =>
     checkCare(draft, { ...history, ...identity, today, dog, stored }),
   );
   const { photos, edited, save: store, mayLeave, removal } = useRecordForm(form, stored);

@@ -2,8 +2,8 @@ import { askMedication } from '@/components/shared/care/askMedication';
 import { LotField, SuggestingField } from '@/components/shared/care/fields';
 import { replace } from '@/components/shared/routes';
 import { ChoiceField, OneOfField, PickerField } from '@/components/ui/fields/choices';
+import { TextField } from '@/components/ui/fields/Field';
 import { Folded } from '@/components/ui/fields/Folded';
-import { TextField } from '@/components/ui/fields/TextField';
 import { useTask } from '@/components/ui/tasks';
 import type { Form } from '@/components/ui/useForm';
 import {

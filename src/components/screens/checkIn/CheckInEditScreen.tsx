@@ -6,7 +6,7 @@ import type { DogScreenProps } from '@/components/shared/routes';
 import { askAmong } from '@/components/ui/dialogs';
 import { ChoiceField } from '@/components/ui/fields/choices';
 import { DateField } from '@/components/ui/fields/DateField';
-import { TextField } from '@/components/ui/fields/TextField';
+import { TextField } from '@/components/ui/fields/Field';
 import { LoadingScreen } from '@/components/ui/Pending';
 import { reportFailure } from '@/components/ui/tasks';
 import { useForm } from '@/components/ui/useForm';

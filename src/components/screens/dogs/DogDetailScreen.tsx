@@ -118,11 +118,12 @@ export function DogDetailScreen({ dog }: DogScreenProps<'DogDetail'>) {
           <BackButton />
           <View style={layout.fill} />
           <Button kind="plain" label="Edit" onPress={edit} />
-          <Button kind="soft" label="Export" icon="share" onPress={makePapers} />
+          <Button label="Export" icon="share" onPress={makePapers} />
         </>
       }
       footer={
         <Button
+          kind="filled"
           label={section.add}
           icon="add"
           onPress={() => task.run(add, 'The prescriptions couldn’t be read.')}

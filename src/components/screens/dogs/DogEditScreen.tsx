@@ -8,7 +8,7 @@ import { usePhotoPicker, usePortraitUri } from '@/components/shared/photos/usePh
 import { Button } from '@/components/ui/Button';
 import { ChoiceField, Choices, PickerField } from '@/components/ui/fields/choices';
 import { DateField } from '@/components/ui/fields/DateField';
-import { TextField } from '@/components/ui/fields/TextField';
+import { TextField } from '@/components/ui/fields/Field';
 import { LoadingScreen } from '@/components/ui/Pending';
 import { layout } from '@/components/ui/themed';
 import { useForm, type Form } from '@/components/ui/useForm';
@@ -67,7 +67,7 @@ export function DogEditScreen({ dog }: { dog?: Dog }) {
   const { dogs, today } = useJournal();
   const [identity] = useState(newIdentity);
   const id = dog?.id ?? identity.id;
-  const firstEntry = useQuery(readFirstEntry, [id], [], !!dog);
+  const firstEntry = useQuery(readFirstEntry, [id]);
   const form = useForm(dogDraft(dog), (draft) =>
     checkDog(draft, { ...identity, today, stored: dog, firstEntry: firstEntry.data }),
   );
@@ -104,7 +104,6 @@ export function DogEditScreen({ dog }: { dog?: Dog }) {
         <DogAvatar dog={{ id, name }} size={72} draft={photo} />
         <View style={[layout.fill, layout.wrap]}>
           <Button
-            kind="soft"
             label={hasPhoto ? 'Change photo' : 'Add photo'}
             busy={picking.busy}
             onPress={choosePhoto}
@@ -157,7 +156,6 @@ export function DogEditScreen({ dog }: { dog?: Dog }) {
           contactsToOffer(dogs).map(([text, owner]) => (
             <Button
               key={owner.id}
-              kind="soft"
               label={`Use ${owner.name}’s contacts`}
               onPress={() => form.update({ contacts: text })}
             />
@@ -165,10 +163,8 @@ export function DogEditScreen({ dog }: { dog?: Dog }) {
       </View>
       {dog && (
         <View style={layout.stack}>
-          {!dog.archivedOn && (
-            <Button kind="soft" label="Archive" onPress={() => removal.archive(dog)} />
-          )}
-          <Button kind="soft" label="Delete dog" onPress={() => removal.remove(dog)} />
+          {!dog.archivedOn && <Button label="Archive" onPress={() => removal.archive(dog)} />}
+          <Button label="Delete dog" onPress={() => removal.remove(dog)} />
         </View>
       )}
     </FormScreen>

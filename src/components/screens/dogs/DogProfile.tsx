@@ -49,7 +49,7 @@ function ArchiveNotice({ dog }: { dog: Dog }) {
   return (
     <Block>
       <Text type="strong">{describeArchive(dog)}</Text>
-      <Button kind="soft" label="Bring back" busy={task.busy} onPress={bringBack} />
+      <Button label="Bring back" busy={task.busy} onPress={bringBack} />
     </Block>
   );
 }

@@ -41,7 +41,12 @@ export function DogsScreen() {
       title="Dogs"
       footer={
         dogs.length > 0 && (
-          <Button label="Add Dog" icon="add" onPress={() => navigate(['AddDog', {}])} />
+          <Button
+            kind="filled"
+            label="Add Dog"
+            icon="add"
+            onPress={() => navigate(['AddDog', {}])}
+          />
         )
       }
     >

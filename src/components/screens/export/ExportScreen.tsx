@@ -68,9 +68,11 @@ export function ExportScreen({ dog }: DogScreenProps<'Export'>) {
   const hasPhotos = useAlbum()?.dogsWithPapers.has(dog.id);
   const [withPhotos, setWithPhotos] = useState(true);
 
-  const counts = useQuery(countPhotos, [dog, { from, to }], [], !!hasPhotos).data;
+  const counts = useQuery(countPhotos, [dog, { from, to }]).data;
   const carrying = (count?: number) =>
-    count === undefined ? '' : `\nIt will carry ${plural(withPhotos ? count : 0, 'photo')}.`;
+    !hasPhotos || count === undefined
+      ? ''
+      : `\nIt will carry ${plural(withPhotos ? count : 0, 'photo')}.`;
 
   async function makeSummary() {
     const range = form.submit();

@@ -59,11 +59,7 @@ function CaughtUp({ next, unvaccinated }: { next?: AgendaItem; unvaccinated: Dog
   return (
     <Notice icon={first ? 'vaccine' : 'check'} title="All caught up." message={message}>
       {first && (
-        <Button
-          kind="soft"
-          label="Add a vaccine"
-          onPress={() => navigate(['EditCare', { dogId: first.id }])}
-        />
+        <Button label="Add a vaccine" onPress={() => navigate(['EditCare', { dogId: first.id }])} />
       )}
     </Notice>
   );

@@ -46,6 +46,7 @@ function DueRowView({ item, now }: { item: AgendaItem; now: Clock }) {
       action={
         done && (
           <Button
+            kind="filled"
             style={styles.done}
             label="Done"
             spokenLabel={`Done: ${name}, ${dog.name}`}
@@ -96,5 +97,5 @@ export function AllFineButton({ dogs }: { dogs: Dog[] }) {
     const { count, undo } = await checkInAllFine(dogs);
     offerUndo(`Checked in ${plural(count, 'dog')}`, undo);
   }
-  return <Button kind="soft" label="All fine" onPress={() => task.run(checkIn)} />;
+  return <Button label="All fine" onPress={() => task.run(checkIn)} />;
 }

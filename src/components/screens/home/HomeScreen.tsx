@@ -22,8 +22,8 @@ function AddButtons() {
   const addCare = () => addEntry('careRecords');
   return (
     <View style={layout.wrap}>
-      <Button kind="soft" label="Add walk" icon="walks" style={layout.grow} onPress={addWalk} />
-      <Button label="Add care" icon="add" style={layout.grow} onPress={addCare} />
+      <Button label="Add walk" icon="walks" style={layout.grow} onPress={addWalk} />
+      <Button kind="filled" label="Add care" icon="add" style={layout.grow} onPress={addCare} />
     </View>
   );
 }

@@ -83,7 +83,11 @@ export function LogScreen() {
     <TabScreen
       title="Log"
       besideTitle={<SearchField value={typed} onChange={setTyped} />}
-      footer={activeDogs.length > 0 && <Button label="Add entry" icon="add" onPress={addEntry} />}
+      footer={
+        activeDogs.length > 0 && (
+          <Button kind="filled" label="Add entry" icon="add" onPress={addEntry} />
+        )
+      }
     >
       {dogs.length > 1 && <DogSwitcher />}
       <EntryList

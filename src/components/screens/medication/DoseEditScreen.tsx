@@ -10,13 +10,12 @@ import { replace, type DogScreenProps } from '@/components/shared/routes';
 import { Button } from '@/components/ui/Button';
 import { askAmong } from '@/components/ui/dialogs';
 import { DateField } from '@/components/ui/fields/DateField';
-import { Pair } from '@/components/ui/fields/Field';
-import { TextField } from '@/components/ui/fields/TextField';
+import { Pair, TextField } from '@/components/ui/fields/Field';
 import { LoadingScreen } from '@/components/ui/Pending';
 import { useForm } from '@/components/ui/useForm';
 import { currentDay } from '@/services/device/clock';
 import { newIdentity } from '@/services/device/crypto';
-import { readMedicineContext, type MedicineContext } from '@/services/journal/medicines';
+import { readMedicineContext, type MedicineContext } from '@/services/journal/prescriptions';
 import { describeNext } from '@/utils/agenda/dueText';
 import { medicineItem } from '@/utils/agenda/items';
 import type { Day } from '@/utils/basics/dates';
@@ -161,7 +160,6 @@ function DoseForm(props: Props) {
       <PhotosField dog={dog} photos={photos} />
       {ownId && (
         <Button
-          kind="soft"
           label="Open its prescription"
           onPress={() => replace(['EditPrescription', { dogId: dog.id, prescriptionId: ownId }])}
         />

@@ -1,8 +1,8 @@
 import { LotField, SuggestingField } from '@/components/shared/care/fields';
 import { Button } from '@/components/ui/Button';
 import { OneOfField, PickerField } from '@/components/ui/fields/choices';
+import { TextField } from '@/components/ui/fields/Field';
 import { Folded } from '@/components/ui/fields/Folded';
-import { TextField } from '@/components/ui/fields/TextField';
 import { Text } from '@/components/ui/themed';
 import type { Form } from '@/components/ui/useForm';
 import { isPast } from '@/utils/agenda/dueText';
@@ -63,7 +63,7 @@ export function WhichDoseField({ form, now, onTime }: WhichProps) {
         value={chosen?.answers ?? (isOpen ? null : EXTRA_DOSE)}
       />
       {chosen && !isOnTime && isPast(chosen, now) && (
-        <Button kind="soft" icon="clock" label="On time" onPress={() => onTime(chosen)} />
+        <Button icon="clock" label="On time" onPress={() => onTime(chosen)} />
       )}
     </>
   );

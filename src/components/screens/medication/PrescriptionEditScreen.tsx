@@ -7,14 +7,19 @@ import { useQuery } from '@/components/shared/journal/useQuery';
 import { replace, type DogScreenProps } from '@/components/shared/routes';
 import { Button } from '@/components/ui/Button';
 import { askAmong } from '@/components/ui/dialogs';
+import { TextField } from '@/components/ui/fields/Field';
 import { Folded } from '@/components/ui/fields/Folded';
-import { TextField } from '@/components/ui/fields/TextField';
 import { LoadingScreen } from '@/components/ui/Pending';
 import { Text } from '@/components/ui/themed';
 import { useForm } from '@/components/ui/useForm';
 import { newIdentity } from '@/services/device/crypto';
-import { readMedicineContext, type MedicineContext } from '@/services/journal/medicines';
-import { deletePrescription, moveDoses, savePrescription } from '@/services/journal/prescriptions';
+import {
+  deletePrescription,
+  moveDoses,
+  readMedicineContext,
+  savePrescription,
+  type MedicineContext,
+} from '@/services/journal/prescriptions';
 import { askForExactAlarms } from '@/services/journal/reminders';
 import { describeGiven, describeNext, describeWhen } from '@/utils/agenda/dueText';
 import { medicineItem } from '@/utils/agenda/items';
@@ -142,14 +147,12 @@ function PrescriptionForm(props: DogScreenProps<'EditPrescription'> & MedicineCo
       ))}
       {isOver ? (
         <Button
-          kind="soft"
           label="Prescribe again"
           onPress={() => replace(['EditPrescription', { dogId: dog.id, againId: prescriptionId }])}
         />
       ) : (
         lastStep?.end !== 'ongoing' && (
           <Button
-            kind="soft"
             icon="add"
             label={lastStep ? 'Then…' : 'Say how it is given'}
             onPress={() =>
@@ -168,7 +171,6 @@ function PrescriptionForm(props: DogScreenProps<'EditPrescription'> & MedicineCo
       </Folded>
       {medicine?.latest && (
         <Button
-          kind="soft"
           label="Move its doses"
           onPress={() =>
             replace(['MoveDoses', { dogId: dog.id, prescription: medicine.prescription }])

@@ -45,7 +45,7 @@ export function OnboardingScreen({ onChoose }: { onChoose: (addDog: boolean) => 
     <Screen
       footer={
         <>
-          <Button label="Continue" onPress={() => finish(true)} />
+          <Button kind="filled" label="Continue" onPress={() => finish(true)} />
           <Button kind="plain" label="I have a backup" onPress={() => finish(false)} />
         </>
       }

@@ -84,7 +84,7 @@ export function SettingsScreen() {
             it somewhere else.
           </Hint>
           {backup && <Text type="strong">{describeBackup(backup)}</Text>}
-          <BackupButton />
+          <BackupButton kind="filled" />
           <RestoreButton />
         </Section>
       </Page>

@@ -3,7 +3,7 @@ import { FormScreen } from '@/components/shared/FormScreen';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
 import type { DogScreenProps } from '@/components/shared/routes';
 import { DateField } from '@/components/ui/fields/DateField';
-import { TextField } from '@/components/ui/fields/TextField';
+import { TextField } from '@/components/ui/fields/Field';
 import { useForm } from '@/components/ui/useForm';
 import { newIdentity } from '@/services/device/crypto';
 import { deleteEntry, saveEntry } from '@/services/journal/dailyEntries';

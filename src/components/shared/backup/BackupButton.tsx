@@ -31,7 +31,7 @@ export async function offeringBackup<T>(question: () => Promise<T | 'backUp'>): 
 
 export const useBackupState = () => useScreenQuery(readBackupState, [], ['settings', 'clock']).data;
 
-export function BackupButton({ kind }: { kind?: 'soft' }) {
+export function BackupButton({ kind }: { kind?: 'filled' }) {
   const task = useTask();
   return <Button kind={kind} label="Backup" icon="share" onPress={() => task.run(makeBackup)} />;
 }

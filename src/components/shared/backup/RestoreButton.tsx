@@ -96,5 +96,5 @@ const tellFailure = (error: unknown) =>
 export function RestoreButton() {
   const task = useTask();
   const start = () => task.run(() => pickAndRestore().catch(tellFailure));
-  return <Button kind="soft" label="Restore" onPress={start} />;
+  return <Button label="Restore" onPress={start} />;
 }

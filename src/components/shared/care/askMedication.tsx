@@ -3,7 +3,7 @@ import { ask } from '@/components/ui/dialogs';
 import { Row } from '@/components/ui/Row';
 import { RoundIcon } from '@/components/ui/themed';
 import { currentTime } from '@/services/device/clock';
-import { readMedicines } from '@/services/journal/medicines';
+import { readMedicines } from '@/services/journal/prescriptions';
 import type { Visit } from '@/utils/forms/dose';
 import { isCurrent } from '@/utils/prescriptions/dueDoses';
 

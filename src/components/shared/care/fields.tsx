@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
-import { Field, type InputProps } from '@/components/ui/fields/Field';
-import { TextField, TextInputBox } from '@/components/ui/fields/TextField';
+import { Field, TextField, TextInputBox, type InputProps } from '@/components/ui/fields/Field';
 import { layout } from '@/components/ui/themed';
 import { narrow } from '@/utils/forms/suggestions';
 

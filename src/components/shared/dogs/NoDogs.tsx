@@ -19,7 +19,7 @@ export function NoDogs({ children }: { children?: ReactNode }) {
   const { dogs } = useJournal();
   return (
     <Notice icon="paw" {...(dogs.length === 0 ? NONE : ALL_ARCHIVED)}>
-      <Button label="Add Dog" icon="add" onPress={() => navigate(['AddDog', {}])} />
+      <Button kind="filled" label="Add Dog" icon="add" onPress={() => navigate(['AddDog', {}])} />
       {dogs.length === 0 && children}
     </Notice>
   );

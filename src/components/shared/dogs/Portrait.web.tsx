@@ -1,26 +1,14 @@
 import { WEB_FONT } from '@/config/theme';
 import type { PortraitProps } from './Portrait';
 
-/** As a picture, the initial is no part of the words that a control is called by. */
-const drawing = ({ initial, colors }: PortraitProps) =>
-  `data:image/svg+xml,${encodeURIComponent(
-    `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100"><text x="50" y="65" text-anchor="middle"
-      fill="${colors.ink}" style='font: 600 44px ${WEB_FONT}'>&#${initial.codePointAt(0) ?? 32};</text></svg>`,
-  )}`;
-
-// react-native-web's Image renders three times before it shows anything, which a list pays for on each row.
-export const Portrait = (props: PortraitProps) => (
-  <img
-    alt=""
-    src={props.uri ?? drawing(props)}
-    width={props.size}
-    height={props.size}
-    decoding="async"
-    style={{
-      flex: 'none',
-      borderRadius: '50%',
-      objectFit: 'cover',
-      background: props.colors.ground,
-    }}
-  />
-);
+export function Portrait({ uri, initial, size, colors }: PortraitProps) {
+  const frame = { flex: 'none', width: size, height: size, borderRadius: '50%' };
+  // react-native-web's Image renders three times before it shows anything, which a list pays for on each row.
+  if (uri)
+    return <img alt="" src={uri} decoding="async" style={{ ...frame, objectFit: 'cover' }} />;
+  // As a list's marker, the initial is no part of the words that a control is called by.
+  const marker = { display: 'list-item', listStyle: `inside ${JSON.stringify(initial)}` };
+  const font = `600 ${size * 0.44}px/${size}px ${WEB_FONT}`;
+  const look = { font, textAlign: 'center', color: colors.ink, background: colors.ground } as const;
+  return <div aria-hidden style={{ ...frame, ...marker, ...look }} />;
+}

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useReducer, useState } from 'react';
 import { reportFailure } from '@/components/ui/tasks';
-import { onChange, type Change } from '@/services/changes';
+import { onChange, onChangeLater, type Change } from '@/services/changes';
 import { isSame } from '@/utils/basics/collections';
 
 type Result<T> = { asked: unknown; version: number; data?: T; error?: unknown; failed: boolean };
@@ -29,19 +29,20 @@ export function useQuery<Args extends unknown[], T>(
   read: (...args: Args) => Promise<T>,
   args: Args,
   kinds: readonly Change[] = [],
-  active = true,
+  isInView = true,
 ) {
   const [asked, setAsked] = useState(args);
   if (!isSame(asked, args)) setAsked(args);
   const [version, retry] = useReducer((count: number) => count + 1, 0);
   const [result, setResult] = useState<Result<T>>();
   const stale = result?.asked !== asked || result.version !== version;
+
   const rereading = result?.asked === asked && !result.failed;
 
-  useEffect(() => onChange(kinds, retry), [kinds]);
+  useEffect(() => (isInView ? onChange : onChangeLater)(kinds, retry), [kinds, isInView]);
 
   useEffect(() => {
-    if (!stale || !active) return;
+    if (!stale) return;
     let wanted = true;
     read(...asked).then(
       (data) => wanted && setResult({ asked, version, data, failed: false }),
@@ -55,11 +56,11 @@ export function useQuery<Args extends unknown[], T>(
     return () => {
       wanted = false;
     };
-  }, [read, asked, version, stale, rereading, active]);
+  }, [read, asked, version, stale, rereading, isInView]);
 
   return { data: result?.data, error: result?.error, failed: result?.failed ?? false, retry };
 }
 
-/** A query that reads only while its screen is in view. */
+/** For a screen. Out of view, it catches up once the tap that made the change has been answered. */
 export const useScreenQuery: typeof useQuery = (read, args, kinds) =>
   useQuery(read, args, kinds, useIsFocused());

@@ -66,21 +66,16 @@ function PhotoViewer({ photos, first, dog, onRemove, close }: Props & { close: (
           <Text type="heading" style={layout.fill}>
             {title}
           </Text>
-          {photos.length > 1 && <Button kind="soft" label="Next" onPress={next} />}
+          {photos.length > 1 && <Button label="Next" onPress={next} />}
           <Button kind="plain" label="Close" onPress={close} />
         </>
       }
       footer={
         <View style={[layout.wrap, layout.column]}>
-          <Button
-            kind="soft"
-            label="Remove"
-            spokenLabel="Remove photo"
-            style={layout.grow}
-            onPress={remove}
-          />
+          <Button label="Remove" spokenLabel="Remove photo" style={layout.grow} onPress={remove} />
           {uri && (
             <Button
+              kind="filled"
               icon="share"
               label="Share"
               spokenLabel="Share photo"

@@ -94,7 +94,6 @@ export function LastDose({ item, now, mayLeave }: Props) {
         {actionsOf(item, now).map((action) => (
           <Button
             key={action.name}
-            kind="soft"
             label={action.name}
             style={styles.action}
             onPress={() => act(action)}

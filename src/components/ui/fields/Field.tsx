@@ -10,8 +10,10 @@ import {
 import {
   AccessibilityInfo,
   StyleSheet,
+  TextInput,
   useWindowDimensions,
   View,
+  type TextInputProps,
   type ViewInstance,
 } from 'react-native';
 import { Hint, Icon, layout, Text, useColors } from '@/components/ui/themed';
@@ -93,3 +95,35 @@ export function Pair({ children }: { children: ReactNode }) {
     </View>
   );
 }
+
+type Props = InputProps<string> &
+  Pick<
+    TextInputProps,
+    'inputMode' | 'multiline' | 'autoCapitalize' | 'autoCorrect' | 'autoFocus' | 'selectTextOnFocus'
+  >;
+
+export function TextInputBox({ label, hint, error, reveal, onChange, ...input }: Props) {
+  const { box, text } = useInputStyle(error);
+  return (
+    <TextInput
+      aria-label={label}
+      autoComplete="off"
+      // iOS brings a multiline input above the keyboard only if it doesn't scroll by itself.
+      scrollEnabled={false}
+      onChangeText={onChange}
+      style={[
+        box,
+        text,
+        { paddingVertical: 12 },
+        input.multiline && { minHeight: 88, textAlignVertical: 'top' },
+      ]}
+      {...input}
+    />
+  );
+}
+
+export const TextField = (props: Props) => (
+  <Field {...props}>
+    <TextInputBox {...props} />
+  </Field>
+);

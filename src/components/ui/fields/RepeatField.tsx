@@ -4,8 +4,7 @@ import { REPEAT_UNITS } from '@/config/care';
 import { asChoices } from '@/utils/basics/collections';
 import type { RepeatDraft } from '@/utils/forms/check';
 import { Choices } from './choices';
-import { Field, type InputProps } from './Field';
-import { TextInputBox } from './TextField';
+import { Field, TextInputBox, type InputProps } from './Field';
 
 const UNITS = asChoices(REPEAT_UNITS);
 

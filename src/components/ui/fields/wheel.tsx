@@ -27,7 +27,7 @@ function Wheel<T>({ initial, draw, onDone }: WheelProps<T>) {
   return (
     <>
       {draw(value, turn)}
-      <Button label="Done" onPress={() => onDone(value)} />
+      <Button kind="filled" label="Done" onPress={() => onDone(value)} />
     </>
   );
 }

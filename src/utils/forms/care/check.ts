@@ -16,6 +16,7 @@ import { reminderOf, toSeries } from '@/utils/care/reminder';
 import { checkRecord, CHOOSE, readRepeat, textOrNull, type Identity } from '@/utils/forms/check';
 import { dayError, entryDateError } from '@/utils/forms/days';
 import {
+  byTimeGiven,
   careSchema,
   isRenamed,
   NO_MARKS,
@@ -30,7 +31,6 @@ import {
   vaccineCalled,
   type CareKind,
 } from '@/utils/model/careKind';
-import { byTimeGiven } from '@/utils/model/doseOrder';
 import type { Dog } from '@/utils/model/records';
 import type { CareDraft } from './draft';
 

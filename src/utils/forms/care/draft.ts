@@ -58,12 +58,6 @@ export const newCareDraft = (dateGiven: Day, type: ScheduledType = 'vaccine'): C
   vaccinesAside: {},
 });
 
-/** For more care from the same visit as `saved`. */
-export const sameVisitDraft = (saved: Care): CareDraft => ({
-  ...newCareDraft(saved.dateGiven, saved.type),
-  clinic: saved.clinic ?? '',
-});
-
 export const nextDoseDraft = (today: Day, last: Care): CareDraft => ({
   ...newCareDraft(today, last.type),
   vaccine: last.subtype && SUBTYPES[last.subtype].vaccine,
@@ -88,6 +82,17 @@ export function storedCareDraft(record: Care): CareDraft {
     lot: record.lot ?? '',
     notes: record.notes,
   };
+}
+
+/** `last` asks for the next dose of that record's series, and `after` for more care of its visit. */
+export type CareStart = { stored?: Care; last?: Care; after?: Care; type?: ScheduledType };
+
+export function careDraft({ stored, last, after, type }: CareStart, today: Day): CareDraft {
+  if (stored) return storedCareDraft(stored);
+  if (last) return nextDoseDraft(today, last);
+  return after
+    ? { ...newCareDraft(after.dateGiven, after.type), clinic: after.clinic ?? '' }
+    : newCareDraft(today, type);
 }
 
 /** Another type starts from its own values, and going back brings the old ones back. */
