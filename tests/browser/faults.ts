@@ -23,19 +23,18 @@ export async function failReminders(page) {
   await page.reload();
 }
 
-/** Settings pads its hours as it is drawn. This makes that throw, and returns the way to mend it. */
+/** Settings pads its hours as it is drawn. From the next launch that throws, until it is mended. */
 export async function breakSettings(page) {
-  const mend = await page.evaluateHandle((message) => {
+  await page.addInitScript((message) => {
     const { padStart } = String.prototype;
     Object.assign(String.prototype, {
       padStart(...how) {
-        if (String(this) === '23') throw new Error(message);
+        if (String(this) === '23' && !sessionStorage.isMended) throw new Error(message);
         return padStart.apply(this, how);
       },
     });
-    return () => void Object.assign(String.prototype, { padStart });
   }, PLANTED);
-  return () => mend.evaluate((run) => run());
+  return () => page.evaluate(() => sessionStorage.setItem('isMended', 'yes'));
 }
 
 /** Closes the app, zeroes each page of its databases that holds `text`, and opens it again. */

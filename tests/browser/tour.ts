@@ -241,9 +241,9 @@ async function trouble(app, { dogs: [dog] }, at) {
   const backup = aBackup({ dogs: [dog], walks: [walk] });
   await app.start(backup);
 
+  const mend = await breakSettings(page);
   await failReminders(page);
   await at('reminders-failed', app.button('Retry'));
-  const mend = await breakSettings(page);
   await app.tab('Settings');
   await at('screen-failed', app.text('Something went wrong'));
   await mend();

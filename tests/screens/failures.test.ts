@@ -18,7 +18,7 @@ import {
   type,
   wait,
 } from '../support/owner';
-import { aDog, aWeight } from '../support/records';
+import { aDog, aWalk, aWeight } from '../support/records';
 import { setClock } from '../support/time';
 
 const dog = aDog();
@@ -78,15 +78,16 @@ test('a list that can’t be read again keeps its rows, and is read when it is n
 });
 
 test('a list that was never read says so, and doesn’t pass for empty', async () => {
-  await launchWith(journal);
+  const walk = aWalk(dog, '2027-01-01T08:00:00Z', { notes: 'By the river' });
+  await launchWith({ dogs: [dog], walks: [walk] });
   await openDog('Biscuit');
   failOn(/^\s*SELECT/);
-  await tab('Weight');
+  await tab('Walks');
   sees(/^Cause: disk I\/O error/);
-  doesNotSee('No weights yet');
+  doesNotSee('No walks yet');
   failOn(null);
   await press('Retry');
-  sees('10.0 kg');
+  sees('By the river');
 });
 
 test('a read that was superseded is dropped, even if it ends last', async () => {
