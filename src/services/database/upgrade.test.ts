@@ -173,6 +173,30 @@ describe.each([
   });
 });
 
+describe.each([
+  ['database', () => writeFileSync(databasePath(), fixture('journal-v4.db'))],
+  ['backup', () => restoreText(fixture('backup-v4.json'))],
+])('the %s of version 4', (_, open) => {
+  beforeEach(() => open());
+
+  test('holds every record, prescription, mark and photo', async () => {
+    expect(await backedUp()).toEqual(contentsOf(JSON.parse(fixture('backup-v4.json'))));
+  });
+
+  test('has the same things due, on weekdays and six times a day too', async () => {
+    const { dogs } = await readHousehold();
+    const items = agendaOf(await readHome(dogs.slice(-1), now.day), dogs, now);
+    expect(Object.fromEntries(items.filter(dueOf).map((item) => [item.name, dueOf(item)]))).toEqual(
+      {
+        'Heartworm dose': '2027-01-09',
+        Prednisolone: '2027-01-05T08:00',
+        Ofloxacin: '2027-01-05T14:00',
+        Ketoconazole: '2027-01-06T08:00',
+      },
+    );
+  });
+});
+
 const dueOf = (item) => (item?.due?.time ? item.due.answers : (item?.due?.day ?? null));
 
 /** Each series that a release showed, with its record then and now, and its item on today's agenda. */
