@@ -179,6 +179,11 @@ async function medication(app, { dogs: [dog] }, at) {
   await app.press('Cancel');
   await app.press('Cancel');
   await app.press('Discard');
+  await app.press(/^Insulin/);
+  await app.press('Change');
+  await app.save();
+  await app.press(`Done: Insulin, ${dog.name}`);
+  await expect(app.text('Check the amounts')).toHaveCount(0);
 
   await openSheet();
   await at('medication', app.button(/^New prescription/));

@@ -27,6 +27,17 @@ const styles = StyleSheet.create({
   when: { columnGap: 8 },
 });
 
+function Line({ text, inFull }: { text: string; inFull?: boolean }) {
+  if (!inFull) return <Phrase numberOfLines={1}>{text}</Phrase>;
+  return (
+    <View style={styles.phrases}>
+      {text.split(/(?<=·) /).map((phrase, index) => (
+        <Phrase key={index}>{phrase}</Phrase>
+      ))}
+    </View>
+  );
+}
+
 /** A series or a prescription in a list: whose it is, what and how much, then when. */
 export function ItemRow({ item, text, namesDog, inFull, ...row }: Props) {
   const { name, what, when, aside, status, warning, lines } = text;
@@ -69,9 +80,7 @@ export function ItemRow({ item, text, namesDog, inFull, ...row }: Props) {
         </Phrase>
       )}
       {lines.map((line, index) => (
-        <Phrase key={index} numberOfLines={inFull ? undefined : 1}>
-          {line}
-        </Phrase>
+        <Line key={index} text={line} inFull={inFull} />
       ))}
     </Row>
   );
