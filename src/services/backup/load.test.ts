@@ -95,6 +95,13 @@ describe.each([1, 2])('a version %i file', (version) => {
   });
 });
 
+test.each([
+  [(file) => (file.prescriptions[1].steps[0].start = '20 Dec'), '2024-03-10T20:25.'],
+  [(file) => (file.walks[0].startedAt = '20 Dec'), '2024-03-10T20:25:00-08:00.'],
+])('a time that can’t be read gets an example of its own kind, %#', async (edit, example) => {
+  expect(await causeOf(read(edited(4, edit)))).toContain(`Write it like ${example}`);
+});
+
 test('a version 1 file may leave out what can be empty', async () => {
   const backup = await read(
     edited(1, (file) => {

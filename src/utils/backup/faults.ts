@@ -18,7 +18,8 @@ const FIELD_NAMES: Partial<Record<PropertyKey, string>> = {
 
 const EXAMPLES: Partial<Record<string, string>> = {
   date: ' Write it like 2024-03-10.',
-  datetime: ' Write it like 2024-03-10T20:25:00-08:00.',
+  datetime: ' Write it like 2024-03-10T20:25.',
+  timestamp: ' Write it like 2024-03-10T20:25:00-08:00.',
 };
 
 const fieldName = (key: PropertyKey) =>
@@ -45,7 +46,10 @@ export function faultIn(place: string, schema: z.ZodMiniType, value: unknown): R
 
   const isShort = typeof input === 'string' ? input.length <= 40 : typeof input !== 'object';
   const subject = isShort && input !== undefined ? `${field} ${JSON.stringify(input)}` : field;
-  const example = (code === 'invalid_format' && EXAMPLES[issue.format]) || '';
+  // Only timestamps, whose names end in "At", have a time zone.
+  const isTimestamp = path.at(-1)?.endsWith('At');
+  const example =
+    (code === 'invalid_format' && EXAMPLES[isTimestamp ? 'timestamp' : issue.format]) || '';
   // The schemas' messages are written to stand under a field, and most leave out their subject.
   return new Refusal(
     /^(Must|Is|Has) /.test(message)
