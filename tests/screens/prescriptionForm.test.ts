@@ -283,6 +283,20 @@ test('a second prescription of a current one’s name offers to open the first, 
   expect(rows('prescriptions')).toHaveLength(2);
 });
 
+test('a course that is repeated after a gap reminds on the days of both, and not between', async () => {
+  for (const day of ['2027-01-06', '2027-01-20']) {
+    await prescribe('Panacur', '5 ml');
+    await choose('Number of days');
+    type({ Days: '3' });
+    await press(/^Starts/);
+    await choose('Pick a start');
+    await setDate('First day', day);
+    await press('Save');
+  }
+  await press('Keep both');
+  expect(alarms().map((at) => at.slice(8, 10))).toEqual(['06', '07', '08', '20', '21', '22']);
+});
+
 test('a first dose asks before it joins one of that name on its day', async () => {
   await addMedication('Single dose');
   type({ Name: 'Cerenia' });
