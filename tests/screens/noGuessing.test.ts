@@ -16,6 +16,7 @@ import {
   whichDose,
 } from '../support/errands';
 import { pending, rows } from '../support/journal';
+import { lasting } from '../support/medicines';
 import {
   choose,
   doesNotSee,
@@ -51,7 +52,6 @@ const insulin = aPrescription(dog, 'Insulin', '2027-01-04', [
 ]);
 const givenAt = (prescription, ...moments) =>
   moments.map((moment) => aDose(prescription, `2027-01-${moment}`));
-const lasting = (length) => ({ end: { length } });
 const nothingIsChosenIn = (group) =>
   expect(within(field(group)).queryAllByRole('radio', { checked: true })).toEqual([]);
 

@@ -60,11 +60,14 @@ export const productOf = (care: CareKind) => (needsName(care) ? null : care.prod
 /** The type of care, where the title is a name that does not tell it. */
 export const kindOf = (care: CareKind) => (needsName(care) ? CARE_TYPES[care.type].label : null);
 
-export function iconOf(type: CareType): IconName {
-  if (type === 'vaccine') return 'vaccine';
-  if (type === 'medication' || type === 'heartworm_treatment') return 'medicine';
-  return CARE_TYPES[type].preventive ? 'preventive' : 'careRecords';
-}
+const isMedicine = (type: CareType) => type === 'medication' || type === 'heartworm_treatment';
 
 /** A visit, a test or a grooming isn't "given". */
-export const isGiven = (type: CareType) => iconOf(type) !== 'careRecords';
+export const isGiven = (type: CareType) =>
+  type === 'vaccine' || isMedicine(type) || !!CARE_TYPES[type].preventive;
+
+export function iconOf(type: CareType): IconName {
+  if (type === 'vaccine') return 'vaccine';
+  if (isMedicine(type)) return 'medicine';
+  return CARE_TYPES[type].preventive ? 'preventive' : 'careRecords';
+}

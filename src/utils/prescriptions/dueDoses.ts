@@ -1,8 +1,8 @@
 import { DOSE_WINDOW } from '@/config/limits';
-import type { Day, WallTime } from '@/utils/basics/dates';
+import { dayOf, timeOf, type Day, type WallTime } from '@/utils/basics/dates';
 import type { Medicine } from './medicine';
 import { phasesOf, type IntervalPhase, type Phase, type TimedPhase } from './phases';
-import { DAY, HOUR, minuteOf, momentAt, toMinute, wallTimeAt } from './wallClock';
+import { DAY, HOUR, minuteOf, momentAt, toMinute } from './wallClock';
 
 // The doses that a prescription calls for, and what has become of each.
 
@@ -35,7 +35,8 @@ function dueTimeOf(phase: TimedPhase, slot: number, following?: Phase): DueTime 
   const minute = phase.timetable.minuteOf(slot);
   const answers = momentAt(minute);
   return {
-    ...wallTimeAt(minute),
+    day: dayOf(answers),
+    time: timeOf(answers),
     amount: phase.timetable.amountOf(slot),
     answers,
     minute,

@@ -24,7 +24,7 @@ export function wallTimeAt(minute: number): WallTime {
   return { day: dayOf(moment), time: timeOf(moment) };
 }
 
-export const dayAt = (minute: number): Day => momentAt(minute).slice(0, 10);
+export const dayAt = (minute: number): Day => dayOf(momentAt(minute));
 
 export const startOfDay = (minute: number) => Math.floor(minute / DAY) * DAY;
 

@@ -20,7 +20,11 @@ type Props = { photos: LazyPhoto[]; first: number; dog: Dog; onRemove: (id: stri
 
 const photoTitle = (index: number, { length }: LazyPhoto[]) => `Photo ${index + 1} of ${length}`;
 
-const styles = StyleSheet.create({ unreadable: { margin: 'auto', padding: GUTTER } });
+const styles = StyleSheet.create({
+  unreadable: { margin: 'auto', padding: GUTTER },
+  field: { alignItems: 'center' },
+  thumbnail: { width: 64, height: 64, borderRadius: RADIUS.input, overflow: 'hidden' },
+});
 
 function Picture({ uri, title }: { uri?: string | null; title: string }) {
   const [size, setSize] = useState<Size | null>();
@@ -104,11 +108,6 @@ function viewPhoto(props: Props): void {
   });
 }
 
-const photosFieldStyles = StyleSheet.create({
-  field: { alignItems: 'center' },
-  thumbnail: { width: 64, height: 64, borderRadius: RADIUS.input, overflow: 'hidden' },
-});
-
 type ThumbnailProps = { photo: LazyPhoto; title: string; onPress: () => void };
 
 function Thumbnail({ photo, title, onPress }: ThumbnailProps) {
@@ -118,10 +117,10 @@ function Thumbnail({ photo, title, onPress }: ThumbnailProps) {
       aria-label={uri === null ? `${title}, can’t be read` : title}
       onPress={onPress}
       ground="block"
-      style={[layout.round, photosFieldStyles.thumbnail]}
+      style={[layout.round, styles.thumbnail]}
     >
       {uri ? (
-        <Image aria-hidden source={{ uri }} style={photosFieldStyles.thumbnail} />
+        <Image aria-hidden source={{ uri }} style={styles.thumbnail} />
       ) : (
         <Icon name={uri === null ? 'alert' : 'photo'} color={uri === null ? 'caution' : 'muted'} />
       )}
@@ -133,7 +132,7 @@ function Thumbnail({ photo, title, onPress }: ThumbnailProps) {
 export function PhotosField({ dog, photos }: { dog: Dog; photos: RecordPhotos }) {
   const { shown, busy, add, remove } = photos;
   return (
-    <View style={[layout.wrap, photosFieldStyles.field]}>
+    <View style={[layout.wrap, styles.field]}>
       {shown.map((photo, first) => (
         <Thumbnail
           key={photo.id}

@@ -5,10 +5,10 @@ import { groupsOf } from '@/utils/basics/collections';
 type Keyed = { dogId: string; seriesKey: string };
 
 /** Passes the care records to `work` by series, a few hundred at a time, so that memory stays flat. */
-export async function eachBatchOfSeries<SqlRow>(
+export async function eachBatchOfSeries<Columns>(
   db: Db,
   columns: string,
-  work: (series: [SqlRow & Keyed, ...(SqlRow & Keyed)[]][]) => Promise<void>,
+  work: (series: [Columns & Keyed, ...(Columns & Keyed)[]][]) => Promise<void>,
 ): Promise<void> {
   // Left to choose, SQLite reads all of a dog's records for each batch.
   const after = 'careRecords INDEXED BY careBySeries WHERE (dogId, seriesKey) > (?, ?)';
@@ -18,7 +18,7 @@ export async function eachBatchOfSeries<SqlRow>(
       `SELECT dogId, seriesKey FROM ${after} ORDER BY dogId, seriesKey LIMIT 1 OFFSET ?`,
       [from.dogId, from.seriesKey, BATCH_SIZE],
     );
-    const rows = await db.getAllAsync<SqlRow & Keyed>(
+    const rows = await db.getAllAsync<Columns & Keyed>(
       `SELECT dogId, seriesKey, (SELECT birthDate FROM dogs WHERE id = dogId) AS birthDate, ${columns}
        FROM ${after} AND (dogId, seriesKey) <= (?, ?) ORDER BY +seq`,
       [from.dogId, from.seriesKey, to?.dogId ?? '~', to?.seriesKey ?? ''],

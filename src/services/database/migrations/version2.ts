@@ -6,7 +6,7 @@ import { photoDigest } from '@/services/device/crypto';
 import { seriesToVersion2, type GivenV1 } from '@/utils/formats/toVersion2';
 import { photoV1, type KindV1 } from '@/utils/formats/version1';
 import { seriesIdV2, seriesKeyV2 } from '@/utils/formats/version2';
-import { changeCare, eachBatchOfSeries, insertRows } from './eachSeries';
+import { changeCare, eachBatchOfSeries, insertRows, updateRows } from './eachSeries';
 
 const ADD = `
   ALTER TABLE settings ADD missedCare TEXT NOT NULL DEFAULT 'once';
@@ -81,7 +81,7 @@ async function joinNames(db: Connection): Promise<void> {
       [after, BATCH_SIZE],
     );
     const changes = rows.map((row) => ({ id: row.id, seriesKey: seriesKeyV2(row) }));
-    await changeCare(db, 'seriesKey', [{ changes }]);
+    await updateRows(db, 'careRecords', 'seriesKey', changes);
     after = rows.at(-1)?.seq ?? Infinity;
   }
 }
