@@ -26,6 +26,11 @@ beforeEach(() => setClock('2027-01-05T10:00'));
 
 test.each([
   ['fails to open', () => (sqlite.onCall = failOn(/open/)), /Cause: disk I\/O error/],
+  [
+    'has a pointer that can’t be read (case 152)',
+    () => (sqlite.onCall = (sql, [name]) => name === 'pointer.db' && failOn(/open/)(sql)),
+    /Cause: disk I\/O error/,
+  ],
   ['is damaged', () => writeFileSync(databasePath(), 'not a database'.repeat(99)), /is damaged/],
   [
     'comes from a newer version',

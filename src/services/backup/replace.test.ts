@@ -1,14 +1,6 @@
 // Nothing is given up until its replacement is whole.
 import { spawnSync } from 'node:child_process';
-import {
-  copyFileSync,
-  mkdirSync,
-  readdirSync,
-  readFileSync,
-  rmSync,
-  statSync,
-  writeFileSync,
-} from 'node:fs';
+import { copyFileSync, mkdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { closeDatabase } from '@/services/database/connection';
 import { Damaged } from '@/services/database/damage';
@@ -27,12 +19,12 @@ import {
   inFile,
   journalFiles,
   pointerPath,
-  reinstall,
   restoreText,
   seed,
 } from '../../../tests/support/journal';
 import { asPickedFile } from '../../../tests/support/pickedFile';
 import { aBackup, aDog, aWalk, contentsOf } from '../../../tests/support/records';
+import { relaunchWith, snapshot } from '../../../tests/support/snapshots';
 import { inspectBackup, restore } from './restore';
 
 const otis = aDog({ name: 'Otis', photoBase64: '/9j/4AAQ' });
@@ -61,18 +53,6 @@ const OLD_JOURNALS = Object.entries({
     inDatabase((db) => db.pragma('user_version = 99'));
   },
 });
-
-/** The files as they are at this instant, which is all that a kill leaves. */
-const snapshot = () =>
-  readdirSync(phone.folder)
-    .filter((name) => name.includes('.db'))
-    .map((name) => [name, readFileSync(path.join(phone.folder, name))]);
-
-async function relaunchWith(files) {
-  sqlite.onCall = () => {};
-  await reinstall();
-  for (const [name, bytes] of files) writeFileSync(path.join(phone.folder, name), bytes);
-}
 
 describe.each(OLD_JOURNALS)('over %s', (state, create) => {
   let files, old, oldName;

@@ -9,7 +9,7 @@ import { LATEST, migrate, runMigrations, selectKnownVersion, SHRINKABLE, TUNING 
 import { transact, type Connection } from './statements';
 import type { Db } from './tables';
 
-type Work<T> = (db: Db) => Promise<T>;
+type Work<T> = (db: Connection) => Promise<T>;
 
 // There is one connection, so reads wait their turn too: none may see half of a transaction.
 const queue = createQueue();
@@ -62,8 +62,7 @@ async function disconnect(): Promise<void> {
 }
 
 /** Runs `work` with no write in between. The first use opens the database. */
-export const read = <T>(work: (db: Connection) => Promise<T>): Promise<T> =>
-  enqueue(async () => work(await connect()));
+export const read = <T>(work: Work<T>): Promise<T> => enqueue(async () => work(await connect()));
 
 /** Opens the database while the rest of the app is loading. If that fails, so will the first read. */
 export const openEarly = () => void enqueue(connect).catch(() => {});
@@ -80,11 +79,19 @@ export async function write<T>(changes: readonly Change[], work: Work<T>): Promi
   return result;
 }
 
+/** Reading takes no entry, so where there is just one journal, it can do without the pointer. */
+const locateToRead = () =>
+  locate().catch(async (error: unknown) => {
+    const found = await files.locateByGeneration();
+    if (!found.isOnlyJournal) throw error;
+    return found;
+  });
+
 /** Like `read`, but from the disk and not the cache, however damaged, and in the version that it has. */
 export const readAsFound = <T>(work: (db: Db, version: number) => Promise<T>): Promise<T> =>
   enqueue(async () => {
     await disconnect();
-    return files.withFile((await locate()).file, async (db) => {
+    return files.withFile((await locateToRead()).file, async (db) => {
       // With the first of these, SQLite reads a file whose end is cut off.
       await db.execAsync('PRAGMA writable_schema = ON; PRAGMA query_only = ON');
       return work(db, await selectKnownVersion(db));
@@ -130,24 +137,24 @@ export async function buildReplacement<Filled, Result>(
 }
 
 /** Makes the replacement the journal, by one write to the pointer. Opening it removes the old one. */
-export async function adoptReplacement(changes: readonly Change[]): Promise<void> {
-  await enqueue(async () => {
+export const adoptReplacement = (changes: readonly Change[]) =>
+  enqueue(async () => {
     const { file } = await locate();
     const spare = files.spareOf(file);
     await disconnect();
     await files.confirmSpare(file, LATEST);
     location = null;
-    await files.pointAt(spare).catch(async (error: unknown) => {
+    try {
+      await files.pointAt(spare);
+      location = { file: spare, isPointedAt: true };
+    } catch (error) {
       // A write can fail after it has reached the disk.
-      const found = await files.locateJournal();
-      if (!found.isPointedAt || found.file !== spare) throw error;
-    });
-    location = { file: spare, isPointedAt: true };
+      if ((await locate()).file !== spare) throw error;
+    }
     isRestoring = false;
     await connect().catch(() => {});
-  });
-  announce(changes);
-}
+    // After a failure too, the screens must show whichever journal will take the next entry.
+  }).finally(() => announce(changes));
 
 export const closeDatabase = () =>
   enqueue(async () => {

@@ -50,10 +50,17 @@ export const renewPointer = (file: string) => remove(POINTER).then(() => pointAt
 /** What stands for the generation of a file with none. A restore has no version until it is confirmed. */
 const [NO_JOURNAL, UNREADABLE] = [-2, -1];
 
-const generationOf = (file: string) =>
-  withFile(file, async (db) =>
-    (await pragma(db, 'user_version')) === 0 ? NO_JOURNAL : pragma(db, 'application_id'),
-  ).catch((error: unknown) => unlessDamaged(error) ?? UNREADABLE);
+/** Undefined if the file is damaged. SQLite can report one failed read as damage, so it is asked twice. */
+async function readUnlessDamaged(file: string, work: (db: Db) => Promise<number>) {
+  const attempt = () => withFile(file, work).catch(unlessDamaged);
+  return (await attempt()) ?? attempt();
+}
+
+const selectGeneration = async (db: Db) =>
+  (await pragma(db, 'user_version')) === 0 ? NO_JOURNAL : pragma(db, 'application_id');
+
+const generationOf = async (file: string) =>
+  (await readUnlessDamaged(file, selectGeneration)) ?? UNREADABLE;
 
 export const holdsNoJournal = async (file: string) => (await generationOf(file)) === NO_JOURNAL;
 
@@ -69,15 +76,23 @@ export async function confirmSpare(file: string, version: number): Promise<void>
   });
 }
 
-/** Finds the journal, and changes nothing. */
-export async function locateJournal(): Promise<Location> {
-  const pointed = await withFile(POINTER, (db) => pragma(db, 'user_version')).catch(() => null);
-  if (pointed === 1 || pointed === 2)
-    return { file: pointed === 1 ? FIRST : SECOND, isPointedAt: true };
+/** Where the journal is without the pointer's word: in the file of the higher generation. */
+export async function locateByGeneration(): Promise<Location> {
   const [first, second] = [await generationOf(FIRST), await generationOf(SECOND)];
   return {
     file: second > first ? SECOND : FIRST,
     isPointedAt: false,
     isOnlyJournal: Math.min(first, second) === NO_JOURNAL,
   };
+}
+
+/** Only a pointer that is missing or damaged is lost. If it merely can't be read, this fails. */
+export async function locateJournal(): Promise<Location> {
+  const pointed = await readUnlessDamaged(POINTER, (db) => pragma(db, 'user_version'));
+  if (pointed === 1 || pointed === 2)
+    return { file: pointed === 1 ? FIRST : SECOND, isPointedAt: true };
+  const found = await locateByGeneration();
+  // If a later launch could read it after all, it might name the other file, and have this one removed.
+  if (pointed === undefined && !found.isOnlyJournal) await deleteDatabaseAsync(POINTER);
+  return found;
 }

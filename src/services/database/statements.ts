@@ -45,7 +45,7 @@ export const selectNumber = async (db: Db, sql: string, ...values: SQLiteBindVal
 
 export type Connection = ReturnType<typeof keepingStatements>;
 
-export async function transact<T>(db: Connection, work: (db: Db) => Promise<T>): Promise<T> {
+export async function transact<T>(db: Connection, work: (db: Connection) => Promise<T>) {
   try {
     await db.execAsync('BEGIN');
     const result = await work(db);
