@@ -36,6 +36,13 @@ const zones = [
     message: 'Only the migrations and the backup code know of earlier formats.',
   },
   { target: 'src/services/journal', from: 'src/utils/formats' },
+  { target: 'src/utils/formats', from: 'src/config', message: 'An earlier format is frozen.' },
+  {
+    target: 'src/utils/formats',
+    from: 'src/utils/model',
+    except: ['./lists.ts'],
+    message: 'An earlier format is frozen.',
+  },
   ...oneWay('src/utils', 'care', 'prescriptions'),
   ...oneWay('src/utils', 'prescriptions', 'care'),
   ...features.map((feature) => ({

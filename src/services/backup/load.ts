@@ -1,5 +1,4 @@
 import { ENTRY_KINDS } from '@/config/choices';
-import { LIMITS } from '@/config/limits';
 import { selectNumber } from '@/services/database/statements';
 import { defineTable, type Db } from '@/services/database/tables';
 import { photoDigest } from '@/services/device/crypto';
@@ -9,7 +8,7 @@ import { readRecords, type Progress } from '@/utils/backup/read';
 import type { Bytes } from '@/utils/backup/scan';
 import { Refusal } from '@/utils/basics/refusal';
 import type { Version } from '@/utils/formats/versions';
-import { TOO_MANY_PHOTOS, type Fields, type List } from '@/utils/model/lists';
+import type { Fields, List } from '@/utils/model/lists';
 
 // A file's records go into empty tables, where each one's row number is its place in its list. The
 // database then checks how they refer to each other, so that nothing has to be kept in memory.
@@ -92,11 +91,12 @@ async function checkLinks(db: Db, { lists }: Version) {
     await refuseFirst('careRecords', without('plans'), 'There is no care plan for #.');
     await refuseFirst('plans', without('careRecords'), 'There is no care record for #.');
   }
-  if (lists.photos) {
-    const crowded =
-      'SELECT 1 FROM photos WHERE recordId NOT NULL GROUP BY recordId HAVING count(*) > ? LIMIT 1';
-    if (await selectNumber(db, crowded, LIMITS.photosPerRecord)) throw new Refusal(TOO_MANY_PHOTOS);
-  }
+  const quota = lists.photos?.quota;
+  if (!quota) return;
+  const fullest = await db.getFirstAsync<Fields & { count: number }>(
+    'SELECT recordId, dogId, count(*) AS count FROM photos GROUP BY recordId, dogId ORDER BY count DESC LIMIT 1',
+  );
+  if (fullest && fullest.count > quota.most(fullest)) throw new Refusal(quota.fault(fullest));
 }
 
 /** Fills a new database of the file's version, or throws a Refusal. Resolves to what it says of itself. */

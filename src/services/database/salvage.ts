@@ -11,6 +11,18 @@ const LAST_ROW = 10_000_000;
 export const countRows = (db: Db, table: string) =>
   selectNumber(db, `SELECT count(*) FROM ${table}`).catch(() => undefined);
 
+/** Checking is most of a backup's work, so it is compiled. Only the plain check can refuse a record. */
+function quickCheck(schema: Schema) {
+  let compiled: Schema | undefined;
+  return (record: Fields): Fields => {
+    try {
+      return (compiled ??= z.compile(schema)).parse(record);
+    } catch {
+      return schema.parse(record);
+    }
+  };
+}
+
 /**
  * Passes every valid record that SQLite can read from a table to `take`, in the order of entry and
  * a batch at a time. It needs no index. From a database that is not sound, a record may come twice.
@@ -25,8 +37,7 @@ export async function salvage(
   const { fields, fromRow } = defineTable(table, schema);
   // Photos are too large to fetch many at once.
   const batch = table === 'photos' ? 1 : BATCH_SIZE;
-  // Checking is most of a backup's work. Where code can't be compiled, zod checks as it always does.
-  const checker = z.compile(schema);
+  const check = quickCheck(schema);
   let isWhole = true;
 
   /** Undefined if damage is in the way. A `start` of 0 needs no search, so it can't be misled. */
@@ -45,7 +56,7 @@ export async function salvage(
 
   function toRecord(row: SqlRow): Fields[] {
     try {
-      return [checker.parse(fromRow(row))];
+      return [check(fromRow(row))];
     } catch {
       isWhole = false;
       return [];

@@ -1,3 +1,4 @@
+import { byText } from '@/utils/basics/collections';
 import { addDays, addInterval, type Day } from '@/utils/basics/dates';
 import type { CareRecordV2, PlanV2 } from './version2';
 
@@ -95,3 +96,11 @@ export function nearestDueTime(day: Day, time: string, times: string[]): string 
   const { days, at } = near.reduce((best, one) => (gapTo(one) < gapTo(best) ? one : best));
   return `${days ? addDays(day, days) : day}T${at}`;
 }
+
+type Dated = { dateGiven: Day; timeGiven?: string | null; createdAt: string };
+
+export const byTimeGiven = byText(
+  (one: Dated) => `${one.dateGiven} ${one.timeGiven ?? ''} ${one.createdAt}`,
+);
+
+export const isMisdated = (day: Day, today: Day) => day > today && day > addDays(today, 2);

@@ -1,6 +1,5 @@
 import { groupsOf } from '@/utils/basics/collections';
 import { addDays, type Day } from '@/utils/basics/dates';
-import { byTimeGiven, isMisdated } from '@/utils/model/care';
 import * as v2 from './rulesOfVersion2';
 import { seriesKeyV1, type CareRecordV1 } from './version1';
 import type { PlanV2 } from './version2';
@@ -8,11 +7,11 @@ import type { PlanV2 } from './version2';
 export type GivenV1 = Omit<CareRecordV1, 'dose' | 'lot' | 'clinic' | 'notes'>;
 
 const lastOf = (doses: GivenV1[]) =>
-  doses.reduce((last, dose) => (byTimeGiven(last, dose) > 0 ? last : dose));
+  doses.reduce((last, dose) => (v2.byTimeGiven(last, dose) > 0 ? last : dose));
 
 /** Passes over a dose that a wrong clock dated ahead, unless there is no other. */
 function latestOf(doses: GivenV1[], today: Day) {
-  const likely = doses.filter(({ dateGiven }) => !isMisdated(dateGiven, today));
+  const likely = doses.filter(({ dateGiven }) => !v2.isMisdated(dateGiven, today));
   return lastOf(likely.length > 0 ? likely : doses);
 }
 
@@ -36,7 +35,7 @@ function joinedReminder(reminding: GivenV1, latest: GivenV1): Day {
 /** Takes the records of what is one series in version 2. Gives its plan, and what changes in each. */
 export function seriesToVersion2(doses: GivenV1[], birthDate: Day | null, today: Day) {
   const [latest, reminding] = [latestOf(doses, today), remindingOf(doses, today)];
-  const isOvertaken = reminding !== latest && !isMisdated(reminding.dateGiven, today);
+  const isOvertaken = reminding !== latest && !v2.isMisdated(reminding.dateGiven, today);
   const repeat = reminding.repeatOverridden ? reminding.repeat : null;
   const firstDay = doses.reduce((day, { dateGiven }) => (dateGiven < day ? dateGiven : day), '~');
   const background = { birthDate, firstDay };

@@ -1,5 +1,4 @@
 import { addDays, dayOf, daysBetween, type Day } from '@/utils/basics/dates';
-import { inOrderGiven } from '@/utils/model/care';
 import * as v2 from './rulesOfVersion2';
 import type { CareRecordV2, PlanV2 } from './version2';
 import type { MarksV3, PrescriptionV3, StepV3 } from './version3';
@@ -10,8 +9,9 @@ type Doses = [GivenV2, ...GivenV2[]];
 
 /** A series' records in the order given, and the one that 0.2.0 took for the latest. */
 function readSeriesV2(doses: Doses, birthDate: Day | null, today: Day) {
-  const { given, misdated } = inOrderGiven(doses, today);
-  const latest = given.at(-1) ?? misdated ?? doses[0];
+  const sorted = [...doses].sort(v2.byTimeGiven);
+  const given = sorted.filter(({ dateGiven }) => !v2.isMisdated(dateGiven, today));
+  const latest = given.at(-1) ?? sorted.at(-1) ?? doses[0];
   const firstDay = doses.reduce((day, { dateGiven }) => (dateGiven < day ? dateGiven : day), '~');
   return { given, latest, background: { birthDate, firstDay } };
 }

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { dayOf } from '@/utils/basics/dates';
-import { list, LISTS, ONE_A_DAY, type Fields, type List, type Schema } from '@/utils/model/lists';
+import { formatDay } from '@/utils/basics/text';
+import { list, type Fields, type List, type Schema } from '@/utils/model/lists';
 import { optional } from './fields';
 import {
   careV1,
@@ -33,7 +34,15 @@ const photoBase64 = optional(photoV1.shape.base64);
 
 const daily = {
   weights: list({ noun: 'weight', schema: weightV1 }),
-  checkIns: list({ noun: 'check-in', schema: checkInV1, quota: ONE_A_DAY }),
+  checkIns: list({
+    noun: 'check-in',
+    schema: checkInV1,
+    quota: {
+      key: ({ dogId, date }) => `${dogId} ${date}`,
+      most: () => 1,
+      fault: ({ date }) => `One dog has two check-ins on ${formatDay(date)}.`,
+    },
+  }),
   walks: list({
     noun: 'walk',
     schema: walkV1,
@@ -55,6 +64,20 @@ const plans = list({
   derived: { id: seriesIdV2, seriesKey: seriesKeyV2 },
 });
 
+const photos = list({
+  noun: 'photo',
+  schema: photoV3,
+  derived: { size: ({ base64 }) => base64.length },
+  links: { recordId: { to: 'careRecords' } },
+  quota: {
+    key: ({ dogId, recordId }) => `${dogId} ${recordId ?? ''}`,
+    most: ({ recordId }) => (recordId ? 6 : 1),
+    fault: ({ recordId }) =>
+      recordId ? 'One care record has more than 6 photos.' : 'One dog has two portraits.',
+  },
+});
+
+/** Frozen. They take nothing from today's lists or limits, which may change. */
 export const EARLIER_VERSIONS: Version[] = [
   {
     number: 1,
@@ -77,10 +100,18 @@ export const EARLIER_VERSIONS: Version[] = [
     lists: alike({
       dogs: dogs(dogV3),
       prescriptions: list({ noun: 'prescription', schema: prescriptionV3 }),
-      careRecords: { ...LISTS.careRecords, ...care(careV3, seriesKeyV2) },
-      marks: { ...LISTS.marks, schema: marksV3, derived: { id: seriesIdV2 } },
+      careRecords: {
+        ...care(careV3, seriesKeyV2),
+        links: {
+          prescriptionId: {
+            to: 'prescriptions',
+            whenLost: { prescriptionId: null, answers: null },
+          },
+        },
+      },
+      marks: list({ noun: 'reminder mark', schema: marksV3, derived: { id: seriesIdV2 } }),
       ...daily,
-      photos: { ...LISTS.photos, schema: photoV3 },
+      photos,
     }),
   },
 ];

@@ -31,14 +31,6 @@ export type List<T = Fields> = {
 
 export const list = <T>(definition: List<T>) => definition;
 
-export const ONE_A_DAY: List<{ dogId: string; date: string }>['quota'] = {
-  key: ({ dogId, date }) => `${dogId} ${date}`,
-  most: () => 1,
-  fault: ({ date }) => `One dog has two check-ins on ${formatDay(date)}.`,
-};
-
-export const TOO_MANY_PHOTOS = `One care record has more than ${LIMITS.photosPerRecord} photos.`;
-
 /** All that a journal holds besides its settings. The tables, Backup and Restore go by this. */
 export const LISTS = {
   dogs: list({ noun: 'dog', schema: dogSchema }),
@@ -51,7 +43,15 @@ export const LISTS = {
   }),
   marks: list({ noun: 'reminder mark', schema: marksSchema, derived: { id: seriesId } }),
   weights: list({ noun: 'weight', schema: weightSchema }),
-  checkIns: list({ noun: 'check-in', schema: checkInSchema, quota: ONE_A_DAY }),
+  checkIns: list({
+    noun: 'check-in',
+    schema: checkInSchema,
+    quota: {
+      key: ({ dogId, date }) => `${dogId} ${date}`,
+      most: () => 1,
+      fault: ({ date }) => `One dog has two check-ins on ${formatDay(date)}.`,
+    },
+  }),
   walks: list({
     noun: 'walk',
     schema: walkSchema,
@@ -65,7 +65,10 @@ export const LISTS = {
     quota: {
       key: ({ dogId, recordId }) => `${dogId} ${recordId ?? ''}`,
       most: ({ recordId }) => (recordId ? LIMITS.photosPerRecord : 1),
-      fault: ({ recordId }) => (recordId ? TOO_MANY_PHOTOS : 'One dog has two portraits.'),
+      fault: ({ recordId }) =>
+        recordId
+          ? `One care record has more than ${LIMITS.photosPerRecord} photos.`
+          : 'One dog has two portraits.',
     },
   }),
 };
