@@ -1,8 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from '@/components/app/App';
-import { openEarly } from '@/services/database/connection';
-import { followTimeZone } from '@/services/device/timeZone';
+import { beginLaunch } from '@/services/journal/launch';
 
-followTimeZone();
-openEarly();
+beginLaunch();
 registerRootComponent(App);

@@ -1,10 +1,10 @@
-import { readdirSync, readFileSync, truncateSync } from 'node:fs';
+import { readdirSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { screen } from '@testing-library/react-native';
 import { Image, Platform } from 'react-native';
 import { pickJpeg } from '@/services/device/photoPicker';
 import { deleteDog } from '@/services/journal/household';
-import { phone } from '../fakes/phone';
+import { libraryFile, phone } from '../fakes/phone';
 import { pagesOf, zeroPages } from '../support/damage';
 import { addMedication } from '../support/errands';
 import { backupText, rows, seed } from '../support/journal';
@@ -20,6 +20,7 @@ import {
   press,
   quickAdd,
   quit,
+  recreateActivity,
   returnToApp,
   sees,
   tab,
@@ -144,7 +145,7 @@ async function shareCard() {
   await press(/^Share.*card/i);
 }
 
-test('a PDF, a backup and a picked photo are gone from the cache at the next launch', async () => {
+test('case 155: what was shared or picked outlasts the activity, and is gone at the next launch', async () => {
   await launchWith({ dogs: [dog], careRecords: [aCare(dog, 'rabies_1yr', '2026-06-01')] });
   await tab('Settings');
   await press('Backup');
@@ -152,7 +153,10 @@ test('a PDF, a backup and a picked photo are gone from the cache at the next lau
   await shareCard();
   phone.pickedPhoto = { width: 100, height: 100 };
   await pickJpeg('portrait');
-  for (const kind of ['.pdf', '.json', '.heic', '.jpg']) expect(cached()).toContain(kind);
+  writeFileSync(path.join(phone.folder, 'cache', 'Biscuit - Photo.jpeg'), '');
+  writeFileSync(libraryFile('expo-sharing-tmp', 'jpeg'), '');
+  await recreateActivity(() => {});
+  for (const kind of ['.pdf', '.json', '.heic', '.jpg', '.jpeg']) expect(cached()).toContain(kind);
   screen.unmount();
   await deleteDog(dog.id);
   await quit();

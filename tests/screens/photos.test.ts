@@ -200,7 +200,7 @@ describe('photos of papers', () => {
     await press('Photo 1 of 1');
     await press('Share photo');
     const [{ path, mimeType }] = phone.shared;
-    expect([path.split('/').at(-1), mimeType]).toEqual(['Biscuit - Photo.jpg', 'image/jpeg']);
+    expect([path.split('/').at(-1), mimeType]).toEqual(['Biscuit - Photo.jpeg', 'image/jpeg']);
     expect(readFileSync(path, 'base64')).toBe(jpeg('a'));
     await quit();
     await launch();

@@ -6,7 +6,7 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 import { AppState, Platform } from 'react-native';
 import { App } from '@/components/app/App';
 import { closeDatabase } from '@/services/database/connection';
-import { followTimeZone } from '@/services/device/timeZone';
+import { beginLaunch } from '@/services/journal/launch';
 import { phone } from '../fakes/phone';
 import { seed, textOf } from './journal';
 
@@ -31,7 +31,7 @@ afterEach(() => stopFollowing());
 /** Does what index.ts does. */
 export async function launch() {
   stopFollowing();
-  stopFollowing = followTimeZone();
+  stopFollowing = beginLaunch();
   render(<App />);
   await wait();
 }

@@ -21,6 +21,7 @@ import { WalkEditScreen } from '@/components/screens/walk/WalkEditScreen';
 import { WeightEditScreen } from '@/components/screens/weight/WeightEditScreen';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
 import { navigationRef, type Routes } from '@/components/shared/routes';
+import { withProgress } from '@/components/ui/dialogs';
 import { raiseTapShield } from '@/components/ui/TapShield';
 import { layout, useColors } from '@/components/ui/themed';
 import { dismissToast } from '@/components/ui/Toast';
@@ -35,7 +36,7 @@ function Upkeep() {
   const { select } = useJournal();
 
   useEffect(() => keepRemindersInSync(), []);
-  useEffect(() => void tidyJournal(), []);
+  useEffect(() => void tidyJournal((work) => withProgress('Freeing up space', work)), []);
 
   useEffect(
     () =>

@@ -18,9 +18,9 @@ export const LATEST = MIGRATIONS.length;
 
 /**
  * A cache of up to 16 MB: with the default 2 MB, a large restore keeps rereading its indexes. What is
- * deleted is wiped from the pages that stay in use, and `space.ts` sees to the others.
+ * deleted is overwritten with zeros.
  */
-export const TUNING = 'PRAGMA cache_size = -16000; PRAGMA secure_delete = FAST;';
+export const TUNING = 'PRAGMA cache_size = -16000; PRAGMA secure_delete = ON;';
 
 /** It takes hold in a file with no tables, or at a VACUUM. */
 export const SHRINKABLE = 'PRAGMA auto_vacuum = INCREMENTAL;';

@@ -75,7 +75,7 @@ export function createJsonFile() {
 
 /** What the app and its libraries leave in the cache. */
 const LEFTOVERS =
-  /\.(pdf|jpg)$|^portraits$|^dog-journal-backup|^(Print|DocumentPicker|ImagePicker|ImageManipulator)$/;
+  /\.(pdf|jpe?g)$|^portraits$|^dog-journal-backup|^(Print|DocumentPicker|ImagePicker|ImageManipulator|expo-sharing-tmp)$/;
 
 /**
  * Deletes the copies of documents, backups and picked photos, so that none outlasts its dog. It is

@@ -67,7 +67,8 @@ export const systemSleeps = () => Platform.OS === 'android';
 
 export const openSystemSettings = () => Linking.openSettings();
 
-const schedule = ({ id, at, wallTime, subjects, dogId, isPunctual, title, body }: Notice) =>
+/** The default delivery is exact. As an alarm clock, a dose would end Android's Do Not Disturb. */
+const schedule = ({ id, at, wallTime, subjects, dogId, title, body }: Notice) =>
   Notifications.scheduleNotificationAsync({
     identifier: id,
     content: { title, body, sound: true, data: { dogId, wallTime, subjects } },
@@ -75,7 +76,6 @@ const schedule = ({ id, at, wallTime, subjects, dogId, isPunctual, title, body }
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: at,
       channelId: CHANNEL,
-      delivery: isPunctual ? 'alarmClock' : 'bestEffort',
     },
   });
 

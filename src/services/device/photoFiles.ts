@@ -27,7 +27,8 @@ export async function writePhotoFile(digest: string, base64: string): Promise<st
 
 /** Shares a cached photo under `name`. The copy is deleted at the next launch. */
 export async function sharePhotoFile(uri: string, name: string): Promise<void> {
-  const copy = new File(Paths.cache, `${name}.jpg`);
+  // To any other extension, iOS would add this one.
+  const copy = new File(Paths.cache, `${name}.jpeg`);
   await new File(uri).copy(copy, { overwrite: true });
   await shareAsync(copy.uri, { mimeType: 'image/jpeg', UTI: 'public.jpeg', dialogTitle: name });
 }

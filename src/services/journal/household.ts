@@ -1,7 +1,8 @@
 import { ENTRY_KINDS } from '@/config/choices';
 import type { Change } from '@/services/changes';
 import { read, write } from '@/services/database/connection';
-import { giveSpaceBack } from '@/services/database/space';
+import { evenWhenFull, giveSpaceBack, type ShowProgress } from '@/services/database/space';
+import { selectNumber } from '@/services/database/statements';
 import { dogsTable, settingsTable, type Db } from '@/services/database/tables';
 import { phoneRegion } from '@/services/device/clock';
 import { keysOf } from '@/utils/basics/collections';
@@ -38,10 +39,14 @@ export function saveDog(dog: Dog, photo?: string | null) {
 
 /** The foreign keys take the dog's photo and entries with it. */
 export const deleteDog = (id: string) =>
-  write(['dogs', 'photos', ...keysOf(ENTRY_KINDS)], (db) => dogsTable.remove(db, id));
+  write(['dogs', 'photos', ...keysOf(ENTRY_KINDS)], async (db) => {
+    const bytes = await selectNumber(db, 'SELECT total(size) FROM photos WHERE dogId = ?', id);
+    await evenWhenFull(db, bytes ?? 0, () => dogsTable.remove(db, id));
+  });
 
 /** For after a launch. What can't be done now is tried again at the next. */
-export const tidyJournal = () => giveSpaceBack().catch(() => {});
+export const tidyJournal = (showProgress: ShowProgress) =>
+  giveSpaceBack(showProgress).catch(() => {});
 
 /** Changes the settings named. Those never stored start from the defaults of the phone's region. */
 export const saveSettings = (change: Partial<Settings>) =>

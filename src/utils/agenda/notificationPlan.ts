@@ -29,8 +29,6 @@ export type Notice = {
   subjects: string[];
   /** With none, a tap opens Home for all dogs. */
   dogId: string | null;
-  /** Whether it names a dose at a set time, which must not be put off by minutes. */
-  isPunctual: boolean;
   title: string;
   body: string;
 };
@@ -122,7 +120,6 @@ function toNotice([id, alerts]: [string, [Alert, ...Alert[]]], hour12: boolean):
     wallTime: momentOf(first),
     subjects: alerts.map((alert) => subjectOf(alert.item, alert.due)),
     dogId: item.dog.id,
-    isPunctual: alerts.some(({ due }) => due.time !== null),
     title: `${item.dog.name}: ${listed([...new Set(alerts.map((alert) => alert.item.name))])}`,
     body: alerts.length > 1 ? lines.join('\n') : textOf(first, hour12),
   };
@@ -146,7 +143,6 @@ function sleepWarnings(items: AgendaItem[], { reminderHour }: Settings, now: Wal
       wallTime: `${day}T${time}`,
       subjects: [],
       dogId: null,
-      isPunctual: false,
       title: 'Care is due later on',
       body: `Android will soon put this app to sleep, which drops its reminders. ${OPEN_THE_APP}`,
     },
