@@ -46,7 +46,7 @@ test('the only journal can be backed up without its pointer', async () => {
 });
 
 /** Two launches, each with an entry. Resolves to the entries that the app accepted. */
-async function useTheApp() {
+async function addEntries() {
   const accepted = [];
   for (const name of ['First', 'Second']) {
     await saveDog(aDog({ name })).then(
@@ -100,7 +100,7 @@ test(
       let accepted;
       const calls = await failing(failures, async () => {
         await restore().catch(() => {});
-        accepted = await useTheApp();
+        accepted = await addEntries();
       });
       await expectNoneMissing(accepted, failures);
       return calls;
@@ -127,7 +127,7 @@ describe('after a kill before any call of Replace', () => {
   async function play([state, failures]) {
     await relaunchWith(states[state]);
     let accepted;
-    const calls = await failing(failures, async () => (accepted = await useTheApp()));
+    const calls = await failing(failures, async () => (accepted = await addEntries()));
     await expectNoneMissing(accepted, { state, failures });
     return calls;
   }
@@ -145,8 +145,8 @@ describe('after a kill before any call of Replace', () => {
       sqlite.onCall = (sql) => {
         if (sql === '(delete)') throw new Error('Permission denied');
       };
-      const accepted = await useTheApp();
-      await failing({ 1: FAILURES[1] }, useTheApp);
+      const accepted = await addEntries();
+      await failing({ 1: FAILURES[1] }, addEntries);
       await expectNoneMissing(accepted);
     }
   });
