@@ -4,7 +4,7 @@ import { test, TODAY } from '../tests/browser/preview';
 import { tour, TOURS } from '../tests/browser/tour';
 import { showcase } from '../tests/support/showcase';
 
-const FOR_README = ['light-home', 'light-schedule-taper', 'dark-search', 'dark-weight'];
+const FOR_README = ['light-home', 'light-doses', 'dark-search', 'dark-weight'];
 
 for (const colorScheme of ['light', 'dark']) {
   test.describe(colorScheme, () => {

@@ -90,7 +90,10 @@ export const DURATIONS: Partial<Record<Subtype, string>> = {
 /** A vaccine's interval that is shorter than this belongs to a starting course. */
 export const COURSE_INTERVALS_UNDER = { days: 90, weeks: 13, months: 3, years: 1 } as const;
 
-/** A course's interval is not carried across a gap as long as this. */
+/** Under a month. */
+export const SHORT_INTERVALS_UNDER = { days: 30, weeks: 5, months: 1, years: 1 } as const;
+
+/** Neither a course's interval nor a short one is carried across a gap as long as this. */
 export const COURSE_GAP: Repeat = { every: 6, unit: 'months' };
 
 export const ADULT_AGE: Repeat = { every: 12, unit: 'months' };

@@ -60,6 +60,15 @@ export const DAYS_AHEAD = 2;
 /** Done is offered from `hoursBefore` a dose's time until `hoursAfter` it at most. It is late after `hoursOfGrace`. */
 export const DOSE_WINDOW = { hoursBefore: 2, hoursAfter: 12, hoursOfGrace: 1 } as const;
 
+/** Doses reaches back by this much at a time, and Home counts what wasn't logged for as many days. */
+export const LOOK_BACK = { days: 7, doses: 3 } as const;
+
+/** A Change offers at least this many doses to be the first new one. */
+export const FIRST_NEW_DOSES = 3;
+
+/** A dose that is due before this time tomorrow belongs to tonight. */
+export const END_OF_NIGHT = '06:00';
+
 /** How much of a prescription's instructions Home and a notification show, in characters. */
 export const INSTRUCTIONS_SHOWN = 60;
 
@@ -70,8 +79,13 @@ export const OFFERED_CONTACTS = 3;
 
 export const COMMON_WALK_MINUTES = [15, 30, 45, 60] as const;
 
-/** How many check-ins of note the summary opens with, and how far back it looks for them and for treatment. */
-export const PAGE_ONE = { checkIns: 3, checkInDays: 30, careDays: 14 } as const;
+/** How many check-ins of note and notes on walks the summary opens with, and how far back it looks for check-ins and for the rest. */
+export const PAGE_ONE = { notes: 3, checkInDays: 30, careDays: 14 } as const;
+
+export const WALK_NOTES_IN_SUMMARY = 20;
+
+/** Doses given as needed are counted by the day on up to this many days, and else by the month. */
+export const DAYS_COUNTED_SINGLY = 10;
 
 /** A portrait is at most `side` long. A paper has about `area` pixels, so that a long one stays readable. */
 export const PHOTO_PIXELS = {

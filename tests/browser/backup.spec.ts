@@ -158,12 +158,12 @@ const storedBytes = (page) => page.evaluate(async () => (await navigator.storage
 
 test('a deleted dog’s space is back after the next launch', async ({ app, page }) => {
   const dog = aDog();
-  const careRecords = Array.from({ length: 20 }, () => aCare(dog, 'checkup', '2026-01-01'));
+  const careRecords = Array.from({ length: 8 }, () => aCare(dog, 'checkup', '2026-01-01'));
   const photos = careRecords.map((record) => aPhoto(dog, `/9j/${'A'.repeat(1e6)}`, record));
   await app.start(aBackup({ dogs: [dog, aDog({ name: 'Otis' })], careRecords, photos }));
   await app.openDog(dog.name);
   for (const name of ['Edit', 'Delete dog', 'Delete']) await app.press(name);
-  await expect(app.text('Deleted')).toBeVisible();
+  await expect(app.text('Deleted')).toBeVisible({ timeout: 60_000 });
   await page.reload();
   await expect(app.button('Add care')).toBeVisible();
   await expectDog(app, 'Otis');

@@ -58,6 +58,7 @@ test('one of a senior’s two medications ends', async ({ app }) => {
   await app.press(/^Carprofen, 20 mg given/);
   await app.press('Stop reminding');
   await app.press('Finished');
+  await app.press('Back');
   await expect(app.button(/^Librela, 20 mg given at 10:3\d, Next 2 Feb/)).toBeVisible();
   await expect(app.button(/^Carprofen/)).toBeHidden();
 

@@ -64,7 +64,7 @@ const FORMS = {
     },
   ],
   Change: [onSchedule(/^Librela/, 'Change'), { Amount: '30 mg', Every: '2' }],
-  Dose: [[/^Apoquel/, /^More/], { Amount: '8 mg', Notes: 'Spat half out' }],
+  Dose: [[/^Apoquel/, /^Today, 08:00/, /^More/], { Amount: '8 mg', Notes: 'Spat half out' }],
   'Single dose': [medication(/^Single dose/), { Name: 'Cerenia', Amount: '1 ml' }],
   Pause: [onSchedule(/^Apoquel/, 'Pause'), {}],
   Weight: [quickAdd('Weight'), { 'Weight (kg)': '9' }],
@@ -248,3 +248,50 @@ test('a dog’s sections show without scrolling, however long its allergies are'
   await app.openDog('Biscuit');
   await expect(page.getByRole('tab', { name: 'Walks' })).toBeInViewport({ ratio: 1 });
 });
+
+for (const [width, height, scale] of [
+  [390, 844, 1],
+  [320, 568, 1],
+  [320, 568, 1.5],
+])
+  test(`at ${width} pt with text at ${scale}×, today’s doses are in view, and nothing moves when one is answered`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({ width, height });
+    const step = atTimes({ '08:00': '8 units', '20:00': '6 units' });
+    const insulin = aPrescription(dog, 'Insulin', '2027-01-04', [step], {
+      instructions: 'With food',
+    });
+    const careRecords = [
+      aCare(dog, 'flea_tick', '2026-12-01', { product: 'NexGard Spectra', dose: '1 chew' }),
+    ];
+    await app.start(
+      aBackup({ dogs: [dog, aDog({ name: 'Milo' })], prescriptions: [insulin], careRecords }),
+    );
+    await enlargeText(page, scale);
+
+    /** Taps a button, and compares the rows' places before and after. Their first words stay. */
+    async function expectStill(button, rows) {
+      const places = () =>
+        app
+          .button(rows)
+          .evaluateAll((all) =>
+            all.slice(0, 4).map((row) => Math.round(row.getBoundingClientRect().top)),
+          );
+      await app.button(button).hover();
+      const before = await places();
+      await app.press(button);
+      await expect(app.button(button)).toBeHidden();
+      await expect(app.button('Undo')).toBeVisible();
+      for (const [index, top] of (await places()).entries())
+        expect(Math.abs(top - before[index])).toBeLessThan(8);
+    }
+
+    await expectStill(/^Done: Flea/, /^(Biscuit, Insulin|Check in)/);
+    await app.press(/^Biscuit, Insulin/);
+    for (const name of [/^Today, 20:00/, /^Today, 08:00/, 'Just now: 08:00', 'Skip: 08:00'])
+      await expect(app.button(name)).toBeInViewport({ ratio: 1 });
+    for (const name of ['Skip: 20:00', 'On time: 08:00', 'Skip: 20:00 yesterday'])
+      await expectStill(name, /^(Today|Yesterday), /);
+  });

@@ -153,11 +153,14 @@ async function medication(app, { dogs: [dog] }, at) {
     await app.pick('Type', 'Medication');
   }
 
-  await at('check-amounts', app.text('Check the amounts'));
+  await at('check-amounts', app.button(/Check the amounts/));
   await app.press(/^Insulin/);
-  await at('dose', app.field('Which dose'));
-  await app.press('Skip');
-  await at('skip', app.page.getByRole('dialog'));
+  await at('doses-to-check', app.button('Skip: 08:00'));
+  await app.press(/^Today, 20:00/);
+  await at('dose', app.field('Time given'));
+  await app.press('Save');
+  await at('dose-question', app.button('Log it'));
+  await app.press('Cancel');
   await app.press('Cancel');
   await app.press('Stop reminding');
   await at('stop', app.button('Finished'));
@@ -165,13 +168,18 @@ async function medication(app, { dogs: [dog] }, at) {
   await app.press('Pause');
   await at('pause', app.field('Start again on'));
   await app.press('Cancel');
-  await app.press(/^Insulin/);
   await app.press('Change');
   await at('differing-amounts', app.field('Amount 2'));
   await app.fill({ 'Time 2': '21:00' });
   await at('first-new-dose', app.field('First new dose'));
-  await app.fill({ 'Time 2': '20:00' });
+  await app.choose('08:00 tomorrow', 'First new dose');
+  await app.choose('None of these');
+  await at('last-old-dose', app.field('Last old dose'));
+  await app.press('Save');
+  await at('unusual-gap', app.button('Save it'));
+  await app.press('Keep editing');
   await app.press('Move its doses');
+  await app.press('Discard');
   await at('move-doses', app.field('Move to'));
   await app.pick('Move to', 'Librela');
   await app.press('Save');
@@ -179,11 +187,20 @@ async function medication(app, { dogs: [dog] }, at) {
   await app.press('Cancel');
   await app.press('Cancel');
   await app.press('Discard');
-  await app.press(/^Insulin/);
   await app.press('Change');
   await app.save();
+  await at('doses', app.button('On time: 20:00 yesterday'));
+  await app.press('Change');
+  await app.fill({ 'Amount 2': '7 units' });
+  await app.choose('20:00', 'First new dose');
+  await app.save();
+  await app.press('Change');
+  await at('undo-change', app.button('Undo it'));
+  await app.press('Undo it');
+  await app.save();
+  await app.press('Back');
   await app.press(`Done: Insulin, ${dog.name}`);
-  await expect(app.text('Check the amounts')).toHaveCount(0);
+  await expect(app.button(/Check the amounts/)).toHaveCount(0);
 
   await openSheet();
   await at('medication', app.button(/^New prescription/));
@@ -193,9 +210,10 @@ async function medication(app, { dogs: [dog] }, at) {
   await at('single-dose', app.field('Name'));
   await app.press('Save');
   await at('has-prescription', app.button('No, a separate dose'));
-  await app.press('Yes, one of its doses');
-  await at('which-dose', app.button('Extra dose'));
-  await app.press(/^Due /);
+  await app.press('Yes, open its doses');
+  await at('doses-at-intervals', app.button('Earlier dose'));
+  await app.press(/^Just now/);
+  await app.press('Back');
 
   await openSheet();
   await app.press(/^New prescription/);
@@ -237,7 +255,7 @@ async function medication(app, { dogs: [dog] }, at) {
   await scrollTo(app, app.button(/^Prednisone/));
   await at('schedule-taper', app.button(/^Prednisone/));
   await app.press(/^Prednisone/);
-  await at('prescription-actions', app.button('Log a dose'));
+  await at('doses-of-taper', app.button('Extra dose'));
 }
 
 async function trouble(app, { dogs: [dog] }, at) {

@@ -62,12 +62,16 @@ export async function openDatabaseAsync(name: string): Promise<Connection> {
     async prepareAsync(sql) {
       let prepared: ReturnType<typeof db.prepare> | undefined;
       let isFinalized = false;
+      let isRunning = false;
       return {
         async executeAsync(values) {
           if (isFinalized) throw new Error('Access to closed resource');
+          // The real one would start over, and give both callers the wrong rows.
+          if (isRunning) throw new Error('The statement is in use.');
+          isRunning = true;
           const rows = await call(sql, values, () =>
             execute((prepared ??= db.prepare(sql)), values),
-          );
+          ).finally(() => (isRunning = false));
           return { getAllAsync: async () => rows };
         },
         finalizeAsync: async () => void (isFinalized = true),

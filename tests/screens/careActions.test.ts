@@ -70,7 +70,8 @@ test('Done logs one dose in one transaction however often it is tapped, and Undo
     { dose: '1 chew', lot: null, dateGiven: '2027-01-05', nextDue: '2027-02-05' },
   ]);
   expect(commits).toBe(1);
-  sees('Logged Heartworm dose · 1 chew. Next due 5 Feb 2027');
+  sees('Logged Heartworm dose · 1 chew');
+  sees('Next 5 Feb');
   isNotOffered(/^Done/);
   await press('Undo');
   expect(commits).toBe(2);

@@ -91,7 +91,7 @@ describe('case 118', () => {
     await start(aCare(dog, 'dhpp', '2025-06-01'));
     await addVaccine('Other');
     type({ Name });
-    (hasLepto ? sees : doesNotSee)(/also recorded as leptospirosis/);
+    (hasLepto ? sees : doesNotSee)(/leptospirosis, which this doesn’t record/);
     await press('Save');
     expect(last()).toMatchObject({ subtype: 'dhpp', nextDue: '2028-01-05' });
     doesNotSee('Overdue');
@@ -126,6 +126,17 @@ test('a new birth date says when it moves a reminder, and only then', async () =
     sees(toast);
     await goHome();
   }
+});
+
+test('Export says when photos will be left out', async () => {
+  const visits = ['01', '02', '03'].map((day) => aCare(dog, 'checkup', `2026-12-${day}`));
+  const photos = visits.flatMap((visit, number) =>
+    [...'ABCDE'].map((mark) => aPhoto(dog, `/9j/AA${mark}${number}`, visit)),
+  );
+  await launchWith({ dogs: [dog], careRecords: visits, photos });
+  await openDog('Biscuit');
+  await press('Export');
+  sees(/It will carry 12 photos, and leave out 3 for lack of room\./);
 });
 
 describe('photos', () => {

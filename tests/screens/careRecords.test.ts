@@ -128,7 +128,7 @@ test('after a correction, the toast names the date that Home does', async () => 
   await openRecord(/25 Jan 2026/);
   await setDate('Date given', '2024-01-25');
   await press('Save');
-  reads('Earlier record. Next due 10 Jan 2026');
+  reads('Earlier record. Overdue since 10 Jan 2026');
   await goHome();
   seesRow(/^Rabies.* overdue, 10 Jan 2026/);
 });
@@ -189,7 +189,7 @@ test('a dose dated years ahead hides its series neither on Home nor in the Log, 
   );
   await tab('Log');
   seesRow('Heartworm dose, 1 Mar 2031');
-  seesRow('Heartworm dose, Next due 5 Nov, 5 Oct 2026');
+  seesRow('Heartworm dose, Overdue since 5 Nov, 5 Oct 2026');
   await goHome();
   seesRow('Heartworm dose, 2 months overdue, 5 Nov');
   await press(/^Heartworm dose · check the date/);

@@ -12,20 +12,11 @@ import {
   reads,
   returnAt,
   seesRow,
-  whichDose,
+  pressAll,
+  saveAndGoHome,
 } from '../support/errands';
 import { dump, pending, rows } from '../support/journal';
-import {
-  button,
-  choose,
-  launchWith,
-  press,
-  sees,
-  setDate,
-  tab,
-  type,
-  wait,
-} from '../support/owner';
+import { button, launchWith, press, sees, setDate, tab, type, wait } from '../support/owner';
 import {
   aDog,
   aDose,
@@ -60,14 +51,13 @@ test('a row follows the clock, and a missed dose neither holds up nor stands in 
   await wait(60_000);
   seesRow(/^Insulin, 8 units, Was due at 08:00/);
   await returnAt('2027-01-05T15:00');
-  seesRow(/^Insulin, 6 units, Due at 20:00, 08:00 not logged/);
+  seesRow(/^Insulin, 6 units, Due at 20:00, 2 not logged/);
   isNotOffered(/^Done/);
 
-  await press(/^Insulin/);
-  await whichDose('08:00');
+  await pressAll(/^Insulin/, /^Today, 08:00/);
   await setDate('Time given', '08:10');
-  await press('Save');
-  seesRow('Insulin, 6 units, Due at 20:00, Last given at 08:10');
+  await saveAndGoHome();
+  seesRow('Insulin, 6 units, Due at 20:00, Last given at 08:10, 1 not logged');
   expect(doses()[1]).toEqual(['2027-01-05T08:10', '8 units', '2027-01-05T08:00']);
   expect(alarms()[0]).toBe('2027-01-05T20:00');
 });
@@ -98,37 +88,33 @@ test('Done logs one dose however often it is tapped, and Undo offers it again', 
   seesRow(/^Done/);
 });
 
-test('ahead of its time, Done opens the form while the dose before is unlogged', async () => {
+test('ahead of its time, Done opens Doses while the dose before is unlogged', async () => {
   setClock('2027-01-05T18:30');
   await start(insulin);
   await press(/^Done/);
-  sees('The dose before isn’t logged. Say which one this is.');
-  await press('Save');
-  sees('Choose one.');
+  seesRow('Today, 08:00 · 8 units, Not logged');
   expect(doses()).toEqual([]);
 });
 
 test.each([
-  ['at set times', insulin, 'Extra dose', null],
+  ['at set times', insulin, ['Extra dose', 'Save'], null],
   [
     'at intervals',
     aPrescription(dog, 'Insulin', '2027-01-05', [atIntervals(every(1, 'days'), '8 units')]),
-    'Due tomorrow',
+    ['Just now: tomorrow'],
     '2027-01-06',
   ],
 ])(
   '%s, the row says that today’s dose was given, and a second asks first',
-  async (_, prescription, which, answered) => {
+  async (_, prescription, taps, answered) => {
     await start(prescription);
     await press(/^Done/);
     await press(/^Insulin.*given at 08:05/);
-    await whichDose(which);
-    await press('Save');
-    sees('Record a second one?');
+    await pressAll(...taps);
+    sees('Another dose was given at 08:05 today.');
     await press('Cancel');
     expect(doses()).toHaveLength(1);
-    await press('Save');
-    await press('Record it');
+    await pressAll(taps.at(-1), 'Log it');
     expect(doses().map(([, , answers]) => answers)).toEqual([
       expect.stringMatching(/^2027-01-05/),
       answered,
@@ -139,9 +125,9 @@ test.each([
 test('a different amount belongs to that dose alone', async () => {
   setClock('2027-01-05T20:00');
   await start(daily('Carprofen', '08:00', '20:00'));
-  await press(/^Carprofen/);
+  await pressAll(/^Carprofen/, /^Today, 20:00/);
   type({ Amount: '1 tablet' });
-  await press('Save');
+  await saveAndGoHome();
   await returnAt('2027-01-06T08:00');
   await press(/^Done/);
   expect(doses().map(([, amount]) => amount)).toEqual(['1 tablet', '2 tablets']);
@@ -150,9 +136,9 @@ test('a different amount belongs to that dose alone', async () => {
 test('the owner says which dose a late one is, and the next is still due', async () => {
   setClock('2027-01-05T11:40');
   await start(daily('Eye drops', '08:30', '12:30'));
-  await press(/^Eye drops/);
-  await whichDose('08:30');
-  await press('Save');
+  await pressAll(/^Done/, 'Just now: 08:30');
+  sees('This is the dose due at 08:30 today.');
+  await pressAll('Log it', 'Back');
   expect(doses()).toEqual([['2027-01-05T11:40', '2 tablets', '2027-01-05T08:30']]);
   seesRow(/^Eye drops, 2 tablets, Due at 12:30/);
   expect(alarms()[0]).toBe('2027-01-05T12:30');
@@ -160,19 +146,16 @@ test('the owner says which dose a late one is, and the next is still due', async
 
 test('a dose that the owner calls extra stays so when its date is set', async () => {
   await start(insulin);
-  await press(/^Insulin/);
-  await choose('Extra dose');
+  await pressAll(/^Insulin/, 'Extra dose');
   type({ Amount: '2 units' });
   await setDate('Date given', '2027-01-04');
   await press('Save');
   expect(doses()).toEqual([['2027-01-04', '2 units', null]]);
 });
 
-test('last night’s dose stays chosen when the date is set to yesterday', async () => {
+test('the form of a lapsed dose starts with its day and no time', async () => {
   await start(insulin);
-  await press(/^Insulin/);
-  await choose('20:00 yesterday');
-  await setDate('Date given', '2027-01-04');
+  await pressAll(/^Insulin/, /^Yesterday, 20:00/);
   await press('Save');
   expect(doses()).toEqual([['2027-01-04', '6 units', '2027-01-04T20:00']]);
 });
@@ -180,13 +163,8 @@ test('last night’s dose stays chosen when the date is set to yesterday', async
 test('a day’s doses are listed by their times, whatever the order of entry', async () => {
   setClock('2027-01-05T21:00');
   await start(daily('Gabapentin', '08:00', '14:00', '20:00'));
-  for (const time of ['14:00', '20:00', '08:00']) {
-    await press(/^Gabapentin/);
-    await whichDose(time);
-    await setDate('Time given', time);
-    await press('Save');
-  }
-  seesRow('Gabapentin, 2 tablets given at 20:00');
+  await pressAll(/^Gabapentin/, 'On time: 14:00', 'On time: 20:00', 'On time: 08:00', 'Back');
+  seesRow(/^Gabapentin, .*Last given at 20:00/);
   await tab('Log');
   const times = screen
     .getAllByRole('button', { name: /^Gabapentin/ })
@@ -194,17 +172,18 @@ test('a day’s doses are listed by their times, whatever the order of entry', a
   expect(times).toEqual(['20:00', '14:00', '08:00']);
 });
 
-test('one given as needed shows its time on Home for 24 hours, and a second needs no question', async () => {
+test('one given as needed shows its time on Home for 24 hours, and one hours later needs no question', async () => {
   await start(aPrescription(dog, 'Tramadol', '2027-01-01', [asNeeded('50 mg')]));
   isNotOffered(/^Tramadol/);
   await addMedication('Tramadol');
-  await press('Save');
+  await pressAll('Log a dose', 'Save', 'Back');
   await returnAt('2027-01-05T13:00');
-  await press('Tramadol, 50 mg, As needed, Last given at 08:05');
-  await press('Save');
+  await press('Tramadol, 50 mg, As needed, 1 in 24 hours, Last given at 08:05');
+  await pressAll('Log a dose', 'Save', 'Back');
+  seesRow(/2 in 24 hours/);
   expect(doses()).toHaveLength(2);
   await returnAt('2027-01-06T12:55');
-  seesRow(/Last given at 13:00 yesterday/);
+  seesRow(/1 in 24 hours, Last given at 13:00 yesterday/);
   await returnAt('2027-01-06T13:05');
   isNotOffered(/^Tramadol/);
   expect(pending()).toEqual([]);
@@ -214,7 +193,7 @@ test('deleting a dose leaves its due time unlogged', async () => {
   await start(insulin, aDose(insulin, '2027-01-04T20:00'), aDose(insulin, '2027-01-05T08:00'));
   await deleteRecord(/^Insulin,.* 5 Jan/, 'dose');
   await goHome();
-  seesRow('Insulin, 8 units, Due at 08:00');
+  seesRow('Insulin, 8 units, Due at 08:00, 1 not logged');
 });
 
 test('correcting an old dose changes neither the prescription, the other doses nor the reminders', async () => {
@@ -226,10 +205,9 @@ test('correcting an old dose changes neither the prescription, the other doses n
   type({ Amount: '5 units' });
   await setDate('Date given', '2027-01-10');
   await press('Save');
-  sees('Choose one.');
-  await whichDose(/^20:00 on 10 Jan/);
-  await press('Save');
-  expect(doses()[0]).toEqual(['2027-01-10T20:00', '5 units', '2027-01-10T20:00']);
+  sees('This is the dose due at 20:00 on 4 Jan.');
+  await press('Log it');
+  expect(doses()[0]).toEqual(['2027-01-10T20:00', '5 units', '2027-01-04T20:00']);
   expect(state()).toEqual(before);
 });
 
@@ -251,10 +229,9 @@ test('correcting or deleting the last injection moves the next', async () => {
   ]);
   await start(injection, aDose(injection, '2026-11-20'), aDose(injection, '2026-12-20'));
   await press(/^Cytopoint, 20 mg, Due in 15 days/);
-  await press(/^Last given/);
+  await press(/^Sun 20 Dec/);
   await setDate('Date given', '2026-12-23');
-  await whichDose(/^Due 20 Dec/);
-  await press('Save');
+  await saveAndGoHome();
   seesRow(/^Cytopoint, 20 mg, Due in 18 days/);
   await deleteRecord(/^Cytopoint,.* 23 Dec/, 'dose');
   await goHome();
@@ -263,18 +240,18 @@ test('correcting or deleting the last injection moves the next', async () => {
 
 test('a form left open over midnight saves the dose and the amount that it showed', async () => {
   setClock('2027-01-05T23:58');
-  await start(insulin);
-  await press(/^Insulin/);
-  reads('Saving logs the dose of 20:00 (6 units) as given today.');
+  await start(daily('Pill', '08:00', '23:00'));
+  await pressAll(/^Pill/, /^Today, 23:00/);
+  reads('Saving logs the dose of 23:00 (2 tablets) as given today.');
   await wait(240_000);
-  reads('Saving logs the dose of 20:00 yesterday (6 units) as given on 5 Jan 2027.');
+  reads('Saving logs the dose of 23:00 yesterday (2 tablets) as given on 5 Jan 2027.');
   await press('Save');
-  expect(doses()).toEqual([['2027-01-05T23:58', '6 units', '2027-01-05T20:00']]);
+  expect(doses()).toEqual([['2027-01-05T23:58', '2 tablets', '2027-01-05T23:00']]);
 });
 
 test('a form left open until the next dose draws near does not become that dose', async () => {
   await start(insulin);
-  await press(/^Insulin/);
+  await pressAll(/^Insulin/, /^Today, 08:00/);
   await returnAt('2027-01-05T18:30');
   await press('Save');
   expect(doses()).toEqual([['2027-01-05T08:05', '8 units', '2027-01-05T08:00']]);
@@ -283,7 +260,7 @@ test('a form left open until the next dose draws near does not become that dose'
 
 test('a dose cannot be given later than now', async () => {
   await start(insulin);
-  await press(/^Insulin/);
+  await pressAll(/^Insulin/, /^Today, 20:00/);
   await setDate('Time given', '20:00');
   await press('Save');
   sees('Can’t be in the future.');
@@ -292,13 +269,13 @@ test('a dose cannot be given later than now', async () => {
 
 test('a dose keeps a photo of its label, and the next dose does not copy it', async () => {
   await start(insulin);
-  await press(/^Insulin/);
+  await pressAll(/^Insulin/, /^Today, 08:00/);
   phone.pickedPhoto = { width: 800, height: 600 };
   await press('Add photo');
   await press('Save');
   await returnAt('2027-01-05T20:00');
-  await press(/^Insulin/);
-  await press('Save');
+  await press(/^Today, 20:00/);
+  await saveAndGoHome();
   expect(rows('photos')).toMatchObject([{ recordId: rows('careRecords')[0].id }]);
   await deleteRecord(/^Insulin.*1 photo/, 'dose');
   expect(rows('photos')).toEqual([]);

@@ -13,7 +13,9 @@ import {
   returnAt,
   seesRow,
   summary,
-  whichDose,
+  saveAndGoHome,
+  chooseIn,
+  doseLines,
 } from '../support/errands';
 import { pending, rows } from '../support/journal';
 import { lasting } from '../support/medicines';
@@ -67,12 +69,12 @@ test('case 99: a row that is tapped and saved records nothing, and tomorrow’s 
   await choose('2');
   await press('Amounts differ');
   type({ 'Amount 2': '6 units' });
-  await pressAll('Save', /^Insulin/, 'Save');
-  sees('Choose one.');
-  nothingIsChosenIn('Which dose');
+  await pressAll('Save', /^Insulin/, /^Tomorrow, 08:00/, 'Save');
+  sees('Log Insulin as given at 20:05 today?');
+  sees('This is the dose due at 08:00 tomorrow.');
+  await pressAll('Cancel', 'Cancel', 'Extra dose');
   expect(field('Amount')).toHaveDisplayValue('');
   expect(doses()).toEqual([]);
-  await whichDose('Extra dose');
   await press('Save');
   expect(alarms()[0]).toBe('2027-01-06T08:00');
 });
@@ -84,11 +86,11 @@ test('case 100: a dose that was due before a change of times is still that dose'
   await setDate('Time 1', '06:00');
   await setDate('Time 2', '18:00');
   nothingIsChosenIn('First new dose');
-  await choose('18:00 · 22 h after the last dose');
-  await pressAll('Save', /^Insulin/);
-  await whichDose('08:00');
-  await press('Save');
-  expect(doses()[1]).toEqual(['2027-01-05T13:00', '8 units', '2027-01-05T08:00']);
+  await choose('18:00', 'First new dose');
+  nothingIsChosenIn('Last old dose');
+  await choose('08:00', 'Last old dose');
+  await pressAll('Save', 'On time: 08:00');
+  expect(doses()[1]).toEqual(['2027-01-05T08:00', '8 units', '2027-01-05T08:00']);
   expect(pending()[0]).toEqual([
     'Biscuit: Insulin',
     'Due at 18:00 · 6 units',
@@ -97,10 +99,10 @@ test('case 100: a dose that was due before a change of times is still that dose'
 });
 
 describe.each([
-  ['08:00', '20:00', '12:00', /^20:00 ·/],
-  ['08:00', '20:00', '12:00', /^20:00 tomorrow/],
-  ['20:00', '08:00', '21:00', /^08:00 tomorrow/],
-])('case 101: ten days moved from %s to %s at %s, starting %s', (from, to, time, first) => {
+  ['08:00', '20:00', '12:00', '20:00', '2 doses today?'],
+  ['08:00', '20:00', '12:00', '20:00 tomorrow', 'None of these'],
+  ['20:00', '08:00', '21:00', '08:00 tomorrow', null],
+])('case 101: ten days moved from %s to %s at %s, starting %s', (from, to, time, first, asked) => {
   test.each([
     ['a course', [], 0],
     ['a taper', [atTimes({ [from]: '5 mg' }, lasting(4))], 4],
@@ -113,9 +115,11 @@ describe.each([
     await start(course, ...givenAt(course, ...['05', '06', '07'].map((day) => `${day}T${from}`)));
     await pressAll(/^Pill/, 'Change');
     await setDate(screen.getAllByRole('button', { name: 'Time 1' })[0], to);
-    await choose(first);
+    await choose(first, 'First new dose');
+    if (asked === 'None of these') await choose(asked);
     reads(`${7 + tapering} doses, from`);
     await press('Save');
+    if (asked) await press('Save it');
     expect(pending().map(([, body]) => body)).toEqual([
       ...Array(7).fill(`Due at ${to} · 10 mg`),
       ...Array(tapering).fill(`Due at ${from} · 5 mg`),
@@ -129,10 +133,15 @@ test('case 102: a new time makes nothing due before it', async () => {
   await start(pill, ...givenAt(pill, '04T08:00'));
   await pressAll(/^Pill/, 'Change');
   await setDate('Time 1', '21:00');
-  await choose('21:00 · 37 h after the last dose');
+  await choose('21:00', 'First new dose');
+  await choose('None of these');
   await press('Save');
-  seesRow(/^Pill, 1, Due at 21:00/);
-  doesNotSee(/Was due|not logged/);
+  sees('37 h without a dose?');
+  await press('Save it');
+  expect(doseLines().slice(0, 2)).toEqual([
+    'Today, 21:00 · 1, Next',
+    'Yesterday, 08:00 · 1, Given on time',
+  ]);
   expect(alarms()[0]).toBe('2027-01-05T21:00');
 });
 
@@ -176,7 +185,7 @@ test('case 104: as needed, the row has the amount to give, and Finished asks', a
   await start(pill, ...givenAt(pill, '05T07:00'));
   await pressAll(/^Gabapentin/, 'Change');
   type({ Amount: '100 mg' });
-  await pressAll('Save', /^Gabapentin, 100 mg/, 'Finished');
+  await pressAll('Save', 'Back', /^Gabapentin, 100 mg/, 'Finished');
   sees('Is Gabapentin finished?');
   expect(rows('prescriptions')).toMatchObject([{ state: 'reminding' }]);
   await press('Finished');
@@ -184,16 +193,14 @@ test('case 104: as needed, the row has the amount to give, and Finished asks', a
   expect(doses()).toEqual([['2027-01-05T07:00', '200 mg', null]]);
 });
 
-test('case 105: last night’s dose is chosen, put on time and saved', async () => {
+test('case 105: last night’s dose is put on time', async () => {
   setClock('2027-01-05T07:30');
   await start(insulin, ...givenAt(insulin, '04T08:00'));
-  await press(/^Insulin/);
-  await choose('20:00 yesterday');
-  await pressAll('On time', 'Save');
+  await pressAll(/^Insulin/, 'On time: 20:00 yesterday');
   expect(doses()[1]).toEqual(['2027-01-04T20:00', '6 units', '2027-01-04T20:00']);
 });
 
-test('case 106: three hours after a dose in Los Angeles, Done in Berlin opens the form and says why', async () => {
+test('case 106: three hours after a dose in Los Angeles, Done in Berlin asks, and says why', async () => {
   setTimeZone('America/Los_Angeles');
   setClock('2027-01-05T20:00');
   await start(insulin);
@@ -201,8 +208,7 @@ test('case 106: three hours after a dose in Los Angeles, Done in Berlin opens th
   setTimeZone('Europe/Berlin');
   await returnAt('2027-01-06T08:00');
   await press(/^Done/);
-  sees(/^Another dose was given or logged a short while ago/);
-  nothingIsChosenIn('Which dose');
+  sees('Another dose was given at 20:00 yesterday. That was at 05:00 today by the clock here.');
   expect(doses()).toHaveLength(1);
 });
 
@@ -212,7 +218,7 @@ test('case 106: so it does after a Done with the clock in 2031', async () => {
   await press(/^Done/);
   await returnAt('2027-01-05T08:05');
   await press(/^Done/);
-  sees(/^A dose is dated in the future/);
+  sees(/^Another dose is dated 5 Jan 2031/);
   expect(doses()).toHaveLength(1);
 });
 
@@ -269,7 +275,7 @@ test('case 108: after an upgrade, the evening’s amount is the evening’s, and
   );
   await press('Replace');
   seesRow(/^Pill, 5 mg, Due at 20:00.*Check the amounts/);
-  await pressAll(/^Done/, 'Cancel');
+  await pressAll(/^Done/, 'Back');
   expect(doses()).toHaveLength(18);
   expect(await summary()).not.toMatch(/10 mg[^A-Z]*20:00/);
 });
@@ -279,10 +285,12 @@ describe('case 109', () => {
 
   test('a dog that is brought back has missed nothing', async () => {
     await launchWith({ dogs: [{ ...dog, archivedOn: '2027-01-04' }], prescriptions: [insulin] });
+    await returnAt('2027-01-08T15:00');
     await openDog('Biscuit');
     await press('Bring back');
     await goHome();
-    seesRow('Insulin, 6 units, Due at 20:00');
+    await press('Insulin, 6 units, Due at 20:00');
+    expect(doseLines().slice(1).join()).toMatch(/^(.*?, Paused){7}$/);
   });
 
   test.each(['finished', 'silent'])('nor has a %s medicine that is resumed', async (state) => {
@@ -307,16 +315,18 @@ describe('case 109', () => {
 });
 
 test.each([
-  ['Yes, from that dose', '9 units'],
-  ['No, from the next', '8 units'],
-])('a new amount asks about the dose on offer, and takes “%s”', async (answer, amount) => {
+  ['08:00', '9 units'],
+  ['20:00', '8 units'],
+])('a new amount asks about the dose on offer, and starts at %s', async (answer, amount) => {
   setClock('2027-01-05T08:30');
   await start(insulin);
   await pressAll(/^Insulin/, 'Change');
   type({ 'Amount 1': '9 units' });
   await press('Save');
-  sees('Does the change cover the dose of 08:00?');
-  await pressAll(answer, /^Done/);
+  sees('Choose one.');
+  await chooseIn('First new dose', answer);
+  await saveAndGoHome();
+  await press(/^Done/);
   expect(doses()).toEqual([['2027-01-05T08:30', amount, '2027-01-05T08:00']]);
   expect(pending()[1][1]).toBe('Due at 08:00 · 9 units');
 });

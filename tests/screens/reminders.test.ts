@@ -240,7 +240,7 @@ test('a notification stays in the tray until all that it names is logged', async
   deliver();
   await returnToApp();
   await press(/^Done.*Heartworm/);
-  expect(showing()).toEqual(['Biscuit: Heartworm dose and Flea and tick']);
+  expect(showing()).toEqual(['Biscuit: Flea and tick and Heartworm dose']);
   await press(/^Done.*Flea/);
   expect(showing()).toEqual([]);
 });
@@ -294,9 +294,8 @@ describe('a dose at 08:00', () => {
     await returnAt('2027-01-06T08:05');
     deliver();
     await press(/^Insulin/);
-    await press('Skip');
     expect(showing()).toEqual(['Biscuit: Insulin']);
-    await press('Skip');
+    await press('Skip: 08:00');
     expect(showing()).toEqual([]);
   });
 

@@ -10,7 +10,7 @@ import {
   openSchedule,
   pressAll,
   seesRow,
-  whichDose,
+  saveAndGoHome,
 } from '../support/errands';
 import { pending, rows } from '../support/journal';
 import { choose, field, launchWith, pick, press, sees, setDate, type } from '../support/owner';
@@ -59,33 +59,21 @@ test('a single dose needs a name, offers those already used, and has no reminder
 });
 
 test.each([
-  ['Yes, one of its doses', carprofen.id, 'Carprofen, 50 mg given at 10:00, Next 12 Jan'],
-  ['No, a separate dose', null, /^Carprofen, 75 mg, 4 days overdue/],
+  ['Yes, open its doses', 1, 'Just now: 1 Jan'],
+  ['No, a separate dose', 2, /^Carprofen, 75 mg, 4 days overdue/],
 ])(
   'a single dose with a current prescription’s name asks, and takes “%s”',
-  async (answer, prescriptionId, row) => {
+  async (answer, count, control) => {
     await start(carprofen, firstDose);
     await addMedication('Single dose');
     type({ Name: ' carprofen', Amount: '50 mg' });
-    await press('Save');
-    await press('Cancel');
+    await pressAll('Save', 'Cancel');
     expect(doses()).toHaveLength(1);
-    await press('Save');
-    await press(answer);
-    if (prescriptionId) await press(/^Due 1 Jan/);
-    expect(rows('careRecords')[1]).toMatchObject({ prescriptionId, dose: '50 mg' });
-    seesRow(row);
+    await pressAll('Save', answer);
+    expect(doses()).toHaveLength(count);
+    seesRow(control);
   },
 );
-
-test('a single dose that joins a prescription takes no amount that the form didn’t show', async () => {
-  await start(carprofen, firstDose);
-  await addMedication('Single dose');
-  type({ Name: 'Carprofen' });
-  await press('Save');
-  await pressAll('Yes, one of its doses', /^Due 1 Jan/);
-  expect(rows('careRecords')[1]).toMatchObject({ prescriptionId: carprofen.id, dose: null });
-});
 
 test('an injection at the same visit as a vaccine keeps its date and clinic', async () => {
   await launchWith({ dogs: [dog] });
@@ -114,10 +102,9 @@ test('Medication offers only current prescriptions, each with its own amount', a
   });
   await addCare('Medication');
   isNotOffered(/^Adequan/);
-  await press('Apoquel, Log a dose');
-  await press('Save');
+  await pressAll('Apoquel, Log a dose', 'Just now: 08:00', 'Back');
   await addMedication('Carprofen');
-  await press('Save');
+  await press(/^Just now/);
   expect(doses().map(([, amount]) => amount)).toEqual(['16 mg', '75 mg']);
 });
 
@@ -126,7 +113,7 @@ test('a misspelt dose that is corrected joins the running prescription', async (
   await openRecord(/^Carprofin/);
   type({ Name: 'Carprofen' });
   await press('Save');
-  await pressAll('Yes, one of its doses', /^Due 1 Jan/);
+  await press('Yes, move it there');
   sees('Saved Carprofen. Next due 8 Jan 2027');
   await goHome();
   seesRow(/^Carprofen, 75 mg, Due in 3 days/);
@@ -136,8 +123,8 @@ test('an old paper’s dose leaves a running prescription alone', async () => {
   await start(carprofen, firstDose, aDose(carprofen, '2027-01-01'));
   const before = [rows('prescriptions'), pending()];
   await addMedication('Carprofen');
+  await press('Earlier dose');
   await setDate('Date given', '2022-10-01');
-  await whichDose('Extra dose');
   await press('Save');
   expect(doses()).toHaveLength(3);
   expect([rows('prescriptions'), pending()]).toEqual(before);
@@ -162,30 +149,11 @@ test('a forgotten dose at intervals has the amount that was prescribed then', as
   ]);
   await start(raised, aDose(raised, '2026-12-01'), aDose(raised, '2026-12-29'));
   await addMedication('Cytopoint');
+  await press('Earlier dose');
+  await setDate('Date given', '2026-12-22');
   expect(field('Amount')).toHaveDisplayValue('75 mg');
   await setDate('Date given', '2026-12-08');
-  await whichDose(/^Due 8 Dec/);
   expect(field('Amount')).toHaveDisplayValue('20 mg');
-});
-
-test('a name that another prescription has offers a join, which keeps the other’s steps', async () => {
-  const twin = aPrescription(dog, 'Carprofin', '2027-01-01', [
-    atIntervals(every(1, 'days'), '5 mg'),
-  ]);
-  await launchWith({
-    dogs: [dog],
-    prescriptions: [carprofen, twin],
-    careRecords: [firstDose, aDose(twin, '2027-01-01')],
-  });
-  await pressAll(/^Carprofin/, 'Change');
-  type({ Name: 'carprofen' });
-  await pressAll('Save', 'Join');
-  seesRow(/^Carprofen, 75 mg, Due in 3 days/);
-  expect(rows('prescriptions')).toHaveLength(1);
-  expect(rows('careRecords')).toMatchObject([
-    { dose: '75 mg' },
-    { product: 'Carprofen', dose: '5 mg' },
-  ]);
 });
 
 test('moving doses to a finished prescription says that no reminder will come', async () => {
@@ -208,11 +176,7 @@ test('a dose that was logged under the wrong prescription moves, and that one is
   await openRecord(/^Carprofen,.* 1 Jan/);
   await press(/^More/);
   await pick('Belongs to', 'Adequan');
-  await press('Save');
-  sees('Choose one.');
-  await whichDose(/^Due 1 Jan/);
-  await press('Save');
-  await goHome();
+  await saveAndGoHome();
   seesRow(/^Carprofen, 75 mg, 4 days overdue/);
   seesRow(/^Adequan, 75 mg, Due in 3 days/);
 });

@@ -84,8 +84,18 @@ export const doses = () =>
 export const chooseIn = (label, name) =>
   screen.queryAllByRole('radio', { name }).length > 0 ? choose(name, label) : pick(label, name);
 
-export const whichDose = (name) => chooseIn('Which dose', name);
-
 export async function pressAll(...names) {
   for (const name of names) await press(name);
+}
+
+/** The lines of Doses that are drawn, each as a screen reader says it. */
+export const doseLines = () =>
+  buttonsNamed(/^(Today|Yesterday|Tomorrow|\w{3} \d+ \w{3}( \d{4})?), /).map(
+    ({ props }) => props.accessibilityLabel,
+  );
+
+/** Saves a form, and goes back to Home from the Doses that it was opened on. */
+export async function saveAndGoHome() {
+  await press('Save');
+  await goHome();
 }

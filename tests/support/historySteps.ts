@@ -5,6 +5,7 @@ import { read } from '@/services/database/connection';
 import { entryTables, marksTable, prescriptionsTable } from '@/services/database/tables';
 import { newIdentity } from '@/services/device/crypto';
 import { deleteRecord, readCareHistory, saveRecord } from '@/services/journal/care';
+import { logDose, readDoses, skipDose } from '@/services/journal/doses';
 import { saveDog } from '@/services/journal/household';
 import { readMedicineContext, savePrescription } from '@/services/journal/prescriptions';
 import { logDone, readSchedule, saveReminder } from '@/services/journal/schedule';
@@ -13,18 +14,14 @@ import { agendaOf, careItem, doneOf, medicineItem } from '@/utils/agenda/items';
 import { toWallTime } from '@/utils/basics/dates';
 import { checkCare } from '@/utils/forms/care/check';
 import { newCareDraft, storedCareDraft } from '@/utils/forms/care/draft';
-import {
-  checkDose,
-  EXTRA_DOSE,
-  newDoseDraft,
-  storedDoseDraft,
-  withDateGiven,
-} from '@/utils/forms/dose';
+import { checkDose, doseDraft, otherDoseOf } from '@/utils/forms/dose';
 import { checkPrescription } from '@/utils/forms/prescription/check';
 import { changeDraft, newPrescriptionDraft } from '@/utils/forms/prescription/draft';
 import { NEW_STEP } from '@/utils/forms/prescription/stepDraft';
+import { doseLines } from '@/utils/prescriptions/doseLines';
 import { toMedicine } from '@/utils/prescriptions/medicine';
 import { daysLater } from './arbitraries';
+import { undone } from './changes';
 import { backupText, restoreText } from './journal';
 import { setTimeZone } from './time';
 
@@ -68,36 +65,48 @@ export function stepsFor(dog, stored) {
     return { record: value.id, resuggests: true, promised: careItem(series, dog) };
   }
 
-  async function checkDoseForm(draft, record?) {
-    const focus = { day: draft.dateGiven, withoutId: record?.id };
-    const loaded = (await readMedicineContext(dog.id, focus)).medicines;
-    const context = { ...newIdentity(), now: now(), openedAt: now(), dog, stored: record };
-    const others = stored().records.filter(({ id }) => id !== record?.id);
-    const [few, all] = [loaded, loaded.map((one) => withAllDoses(one, others))].map((medicines) =>
-      checkDose(draft, { ...context, medicines }),
-    );
-    assert.deepEqual(
-      [few.value, few.choices],
-      [all.value, all.choices],
-      'the form needs more doses',
-    );
-    return few;
+  /** Saves a dose's form with `typed` in it, and says yes to any question. `start` is what it opened on. */
+  async function saveDose(start, typed) {
+    const opened = { ...start, ...newIdentity(), now: now(), openedAt: now(), dog };
+    const contextOn = async (day) => {
+      const { medicines } = await readMedicineContext(dog.id, { day, withoutId: start.stored?.id });
+      return { ...opened, medicines };
+    };
+    const draft = { ...doseDraft(await contextOn(now().day)), ...typed };
+    const context = await contextOn(draft.dateGiven ?? now().day);
+    const others = stored().records.filter(({ id }) => id !== start.stored?.id);
+    const { value, doubts, after } = checkDose(draft, context);
+    const medicines = context.medicines.map((one) => withAllDoses(one, others));
+    const all = checkDose(draft, { ...context, medicines });
+    assert.deepEqual([value, doubts], [all.value, all.doubts], 'the form needs more doses');
+    if (!value) return false;
+    const touched = start.due ?? start.stored;
+    if (touched)
+      assert.equal(value.answers, touched.answers, 'the form was turned to another dose');
+    await saveRecord(value);
+    const logged =
+      value.dateGiven === start.stored?.dateGiven
+        ? null
+        : { dose: value, wasAsked: doubts.length > 0 };
+    return { record: value.id, logged, promised: medicineItem(after, dog, now()) };
   }
 
-  /** Where the form asks which dose, the history's `choice` answers. */
-  async function saveDose(draft, record?, choice = null) {
-    const { choices, isOpen } = await checkDoseForm(draft, record);
-    const which =
-      isOpen || choice !== null ? (choices[choice ?? 0]?.answers ?? EXTRA_DOSE) : draft.which;
-    const { value, after } = await checkDoseForm({ ...draft, which }, record);
-    if (!value) return false;
-    assert.equal(
-      value.answers,
-      which === EXTRA_DOSE ? null : which,
-      'it answers what was not chosen',
-    );
-    await saveRecord(value);
-    return { record: value.id, promised: medicineItem(after, dog, now()) };
+  /** One of the lines that fit, on the Doses of one of the prescriptions. */
+  async function pickLine(index, fits) {
+    const id = pick(await medicines(), index)?.prescription.id;
+    if (!id) return {};
+    const { medicine, from } = await readDoses(id, index % 7 ? 1 : 2, now().day);
+    const lines = doseLines(medicine, from, now());
+    const all = doseLines(withAllDoses(medicine, stored().records), from, now());
+    assert.deepEqual(lines, all, 'Doses needs more doses');
+    return { id, medicine, line: pick(lines.filter(fits), index >> 1) };
+  }
+
+  /** Runs a one-tap way of logging, and says yes to any question. */
+  async function tapping(log) {
+    let wasAsked = false;
+    const dose = await log(async () => (wasAsked = true));
+    return { record: dose.id, logged: { dose, wasAsked } };
   }
 
   async function savePrescribed(draft, index, medicine?) {
@@ -108,15 +117,12 @@ export function stepsFor(dog, stored) {
       now: now(),
       stored: medicine && { medicine, openedAt: now() },
     };
-    const { firstDoses = [], value: unasked } = checkPrescription(
-      { ...draft, firstDose: null },
-      context,
-    );
-    assert.ok(firstDoses.length < 2 || !unasked, 'a first dose was guessed');
-    const { value, after } = checkPrescription(
-      { ...draft, firstDose: pick(firstDoses, index) ?? null },
-      context,
-    );
+    const { firstDoses = [] } = checkPrescription({ ...draft, firstDose: null }, context);
+    const picked = { ...draft, firstDose: pick(firstDoses, index) ?? null, lastOldDose: null };
+    const { lastOldDoses = [], value: unasked } = checkPrescription(picked, context);
+    assert.ok(lastOldDoses.length === 0 || !unasked, 'a last old dose was guessed');
+    const lastOldDose = pick([...lastOldDoses, 'none'], index >> 2);
+    const { value, after } = checkPrescription({ ...picked, lastOldDose }, context);
     if (!value) return false;
     await savePrescription(value);
     const promised = medicineItem(after, dog, now());
@@ -126,7 +132,6 @@ export function stepsFor(dog, stored) {
   const toStepDraft = ({ endsBy, length, ...step }, isLast) => ({
     ...NEW_STEP,
     ...step,
-    timesADay: step.times.length,
     amount: newAmount(),
     amounts: step.times.map(newAmount),
     end: endsBy === 'ongoing' && !isLast ? 'length' : endsBy,
@@ -178,17 +183,23 @@ export function stepsFor(dog, stored) {
         choice,
       ),
 
-    async change({ index, step, what, covers }) {
+    async change({ index, step, what, isUndone }) {
       const medicine = pick(await medicines(), index);
       if (!medicine) return false;
+      const back = isUndone && undone(medicine, now());
+      if (back) {
+        await savePrescription({ prescription: back.prescription, firstDose: null });
+        const promised = medicineItem(back, dog, now());
+        return { reminder: promised.id, promised, before: medicine };
+      }
       const draft = changeDraft(medicine, now());
       const [head, ...later] = draft.steps;
       if (!head) return false;
       const fresh = toStepDraft(step, later.length === 0);
-      const { times, timesADay, amounts, end, length, lastDay } = fresh;
+      const { times, amounts, end, length, lastDay } = fresh;
       const changed = {
         amount: { ...head, amount: fresh.amount, amounts: null },
-        times: { ...head, times, timesADay, amounts },
+        times: { ...head, times, amounts },
         clock: {
           ...head,
           times: head.times.map(
@@ -199,7 +210,7 @@ export function stepsFor(dog, stored) {
         all: fresh,
       }[what];
       const result = await savePrescribed(
-        { ...draft, covers, steps: [changed, ...later] },
+        { ...draft, steps: [changed, ...later] },
         index >> 1,
         medicine,
       );
@@ -213,19 +224,21 @@ export function stepsFor(dog, stored) {
       );
     },
 
-    async addDose({ index, daysAgo, time, choice, isUndone }) {
-      const medicine = pick(await medicines(), index);
-      if (!medicine) return false;
-      const opened = newDoseDraft(now(), medicine);
-      const item = medicineItem(medicine, dog, now());
-      if (item.due && opened.which?.includes('T'))
-        assert.deepEqual([doneOf(item, now()), item.due.answers], ['log', opened.which]);
-      const draft = {
-        ...opened,
-        ...(daysAgo > 0 && { ...withDateGiven(opened, dayIn(-daysAgo)), timeGiven: time ?? '' }),
-      };
-      assert.ok([opened.which, null].includes(draft.which), 'a date chose another dose');
-      return undoing(isUndone, await saveDose(draft, undefined, choice));
+    async addDose({ index, daysAgo, time, isOfLine, isUndone }) {
+      const { id, medicine, line } = await pickLine(index, ({ status }) => status !== 'given');
+      if (!id || (isOfLine ? !line : !otherDoseOf(medicine, now()))) return false;
+      const start = { prescriptionId: id, due: isOfLine ? line.due : undefined };
+      const typed = daysAgo > 0 ? { dateGiven: dayIn(-daysAgo), timeGiven: time ?? '' } : {};
+      return undoing(isUndone, await saveDose(start, typed));
+    },
+
+    async answerLine({ index, button, isUndone }) {
+      const { id, line } = await pickLine(index, ({ buttons }) => buttons.includes(button));
+      if (!line) return false;
+      const result = await tapping((confirm) => logDose(id, line.due, button, confirm));
+      const { dose, answers } = result.logged.dose;
+      assert.deepEqual([dose, answers], [line.due.amount, line.due.answers]);
+      return undoing(isUndone, result);
     },
 
     async correct({ index, daysAgo }) {
@@ -234,8 +247,7 @@ export function stepsFor(dog, stored) {
       const dateGiven = dayIn(-daysAgo);
       if (record.type !== 'medication')
         return saveCare({ ...storedCareDraft(record), dateGiven }, record);
-      const clean = storedDoseDraft(record);
-      return saveDose({ ...clean, ...withDateGiven(clean, dateGiven) }, record);
+      return saveDose({ stored: record }, { dateGiven });
     },
 
     async delete({ index }) {
@@ -253,28 +265,26 @@ export function stepsFor(dog, stored) {
         jest.setSystemTime(Math.max(Date.now(), +new Date(`${next.day}T${next.time ?? '09:00'}`)));
       const item = pick(await offered(), index);
       if (!item) return {};
-      const [first, second] = await Promise.allSettled([logDone(item), logDone(item)]);
-      assert.deepEqual([first.status, second.status], ['fulfilled', 'rejected']);
+      const result = await tapping((confirm) => logDone(item, confirm));
+      const second = await logDone(item, async () => false).catch(() => null);
+      assert.equal(second, null, 'a second tap logged another');
 
+      const record = (await readStored()).records.at(-1);
+      assert.deepEqual([record.id, record.dateGiven], [result.record, now().day]);
+      if (item.kind === 'medicine')
+        assert.deepEqual([record.dose, record.answers], [item.due.amount, item.due.answers]);
       const after = (await items()).find(({ id }) => id === item.id);
       assert.notDeepEqual(after.due, item.due, 'the dose is still due');
-      const record = (await readStored()).records.at(-1);
-      assert.equal(record.dateGiven, now().day);
-      if (item.kind === 'medicine') {
-        assert.deepEqual([record.dose, record.answers], [item.due.amount, item.due.answers]);
-        const { choices } = await checkDoseForm(
-          { ...newDoseDraft(now(), item.medicine), which: null },
-          record,
-        );
-        assert.ok(
-          choices.some(({ answers }) => answers === record.answers),
-          'the form lacks the dose on offer',
-        );
-      }
-      return undoing(isUndone, { record: first.value.id });
+      return undoing(isUndone, result);
     },
 
-    skip: ({ index }) => act(['Skip'], index),
+    async skip({ index }) {
+      const { id, line } = await pickLine(index, ({ buttons }) => buttons.includes('Skip'));
+      if (!line || index % 3 === 0) return act(['Skip'], index);
+      await skipDose(id, line.due);
+      return { reminder: id, shown: line.due };
+    },
+
     resume: ({ index }) => act(['Resume'], index),
     stop: ({ index, isFinished }) =>
       act(['Stop reminding'], index, (_, { to, finished }) => (isFinished && finished) || to),
@@ -308,7 +318,7 @@ export function stepsFor(dog, stored) {
     async useWrongClock(step) {
       const trueTime = Date.now();
       jest.setSystemTime(trueTime + 1461 * 86_400_000);
-      const dose = { index: step.index, daysAgo: 0, choice: null };
+      const dose = { index: step.index, daysAgo: 0, isOfLine: false };
       const result = await (step.isFirstEver ? steps.addCare(step) : steps.addDose(dose));
       jest.setSystemTime(trueTime);
       return result && { ...result, promised: undefined };

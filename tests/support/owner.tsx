@@ -3,7 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { AppState, Platform } from 'react-native';
+import { AppState, Platform, ScrollView } from 'react-native';
 import { App } from '@/components/app/App';
 import { closeDatabase } from '@/services/database/connection';
 import { beginLaunch } from '@/services/journal/launch';
@@ -137,6 +137,17 @@ export async function setDate(label, value) {
     throw new Error(`The picker does not offer ${value}.`);
   act(() => onValueChange({}, moment));
   await (Platform.OS === 'ios' ? press('Done') : wait());
+}
+
+/** A list draws its rows as the end draws near. */
+export async function scrollToEnd() {
+  const [layoutMeasurement, contentSize] = [{ height: 800 }, { height: 1000 }];
+  const nativeEvent = { layoutMeasurement, contentSize, contentOffset: { y: 200 } };
+  for (let screenful = 0; screenful < 6; screenful++) {
+    for (const list of screen.UNSAFE_getAllByType(ScrollView))
+      fireEvent.scroll(list, { nativeEvent });
+    await wait(40);
+  }
 }
 
 export async function openDog(name) {

@@ -13,6 +13,7 @@ import { ExportScreen } from '@/components/screens/export/ExportScreen';
 import { HomeScreen } from '@/components/screens/home/HomeScreen';
 import { LogScreen } from '@/components/screens/log/LogScreen';
 import { DoseEditScreen } from '@/components/screens/medication/DoseEditScreen';
+import { DosesScreen } from '@/components/screens/medication/DosesScreen';
 import { MoveDosesScreen } from '@/components/screens/medication/MoveDosesScreen';
 import { PrescriptionEditScreen } from '@/components/screens/medication/PrescriptionEditScreen';
 import { PutOffScreen } from '@/components/screens/reminder/PutOffScreen';
@@ -122,6 +123,7 @@ export function Navigator({ startOnAddDog }: { startOnAddDog: boolean }) {
         <Stack.Screen name="DogDetail">{withDog(DogDetailScreen)}</Stack.Screen>
         <Stack.Screen name="Export">{withDog(ExportScreen)}</Stack.Screen>
         <Stack.Screen name="EditCare">{withDog(CareEditScreen)}</Stack.Screen>
+        <Stack.Screen name="Doses">{withDog(DosesScreen)}</Stack.Screen>
         <Stack.Screen name="EditDose">{withDog(DoseEditScreen)}</Stack.Screen>
         <Stack.Screen name="EditPrescription">{withDog(PrescriptionEditScreen)}</Stack.Screen>
         <Stack.Screen name="MoveDoses">{withDog(MoveDosesScreen)}</Stack.Screen>

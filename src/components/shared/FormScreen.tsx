@@ -12,18 +12,22 @@ import { layout, Text } from '@/components/ui/themed';
 import { toast } from '@/components/ui/Toast';
 import type { Dog } from '@/utils/model/records';
 import { DogHeading } from './dogs/DogAvatar';
+import { replace, type Destination } from './routes';
 
-/** Ends the form after a question. `run` may give the words for the toast. */
-type Deletion = { noun: string; run: () => Promise<string | void>; warning?: string };
+/** Ends the form after a question. `run` may give the words for the toast, or false if the owner backed out. */
+type Deletion = { noun: string; run: () => Promise<string | false | void>; warning?: string };
 
-type Saved = void | false | string | { done: string; undo: () => Promise<void> };
+type Saved = void | false | string | { done: string; undo: () => Promise<void> } | Destination;
 
 type Props<T> = {
   title: string;
   /** The one that it is about. */
   dog?: Dog;
   form: { edited: boolean; submit: () => T | null };
-  /** Resolves to false if the owner backed out of a question, or to the words for the toast, with any Undo. */
+  /**
+   * Resolves to the words for the toast, with any Undo. After a question, it may be false if the owner
+   * backed out, or the screen that they chose to open in its place.
+   */
   save: (value: T) => Promise<Saved>;
   saveLabel?: string;
   /** A second way to save, which calls `run` in place of leaving. */
@@ -69,6 +73,7 @@ export function FormScreen<T>(props: Props<T>) {
       const saved = await work();
       if (saved === false) return;
       finished.current = true;
+      if (Array.isArray(saved)) return replace(saved);
       if (typeof saved === 'object') offerUndo(saved.done, saved.undo);
       else toast(saved || done);
       then();

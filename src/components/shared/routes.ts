@@ -5,8 +5,8 @@ import {
 } from '@react-navigation/native';
 import type { AgendaItem } from '@/utils/agenda/items';
 import type { CareStart } from '@/utils/forms/care/draft';
-import type { Visit } from '@/utils/forms/dose';
-import { isDose, type CareRecord, type Dose } from '@/utils/model/care';
+import type { DoseStart } from '@/utils/forms/dose';
+import { isDose, type CareRecord } from '@/utils/model/care';
 import type { Prescription } from '@/utils/model/prescription';
 import type { CheckIn, Dog, Entry, Walk, Weight } from '@/utils/model/records';
 
@@ -32,7 +32,8 @@ export type Routes = {
   Export: { dogId: string };
   EditCare: { dogId: string } & CareStart;
   /** With neither `stored` nor `prescriptionId`, it is a single dose. */
-  EditDose: { dogId: string; stored?: Dose; prescriptionId?: string; visit?: Visit };
+  EditDose: { dogId: string } & DoseStart;
+  Doses: { dogId: string; prescriptionId: string };
   /** `againId` is the finished one that a new one repeats. */
   EditPrescription: { dogId: string; prescriptionId?: string; againId?: string };
   MoveDoses: { dogId: string; prescription: Prescription };
@@ -55,10 +56,11 @@ export const editEntry = ({ kind, record }: Entry) =>
     ? editRecord(record)
     : ([ENTRY_ROUTES[kind], { dogId: record.dogId, stored: record }] as Destination);
 
-export const logNextDose = (item: AgendaItem): Destination =>
+/** What an item's row opens: the next dose of care, or a prescription's Doses. */
+export const openItem = (item: AgendaItem): Destination =>
   item.kind === 'care'
     ? ['EditCare', { dogId: item.dog.id, last: item.series.latest }]
-    : ['EditDose', { dogId: item.dog.id, prescriptionId: item.id }];
+    : ['Doses', { dogId: item.dog.id, prescriptionId: item.id }];
 
 /** What a screen about one dog is given: its route's parameters, and the dog. */
 export type DogScreenProps<Name extends keyof Routes> = Routes[Name] & { dog: Dog };

@@ -1,14 +1,18 @@
 import { ActivityIndicator, StyleSheet, type ViewProps } from 'react-native';
 import type { IconName } from '@/config/icons';
+import { TOUCH } from '@/config/theme';
 import { useSlow } from './tasks';
 import { Icon, layout, Text, Touch, useColors } from './themed';
 
 type ButtonProps = {
   label: string;
   onPress: () => void;
-  kind?: 'filled' | 'soft' | 'plain';
+  /** `outlined` is for a button on a coloured row, where a soft one would not show. */
+  kind?: 'filled' | 'soft' | 'outlined' | 'plain';
   icon?: IconName;
   busy?: boolean;
+  /** For several in a row. */
+  small?: boolean;
   /** For a screen reader, where the label alone would be ambiguous. */
   spokenLabel?: string;
   style?: ViewProps['style'];
@@ -24,13 +28,20 @@ const styles = StyleSheet.create({
   },
   filled: { minHeight: 50 },
   soft: {},
+  outlined: { borderWidth: 1 },
   plain: { paddingHorizontal: 8 },
+  small: { minHeight: TOUCH, paddingVertical: 4, paddingHorizontal: 8 },
 });
 
-const GROUNDS = { filled: 'accent', soft: 'accentSoft', plain: undefined } as const;
+const GROUNDS = {
+  filled: 'accent',
+  soft: 'accentSoft',
+  outlined: 'ground',
+  plain: undefined,
+} as const;
 
 export function Button(props: ButtonProps) {
-  const { label, onPress, kind = 'soft', icon, busy, spokenLabel, style } = props;
+  const { label, onPress, kind = 'soft', icon, busy, small, spokenLabel, style } = props;
   const colors = useColors();
   const slow = useSlow(!!busy);
   const color = kind === 'filled' ? 'onAccent' : 'accent';
@@ -40,14 +51,21 @@ export function Button(props: ButtonProps) {
       aria-busy={busy}
       onPress={() => onPress()}
       ground={GROUNDS[kind]}
-      style={[layout.round, styles.button, styles[kind], style]}
+      style={[
+        layout.round,
+        styles.button,
+        styles[kind],
+        small && styles.small,
+        { borderColor: colors.outline },
+        style,
+      ]}
     >
       {slow ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
         icon && <Icon name={icon} color={color} size={20} />
       )}
-      <Text type="strong" color={color} style={layout.centered}>
+      <Text type={small ? 'label' : 'strong'} color={color} style={layout.centered}>
         {label}
       </Text>
     </Touch>

@@ -21,13 +21,12 @@ type Props = {
   trailing?: ReactNode;
   /** A button of its own, beside the part that `onPress` belongs to. */
   action?: ReactNode;
+  /** With less room than this for its words, the action drops to a line of its own. */
+  wordsWidth?: number;
   tone?: 'overdue' | 'accent' | 'caution' | 'quiet';
   onPress: () => void;
   spokenLabel?: string;
 };
-
-/** With less room than this for its words, a row's action drops to a line of its own. */
-const BESIDE_ACTION = 205;
 
 const styles = StyleSheet.create({
   block: { borderRadius: RADIUS.block },
@@ -47,13 +46,13 @@ export const Phrase = ({ children, ...props }: ComponentProps<typeof Text>) => (
 
 /** A pressable item of a list. */
 export function Row(props: Props) {
-  const { title, details = [], finding, note, action, tone } = props;
+  const { title, details = [], finding, note, action, wordsWidth = 205, tone } = props;
   const colors = useColors();
   const ink = tone === 'quiet' ? 'muted' : tone;
   const ground: ColorRole = tone === 'quiet' ? 'ground' : tone ? `${tone}Soft` : 'block';
   const lines = details.filter(Boolean);
   const block = [styles.block, { backgroundColor: colors[ground] }];
-  const room = { flexBasis: BESIDE_ACTION * PixelRatio.getFontScale() };
+  const room = { flexBasis: wordsWidth * PixelRatio.getFontScale() };
 
   const pressable = (
     <Touch

@@ -22,6 +22,7 @@ const styles = StyleSheet.create({
   // With large text, what is beside a title drops to a line of its own.
   title: { flexWrap: 'wrap', columnGap: GUTTER, rowGap: 4 },
   footer: { paddingHorizontal: GUTTER, paddingVertical: 10, gap: 8 },
+  toastAbove: { flex: 1, marginVertical: -8 },
   toastBelow: { marginHorizontal: GUTTER, marginVertical: 6 },
   edge: { borderTopWidth: 1 },
 });
@@ -36,7 +37,7 @@ export function Screen({ header, footer, inTabs, plainHeader, children }: Props)
     >
       {header && (
         <View style={[layout.row, styles.header]}>
-          {plainHeader ? <ToastPlace style={layout.fill}>{header}</ToastPlace> : header}
+          {plainHeader ? <ToastPlace style={styles.toastAbove}>{header}</ToastPlace> : header}
         </View>
       )}
       <View style={layout.fill}>{children}</View>

@@ -41,11 +41,22 @@ const styles = StyleSheet.create({
   action: { paddingHorizontal: 8 },
 });
 
-function Bar({ message, failed, action, style }: Toast & { style: ViewProps['style'] }) {
+function Bar({
+  message,
+  failed,
+  action,
+  style,
+  lines,
+}: Toast & { style: ViewProps['style']; lines?: number }) {
   return (
     <Box role="alert" ground="text" style={[layout.row, styles.toast, style]}>
       <Icon name={failed ? 'alert' : 'check'} color="ground" size={20} />
-      <Text type={action ? 'detail' : 'body'} color="ground" style={styles.message}>
+      <Text
+        type={action ? 'detail' : 'body'}
+        color="ground"
+        numberOfLines={lines}
+        style={styles.message}
+      >
         {message}
       </Text>
       {action && (
@@ -92,5 +103,8 @@ type PlaceProps = { style: ViewProps['style']; children?: ReactNode };
 export function ToastPlace({ style, children }: PlaceProps) {
   const shown = slot.useValue();
   const inView = useContext(InViewContext);
-  return shown?.action && inView ? <Bar {...shown} style={[styles.withAction, style]} /> : children;
+  if (!shown?.action || !inView) return children;
+  // Two lines are no higher than a title, so no row moves. The cause of a failure is worth a move.
+  const lines = children && !shown.failed ? 2 : undefined;
+  return <Bar {...shown} lines={lines} style={[styles.withAction, style]} />;
 }

@@ -50,9 +50,8 @@ const repeat = fc.record({ every: count, unit: oneOf(REPEAT_UNITS) });
 const typedStep = fc.record({
   kind: oneOf(['times', 'interval', 'asNeeded']),
   amount: typedText,
-  timesADay: fc.integer({ min: 1, max: 6 }),
   times: fc.shuffledSubarray(['00:00', '04:00', '08:00', '12:00', '16:00', '20:00'], {
-    minLength: 6,
+    minLength: 1,
   }),
   amounts: fc.option(fc.array(typedText, { minLength: 4, maxLength: 4 })),
   days: oneOf(['daily', 'every', 'weekdays']),
@@ -128,7 +127,7 @@ async function tap(dog, [which, what], journal) {
   const item = items[which % items.length];
   if (!item) return;
   if (what % 2 && doneOf(item, now) === 'log') {
-    await logDone(item);
+    await logDone(item, async () => true);
     return journal.careRecords.push({ dateGiven: today });
   }
   const actions = actionsOf(item, now);

@@ -4,7 +4,10 @@ import type { Db } from './tables';
 /** A statement with more values than this is a batch, whose text changes with its size. */
 const MOST_VALUES = 32;
 
-/** Keeps each statement prepared, which saves two of a query's five crossings to native code. */
+/**
+ * Keeps each statement prepared, which saves two of a query's five crossings to native code. The same
+ * text must not be run twice at once.
+ */
 export function keepingStatements(db: SQLiteDatabase) {
   const kept = new Map<string, SQLiteStatement>();
 

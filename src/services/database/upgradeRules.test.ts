@@ -109,7 +109,7 @@ describe('a daily medication of 0.2.0', () => {
       [...days(9, '2026-03-01'), dose('2027-01-04T08:00', '2 units')],
     ],
   ])('asks for its amounts to be checked where %s', async (_, doses) => {
-    expect(doneOf(await twiceADay(doses), now)).toBe('form');
+    expect(doneOf(await twiceADay(doses), now)).toBe('open');
   });
 
   test.each([

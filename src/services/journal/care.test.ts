@@ -93,7 +93,7 @@ describe('a corrected name', () => {
 
   test('takes the marks along', async () => {
     await rename({ product: 'Letifend' });
-    expect((await readSeries())[0]).toMatchObject({
+    expect((await readSeries())[1]).toMatchObject({
       latest: { product: 'Letifend' },
       marks: { moved },
     });

@@ -1,13 +1,16 @@
 import { SUGGESTIONS } from '@/config/limits';
 import { announce } from '@/services/changes';
-import { read, write } from '@/services/database/connection';
+import { writeAsking } from '@/services/database/asking';
+import { read } from '@/services/database/connection';
 import { entryTables, marksTable, within, WITHIN, type Db } from '@/services/database/tables';
+import { currentDay } from '@/services/device/clock';
 import { groupsOf } from '@/utils/basics/collections';
 import { Refusal } from '@/utils/basics/refusal';
-import { dueOf, isDose, type CareRecord, type Dose } from '@/utils/model/care';
+import { endedReminder, type Series } from '@/utils/care/reminder';
+import { dueOf, isDose, type Care, type CareRecord, type Dose } from '@/utils/model/care';
 import { seriesKey } from '@/utils/model/careKind';
 import { putPhotos, type PhotoChange } from './photos';
-import { renameSeries, selectCare, settleSeries } from './series';
+import { renameSeries, selectCare, selectSeriesOf, settleSeries } from './series';
 
 const { careRecords } = entryTables;
 
@@ -76,10 +79,36 @@ async function renameAll(db: Db, from: CareRecord, to: CareRecord) {
     await renameSeries(db, from, await selectNamesakes(db, from), to);
 }
 
-/** With `renamesAll`, the records that shared its name take its new one. */
-export const saveRecord = (record: CareRecord, photos?: PhotoChange, renamesAll = false) =>
-  write(photos ? ['careRecords', 'photos'] : ['careRecords'], async (db) => {
+/** Is given the latest record of a series whose reminder would end. */
+type ConfirmEnding = (care: Care) => Promise<boolean>;
+
+const unasked: ConfirmEnding = async () => true;
+
+/** Notes the reminders that a write may end. Call what it returns once that is made, to ask about any that did. */
+async function watchReminders(db: Db, stored: CareRecord | undefined, saved?: CareRecord) {
+  const watched = [stored, saved].flatMap((record) => (record && !isDose(record) ? record : []));
+  async function selectAll() {
+    const all: Series[] = [];
+    for (const care of watched) all.push(...(await selectSeriesOf(db, care, currentDay())));
+    return all;
+  }
+  const before = await selectAll();
+  return async (ask: (care: Care) => void) => {
+    const ended = endedReminder(before, await selectAll(), saved && watched.at(-1));
+    if (ended) ask(ended);
+  };
+}
+
+/** With `renamesAll`, the records that shared its name take its new one. Null if the owner backed out. */
+export const saveRecord = (
+  record: CareRecord,
+  photos?: PhotoChange,
+  renamesAll = false,
+  confirm = unasked,
+) =>
+  writeAsking(photos ? ['careRecords', 'photos'] : ['careRecords'], confirm, async (db, ask) => {
     const before = await careRecords.get(db, record.id);
+    const checkReminders = await watchReminders(db, before, record);
     await checkUnanswered(db, record);
     if (before && renamesAll) await renameAll(db, before, record);
     await careRecords.save(db, record);
@@ -87,17 +116,23 @@ export const saveRecord = (record: CareRecord, photos?: PhotoChange, renamesAll 
     if (!isDose(record)) await settleSeries(db, record);
     if (before && !isDose(before) && seriesKey(before) !== seriesKey(record))
       await settleSeries(db, before);
+    await checkReminders(ask);
   });
 
-/** Resolves to whether that moved a suggested reminder, as the loss of a first dose can. */
-export async function deleteRecord(id: string): Promise<boolean> {
-  const { hadPhotos, hasMoved } = await write(['careRecords'], async (db) => {
+/**
+ * Resolves to whether that moved a suggested reminder, as the loss of a first dose can. Null if the
+ * owner backed out.
+ */
+export async function deleteRecord(id: string, confirm = unasked): Promise<boolean | null> {
+  const deleted = await writeAsking(['careRecords'], confirm, async (db, ask) => {
     const record = await careRecords.get(db, id);
+    const checkReminders = await watchReminders(db, record);
     const photos = await db.getAllAsync('DELETE FROM photos WHERE recordId = ? RETURNING id', [id]);
     await careRecords.remove(db, id);
     const hasMoved = !!record && !isDose(record) && (await settleSeries(db, record));
+    await checkReminders(ask);
     return { hadPhotos: photos.length > 0, hasMoved };
   });
-  if (hadPhotos) announce(['photos']);
-  return hasMoved;
+  if (deleted?.hadPhotos) announce(['photos']);
+  return deleted && deleted.hasMoved;
 }

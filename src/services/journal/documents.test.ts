@@ -154,7 +154,7 @@ test('page one tells how the dog is now, the most urgent first, whatever the ran
       'Latest weight 11.4 kg on 1 Jun 2025 (−0.6 kg since 1 Jan 2025) In range',
       'Note 10 Dec 2026 Good Good Normal Limping Current prescriptions',
       'Apoquel 16 mg · every day · 8 AM, 8 PM · to 5 Jan 2027 at 8:00 PM 4 Jan 2027, 8:00 PM',
-      'Last 14 days: other medication, notes, treatment and visits (2)',
+      'Last 14 days: other medication, treatment and visits (2)',
       '1 Dec 2026 to 4 Jan 2027 Carprofen Prescription, ended 1 16 mg · every day · 8 AM, 8 PM',
       '2 Jan 2027 Vet visit 1 Ear infection',
       'Heartworm dose Every month 30 Dec 2026 30 Jan 2027',
@@ -167,7 +167,7 @@ test('page one tells how the dog is now, the most urgent first, whatever the ran
   expect(history).toContain('A check-in was made on 0 of 31 days');
 });
 
-test('a taper lists the steps still to come, and none that is over', async () => {
+test('a taper lists the steps still to come, and one that ended in the last two weeks', async () => {
   const taper = aPrescription(
     dog,
     'Prednisone',
@@ -181,7 +181,7 @@ test('a taper lists the steps still to come, and none that is over', async () =>
   );
   await seed({ dogs: [dog], prescriptions: [taper] });
   expect((await summary()).present).toContain(
-    'Prednisone 20 mg · every day · 08:00 · to 7 Jan 2027 Then 10 mg · every 2 days · 08:00 · 9 Jan 2027 to 17 Jan 2027 With food No dose logged',
+    'Prednisone 20 mg · every day · 08:00 · to 7 Jan 2027 · since 3 Jan 2027 Then 10 mg · every 2 days · 08:00 · 9 Jan 2027 to 17 Jan 2027 Before: 20 mg · every day · 08:00, 20:00 · to 2 Jan 2027 at 08:00 With food No dose logged',
   );
 });
 
@@ -254,7 +254,7 @@ test.each([
   setClock('2026-03-31T10:00');
   const { present, history } = await summary();
   for (const text of [present, history]) {
-    expect(text).toContain(`Note 2 Mar 2026 ${row}`);
+    expect(text).toContain(`Stool 2 Mar 2026 ${row}`);
     expect(text).not.toContain('3 Mar 2026');
   }
 });
@@ -342,8 +342,11 @@ describe('where morning and evening differ', () => {
     await seed({ dogs: [dog], careRecords: doses, prescriptions: [prescription] });
     const { history } = await summary();
     return history
-      .split(/Clinic | Walk totals/)[1]
-      .replace(/ Mar 2026| Insulin (Medication|Prescription)| · every day/g, '');
+      .split(/dose and lot | Walk totals/)[1]
+      .replace(
+        / Last logged 31 Mar 2026| Mar 2026| Insulin (Medication|Prescription)| · every day/g,
+        '',
+      );
   }
 
   test('a month is one row, however late a dose was and though one was missed', async () => {
@@ -530,6 +533,8 @@ test('doses from different clinics never share a row', async () => {
     ]),
   });
   const { history } = await summary();
-  expect(history.match(/ 2 [^S]*?North/g)).toHaveLength(2);
+  expect(history).toMatch(/Deworming 2 North/);
+  expect(history).toMatch(/Adequan As prescribed \(2\) 1 ml North/);
+  expect(history).toMatch(/Adequan Prescription 3 1 ml · every week Last logged 15 Mar 2026 \d/);
   expect(history.match(/South/g)).toHaveLength(2);
 });

@@ -1,15 +1,16 @@
 // What the two documents are made from. Damage to a photo, or to their list, never stops one.
-import { DAYS_AHEAD, PAGE_ONE, PHOTOS_IN_SUMMARY } from '@/config/limits';
+import { DAYS_AHEAD, PAGE_ONE, PHOTOS_IN_SUMMARY, WALK_NOTES_IN_SUMMARY } from '@/config/limits';
 import { read } from '@/services/database/connection';
 import { unlessDamaged } from '@/services/database/damage';
 import { AMONG, entryTables, WITHIN, within, type Db } from '@/services/database/tables';
 import { currentTime, usesHour12 } from '@/services/device/clock';
 import { addDays, dayOf, earlier, type Day, type DayRange } from '@/utils/basics/dates';
-import { endedLately, firstRecentDay } from '@/utils/documents/firstPage';
-import type { Subject } from '@/utils/documents/page';
+import { endedLately } from '@/utils/documents/firstPage';
+import { firstRecentDay, type Subject } from '@/utils/documents/page';
 import { choosePhotos, type PhotoPages } from '@/utils/documents/photoPages';
 import { certifiedDoses, vaccinationCard } from '@/utils/documents/vaccinationCard';
-import { visitSummary, type WalkGroup } from '@/utils/documents/visitSummary';
+import { visitSummary } from '@/utils/documents/visitSummary';
+import type { WalkGroup, WalkNotes } from '@/utils/documents/walks';
 import { lastLikelyDay } from '@/utils/model/care';
 import type { Dog, Settings } from '@/utils/model/records';
 import { selectWeights } from './dailyEntries';
@@ -76,6 +77,14 @@ async function selectSummaryPhotos(db: Db, { dog, labels }: Known, range: DayRan
   return choosePhotos(photographed, labels, PHOTOS_IN_SUMMARY);
 }
 
+async function selectWalkNotes(db: Db, inRange: string[], most: number): Promise<WalkNotes> {
+  const latest = await db.getAllAsync<WalkNotes['latest'][number] & { total: number }>(
+    `SELECT startedAt, notes, count(*) OVER () AS total FROM walks ${WITHIN} AND notes > '' ${NEWEST_FIRST} LIMIT ?`,
+    [...inRange, most],
+  );
+  return { latest, total: latest[0]?.total ?? 0 };
+}
+
 async function selectPresent(db: Db, { dog, asOf, lastDay: to, schedule }: Known) {
   const since = (from: Day) => within(dog.id, { from, to });
   const lastMonth = since(addDays(asOf.day, -PAGE_ONE.checkInDays));
@@ -84,6 +93,7 @@ async function selectPresent(db: Db, { dog, asOf, lastDay: to, schedule }: Known
     ...schedule,
     weights: await weights.select(db, `${WITHIN} ${NEWEST_FIRST} LIMIT 2`, ...since('')),
     checkIns: await checkIns.select(db, `${WITHIN} ${NEWEST_FIRST}`, ...lastMonth),
+    notedWalks: await selectWalkNotes(db, since(firstRecentDay(asOf)), PAGE_ONE.notes),
     recentCare: await careRecords.select(
       db,
       `${WITHIN} OR prescriptionId IN (SELECT value FROM json_each(?)) AND dateGiven <= ? ORDER BY position`,
@@ -94,13 +104,13 @@ async function selectPresent(db: Db, { dog, asOf, lastDay: to, schedule }: Known
   };
 }
 
-/** How many photos of papers each document will carry. */
-export const countPhotos = (dog: Dog, range: DayRange) =>
+/** The photos of papers that each document will carry, and how many it has no room for. */
+export const previewPhotos = (dog: Dog, range: DayRange) =>
   read(async (db) => {
     const known = await selectDog(db, dog);
     return {
-      card: (await selectCard(db, known)).photos.sheets.length,
-      summary: (await selectSummaryPhotos(db, known, range)).sheets.length,
+      card: (await selectCard(db, known)).photos,
+      summary: await selectSummaryPhotos(db, known, range),
     };
   });
 
@@ -129,6 +139,7 @@ export const makeVisitSummary = (
       photos: await selectPictures(db, withPhotos && (await selectSummaryPhotos(db, known, range))),
       weights: await selectWeights(db, dog.id, range),
       checkIns: await checkIns.select(db, `${WITHIN} ${NEWEST_FIRST}`, ...inRange),
+      notedWalks: await selectWalkNotes(db, inRange, WALK_NOTES_IN_SUMMARY),
       walks: await db.getAllAsync<WalkGroup>(
         `SELECT distanceKm AS km, count(*) AS count, total(durationMin) AS minutes
          FROM walks ${WITHIN} GROUP BY distanceKm`,

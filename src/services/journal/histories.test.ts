@@ -10,17 +10,29 @@ import { describeOnHome, describeOnSchedule } from '@/utils/agenda/rowText';
 import { toWallTime } from '@/utils/basics/dates';
 import { formatDay } from '@/utils/basics/text';
 import { seriesId } from '@/utils/model/careKind';
+import { doseLines } from '@/utils/prescriptions/doseLines';
 import { dueTimesBetween, dueTimesFrom, nextDose } from '@/utils/prescriptions/dueDoses';
+import { minuteGiven } from '@/utils/prescriptions/medicine';
+import { openingOf } from '@/utils/prescriptions/opening';
 import { phasesOf } from '@/utils/prescriptions/phases';
-import { DAY, midnightOf, minuteOf, momentOf } from '@/utils/prescriptions/wallClock';
+import {
+  DAY,
+  HOUR,
+  midnightOf,
+  minuteOf,
+  momentAt,
+  momentOf,
+  toMinute,
+} from '@/utils/prescriptions/wallClock';
 import { phone } from '../../../tests/fakes/phone';
 import { anyHistory } from '../../../tests/support/anyHistory';
 import { daysLater } from '../../../tests/support/arbitraries';
 import { now, readStored, stepsFor, withAllDoses } from '../../../tests/support/historySteps';
-import { textOf } from '../../../tests/support/journal';
-import { aDog, SETTINGS } from '../../../tests/support/records';
+import { seed, textOf } from '../../../tests/support/journal';
+import { aDog, aPrescription, atTimes, SETTINGS } from '../../../tests/support/records';
 import { setClock, setTimeZone } from '../../../tests/support/time';
 import { makeVisitSummary } from './documents';
+import { logDose, readDoses } from './doses';
 import { saveDog, saveSettings } from './household';
 import { readLog } from './log';
 import { syncReminders } from './reminders';
@@ -145,20 +157,41 @@ function updateAccount(accounts, step, result, { id, medicine }) {
   return account;
 }
 
-/** A Change makes nothing due in the past, and one of the times alone keeps the number of doses. */
+/** A Change alters no dose that is logged or of an earlier day, and one of the times alone keeps their number. */
 function checkChange({ before, promised: { medicine, due }, isOfClock }) {
   const between = (one, from, to) =>
-    dueTimesBetween(phasesOf(one, now().day), from, to).map(({ answers }) => answers);
+    dueTimesBetween(phasesOf(one, now().day), from, to).map(
+      ({ answers, amount }) => `${answers} ${amount}`,
+    );
   const minute = minuteOf(now());
-  assert.deepEqual(
-    between(medicine, minute - 30 * DAY, minute + 1),
-    between(before, minute - 30 * DAY, minute + 1),
+  const isLogged = (time) => before.doses.some(({ answers }) => time.startsWith(`${answers} `));
+  const [was, is] = [before, medicine].map((one) =>
+    between(one, minute - 30 * DAY, minute + 30 * DAY),
   );
+  for (const time of was)
+    if (isLogged(time) || time < momentAt(minute - DAY))
+      assert.ok(is.includes(time), `${time} is gone`);
   if (due && !due.time && due.day < now().day) assert.equal(due.day, nextDose(before, now()).day);
 
   const { steps } = before.prescription;
-  if (isOfClock && steps.at(-1).end && steps.every(({ kind }) => kind === 'times'))
+  // One that replaces an earlier Change counts from what was there before that.
+  const isFirst = !openingOf(before, now()).replaced;
+  if (isOfClock && isFirst && steps.at(-1).end && steps.every(({ kind }) => kind === 'times'))
     assert.equal(between(medicine, 0, Infinity).length, between(before, 0, Infinity).length);
+}
+
+/** No dose answers a due time that is far from when it was given without the question. */
+function checkQuestion({ dose, wasAsked }, { schedule }) {
+  if (!dose.answers?.includes('T') || wasAsked) return;
+  const { medicine } = schedule.find(({ id }) => id === dose.prescriptionId);
+  const [given, due] = [minuteGiven(dose), toMinute(dose.answers)];
+  const [own, next] = dueTimesBetween(phasesOf(medicine, now().day), due, due + 2 * DAY);
+  if (own?.minute !== due) return;
+  assert.ok(
+    given >= due - 2 * HOUR && given <= due + 12 * HOUR,
+    `${dose.answers} was not asked about`,
+  );
+  assert.ok(!next || given - due <= next.minute - given, `it was nearer to ${next?.answers}`);
 }
 
 function checkDueTimes(item, account, { notices }, { records }) {
@@ -276,6 +309,7 @@ async function play({ start, zone, age, first, steps, ...settings }, taken) {
     checkNothingElseChanged(before, stored, result);
     checkAgreement(shown, result);
     if (result.before) checkChange(result);
+    if (result.logged) checkQuestion(result.logged, shown);
     checkFewDosesSuffice(shown, stored);
     await checkSummary(dog, shown);
     if (momentOf(now()) > latestSeen) latestSeen = momentOf(now());
@@ -305,3 +339,47 @@ test('in any history, no step has a side effect, all places agree, and no due ti
   expect(Object.keys(taken).sort()).toEqual(Object.keys(stepsFor(aDog(), null)).sort());
   expect(Math.min(...Object.values(taken))).toBeGreaterThan(numRuns / 10);
 }, 1_200_000);
+
+const anyWeek = fc.record({
+  times: fc.constantFrom(
+    ['08:00'],
+    ['23:30'],
+    ['08:00', '20:00'],
+    ['07:00', '17:00'],
+    ['00:00', '08:00', '16:00'],
+    ['08:00', '14:00', '20:00'],
+  ),
+  zone: fc.constantFrom('America/Los_Angeles', 'Europe/Berlin'),
+  // Each is given this many minutes off its time, or else forgotten and logged On time later.
+  offsets: fc.array(fc.option(fc.noBias(fc.integer({ min: -60, max: 60 })), { freq: 3 }), {
+    minLength: 14,
+    maxLength: 14,
+  }),
+});
+
+test('doses within an hour of their times never raise the question, whenever they are typed in', async () => {
+  const wasAsked = async (question) => assert.fail(JSON.stringify(question));
+  const playWeek = async ({ times, zone, offsets }) => {
+    setTimeZone(zone);
+    // Summer time starts in Los Angeles on the 14th.
+    setClock('2027-03-11T10:00');
+    const dog = aDog();
+    const step = atTimes(Object.fromEntries(times.map((time) => [time, '1'])));
+    const prescription = aPrescription(dog, 'Pill', '2027-03-12', [step]);
+    await seed({ dogs: [dog], prescriptions: [prescription] });
+    const dues = dueTimesOf({ prescription, doses: [] });
+
+    for (const [index, offset] of offsets.entries()) {
+      if (offset === null && index % 4 < 3) continue;
+      jest.setSystemTime(+new Date(dues[index].answers) + (offset ?? 0) * 60_000);
+      const { medicine, from } = await readDoses(prescription.id, 1, now().day);
+      for (const { due, buttons } of doseLines(medicine, from, now())) {
+        const isThisOne = due.answers === dues[index].answers;
+        const button = isThisOne ? 'Just now' : 'On time';
+        if (isThisOne) assert.ok(buttons.includes(button));
+        if (buttons.includes(button)) await logDose(prescription.id, due, button, wasAsked);
+      }
+    }
+  };
+  await fc.assert(fc.asyncProperty(anyWeek, playWeek), { numRuns: numRuns / 4 });
+});

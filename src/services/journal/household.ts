@@ -2,12 +2,12 @@ import { ENTRY_KINDS } from '@/config/choices';
 import type { Change } from '@/services/changes';
 import { read, write } from '@/services/database/connection';
 import { evenWhenFull, giveSpaceBack, type ShowProgress } from '@/services/database/space';
-import { selectNumber } from '@/services/database/statements';
-import { dogsTable, settingsTable, type Db } from '@/services/database/tables';
+import { dogsTable, photosTable, settingsTable, type Db } from '@/services/database/tables';
 import { phoneRegion } from '@/services/device/clock';
+import type { Progress } from '@/utils/backup/read';
 import { keysOf } from '@/utils/basics/collections';
 import { defaultSettings, type Dog, type Settings } from '@/utils/model/records';
-import { putPortrait } from './photos';
+import { putPortrait, selectPhotoLabels } from './photos';
 import { resumePrescriptions } from './prescriptions';
 import { suggestDatesAgain } from './series';
 
@@ -32,16 +32,25 @@ export function saveDog(dog: Dog, photo?: string | null) {
     const before = await dogsTable.get(db, dog.id);
     await dogsTable.save(db, dog);
     if (photo !== undefined) await putPortrait(db, dog.id, photo);
-    if (before?.archivedOn && !dog.archivedOn) await resumePrescriptions(db, dog.id);
+    if (before?.archivedOn && !dog.archivedOn)
+      await resumePrescriptions(db, dog.id, before.archivedOn);
     return !!before && before.birthDate !== dog.birthDate && suggestDatesAgain(db, dog.id);
   });
 }
 
-/** The foreign keys take the dog's photo and entries with it. */
-export const deleteDog = (id: string) =>
+/** The foreign keys take the dog's entries with it. */
+export const deleteDog = (id: string, progress?: Progress) =>
   write(['dogs', 'photos', ...keysOf(ENTRY_KINDS)], async (db) => {
-    const bytes = await selectNumber(db, 'SELECT total(size) FROM photos WHERE dogId = ?', id);
-    await evenWhenFull(db, bytes ?? 0, () => dogsTable.remove(db, id));
+    const photos = (await selectPhotoLabels(db)).filter(({ dogId }) => dogId === id);
+    const bytes = photos.reduce((sum, { size }) => sum + size, 0);
+    await evenWhenFull(db, bytes, async () => {
+      // SQLite keeps in memory all that one statement overwrites.
+      for (const [index, photo] of photos.entries()) {
+        await photosTable.remove(db, photo.id);
+        progress?.(index / photos.length);
+      }
+      await dogsTable.remove(db, id);
+    });
   });
 
 /** For after a launch. What can't be done now is tried again at the next. */

@@ -3,8 +3,8 @@ import { read, write } from '@/services/database/connection';
 import { entryTables, prescriptionsTable, type Db } from '@/services/database/tables';
 import { currentDay, currentTime } from '@/services/device/clock';
 import { groupsOf } from '@/utils/basics/collections';
-import type { Day } from '@/utils/basics/dates';
-import { asListedCare, isListed, type Listed } from '@/utils/forms/listedCare';
+import { AFTER_ALL, type Day } from '@/utils/basics/dates';
+import { asListedCare, isListed, repeatAsCare, type Listed } from '@/utils/forms/listedCare';
 import type { PrescriptionSave } from '@/utils/forms/prescription/check';
 import { byTimeGiven, isDose, lastLikelyDay, NO_MARKS, type Dose } from '@/utils/model/care';
 import { seriesKey } from '@/utils/model/careKind';
@@ -15,8 +15,8 @@ import { daysAround, historyNeeded, toMedicine } from '@/utils/prescriptions/med
 import { selectClinics } from './care';
 import { LATEST, OF_DOGS, putMarks, selectBirthDate, selectDosesOf, settleSeries } from './series';
 
-/** For a dose's form: the day that it is about, and the dose itself, which is left out. */
-type Focus = { day: Day; withoutId?: string };
+/** The doses to read besides: those around `day`, or with `onward` from it on, but for one that is being edited. */
+type Focus = { day: Day; onward?: boolean; withoutId?: string };
 
 const ANSWERS_A_DAY = "answers NOT LIKE '%T%'";
 
@@ -25,22 +25,21 @@ async function withDoses(db: Db, prescriptions: Prescription[], today: Day, focu
   if (prescriptions.length === 0) return [];
   const ranges = prescriptions.flatMap((prescription) => {
     const { id } = prescription;
-    return [
-      { id, to: '~', ...historyNeeded(prescription, today) },
-      ...(focus ? [{ id, day: focus.day, ...daysAround(prescription, focus.day) }] : []),
-    ];
+    const needed = { id, to: AFTER_ALL, ...historyNeeded(prescription, today) };
+    if (!focus) return needed;
+    const { from, to } = daysAround(prescription, focus.day);
+    return [needed, { id, from, to: focus.onward ? AFTER_ALL : to + AFTER_ALL }];
   });
   const ofOne = 'careRecords WHERE prescriptionId = owner AND id <> excluded';
-  const aroundDay = `UNION ALL SELECT seq FROM wanted CROSS JOIN ${ofOne} AND dateGiven = day`;
   // The plus keeps SQLite on the index that is in order. EXISTS spares it a search that finds nothing.
   const doses = await entryTables.careRecords.select(
     db,
     `WHERE seq IN (
-       WITH wanted (owner, since, until, intervalsFrom, day, excluded, likely) AS MATERIALIZED (
-         SELECT value ->> 'id', value ->> 'from', value ->> 'to', value ->> 'intervalsFrom', value ->> 'day', ?, ?
+       WITH wanted (owner, since, until, intervalsFrom, excluded, likely) AS MATERIALIZED (
+         SELECT value ->> 'id', value ->> 'from', value ->> 'to', value ->> 'intervalsFrom', ?, ?
          FROM json_each(?))
        SELECT seq FROM wanted CROSS JOIN ${ofOne} AND answers BETWEEN since AND until
-       ${focus ? aroundDay : ''}
+       UNION ALL SELECT seq FROM wanted CROSS JOIN ${ofOne} AND dateGiven BETWEEN since AND until
        UNION ALL SELECT (SELECT seq FROM ${ofOne} ${LATEST}) FROM wanted
        UNION ALL SELECT (SELECT seq FROM ${ofOne} AND dateGiven <= likely ${LATEST}) FROM wanted
        UNION ALL SELECT (
@@ -61,9 +60,9 @@ export async function selectMedicines(db: Db, dogIds: string[], today: Day, focu
   return withDoses(db, prescriptions, today, focus);
 }
 
-export async function selectMedicine(db: Db, id: string, today: Day) {
+export async function selectMedicine(db: Db, id: string, today: Day, focus?: Focus) {
   const prescription = await prescriptionsTable.get(db, id);
-  return prescription && (await withDoses(db, [prescription], today))[0];
+  return prescription && (await withDoses(db, [prescription], today, focus))[0];
 }
 
 export const readMedicines = (dogId: string, today: Day) =>
@@ -118,9 +117,9 @@ async function remove(db: Db, id: string): Promise<void> {
 export const deletePrescription = (id: string) => write(['careRecords'], (db) => remove(db, id));
 
 /** The doses keep the prescription's interval, and a new series is stopped if the prescription was, or is over. */
-async function listDoses(db: Db, { id, dogId, steps, state }: Prescription, listed: Listed) {
-  const step = steps.at(-1);
-  const repeat = step?.kind === 'interval' ? step.repeat : null;
+async function listDoses(db: Db, prescription: Prescription, listed: Listed) {
+  const { id, dogId, state } = prescription;
+  const repeat = repeatAsCare(prescription);
   const birthDate = await selectBirthDate(db, dogId);
   const doses = await careRecords.select(db, 'WHERE prescriptionId = ? ORDER BY seq', id);
   const records = doses
@@ -160,9 +159,9 @@ export const moveDoses = (prescription: Prescription, to: string) =>
   });
 
 /** For a dog that is brought back: nothing was due while it was archived. */
-export async function resumePrescriptions(db: Db, dogId: string): Promise<void> {
+export async function resumePrescriptions(db: Db, dogId: string, archivedOn: Day) {
   const now = currentTime();
   const medicines = await selectMedicines(db, [dogId], now.day);
   for (const medicine of medicines)
-    await prescriptionsTable.save(db, withNoneMissed(medicine, now));
+    await prescriptionsTable.save(db, withNoneMissed(medicine, archivedOn, now));
 }

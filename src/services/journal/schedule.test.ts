@@ -20,7 +20,11 @@ test('Done on a row from the morning doesn’t log the evening’s dose', async 
   await seed({ dogs: [dog], prescriptions: [aPrescription(dog, 'Insulin', '2027-01-05', [step])] });
   const shown = await shownNow();
   setClock('2027-01-05T20:00');
-  await expect(logDone(shown)).rejects.toThrow(STALE);
+  const confirm = jest.fn(async () => false);
+  expect(await logDone(shown, confirm)).toBeNull();
+  expect(confirm.mock.calls).toMatchObject([
+    [{ dose: { answers: '2027-01-05T08:00' }, doubts: [{ kind: 'offTime' }] }],
+  ]);
   expect(rows('careRecords')).toEqual([]);
 });
 

@@ -9,24 +9,16 @@ import {
 } from '@/services/database/tables';
 import { currentDay, currentTime } from '@/services/device/clock';
 import { newIdentity } from '@/services/device/crypto';
-import {
-  agendaOf,
-  careItem,
-  doneOf,
-  medicineItem,
-  type AgendaItem,
-  type Schedule,
-} from '@/utils/agenda/items';
-import { isSame } from '@/utils/basics/collections';
-import type { Day, WallTime } from '@/utils/basics/dates';
+import { agendaOf, type AgendaItem, type CareItem, type Schedule } from '@/utils/agenda/items';
+import type { Day } from '@/utils/basics/dates';
 import { Refusal } from '@/utils/basics/refusal';
-import { repeatedDose } from '@/utils/care/reminder';
-import type { CareRecord, Due } from '@/utils/model/care';
+import { reminderOf, repeatedDose } from '@/utils/care/reminder';
+import type { Due } from '@/utils/model/care';
 import { seriesId } from '@/utils/model/careKind';
 import type { CheckIn, Dog } from '@/utils/model/records';
-import { doseOf } from '@/utils/prescriptions/medicine';
 import { deleteEntries, saveEntries } from './dailyEntries';
-import { selectMedicine, selectMedicines } from './prescriptions';
+import { logDose, NO_LONGER_DUE, type Confirm } from './doses';
+import { selectMedicines } from './prescriptions';
 import { putMarks, selectSeries } from './series';
 
 /** All that can fall due for these dogs. */
@@ -63,40 +55,23 @@ export const saveReminder = (item: AgendaItem) =>
       : prescriptionsTable.save(db, item.medicine.prescription),
   );
 
-/** An item as the journal has it now. */
-async function selectAgain(db: Db, { kind, id, dog }: AgendaItem, now: WallTime) {
-  if (kind === 'medicine') {
-    const medicine = await selectMedicine(db, id, now.day);
-    return medicine && medicineItem(medicine, dog, now);
-  }
-  const series = (await selectSeries(db, [dog.id], now.day)).find(
-    ({ latest }) => seriesId(latest) === id,
-  );
-  return series && careItem(series, dog);
-}
-
-function recordOfDone(item: AgendaItem, now: WallTime): CareRecord | null {
-  const identity = newIdentity();
-  if (item.kind === 'care')
-    return { ...repeatedDose(item.series, item.dog.birthDate, now.day), ...identity };
-  const given = { ...identity, dateGiven: now.day, timeGiven: now.time };
-  return item.due && doseOf(item.medicine.prescription, given, item.due);
-}
-
-/**
- * Records, as given now, the dose that a row on Home showed, and returns its record. If that dose is
- * no longer the one that is due, as on a second tap, nothing is recorded.
- */
-export const logDone = (shown: AgendaItem) =>
+/** Records, as given today, the care that a row on Home showed, unless that is no longer due, as on a second tap. */
+const logCare = ({ id, dog, due }: CareItem) =>
   write(['careRecords'], async (db) => {
-    const now = currentTime();
-    const item = await selectAgain(db, shown, now);
-    const isAsShown = item && isSame(item.due, shown.due) && doneOf(item, now) === 'log';
-    const record = isAsShown && recordOfDone(item, now);
-    if (!record) throw new Refusal('That dose is no longer the one that is due.');
+    const today = currentDay();
+    const all = await selectSeries(db, [dog.id], today);
+    const series = all.find(({ latest }) => seriesId(latest) === id);
+    if (!series || reminderOf(series) !== due?.day) throw new Refusal(NO_LONGER_DUE);
+    const record = { ...repeatedDose(series, dog.birthDate, today), ...newIdentity() };
     await entryTables.careRecords.save(db, record);
     return record;
   });
+
+/** Done: records the dose that a row shows, as given now. Null if the owner says no to `confirm`. */
+export const logDone = async (item: AgendaItem, confirm: Confirm) =>
+  item.kind === 'care'
+    ? logCare(item)
+    : item.due && logDose(item.id, item.due, 'Just now', confirm);
 
 // Naming the dogs keeps SQLite on its index of a dog's days.
 const selectCheckInsOn = (db: Db, day: Day) =>

@@ -181,3 +181,20 @@ test.each([null, dogs[0].id])(
     expect(plans).not.toMatch(/SCAN (?!json_each|CONSTANT)|TEMP B-TREE/);
   },
 );
+
+test('case 151: a rating is found only where it is Low', async () => {
+  const [one] = dogs;
+  const ratings = [
+    ...Array(10).fill({ appetite: 1, energy: 2 }),
+    ...Array(13).fill({ appetite: 2, energy: 1 }),
+    { appetite: 2, energy: 2 },
+  ];
+  const checkIns = ratings.map((fields, day) =>
+    aCheckIn(one, `2026-12-${String(day + 1).padStart(2, '0')}`, fields),
+  );
+  await seed({ dogs, checkIns });
+  const counts = [];
+  for (const words of ['low appetite', 'appetite', 'low energy', 'ok', 'fine'])
+    counts.push((await searchLog(null, words)).tallies.get(one.id)?.count ?? 0);
+  expect(counts).toEqual([10, 10, 13, 0, 0]);
+});

@@ -22,7 +22,7 @@ export const selectDosesOf = (db: Db, care: Care) =>
 
 export const OF_DOGS = 'dogId IN (SELECT value FROM json_each(?))';
 
-/** Each series of these dogs, read as its last record and the last that is not misdated. */
+/** Each series of these dogs, read as its last record and the last that is not misdated. No new dose changes their order. */
 export async function selectSeries(db: Db, dogIds: string[], today: Day): Promise<Series[]> {
   const dogs = JSON.stringify(dogIds);
   const [records, allMarks] = await Promise.all([
@@ -33,7 +33,7 @@ export async function selectSeries(db: Db, dogIds: string[], today: Day): Promis
                  AND dateGiven <= lastDay.value ${LATEST})
          FROM (SELECT DISTINCT dogId AS dog, seriesKey AS name FROM careRecords WHERE ${IS_CARE} AND ${OF_DOGS}),
            json_each(?) AS lastDay
-       ) ORDER BY seq`,
+       ) ORDER BY (SELECT seq FROM dogs WHERE id = dogId), seriesKey, seq`,
       dogs,
       JSON.stringify([lastLikelyDay(today), '~']),
     ),
@@ -43,6 +43,20 @@ export async function selectSeries(db: Db, dogIds: string[], today: Day): Promis
   return Array.from(groupsOf(records, seriesId), ([id, doses]) =>
     toSeries(doses, marks.get(id) ?? NO_MARKS, today),
   );
+}
+
+/** The series that `care` is or was in, unless that has no record. One that is misdated is passed over. */
+export async function selectSeriesOf(db: Db, care: Care, today: Day): Promise<Series[]> {
+  const ofSeries = `dogId = ? AND seriesKey = ? AND dateGiven <= ? ${LATEST}`;
+  const [latest] = await selectCare(
+    db,
+    ofSeries,
+    care.dogId,
+    seriesKey(care),
+    lastLikelyDay(today),
+  );
+  const marks = latest && (await marksTable.get(db, seriesId(care)));
+  return latest ? [toSeries([latest], marks ?? NO_MARKS, today)] : [];
 }
 
 export async function putMarks(db: Db, care: Care, { moved, stoppedAfter }: Marks) {

@@ -1,8 +1,8 @@
-import { addDays, type Day, type WallTime } from '@/utils/basics/dates';
+import { addDays, later, type Day, type WallTime } from '@/utils/basics/dates';
 import { earliestMove, isStopped, movedMarks, skippedDay } from '@/utils/care/reminder';
 import type { Marks } from '@/utils/model/care';
 import type { Prescription } from '@/utils/model/prescription';
-import { daysToMoveTo, movedTo, paused, resumed, skipped } from '@/utils/prescriptions/actions';
+import { daysToMoveTo, movedTo, paused, pausedUntil, resumed } from '@/utils/prescriptions/actions';
 import { isCurrent, isFinished } from '@/utils/prescriptions/dueDoses';
 import { careItem, medicineItem, type AgendaItem, type CareItem, type MedicineItem } from './items';
 
@@ -46,7 +46,6 @@ function medicineActions(item: MedicineItem, now: WallTime): Offered[] {
   return [
     isFinished(medicine, now) && { name: 'Prescribe again' },
     { name: 'Change' },
-    due && { name: 'Skip', to: withPrescription(item, skipped(medicine, now), now) },
     due && (due.time ? { name: 'Pause' } : daysToMoveTo(medicine, now) && { name: 'Change date' }),
     due && { name: 'Stop reminding', to: inState('silent'), finished: inState('finished') },
     afterResume && isCurrent(afterResume.medicine, now) && { name: 'Resume', to: afterResume },
@@ -62,10 +61,12 @@ export function actionsOf(item: AgendaItem, now: WallTime): Action[] {
   return offered.flatMap((action) => action || []);
 }
 
-/** The days that Change date or Pause can choose from. */
+/** The days that Change date or Pause can choose from. A new pause leaves out at least the next dose. */
 export function daysOffered(item: AgendaItem, now: WallTime): { min: Day; max?: Day } {
   if (item.kind === 'care') return { min: earliestMove(item.series, now.day) };
-  return daysToMoveTo(item.medicine, now) ?? { min: addDays(now.day, 1) };
+  const { medicine, due } = item;
+  const leftOut = due && !pausedUntil(medicine.prescription, now) ? due.day : now.day;
+  return daysToMoveTo(medicine, now) ?? { min: addDays(later(leftOut, now.day), 1) };
 }
 
 /** An item once Change date has moved it to `day` or, at set times, once it is paused until then. */

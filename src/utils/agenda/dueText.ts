@@ -1,5 +1,6 @@
-import { DOSE_WINDOW } from '@/config/limits';
+import { DOSE_WINDOW, END_OF_NIGHT } from '@/config/limits';
 import {
+  addDays,
   addInterval,
   daysBetween,
   monthsBetween,
@@ -27,7 +28,7 @@ function describeSpan(from: Day, to: Day): string {
     : plural(Math.round((whole + daysOver / 31) / 12), 'year');
 }
 
-const nearDay = (day: Day, today: Day) =>
+export const nearDay = (day: Day, today: Day) =>
   ['yesterday', 'today', 'tomorrow'][daysBetween(today, day) + 1];
 
 /** Whether its day is over, or its time was more than `hours` ago. */
@@ -35,6 +36,10 @@ export const isPast = ({ day, time }: Due, now: WallTime, hours = 0) =>
   time ? minuteOf(now) > minuteOf({ day, time }) + hours * HOUR : day < now.day;
 
 export const isLate = (due: Due, now: WallTime) => isPast(due, now, DOSE_WINDOW.hoursOfGrace);
+
+/** Whether it is due by the end of the night that follows today. */
+export const isByTonight = ({ day, time }: Due, today: Day) =>
+  day <= today || (time !== null && time < END_OF_NIGHT && day === addDays(today, 1));
 
 /** "08:00", "08:00 yesterday", "08:00 on 12 Jan", or with no time, "today" or "12 Jan". */
 export function describeWhen({ day, time }: Due, now: Omit<Clock, 'time'>): string {
@@ -74,8 +79,13 @@ export function describeIdle(item: AgendaItem, now: WallTime): string {
     : 'No further reminder';
 }
 
-export const describeNextDue = ({ day, time }: Due, { hour12 }: Clock) =>
-  `Next due ${formatDay(day)}${time ? ` at ${formatTime(time, hour12)}` : ''}`;
+/** Only a day can be overdue. A dose at a set time lapses instead. */
+export const isOverdue = ({ day, time }: Due, today: Day) => !time && day < today;
+
+function describeNextDue(due: Due, { day: today, hour12 }: Clock): string {
+  const time = due.time ? ` at ${formatTime(due.time, hour12)}` : '';
+  return `${isOverdue(due, today) ? 'Overdue since' : 'Next due'} ${formatDay(due.day)}${time}`;
+}
 
 /** What a series or a prescription does next, for the line beside Save and for toasts. */
 export const describeNext = (item: AgendaItem, now: Clock) =>

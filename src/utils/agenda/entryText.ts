@@ -6,7 +6,7 @@ import type { Due } from '@/utils/model/care';
 import { careTitle, kindOf, productOf } from '@/utils/model/careKind';
 import type { CheckIn, Dog, Entry, Settings } from '@/utils/model/records';
 import { formatWeight, weightLabel } from '@/utils/weight/guidance';
-import { describeAt } from './dueText';
+import { describeAt, isOverdue } from './dueText';
 
 type Findings = Pick<CheckIn, 'appetite' | 'energy' | 'stool' | 'note'>;
 
@@ -23,6 +23,12 @@ const findingsOf = ({ appetite, energy, stool }: Findings) =>
 /** Names only what is not fine. A day with a note is not called fine, whatever its ratings. */
 export const describeCheckIn = (checkIn: Findings) =>
   dotted(...findingsOf(checkIn)) || (checkIn.note ? null : 'All fine');
+
+/** What a search can find. An OK appetite beside low energy must not pass for "low appetite". */
+export const searchableFindings = (checkIn: Findings) =>
+  findingsOf(checkIn).some(Boolean)
+    ? dotted(...findingsOf(checkIn).filter((finding) => finding && !finding.startsWith(RATINGS[2])))
+    : describeCheckIn(checkIn);
 
 /** What a vet would want to hear of. */
 export const isException = ({ appetite, energy, stool }: Findings) =>
@@ -46,7 +52,8 @@ export function describeEntry(
 ): { title: string; detail: string | null; due?: string | null; note?: string | null } {
   switch (kind) {
     case 'careRecords': {
-      const due = nextDue && `Next due ${describeAt(nextDue, { day: today, hour12 })}`;
+      const lead = nextDue && isOverdue(nextDue, today) ? 'Overdue since' : 'Next due';
+      const due = nextDue && `${lead} ${describeAt(nextDue, { day: today, hour12 })}`;
       const time = record.timeGiven && formatTime(record.timeGiven, hour12);
       const detail = dotted(kindOf(record), productOf(record), record.dose, time);
       return { title: careTitle(record), detail, due, note: record.notes };

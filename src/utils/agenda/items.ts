@@ -1,13 +1,18 @@
-import { byText } from '@/utils/basics/collections';
-import type { WallTime } from '@/utils/basics/dates';
+import { byText, isSame } from '@/utils/basics/collections';
+import { AFTER_ALL, type WallTime } from '@/utils/basics/dates';
 import { hasUnknownInterval } from '@/utils/care/intervals';
 import { isRoutine, reminderOf, type Series } from '@/utils/care/reminder';
 import type { CareRecord, Due } from '@/utils/model/care';
 import { careTitle, seriesId } from '@/utils/model/careKind';
 import type { Dog } from '@/utils/model/records';
-import { nextDose, type DueDose } from '@/utils/prescriptions/dueDoses';
+import {
+  isAheadOfUnlogged,
+  isOnOffer,
+  nextDose,
+  type DueDose,
+} from '@/utils/prescriptions/dueDoses';
 import type { Medicine } from '@/utils/prescriptions/medicine';
-import { doubtAbout, isOnOffer } from '@/utils/prescriptions/whichDose';
+import { minuteDue, minuteOf } from '@/utils/prescriptions/wallClock';
 
 /** All that can fall due. */
 export type Schedule = { series: Series[]; medicines: Medicine[] };
@@ -41,8 +46,20 @@ export function medicineItem(medicine: Medicine, dog: Dog, now: WallTime): Medic
   return { kind: 'medicine', id, name, dog, latest, misdated, medicine, due };
 }
 
+/** An item that is `held` stays as it was shown, though never past the time of its next dose. */
+function asHeld(item: AgendaItem, held: AgendaItem[], now: WallTime): AgendaItem {
+  const shown = held.find(({ id }) => id === item.id);
+  const isNextDue = item.due?.time && minuteDue(item.due) <= minuteOf(now);
+  return shown && (!isNextDue || isSame(item.due, shown.due)) ? shown : item;
+}
+
 /** The series and prescriptions of these dogs, soonest first, and those with no reminder last. */
-export function agendaOf({ series, medicines }: Schedule, dogs: Dog[], now: WallTime) {
+export function agendaOf(
+  { series, medicines }: Schedule,
+  dogs: Dog[],
+  now: WallTime,
+  held: AgendaItem[] = [],
+) {
   const dogById = new Map(dogs.map((dog) => [dog.id, dog]));
   const items: AgendaItem[] = [];
   for (const medicine of medicines) {
@@ -53,16 +70,20 @@ export function agendaOf({ series, medicines }: Schedule, dogs: Dog[], now: Wall
     const dog = dogById.get(one.latest.dogId);
     if (dog) items.push(careItem(one, dog));
   }
-  return items.sort(byText(({ due }) => (due ? `${due.day} ${due.time ?? '~'}` : '~')));
+  return items
+    .map((item) => asHeld(item, held, now))
+    .sort(byText(({ due }) => (due ? `${due.day} ${due.time ?? AFTER_ALL}` : AFTER_ALL)));
 }
 
-/** What Done does: log the dose that the row shows, or open its form. Null where it isn't offered. */
-export function doneOf(item: AgendaItem, now: WallTime): 'log' | 'form' | null {
+/** What Done does: log the dose that the row shows, or open what the row does. Null where it isn't offered. */
+export function doneOf(item: AgendaItem, now: WallTime): 'log' | 'open' | null {
   if (!item.due) return null;
   if (item.kind === 'medicine') {
-    if (!isOnOffer(item.due, now)) return null;
-    return doubtAbout(item.medicine, item.due, now) ? 'form' : 'log';
+    const { medicine, due } = item;
+    if (!isOnOffer(due, minuteOf(now))) return null;
+    const isUnsure = medicine.prescription.amountsToCheck || isAheadOfUnlogged(medicine, due, now);
+    return isUnsure ? 'open' : 'log';
   }
   if (!isRoutine(item.series, now.day)) return null;
-  return hasUnknownInterval(item.series.latest) ? 'form' : 'log';
+  return hasUnknownInterval(item.series.latest) ? 'open' : 'log';
 }

@@ -2,16 +2,15 @@ import { CARE_TYPES } from '@/config/care';
 import { COMING_UP_DAYS } from '@/config/limits';
 import { addDays, daysBetween, type WallTime } from '@/utils/basics/dates';
 import { asNeededStep, missedDoses } from '@/utils/prescriptions/dueDoses';
-import { minuteGiven } from '@/utils/prescriptions/medicine';
-import { DAY, minuteOf } from '@/utils/prescriptions/wallClock';
+import { dosesOfLastDay } from '@/utils/prescriptions/medicine';
+import { isByTonight, isOverdue } from './dueText';
 import { doneOf, type AgendaItem, type MedicineItem } from './items';
 
-/** Whether a medicine with nothing due today still has something to say of the last hours. */
+/** Whether a medicine with nothing due today still has something to say of the last days. */
 function isTodays(item: MedicineItem, now: WallTime): boolean {
   const { medicine } = item;
   const { latest } = medicine;
-  if (asNeededStep(medicine, now))
-    return latest !== null && minuteOf(now) - minuteGiven(latest) < DAY;
+  if (asNeededStep(medicine, now)) return dosesOfLastDay(medicine, now).length > 0;
   if (medicine.prescription.state !== 'reminding') return false;
   return (
     latest?.dateGiven === now.day || missedDoses(medicine, now).length > 0 || !!doneOf(item, now)
@@ -25,8 +24,8 @@ export function groupAgenda(items: AgendaItem[], now: WallTime) {
   const lists = { overdue: list(), today: list(), comingUp: list(), later: list() };
   for (const item of items) {
     const { due } = item;
-    if (due && due.day <= now.day)
-      lists[due.day < now.day && !due.time ? 'overdue' : 'today'].push(item);
+    if (due && isByTonight(due, now.day))
+      lists[isOverdue(due, now.day) ? 'overdue' : 'today'].push(item);
     else if (item.kind === 'medicine' && isTodays(item, now)) lists.today.push(item);
     else if (due) lists[due.day <= horizon ? 'comingUp' : 'later'].push(item);
   }

@@ -47,7 +47,7 @@ test.each([
   ['the rest skipped', [twiceDaily()], ['01-05T08:00'], { skipped }, 'given', ['8 given at 08:00']],
   [
     'a course’s last',
-    [daily('08:00', lasting(2))],
+    [daily('08:00', lasting(1))],
     ['01-05T08:00'],
     {},
     'given',
@@ -62,17 +62,20 @@ test.each([
     ['w given at 08:00', 'Next 12 Jan'],
   ],
   [
-    'one warning in place of the instructions',
+    'one warning, and the instructions',
     [twiceDaily()],
     [],
     { instructions: 'With food' },
     'due',
-    ['6', 'Due at 20:00', '2 not logged'],
+    ['6', 'Due at 20:00', '2 not logged', 'With food'],
   ],
   ['an hour late', [daily('18:00')], [], {}, 'due', ['1', 'Due at 18:00']],
   ['over an hour late', [daily('17:59')], [], {}, 'late', ['1', 'Was due at 17:59']],
 ])('Home says what has become of today’s doses: %s', (_, steps, doses, fields, status, words) => {
-  const row = describeOnHome(medicineItem(aMedicine('01-04', steps, doses, fields), dog, now), now);
+  const row = describeOnHome(
+    medicineItem(aMedicine('01-04T19:00', steps, doses, fields), dog, now),
+    now,
+  );
   expect([row.status, lines(row)]).toEqual([status, words]);
 });
 

@@ -1,6 +1,14 @@
 import { addDays, type Clock, type Day, type WallTime } from '@/utils/basics/dates';
-import { describeRepeat, dotted, formatNearDay, formatTime, present } from '@/utils/basics/text';
+import {
+  describeRepeat,
+  dotted,
+  formatNearDay,
+  formatTime,
+  linesOf,
+  present,
+} from '@/utils/basics/text';
 import { moveOf, repeatOf } from '@/utils/care/reminder';
+import type { CareRecord } from '@/utils/model/care';
 import { productOf } from '@/utils/model/careKind';
 import { pausedUntil } from '@/utils/prescriptions/actions';
 import {
@@ -10,8 +18,9 @@ import {
   pendingInterval,
   phasesAhead,
 } from '@/utils/prescriptions/dueDoses';
+import { dosesOfLastDay } from '@/utils/prescriptions/medicine';
 import { briefInstructions, describePhase } from '@/utils/prescriptions/wording';
-import { describeDue, describeGiven, describeIdle, describeWhen, isLate } from './dueText';
+import { describeDue, describeGiven, describeIdle, isByTonight, isLate } from './dueText';
 import { doneOf, type AgendaItem, type MedicineItem } from './items';
 
 /** A row of Home or Schedule. Each string is a phrase, which is not to be broken across lines. */
@@ -50,40 +59,55 @@ function describePause({ medicine }: MedicineItem, now: WallTime) {
 
 function warningOf({ medicine }: MedicineItem, now: Clock) {
   if (medicine.prescription.amountsToCheck) return CHECK_THE_AMOUNTS;
-  const [first, ...more] = missedDoses(medicine, now);
-  return first ? `${more[0] ? more.length + 1 : describeWhen(first, now)} not logged` : null;
+  const { length } = missedDoses(medicine, now);
+  return length > 0 ? `${length} not logged` : null;
 }
+
+/** Its amount isn't beside its name, where it would read as the one to give. */
+function asGiven(row: RowText, { dose, timeGiven }: CareRecord, aside: string | null, now: Clock) {
+  const time = timeGiven ? `at ${formatTime(timeGiven, now.hour12)}` : 'today';
+  const when = `${dose ? `${dose} given` : 'Given'} ${time}`;
+  return { ...row, what: '', status: 'given' as const, when, aside };
+}
+
+const describeNextDay = (day: Day, today: Day) => `Next ${formatNearDay(day, today)}`;
 
 function medicineOnHome(item: MedicineItem, now: Clock): RowText {
   const { medicine, due, latest } = item;
   const row = { ...rowOf(item, now), warning: warningOf(item, now) };
+  const lines = present(describePause(item, now) ?? briefInstructions(medicine.prescription));
   const asNeeded = asNeededStep(medicine, now);
-  const todays = latest?.dateGiven === now.day ? latest : null;
-  if (todays && !asNeeded && !row.warning && row.status === 'ahead' && due?.day !== now.day) {
-    // Its amount isn't beside its name, where it would read as the one to give.
-    const time = todays.timeGiven ? `at ${formatTime(todays.timeGiven, now.hour12)}` : 'today';
-    const isDaily = due?.day === addDays(now.day, 1);
-    const aside = !due ? row.when : isDaily ? null : `Next ${formatNearDay(due.day, now.day)}`;
-    const when = `${todays.dose ? `${todays.dose} given` : 'Given'} ${time}`;
-    return { ...row, status: 'given', when, aside };
+  if (asNeeded) {
+    const when = `As needed, ${dosesOfLastDay(medicine, now).length} in 24 hours`;
+    const aside = latest && describeGiven(latest, now);
+    return { ...row, what: asNeeded.amount ?? '', when, aside, lines };
   }
-  const last = asNeeded ? latest : doneOf(item, now) !== 'log' && todays;
+  const todays = latest?.dateGiven === now.day ? latest : null;
+  if (todays && !row.warning && row.status === 'ahead' && !(due && isByTonight(due, now.day))) {
+    const isDaily = due?.day === addDays(now.day, 1);
+    const aside = !due ? row.when : isDaily ? null : describeNextDay(due.day, now.day);
+    return asGiven(row, todays, aside, now);
+  }
+  const last = doneOf(item, now) !== 'log' && todays;
   return {
     ...row,
-    ...(asNeeded && { when: 'As needed' }),
-    what: (asNeeded ?? due)?.amount ?? '',
+    what: due?.amount ?? '',
     aside: last ? describeGiven(last, now) : row.aside,
-    lines: present(
-      !row.warning && (describePause(item, now) ?? briefInstructions(medicine.prescription)),
-    ),
+    lines,
   };
 }
 
-/** Two lines, and a third only for one warning or the start of the instructions. */
+/** Two lines, and a third only for one warning and the start of the instructions. */
 export function describeOnHome(item: AgendaItem, now: Clock): RowText {
   if (item.kind === 'medicine') return medicineOnHome(item, now);
   const { latest } = item.series;
   return { ...rowOf(item, now), what: dotted(productOf(latest), latest.dose) };
+}
+
+/** The row of `item` once Done has answered it with `record`. */
+export function describeAnswered(item: AgendaItem, record: CareRecord, now: Clock): RowText {
+  const next = record.nextDue && describeNextDay(record.nextDue, now.day);
+  return asGiven(describeOnHome(item, now), record, next, now);
 }
 
 const describeMove = (from: Day | null, today: Day) =>
@@ -118,4 +142,14 @@ export function describeOnSchedule(item: AgendaItem, now: Clock): RowText {
       !phases[0] && latest && describeGiven(latest, now),
     ),
   };
+}
+
+/** How it is given, and why nothing is due if it isn't. */
+export function describeOnDoses(item: MedicineItem, now: Clock): string {
+  const { medicine, due } = item;
+  const phases = isCurrent(medicine, now) ? phasesAhead(medicine, now) : [];
+  return linesOf(
+    describePause(item, now) ?? (!due && !asNeededStep(medicine, now) && describeIdle(item, now)),
+    ...phases.map((phase) => describePhase(phase, now)),
+  );
 }

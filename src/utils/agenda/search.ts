@@ -4,7 +4,7 @@ import { earlier, later, type Day } from '@/utils/basics/dates';
 import { foldText, formatDay } from '@/utils/basics/text';
 import { careTitle } from '@/utils/model/careKind';
 import type { Entries, EntryKind } from '@/utils/model/records';
-import { describeCheckIn } from './entryText';
+import { searchableFindings } from './entryText';
 
 const TITLED = ['type', 'subtype', 'product', 'dateGiven', 'nextDue'] as const;
 
@@ -35,7 +35,7 @@ function textsOf({ kind, record }: Searched) {
     case 'weights':
       return [ENTRY_KINDS.weights];
     case 'checkIns':
-      return [ENTRY_KINDS.checkIns, describeCheckIn(record), record.note];
+      return [ENTRY_KINDS.checkIns, searchableFindings(record), record.note];
     case 'walks':
       return [ENTRY_KINDS.walks, record.notes];
   }

@@ -4,6 +4,9 @@ import type { Repeat } from '@/config/care';
 
 /** A calendar date, YYYY-MM-DD, with no time zone. Days compare as text. */
 export type Day = string;
+/** As text, it sorts after every day, time and position. */
+export const AFTER_ALL = '~';
+
 /** Both ends are included. */
 export type DayRange = { from: Day; to: Day };
 
@@ -52,9 +55,15 @@ export function countIntervals(from: Day, to: Day, { every, unit }: Repeat): num
   return Math.max(0, Math.floor(span / every / { days: 1, weeks: 7, months: 1, years: 12 }[unit]));
 }
 
-/** The first day after `day` that is a whole number of intervals after `from`. */
-export const firstOccurrenceAfter = (day: Day, from: Day, repeat: Repeat) =>
-  addInterval(from, repeat, countIntervals(from, day, repeat) + 1);
+/**
+ * Where Skip goes from the day `shown`: the first that is a whole number of intervals after `from`,
+ * after today, and at least half an interval on.
+ */
+export function dayAfterSkip(shown: Day, today: Day, from: Day, repeat: Repeat): Day {
+  const half = Math.ceil(daysBetween(shown, addInterval(shown, repeat)) / 2);
+  const passed = later(today, addDays(shown, half - 1));
+  return addInterval(from, repeat, countIntervals(from, passed, repeat) + 1);
+}
 
 /** A bare date parses as UTC, where every day is as long as the next. */
 export const daysBetween = (from: Day, to: Day) => (Date.parse(to) - Date.parse(from)) / 86_400_000;

@@ -3,11 +3,14 @@ import {
   COURSE_GAP,
   COURSE_INTERVALS_UNDER,
   COURSE_RULES,
+  SHORT_INTERVALS_UNDER,
   SUBTYPES,
   type Repeat,
 } from '@/config/care';
+import { isSame } from '@/utils/basics/collections';
 import { addInterval, type Day } from '@/utils/basics/dates';
 import type { Care } from '@/utils/model/care';
+import { isSameName } from '@/utils/model/careKind';
 
 /** What a suggested interval depends on, apart from the record. `firstDay` is its series' first dose's. */
 type Background = { birthDate: Day | null; firstDay: Day | null };
@@ -54,8 +57,11 @@ export function intervalOf(dose: Given & Pick<Care, 'repeat'>, background: Backg
 /** The owner's interval that a new dose takes from the one `before` it. A course's ends with the course. */
 export function carriedInterval(dose: Given, before: Care | undefined, background: Background) {
   const repeat = before?.repeat ?? null;
-  if (!before || !repeat || !isCourseInterval(dose, repeat)) return repeat;
-  if (dose.dateGiven >= addInterval(before.dateGiven, COURSE_GAP)) return null;
+  if (!before || !repeat) return null;
+  const isAfterGap = dose.dateGiven >= addInterval(before.dateGiven, COURSE_GAP);
+  if (!isCourseInterval(dose, repeat))
+    return isAfterGap && repeat.every < SHORT_INTERVALS_UNDER[repeat.unit] ? null : repeat;
+  if (isAfterGap) return null;
   // Where no rule can tell when the course ends, it runs until the owner marks its last dose.
   const hasKnownEnd = rulesOf(dose).some(
     ({ isLimit, firstDoseOnly }) => !isLimit && (firstDoseOnly || background.birthDate !== null),
@@ -99,3 +105,18 @@ export function keepingDate(record: Care, background: Background): Care {
 /** The owner set or cleared its date, and gave no interval. The usual one may be quite wrong for it. */
 export const hasUnknownInterval = ({ nextDueOverridden, repeat }: Care) =>
   nextDueOverridden && !repeat;
+
+/**
+ * Whether a preventive goes from the product of `previous` to another, and either has an interval of its
+ * own. `others` are the rest of its series, in the order given.
+ */
+export function changesProduct(record: Care, previous: Care | undefined, others: Care[]): boolean {
+  const { preventive, repeat: usual } = CARE_TYPES[record.type];
+  const { product } = record;
+  if (!preventive || !product || !previous?.product || isSameName(product, previous.product))
+    return false;
+  const lastOfProduct = others.filter((one) => isSameName(one.product ?? '', product)).at(-1);
+  return [previous, lastOfProduct].some(
+    (one) => one && (hasUnknownInterval(one) || (one.repeat && !isSame(one.repeat, usual))),
+  );
+}

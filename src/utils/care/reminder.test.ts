@@ -99,11 +99,12 @@ test('Done is for a preventive that is due', () => {
   ]);
 });
 
-test('Done repeats the product, dose, clinic and interval, and nothing of that one day', () => {
-  const kept = { product: 'Spot-on', dose: '1', clinic: 'Hill', repeat: every(12, 'weeks') };
+test('Done repeats the product, dose and interval, and nothing of that one day', () => {
+  const kept = { product: 'Spot-on', dose: '1', repeat: every(12, 'weeks') };
   const last = flea('2026-10-01', {
     ...kept,
     lot: '7',
+    clinic: 'Hill',
     notes: 'Itchy',
     timeGiven: '09:00',
     inCourse: false,

@@ -1,6 +1,7 @@
 import { CARE_TYPES } from '@/config/care';
-import { addDays, firstOccurrenceAfter, type Day } from '@/utils/basics/dates';
+import { addDays, dayAfterSkip, type Day } from '@/utils/basics/dates';
 import { inOrderGiven, type Care, type Marks } from '@/utils/model/care';
+import { seriesId } from '@/utils/model/careKind';
 import { carriedInterval, hasUnknownInterval, intervalOf, withNextDue } from './intervals';
 
 /** One thing given to one dog: as much of it as its reminder depends on. */
@@ -48,12 +49,12 @@ export const movedMarks = ({ latest, marks }: Series, to: Day, today: Day): Mark
   moved: { from: latest.nextDue, to, on: today },
 });
 
-/** Where Skip puts the reminder: the first occurrence after both it and today. Not for vaccines. */
+/** Where Skip puts the reminder. Not for vaccines. */
 export function skippedDay(series: Series, birthDate: Day | null, today: Day): Day | null {
   const due = reminderOf(series);
   const repeat = series.latest.type === 'vaccine' ? null : repeatOf(series, birthDate);
   if (!due || !repeat) return null;
-  return firstOccurrenceAfter(due > today ? due : today, series.latest.dateGiven, repeat);
+  return dayAfterSkip(due, today, series.latest.dateGiven, repeat);
 }
 
 /** Whether Done is offered for the next dose. */
@@ -70,9 +71,27 @@ export function repeatedDose({ latest }: Series, birthDate: Day | null, today: D
     dateGiven: today,
     timeGiven: null,
     lot: null,
+    clinic: null,
     notes: '',
     inCourse: null,
     nextDueOverridden: false,
   };
   return withNextDue({ ...dose, repeat: carriedInterval(dose, latest, background) }, background);
+}
+
+const isProtection = ({ type }: Care) => type === 'vaccine' || !!CARE_TYPES[type].preventive;
+
+/**
+ * The vaccine or preventive that a write leaves with records and without the reminder that it had, as
+ * its latest record. `before` and `after` are the series that it touches, and `saved` may have moved from one to another.
+ */
+export function endedReminder(before: Series[], after: Series[], saved?: Care): Care | undefined {
+  const heirs = before
+    .filter((series) => reminderOf(series) && isProtection(series.latest))
+    .flatMap(({ latest }) => (latest.id === saved?.id ? [latest, saved] : latest))
+    .map(seriesId);
+  return after.find(
+    (series) =>
+      heirs.includes(seriesId(series.latest)) && isProtection(series.latest) && !reminderOf(series),
+  )?.latest;
 }

@@ -45,6 +45,17 @@ function describeCoverage(checkIns: CheckIn[], range: DayRange, dog: Dog) {
   ];
 }
 
+/** Neither is an exception, but many days of them are not a dog that is well. */
+export function describeStools(checkIns: CheckIn[]) {
+  const counts = (['soft', 'none'] as const).flatMap((kind) => {
+    const { length } = checkIns.filter(({ stool }) => stool === kind);
+    return length > 0
+      ? `${kind === 'soft' ? 'Soft' : 'No'} stool on ${plural(length, 'day')}.`
+      : [];
+  });
+  return counts.join(' ');
+}
+
 /** `checkIns` are all of the range's, newest first. */
 export function checkInHistory(checkIns: CheckIn[], range: DayRange, { dog, today }: Subject) {
   const coverage = describeCoverage(checkIns, range, dog);
@@ -56,7 +67,11 @@ export function checkInHistory(checkIns: CheckIn[], range: DayRange, { dog, toda
   const none = 'No check-in was rated as low appetite, low energy or diarrhea.';
   const list = checkInTable(exceptions, today, none);
   return [
-    section(counted('Check-in exceptions', exceptions), lead(coverage), list),
+    section(
+      counted('Check-in exceptions', exceptions),
+      lead(coverage, ' ', bold(describeStools(checkIns))),
+      list,
+    ),
     noted.length > 0 && section(counted('Other check-in notes', noted), checkInTable(noted, today)),
   ];
 }

@@ -3,23 +3,25 @@ import { PAGE_ONE } from '@/config/limits';
 import type { Unit } from '@/config/units';
 import { isOfNote } from '@/utils/agenda/entryText';
 import type { Schedule } from '@/utils/agenda/items';
-import { addDays, type WallTime } from '@/utils/basics/dates';
+import type { WallTime } from '@/utils/basics/dates';
 import { describeRepeat, formatDay } from '@/utils/basics/text';
 import { isStopped, reminderOf, repeatOf, type Series } from '@/utils/care/reminder';
 import type { CareRecord } from '@/utils/model/care';
-import { productOf } from '@/utils/model/careKind';
+import { isGiven, productOf } from '@/utils/model/careKind';
 import type { CheckIn } from '@/utils/model/records';
-import { isCurrent, isFinished } from '@/utils/prescriptions/dueDoses';
+import { isFinished } from '@/utils/prescriptions/dueDoses';
 import type { Medicine } from '@/utils/prescriptions/medicine';
 import { phasesOf } from '@/utils/prescriptions/phases';
 import type { WeightPoint } from '@/utils/weight/chart';
 import { describeChange, formatWeight, weightLabel } from '@/utils/weight/guidance';
-import { careRows, careTable, daysRun } from './careHistory';
-import { checkInTable } from './checkIns';
-import { aside, bold, counted, markup, ownerText, section, table } from './html';
-import { dateCell, dueCell, titleCell, type Subject } from './page';
+import { careRows, daysRun, type CareRow } from './careRows';
+import { careTable } from './careTable';
+import { checkInTable, describeStools } from './checkIns';
+import { aside, bold, counted, lead, markup, ownerText, section, table } from './html';
+import { dateCell, dueCell, firstRecentDay, titleCell, type Subject } from './page';
 import { currentPrescriptions, unknownMedications } from './prescriptions';
 import { latestVaccines } from './vaccinationCard';
+import { walkNotes, type WalkNotes } from './walks';
 
 /** How the dog is now, whatever the range. */
 export type Present = Schedule & {
@@ -29,6 +31,7 @@ export type Present = Schedule & {
   checkIns: CheckIn[];
   /** In the order given: the last two weeks' care, and all the doses of `endedLately`. */
   recentCare: CareRecord[];
+  notedWalks: WalkNotes;
 };
 
 const TREATMENTS: CareType[] = [
@@ -39,8 +42,6 @@ const TREATMENTS: CareType[] = [
   'dental',
 ];
 
-export const firstRecentDay = ({ day }: WallTime) => addDays(day, -PAGE_ONE.careDays);
-
 export const endedLately = (medicines: Medicine[], asOf: WallTime) =>
   medicines.filter(
     (medicine) =>
@@ -50,19 +51,45 @@ export const endedLately = (medicines: Medicine[], asOf: WallTime) =>
       ),
   );
 
-function recentTreatment({ recentCare, medicines }: Present, subject: Subject) {
+/** What isn't plain from the current prescriptions. A note on a dose or a walk comes before the rest. */
+function lastFortnight({ recentCare, medicines, notedWalks }: Present, subject: Subject) {
   const { asOf } = subject;
-  const current = medicines
-    .filter((one) => isCurrent(one, asOf))
-    .map(({ prescription }) => prescription.id);
-  const records = recentCare.filter(
-    ({ type, notes, prescriptionId }) =>
-      notes || (TREATMENTS.includes(type) && !current.includes(prescriptionId ?? '')),
+  const ended = endedLately(medicines, asOf);
+  const isTold = ({ step, records: [first], isInStep }: CareRow) =>
+    step
+      ? ended.includes(step.medicine)
+      : first?.notes || (!isInStep && TREATMENTS.some((type) => type === first?.type));
+  const rows = careRows(recentCare, medicines, { from: '', to: asOf.day }, asOf.day).filter(
+    (row) => row.to >= firstRecentDay(asOf) && isTold(row),
   );
-  const all = careRows(records, endedLately(medicines, asOf), { from: '', to: asOf.day }, asOf.day);
-  const rows = all.filter(({ to }) => to >= firstRecentDay(asOf));
-  const title = `Last ${PAGE_ONE.careDays} days: other medication, notes, treatment and visits`;
-  return rows.length > 0 && section(counted(title, rows), careTable(rows, subject));
+  const noted = rows.filter(
+    ({ step, records: [first] }) => !step && first?.notes && isGiven(first.type),
+  );
+  const list = (title: string, some: CareRow[]) =>
+    some.length > 0 && section(counted(title, some), careTable(some, ended, subject));
+  const lately = `Last ${PAGE_ONE.careDays} days:`;
+  return [
+    list(`${lately} doses with a note`, noted),
+    markup`<div class="urgent">${walkNotes(`${lately} notes on walks`, notedWalks, subject)}</div>`,
+    list(
+      `${lately} other medication, treatment and visits`,
+      rows.filter((row) => !noted.includes(row)),
+    ),
+  ];
+}
+
+function checkInsOfNote(checkIns: CheckIn[], { today }: Subject) {
+  const ofNote = checkIns.filter(isOfNote);
+  const latest = ofNote.slice(0, PAGE_ONE.notes);
+  const stools = describeStools(checkIns);
+  return (
+    (latest.length > 0 || stools !== '') &&
+    section(
+      counted(`Last ${PAGE_ONE.checkInDays} days: check-ins of note`, latest, ofNote.length),
+      stools && lead(stools),
+      latest.length > 0 && markup`<div class="urgent">${checkInTable(latest, today)}</div>`,
+    )
+  );
 }
 
 function preventiveRow(series: Series, subject: Subject) {
@@ -109,17 +136,12 @@ function latestWeight([last, before]: WeightPoint[], { dog, today }: Subject, un
 
 /** The most urgent comes first, so that only the least urgent can spill onto a second page. */
 export function firstPage(subject: Subject, present: Present, unit: Unit) {
-  const { series, medicines, weights, checkIns } = present;
-  const ofNote = checkIns.filter(isOfNote).slice(0, PAGE_ONE.checkIns);
+  const { series, medicines, weights, checkIns, recentCare } = present;
   return [
     markup`<div class="inline">${section('Latest weight', ' ', latestWeight(weights, subject, unit))}</div>`,
-    ofNote.length > 0 &&
-      section(
-        `Latest check-ins of note, last ${PAGE_ONE.checkInDays} days`,
-        markup`<div class="urgent">${checkInTable(ofNote, subject.today)}</div>`,
-      ),
-    currentPrescriptions(medicines, subject),
-    recentTreatment(present, subject),
+    checkInsOfNote(checkIns, subject),
+    currentPrescriptions(medicines, recentCare, subject),
+    lastFortnight(present, subject),
     preventives(series, subject),
     latestVaccines('Latest vaccines', series, subject),
     unknownMedications(medicines, subject),

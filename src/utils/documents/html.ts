@@ -32,9 +32,11 @@ export const flag = (text: string) => markup` <span class="flag">${text}</span>`
 export const section = (title: string, ...content: Content[]) =>
   markup`<h3>${title}</h3>${content}`;
 
-/** A list that runs over a page must not look complete, so its title says how long it is. */
-export const counted = (title: string, { length }: unknown[]) =>
-  length > 1 ? `${title} (${formatCount(length)})` : title;
+/** A list that is cut short or runs over a page must not look complete, so its title says how long it is. */
+export function counted(title: string, { length }: unknown[], total = length): string {
+  if (total > length) return `${title} (last ${length} of ${formatCount(total)})`;
+  return length > 1 ? `${title} (${formatCount(length)})` : title;
+}
 
 export const paragraph = (...content: Content[]) => markup`<p>${content}</p>`;
 
@@ -44,12 +46,21 @@ export const lead = (...content: Content[]) => markup`<p class="lead">${content}
 /** A row's `note` goes below its cells, across the page. */
 type Row = { cells: Content[]; note?: string | null };
 
-/** `columns` maps each heading to its share of the width, in percent. */
-export function table(columns: Record<string, number>, rows: Row[], whenEmpty = '') {
-  if (rows.length === 0) return paragraph(whenEmpty);
-  const headings = Object.entries(columns).map(
-    ([heading, width]) => markup`<th style="width:${width}%">${heading}</th>`,
+/** `columns` maps each heading to its share of the width. One that is empty all the way down is left out. */
+export function table(columns: Record<string, number>, allRows: Row[], whenEmpty = '') {
+  if (allRows.length === 0) return paragraph(whenEmpty);
+  const shown = Object.entries(columns)
+    .map(([heading, width], index) => ({ heading, width, index }))
+    .filter(({ index }) => allRows.some(({ cells }) => render(cells[index])));
+  const total = shown.reduce((sum, { width }) => sum + width, 0);
+  const headings = shown.map(
+    ({ heading, width }) =>
+      markup`<th style="width:${Math.round((100 * width) / total)}%">${heading}</th>`,
   );
+  const rows = allRows.map((row) => ({
+    ...row,
+    cells: shown.map(({ index }) => row.cells[index]),
+  }));
   // A row and its note share a tbody, so that a page does not end between them.
   const bodies = rows.map(({ cells, note }) => {
     const below =

@@ -1,4 +1,5 @@
-import type { Clock, Day } from '@/utils/basics/dates';
+import { PAGE_ONE } from '@/config/limits';
+import { addDays, type Clock, type Day, type WallTime } from '@/utils/basics/dates';
 import { formatDay, formatTime, tidy } from '@/utils/basics/text';
 import { isMisdated, type CareRecord } from '@/utils/model/care';
 import { careTitle } from '@/utils/model/careKind';
@@ -12,6 +13,9 @@ export type Subject = { dog: Dog; photo: string | null; today: Day; asOf: Clock 
 
 /** `name` is the file's, without its extension. */
 export type Paper = { name: string; html: string };
+
+/** From this day on, what happened is on the summary's first page. */
+export const firstRecentDay = ({ day }: WallTime) => addDays(day, -PAGE_ONE.careDays);
 
 const NOT_RECORDED = 'Not recorded';
 

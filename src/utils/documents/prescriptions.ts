@@ -1,9 +1,14 @@
-import { dayOf, timeOf } from '@/utils/basics/dates';
+import { addInterval, dayOf, timeOf, type Clock, type Day } from '@/utils/basics/dates';
 import { formatDay } from '@/utils/basics/text';
+import type { CareRecord } from '@/utils/model/care';
 import { pausedUntil } from '@/utils/prescriptions/actions';
 import { isCurrent, nextDose, phasesAhead, skippedTimes } from '@/utils/prescriptions/dueDoses';
 import type { Medicine } from '@/utils/prescriptions/medicine';
-import { describePhase } from '@/utils/prescriptions/wording';
+import { phasesOf, type Phase } from '@/utils/prescriptions/phases';
+import { isDaily } from '@/utils/prescriptions/timetable';
+import { dayAt } from '@/utils/prescriptions/wallClock';
+import { describePastPhase, describePhase, describeSince } from '@/utils/prescriptions/wording';
+import { describeDaysGiven } from './careTable';
 import {
   aside,
   bold,
@@ -16,7 +21,7 @@ import {
   section,
   table,
 } from './html';
-import { dateCell, formatWhen, type Subject } from './page';
+import { dateCell, firstRecentDay, formatWhen, type Subject } from './page';
 
 function lastLogged({ latest, misdated }: Medicine, { today, asOf }: Subject) {
   return [
@@ -30,28 +35,48 @@ function lastLogged({ latest, misdated }: Medicine, { today, asOf }: Subject) {
   ];
 }
 
-/** The steps still to come, as the vet wrote them, and whatever a sitter must know besides. */
-function directions(medicine: Medicine, { asOf }: Subject) {
+/** A new amount at intervals has no date of its own. It was first given about an interval after its start. */
+function dayBegun(phase: Phase, today: Day): Day {
+  if (phase.kind !== 'interval' || !phase.continues) return dayAt(phase.start);
+  return phase.logged[0] ? addInterval(dayAt(phase.start), phase.step.repeat) : today;
+}
+
+/** The steps before `current` that gave way to another in the last two weeks, the latest first. */
+function replacedLately(medicine: Medicine, current: Phase | undefined, asOf: Clock): Phase[] {
+  const phases = phasesOf(medicine, asOf.day);
+  const index = phases.findIndex(({ step }) => step === current?.step);
+  const since = phases.findIndex(
+    (phase, at) => at > 0 && dayBegun(phase, asOf.day) >= firstRecentDay(asOf),
+  );
+  return since > 0 && since <= index ? phases.slice(since - 1, index).reverse() : [];
+}
+
+/** The steps still to come, as the vet wrote them, what came before, and whatever a sitter must know besides. */
+function directions(medicine: Medicine, recentCare: CareRecord[], { asOf }: Subject) {
   const { prescription } = medicine;
   const phases = phasesAhead(medicine, asOf);
   const next = nextDose(medicine, asOf);
   const paused = pausedUntil(prescription, asOf);
   const [current] = phases;
-  const isDaily =
-    next?.time &&
-    current?.kind === 'times' &&
-    current.step.everyDays === 1 &&
-    !current.step.weekdays;
+  const isRoutine = next?.time && current && isDaily(current.step);
+  const before = replacedLately(medicine, current, asOf);
+  const asNeeded = recentCare.filter(
+    ({ prescriptionId, answers }) =>
+      current?.kind === 'asNeeded' && prescriptionId === prescription.id && !answers,
+  );
   const skipped = skippedTimes(medicine).filter((moment) => dayOf(moment) >= asOf.day);
   const lines = [
     paused && flag(`Paused until ${formatDay(paused)}`),
     ...phases.map((phase, index) => [
       index > 0 && 'Then ',
       ownerText(describePhase(phase, asOf, true)),
+      index === 0 && before[0] && bold(describeSince(phase, asOf)),
     ]),
+    ...before.map((phase) => ['Before: ', ownerText(describePastPhase(phase, asOf))]),
+    describeDaysGiven(asNeeded, Infinity),
     phases.length === 0 && 'How it is given is not recorded.',
     next &&
-      !isDaily && [
+      !isRoutine && [
         `Next due ${formatWhen(next.day, next.time, asOf)}`,
         next.day < asOf.day && flag('Not logged'),
       ],
@@ -64,13 +89,17 @@ function directions(medicine: Medicine, { asOf }: Subject) {
 
 const isUnknown = ({ prescription }: Medicine) => prescription.state === 'unknown';
 
-export function currentPrescriptions(medicines: Medicine[], subject: Subject) {
+export function currentPrescriptions(
+  medicines: Medicine[],
+  recentCare: CareRecord[],
+  subject: Subject,
+) {
   const rows = medicines
     .filter((medicine) => isCurrent(medicine, subject.asOf))
     .map((medicine) => ({
       cells: [
         bold(ownerText(medicine.prescription.name)),
-        directions(medicine, subject),
+        directions(medicine, recentCare, subject),
         lastLogged(medicine, subject),
       ],
     }));

@@ -1,28 +1,25 @@
-import { describeWhen } from '@/utils/agenda/dueText';
-import { byText, type Choice } from '@/utils/basics/collections';
-import { daysBetween, type Clock, type Day, type WallTime } from '@/utils/basics/dates';
-import { tidy } from '@/utils/basics/text';
-import { dueOf, NO_NEXT_DUE, recordSchema, type Dose } from '@/utils/model/care';
-import { amountAt, type Step } from '@/utils/model/prescription';
+import { DOSE_WINDOW } from '@/config/limits';
+import { later, type Day, type WallTime } from '@/utils/basics/dates';
+import { formatDay, tidy } from '@/utils/basics/text';
+import { isPast } from '@/utils/agenda/dueText';
+import { NO_NEXT_DUE, recordSchema, type Dose } from '@/utils/model/care';
+import type { Step } from '@/utils/model/prescription';
 import type { Dog } from '@/utils/model/records';
-import { phasesAhead, type DueDose } from '@/utils/prescriptions/dueDoses';
-import { toMedicine, type Medicine } from '@/utils/prescriptions/medicine';
-import { phasesOf } from '@/utils/prescriptions/phases';
-import { momentAt } from '@/utils/prescriptions/wallClock';
-import { dosesToChoose, evidentDose } from '@/utils/prescriptions/whichDose';
-import { checkRecord, CHOOSE, textOrNull, type Identity } from './check';
+import { isCurrent, phasesAhead, unloggedDose, type DueDose } from '@/utils/prescriptions/dueDoses';
+import { doubtsAbout } from '@/utils/prescriptions/guard';
+import { toMedicine, withInstant, type Medicine } from '@/utils/prescriptions/medicine';
+import { phaseAt, phasesOf, type Phase } from '@/utils/prescriptions/phases';
+import { minuteDue } from '@/utils/prescriptions/wallClock';
+import { checkRecord, textOrNull, type Identity } from './check';
 import { dayError, entryDateError, IN_THE_FUTURE } from './days';
-import { asListedCare, isListed } from './listedCare';
-
-export const EXTRA_DOSE = 'extra';
+import { asListedCare, isListed, repeatAsCare } from './listedCare';
 
 export type DoseDraft = {
   product: string;
-  /** What it answers, or EXTRA_DOSE. Null until the owner has chosen. */
-  which: string | null;
-  /** Null goes by `which`. */
+  /** Null goes by the prescription. */
   amount: string | null;
-  dateGiven: Day;
+  /** Null until the owner has said. */
+  dateGiven: Day | null;
   /** Null goes by the clock, and empty is not known. */
   timeGiven: string | null;
   /** A prescription's id, the listed care that it really is, or null for neither. */
@@ -32,59 +29,59 @@ export type DoseDraft = {
   notes: string;
 };
 
-/** `medicines` are the dog's, as they would be without `stored`. */
-type DoseContext = Identity & {
-  now: WallTime;
-  openedAt: WallTime;
-  dog: Dog;
-  medicines: Medicine[];
-  stored?: Dose;
-};
-
 /** What a dose takes from the care form that led to it. */
 export type Visit = Pick<Dose, 'dateGiven' | 'clinic'>;
 
-export function newDoseDraft(now: WallTime, medicine?: Medicine, visit?: Visit): DoseDraft {
-  const dateGiven = visit?.dateGiven ?? now.day;
+/** A form is of a `stored` dose, of the line of a `due` one, or else of one that answers no due time. */
+export type DoseStart = { stored?: Dose; prescriptionId?: string; due?: DueDose; visit?: Visit };
+
+/** `medicines` are the dog's, as they would be without `stored`. */
+type DoseContext = DoseStart &
+  Identity & { now: WallTime; openedAt: WallTime; dog: Dog; medicines: Medicine[] };
+
+/** What a dose is called that has no line. Null while there is no such dose: the first at intervals has one. */
+export function otherDoseOf(medicine: Medicine, now: WallTime) {
+  const kind = isCurrent(medicine, now) && phasesAhead(medicine, now)[0]?.kind;
+  if (kind === 'interval') return medicine.latest && 'Earlier dose';
+  return kind === 'times' ? 'Extra dose' : 'Log a dose';
+}
+
+const medicineWith = (id: string | null | undefined, { medicines }: DoseContext) =>
+  medicines.find(({ prescription }) => prescription.id === id);
+
+function isEarlierDose(context: DoseContext): boolean {
+  const medicine = !context.due && medicineWith(context.prescriptionId, context);
+  return !!medicine && otherDoseOf(medicine, context.openedAt) === 'Earlier dose';
+}
+
+/** This minute, unless that is unlikely to be when it was given. */
+function startingTime(context: DoseContext): Pick<DoseDraft, 'dateGiven' | 'timeGiven'> {
+  const { due, visit, openedAt } = context;
+  const isLapsed = due && isPast(due, openedAt, DOSE_WINDOW.hoursBefore);
+  if (isLapsed && due.time) return { dateGiven: due.day, timeGiven: '' };
+  if (isLapsed || isEarlierDose(context)) return { dateGiven: null, timeGiven: null };
+  return { dateGiven: visit?.dateGiven ?? openedAt.day, timeGiven: null };
+}
+
+export function doseDraft(context: DoseContext): DoseDraft {
+  const { stored, prescriptionId = null, visit } = context;
+  if (!stored) {
+    const blank = { product: '', amount: null, lot: '', clinic: visit?.clinic ?? '', notes: '' };
+    return { ...blank, ...startingTime(context), belongsTo: prescriptionId };
+  }
   return {
-    product: '',
-    which: (medicine && dateGiven === now.day && evidentDose(medicine, now)?.answers) || null,
-    amount: null,
-    dateGiven,
-    timeGiven: null,
-    belongsTo: medicine?.prescription.id ?? null,
-    lot: '',
-    clinic: visit?.clinic ?? '',
-    notes: '',
+    product: stored.product,
+    amount: stored.dose ?? '',
+    dateGiven: stored.dateGiven,
+    timeGiven: stored.timeGiven ?? '',
+    belongsTo: stored.prescriptionId,
+    lot: stored.lot ?? '',
+    clinic: stored.clinic ?? '',
+    notes: stored.notes,
   };
 }
 
-export const storedDoseDraft = (dose: Dose): DoseDraft => ({
-  product: dose.product,
-  which: dose.answers ?? EXTRA_DOSE,
-  amount: dose.dose ?? '',
-  dateGiven: dose.dateGiven,
-  timeGiven: dose.timeGiven ?? '',
-  belongsTo: dose.prescriptionId,
-  lot: dose.lot ?? '',
-  clinic: dose.clinic ?? '',
-  notes: dose.notes,
-});
-
-/** A date never chooses another dose, and one more than a day from the choice clears it. */
-export function withDateGiven({ which }: DoseDraft, dateGiven: Day): Partial<DoseDraft> {
-  const isFar =
-    which && which !== EXTRA_DOSE && Math.abs(daysBetween(dueOf(which).day, dateGiven)) > 1;
-  return { dateGiven, which: isFar && !dayError(dateGiven) ? null : which };
-}
-
-/** In another prescription, the owner says which dose it is. `clean` is the form as it opened. */
-export const withHome = (clean: DoseDraft, belongsTo: string | null): Partial<DoseDraft> => ({
-  belongsTo,
-  which: belongsTo === clean.belongsTo ? clean.which : null,
-});
-
-/** The amount of an extra dose is not for the form to guess, unless all are alike. */
+/** The amount of a dose with no line is not for the form to guess, unless the step has just one. */
 function usualAmount(step: Step | undefined) {
   if (step?.kind !== 'times') return step?.amount;
   return step.times.every(({ amount }) => amount === step.times[0].amount)
@@ -92,47 +89,45 @@ function usualAmount(step: Step | undefined) {
     : null;
 }
 
-/** What the dose could be, in order. What was chosen or stored stays among them. */
-function choicesFor(draft: DoseDraft, medicine: Medicine, { now, stored }: DoseContext): DueDose[] {
-  const phases = phasesOf(medicine, now.day);
-  const kept = [draft.which, stored?.prescriptionId === draft.belongsTo && stored.answers].flatMap(
-    (answers) => {
-      if (!answers || answers === EXTRA_DOSE) return [];
-      const due = dueOf(answers);
-      const step = phases.filter(({ start }) => momentAt(start) <= `${answers}~`).at(-1)?.step;
-      return { ...due, answers, amount: step ? amountAt(step, due.time) : null };
-    },
-  );
-  const all = [...kept, ...dosesToChoose(medicine, draft.dateGiven, now)];
-  const distinct = new Map(all.map((due) => [due.answers, due]));
-  return [...distinct.values()].sort(byText(({ answers }) => answers));
+/** No date or time turns a dose into another. `phase` is the one in which they lie. */
+function answersOf(medicine: Medicine, phase: Phase | undefined, day: Day, context: DoseContext) {
+  const { stored, due, now } = context;
+  if (due) return due.answers;
+  if (stored?.prescriptionId === medicine.prescription.id) return stored.answers;
+  if (stored?.answers && unloggedDose(medicine, stored.answers, now.day)) return stored.answers;
+  if (phase?.kind !== 'interval') return null;
+  // At intervals every dose counts: it was forgotten before the latest, or else is the one that is due.
+  const isForgotten = day < (medicine.latest?.dateGiven ?? '');
+  return isForgotten ? later(day, phase.answersFrom) : (phase.next?.answers ?? null);
 }
 
-function timeError({ dateGiven, timeGiven }: Dose, { now, stored }: DoseContext) {
-  const isAsStored = dateGiven === stored?.dateGiven && timeGiven === stored.timeGiven;
-  return !isAsStored && dateGiven === now.day && timeGiven && timeGiven > now.time
-    ? IN_THE_FUTURE
-    : undefined;
+function dateError(day: Day | null, context: DoseContext) {
+  const { dog, now, stored, prescriptionId } = context;
+  if (!day) return dayError(day);
+  const latest = isEarlierDose(context) && medicineWith(prescriptionId, context)?.latest;
+  return (
+    entryDateError(day, { today: now.day, dog, stored: stored?.dateGiven }) ??
+    (latest && day >= latest.dateGiven
+      ? `Must be before the latest dose, on ${formatDay(latest.dateGiven)}. A later one has its own line.`
+      : undefined)
+  );
 }
 
 /** Checks the form, and works out what it should show, down to the prescription as Save will leave it. */
 export function checkDose(draft: DoseDraft, context: DoseContext) {
-  const { dog, now, openedAt, stored } = context;
-  const { dateGiven, belongsTo } = draft;
-  const isDated = !dayError(dateGiven);
+  const { dog, now, openedAt, stored, due } = context;
+  const { belongsTo } = draft;
+  // Until the date is a real one, the rest of the form goes by today's.
+  const dateGiven = draft.dateGiven && !dayError(draft.dateGiven) ? draft.dateGiven : now.day;
   // The clock says nothing of another day, and a form that is left open stays with its dose.
-  const timeByClock = [openedAt, now].find(({ day }) => day === dateGiven)?.time;
+  const timeByClock = [openedAt, now].find(({ day }) => day === draft.dateGiven)?.time;
   const timeGiven = (draft.timeGiven ?? timeByClock) || null;
-  const medicine = context.medicines.find(({ prescription }) => prescription.id === belongsTo);
-  const choices = medicine && isDated ? choicesFor(draft, medicine, context) : [];
-  const chosen = choices.find(({ answers }) => answers === draft.which);
-  const step = medicine && phasesAhead(medicine, now)[0]?.step;
-  // While it is taken as needed, nothing is due that it could be.
-  const isAsNeeded = step?.kind === 'asNeeded';
-  const isOpen = !draft.which && choices.some(({ day }) => !isAsNeeded || day <= now.day);
-  const amount = draft.amount ?? (chosen ? chosen.amount : isOpen ? null : usualAmount(step)) ?? '';
+  const medicine = medicineWith(belongsTo, context);
+  const minute = minuteDue({ day: dateGiven, time: timeGiven });
+  const phase = medicine && phaseAt(phasesOf(medicine, now.day), minute);
+  const amount = draft.amount ?? (due ? due.amount : usualAmount(phase?.step)) ?? '';
 
-  const dose: Dose = {
+  const typed: Dose = {
     id: stored?.id ?? context.id,
     dogId: dog.id,
     type: 'medication',
@@ -146,38 +141,29 @@ export function checkDose(draft: DoseDraft, context: DoseContext) {
     notes: draft.notes.trim(),
     ...NO_NEXT_DUE,
     prescriptionId: medicine?.prescription.id ?? null,
-    answers: chosen?.answers ?? null,
+    answers: medicine ? answersOf(medicine, phase, dateGiven, context) : null,
     createdAt: stored?.createdAt ?? context.createdAt,
   };
-  const record =
-    isDated && isListed(belongsTo) ? asListedCare(dose, belongsTo, dog.birthDate) : dose;
+  const keepsTime = dateGiven === stored?.dateGiven && timeGiven === stored.timeGiven;
+  const dose = keepsTime ? typed : withInstant(typed);
+  const left = medicineWith(stored?.prescriptionId, context)?.prescription;
+  const record = isListed(belongsTo)
+    ? asListedCare(dose, belongsTo, dog.birthDate, left && repeatAsCare(left))
+    : dose;
+  const isAhead = !keepsTime && dateGiven === now.day && (timeGiven ?? '') > now.time;
   const checked = checkRecord(recordSchema, record, {
-    which: isOpen ? CHOOSE : undefined,
-    dateGiven: entryDateError(dateGiven, { today: now.day, dog, stored: stored?.dateGiven }),
-    timeGiven: timeError(dose, context),
+    dateGiven: dateError(draft.dateGiven, context),
+    timeGiven: isAhead ? IN_THE_FUTURE : undefined,
   });
+  const joined = checked.value && medicine;
+  const isAsStored = keepsTime && belongsTo === stored.prescriptionId;
   return {
     ...checked,
     dose,
     amount,
-    choices,
-    chosen,
-    isOpen,
-    /** A dose that answers a time, or is given as needed, is expected to share its day. */
-    isExpected: isAsNeeded || !!chosen?.time,
-    after:
-      medicine && checked.value
-        ? toMedicine(medicine.prescription, [...medicine.doses, dose], now.day)
-        : null,
+    doubts: joined && !isAsStored ? doubtsAbout(joined, dose, now) : [],
+    after: joined ? toMedicine(joined.prescription, [...joined.doses, dose], now.day) : null,
   };
 }
 
 export type CheckedDose = ReturnType<typeof checkDose>;
-
-export const labelDoses = (doses: DueDose[], now: Clock): Choice<string>[] => [
-  ...doses.map((due) => ({
-    value: due.answers,
-    label: `${due.time ? '' : 'Due '}${describeWhen(due, now)}`,
-  })),
-  { value: EXTRA_DOSE, label: 'Extra dose' },
-];

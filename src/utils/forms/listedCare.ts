@@ -5,6 +5,7 @@ import { formatDay } from '@/utils/basics/text';
 import { withNextDue } from '@/utils/care/intervals';
 import { NO_PRESCRIPTION, type Care, type Dose, type ScheduledType } from '@/utils/model/care';
 import { foldName } from '@/utils/model/careKind';
+import type { Prescription } from '@/utils/model/prescription';
 import { isFinished } from '@/utils/prescriptions/dueDoses';
 import type { Medicine } from '@/utils/prescriptions/medicine';
 
@@ -41,6 +42,14 @@ const isSubtype = (listed: Listed): listed is Subtype => listed in SUBTYPES;
 
 const kindListedAs = (listed: Listed): Pick<Care, 'type' | 'subtype'> =>
   isSubtype(listed) ? { type: 'vaccine', subtype: listed } : { type: listed, subtype: null };
+
+/** The interval that a prescription's doses keep as listed care. A daily course has none. */
+export function repeatAsCare({ steps }: Prescription): Repeat | null {
+  const step = steps.at(-1);
+  if (step?.kind !== 'times') return step?.kind === 'interval' ? step.repeat : null;
+  if (step.weekdays?.length === 1) return { every: 1, unit: 'weeks' };
+  return step.everyDays > 1 ? { every: step.everyDays, unit: 'days' } : null;
+}
 
 /** A dose as listed care. Its name becomes the product. */
 export const asListedCare = (

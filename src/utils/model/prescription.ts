@@ -62,7 +62,11 @@ export const amountAt = (step: Step, time: string | null) =>
   step.kind === 'times'
     ? (step.times.find((one) => one.time === time)?.amount ?? null)
     : step.amount;
-export const endsBeforeStart = (step: Step) => (untilOf(step) ?? '~') < (step.start ?? '');
+
+export function endsBeforeStart(step: Step): boolean {
+  const until = untilOf(step);
+  return until !== null && step.start !== null && until < step.start;
+}
 
 const TOO_MANY_STEPS = `Must be ${LIMITS.steps} or fewer. Finish this prescription, and add it anew.`;
 

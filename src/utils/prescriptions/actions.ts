@@ -1,9 +1,9 @@
-import { DAYS_AHEAD } from '@/config/limits';
+import { LIMITS } from '@/config/limits';
 import {
   addDays,
+  dayAfterSkip,
   dayOf,
   earlier,
-  firstOccurrenceAfter,
   later,
   type Day,
   type WallTime,
@@ -12,15 +12,15 @@ import { isMisdated } from '@/utils/model/care';
 import type { Prescription } from '@/utils/model/prescription';
 import {
   dueTimesBetween,
-  isPaused,
   isTimed,
   missedDoses,
   nextDose,
   pendingInterval,
+  type DueDose,
 } from './dueDoses';
 import type { Medicine } from './medicine';
 import { afterPause, lastDayOf, phasesOf } from './phases';
-import { DAY, dayAt, minuteOf, momentAt, momentOf } from './wallClock';
+import { dayAt, momentAt, momentOf, toMinute } from './wallClock';
 
 // What Skip, Change date, Pause and Resume make of a prescription. None of them touches a dose.
 
@@ -49,21 +49,18 @@ export function movedTo(medicine: Medicine, to: Day, now: WallTime): Prescriptio
   return { ...prescription, steps };
 }
 
-/** Adds due times to those that are skipped, and forgets any that no flight can bring back onto Home. */
-function withSkipped(prescription: Prescription, times: string[], today: Day): Prescription {
-  const all = [...prescription.skipped, ...times];
-  return { ...prescription, skipped: all.filter((one) => one >= addDays(today, -DAYS_AHEAD)) };
+/** Adds due times to those that are skipped, of which there is room for the latest. */
+function withSkipped(prescription: Prescription, times: string[]): Prescription {
+  const all = [...new Set([...prescription.skipped, ...times])].sort();
+  return { ...prescription, skipped: all.slice(-LIMITS.skippedDoses) };
 }
 
-/** Leaves out the next dose. */
-export function skipped(medicine: Medicine, now: WallTime): Prescription {
-  const due = nextDose(medicine, now);
-  if (!due) return medicine.prescription;
-  const phase = dueInterval(medicine, now);
-  if (!phase) return withSkipped(medicine.prescription, [due.answers], now.day);
+/** Leaves out one dose. */
+export function skipped(medicine: Medicine, due: DueDose, now: WallTime): Prescription {
+  const phase = !isTimed(due) && pendingInterval(phasesOf(medicine, now.day));
+  if (!phase) return withSkipped(medicine.prescription, [due.answers]);
   const countedFrom = phase.latest?.dateGiven ?? dayAt(phase.start);
-  const to = firstOccurrenceAfter(later(due.day, now.day), countedFrom, phase.step.repeat);
-  return movedTo(medicine, to, now);
+  return movedTo(medicine, dayAfterSkip(due.day, now.day, countedFrom, phase.step.repeat), now);
 }
 
 /** The day on which a running pause ends. One that a wrong clock dated ahead is not running. */
@@ -72,32 +69,35 @@ export const pausedUntil = ({ pause }: Prescription, now: WallTime) =>
     ? dayOf(pause.to)
     : null;
 
+/** There is room for one pause, so what an earlier one left out stays left out, as skips. */
+function withPause(medicine: Medicine, from: string, to: string, today: Day): Prescription {
+  const { prescription } = medicine;
+  const { from: began = from, to: ended = from } = prescription.pause ?? {};
+  const phases = phasesOf(medicine, today);
+  const leftOut = dueTimesBetween(phases, toMinute(began), toMinute(earlier(ended, from)));
+  const times = leftOut.map(({ answers }) => answers);
+  return { ...withSkipped(prescription, times), pause: { from, to } };
+}
+
 /** Nothing is due from the dose on offer until the morning of `day`. */
 export function paused(medicine: Medicine, day: Day, now: WallTime): Prescription {
   const { prescription } = medicine;
   const to = `${day}T00:00`;
-  const from = earlier(momentOf(now), nextDose(medicine, now)?.answers ?? to);
-  if (prescription.pause && pausedUntil(prescription, now))
-    return { ...prescription, pause: { from: earlier(prescription.pause.from, from), to } };
-
-  // There is room for one pause, so the last doses of one that is over stay left out as skips.
-  const near = dueTimesBetween(
-    phasesOf(medicine, now.day),
-    minuteOf(now) - DAY,
-    minuteOf(now) + DAY,
-  );
-  const leftOut = near.filter((due) => isPaused(medicine, due)).map(({ answers }) => answers);
-  return { ...withSkipped(prescription, leftOut, now.day), pause: { from, to } };
+  const running = pausedUntil(prescription, now) && prescription.pause?.from;
+  const from = earlier(momentOf(now), running || (nextDose(medicine, now)?.answers ?? to));
+  return withPause(medicine, from, to, now.day);
 }
 
-/** For when reminders begin again. Nothing was due meanwhile, so the last day's times become a pause. */
-export function withNoneMissed(medicine: Medicine, now: WallTime): Prescription {
-  const { prescription } = medicine;
+/**
+ * For when reminders begin again. The time since `endedOn` becomes a pause. If it never ended, and only
+ * the reminders did, a pause of one minute with no dose in it marks where Home starts to count again.
+ */
+export function withNoneMissed(medicine: Medicine, endedOn: Day | null, now: WallTime) {
   const last = missedDoses(medicine, now).at(-1);
-  if (!last) return prescription;
-  const running = pausedUntil(prescription, now) && prescription.pause?.to;
-  const pause = { from: momentAt(minuteOf(now) - DAY), to: running || momentAt(last.minute + 1) };
-  return { ...prescription, pause };
+  if (!last) return medicine.prescription;
+  const afterLast = momentAt(last.minute + 1);
+  const from = endedOn ? earlier(`${endedOn}T00:00`, afterLast) : afterLast;
+  return withPause(medicine, from, momentAt(last.minute + 2), now.day);
 }
 
 /** Undoes Stop reminding or, failing that, a pause, skips and a moved date. Null if none applies. */
@@ -106,7 +106,11 @@ export function resumed(medicine: Medicine, now: WallTime): Prescription | null 
   const { state, pause } = prescription;
   if (state === 'unknown') return null;
   if (state !== 'reminding')
-    return { ...withNoneMissed(medicine, now), state: 'reminding', finishedOn: null };
+    return {
+      ...withNoneMissed(medicine, prescription.finishedOn, now),
+      state: 'reminding',
+      finishedOn: null,
+    };
 
   const isPausedNow = pausedUntil(prescription, now) !== null;
   const steps = prescription.steps.map((step) =>

@@ -1,4 +1,4 @@
-import { prescriptionSchema } from '@/utils/model/prescription';
+import { changeTo, everyAnswer, undone } from '../../../tests/support/changes';
 import {
   aMedicine,
   at,
@@ -14,32 +14,24 @@ import {
   weekly,
 } from '../../../tests/support/medicines';
 import { aDose, asNeeded, atTimes, every } from '../../../tests/support/records';
-import { changedSteps, doseInQuestion, firstNewDoses, hasBegun, underWay } from './change';
 import { missedDoses, phasesAhead } from './dueDoses';
+import { hasBegun } from './opening';
 import { momentAt } from './wallClock';
 
-/**
- * Gives the step under way new fields, with its end untouched unless they have one. `pick` is which
- * of the first new doses the owner picks, and `covers` their answer about the dose on offer.
- */
-function change(medicine, moment, fields, { pick = 0, covers = null } = {}) {
-  const revision = revise(medicine, moment, fields);
-  const following = medicine.prescription.steps.slice(revision.index + 1);
-  const keepsEnd = !revision.step.end;
-  const firstDose = firstNewDoses(revision)[pick] ?? null;
-  const steps = changedSteps(revision, following, { firstDose, covers, keepsEnd });
-  return {
-    ...medicine,
-    prescription: prescriptionSchema.parse({ ...medicine.prescription, steps }),
-  };
+/** `pick` is which of the first new doses the owner picks. They keep every old dose before it. */
+function change(medicine, moment, step, pick = 0) {
+  const form = changeTo(medicine, at(moment), step);
+  const firstDose = form().firstDoses?.[pick] ?? null;
+  const { value, errors, after } = form({
+    firstDose,
+    lastOldDose: form({ firstDose }).lastOldDoses?.at(-1),
+  });
+  expect([errors, value?.prescription]).toEqual([{}, after?.prescription]);
+  return after;
 }
 
-const revise = (medicine, moment, step) => ({
-  medicine,
-  ...underWay(medicine, at(moment)),
-  step,
-  now: at(moment),
-});
+const offered = (medicine, moment, step) =>
+  changeTo(medicine, at(moment), step)().firstDoses.map((minute) => short(momentAt(minute)));
 
 const stronger = atTimes({ '08:00': '45', '20:00': '45' });
 const anHourLater = atTimes({ '09:00': '8', '21:00': '6' });
@@ -56,52 +48,46 @@ describe('an amount', () => {
   });
 
   test.each([
-    ['whose time has come', insulin(), '01-05T08:00', stronger, '01-05T08:00'],
-    ['that is still ahead', insulin(), '01-05T07:59', stronger, null],
-    ['that is logged', given, '01-05T09:00', stronger, null],
-    ['that has lapsed', insulin(), '01-05T14:00', stronger, null],
-    [
-      'whose own amount stays',
-      insulin(),
-      '01-05T09:00',
-      atTimes({ '08:00': '8', '20:00': '7' }),
-      null,
-    ],
-    [
-      'at intervals that is due',
-      aMedicine('01-04', [weekly()]),
-      '01-05',
-      weekly({ amount: '2' }),
-      '01-04',
-    ],
-    [
-      'at intervals that isn’t',
-      aMedicine('01-04', [weekly()], ['01-04']),
-      '01-05',
-      weekly({ amount: '2' }),
-      null,
-    ],
-  ])('Save asks, or not, about a dose %s', (_, medicine, now, step, asked) => {
-    expect(short(doseInQuestion(revise(medicine, now, step))?.answers ?? null)).toBe(asked);
+    ['that is still ahead', insulin(), '01-05T07:59', false],
+    ['whose time has come', insulin(), '01-05T08:00', true],
+    ['that has lapsed today', insulin(), '01-05T14:00', true],
+    ['that is logged', given, '01-05T09:00', false],
+    ['that is skipped', insulin([], { skipped: [dated('01-05T08:00')] }), '01-05T09:00', false],
+  ])('the owner is asked, or not, beside a dose %s', (_, medicine, now, isAsked) => {
+    expect(!!changeTo(medicine, at(now), stronger)().errors.firstDose).toBe(isAsked);
   });
 
   test.each([
-    [true, '01-05T08:00 45'],
-    [false, '01-05T08:00 8'],
-  ])('covers the dose on offer: %s', (covers, first) => {
-    const changed = change(insulin(), '01-05T12:00', stronger, { covers });
+    [0, '01-05T08:00 45'],
+    [1, '01-05T08:00 8'],
+  ])('can cover the dose on offer (pick %i)', (pick, first) => {
+    const changed = change(insulin(), '01-05T12:00', stronger, pick);
     expect(dosesAhead(changed, '01-05T12:00', 2)).toEqual([first, '01-05T20:00 45']);
   });
 
-  test('reaches a skipped dose that is resumed', () => {
-    const changed = change(
-      insulin([], { skipped: [dated('01-05T08:00')] }),
-      '01-05T07:00',
-      stronger,
+  test('can start no later than a course’s last dose, unless the course is made longer', () => {
+    const course = aMedicine('01-04', [twiceDaily(lasting(2))], ['01-05T08:00']);
+    expect(offered(course, '01-05T12:00', stronger)).toEqual(['01-05T20:00']);
+    const longer = change(course, '01-05T12:00', { ...stronger, ...until('01-06') }, 2);
+    expect(dosesAhead(longer, '01-05T12:00')).toEqual([
+      '01-05T20:00 6',
+      '01-06T08:00 8',
+      '01-06T20:00 45',
+    ]);
+  });
+
+  test('in a step whose last dose has lapsed says so, and leaves the next step’s dose on offer', () => {
+    const taper = aMedicine('01-04', [
+      twiceDaily(until('01-05T08:00')),
+      daily('20:00', lasting(2)),
+    ]);
+    const now = at('01-05T20:30');
+    expect(changeTo(taper, now, stronger)().errors).toEqual({
+      '0.end': expect.stringMatching(/no dose left/),
+    });
+    expect(doseDue(change(taper, '01-05T20:30', twiceDaily({ end: null })), '01-05T20:30')).toBe(
+      '01-05T20:00 1',
     );
-    expect(doseDue(changed, '01-05T07:00')).toBe('01-05T20:00 45');
-    changed.prescription.skipped = [];
-    expect(doseDue(changed, '01-05T07:00')).toBe('01-05T08:00 45');
   });
 
   test('that an upgrade guessed is corrected throughout', () => {
@@ -138,72 +124,110 @@ describe('the times, the days or the kind', () => {
   const injected = aMedicine('01-05', [monthly()], ['01-05T07:00']);
 
   test.each([
-    ['an hour later', given, '01-05T08:10', anHourLater, '01-05T09:00 01-05T21:00'],
+    ['an hour later', given, '01-05T08:10', anHourLater, '05T09 05T21 06T09 06T21'],
     [
       'an hour later, once that has passed',
       insulin(),
       '01-05T09:10',
       anHourLater,
-      '01-05T21:00 01-06T09:00',
+      '05T09 05T21 06T09 06T21',
     ],
     [
       'earlier, after a dose logged ahead of its time',
       insulin([['01-05T06:30', '01-05T08:00']]),
       '01-05T06:40',
       atTimes({ '07:00': '1', '19:00': '1' }),
-      '01-05T19:00 01-06T07:00',
+      '05T19 06T07 06T19',
     ],
     [
       'later on the same days',
       everyWeek,
       '01-07',
       daily('09:00', { everyDays: 7 }),
-      '01-08T09:00 01-12T09:00',
+      '07T09 08T09 09T09 12T09 19T09 26T09',
     ],
     [
       'every third day',
       given,
       '01-05T12:00',
       daily('08:00', { everyDays: 3 }),
-      '01-06T08:00 01-08T08:00',
+      '06T08 07T08 08T08 11T08 14T08',
     ],
     [
       'on weekdays',
       given,
       '01-05T12:00',
       daily('08:00', { weekdays: [1, 5] }),
-      '01-08T08:00 01-11T08:00',
+      '08T08 11T08 15T08',
     ],
-    ['weekly', given, '01-05T12:00', weekly(), '01-06T00:00 01-12T00:00'],
+    ['weekly', given, '01-05T12:00', weekly(), '06T00 07T00 08T00 12T00'],
     [
       'weekly, long after a dose',
       aMedicine('01-05', [asNeeded('1')], ['01-05']),
       '03-01',
       weekly(),
-      '03-01T00:00 03-02T00:00',
+      '01T00 02T00 03T00',
     ],
+    ['daily, after an injection', injected, '01-05T07:30', daily('20:00'), '05T20 06T20 07T20'],
+  ])(
+    'changed to be given %s, it starts with any of the next few',
+    (_, medicine, now, step, all) => {
+      const firsts = offered(medicine, now, step);
+      expect(firsts.map((first) => first.slice(3, 8)).join(' ')).toBe(all);
+      for (const [pick, first] of firsts.entries())
+        expect(dosesAhead(change(medicine, now, step, pick), now, 20).join()).toContain(
+          first.replace('T00:00', ''),
+        );
+    },
+  );
+
+  test.each([
     [
-      'daily, after an injection',
+      'the same day as an injection',
       injected,
       '01-05T07:30',
       daily('20:00'),
-      '01-05T20:00 01-06T20:00',
+      [{ crowded: 2 }, null, null],
     ],
-  ])(
-    'changed to be given %s, it starts with either of the next two',
-    (_, medicine, now, step, both) => {
-      const firsts = firstNewDoses(revise(medicine, now, step)).map((minute) =>
-        short(momentAt(minute)),
-      );
-      expect(firsts.join(' ')).toBe(both);
-      for (const [pick, first] of firsts.entries()) {
-        const ahead = dosesAhead(change(medicine, now, step, { pick }), now, 2).filter(
-          (dose) => !dose.startsWith('01-05T08'),
-        );
-        expect(ahead[0]).toContain(first.replace('T00:00', ''));
-      }
-    },
-  );
+    [
+      'after a dose as needed',
+      aMedicine('01-01', [asNeeded('1')], ['01-05T07:00']),
+      '01-05T07:30',
+      daily('08:00'),
+      ['soon', null, null],
+    ],
+  ])('Save asks, or not, about a first new dose %s', (_, medicine, now, step, asked) => {
+    const answers = everyAnswer(changeTo(medicine, at(now), step));
+    expect(answers.map(({ handOver }) => handOver.oddity)).toEqual(asked);
+  });
+
+  test('a change to intervals that hasn’t begun can be undone too', () => {
+    const course = aMedicine('01-04T20:00', [twiceDaily(lasting(9))], ['01-05T08:00']);
+    const back = undone(change(course, '01-05T12:00', weekly(), 1), at('01-05T13:00'));
+    expect(dosesAhead(back, '01-05T13:00')).toEqual(dosesAhead(course, '01-05T13:00'));
+  });
+
+  test('what a Change left out comes back when it is undone the next day', () => {
+    const form = changeTo(given, at('01-05T12:00'), anHourLater);
+    const { after } = form({ firstDose: form().firstDoses.at(-1), lastOldDose: 'none' });
+    const back = undone(after, at('01-06T15:00'));
+    expect(missedDoses(back, at('01-06T15:00'))).toEqual(missedDoses(given, at('01-06T15:00')));
+  });
+
+  test('a taper’s step that is moved before its first dose is not taken for a Change of the one before', () => {
+    const taper = aMedicine(
+      '01-04',
+      [daily('08:00', lasting(2)), atTimes({ '08:00': '2' }, lasting(3))],
+      ['01-05T08:00'],
+    );
+    const moved = change(taper, '01-05T12:00', atTimes({ '09:00': '2' }), 1);
+    expect(dosesAhead(moved, '01-05T12:00')).toEqual([
+      '01-06T09:00 2',
+      '01-07T09:00 2',
+      '01-08T09:00 2',
+    ]);
+    expect(undone(moved, at('01-05T12:00'))).toBeNull();
+  });
 
   test.each([0, 1])(
     'a course keeps the doses that it had left, and its later steps (pick %i)',
@@ -213,7 +237,7 @@ describe('the times, the days or the kind', () => {
         [twiceDaily(lasting(5)), daily('08:00', lasting(2))],
         ['01-06T08:00'],
       );
-      const doses = dosesAhead(change(taper, '01-06T12:00', anHourLater, { pick }), '01-06T12:00');
+      const doses = dosesAhead(change(taper, '01-06T12:00', anHourLater, pick), '01-06T12:00');
       expect(doses.map((dose) => dose.endsWith(' 1'))).toEqual([
         ...Array(8).fill(false),
         true,
@@ -294,11 +318,18 @@ describe('at intervals', () => {
     );
   });
 
-  test('a new amount that doesn’t cover the dose that is due starts after it', () => {
-    const changed = change(ongoing, '01-08', weekly({ amount: '2' }), { covers: false });
-    expect(doseDue(changed, '01-08')).toBe('01-08 w');
+  test('a new amount is that of the next dose, also if that is due', () => {
+    const changed = change(ongoing, '01-08', weekly({ amount: '2' }));
+    expect(doseDue(changed, '01-08')).toBe('01-08 2');
     const doses = [...changed.doses, aDose(changed.prescription, dated('01-08'))];
     expect(doseDue({ ...changed, doses }, '01-08')).toBe('01-15 2');
+  });
+
+  test('a course that is cut to what is logged starts the next step no sooner than now', () => {
+    const course = aMedicine('01-01', [weekly(lasting(3)), daily('08:00', lasting(2))], ['01-01']);
+    const changed = change(course, '01-05T21:00', weekly(lasting(1)));
+    expect(dosesAhead(changed, '01-05T21:00')).toEqual(['01-06T08:00 1', '01-07T08:00 1']);
+    expect(missedDoses(changed, at('01-05T21:00'))).toEqual([]);
   });
 
   test.each([
@@ -322,6 +353,12 @@ test.each([
     'once the first due time is a day old',
     aMedicine('01-05T08:00', [twiceDaily()]),
     '01-06T08:00',
+    true,
+  ],
+  [
+    'once a dose is skipped',
+    aMedicine('01-06', [twiceDaily()], [], { skipped: [dated('01-06T08:00')] }),
+    '01-05',
     true,
   ],
   ['once a dose is given', aMedicine('01-05', [weekly()], ['01-05']), '01-05', true],

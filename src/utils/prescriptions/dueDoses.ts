@@ -1,15 +1,17 @@
-import { DOSE_WINDOW } from '@/config/limits';
+import { DOSE_WINDOW, LOOK_BACK } from '@/config/limits';
 import { dayOf, timeOf, type Day, type WallTime } from '@/utils/basics/dates';
+import { dueOf, isMisdated } from '@/utils/model/care';
+import { isSameName } from '@/utils/model/careKind';
 import type { Medicine } from './medicine';
 import { phasesOf, type IntervalPhase, type Phase, type TimedPhase } from './phases';
-import { DAY, HOUR, minuteOf, momentAt, toMinute } from './wallClock';
+import { DAY, HOUR, midnightOf, minuteOf, momentAt, toMinute } from './wallClock';
 
 // The doses that a prescription calls for, and what has become of each.
 
 /** A dose that a prescription calls for. Logging it stores `answers`. One at intervals has no time. */
 export type DueDose = { day: Day; time: string | null; amount: string | null; answers: string };
 
-type DueTime = DueDose & {
+export type DueTime = DueDose & {
   time: string;
   minute: number;
   offerEnds: number;
@@ -17,7 +19,7 @@ type DueTime = DueDose & {
   spacing: number;
 };
 
-const LONGEST_OFFER = DOSE_WINDOW.hoursAfter * HOUR;
+export const LONGEST_OFFER = DOSE_WINDOW.hoursAfter * HOUR;
 
 /** A dose is on offer until halfway to the next, for at most 12 hours. */
 const endOfOffer = (minute: number, next: number) =>
@@ -25,14 +27,14 @@ const endOfOffer = (minute: number, next: number) =>
 
 /** When the dose after a slot is due. `following` is the phase after this one. */
 function minuteAfter({ timetable, end }: TimedPhase, slot: number, following?: Phase): number {
-  const own = timetable.minuteOf(slot + 1);
+  const own = timetable.dueAt(slot + 1);
   if (slot !== end - 1 || following?.kind !== 'times') return own;
   // A Change must not put a dose that has lapsed on offer again.
   return following.step.start ? Math.min(own, following.start) : following.start;
 }
 
 function dueTimeOf(phase: TimedPhase, slot: number, following?: Phase): DueTime {
-  const minute = phase.timetable.minuteOf(slot);
+  const minute = phase.timetable.dueAt(slot);
   const answers = momentAt(minute);
   return {
     day: dayOf(answers),
@@ -73,7 +75,7 @@ export function dueTimesBetween(phases: Phase[], from: number, to: number): DueT
 export const isLogged = ({ doses }: Medicine, due: Pick<DueTime, 'answers'>) =>
   doses.some(({ answers }) => answers === due.answers);
 
-const isSkipped = ({ prescription }: Medicine, { answers }: DueTime) =>
+export const isSkipped = ({ prescription }: Medicine, { answers }: DueTime) =>
   prescription.skipped.includes(answers);
 
 /** The due times that were skipped, and not given after all. */
@@ -91,8 +93,26 @@ export const isTimed = (dose: DueDose): dose is DueTime => dose.time !== null;
 export const pendingInterval = (phases: Phase[]) =>
   phases.find((phase): phase is IntervalPhase => phase.kind === 'interval' && phase.next !== null);
 
-const intervalDose = ({ step, next }: IntervalPhase): DueDose | null =>
-  next && { day: next.day, time: null, amount: step.amount, answers: next.answers };
+/** The next dose at intervals, if there is one. */
+export function intervalDose(phases: Phase[]): DueDose | null {
+  const phase = pendingInterval(phases);
+  if (!phase?.next) return null;
+  const { day, answers } = phase.next;
+  return { day, time: null, amount: phase.step.amount, answers };
+}
+
+/** The dose that `answers` names, if the prescription calls for it and it isn't logged. */
+export function unloggedDose(medicine: Medicine, answers: string, today: Day): DueDose | null {
+  const phases = phasesOf(medicine, today);
+  const due = dueOf(answers).time
+    ? !isLogged(medicine, { answers }) && dueTimesFrom(phases, toMinute(answers)).next().value
+    : intervalDose(phases);
+  return due && due.answers === answers ? due : null;
+}
+
+/** Whether it is no longer too early for Done. */
+export const isOnOffer = (due: DueDose, minute: number) =>
+  minute >= (isTimed(due) ? due.minute - DOSE_WINDOW.hoursBefore * HOUR : midnightOf(due.day));
 
 /** Like `dueTimesFrom`, but it leaps over a pause, however long. */
 function* unpausedFrom(medicine: Medicine, phases: Phase[], from: number) {
@@ -111,20 +131,32 @@ export function* openDoses(medicine: Medicine, now: WallTime): Generator<DueDose
   for (const due of unpausedFrom(medicine, phases, minute - LONGEST_OFFER)) {
     if (due.offerEnds > minute && isUnanswered(medicine, due)) yield due;
   }
-  const pending = pendingInterval(phases);
-  const due = pending && intervalDose(pending);
+  const due = intervalDose(phases);
   if (due) yield due;
 }
 
 export const nextDose = (medicine: Medicine, now: WallTime) =>
   openDoses(medicine, now).next().value ?? null;
 
-/** The due times of the last 24 hours that went by with no dose. */
+/** The due times of the last week that lapsed unanswered. Those before the latest pause are let go. */
 export function missedDoses(medicine: Medicine, now: WallTime): DueTime[] {
   const minute = minuteOf(now);
-  return dueTimesBetween(phasesOf(medicine, now.day), minute - DAY + 1, minute).filter(
+  const { pause } = medicine.prescription;
+  const resumed = pause && !isMisdated(dayOf(pause.from), now.day) ? toMinute(pause.to) : -Infinity;
+  const from = Math.max(minute - LOOK_BACK.days * DAY + 1, resumed);
+  return dueTimesBetween(phasesOf(medicine, now.day), from, minute).filter(
     (due) => due.offerEnds <= minute && isUnanswered(medicine, due),
   );
+}
+
+/** Whether a dose's time is still to come while the one before is unlogged, so that either could be meant. */
+export function isAheadOfUnlogged(medicine: Medicine, due: DueDose, now: WallTime): boolean {
+  if (!isTimed(due) || due.minute <= minuteOf(now)) return false;
+  const phases = phasesOf(medicine, now.day);
+  const before = dueTimesBetween(phases, due.minute - Math.max(due.spacing, DAY), due.minute).at(
+    -1,
+  );
+  return before !== undefined && isUnanswered(medicine, before);
 }
 
 /** The first of a phase's times that is on offer and neither logged nor skipped. It may be past its end. */
@@ -163,3 +195,14 @@ export function asNeededStep(medicine: Medicine, now: WallTime) {
 
 export const isFinished = (medicine: Medicine, now: WallTime) =>
   medicine.prescription.state !== 'unknown' && !isCurrent(medicine, now);
+
+/** Another prescription that is current and has this name. */
+export const currentNamesake = (
+  medicines: Medicine[],
+  { id, name }: { id?: string; name: string },
+  now: WallTime,
+) =>
+  medicines.find(
+    (one) =>
+      one.prescription.id !== id && isSameName(one.prescription.name, name) && isCurrent(one, now),
+  )?.prescription;

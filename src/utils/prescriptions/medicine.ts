@@ -1,7 +1,18 @@
-import { addDays, dayOf, earlier, type Day, type DayRange } from '@/utils/basics/dates';
+import { LOOK_BACK } from '@/config/limits';
+import {
+  addDays,
+  addInterval,
+  dayOf,
+  daysBetween,
+  earlier,
+  toMoment,
+  type Day,
+  type DayRange,
+  type WallTime,
+} from '@/utils/basics/dates';
 import { dueOf, inOrderGiven, NO_NEXT_DUE, type Dose } from '@/utils/model/care';
-import type { Prescription } from '@/utils/model/prescription';
-import { minuteOf } from './wallClock';
+import type { Prescription, Step } from '@/utils/model/prescription';
+import { DAY, minuteOf } from './wallClock';
 
 /** A prescription, and as many of its doses as what is due depends on. */
 export type Medicine = {
@@ -18,21 +29,32 @@ export function toMedicine(prescription: Prescription, doses: Dose[], today: Day
   return { prescription, doses: given, latest: given.at(-1) ?? null, misdated };
 }
 
-/** The days around `day` whose due times a dose on it could answer: two cycles each way. */
+export const withSteps = (medicine: Medicine, steps: Step[]): Medicine => ({
+  ...medicine,
+  prescription: { ...medicine.prescription, steps },
+});
+
+/** How many days away another dose can bear on one of this step: the one before it, or one too near. */
+function reachOf(step: Step, day: Day): number {
+  if (step.kind === 'interval') return daysBetween(day, addInterval(day, step.repeat)) / 2;
+  return step.kind === 'times' ? step.everyDays : 0;
+}
+
+/** The days whose doses bear on one of `day`, or on what wasn't logged in the week before it. */
 export function daysAround({ steps }: Prescription, day: Day): DayRange {
-  const cycles = steps.map((step) =>
-    step.kind !== 'times' ? 1 : step.weekdays ? 7 : step.everyDays,
-  );
-  const reach = 1 + 2 * Math.max(1, ...cycles);
+  const reach = Math.ceil(Math.max(LOOK_BACK.days, ...steps.map((step) => reachOf(step, day))));
   return { from: addDays(day, -reach), to: addDays(day, reach) };
 }
 
-/** The index of the last step with a start of its own. Those before it are over, and fixed. */
+/**
+ * The index of the last step with a start of its own. Those before it have their own dates too, and only
+ * one at set times can still have doses ahead.
+ */
 export const lastChangeOf = ({ steps }: Prescription) =>
   steps.map(({ start }) => start !== null).lastIndexOf(true);
 
 /**
- * The doses that what is due depends on: all that answer a time from `from` on and, at intervals,
+ * The doses that what is due depends on: all that are given or due from `from` on and, at intervals,
  * the latest that answers a day from `intervalsFrom` on. A step at intervals that ends needs all its own.
  */
 export function historyNeeded(prescription: Prescription, today: Day) {
@@ -54,22 +76,37 @@ export function minuteGiven({ dateGiven, timeGiven, answers }: Dose): number {
   return minuteOf({ day: dateGiven, time: timeGiven ?? (timeDue || '12:00') });
 }
 
+/** Those of the last 24 hours. */
+export const dosesOfLastDay = ({ doses }: Medicine, now: WallTime) =>
+  doses.filter((dose) => minuteOf(now) - minuteGiven(dose) < DAY);
+
+/** A dose with a time keeps the instant of it, which after a flight is all that tells how long ago it was. */
+export const withInstant = (dose: Dose): Dose =>
+  dose.timeGiven
+    ? { ...dose, createdAt: toMoment(dose.dateGiven, dose.timeGiven).toISOString() }
+    : dose;
+
+/** The last day of one that the owner has ended. Earlier releases didn't store it. */
+export const finishedDay = ({ prescription: { state, finishedOn, steps }, latest }: Medicine) =>
+  state === 'finished' ? (finishedOn ?? latest?.dateGiven ?? dayOf(steps[0]?.start ?? '')) : null;
+
 /** A dose of a prescription with nothing to note. */
 export const doseOf = (
   { id, dogId, name }: Prescription,
   given: Pick<Dose, 'id' | 'createdAt' | 'dateGiven' | 'timeGiven'>,
   { amount, answers }: { amount: string | null; answers: string | null },
-): Dose => ({
-  ...given,
-  dogId,
-  type: 'medication',
-  subtype: null,
-  product: name,
-  dose: amount,
-  lot: null,
-  clinic: null,
-  notes: '',
-  ...NO_NEXT_DUE,
-  prescriptionId: id,
-  answers,
-});
+): Dose =>
+  withInstant({
+    ...given,
+    dogId,
+    type: 'medication',
+    subtype: null,
+    product: name,
+    dose: amount,
+    lot: null,
+    clinic: null,
+    notes: '',
+    ...NO_NEXT_DUE,
+    prescriptionId: id,
+    answers,
+  });

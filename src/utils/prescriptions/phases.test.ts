@@ -69,7 +69,25 @@ describe('at set times', () => {
     ['weekly', weekly(), '01-12T00:00'],
     ['as needed', asNeeded('1'), '01-05T08:01'],
   ])('after a last dose at 08:00, a step given %s starts in its turn', (_, step, start) => {
-    expect(spans(aMedicine('01-05', [daily('08:00', lasting(1)), step]))[1]).toBe(`${start} …`);
+    expect(spans(aMedicine('01-05', [twiceDaily(until('01-05T08:00')), step]))[1]).toBe(
+      `${start} …`,
+    );
+  });
+
+  const thrice = atTimes({ '07:00': '1', '15:00': '1', '23:00': '1' });
+
+  test.each([
+    ['once, then once in the evening', daily('08:00', lasting(1)), daily('20:00'), '01-06T20:00'],
+    ['once, then twice', daily('08:00', lasting(1)), twiceDaily(), '01-06T08:00'],
+    [
+      'twice to the morning, then three times',
+      twiceDaily(until('01-05T08:00')),
+      thrice,
+      '01-05T23:00',
+    ],
+    ['twice to the evening, then three times', twiceDaily(lasting(1)), thrice, '01-06T07:00'],
+  ])('the last day of a step gets no more doses than its others: %s', (_, first, step, start) => {
+    expect(spans(aMedicine('01-05', [first, step]))[1]).toBe(`${start} …`);
   });
 });
 
@@ -126,7 +144,7 @@ describe('at intervals', () => {
       [weekly(lasting(1)), twiceDaily()],
       [['01-07T07:00', '01-05']],
     );
-    expect(doseDue(given, '01-07T07:30')).toBe('01-07T20:00 6');
+    expect(doseDue(given, '01-07T07:30')).toBe('01-08T08:00 8');
     const moved = { from: '2027-01-12', to: '2027-01-19', on: '2027-01-12' };
     const skipped = aMedicine(
       '01-05',

@@ -14,7 +14,23 @@ import { lastChangeOf, minuteGiven, type Medicine } from './medicine';
 import { startAfter, timetableOf, type Timetable } from './timetable';
 import { DAY, dayAt, noonOf, startOfDay, toMinute } from './wallClock';
 
-/** Where a step lies. */
+// A phase is a step with its place on the calendar worked out.
+
+/** In minutes. `last` is the last dose's, as far as it can be foreseen, and Infinity if ongoing. */
+type Span = { start: number; last: number };
+
+/** Its due times are the timetable's slots from `first` up to, but not including, `end`. */
+export type TimedPhase = Span & {
+  kind: 'times';
+  step: TimedStep;
+  timetable: Timetable;
+  first: number;
+  end: number;
+};
+
+type AsNeededPhase = Span & { kind: 'asNeeded'; step: AsNeededStep };
+
+/** Where a step at intervals lies. */
 type Bounds = {
   start: number;
   /** A dose is the step's own only if it answers a day from this one on. */
@@ -41,6 +57,8 @@ export type IntervalPhase = Bounds & {
   remaining: number;
   last: number;
 };
+
+export type Phase = TimedPhase | IntervalPhase | AsNeededPhase;
 
 const END_OF_CALENDAR = `${LIMITS.years.max}-12-31`;
 
@@ -93,28 +111,10 @@ function intervalPhase(
   return { ...phase, next, remaining, last };
 }
 
-// A phase is a step with its place on the calendar worked out.
-
-/** In minutes. `last` is the last dose's, as far as it can be foreseen, and Infinity if ongoing. */
-type Span = { start: number; last: number };
-
-/** Its due times are the timetable's from `first` up to, but not including, `end`. */
-export type TimedPhase = Span & {
-  kind: 'times';
-  step: TimedStep;
-  timetable: Timetable;
-  first: number;
-  end: number;
-};
-
-type AsNeededPhase = Span & { kind: 'asNeeded'; step: AsNeededStep };
-
-export type Phase = TimedPhase | IntervalPhase | AsNeededPhase;
-
-function timedPhase(step: TimedStep, from: number): TimedPhase {
+export function timedPhase(step: TimedStep, from: number): TimedPhase {
   const timetable = timetableOf(step, from);
   const first = timetable.slotFrom(from);
-  const start = timetable.minuteOf(first);
+  const start = timetable.dueAt(first);
   if (!step.end)
     return { kind: 'times', step, timetable, first, start, end: Infinity, last: Infinity };
   // A length counts whole days' doses, whichever of the first day's it starts with.
@@ -124,7 +124,7 @@ function timedPhase(step: TimedStep, from: number): TimedPhase {
     'length' in step.end
       ? first + countIn(step.end.length)
       : Math.max(first, timetable.slotFrom(toMinute(step.end.until) + 1));
-  return { kind: 'times', step, timetable, first, start, end, last: timetable.minuteOf(end - 1) };
+  return { kind: 'times', step, timetable, first, start, end, last: timetable.dueAt(end - 1) };
 }
 
 function asNeededPhase(step: AsNeededStep, start: number): AsNeededPhase {
@@ -155,7 +155,7 @@ export function phasesOf({ prescription, doses }: Medicine, today: Day): Phase[]
     const before = phases.at(-1);
     const after = before?.last ?? Infinity;
     if (!step.start && after === Infinity) break;
-    const start = step.start ? toMinute(step.start) : startAfter(step, after);
+    const start = step.start ? toMinute(step.start) : startAfter(step, after, before?.step);
 
     if (step.kind === 'times') phases.push(timedPhase(step, start));
     else if (step.kind === 'asNeeded') phases.push(asNeededPhase(step, start));
@@ -175,3 +175,7 @@ export function phasesOf({ prescription, doses }: Medicine, today: Day): Phase[]
   }
   return phases;
 }
+
+/** The phase in which a minute lies: the last that has started by then, or else the first. */
+export const phaseAt = (phases: Phase[], minute: number) =>
+  phases.filter(({ start }) => start <= minute).at(-1) ?? phases[0];

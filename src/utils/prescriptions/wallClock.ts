@@ -1,4 +1,5 @@
 import { dayOf, timeOf, type Day, type WallTime } from '@/utils/basics/dates';
+import type { Due } from '@/utils/model/care';
 
 // Due times go by the clock on the wall, counted here in minutes. Every day has as many as the
 // next, so neither summer time nor travel moves a due time or repeats one.
@@ -29,3 +30,6 @@ export const dayAt = (minute: number): Day => dayOf(momentAt(minute));
 export const startOfDay = (minute: number) => Math.floor(minute / DAY) * DAY;
 
 export const noonOf = (day: Day) => midnightOf(day) + DAY / 2;
+
+/** A dose at intervals is due on a day, and is taken to be due at its noon. */
+export const minuteDue = ({ day, time }: Due) => (time ? minuteOf({ day, time }) : noonOf(day));

@@ -42,7 +42,7 @@ test('on paper it also says how often, the year and the last dose’s time', () 
 });
 
 test.each([
-  [twiceDaily(), [], 'From 5 Jan 2027 at 08:00.'],
+  [twiceDaily(), [], 'From 5 Jan 2027 at 08:00, with no end.'],
   [twiceDaily(lasting(10)), [], '20 doses, from 5 Jan 2027 at 08:00 to 14 Jan 2027 at 20:00.'],
   [daily('08:00', lasting(1)), [], '1 dose, on 5 Jan 2027 at 08:00.'],
   [asNeeded('1', lasting(3)), [], 'From 5 Jan 2027 to 7 Jan 2027.'],
@@ -51,7 +51,7 @@ test.each([
   [weekly(lasting(1)), ['01-05'], 'No more doses.'],
   [weekly(until('01-20')), ['01-05'], '2 doses, from 12 Jan 2027 to 19 Jan 2027.'],
   [weekly(until('01-06')), ['01-05'], 'No more doses.'],
-  [weekly(), ['01-05'], 'From 12 Jan 2027.'],
+  [weekly(), ['01-05'], 'From 12 Jan 2027, with no end.'],
 ])('the form shows the count and the last dose %#', (step, doses, words) => {
   expect(describeCount([phaseOf(step, doses)], 0, false)).toBe(words);
 });

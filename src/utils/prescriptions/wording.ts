@@ -1,22 +1,19 @@
 import { WEEKDAYS, type Repeat } from '@/config/care';
 import { INSTRUCTIONS_SHOWN } from '@/config/limits';
-import { daysBetween, type Clock } from '@/utils/basics/dates';
+import type { Clock } from '@/utils/basics/dates';
 import {
   describeRepeat,
   dotted,
   formatDay,
-  formatMinutes,
   formatNearDay,
   formatTime,
   plural,
   tidy,
 } from '@/utils/basics/text';
-import type { Dose } from '@/utils/model/care';
 import { lengthOf, type Prescription, type Step } from '@/utils/model/prescription';
 import { firstSlotFrom } from './dueDoses';
-import { minuteGiven } from './medicine';
 import { lastDayOf, type Phase } from './phases';
-import { DAY, dayAt, HOUR, midnightOf, minuteOf, wallTimeAt } from './wallClock';
+import { dayAt, midnightOf, minuteOf, wallTimeAt } from './wallClock';
 
 /** As much of the instructions as a row or a notification has room for. */
 export function briefInstructions({ instructions }: Prescription): string | null {
@@ -48,14 +45,26 @@ export function describeMinute(minute: number, { kind }: Step, hour12: boolean):
   return kind === 'times' ? `${formatDay(day)} at ${formatTime(time, hour12)}` : formatDay(day);
 }
 
+/** A step's first or last dose on paper. It has a time only where its day has several. */
+const describeEdge = (minute: number, step: Step, { hour12 }: Clock) =>
+  step.kind === 'times' && step.times.length > 1
+    ? describeMinute(minute, step, hour12)
+    : formatDay(dayAt(minute));
+
+/** For after `describePhase`: when one that is under way began. At intervals, that isn't known. */
+export const describeSince = ({ kind, start, step }: Phase, now: Clock) =>
+  kind !== 'interval' && start <= minuteOf(now) && ` · since ${describeEdge(start, step, now)}`;
+
+export function describePastPhase(phase: Phase, now: Clock): string {
+  const { step, last } = phase;
+  return dotted(describeStep(step, now.hour12, true), `to ${describeEdge(last, step, now)}`);
+}
+
 /** A phase that is ahead, with its end, and with its start if that is still to come and doesn't go without saying. */
 export function describePhase(phase: Phase, now: Clock, onPaper = false) {
   const { step } = phase;
-  function edge(minute: number) {
-    if (!onPaper) return formatNearDay(dayAt(minute), now.day);
-    const needsTime = step.kind === 'times' && step.times.length > 1;
-    return needsTime ? describeMinute(minute, step, now.hour12) : formatDay(dayAt(minute));
-  }
+  const edge = (minute: number) =>
+    onPaper ? describeEdge(minute, step, now) : formatNearDay(dayAt(minute), now.day);
   const label = describeStep(step, now.hour12, onPaper);
   if (phase.kind === 'interval') {
     const lastDay = lastDayOf(step);
@@ -77,24 +86,15 @@ export function describeCount(phases: Phase[], from: number, hour12: boolean): s
         : [];
     const slot = firstSlotFrom(phase, from);
     return slot < phase.end
-      ? { ...phase, start: phase.timetable.minuteOf(slot), count: phase.end - slot }
+      ? { ...phase, start: phase.timetable.dueAt(slot), count: phase.end - slot }
       : [];
   });
   const [first, final] = [spans[0], spans.at(-1)];
   if (!first || !final) return 'No more doses.';
   const start = describeMinute(first.start, first.step, hour12);
-  if (final.last === Infinity) return `From ${start}.`;
+  if (final.last === Infinity) return `From ${start}, with no end.`;
   const last = describeMinute(final.last, final.step, hour12);
   const count = spans.reduce((sum, span) => sum + span.count, 0);
   if (count === 1) return `1 dose, on ${last}.`;
   return `${count ? `${plural(count, 'dose')}, from` : 'From'} ${start} to ${last}.`;
-}
-
-/** How long after the last dose a first new one would be. */
-export function describeGap(minute: number, kind: Step['kind'], lastDose: Dose): string {
-  const gap = minute - minuteGiven(lastDose);
-  const days = daysBetween(lastDose.dateGiven, dayAt(minute));
-  if (kind !== 'times' || gap >= 3 * DAY) return `${plural(days, 'day')} after the last dose`;
-  const rounded = gap < 3 * HOUR ? gap : Math.round(gap / HOUR) * HOUR;
-  return `${formatMinutes(Math.max(0, rounded))} after the last dose`;
 }

@@ -4,7 +4,6 @@ import { FormScreen } from '@/components/shared/FormScreen';
 import { useNow } from '@/components/shared/journal/JournalProvider';
 import { useQuery } from '@/components/shared/journal/useQuery';
 import { PhotosField } from '@/components/shared/photos/PhotosField';
-import { LastDose } from '@/components/shared/reminders/actions';
 import { navigationRef, replace, type DogScreenProps } from '@/components/shared/routes';
 import { confirm } from '@/components/ui/dialogs';
 import { DateField } from '@/components/ui/fields/DateField';
@@ -23,6 +22,7 @@ import type { Care } from '@/utils/model/care';
 import { careTitle, isGiven, needsName, productOf } from '@/utils/model/careKind';
 import { CareKindFields, DetailFields, DurationField } from './CareFields';
 import { IntervalFields, NextDueField } from './IntervalFields';
+import { LastDose } from './LastDose';
 
 type Props = DogScreenProps<'EditCare'> & { history: CareHistory & { clinics: string[] } };
 
@@ -44,7 +44,7 @@ function CareForm(props: Props) {
   const today = now.day;
   const [identity] = useState(newIdentity);
   const form = useForm(careDraft(props, today), (draft) =>
-    checkCare(draft, { ...history, ...identity, today, dog, stored }),
+    checkCare(draft, { ...history, ...identity, today, dog, stored, last }),
   );
   const { photos, edited, save: store, mayLeave, removal } = useRecordForm(form, stored);
   const { record, series } = form.checked;
@@ -60,8 +60,11 @@ function CareForm(props: Props) {
   async function save(care: Care) {
     const isConfirmed =
       (await confirmRetyping(care, stored)) && (await confirmSecond(care, stored, today));
+    const isUndated = form.draft.nextDue.by === 'none' && form.clean.nextDue.by !== 'none';
     return (
-      isConfirmed && (await store(care)) && `Saved ${careTitle(care)}${next ? `. ${next}` : ''}`
+      isConfirmed &&
+      (await store(care, isUndated)) &&
+      `Saved ${careTitle(care)}${next ? `. ${next}` : ''}`
     );
   }
 

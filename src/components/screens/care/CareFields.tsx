@@ -47,7 +47,8 @@ export function CareKindFields({ form, dogId, isNew, history }: Props) {
   const listedAs = linesOf(
     checked.record.subtype !== 'other' &&
       `That is a listed vaccine, so it is saved as ${careTitle(checked.record)}.`,
-    hasLepto && 'A shot with an L is also recorded as leptospirosis: use Save and add another.',
+    hasLepto &&
+      'The L is leptospirosis, which this doesn’t record. Add that too, as a vaccine of its own.',
   );
   return (
     <>

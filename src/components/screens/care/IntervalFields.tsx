@@ -24,8 +24,8 @@ const REASONS: Partial<Record<Interval['basis'], string>> = {
 function IntervalChoice({ form, hint }: CareFormProps & { hint?: string }) {
   const { draft, checked, update } = form;
   const { interval, suggested, record, asksInterval } = checked;
-  const known = asksInterval ? null : interval.repeat && repeatDraft(interval.repeat);
-  const typed = draft.interval.by === 'owner' ? draft.interval : known;
+  const known = interval.repeat && repeatDraft(interval.repeat);
+  const typed = asksInterval ? null : draft.interval.by === 'owner' ? draft.interval : known;
   const shown = draft.nextDue.by === 'none' ? null : typed;
   const repeating = typed ? draft.interval : ({ by: 'owner', every: '', unit: 'months' } as const);
   return (

@@ -4,7 +4,7 @@ import { useNow } from '@/components/shared/journal/JournalProvider';
 import { useScreenQuery } from '@/components/shared/journal/useQuery';
 import { formOf, performAction } from '@/components/shared/reminders/actions';
 import { ItemRow } from '@/components/shared/reminders/ItemRow';
-import { editRecord, logNextDose, navigate, type Destination } from '@/components/shared/routes';
+import { editRecord, openItem, navigate, type Destination } from '@/components/shared/routes';
 import { Notice } from '@/components/ui/Block';
 import { askAmong } from '@/components/ui/dialogs';
 import { LazyList } from '@/components/ui/LazyList';
@@ -14,25 +14,20 @@ import { layout } from '@/components/ui/themed';
 import { readSchedule } from '@/services/journal/schedule';
 import { actionsOf, type Action } from '@/utils/agenda/actions';
 import { describeGiven } from '@/utils/agenda/dueText';
-import { agendaOf, type AgendaItem } from '@/utils/agenda/items';
+import { agendaOf, type AgendaItem, type CareItem } from '@/utils/agenda/items';
 import { describeOnSchedule } from '@/utils/agenda/rowText';
 import type { Clock } from '@/utils/basics/dates';
-import { linesOf } from '@/utils/basics/text';
 import { isGiven } from '@/utils/model/careKind';
 import type { Dog } from '@/utils/model/records';
 
-function askWhatToDo(item: AgendaItem, now: Clock) {
-  const { name, latest } = item;
-  const isDose = !latest || isGiven(latest.type);
-  const instructions = item.kind === 'medicine' && item.medicine.prescription.instructions;
+function askWhatToDo(item: CareItem, now: Clock) {
+  const { latest } = item.series;
+  const isDose = isGiven(latest.type);
   return askAmong<Destination | Action>(
+    { title: item.name, message: describeGiven(latest, now) },
     {
-      title: name,
-      message: linesOf(instructions, latest && describeGiven(latest, now)) || undefined,
-    },
-    {
-      [isDose ? 'Log a dose' : 'Log it']: logNextDose(item),
-      ...(latest && { [`Edit the last ${isDose ? 'dose' : 'one'}`]: editRecord(latest) }),
+      [isDose ? 'Log a dose' : 'Log it']: openItem(item),
+      [`Edit the last ${isDose ? 'dose' : 'one'}`]: editRecord(latest),
       ...Object.fromEntries(
         actionsOf(item, now).map((one) => [one.name, formOf(one, item) ?? one]),
       ),
@@ -44,7 +39,7 @@ function ScheduleRow({ item, now }: { item: AgendaItem; now: Clock }) {
   const task = useTask();
 
   async function offerActions() {
-    const chosen = await askWhatToDo(item, now);
+    const chosen = item.kind === 'care' ? await askWhatToDo(item, now) : openItem(item);
     if (Array.isArray(chosen)) navigate(chosen);
     else if (chosen) await task.run(() => performAction(chosen, item, now));
   }

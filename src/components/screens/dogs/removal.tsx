@@ -3,7 +3,7 @@ import { offeringBackup } from '@/components/shared/backup/BackupButton';
 import { confirmDiscard, FormScreen } from '@/components/shared/FormScreen';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
 import { navigationRef, replace, type DogScreenProps } from '@/components/shared/routes';
-import { askAmong } from '@/components/ui/dialogs';
+import { askAmong, withProgress } from '@/components/ui/dialogs';
 import { DateField } from '@/components/ui/fields/DateField';
 import { useTask } from '@/components/ui/tasks';
 import { Text } from '@/components/ui/themed';
@@ -39,7 +39,7 @@ export function useDogRemoval(edited: boolean) {
       const choice = await offeringBackup(() => askDelete(dog));
       if (choice === 'archive' && (!edited || (await confirmDiscard()))) archive(dog);
       if (choice !== 'delete') return;
-      await deleteDog(dog.id);
+      await withProgress(`Deleting ${dog.name}`, (progress) => deleteDog(dog.id, progress));
       toast('Deleted');
       navigationRef.dispatch(StackActions.popToTop());
     }, 'Nothing was changed.');

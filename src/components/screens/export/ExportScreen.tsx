@@ -13,7 +13,7 @@ import { useTask } from '@/components/ui/tasks';
 import { Hint, layout, Text, Touch, useColors } from '@/components/ui/themed';
 import { useForm } from '@/components/ui/useForm';
 import { printPaper, sharePaper } from '@/services/device/printing';
-import { countPhotos, makeVaccinationCard, makeVisitSummary } from '@/services/journal/documents';
+import { makeVaccinationCard, makeVisitSummary, previewPhotos } from '@/services/journal/documents';
 import type { DayRange } from '@/utils/basics/dates';
 import { plural } from '@/utils/basics/text';
 import type { Paper } from '@/utils/documents/page';
@@ -68,11 +68,13 @@ export function ExportScreen({ dog }: DogScreenProps<'Export'>) {
   const hasPhotos = useAlbum()?.dogsWithPapers.has(dog.id);
   const [withPhotos, setWithPhotos] = useState(true);
 
-  const counts = useQuery(countPhotos, [dog, { from, to }]).data;
-  const carrying = (count?: number) =>
-    !hasPhotos || count === undefined
-      ? ''
-      : `\nIt will carry ${plural(withPhotos ? count : 0, 'photo')}.`;
+  const photos = useQuery(previewPhotos, [dog, { from, to }]).data;
+  function carrying(chosen?: { sheets: unknown[]; leftOut: number }) {
+    if (!hasPhotos || !chosen) return '';
+    const leftOut =
+      withPhotos && chosen.leftOut > 0 ? `, and leave out ${chosen.leftOut} for lack of room` : '';
+    return `\nIt will carry ${plural(withPhotos ? chosen.sheets.length : 0, 'photo')}${leftOut}.`;
+  }
 
   async function makeSummary() {
     const range = form.submit();
@@ -135,12 +137,12 @@ export function ExportScreen({ dog }: DogScreenProps<'Export'>) {
         )}
         {offer(
           'Vaccination card',
-          `For a kennel or groomer: each vaccine, when it was given and when it is next due.${carrying(counts?.card)}`,
+          `For a kennel or groomer: each vaccine, when it was given and when it is next due.${carrying(photos?.card)}`,
           () => makeVaccinationCard(dog, withPhotos),
         )}
         {offer(
           'Visit summary',
-          `For the vet: weight, allergies, medications and vaccines on page one, then the history of these dates.${carrying(counts?.summary)}`,
+          `For the vet: weight, allergies, medications and vaccines on page one, then the history of these dates.${carrying(photos?.summary)}`,
           makeSummary,
           <>
             <DateField label="From" max={today} {...form.field('from')} value={from} />

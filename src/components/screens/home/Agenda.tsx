@@ -1,9 +1,10 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
+import { useAnswered } from '@/components/shared/journal/useAnswered';
 import { RemindersBanner } from '@/components/shared/reminders/RemindersBanner';
 import { navigate } from '@/components/shared/routes';
-import { Notice } from '@/components/ui/Block';
+import { Banner, Notice } from '@/components/ui/Block';
 import { Button } from '@/components/ui/Button';
 import { LazyList } from '@/components/ui/LazyList';
 import { layout, Text } from '@/components/ui/themed';
@@ -14,7 +15,7 @@ import { groupAgenda, isEasyToMiss } from '@/utils/agenda/lists';
 import type { Clock } from '@/utils/basics/dates';
 import { formatNearDay, linesOf, listed, plural } from '@/utils/basics/text';
 import type { Dog } from '@/utils/model/records';
-import { AllFineButton, CheckInRow, DueRow, MisdatedRow } from './HomeRows';
+import { AllFineButton, CheckInRow, DueRow, MisdatedRow, type Answered } from './HomeRows';
 import { BackupNudge, MoreRemindersOffer } from './offers';
 
 type Props = { home: Awaited<ReturnType<typeof readHome>>; now: Clock };
@@ -41,6 +42,15 @@ const Banners = () => (
   </View>
 );
 
+function describeUnvaccinated(dogs: Dog[]): string {
+  const names = dogs.length > 3 ? plural(dogs.length, 'dog') : listed(dogs.map(({ name }) => name));
+  return `No vaccine is recorded for ${names}.`;
+}
+
+const AddVaccine = ({ dog }: { dog: Dog }) => (
+  <Button label="Add a vaccine" onPress={() => navigate(['EditCare', { dogId: dog.id }])} />
+);
+
 /** A dog with no vaccine on record isn't caught up in the way that a tick would say. */
 function CaughtUp({ next, unvaccinated }: { next?: AgendaItem; unvaccinated: Dog[] }) {
   const { today, shownDogs } = useJournal();
@@ -48,19 +58,13 @@ function CaughtUp({ next, unvaccinated }: { next?: AgendaItem; unvaccinated: Dog
   const whose = shownDogs.length > 1 && next ? ` for ${next.dog.name}` : '';
   const after =
     next?.due && `After that: ${next.name}${whose} on ${formatNearDay(next.due.day, today)}.`;
-  const lacking =
-    unvaccinated.length > 3
-      ? plural(unvaccinated.length, 'dog')
-      : listed(unvaccinated.map(({ name }) => name));
   const message = linesOf(
-    first && `No vaccine is recorded for ${lacking}.`,
+    first && describeUnvaccinated(unvaccinated),
     (!first || after) && `Nothing is due in the next ${COMING_UP_DAYS} days. ${after ?? ''}`.trim(),
   );
   return (
     <Notice icon={first ? 'vaccine' : 'check'} title="All caught up." message={message}>
-      {first && (
-        <Button label="Add a vaccine" onPress={() => navigate(['EditCare', { dogId: first.id }])} />
-      )}
+      {first && <AddVaccine dog={first} />}
     </Notice>
   );
 }
@@ -68,7 +72,11 @@ function CaughtUp({ next, unvaccinated }: { next?: AgendaItem; unvaccinated: Dog
 /** Overdue, Today and Coming up, as one list. */
 export function Agenda({ home, now }: Props) {
   const { shownDogs, settings } = useJournal();
-  const items = agendaOf(home, shownDogs, now);
+  const [answered, setAnswered] = useAnswered<Answered>();
+  const hold = (id: string, one: Answered | null) =>
+    setAnswered((all) => [...all.filter(({ item }) => item.id !== id), ...(one ? [one] : [])]);
+  const held = answered.map(({ item }) => item);
+  const items = agendaOf(home, shownDogs, now, held);
   const { misdated, overdue, today, comingUp, later } = groupAgenda(items, now);
   const offersMore = settings.missedCare === null && items.some((item) => isEasyToMiss(item, now));
   const checkIns = new Map(home.checkIns.map((checkIn) => [checkIn.dogId, checkIn]));
@@ -82,7 +90,15 @@ export function Agenda({ home, now }: Props) {
 
   const allFine = waiting.length > 0 && <AllFineButton dogs={waiting} />;
   const rows = (list: AgendaItem[]) =>
-    list.map((item) => <DueRow key={item.id} item={item} now={now} />);
+    list.map((item) => (
+      <DueRow
+        key={item.id}
+        item={item}
+        answered={answered.find((one) => one.item === item)}
+        now={now}
+        hold={hold}
+      />
+    ));
   const lines = [
     ...misdated.map(
       ({ misdated: record, dog }) =>
@@ -100,6 +116,11 @@ export function Agenda({ home, now }: Props) {
     offersMore && <MoreRemindersOffer key="offer" />,
     comingUp.length > 0 && <Heading key="comingUp" title="Coming up" />,
     ...rows(comingUp),
+    !isCaughtUp && unvaccinated[0] && (
+      <Banner key="unvaccinated" icon="vaccine" title={describeUnvaccinated(unvaccinated)}>
+        <AddVaccine dog={unvaccinated[0]} />
+      </Banner>
+    ),
     isCaughtUp && <CaughtUp key="caughtUp" next={later[0]} unvaccinated={unvaccinated} />,
   ];
 

@@ -1,19 +1,20 @@
 import { StyleSheet } from 'react-native';
+import { confirmDose } from '@/components/shared/care/confirmDose';
 import { DogAvatar } from '@/components/shared/dogs/DogAvatar';
 import { checkInLook } from '@/components/shared/entries/EntryRow';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
 import { ItemRow } from '@/components/shared/reminders/ItemRow';
-import { editRecord, logNextDose, navigate } from '@/components/shared/routes';
+import { editRecord, navigate, openItem } from '@/components/shared/routes';
 import { Button } from '@/components/ui/Button';
 import { memoByValue, Row } from '@/components/ui/Row';
+import { Steady } from '@/components/ui/Steady';
 import { offerUndo, useTask } from '@/components/ui/tasks';
 import { Icon } from '@/components/ui/themed';
 import { TOUCH } from '@/config/theme';
 import { deleteRecord } from '@/services/journal/care';
 import { checkInAllFine, logDone } from '@/services/journal/schedule';
-import { describeNextDue } from '@/utils/agenda/dueText';
 import { doneOf, type AgendaItem } from '@/utils/agenda/items';
-import { describeOnHome } from '@/utils/agenda/rowText';
+import { describeAnswered, describeOnHome } from '@/utils/agenda/rowText';
 import type { Clock } from '@/utils/basics/dates';
 import { dotted, formatDay, plural } from '@/utils/basics/text';
 import type { CareRecord } from '@/utils/model/care';
@@ -22,40 +23,66 @@ import type { CheckIn, Dog } from '@/utils/model/records';
 
 const styles = StyleSheet.create({ done: { minHeight: TOUCH, paddingHorizontal: 14 } });
 
-function DueRowView({ item, now }: { item: AgendaItem; now: Clock }) {
-  const { shownDogs } = useJournal();
+/** A row that Done was tapped on: the item as it was shown, and its record once that is stored. */
+export type Answered = { item: AgendaItem; record: CareRecord | null };
+
+type DueProps = {
+  item: AgendaItem;
+  answered?: Answered;
+  now: Clock;
+  /** Null lets the row go again. */
+  hold: (id: string, answered: Answered | null) => void;
+};
+
+function DueRowView({ item, answered, now, hold }: DueProps) {
+  const { shownDogs, activeDogs } = useJournal();
   const task = useTask();
-  const { name, dog } = item;
-  const done = doneOf(item, now);
-  const openForm = () => navigate(logNextDose(item));
-  const log = () =>
-    task.run(async () => {
-      const record = await logDone(item);
-      const { dose, nextDue: day } = record;
-      const next = day ? `. ${describeNextDue({ day, time: null }, now)}` : '';
-      offerUndo(`Logged ${dotted(name, dose ?? productOf(record))}${next}`, () =>
-        deleteRecord(record.id),
-      );
+  const { id, name, dog } = item;
+  const done = !answered?.record && doneOf(item, now);
+  const open = () => navigate(openItem(item));
+
+  async function log() {
+    // Home reads again as soon as the dose is stored, and the row must be held by then.
+    hold(id, { item, record: null });
+    let record: CareRecord | null = null;
+    try {
+      record = await logDone(item, confirmDose);
+    } finally {
+      hold(id, record && { item, record });
+    }
+    if (!record) return;
+    const { id: recordId, dose } = record;
+    const whose = activeDogs.length > 1 ? `${dog.name}: ` : '';
+    offerUndo(`${whose}Logged ${dotted(name, dose ?? productOf(record))}`, async () => {
+      await deleteRecord(recordId);
+      hold(id, null);
     });
+  }
 
   return (
-    <ItemRow
-      item={item}
-      text={describeOnHome(item, now)}
-      namesDog={shownDogs.length > 1}
-      action={
-        done && (
-          <Button
-            kind="filled"
-            style={styles.done}
-            label="Done"
-            spokenLabel={`Done: ${name}, ${dog.name}`}
-            onPress={done === 'log' ? log : openForm}
-          />
-        )
-      }
-      onPress={openForm}
-    />
+    <Steady isHeld={!!answered}>
+      <ItemRow
+        item={item}
+        text={
+          answered?.record
+            ? describeAnswered(item, answered.record, now)
+            : describeOnHome(item, now)
+        }
+        namesDog={shownDogs.length > 1}
+        action={
+          done && (
+            <Button
+              kind="filled"
+              style={styles.done}
+              label="Done"
+              spokenLabel={`Done: ${name}, ${dog.name}`}
+              onPress={done === 'log' ? () => task.run(log) : open}
+            />
+          )
+        }
+        onPress={open}
+      />
+    </Steady>
   );
 }
 

@@ -1,116 +1,95 @@
 import { useState } from 'react';
+import { confirmDose } from '@/components/shared/care/confirmDose';
 import { SuggestingField } from '@/components/shared/care/fields';
 import { confirmSecond, useRecordForm } from '@/components/shared/care/useRecordForm';
 import { FormScreen } from '@/components/shared/FormScreen';
 import { useNow } from '@/components/shared/journal/JournalProvider';
 import { useQuery } from '@/components/shared/journal/useQuery';
 import { PhotosField } from '@/components/shared/photos/PhotosField';
-import { LastDose } from '@/components/shared/reminders/actions';
-import { replace, type DogScreenProps } from '@/components/shared/routes';
+import { replace, type Destination, type DogScreenProps } from '@/components/shared/routes';
 import { Button } from '@/components/ui/Button';
 import { askAmong } from '@/components/ui/dialogs';
 import { DateField } from '@/components/ui/fields/DateField';
 import { Pair, TextField } from '@/components/ui/fields/Field';
 import { LoadingScreen } from '@/components/ui/Pending';
+import { Text } from '@/components/ui/themed';
 import { useForm } from '@/components/ui/useForm';
 import { currentDay } from '@/services/device/clock';
 import { newIdentity } from '@/services/device/crypto';
 import { readMedicineContext, type MedicineContext } from '@/services/journal/prescriptions';
+import { describeMoment } from '@/utils/agenda/doseText';
 import { describeNext } from '@/utils/agenda/dueText';
 import { medicineItem } from '@/utils/agenda/items';
 import type { Day } from '@/utils/basics/dates';
-import { dotted, linesOf } from '@/utils/basics/text';
+import { dotted, linesOf, present } from '@/utils/basics/text';
 import { dayError } from '@/utils/forms/days';
-import {
-  checkDose,
-  labelDoses,
-  newDoseDraft,
-  storedDoseDraft,
-  withDateGiven,
-  withHome,
-  type CheckedDose,
-} from '@/utils/forms/dose';
+import { checkDose, doseDraft, otherDoseOf, type CheckedDose } from '@/utils/forms/dose';
 import { describeDose, describeRecording } from '@/utils/forms/outcome';
-import type { Due } from '@/utils/model/care';
+import { dueOf } from '@/utils/model/care';
 import { careTitle, isSameName } from '@/utils/model/careKind';
-import { isCurrent } from '@/utils/prescriptions/dueDoses';
-import { DoseDetailFields, PrescribedNotes, WhichDoseField } from './DoseFields';
+import { currentNamesake } from '@/utils/prescriptions/dueDoses';
+import { DoseDetailFields } from './DoseDetailFields';
 
 type Props = DogScreenProps<'EditDose'> & MedicineContext & { onDay: (day: Day) => void };
 
-const askWhetherPrescribed = (name: string) =>
+const askWhetherPrescribed = (name: string, isStored: boolean) =>
   askAmong(
     { title: `${name} has a prescription`, message: 'Is this one of its doses?', isOpen: true },
-    { 'Yes, one of its doses': true, 'No, a separate dose': false },
+    {
+      [isStored ? 'Yes, move it there' : 'Yes, open its doses']: true,
+      'No, a separate dose': false,
+    },
   );
 
 function DoseForm(props: Props) {
-  const { dog, stored, prescriptionId, visit, medicines, names, clinics, onDay } = props;
+  const { dog, stored, prescriptionId, medicines, names, clinics, onDay } = props;
   const now = useNow();
   const [identity] = useState(newIdentity);
   const [openedAt] = useState(now);
-  const context = { ...identity, now, openedAt, dog, medicines, stored };
-  const opened = medicines.find(({ prescription }) => prescription.id === prescriptionId);
-  const form = useForm(
-    stored ? storedDoseDraft(stored) : newDoseDraft(openedAt, opened, visit),
-    (draft) => checkDose(draft, context),
-  );
-  const { photos, edited, save: store, mayLeave, removal } = useRecordForm(form, stored);
+  const context = { ...props, ...identity, now, openedAt };
+  const form = useForm(doseDraft(context), (draft) => checkDose(draft, context));
+  const { photos, edited, save: store, removal } = useRecordForm(form, stored);
   const { draft, checked, update } = form;
   const { dose, value } = checked;
 
-  const name = opened?.prescription.name ?? 'Single dose';
+  const opened = medicines.find(({ prescription }) => prescription.id === prescriptionId);
+  const answered = dose.answers ? dueOf(dose.answers) : null;
+  const due = props.due ?? (answered?.time ? answered : null);
+  const which = due
+    ? `The dose due ${describeMoment(due, now)}`
+    : opened && otherDoseOf(opened, openedAt);
   const nextOf = ({ after }: CheckedDose) =>
     after && describeNext(medicineItem(after, dog, now), now);
 
-  /** A single dose with the name of a current prescription may well be one of its doses. */
-  async function settle() {
-    const isNamedAnew =
-      draft.belongsTo === null && !(stored && isSameName(stored.product, dose.product));
-    const match = medicines.find(
-      (one) => isSameName(one.prescription.name, dose.product) && isCurrent(one, now),
-    );
-    if (!isNamedAnew || !match) return checked;
-    const isPrescribed = await askWhetherPrescribed(match.prescription.name);
-    if (isPrescribed === undefined) return null;
-    if (!isPrescribed) return checked;
-    // The amount stays as the owner saw it, even if that is blank.
-    const joined = {
-      ...draft,
-      ...withHome(form.clean, match.prescription.id),
-      amount: checked.amount,
-    };
-    const settled = checkDose(joined, context);
-    if (!settled.isOpen) return settled;
-    const doses = labelDoses(settled.choices, now).map(
-      ({ label, value }) => [label, value] as const,
-    );
-    const which = await askAmong({ title: 'Which dose?', isOpen: true }, Object.fromEntries(doses));
-    return which ? checkDose({ ...joined, which }, context) : null;
+  async function saveChecked(final: CheckedDose) {
+    const { value: record, doubts } = final;
+    if (!record) return false;
+    const isConfirmed = record.prescriptionId
+      ? doubts.length === 0 || (await confirmDose(final))
+      : await confirmSecond(record, stored, now.day);
+    const saved = present(`Saved ${careTitle(record)}`, nextOf(final)).join('. ');
+    return isConfirmed && (await store(record)) && saved;
   }
 
-  async function save() {
-    const final = await settle();
-    const record = final?.value;
-    if (!record) return false;
-    if (!final.isExpected && !(await confirmSecond(record, stored, now.day))) return false;
-    return (
-      (await store(record)) &&
-      [`Saved ${careTitle(record)}`, nextOf(final)].filter(Boolean).join('. ')
-    );
+  /** A single dose with the name of a current prescription may well be one of its doses. */
+  async function save(): Promise<Destination | string | false> {
+    const isNamedAnew = !draft.belongsTo && !(stored && isSameName(stored.product, dose.product));
+    const match = isNamedAnew && currentNamesake(medicines, { name: dose.product }, now);
+    if (!match) return saveChecked(checked);
+    const isPrescribed = await askWhetherPrescribed(match.name, !!stored);
+    if (!isPrescribed) return isPrescribed === false && saveChecked(checked);
+    return stored
+      ? saveChecked(checkDose({ ...draft, belongsTo: match.id }, context))
+      : ['Doses', { dogId: dog.id, prescriptionId: match.id }];
   }
 
   function chooseDay(dateGiven: Day) {
-    update(withDateGiven(draft, dateGiven));
+    update({ dateGiven });
     if (!dayError(dateGiven)) onDay(dateGiven);
   }
 
-  function setOnTime({ day, time }: Due) {
-    chooseDay(day);
-    update({ timeGiven: time ?? '' });
-  }
-
   const ownId = stored?.prescriptionId;
+  const name = opened?.prescription.name ?? 'Single dose';
   return (
     <FormScreen
       title={stored ? dotted('Edit dose', dose.prescriptionId && dose.product) : name}
@@ -123,12 +102,11 @@ function DoseForm(props: Props) {
       )}
       deletion={removal}
     >
-      {opened && <LastDose item={medicineItem(opened, dog, now)} now={now} mayLeave={mayLeave} />}
-      {opened && <PrescribedNotes medicine={opened} now={now} />}
+      {which && <Text type="strong">{which}</Text>}
+      {opened?.prescription.instructions && <Text>{opened.prescription.instructions}</Text>}
       {!dose.prescriptionId && (
         <SuggestingField label="Name" used={names} {...form.field('product')} />
       )}
-      <WhichDoseField form={form} now={now} onTime={setOnTime} />
       <TextField
         label="Amount"
         autoCapitalize="none"
@@ -169,9 +147,9 @@ function DoseForm(props: Props) {
 }
 
 export function DoseEditScreen(props: DogScreenProps<'EditDose'>) {
-  const { dogId, stored, visit } = props;
-  // Which due times are free is read for the day that the form shows.
-  const [day, setDay] = useState((stored ?? visit)?.dateGiven ?? currentDay());
+  const { dogId, stored, due, visit } = props;
+  // The guard needs the doses around the day that the form shows.
+  const [day, setDay] = useState((stored ?? visit)?.dateGiven ?? due?.day ?? currentDay());
   const query = useQuery(readMedicineContext, [dogId, { day, withoutId: stored?.id }]);
   if (!query.data) return <LoadingScreen query={query} />;
   return <DoseForm {...props} {...query.data} onDay={setDay} />;

@@ -4,10 +4,11 @@ import { confirmSecond } from '@/components/shared/care/useRecordForm';
 import { FormScreen } from '@/components/shared/FormScreen';
 import { useNow } from '@/components/shared/journal/JournalProvider';
 import { useQuery } from '@/components/shared/journal/useQuery';
-import { replace, type DogScreenProps } from '@/components/shared/routes';
+import { replace, type Destination, type DogScreenProps } from '@/components/shared/routes';
+import { Banner } from '@/components/ui/Block';
 import { Button } from '@/components/ui/Button';
-import { askAmong } from '@/components/ui/dialogs';
-import { TextField } from '@/components/ui/fields/Field';
+import { askAmong, confirm } from '@/components/ui/dialogs';
+import { Field, TextField } from '@/components/ui/fields/Field';
 import { Folded } from '@/components/ui/fields/Folded';
 import { LoadingScreen } from '@/components/ui/Pending';
 import { Text } from '@/components/ui/themed';
@@ -15,13 +16,12 @@ import { useForm } from '@/components/ui/useForm';
 import { newIdentity } from '@/services/device/crypto';
 import {
   deletePrescription,
-  moveDoses,
   readMedicineContext,
   savePrescription,
   type MedicineContext,
 } from '@/services/journal/prescriptions';
 import { askForExactAlarms } from '@/services/journal/reminders';
-import { describeGiven, describeNext, describeWhen } from '@/utils/agenda/dueText';
+import { describeGiven, describeNext } from '@/utils/agenda/dueText';
 import { medicineItem } from '@/utils/agenda/items';
 import { dotted, linesOf } from '@/utils/basics/text';
 import { describeDose, describeRecording } from '@/utils/forms/outcome';
@@ -31,35 +31,24 @@ import {
   changeDraft,
   newPrescriptionDraft,
   withNextStep,
+  withoutChange,
 } from '@/utils/forms/prescription/draft';
+import { describeHandOver, questionAboutHandOver } from '@/utils/forms/prescription/outcome';
 import { isSameName } from '@/utils/model/careKind';
-import { isCurrent, isFinished } from '@/utils/prescriptions/dueDoses';
-import type { Medicine } from '@/utils/prescriptions/medicine';
-import { minuteOf } from '@/utils/prescriptions/wallClock';
+import { currentNamesake, isFinished, nextDose, phasesAhead } from '@/utils/prescriptions/dueDoses';
+import { openingOf } from '@/utils/prescriptions/opening';
+import { minuteDue, minuteOf } from '@/utils/prescriptions/wallClock';
 import { describeCount } from '@/utils/prescriptions/wording';
-import { FirstDoseField, StartFields } from './StartFields';
+import { HandOverFields, StartFields } from './StartFields';
 import { StepFields } from './StepFields';
 
-/** A new prescription can give way to the other, and a stored one can join it. */
-const askAboutTwin = (name: string, isStored: boolean) =>
-  askAmong<'open' | 'join' | 'keep'>(
+const askAboutTwin = (name: string) =>
+  askAmong<'open' | 'keep'>(
     {
       title: `${name} already has a prescription`,
-      message: isStored
-        ? 'Joining moves this one’s doses there. That one keeps its steps, and this one is removed.'
-        : 'If the vet has changed it, change that one. Two would both remind you.',
+      message: 'If the vet has changed it, change that one. Two would both remind you.',
     },
-    { ...(isStored ? { Join: 'join' } : { 'Open that one': 'open' }), 'Keep both': 'keep' },
-  );
-
-const askWhetherCovered = (when: string, amount: string | null) =>
-  askAmong(
-    {
-      title: `Does the change cover the dose of ${when}?`,
-      message: `That dose isn’t logged${amount ? `, and was to be ${amount}` : ''}.`,
-      isOpen: true,
-    },
-    { 'Yes, from that dose': true, 'No, from the next': false },
+    { 'Open that one': 'open', 'Keep both': 'keep' },
   );
 
 function PrescriptionForm(props: DogScreenProps<'EditPrescription'> & MedicineContext) {
@@ -77,44 +66,40 @@ function PrescriptionForm(props: DogScreenProps<'EditPrescription'> & MedicineCo
     checkPrescription(draft, context),
   );
   const { draft, checked } = form;
-  const { after, given, phases, inQuestion } = checked;
+  const { after, given, phases, handOver } = checked;
   const lastStep = draft.steps.at(-1);
   const isOver = medicine && isFinished(medicine, openedAt);
-  const from = draft.start === 'underWay' ? minuteOf(now) + 1 : (phases[0]?.start ?? 0);
+  const isUnderWay = draft.start === 'underWay';
+  const opening = medicine && isUnderWay ? openingOf(medicine, openedAt) : undefined;
 
-  function nextOf(saved: Medicine) {
-    const item = medicineItem(saved, dog, now);
-    return dotted(describeNext(item, now), item.due?.amount);
-  }
+  const item = after && medicineItem(after, dog, now);
+  const next = item && dotted(describeNext(item, now), item.due?.amount);
+  const nextDue = after && nextDose(after, now);
+  const soonest = nextDue?.time ? minuteDue(nextDue) : minuteOf(now) + 1;
+  const from = isUnderWay ? soonest : (phases[0]?.start ?? 0);
+  const hasCount = lastStep && (lastStep.end !== 'ongoing' || draft.steps.length > 1);
+  // The hand-over may name the next dose already.
+  const isNamed = [handOver?.lastOld, handOver?.firstNew].some(
+    (side) => side && item?.due && side.minute === minuteDue(item.due),
+  );
 
-  /** Another prescription that has the name that this one is given. Only a current one rivals a new one. */
-  function twinNamed(name: string) {
-    if (medicine && isSameName(medicine.prescription.name, name)) return undefined;
-    const twins = medicines.filter(({ prescription }) => isSameName(prescription.name, name));
-    return twins.find((twin) => isCurrent(twin, now)) ?? (medicine && twins.at(-1));
-  }
-
-  async function save({ prescription: { name } }: PrescriptionSave) {
-    const twin = twinNamed(name);
-    const choice = twin ? await askAboutTwin(twin.prescription.name, !!medicine) : 'keep';
+  async function save(value: PrescriptionSave): Promise<Destination | string | false> {
+    const { name } = value.prescription;
+    const isNamedAnew = !(medicine && isSameName(medicine.prescription.name, name));
+    const twin = isNamedAnew && currentNamesake(medicines, { name }, now);
+    const choice = twin ? await askAboutTwin(twin.name) : 'keep';
     if (twin && choice === 'open')
-      replace(['EditPrescription', { dogId: dog.id, prescriptionId: twin.prescription.id }]);
-    if (twin && medicine && choice === 'join') {
-      await moveDoses(medicine.prescription, twin.prescription.id);
-      return `Joined to ${twin.prescription.name}`;
-    }
-    if (choice !== 'keep' || (given && !(await confirmSecond(given, undefined, now.day))))
-      return false;
-
-    const covers = inQuestion
-      ? await askWhetherCovered(describeWhen(inQuestion, now), inQuestion.amount)
-      : null;
-    if (covers === undefined) return false;
-    const final = checkPrescription({ ...draft, covers }, context);
-    if (!final.value || !final.after) return false;
-    await savePrescription(final.value);
+      return ['EditPrescription', { dogId: dog.id, prescriptionId: twin.id }];
+    const question = handOver && questionAboutHandOver(handOver, now);
+    const isConfirmed =
+      choice === 'keep' &&
+      (!given || (await confirmSecond(given, undefined, now.day))) &&
+      (!question ||
+        (await confirm({ ...question, cancel: 'Keep editing', isOpen: true }, 'Save it')));
+    if (!isConfirmed) return false;
+    await savePrescription(value);
     if (draft.steps.some(({ kind }) => kind === 'times')) void askForExactAlarms();
-    return `Saved ${name}. ${nextOf(final.after)}`;
+    return `Saved ${name}. ${next}`;
   }
 
   return (
@@ -125,8 +110,11 @@ function PrescriptionForm(props: DogScreenProps<'EditPrescription'> & MedicineCo
       save={save}
       outcome={linesOf(
         after && given && describeRecording(given, now.day, describeDose(given, now)),
-        after && lastStep && lastStep.end !== 'ongoing' && describeCount(phases, from, now.hour12),
-        after && !inQuestion && nextOf(after),
+        after && handOver && describeHandOver(handOver, now),
+        after &&
+          hasCount &&
+          describeCount(isUnderWay ? phasesAhead(after, now) : phases, from, now.hour12),
+        !isNamed && next,
       )}
       deletion={
         medicine && {
@@ -138,20 +126,38 @@ function PrescriptionForm(props: DogScreenProps<'EditPrescription'> & MedicineCo
     >
       {earlier?.latest && <Text>{describeGiven(earlier.latest, now)}.</Text>}
       <SuggestingField label="Name" used={medicine ? [] : names} {...form.field('name')} />
-      {draft.steps.map((_, index) => (
-        <StepFields key={index} form={form} index={index} from={from}>
-          {index === 0 && draft.start === 'underWay' && (
-            <FirstDoseField form={form} now={now} lastDose={medicine?.latest} />
-          )}
-        </StepFields>
-      ))}
+      {checked.errors.steps && <Field label="Steps" {...form.status('steps')} />}
+      {opening?.replaced && (
+        <Banner title="This change hasn’t begun">
+          <Button
+            kind="plain"
+            label="Undo it"
+            onPress={() => form.update(withoutChange(draft, opening.phase.step))}
+          />
+        </Banner>
+      )}
+      {draft.steps.map((_, index) =>
+        index === 0 && opening ? (
+          <StepFields
+            key={index}
+            form={form}
+            index={index}
+            from={from}
+            stored={opening.replaced?.phase ?? opening.phase}
+          >
+            <HandOverFields form={form} now={now} />
+          </StepFields>
+        ) : (
+          <StepFields key={index} form={form} index={index} from={from} />
+        ),
+      )}
       {isOver ? (
         <Button
           label="Prescribe again"
           onPress={() => replace(['EditPrescription', { dogId: dog.id, againId: prescriptionId }])}
         />
       ) : (
-        lastStep?.end !== 'ongoing' && (
+        (lastStep ? lastStep.end !== 'ongoing' : !medicine?.prescription.steps[0]) && (
           <Button
             icon="add"
             label={lastStep ? 'Then…' : 'Say how it is given'}

@@ -5,30 +5,54 @@ import { Folded } from '@/components/ui/fields/Folded';
 import { describeWhen } from '@/utils/agenda/dueText';
 import { choicesOf } from '@/utils/basics/collections';
 import type { Clock } from '@/utils/basics/dates';
-import { dotted, formatDay } from '@/utils/basics/text';
+import { formatDay } from '@/utils/basics/text';
 import { timeGivenOf } from '@/utils/forms/prescription/draft';
-import type { Dose } from '@/utils/model/care';
-import { wallTimeAt } from '@/utils/prescriptions/wallClock';
-import { describeGap, describeMinute } from '@/utils/prescriptions/wording';
+import { whenDue } from '@/utils/forms/prescription/outcome';
+import type { Step } from '@/utils/model/prescription';
+import { dayAt } from '@/utils/prescriptions/wallClock';
+import { describeMinute } from '@/utils/prescriptions/wording';
 import type { PrescriptionFormProps } from './TimesFields';
 
 type Props = PrescriptionFormProps & { now: Clock };
 
-/** Which due time comes first, where there is more than one. In a Change, each has its gap from `lastDose`. */
-export function FirstDoseField({ form, now, lastDose }: Props & { lastDose?: Dose | null }) {
+const choicesAt = (minutes: number[], kind: Step['kind'] | undefined, now: Clock) =>
+  minutes.map((value) => ({ value, label: describeWhen(whenDue(value, kind), now) }));
+
+/** Which due time comes first, where there is more than one. */
+function FirstDoseField({ form, now, label }: Props & { label: string }) {
   const { firstDoses = [], firstDose = null } = form.checked;
-  const { start, steps } = form.draft;
-  const kind = steps[0]?.kind;
-  if (firstDoses.length < 2 || !kind) return null;
-  const choices = firstDoses.map((value) => {
-    const { day, time } = wallTimeAt(value);
-    const when = describeWhen({ day, time: kind === 'times' ? time : null }, now);
-    return { value, label: dotted(when, lastDose && describeGap(value, kind, lastDose)) };
-  });
-  const label =
-    start === 'underWay' ? 'First new dose' : start === 'given' ? 'Which dose' : 'First dose';
   return (
-    <OneOfField label={label} choices={choices} {...form.field('firstDose')} value={firstDose} />
+    firstDoses.length > 1 && (
+      <OneOfField
+        label={label}
+        choices={choicesAt(firstDoses, form.draft.steps[0]?.kind, now)}
+        {...form.field('firstDose')}
+        value={firstDose}
+        onChange={(minute) => form.update({ firstDose: minute, lastOldDose: null })}
+      />
+    )
+  );
+}
+
+/** Where the old way ends and the new begins, for a prescription that is under way. */
+export function HandOverFields({ form, now }: Props) {
+  const { lastOldDoses = [], lastOldDose = null } = form.checked;
+  return (
+    <>
+      <FirstDoseField form={form} now={now} label="First new dose" />
+      {lastOldDoses.length > 0 && (
+        <OneOfField<number | 'none'>
+          label="Last old dose"
+          hint="Those after it are left out."
+          choices={[
+            ...choicesAt(lastOldDoses, 'times', now),
+            { value: 'none', label: 'None of these' },
+          ]}
+          {...form.field('lastOldDose')}
+          value={lastOldDose}
+        />
+      )}
+    </>
   );
 }
 
@@ -39,6 +63,9 @@ export function StartFields({ form, now }: Props) {
   const [phase] = form.checked.phases;
   if (steps.length === 0 || start === 'underWay') return null;
 
+  // New times can move a stored start to a later day.
+  const isMoved = phase && form.draft.firstDose !== null;
+  const firstDay = isMoved ? dayAt(phase.start) : startDay;
   const soonest = steps[0]?.kind === 'times' ? 'At its next time' : 'Today';
   const asTyped = start === 'next' ? soonest : formatDay(startDay);
   return (
@@ -52,7 +79,14 @@ export function StartFields({ form, now }: Props) {
         choices={choicesOf({ next: soonest, chosen: 'Pick a start', given: 'Already given' })}
         {...form.field('start')}
       />
-      {start === 'chosen' && <DateField label="First day" {...form.field('startDay')} />}
+      {start === 'chosen' && (
+        <DateField
+          label="First day"
+          {...form.field('startDay')}
+          value={firstDay}
+          onChange={(day) => form.update({ startDay: day, firstDose: null })}
+        />
+      )}
       {start === 'given' && (
         <Pair>
           <DateField label="Date given" max={now.day} {...form.field('startDay')} />
@@ -64,7 +98,11 @@ export function StartFields({ form, now }: Props) {
           />
         </Pair>
       )}
-      <FirstDoseField form={form} now={now} />
+      <FirstDoseField
+        form={form}
+        now={now}
+        label={start === 'given' ? 'Which dose' : 'First dose'}
+      />
     </Folded>
   );
 }

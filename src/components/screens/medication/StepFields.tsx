@@ -10,6 +10,7 @@ import { layout, Text, useColors } from '@/components/ui/themed';
 import { STEP_KINDS } from '@/config/care';
 import { GUTTER } from '@/config/theme';
 import { choicesOf } from '@/utils/basics/collections';
+import type { Day } from '@/utils/basics/dates';
 import { endShown, mayHaveLength } from '@/utils/forms/prescription/draft';
 import { lengthOf } from '@/utils/model/prescription';
 import { lastDayIn, type Phase } from '@/utils/prescriptions/phases';
@@ -23,9 +24,9 @@ const styles = StyleSheet.create({
   heading: { justifyContent: 'space-between' },
 });
 
-type EndProps = StepProps & { phase?: Phase; mayCount: boolean; hint?: string };
+type EndProps = StepProps & { keptDay: Day | null; mayCount: boolean; hint?: string };
 
-function EndFields({ step, change, field, phase, mayCount, hint }: EndProps) {
+function EndFields({ step, change, field, keptDay, mayCount, hint }: EndProps) {
   const { end, lastDay } = step;
   const unit = step.kind === 'interval' ? 'Doses' : 'Days';
   const choices = choicesOf({
@@ -50,7 +51,7 @@ function EndFields({ step, change, field, phase, mayCount, hint }: EndProps) {
           label="Last day"
           hint={hint}
           {...field('lastDay', 'end')}
-          value={lastDay ?? (phase && phase.last < Infinity ? lastDayIn(phase) : null)}
+          value={lastDay ?? keptDay}
           onChange={(day) => change({ end, lastDay: day })}
         />
       )}
@@ -58,10 +59,15 @@ function EndFields({ step, change, field, phase, mayCount, hint }: EndProps) {
   );
 }
 
-/** Its doses are counted from the minute `from`. `children` come before its end. */
-type Props = PrescriptionFormProps & { index: number; from: number; children?: ReactNode };
+/** Its doses are counted from the minute `from`. `stored` is the phase that a Change opened on, and `children` come before its end. */
+type Props = PrescriptionFormProps & {
+  index: number;
+  from: number;
+  stored?: Phase;
+  children?: ReactNode;
+};
 
-export function StepFields({ form, index, from, children }: Props) {
+export function StepFields({ form, index, from, stored, children }: Props) {
   const colors = useColors();
   const { hour12 } = useJournal();
   const { steps } = form.draft;
@@ -69,6 +75,7 @@ export function StepFields({ form, index, from, children }: Props) {
   if (!step) return null;
 
   const phase = form.checked.phases[index];
+  const ending = phase ?? stored;
   const props = stepOf(form, step, index);
   const logged =
     phase?.kind === 'interval' && phase.logged.length > 0 && lengthOf(phase.step)
@@ -108,7 +115,7 @@ export function StepFields({ form, index, from, children }: Props) {
       <EndFields
         {...props}
         step={{ ...step, end: endShown(form.draft, form.clean, index) }}
-        phase={phase}
+        keptDay={ending && ending.last < Infinity ? lastDayIn(ending) : null}
         mayCount={mayHaveLength(form.draft, form.clean, index)}
         hint={phase && steps.length > 1 ? describeCount([phase], from, hour12) : logged}
       />

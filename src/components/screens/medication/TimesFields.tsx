@@ -88,41 +88,46 @@ function DaysFields({ step, change, field }: StepProps) {
 /** The times and days of a step at set times, and where they differ, their amounts. */
 export function TimesFields(props: StepProps) {
   const { step, change, field } = props;
-  const { timesADay, times, amounts, days } = step;
-  const { onBlur, ...ofTimes } = field('timesADay', 'times');
+  const { times, amounts, days } = step;
+  const timesADay = times.length;
+  const { onBlur, ...ofTimes } = field('times');
   // The first time's amount is the one that is left if a single amount is wanted after all.
   const setAmounts = (all: string[]) => change({ amounts: all, amount: all[0] ?? '' });
+  // An amount's error stands beside the first that is blank, if one is.
+  const blamed = Math.max(
+    0,
+    times.findIndex((_, index) => !amounts?.[index]?.trim()),
+  );
   return (
     <>
       <ChoiceField
         label="Times a day"
         choices={timesADay > 4 ? COUNTS : USUAL_COUNTS}
         {...ofTimes}
+        value={timesADay}
         onChange={(count) => change(withTimesADay(step, count))}
       />
       <Pair>
-        {times
-          .slice(0, timesADay)
-          .flatMap((time, index) => [
-            <DateField
-              key={`time ${index}`}
-              label={`Time ${index + 1}`}
-              mode="time"
-              value={time}
-              onBlur={onBlur}
-              onChange={(next) => change({ times: replaced(times, index, next) })}
-            />,
-            amounts && (
-              <TextField
-                key={`amount ${index}`}
-                label={`Amount ${index + 1}`}
-                autoCapitalize="none"
-                {...(index === 0 && field('amount'))}
-                value={amounts[index] ?? ''}
-                onChange={(next) => setAmounts(replaced(amounts, index, next))}
-              />
-            ),
-          ])}
+        {times.flatMap((time, index) => [
+          <DateField
+            key={`time ${index}`}
+            label={`Time ${index + 1}`}
+            mode="time"
+            value={time}
+            onBlur={onBlur}
+            onChange={(next) => change({ times: replaced(times, index, next), timesAside: [] })}
+          />,
+          amounts && (
+            <TextField
+              key={`amount ${index}`}
+              label={`Amount ${index + 1}`}
+              autoCapitalize="none"
+              {...(index === blamed && field('amount'))}
+              value={amounts[index] ?? ''}
+              onChange={(next) => setAmounts(replaced(amounts, index, next))}
+            />
+          ),
+        ])}
       </Pair>
       {days !== 'daily' && <DaysFields {...props} />}
       <View style={layout.wrap}>

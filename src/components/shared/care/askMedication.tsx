@@ -21,7 +21,7 @@ export async function askMedication(dogId: string, visit?: Visit) {
           leading={<RoundIcon name="medicine" />}
           title={name}
           details={['Log a dose']}
-          onPress={() => answer(['EditDose', { dogId, prescriptionId: id, visit }])}
+          onPress={() => answer(['Doses', { dogId, prescriptionId: id }])}
         />
       ))}
       <Row

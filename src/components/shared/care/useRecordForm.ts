@@ -5,7 +5,7 @@ import { deleteRecord, readIsSecond, readNamesakes, saveRecord } from '@/service
 import type { Day } from '@/utils/basics/dates';
 import { formatDay, plural } from '@/utils/basics/text';
 import { REMINDER_MOVED } from '@/utils/forms/outcome';
-import { isDose, isRenamed, type CareRecord } from '@/utils/model/care';
+import { isDose, isRenamed, type Care, type CareRecord } from '@/utils/model/care';
 import { careTitle, seriesKey } from '@/utils/model/careKind';
 
 /** Asks before a record joins a day that already has one like it. */
@@ -33,6 +33,16 @@ async function askAboutNamesakes(stored: CareRecord, record: CareRecord) {
   );
 }
 
+const confirmEnding = (care: Care) =>
+  confirm(
+    {
+      title: `End the reminder for ${careTitle(care)}?`,
+      message: `Its latest dose would be that of ${formatDay(care.dateGiven)}, with no reminder for a next one.`,
+      isOpen: true,
+    },
+    'End it',
+  );
+
 type Resettable<Draft> = { edited: boolean; clean: Draft; reset: (draft: Draft) => void };
 
 /** What the forms of care and of a dose share: their photos, saving, deleting and leaving early. */
@@ -40,20 +50,25 @@ export function useRecordForm<Draft>(form: Resettable<Draft>, stored: CareRecord
   const photos = useRecordPhotos(stored?.id);
   const edited = form.edited || photos.edited;
 
-  /** False if the owner backed out, or a photo on its way failed to come. */
-  async function save(record: CareRecord) {
+  /** False if the owner backed out, or a photo on its way failed to come. `isUndated` is their own word for no reminder. */
+  async function save(record: CareRecord, isUndated = false) {
     const renamesAll =
       !!stored && isRenamed(stored, record) && (await askAboutNamesakes(stored, record));
     const change = renamesAll !== undefined && (await photos.settle());
-    if (change !== false) await saveRecord(record, change, renamesAll);
-    return change !== false;
+    if (change === false) return false;
+    return (
+      (await saveRecord(record, change, renamesAll, isUndated ? undefined : confirmEnding)) !== null
+    );
   }
 
   const goToo =
     photos.storedCount === 1 ? 'Its photo goes too. ' : `Its ${photos.storedCount} photos go too. `;
   const removal = stored && {
     noun: isDose(stored) ? 'dose' : 'record',
-    run: async () => ((await deleteRecord(stored.id)) ? `Deleted. ${REMINDER_MOVED}` : undefined),
+    async run() {
+      const hasMoved = await deleteRecord(stored.id, confirmEnding);
+      return hasMoved !== null && (hasMoved ? `Deleted. ${REMINDER_MOVED}` : undefined);
+    },
     warning: photos.storedCount > 0 ? goToo : '',
   };
 

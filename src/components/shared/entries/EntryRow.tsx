@@ -6,6 +6,7 @@ import { editEntry, navigate } from '@/components/shared/routes';
 import { memoByValue, Row } from '@/components/ui/Row';
 import { Icon, RoundIcon, Text } from '@/components/ui/themed';
 import type { LogEntry } from '@/services/journal/log';
+import { isOverdue } from '@/utils/agenda/dueText';
 import {
   describeCheckIn,
   describeEntry,
@@ -47,6 +48,7 @@ function EntryRowView({ entry, startsDay, showDog, inFull }: Props) {
   const heading = dotted(title, named && dog.name);
   const source = inFull ? describeSource(entry) : null;
   const photos = entry.kind === 'careRecords' && papers ? plural(papers.length, 'photo') : null;
+  const isLapsed = !!entry.nextDue && isOverdue(entry.nextDue, today);
   const look = entry.kind === 'checkIns' ? checkInLook(entry.record) : undefined;
   return (
     <View style={styles.entry}>
@@ -68,7 +70,8 @@ function EntryRowView({ entry, startsDay, showDog, inFull }: Props) {
           )
         }
         title={heading}
-        details={[detail, due, source, photos]}
+        details={[detail, isLapsed ? null : due, source, photos]}
+        {...(isLapsed && { tone: 'overdue', finding: due })}
         note={note}
         wholeNote={inFull}
         {...look}

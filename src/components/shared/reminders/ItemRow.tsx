@@ -13,7 +13,7 @@ type Props = {
   text: RowText;
   /** In a list of several dogs. */
   namesDog?: boolean;
-  /** Otherwise each of its `lines` is cut at the edge. */
+  /** Otherwise its first line follows the warning, and is cut at the edge. */
   inFull?: boolean;
   action?: ReactNode;
   onPress: () => void;
@@ -27,21 +27,19 @@ const styles = StyleSheet.create({
   when: { columnGap: 8 },
 });
 
-function Line({ text, inFull }: { text: string; inFull?: boolean }) {
-  if (!inFull) return <Phrase numberOfLines={1}>{text}</Phrase>;
-  return (
-    <View style={styles.phrases}>
-      {text.split(/(?<=·) /).map((phrase, index) => (
-        <Phrase key={index}>{phrase}</Phrase>
-      ))}
-    </View>
-  );
-}
+const Line = ({ text }: { text: string }) => (
+  <View style={styles.phrases}>
+    {text.split(/(?<=·) /).map((phrase, index) => (
+      <Phrase key={index}>{phrase}</Phrase>
+    ))}
+  </View>
+);
 
 /** A series or a prescription in a list: whose it is, what and how much, then when. */
 export function ItemRow({ item, text, namesDog, inFull, ...row }: Props) {
   const { name, what, when, aside, status, warning, lines } = text;
   const { dog } = item;
+  const brief = inFull ? undefined : lines[0];
   const tone = TONES[status];
   const ink = tone === 'quiet' ? 'muted' : 'text';
   const icon = iconOf(item.kind === 'care' ? item.series.latest.type : 'medication');
@@ -74,14 +72,18 @@ export function ItemRow({ item, text, namesDog, inFull, ...row }: Props) {
         </Phrase>
         {aside && <Phrase>{aside}</Phrase>}
       </View>
-      {warning && (
-        <Phrase type="label" color="caution">
-          {warning}
+      {(warning || brief) && (
+        <Phrase numberOfLines={1}>
+          {warning && (
+            <Phrase type="label" color="caution">
+              {warning}
+              {brief && ' ·'}
+            </Phrase>
+          )}
+          {brief}
         </Phrase>
       )}
-      {lines.map((line, index) => (
-        <Line key={index} text={line} inFull={inFull} />
-      ))}
+      {inFull && lines.map((line, index) => <Line key={index} text={line} />)}
     </Row>
   );
 }

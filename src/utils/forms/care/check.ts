@@ -4,6 +4,7 @@ import { tidy } from '@/utils/basics/text';
 import {
   backgroundOf,
   carriedInterval,
+  changesProduct,
   hasUnknownInterval,
   intervalOf,
   isUnder,
@@ -37,7 +38,8 @@ import type { CareDraft } from './draft';
 /** A dog's records and marks, by series key. The record being edited is not among them. */
 export type CareHistory = { records: Map<string, [Care, ...Care[]]>; marks: Map<string, Marks> };
 
-type CareContext = CareHistory & Identity & { today: Day; dog: Dog; stored?: Care };
+/** `last` is the record whose reminder the form was opened from. */
+type CareContext = CareHistory & Identity & { today: Day; dog: Dog; stored?: Care; last?: Care };
 
 export function seriesIn({ records, marks }: CareHistory, care: CareKind, today: Day) {
   const key = seriesKey(care);
@@ -55,10 +57,10 @@ function readKind(draft: CareDraft, { records, stored }: CareContext): CareKind 
   return listed && !isOwn ? { type, subtype: subtypesOf(listed)[0] ?? null, product: null } : kind;
 }
 
-/** An appointment that is still ahead outlasts a visit that comes before it. */
+/** An appointment that is still ahead outlasts a visit that comes before it, unless the visit is that appointment. */
 function appointmentAhead(kind: CareKind, dateGiven: Day, context: CareContext) {
-  const series =
-    kind.type === 'vet_visit' && !context.stored && seriesIn(context, kind, context.today);
+  const isUnbooked = kind.type === 'vet_visit' && !context.stored && !context.last;
+  const series = isUnbooked && seriesIn(context, kind, context.today);
   const day = series && dateGiven >= series.latest.dateGiven && reminderOf(series);
   return day && day > dateGiven && day >= context.today ? day : null;
 }
@@ -67,16 +69,13 @@ function readRecord(draft: CareDraft, context: CareContext) {
   const { dog, stored } = context;
   const { dateGiven, interval, nextDue, inCourse } = draft;
   const kind = readKind(draft, context);
-  const others: Care[] = context.records.get(seriesKey(kind)) ?? [];
+  const others = [...(context.records.get(seriesKey(kind)) ?? [])].sort(byTimeGiven);
   const place = {
     dateGiven,
     timeGiven: stored?.dateGiven === dateGiven ? stored.timeGiven : null,
     createdAt: stored?.createdAt ?? context.createdAt,
   };
-  const before = others
-    .filter((other) => byTimeGiven(other, place) <= 0)
-    .sort(byTimeGiven)
-    .at(-1);
+  const before = others.filter((other) => byTimeGiven(other, place) <= 0).at(-1);
   const isOfKind =
     kind.subtype &&
     draft.duration &&
@@ -129,12 +128,13 @@ export function checkCare(draft: CareDraft, context: CareContext) {
     record.subtype === 'other'
       ? others.length === 0 || before?.nextDue
       : CARE_TYPES[record.type].preventive && before?.nextDue && hasUnknownInterval(before);
-  const asksInterval =
-    !!isUnguided &&
-    draft.interval.by === 'doseBefore' &&
-    draft.nextDue.by === 'interval' &&
-    !record.repeat;
   const isNewHere = !stored || seriesKey(stored) !== seriesKey(record);
+  const isCarried = draft.interval.by === 'doseBefore';
+  const isNewProduct = changesProduct(record, isNewHere ? before : stored, others);
+  const asksInterval =
+    draft.nextDue.by === 'interval' &&
+    ((!!isUnguided && isCarried && !record.repeat) ||
+      (isNewProduct && (isCarried || !!draft.interval.isAsStored)));
   const isUnchosen = draft.type === 'vaccine' && !draft.vaccine;
   const { value, errors } = checkRecord(
     careSchema,

@@ -4,7 +4,10 @@ import { repeatDraft, type RepeatDraft } from '@/utils/forms/check';
 import type { Care, ScheduledType } from '@/utils/model/care';
 
 /** `doseBefore` is the owner's interval on the dose before this one, if it has one, and else the suggestion. */
-type IntervalDraft = { by: 'doseBefore' } | { by: 'suggestion' } | ({ by: 'owner' } & RepeatDraft);
+type IntervalDraft = ({ by: 'doseBefore' | 'suggestion' } | ({ by: 'owner' } & RepeatDraft)) & {
+  /** A stored record's, until the owner touches it. */
+  isAsStored?: true;
+};
 
 /** `none` keeps a date that was typed, for a change of mind. */
 type NextDueDraft = { by: 'interval' } | { by: 'owner'; day: Day } | { by: 'none'; day?: Day };
@@ -77,7 +80,9 @@ export function storedCareDraft(record: Care): CareDraft {
     ...nextDoseDraft(record.dateGiven, record),
     duration: record.subtype,
     inCourse: record.inCourse,
-    interval: repeat ? { by: 'owner', ...repeatDraft(repeat) } : { by: 'suggestion' },
+    interval: repeat
+      ? { by: 'owner', ...repeatDraft(repeat), isAsStored: true }
+      : { by: 'suggestion', isAsStored: true },
     nextDue: nextDueOverridden && !neverHadDate ? ownDate : { by: 'interval' },
     lot: record.lot ?? '',
     notes: record.notes,

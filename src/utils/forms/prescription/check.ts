@@ -1,40 +1,27 @@
-import { DOSE_WINDOW } from '@/config/limits';
 import { isSame } from '@/utils/basics/collections';
 import type { WallTime } from '@/utils/basics/dates';
 import { tidy } from '@/utils/basics/text';
 import {
   checkRecord,
-  CHOOSE,
   hasErrors,
   textOrNull,
   type FieldErrors,
   type Identity,
 } from '@/utils/forms/check';
-import { entryDateError, IN_THE_FUTURE } from '@/utils/forms/days';
 import { dueOf, type Dose } from '@/utils/model/care';
 import {
   amountAt,
   endsBeforeStart,
-  lengthOf,
   prescriptionSchema,
   UNTOUCHED,
   type Prescription,
-  type Step,
 } from '@/utils/model/prescription';
 import type { Dog } from '@/utils/model/records';
-import {
-  changedSteps,
-  doseInQuestion,
-  firstNewDoses,
-  underWay,
-  type Revision,
-} from '@/utils/prescriptions/change';
-import type { DueDose } from '@/utils/prescriptions/dueDoses';
 import { doseOf, toMedicine, type Medicine } from '@/utils/prescriptions/medicine';
-import { lastDayOf, phasesOf, type Phase } from '@/utils/prescriptions/phases';
-import { nextStart, timesToStart } from '@/utils/prescriptions/timetable';
-import { HOUR, midnightOf, minuteOf, momentAt } from '@/utils/prescriptions/wallClock';
+import { openingOf, type Opening } from '@/utils/prescriptions/opening';
+import { phasesOf, type Phase } from '@/utils/prescriptions/phases';
 import { changeDraft, endShown, timeGivenOf, type PrescriptionDraft } from './draft';
+import { placeChange, placeNew, type Placed } from './placement';
 import { readStep } from './stepDraft';
 
 type Context = {
@@ -49,95 +36,14 @@ type Context = {
 
 export type PrescriptionSave = { prescription: Prescription; firstDose: Dose | null };
 
-/** Where the form's steps lie. `steps` are all of the prescription's, or null while that is open. */
-type Placed = {
-  steps: Step[] | null;
-  errors: FieldErrors;
-  /** The minutes that the first dose could be due at, and the one that it is. */
-  firstDoses?: number[];
-  firstDose?: number;
-  /** The dose that Save asks about. */
-  inQuestion?: DueDose | null;
-};
+const ENDED_MEANWHILE = 'This step has moved on meanwhile. Open Change again.';
 
-function startErrors(draft: PrescriptionDraft, step: Step, { dog, now }: Context) {
-  const { start, startDay: day } = draft;
-  if (start !== 'chosen' && start !== 'given') return { start: start ? undefined : CHOOSE };
-  // A start may lie ahead. A dose that was given may not.
-  const startDay = entryDateError(day, { dog, today: start === 'given' ? now.day : day });
-  if (start === 'chosen') return { startDay };
-  const time = timeGivenOf(draft, now);
-  if (!time)
-    return { startDay, timeGiven: step.kind === 'times' ? 'A time is needed.' : undefined };
-  return { startDay, timeGiven: day === now.day && time > now.time ? IN_THE_FUTURE : undefined };
-}
+const isSameStep = (one: Opening, other: Opening | undefined) =>
+  one.index === other?.index && !one.replaced === !other.replaced;
 
-/** What the first dose of a prescription that has not begun could be. */
-function firstDosesOf(draft: PrescriptionDraft, step: Step, now: WallTime): number[] {
-  if (draft.start === 'next') return [nextStart(step, minuteOf(now))];
-  if (step.kind !== 'times') return [midnightOf(draft.startDay)];
-  const { minuteOf: minuteOfSlot, slotFrom } = timesToStart(step);
-  if (draft.start === 'chosen')
-    return step.times.map((_, index) => minuteOfSlot(slotFrom(midnightOf(draft.startDay)) + index));
-  const given = minuteOf({ day: draft.startDay, time: timeGivenOf(draft, now) ?? '00:00' });
-  const around = [slotFrom(given) - 1, slotFrom(given)].map(minuteOfSlot);
-  const near = around.filter(
-    (minute) => Math.abs(minute - given) <= DOSE_WINDOW.hoursBefore * HOUR,
-  );
-  return near.length === 1 ? near : around;
-}
-
-/** One that the owner picked counts only while it is among those offered. */
-function pickFirstDose(firstDoses: number[], draft: PrescriptionDraft) {
-  const firstDose = firstDoses.find((one) => firstDoses.length === 1 || one === draft.firstDose);
-  const isOpen = firstDoses.length > 0 && firstDose === undefined;
-  return { firstDoses, firstDose, errors: { firstDose: isOpen ? CHOOSE : undefined } };
-}
-
-function placeNew(
-  draft: PrescriptionDraft,
-  step: Step,
-  following: Step[],
-  context: Context,
-): Placed {
-  const errors = startErrors(draft, step, context);
-  if (hasErrors(errors)) return { steps: null, errors };
-  const now = draft.start === 'next' ? (context.stored?.openedAt ?? context.now) : context.now;
-  const picked = pickFirstDose(firstDosesOf(draft, step, now), draft);
-  const start = picked.firstDose === undefined ? null : momentAt(picked.firstDose);
-  return { ...picked, steps: start ? [{ ...step, start }, ...following] : null };
-}
-
-function endError({ phase, step, now }: Revision) {
-  if ((lastDayOf(step) ?? now.day) < now.day) return 'Can’t be before today.';
-  const logged = phase.kind === 'interval' ? phase.logged.length : 0;
-  return (lengthOf(step) ?? logged) < logged ? `${logged} are already logged.` : undefined;
-}
-
-function placeChange(
-  draft: PrescriptionDraft,
-  revision: Revision,
-  following: Step[],
-  keepsEnd: boolean,
-): Placed {
-  const picked = pickFirstDose(firstNewDoses(revision), draft);
-  const errors = { ...picked.errors, '0.end': keepsEnd ? undefined : endError(revision) };
-  if (hasErrors(errors)) return { ...picked, steps: null, errors };
-  const inQuestion = doseInQuestion(revision);
-  const covers = inQuestion && draft.covers;
-  const decisions = { firstDose: picked.firstDose ?? null, covers, keepsEnd };
-  return { ...picked, inQuestion, steps: changedSteps(revision, following, decisions) };
-}
-
-const ENDED_MEANWHILE = 'This step has ended meanwhile. Open Change again.';
-
-function placeSteps(draft: PrescriptionDraft, context: Context): Placed {
-  const { stored, now } = context;
-  const clean = stored ? changeDraft(stored.medicine, stored.openedAt) : draft;
-  const untimed = ({ name, instructions, ...rest }: PrescriptionDraft) => rest;
-  if (stored && isSame(untimed(draft), untimed(clean)))
-    return { steps: stored.medicine.prescription.steps, errors: {} };
-
+/** `clean` is the form as it opened. */
+function placeSteps(draft: PrescriptionDraft, clean: PrescriptionDraft, context: Context): Placed {
+  const { stored, dog, now } = context;
   const typed = draft.steps.map((one, index) => ({ ...one, end: endShown(draft, clean, index) }));
   const isEndUnset = typed[0]?.end === 'date' && !typed[0].lastDay;
   const keepsEnd = draft.start === 'underWay' && isEndUnset && clean.steps[0]?.end !== 'ongoing';
@@ -150,13 +56,28 @@ function placeSteps(draft: PrescriptionDraft, context: Context): Placed {
     return read.step ?? [];
   });
   if (!step || hasErrors(errors)) return { steps: null, errors };
-  if (!stored || draft.start !== 'underWay') return placeNew(draft, step, following, context);
+  if (!stored || draft.start !== 'underWay')
+    return placeNew(draft, step, following, {
+      dog,
+      now,
+      storedStart: stored ? clean.firstDose : null,
+    });
 
-  const { medicine, openedAt } = stored;
-  const current = underWay(medicine, now);
-  const hasEnded = !current || current.index !== underWay(medicine, openedAt)?.index;
-  if (hasEnded) return { steps: null, errors: { '0.end': ENDED_MEANWHILE } };
-  return placeChange(draft, { medicine, ...current, step, now }, following, keepsEnd);
+  const opening = openingOf(stored.medicine, now);
+  if (!opening || !isSameStep(opening, openingOf(stored.medicine, stored.openedAt)))
+    return { steps: null, errors: { steps: ENDED_MEANWHILE } };
+  return placeChange(draft, { ...opening, step, now }, following, keepsEnd);
+}
+
+/** Steps that the owner has left alone stay as they are stored, with nothing to ask. */
+function placeOrKeep(draft: PrescriptionDraft, context: Context): Placed {
+  const { stored } = context;
+  const clean = stored ? changeDraft(stored.medicine, stored.openedAt) : draft;
+  const placed = placeSteps(draft, clean, context);
+  const timing = ({ name, instructions, ...rest }: PrescriptionDraft) => rest;
+  if (!stored || !isSame(timing(draft), timing(clean))) return placed;
+  const handOver = placed.handOver && { ...placed.handOver, oddity: null };
+  return { ...placed, handOver, steps: stored.medicine.prescription.steps, errors: {} };
 }
 
 /** The dose that the owner says was already given. */
@@ -178,7 +99,7 @@ function hasNoDose(phase: Phase): boolean {
 export function checkPrescription(draft: PrescriptionDraft, context: Context) {
   const { dog, now, stored } = context;
   const before = stored?.medicine.prescription;
-  const { steps, errors, ...questions } = placeSteps(draft, context);
+  const { steps, errors, ...questions } = placeOrKeep(draft, context);
   const isAsBefore = steps === before?.steps;
   const prescription: Prescription = {
     ...(before ?? { id: context.id, dogId: dog.id, ...UNTOUCHED }),

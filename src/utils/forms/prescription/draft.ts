@@ -1,11 +1,10 @@
 import type { Day, WallTime } from '@/utils/basics/dates';
-import type { Prescription } from '@/utils/model/prescription';
-import { hasBegun, underWay } from '@/utils/prescriptions/change';
+import type { Prescription, Step } from '@/utils/model/prescription';
 import { isCurrent } from '@/utils/prescriptions/dueDoses';
 import type { Medicine } from '@/utils/prescriptions/medicine';
+import { hasBegun, openingOf } from '@/utils/prescriptions/opening';
 import { phasesOf } from '@/utils/prescriptions/phases';
-import { nextStart } from '@/utils/prescriptions/timetable';
-import { dayAt, minuteOf } from '@/utils/prescriptions/wallClock';
+import { dayAt } from '@/utils/prescriptions/wallClock';
 import { NEW_STEP, stepDraft, type StepDraft } from './stepDraft';
 
 export type PrescriptionDraft = {
@@ -19,8 +18,8 @@ export type PrescriptionDraft = {
   timeGiven: string | null;
   /** The minute of the due time that the owner picked, where there is more than one. */
   firstDose: number | null;
-  /** Whether a new amount covers the dose on offer. Save asks. */
-  covers: boolean | null;
+  /** In a Change, likewise the last that is given the old way. */
+  lastOldDose: number | 'none' | null;
   instructions: string;
 };
 
@@ -31,7 +30,7 @@ export const newPrescriptionDraft = (today: Day): PrescriptionDraft => ({
   startDay: today,
   timeGiven: null,
   firstDose: null,
-  covers: null,
+  lastOldDose: null,
   instructions: '',
 });
 
@@ -44,38 +43,59 @@ const namedDraft = ({ name, instructions }: Prescription, today: Day) => ({
   instructions: instructions ?? '',
 });
 
-/** For Prescribe again: the last step. A last day belonged to the earlier course. */
+/** For Prescribe again: the last step. A last day belonged to the earlier course, and a length may be only a part of it. */
 export function againDraft({ prescription }: Medicine, today: Day): PrescriptionDraft {
-  const last = prescription.steps.at(-1);
-  const step = last ? stepDraft(last) : NEW_STEP;
+  const [first, ...later] = prescription.steps.map(stepDraft);
+  const step = later.at(-1) ?? first ?? NEW_STEP;
   const end = step.end === 'date' ? 'length' : step.end;
-  const steps = [{ ...step, end, lastDay: null }];
+  const steps = [{ ...step, end, length: step === first ? step.length : '', lastDay: null }];
   return { ...namedDraft(prescription, today), steps, start: null };
 }
 
-/** For Change: the steps that are still to come. A finished prescription has none. */
-export function changeDraft(medicine: Medicine, now: WallTime): PrescriptionDraft {
-  const { steps } = medicine.prescription;
-  const draft = namedDraft(medicine.prescription, now.day);
-  const current = underWay(medicine, now);
-  if (!current || !isCurrent(medicine, now)) return { ...draft, steps: [] };
+/** A step under way keeps its end until a last day is chosen. */
+function underWayDraft(step: Step): StepDraft {
+  const { end, ...rest } = stepDraft(step);
+  return {
+    ...rest,
+    end: end === 'length' && step.kind !== 'interval' ? 'date' : end,
+    lastDay: null,
+  };
+}
 
-  const { phase, index } = current;
-  if (hasBegun(medicine, now)) {
-    const { end, ...head } = stepDraft(phase.step);
-    const shownEnd = end === 'length' && phase.kind !== 'interval' ? 'date' : end;
-    const rest = steps.slice(index + 1).map(stepDraft);
+/** For Change: the steps that are still to come. A finished prescription has none. */
+export function changeDraft(stored: Medicine, now: WallTime): PrescriptionDraft {
+  const draft = { ...namedDraft(stored.prescription, now.day), steps: [] };
+  const [first] = phasesOf(stored, now.day);
+  if (!first || !isCurrent(stored, now)) return draft;
+  if (!hasBegun(stored, now)) {
+    const steps = stored.prescription.steps.map(stepDraft);
     return {
       ...draft,
-      start: 'underWay',
-      steps: [{ ...head, end: shownEnd, lastDay: null }, ...rest],
+      steps,
+      start: 'chosen',
+      startDay: dayAt(first.start),
+      firstDose: first.start,
     };
   }
-  const [first = phase] = phasesOf(medicine, now.day);
-  const isNext = first.start === nextStart(first.step, minuteOf(now));
-  const chosen = { start: 'chosen', startDay: dayAt(first.start), firstDose: first.start } as const;
-  return { ...draft, steps: steps.map(stepDraft), ...(!isNext && chosen) };
+  const opening = openingOf(stored, now);
+  if (!opening) return draft;
+  const { medicine, phase, index, openFrom, replaced } = opening;
+  const later = medicine.prescription.steps.slice(index + 1).map(stepDraft);
+  return {
+    ...draft,
+    start: 'underWay',
+    steps: [underWayDraft((replaced?.phase ?? phase).step), ...later],
+    firstDose: replaced?.phase.start ?? null,
+    lastOldDose: replaced && (replaced.lastOld < openFrom ? 'none' : replaced.lastOld),
+  };
 }
+
+/** The form of a Change that hasn't begun, with the `old` step in its place again. */
+export const withoutChange = ({ steps }: PrescriptionDraft, old: Step) => ({
+  steps: [underWayDraft(old), ...steps.slice(1)],
+  firstDose: null,
+  lastOldDose: null,
+});
 
 /** A step under way ends on a last day. Only a number of doses at intervals can be corrected. */
 export const mayHaveLength = (draft: PrescriptionDraft, clean: PrescriptionDraft, index: number) =>

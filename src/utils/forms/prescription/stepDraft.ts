@@ -13,14 +13,15 @@ import {
 import { dayError } from '@/utils/forms/days';
 import { lengthOf, stepSchema, type Step } from '@/utils/model/prescription';
 import { lastDayOf } from '@/utils/prescriptions/phases';
+import { DAY, minutesIntoDay, wallTimeAt } from '@/utils/prescriptions/wallClock';
 
 /** It keeps what was typed for each choice, for a change of mind. */
 export type StepDraft = {
   kind: Step['kind'];
   amount: string;
-  /** How many of `times` and `amounts` are in use. */
-  timesADay: number;
   times: string[];
+  /** The times of each other number a day, until one is edited. */
+  timesAside: string[][];
   /** Null while `amount` serves all the times. */
   amounts: string[] | null;
   days: 'daily' | 'every' | 'weekdays';
@@ -36,8 +37,8 @@ export type StepDraft = {
 export const NEW_STEP: StepDraft = {
   kind: 'times',
   amount: '',
-  timesADay: 1,
   times: [...USUAL_TIMES[0]],
+  timesAside: [],
   amounts: null,
   days: 'daily',
   everyDays: '2',
@@ -64,7 +65,6 @@ export function stepDraft(step: Step): StepDraft {
   const amounts = times.map(({ amount }) => amount ?? '');
   return {
     ...draft,
-    timesADay: times.length,
     times: times.map(({ time }) => time),
     amounts: new Set(amounts).size > 1 ? amounts : null,
     ...(everyDays > 1 && { days: 'every', everyDays: String(everyDays) }),
@@ -72,11 +72,19 @@ export function stepDraft(step: Step): StepDraft {
   };
 }
 
-/** Times that the owner has set stay, and any others are the usual ones. */
-export function withTimesADay({ times }: StepDraft, timesADay: number): Partial<StepDraft> {
-  const usual: readonly string[] = USUAL_TIMES[timesADay - 1] ?? [];
-  const own = USUAL_TIMES.some((set) => isSame(set, times)) ? [] : times;
-  return { timesADay, times: [...own, ...usual.slice(own.length)] };
+const evenlyFrom = (first: string, length: number) =>
+  Array.from(
+    { length },
+    (_, at) => wallTimeAt(minutesIntoDay(first) + Math.round((at * DAY) / length)).time,
+  );
+
+/** The usual times or, once the owner has set one, evenly spaced from the first. */
+export function withTimesADay({ times, timesAside }: StepDraft, count: number): Partial<StepDraft> {
+  const [first] = times;
+  const isOwn = first && !USUAL_TIMES.some((usual) => isSame(usual, times));
+  const fresh = isOwn ? evenlyFrom(first, count) : [...(USUAL_TIMES[count - 1] ?? [])];
+  const before = timesAside.find(({ length }) => length === count);
+  return { times: before ?? fresh, timesAside: [times, ...timesAside] };
 }
 
 function readEnd({ end, length, lastDay }: StepDraft): { end: Step['end']; error?: string } {
@@ -87,7 +95,7 @@ function readEnd({ end, length, lastDay }: StepDraft): { end: Step['end']; error
 }
 
 function readRhythm(draft: StepDraft) {
-  const { kind, amounts, days } = draft;
+  const { kind, times, amounts, days } = draft;
   const amount = textOrNull(draft.amount);
   if (kind === 'asNeeded') return { rhythm: { kind, amount }, errors: {} };
   if (kind === 'interval') {
@@ -96,16 +104,17 @@ function readRhythm(draft: StepDraft) {
   }
   const everyDays = readCount(days === 'every' ? draft.everyDays : '1');
   const weekdays = days === 'weekdays' ? draft.weekdays : null;
-  const times = draft.times.slice(0, draft.timesADay);
   const doses = times
     .map((time, index) => ({ time, amount: amounts ? textOrNull(amounts[index] ?? '') : amount }))
     .sort(byText(({ time }) => time));
   const repeated =
     new Set(times).size < times.length ? 'Each must be a different time.' : undefined;
+  const blanks = doses.filter((dose) => dose.amount === null).length;
   return {
     rhythm: { kind, everyDays: everyDays.count, weekdays, times: doses },
     errors: {
       times: times.includes('') ? 'Each needs a time.' : repeated,
+      amount: blanks > 0 && blanks < times.length ? 'Each time needs an amount.' : undefined,
       everyDays: everyDays.error,
       weekdays: weekdays?.length === 0 ? 'Choose at least one day.' : undefined,
     },
