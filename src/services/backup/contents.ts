@@ -1,7 +1,7 @@
 import { Damaged, isSound } from '@/services/database/damage';
 import { countRows, salvage } from '@/services/database/salvage';
 import type { Db } from '@/services/database/tables';
-import { phoneRegion } from '@/services/device/clock';
+import { phoneRegion } from '@/services/device/region';
 import { photoDigest } from '@/services/device/crypto';
 import { findVersion, FORMAT } from '@/utils/backup/format';
 import { createSieve, describeLosses, idOf, standInDog, type Losses } from '@/utils/backup/partial';

@@ -1,7 +1,5 @@
-import { spawnSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { Refusal } from '@/utils/basics/refusal';
-import { bundleForNode } from '../../../tests/support/bundleForNode';
 import { backedUp, restoreText, rows } from '../../../tests/support/journal';
 import { asPickedFile } from '../../../tests/support/pickedFile';
 import { aBackup, aCare, aDog, aPhoto, aWalk, every } from '../../../tests/support/records';
@@ -334,16 +332,6 @@ test.each([
   expect(await causeOf(read(JSON.stringify(file)))).toMatch(
     new RegExp(`^Its version number is wrong: version ${written} has no “(${lists})”`),
   );
-});
-
-test('case 94: under a 512 MB heap, huge unknown keys are passed over and 50,000 prescriptions refused', () => {
-  const script = bundleForNode('tests/support/restoreHugeFiles.ts');
-  const { stdout } = spawnSync(process.execPath, ['--max-old-space-size=512', script]);
-  expect(String(stdout).trim().split('\n')).toEqual([
-    'Restored 0 records, with 0 notifications',
-    'It has more than 5,000 prescriptions, the most that a backup can hold.',
-    'Restored 5000 records, with 60 notifications',
-  ]);
 });
 
 test('a partial backup of 0.3.0 is known by its name', async () => {

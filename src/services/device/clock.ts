@@ -1,4 +1,4 @@
-import { getCalendars, getLocales } from 'expo-localization';
+import { getCalendars } from 'expo-localization';
 import { AppState } from 'react-native';
 import { announce } from '@/services/changes';
 import { addDays, toDay, toMoment, toWallTime } from '@/utils/basics/dates';
@@ -25,8 +25,6 @@ export function watchClock(): () => void {
     foreground.remove();
   };
 }
-
-export const phoneRegion = () => getLocales()[0].regionCode ?? '';
 
 export function usesHour12(): boolean {
   const [{ uses24hourClock }] = getCalendars();

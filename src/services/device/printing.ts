@@ -5,7 +5,7 @@ import { PRINTING } from '@/config/limits';
 import { LETTER_REGIONS, PAPER } from '@/config/units';
 import { Refusal } from '@/utils/basics/refusal';
 import type { Paper } from '@/utils/documents/page';
-import { phoneRegion } from './clock';
+import { phoneRegion } from './region';
 
 /** On Android, a request for a PDF may never be answered. */
 function inTime<T>(work: Promise<T>): Promise<T> {

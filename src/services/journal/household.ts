@@ -3,7 +3,7 @@ import type { Change } from '@/services/changes';
 import { read, write } from '@/services/database/connection';
 import { evenWhenFull, giveSpaceBack, type ShowProgress } from '@/services/database/space';
 import { dogsTable, photosTable, settingsTable, type Db } from '@/services/database/tables';
-import { phoneRegion } from '@/services/device/clock';
+import { phoneRegion } from '@/services/device/region';
 import type { Progress } from '@/utils/backup/read';
 import { keysOf } from '@/utils/basics/collections';
 import { defaultSettings, type Dog, type Settings } from '@/utils/model/records';

@@ -17,7 +17,7 @@ import { describeChange, formatWeight, weightLabel } from '@/utils/weight/guidan
 import { careRows, daysRun, type CareRow } from './careRows';
 import { careTable } from './careTable';
 import { checkInTable, describeStools } from './checkIns';
-import { aside, bold, counted, lead, markup, ownerText, section, table } from './html';
+import { aside, bold, counted, markup, ownerText, section, table } from './html';
 import { dateCell, dueCell, firstRecentDay, titleCell, type Subject } from './page';
 import { currentPrescriptions, unknownMedications } from './prescriptions';
 import { latestVaccines } from './vaccinationCard';
@@ -81,14 +81,17 @@ function lastFortnight({ recentCare, medicines, notedWalks }: Present, subject: 
 function checkInsOfNote(checkIns: CheckIn[], { today }: Subject) {
   const ofNote = checkIns.filter(isOfNote);
   const latest = ofNote.slice(0, PAGE_ONE.notes);
+  const title = counted(
+    `Last ${PAGE_ONE.checkInDays} days: check-ins of note`,
+    latest,
+    ofNote.length,
+  );
   const stools = describeStools(checkIns);
   return (
-    (latest.length > 0 || stools !== '') &&
-    section(
-      counted(`Last ${PAGE_ONE.checkInDays} days: check-ins of note`, latest, ofNote.length),
-      stools && lead(stools),
+    (latest.length > 0 || stools !== '') && [
+      markup`<div class="inline">${section(title, ' ', stools)}</div>`,
       latest.length > 0 && markup`<div class="urgent">${checkInTable(latest, today)}</div>`,
-    )
+    ]
   );
 }
 

@@ -11,7 +11,7 @@ header { display: flex; justify-content: space-between; align-items: baseline; g
 header b, h2 { font-size: 14pt; color: ${ACCENT}; white-space: nowrap; }
 h1 { margin: 0 0 2pt; font-size: 20pt; line-height: 1.15; }
 h2 { margin: 22pt 0 0; }
-h3 { margin: 9pt 0 2pt; font-size: 11pt; }
+h3 { margin: 8pt 0 2pt; font-size: 11pt; }
 h2, h3, .lead { break-after: avoid; page-break-after: avoid; }
 tbody, dl, svg { break-inside: avoid; page-break-inside: avoid; }
 p { margin: 0 0 3pt; }

@@ -22,7 +22,7 @@ import { checkDog, contactsToOffer, dogDraft } from '@/utils/forms/dog';
 import { REMINDER_MOVED } from '@/utils/forms/outcome';
 import { breedOf } from '@/utils/model/dogText';
 import type { Dog } from '@/utils/model/records';
-import { useDogRemoval } from './removal';
+import { useDogRemoval } from './useDogRemoval';
 
 type Props = { form: Form<ReturnType<typeof dogDraft>, ReturnType<typeof checkDog>> };
 

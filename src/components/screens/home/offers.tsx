@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { makeBackup, useBackupState } from '@/components/shared/backup/BackupButton';
+import { makeBackup } from '@/components/shared/backup/makeBackup';
+import { useBackupState } from '@/components/shared/backup/useBackupState';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
 import { Banner } from '@/components/ui/Block';
 import { Button } from '@/components/ui/Button';

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
-import { BackupButton, useBackupState } from '@/components/shared/backup/BackupButton';
+import { BackupButton } from '@/components/shared/backup/BackupButton';
 import { RestoreButton } from '@/components/shared/backup/RestoreButton';
+import { useBackupState } from '@/components/shared/backup/useBackupState';
 import { useJournal } from '@/components/shared/journal/JournalProvider';
 import { RemindersBanner, usePermission } from '@/components/shared/reminders/RemindersBanner';
 import { Section } from '@/components/ui/Block';

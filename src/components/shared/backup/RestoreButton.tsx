@@ -19,7 +19,7 @@ import { NoRoom } from '@/services/device/room';
 import { toWallTime } from '@/utils/basics/dates';
 import { Refusal } from '@/utils/basics/refusal';
 import { dotted, formatDay, formatTime, plural } from '@/utils/basics/text';
-import { offeringBackup } from './BackupButton';
+import { offeringBackup } from './makeBackup';
 
 const describeSize = ({ dogs, records }: Summary) =>
   dotted(plural(dogs, 'dog'), plural(records, 'record'));

@@ -1,16 +1,11 @@
 import { StackActions } from '@react-navigation/native';
-import { offeringBackup } from '@/components/shared/backup/BackupButton';
-import { confirmDiscard, FormScreen } from '@/components/shared/FormScreen';
-import { useJournal } from '@/components/shared/journal/JournalProvider';
-import { navigationRef, replace, type DogScreenProps } from '@/components/shared/routes';
+import { offeringBackup } from '@/components/shared/backup/makeBackup';
+import { confirmDiscard } from '@/components/shared/FormScreen';
+import { navigationRef, replace } from '@/components/shared/routes';
 import { askAmong, withProgress } from '@/components/ui/dialogs';
-import { DateField } from '@/components/ui/fields/DateField';
 import { useTask } from '@/components/ui/tasks';
-import { Text } from '@/components/ui/themed';
 import { toast } from '@/components/ui/Toast';
-import { useForm } from '@/components/ui/useForm';
-import { deleteDog, saveDog } from '@/services/journal/household';
-import { checkArchive } from '@/utils/forms/dog';
+import { deleteDog } from '@/services/journal/household';
 import type { Dog } from '@/utils/model/records';
 
 const askDelete = ({ name, archivedOn }: Dog) =>
@@ -45,32 +40,4 @@ export function useDogRemoval(edited: boolean) {
     }, 'Nothing was changed.');
 
   return { archive, remove, busy };
-}
-
-export function ArchiveScreen({ dog }: DogScreenProps<'ArchiveDog'>) {
-  const { today } = useJournal();
-  const form = useForm({ archivedOn: today }, (draft) => checkArchive(draft, dog, today));
-  return (
-    <FormScreen
-      title="Archive"
-      dog={dog}
-      form={form}
-      saveLabel="Archive"
-      save={async (archived) => {
-        await saveDog(archived);
-        return `${dog.name} is archived`;
-      }}
-    >
-      <Text>
-        {dog.name} leaves Home, and the reminders end. Every record and both documents stay under
-        Dogs, where you can bring {dog.name} back.
-      </Text>
-      <DateField
-        label="Last day with you"
-        hint="The age stops on this day."
-        max={today}
-        {...form.field('archivedOn')}
-      />
-    </FormScreen>
-  );
 }
