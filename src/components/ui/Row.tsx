@@ -98,9 +98,19 @@ export function Row(props: Props) {
   );
 }
 
+const isObject = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null;
+
+/** Like `isSame`, but to some `depth` it passes over parts that are the very same object. */
+function isAlike(one: unknown, other: unknown, depth = 2): boolean {
+  if (one === other) return true;
+  if (depth === 0 || !isObject(one) || !isObject(other)) return isSame(one, other);
+  return Object.keys({ ...one, ...other }).every((key) => isAlike(one[key], other[key], depth - 1));
+}
+
 /**
  * For a row whose props are plain data. Each read makes new objects of the same records, which the
  * React Compiler takes for changes.
  */
 export const memoByValue = <Props extends object>(Row: FunctionComponent<Props>) =>
-  memo(Row, isSame);
+  memo(Row, (before, after) => isAlike(before, after));

@@ -51,12 +51,19 @@ export function defineTable<T extends Fields>(
     .filter((column) => column !== 'id')
     .map((column) => `${column} = excluded.${column}`);
 
+  /** Turns a row that has just the fields into a record, in place. */
+  function decode(row: Fields): T {
+    for (const field of booleans) if (row[field] !== null) row[field] = row[field] === 1;
+    for (const field of objects)
+      if (row[field] !== null) row[field] = JSON.parse(String(row[field]));
+    return row as T;
+  }
+
+  /** For a row that has other columns too. */
   function fromRow(row: SqlRow): T {
-    const record: Record<string, unknown> = {};
+    const record: Fields = {};
     for (const field of fields) record[field] = row[field];
-    for (const field of booleans) record[field] = row[field] === null ? null : row[field] === 1;
-    for (const field of objects) record[field] = JSON.parse(String(row[field]));
-    return record as T;
+    return decode(record);
   }
 
   /** Writes one or more records that are already checked, in one statement. */
@@ -79,7 +86,15 @@ export function defineTable<T extends Fields>(
 
   async function select(db: Db, clauses: string, ...values: SQLiteBindValue[]) {
     const sql = `SELECT ${fields.join()} FROM ${name} ${clauses}`;
-    return (await db.getAllAsync<SqlRow>(sql, values)).map(fromRow);
+    return (await db.getAllAsync<SqlRow>(sql, values)).map(decode);
+  }
+
+  /** For thousands of rows, which are quicker to hand over as one JSON text. */
+  async function selectMany(db: Db, clauses: string, ...values: SQLiteBindValue[]) {
+    const record = `json_object(${fields.map((field) => `'${field}', ${field}`)})`;
+    const sql = `SELECT json_group_array(${record}) AS json FROM (SELECT ${fields} FROM ${name} ${clauses})`;
+    const row = await db.getFirstAsync<{ json: string }>(sql, values);
+    return (JSON.parse(row?.json ?? '[]') as SqlRow[]).map(decode);
   }
 
   return {
@@ -94,6 +109,7 @@ export function defineTable<T extends Fields>(
       for (const batch of batchesOf(records)) await put(db, batch);
     },
     select,
+    selectMany,
     get: async (db: Db, id: string) => (await select(db, 'WHERE id = ?', id))[0],
     remove: (db: Db, id: string) => db.runAsync(`DELETE FROM ${name} WHERE id = ?`, [id]),
   };

@@ -135,10 +135,10 @@ export const makeVisitSummary = (
     const inRange = within(dog.id, range);
     const history = {
       range,
-      care: await careRecords.select(db, `${WITHIN} ORDER BY position`, ...inRange),
+      care: await careRecords.selectMany(db, `${WITHIN} ORDER BY position`, ...inRange),
       photos: await selectPictures(db, withPhotos && (await selectSummaryPhotos(db, known, range))),
       weights: await selectWeights(db, dog.id, range),
-      checkIns: await checkIns.select(db, `${WITHIN} ${NEWEST_FIRST}`, ...inRange),
+      checkIns: await checkIns.selectMany(db, `${WITHIN} ${NEWEST_FIRST}`, ...inRange),
       notedWalks: await selectWalkNotes(db, inRange, WALK_NOTES_IN_SUMMARY),
       walks: await db.getAllAsync<WalkGroup>(
         `SELECT distanceKm AS km, count(*) AS count, total(durationMin) AS minutes

@@ -15,20 +15,26 @@ import { unloggedDose, type DueDose } from '@/utils/prescriptions/dueDoses';
 import { doubtsAbout, type Doubt } from '@/utils/prescriptions/guard';
 import { doseOf } from '@/utils/prescriptions/medicine';
 import { isDaily } from '@/utils/prescriptions/timetable';
-import { savePrescription, selectMedicine } from './prescriptions';
+import { selectMedicine } from './prescriptions';
+
+/** The day of a prescription's `first` dose, and the day that its last `few` reach back to. */
+const DAYS_GIVEN = `
+  WITH own AS NOT MATERIALIZED (SELECT dateGiven FROM careRecords WHERE prescriptionId = ?)
+  SELECT (SELECT min(dateGiven) FROM own) AS first,
+    (SELECT min(dateGiven) FROM (SELECT dateGiven FROM own ORDER BY dateGiven DESC LIMIT ?)) AS few`;
 
 /** A prescription with its doses of some `weeks`, which start on `from`. Null if it is gone. */
 export const readDoses = (id: string, weeks: number, today: Day) =>
   read(async (db) => {
-    const recent = await selectMedicine(db, id, today);
+    const [recent, days] = await Promise.all([
+      selectMedicine(db, id, today),
+      db.getFirstAsync<Record<'first' | 'few', Day | null>>(DAYS_GIVEN, [
+        id,
+        LOOK_BACK.doses * weeks,
+      ]),
+    ]);
     if (!recent) return null;
     const { steps } = recent.prescription;
-    const days = await db.getFirstAsync<Record<'first' | 'few', Day | null>>(
-      `WITH own AS NOT MATERIALIZED (SELECT dateGiven FROM careRecords WHERE prescriptionId = ?)
-       SELECT (SELECT min(dateGiven) FROM own) AS first,
-         (SELECT min(dateGiven) FROM (SELECT dateGiven FROM own ORDER BY dateGiven DESC LIMIT ?)) AS few`,
-      [id, LOOK_BACK.doses * weeks],
-    );
     const isSparse = steps.length === 0 || !steps.every(isDaily);
     const from = earlier(firstDayShown(recent, weeks, today), (isSparse && days?.few) || today);
     const isRead = from >= addDays(today, -LOOK_BACK.days);
@@ -74,11 +80,12 @@ export function logDose(
   });
 }
 
-/** Leaves a dose out, and gives the way to undo that. */
+/** Leaves a dose out, and gives the prescription as it was `before` and is `after` that. */
 export const skipDose = (prescriptionId: string, due: DueDose) =>
   write(['careRecords'], async (db) => {
     const now = currentTime();
     const medicine = await selectIfUnlogged(db, prescriptionId, due, now.day);
-    await prescriptionsTable.save(db, skipped(medicine, due, now));
-    return () => savePrescription({ prescription: medicine.prescription, firstDose: null });
+    const after = skipped(medicine, due, now);
+    await prescriptionsTable.save(db, after);
+    return { before: medicine.prescription, after };
   });

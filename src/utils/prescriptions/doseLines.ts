@@ -3,6 +3,8 @@ import { LOOK_BACK } from '@/config/limits';
 import { byText } from '@/utils/basics/collections';
 import { addDays, AFTER_ALL, earlier, later, type Day, type WallTime } from '@/utils/basics/dates';
 import { dueOf, type Dose, type Due } from '@/utils/model/care';
+import type { Prescription } from '@/utils/model/prescription';
+import { pausedUntil } from './actions';
 import {
   dueTimesBetween,
   intervalDose,
@@ -14,7 +16,7 @@ import {
   openDoses,
   type DueDose,
 } from './dueDoses';
-import { finishedDay, type Medicine } from './medicine';
+import { finishedDay, toMedicine, type Medicine } from './medicine';
 import { lastDayIn, phasesOf } from './phases';
 import { DAY, midnightOf, minuteOf } from './wallClock';
 
@@ -60,12 +62,13 @@ function dosesCalledFor(medicine: Medicine, from: Day, next: DueDose | undefined
     return dueTimesBetween(phases, midnightOf(from), end);
   }
   const end = next && isTimed(next) ? next.minute + 1 : Infinity;
+  const tomorrow = midnightOf(now.day) + DAY;
+  // The days ahead of a long pause would push today's lines out of sight.
+  const resumes = midnightOf(pausedUntil(medicine.prescription, now) ?? now.day);
   const atIntervals = intervalDose(phases);
   return [
-    // The days ahead of a long pause would push today's lines out of sight.
-    ...dueTimesBetween(phases, midnightOf(from), end).filter(
-      (due) => due.day <= now.day || !isPaused(medicine, due),
-    ),
+    ...dueTimesBetween(phases, midnightOf(from), Math.min(end, tomorrow)),
+    ...dueTimesBetween(phases, Math.max(tomorrow, resumes), end),
     ...(atIntervals && atIntervals.answers === next?.answers ? [atIntervals] : []),
   ];
 }
@@ -126,11 +129,28 @@ export function doseLines(medicine: Medicine, from: Day, now: WallTime): DoseLin
 const answersEarlier = ({ answers }: Dose, from: Day) =>
   !!answers && dueOf(answers).time !== null && answers < from;
 
+/** A line as it was when one tap answered it, and what that stored. Undo leaves only the line. */
+export type Answer = { line: DoseLine; dose?: Dose; prescription?: Prescription };
+
+/** A prescription with what `answers` stored, so that a line needn't wait for it to be read again. */
+export function withAnswers(medicine: Medicine, answers: Answer[], today: Day): Medicine {
+  const { doses, misdated } = medicine;
+  const added = answers.flatMap(({ dose }) =>
+    dose && !doses.some(({ id }) => id === dose.id) ? dose : [],
+  );
+  const prescription = answers.flatMap((answer) => answer.prescription ?? []).at(-1);
+  return {
+    ...toMedicine(prescription ?? medicine.prescription, [...doses, ...added], today),
+    misdated,
+  };
+}
+
 /**
- * Keeps lines from moving under the owner's finger once some are `answered`: no later dose appears
+ * Keeps lines from moving under the owner's finger once some are answered: no later dose appears
  * above them, and a skipped one has no button left for a second tap.
  */
-export function keepingPlaces(lines: DoseLine[], answered: DoseLine[], now: WallTime): DoseLine[] {
+export function keepingPlaces(lines: DoseLine[], answers: Answer[], now: WallTime): DoseLine[] {
+  const answered = answers.map(({ line }) => line);
   const wasNext = answered.find(({ due }) => due && (!isTimed(due) || isToCome(due, now)))?.due;
   const isNew = ({ due }: DoseLine) =>
     !!due && !!wasNext && due.answers > wasNext.answers && isToCome(due, now);

@@ -26,6 +26,8 @@ import { LastDose } from './LastDose';
 
 type Props = DogScreenProps<'EditCare'> & { history: CareHistory & { clinics: string[] } };
 
+const UNREAD: Props['history'] = { records: new Map(), marks: new Map(), clinics: [] };
+
 /** Asks before a change of type, or to an "other" vaccine, drops stored details. */
 async function confirmRetyping(record: Care, stored?: Care) {
   if (!stored) return true;
@@ -69,6 +71,7 @@ function CareForm(props: Props) {
   }
 
   function submit() {
+    if (history === UNREAD) return null;
     if (!isIdle) return form.submit();
     navigationRef.goBack();
     return null;
@@ -121,10 +124,10 @@ function CareForm(props: Props) {
 }
 
 export function CareEditScreen(props: DogScreenProps<'EditCare'>) {
-  const query = useQuery(readCareHistory, [props.dogId, props.stored?.id]);
-  return query.data ? (
-    <CareForm {...props} history={query.data} />
-  ) : (
-    <LoadingScreen query={query} />
-  );
+  const { dogId, stored, last, after, type = after?.type ?? 'vaccine' } = props;
+  const query = useQuery(readCareHistory, [dogId, stored?.id]);
+  // Until a vaccine is chosen, the form shows nothing that depends on earlier records.
+  const isBlank = !stored && !last && type === 'vaccine' && !query.failed;
+  const history = query.data ?? (isBlank && UNREAD);
+  return history ? <CareForm {...props} history={history} /> : <LoadingScreen query={query} />;
 }

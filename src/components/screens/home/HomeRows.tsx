@@ -23,8 +23,8 @@ import type { CheckIn, Dog } from '@/utils/model/records';
 
 const styles = StyleSheet.create({ done: { minHeight: TOUCH, paddingHorizontal: 14 } });
 
-/** A row that Done was tapped on: the item as it was shown, and its record once that is stored. */
-export type Answered = { item: AgendaItem; record: CareRecord | null };
+/** A row that Done has answered: the item as it was shown, and the record that it made. */
+export type Answered = { item: AgendaItem; record: CareRecord };
 
 type DueProps = {
   item: AgendaItem;
@@ -38,19 +38,13 @@ function DueRowView({ item, answered, now, hold }: DueProps) {
   const { shownDogs, activeDogs } = useJournal();
   const task = useTask();
   const { id, name, dog } = item;
-  const done = !answered?.record && doneOf(item, now);
+  const done = !answered && doneOf(item, now);
   const open = () => navigate(openItem(item));
 
   async function log() {
-    // Home reads again as soon as the dose is stored, and the row must be held by then.
-    hold(id, { item, record: null });
-    let record: CareRecord | null = null;
-    try {
-      record = await logDone(item, confirmDose);
-    } finally {
-      hold(id, record && { item, record });
-    }
+    const record = await logDone(item, confirmDose);
     if (!record) return;
+    hold(id, { item, record });
     const { id: recordId, dose } = record;
     const whose = activeDogs.length > 1 ? `${dog.name}: ` : '';
     offerUndo(`${whose}Logged ${dotted(name, dose ?? productOf(record))}`, async () => {
@@ -63,11 +57,7 @@ function DueRowView({ item, answered, now, hold }: DueProps) {
     <Steady isHeld={!!answered}>
       <ItemRow
         item={item}
-        text={
-          answered?.record
-            ? describeAnswered(item, answered.record, now)
-            : describeOnHome(item, now)
-        }
+        text={answered ? describeAnswered(item, answered.record, now) : describeOnHome(item, now)}
         namesDog={shownDogs.length > 1}
         action={
           done && (

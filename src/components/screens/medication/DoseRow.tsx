@@ -8,11 +8,12 @@ import { offerUndo, useTask } from '@/components/ui/tasks';
 import { Icon, layout, Text } from '@/components/ui/themed';
 import { deleteRecord } from '@/services/journal/care';
 import { logDose, skipDose } from '@/services/journal/doses';
+import { savePrescription } from '@/services/journal/prescriptions';
 import { describeDay, describeLine, describeMoment } from '@/utils/agenda/doseText';
 import { describeWhen } from '@/utils/agenda/dueText';
 import type { Clock } from '@/utils/basics/dates';
 import { spoken } from '@/utils/basics/text';
-import type { DoseLine, LineButton } from '@/utils/prescriptions/doseLines';
+import type { Answer, DoseLine, LineButton } from '@/utils/prescriptions/doseLines';
 import type { DueDose } from '@/utils/prescriptions/dueDoses';
 
 type Props = {
@@ -23,7 +24,7 @@ type Props = {
   /** Whether it was answered on this visit to the screen. */
   isHeld: boolean;
   now: Clock;
-  hold: (line: DoseLine) => void;
+  hold: (answer: Answer) => void;
 };
 
 const TONES = {
@@ -49,13 +50,21 @@ function DoseRowView({ dogId, prescriptionId, line, startsDay, isHeld, now, hold
   const { due, status, buttons } = line;
   const tone = isLate ? 'overdue' : TONES[status];
 
-  async function answer(dose: DueDose, button: LineButton) {
-    hold(line);
-    const which = `the dose due ${describeMoment(dose, now)}`;
-    if (button === 'Skip')
-      return offerUndo(`Skipped ${which}`, await skipDose(prescriptionId, dose));
-    const record = await logDose(prescriptionId, dose, button, confirmDose);
-    if (record) offerUndo(`Logged ${which}`, () => deleteRecord(record.id));
+  /** `stored` shows at once, and `undo` takes it back. */
+  function settle(done: string, stored: Omit<Answer, 'line'>, undo: () => Promise<unknown>) {
+    hold({ line, ...stored });
+    offerUndo(done, () => undo().then(() => hold({ line })));
+  }
+
+  async function answer(due: DueDose, button: LineButton) {
+    const which = `the dose due ${describeMoment(due, now)}`;
+    if (button === 'Skip') {
+      const { before, after } = await skipDose(prescriptionId, due);
+      const undo = () => savePrescription({ prescription: before, firstDose: null });
+      return settle(`Skipped ${which}`, { prescription: after }, undo);
+    }
+    const dose = await logDose(prescriptionId, due, button, confirmDose);
+    if (dose) settle(`Logged ${which}`, { dose }, () => deleteRecord(dose.id));
   }
 
   const open = () =>

@@ -24,7 +24,8 @@ import {
   answersOf,
   doseLines,
   keepingPlaces,
-  type DoseLine,
+  withAnswers,
+  type Answer,
 } from '@/utils/prescriptions/doseLines';
 import { DoseRow } from './DoseRow';
 
@@ -69,7 +70,7 @@ function Buttons({ children }: { children: ReactNode }) {
 export function DosesScreen({ dog, prescriptionId }: DogScreenProps<'Doses'>) {
   const now = useNow();
   const [weeks, setWeeks] = useState(1);
-  const [answered, setAnswered] = useAnswered<DoseLine>();
+  const [answered, setAnswered] = useAnswered<Answer>();
   const query = useScreenQuery(readDoses, [prescriptionId, weeks, now.day], ['careRecords']);
 
   // Its form can delete it, or move its doses.
@@ -77,11 +78,16 @@ export function DosesScreen({ dog, prescriptionId }: DogScreenProps<'Doses'>) {
   useEffect(() => void (isGone && navigationRef.goBack()), [isGone]);
   if (!query.data) return <LoadingScreen query={query} />;
 
-  const { medicine, from, hasEarlier } = query.data;
+  const { from, hasEarlier } = query.data;
+  const medicine = withAnswers(query.data.medicine, answered, now.day);
   const item = medicineItem(medicine, dog, now);
   const lines = keepingPlaces(doseLines(medicine, from, now), answered, now);
   const otherDose = otherDoseOf(medicine, now);
-  const hold = (line: DoseLine) => setAnswered((before) => [...before, line]);
+  const hold = (answer: Answer) =>
+    setAnswered((all) => [
+      ...all.filter(({ line }) => answersOf(line) !== answersOf(answer.line)),
+      answer,
+    ]);
 
   async function act(action: Action) {
     const form = formOf(action, item);
@@ -122,7 +128,7 @@ export function DosesScreen({ dog, prescriptionId }: DogScreenProps<'Doses'>) {
             prescriptionId={prescriptionId}
             line={line}
             startsDay={line.day !== lines[index - 1]?.day}
-            isHeld={answered.some(({ due }) => due?.answers === answersOf(line))}
+            isHeld={answered.some((one) => answersOf(one.line) === answersOf(line))}
             now={now}
             hold={hold}
           />

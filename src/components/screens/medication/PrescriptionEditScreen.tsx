@@ -51,6 +51,9 @@ const askAboutTwin = (name: string) =>
     { 'Open that one': 'open', 'Keep both': 'keep' },
   );
 
+/** A new one is drawn before the others are read. It needs them only to suggest names, and at Save. */
+const UNREAD: MedicineContext = { medicines: [], names: [], clinics: [] };
+
 function PrescriptionForm(props: DogScreenProps<'EditPrescription'> & MedicineContext) {
   const { dog, prescriptionId, againId, medicines, names } = props;
   const now = useNow();
@@ -84,6 +87,7 @@ function PrescriptionForm(props: DogScreenProps<'EditPrescription'> & MedicineCo
   );
 
   async function save(value: PrescriptionSave): Promise<Destination | string | false> {
+    if (medicines === UNREAD.medicines) return false;
     const { name } = value.prescription;
     const isNamedAnew = !(medicine && isSameName(medicine.prescription.name, name));
     const twin = isNamedAnew && currentNamesake(medicines, { name }, now);
@@ -189,6 +193,7 @@ function PrescriptionForm(props: DogScreenProps<'EditPrescription'> & MedicineCo
 
 export function PrescriptionEditScreen(props: DogScreenProps<'EditPrescription'>) {
   const query = useQuery(readMedicineContext, [props.dogId]);
-  if (!query.data) return <LoadingScreen query={query} />;
-  return <PrescriptionForm {...props} {...query.data} />;
+  const isBlank = !props.prescriptionId && !props.againId && !query.failed;
+  const context = query.data ?? (isBlank && UNREAD);
+  return context ? <PrescriptionForm {...props} {...context} /> : <LoadingScreen query={query} />;
 }

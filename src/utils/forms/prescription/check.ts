@@ -73,11 +73,12 @@ function placeSteps(draft: PrescriptionDraft, clean: PrescriptionDraft, context:
 function placeOrKeep(draft: PrescriptionDraft, context: Context): Placed {
   const { stored } = context;
   const clean = stored ? changeDraft(stored.medicine, stored.openedAt) : draft;
-  const placed = placeSteps(draft, clean, context);
   const timing = ({ name, instructions, ...rest }: PrescriptionDraft) => rest;
-  if (!stored || !isSame(timing(draft), timing(clean))) return placed;
-  const handOver = placed.handOver && { ...placed.handOver, oddity: null };
-  return { ...placed, handOver, steps: stored.medicine.prescription.steps, errors: {} };
+  if (!stored || !isSame(timing(draft), timing(clean))) return placeSteps(draft, clean, context);
+  // A first dose that was picked before is shown among its choices.
+  const shown = clean.firstDose === null ? undefined : placeSteps(draft, clean, context);
+  const handOver = shown?.handOver && { ...shown.handOver, oddity: null };
+  return { ...shown, handOver, steps: stored.medicine.prescription.steps, errors: {} };
 }
 
 /** The dose that the owner says was already given. */
