@@ -1,6 +1,9 @@
 import * as z from 'zod/mini';
 import { backedUp, inDatabase, seed } from '../../../tests/support/journal';
 import { aDog, aWeight } from '../../../tests/support/records';
+import { weightSchema } from '@/utils/model/records';
+import { readAsFound } from './connection';
+import { salvage } from './salvage';
 
 jest.mock('zod/mini', () => ({ ...jest.requireActual('zod/mini'), compile: jest.fn() }));
 
@@ -22,4 +25,16 @@ test.each([
 
   inDatabase((db) => db.exec('UPDATE weights SET kg = 999 WHERE kg = 11'));
   expect(await backedUp()).toMatchObject({ weights: [weights[0]], partial: true });
+});
+
+test('a table that is lost is not searched for rows', async () => {
+  await seed({ dogs: [aDog()] });
+  inDatabase((db) => db.exec('DROP TABLE weights'));
+  const take = jest.fn();
+  await readAsFound(async (db) => {
+    const queries = jest.spyOn(db, 'getAllAsync');
+    expect(await salvage({ db, isSound: false }, 'weights', weightSchema, take)).toBe(false);
+    expect(queries.mock.calls.length).toBeLessThan(20);
+  });
+  expect(take).not.toHaveBeenCalled();
 });

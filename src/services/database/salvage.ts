@@ -86,7 +86,8 @@ export async function salvage(
     } else if (count > 1) {
       count >>= 1;
     } else {
-      start = await findReadable(start + Math.max(passed, 1));
+      // Where even a query for no rows fails, the table itself is lost.
+      start = (await select(0, 0, 0)) ? await findReadable(start + Math.max(passed, 1)) : null;
       passed = 0;
       count = batch;
     }
