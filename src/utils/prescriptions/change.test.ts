@@ -16,7 +16,7 @@ import {
 import { aDose, asNeeded, atTimes, every } from '../../../tests/support/records';
 import { missedDoses, phasesAhead } from './dueDoses';
 import { hasBegun } from './opening';
-import { momentAt } from './wallClock';
+import { momentAt, toMinute } from './wallClock';
 
 /** `pick` is which of the first new doses the owner picks. They keep every old dose before it. */
 function change(medicine, moment, step, pick = 0) {
@@ -199,6 +199,17 @@ describe('the times, the days or the kind', () => {
   ])('Save asks, or not, about a first new dose %s', (_, medicine, now, step, asked) => {
     const answers = everyAnswer(changeTo(medicine, at(now), step));
     expect(answers.map(({ handOver }) => handOver.oddity)).toEqual(asked);
+  });
+
+  test.each([
+    [1, 2, ['01-07T08:00', '01-09T08:00', '01-11T08:00']],
+    [2, 1, ['01-06T08:00', '01-07T08:00', '01-08T08:00']],
+  ])('from every %i days to every %i, at the same time, takes a first dose', (was, is, ahead) => {
+    const before = aMedicine('01-05', [daily('08:00', { everyDays: was })], ['01-05T08:00']);
+    const form = changeTo(before, at('01-05T12:00'), daily('08:00', { everyDays: is }));
+    expect(form().errors).toHaveProperty('firstDose');
+    const { after } = form({ firstDose: toMinute(dated(ahead[0])), lastOldDose: 'none' });
+    expect(dosesAhead(after, '01-05T12:00', 3)).toEqual(ahead.map((due) => `${due} 1`));
   });
 
   test('a change to intervals that hasn’t begun can be undone too', () => {
