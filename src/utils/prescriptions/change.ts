@@ -16,7 +16,7 @@ import { phasesOf, timedPhase, type IntervalPhase } from './phases';
 import { dayAt, momentAt } from './wallClock';
 
 /** The minute of the first new dose, and the last minute of the old way. */
-export type Meeting = { firstNew: number; cut: number };
+type Meeting = { firstNew: number; cut: number };
 
 /** A new last day holds for the old way too, since the first new dose may lie past the old one. */
 export function withNewEnd(revision: Revision): Revision {

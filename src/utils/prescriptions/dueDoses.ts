@@ -11,7 +11,7 @@ import { DAY, HOUR, midnightOf, minuteOf, momentAt, toMinute } from './wallClock
 /** A dose that a prescription calls for. Logging it stores `answers`. One at intervals has no time. */
 export type DueDose = { day: Day; time: string | null; amount: string | null; answers: string };
 
-export type DueTime = DueDose & {
+type DueTime = DueDose & {
   time: string;
   minute: number;
   offerEnds: number;
@@ -85,7 +85,7 @@ export const skippedTimes = (medicine: Medicine) =>
 export const isPaused = ({ prescription: { pause } }: Medicine, { answers }: DueTime) =>
   pause !== null && answers >= pause.from && answers < pause.to;
 
-export const isUnanswered = (medicine: Medicine, due: DueTime) =>
+const isUnanswered = (medicine: Medicine, due: DueTime) =>
   !isLogged(medicine, due) && !isSkipped(medicine, due) && !isPaused(medicine, due);
 
 export const isTimed = (dose: DueDose): dose is DueTime => dose.time !== null;
