@@ -37,7 +37,7 @@ export function everyAnswer(form) {
 /** Change, Undo it, Save. Null if that isn't offered. */
 export function undone(medicine, now) {
   const opening = openingOf(medicine, now);
-  if (!opening?.replaced) return null;
   const draft = changeDraft(medicine, now);
+  if (draft.start !== 'underWay' || !opening?.replaced) return null;
   return check(medicine, now, { ...draft, ...withoutChange(draft, opening.phase.step) }).after;
 }

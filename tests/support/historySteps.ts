@@ -219,6 +219,7 @@ export function stepsFor(dog, stored) {
         result && {
           ...result,
           before: isUnderWay && medicine,
+          lastDay: changed.end === 'date' ? changed.lastDay : null,
           isOfClock: what === 'clock' && head.kind === 'times',
         }
       );

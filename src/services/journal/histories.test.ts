@@ -158,7 +158,7 @@ function updateAccount(accounts, step, result, { id, medicine }) {
 }
 
 /** A Change alters no dose that is logged or of an earlier day, and one of the times alone keeps their number. */
-function checkChange({ before, promised: { medicine, due }, isOfClock }) {
+function checkChange({ before, promised: { medicine, due }, lastDay, isOfClock }) {
   const between = (one, from, to) =>
     dueTimesBetween(phasesOf(one, now().day), from, to).map(
       ({ answers, amount }) => `${answers} ${amount}`,
@@ -168,8 +168,10 @@ function checkChange({ before, promised: { medicine, due }, isOfClock }) {
   const [was, is] = [before, medicine].map((one) =>
     between(one, minute - 30 * DAY, minute + 30 * DAY),
   );
+  // A dose that was given early doesn't stop the owner from ending the course on the day that it was given.
+  const isEnded = (time) => lastDay && time.slice(0, 10) > lastDay;
   for (const time of was)
-    if (isLogged(time) || time < momentAt(minute - DAY))
+    if ((isLogged(time) && !isEnded(time)) || time < momentAt(minute - DAY))
       assert.ok(is.includes(time), `${time} is gone`);
   if (due && !due.time && due.day < now().day) assert.equal(due.day, nextDose(before, now()).day);
 

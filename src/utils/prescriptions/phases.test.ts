@@ -154,6 +154,13 @@ describe('at intervals', () => {
     expect(doseDue(skipped, '01-12')).toBe('02-12 m');
   });
 
+  test('a dose dated before an earlier step’s last time doesn’t make two steps run at once', () => {
+    const steps = [daily('08:00', lasting(3)), weekly(lasting(1)), twiceDaily(lasting(1))];
+    expect(
+      dosesAhead(aMedicine('01-05', steps, [['01-05T09:00', '01-14']]), '01-06T07:00'),
+    ).toEqual(['01-06T08:00 1', '01-07T08:00 1', '01-08T08:00 8', '01-08T20:00 6']);
+  });
+
   test('what follows has no due times until the doses before it are logged', () => {
     expect(dosesAhead(aMedicine('01-05', [weekly(lasting(1)), twiceDaily()]), '01-20')).toEqual([
       '01-05 w',
