@@ -219,7 +219,7 @@ export function stepsFor(dog, stored) {
         result && {
           ...result,
           before: isUnderWay && medicine,
-          lastDay: changed.end === 'date' ? changed.lastDay : null,
+          lastDay: changed.end === 'ongoing' ? null : changed.lastDay,
           isOfClock: what === 'clock' && head.kind === 'times',
         }
       );

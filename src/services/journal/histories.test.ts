@@ -10,6 +10,7 @@ import { describeOnHome, describeOnSchedule } from '@/utils/agenda/rowText';
 import { toWallTime } from '@/utils/basics/dates';
 import { formatDay } from '@/utils/basics/text';
 import { seriesId } from '@/utils/model/careKind';
+import { lengthOf } from '@/utils/model/prescription';
 import { doseLines } from '@/utils/prescriptions/doseLines';
 import { dueTimesBetween, dueTimesFrom, nextDose } from '@/utils/prescriptions/dueDoses';
 import { minuteGiven } from '@/utils/prescriptions/medicine';
@@ -176,9 +177,10 @@ function checkChange({ before, promised: { medicine, due }, lastDay, isOfClock }
   if (due && !due.time && due.day < now().day) assert.equal(due.day, nextDose(before, now()).day);
 
   const { steps } = before.prescription;
-  // One that replaces an earlier Change counts from what was there before that.
-  const isFirst = !openingOf(before, now()).replaced;
-  if (isOfClock && isFirst && steps.at(-1).end && steps.every(({ kind }) => kind === 'times'))
+  const { index, replaced } = openingOf(before, now());
+  // One that replaces an earlier Change counts from what was there before that. A later step's last day holds.
+  const keepsCount = !replaced && steps.at(-1).end && steps.slice(index + 1).every(lengthOf);
+  if (isOfClock && keepsCount && steps.every(({ kind }) => kind === 'times'))
     assert.equal(between(medicine, 0, Infinity).length, between(before, 0, Infinity).length);
 }
 
