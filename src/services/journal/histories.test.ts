@@ -201,6 +201,8 @@ function checkQuestion({ dose, wasAsked }, { schedule }) {
 function checkDueTimes(item, account, { notices }, { records }) {
   const { state } = item.medicine.prescription;
   account.wasReminding = state === 'reminding';
+  const moments = dueTimesOf(item.medicine).map(({ answers }) => answers);
+  assert.deepEqual(moments, [...new Set(moments)].sort(), 'two steps run at once');
   const answered = records
     .filter(({ prescriptionId, answers }) => prescriptionId === item.id && answers?.includes('T'))
     .map(({ answers }) => answers);

@@ -15,7 +15,7 @@ import {
 } from '../../../tests/support/medicines';
 import { aDose, asNeeded, atTimes, every } from '../../../tests/support/records';
 import { missedDoses, phasesAhead } from './dueDoses';
-import { hasBegun } from './opening';
+import { hasBegun, openingOf } from './opening';
 import { momentAt, toMinute } from './wallClock';
 
 /** `pick` is which of the first new doses the owner picks. They keep every old dose before it. */
@@ -299,6 +299,27 @@ test('a step that is cut short starts the next one no sooner than now', () => {
   );
   const changed = change(taper, '01-05T21:00', daily('08:00', until('01-05')));
   expect(dosesAhead(changed, '01-05T21:00')).toEqual(['01-06T20:00 2', '01-07T20:00 2']);
+});
+
+test.each([
+  ['daily', {}],
+  ['every 7 days', { everyDays: 7 }],
+  ['on Sundays', { weekdays: [7] }],
+])('a new way, %s, that ends before its first dose is refused, whatever follows it', (_, days) => {
+  const steps = [daily('21:00', lasting(9)), twiceDaily(lasting(2))];
+  const taper = aMedicine('01-01', steps, [['01-05T20:00', '01-05T21:00']]);
+  const form = changeTo(taper, at('01-05T20:00'), daily('08:00', { ...days, ...until('01-05') }));
+  const errors = everyAnswer(form).map((answer) => answer.errors['0.end']);
+  expect(new Set(errors)).toEqual(new Set(['It would end before its first dose.']));
+});
+
+test('a step as needed can’t be changed once a later step’s dose is logged', () => {
+  const steps = [asNeeded('1', lasting(2)), weekly(lasting(1)), daily('21:00')];
+  const doses = [
+    ['01-05T09:00', '01-13'],
+    ['01-05T10:00', '01-06T21:00'],
+  ];
+  expect(openingOf(aMedicine('01-05', steps, doses), at('01-05T10:00')).index).toBe(2);
 });
 
 describe('at intervals', () => {

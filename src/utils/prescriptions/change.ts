@@ -12,7 +12,7 @@ import { endAt, lastDayLogged, lastMinuteTakenOver, markedAsCut, stepsThrough } 
 import { intervalDose } from './dueDoses';
 import { keepsAmounts, timesOffered, type Revision } from './handOver';
 import { withSteps, type Medicine } from './medicine';
-import { phasesOf, timedPhase, type IntervalPhase } from './phases';
+import { hasNoDose, phasesOf, timedPhase, type IntervalPhase } from './phases';
 import { dayAt, momentAt } from './wallClock';
 
 /** The minute of the first new dose, and the last minute of the old way. */
@@ -72,7 +72,9 @@ function withNoneLapsed(
   index: number,
 ) {
   const { steps } = changed.prescription;
-  const next = phasesOf(changed, now.day)[index];
+  const [own, next] = phasesOf(changed, now.day).slice(index - 1);
+  // The form refuses a step with no dose, so that must not be cut away here.
+  if (!own || hasNoDose(own)) return changed;
   const was = phasesOf(medicine, now.day)[revision.index + 1];
   if (next?.kind !== 'times' || next.start === was?.start) return changed;
   const onAnyDay = timedPhase({ ...next.step, everyDays: 1, end: null }, next.start);

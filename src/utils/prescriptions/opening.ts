@@ -82,10 +82,11 @@ function onEarlierChange(stored: Medicine, now: WallTime): Opening | undefined {
 function onFirstOpenDose(medicine: Medicine, now: WallTime): Opening | undefined {
   const openFrom = firstOpen(medicine, now);
   const phases = phasesOf(medicine, now.day);
-  const settled = Math.max(minuteOf(now), lastAnswered(medicine, now));
-  const index = phases.findIndex((one) => {
+  const answered = lastAnswered(medicine, now);
+  const index = phases.findIndex((one, at) => {
     if (one.kind === 'interval') return one.next !== null;
-    return one.last >= (one.kind === 'times' ? openFrom : settled);
+    if (one.kind === 'times') return one.last >= openFrom;
+    return one.last >= minuteOf(now) && phases.slice(at + 1).every(({ start }) => start > answered);
   });
   const phase = phases[index];
   return phase && { medicine, phase, index, openFrom, replaced: null };

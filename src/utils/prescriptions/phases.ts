@@ -134,6 +134,11 @@ function asNeededPhase(step: AsNeededStep, start: number): AsNeededPhase {
   return { kind: 'asNeeded', step, start, last };
 }
 
+export function hasNoDose(phase: Phase): boolean {
+  if (phase.kind === 'times') return phase.end === phase.first;
+  return phase.kind === 'interval' ? !phase.next && !phase.latest : phase.last < phase.start;
+}
+
 /** The last day of a phase that has an end. */
 export const lastDayIn = (phase: Phase): Day =>
   (phase.kind === 'interval' && lastDayOf(phase.step)) || dayAt(phase.last);

@@ -19,7 +19,7 @@ import {
 import type { Dog } from '@/utils/model/records';
 import { doseOf, toMedicine, type Medicine } from '@/utils/prescriptions/medicine';
 import { openingOf, type Opening } from '@/utils/prescriptions/opening';
-import { phasesOf, type Phase } from '@/utils/prescriptions/phases';
+import { hasNoDose, phasesOf } from '@/utils/prescriptions/phases';
 import { changeDraft, endShown, timeGivenOf, type PrescriptionDraft } from './draft';
 import { placeChange, placeNew, type Placed } from './placement';
 import { readStep } from './stepDraft';
@@ -89,11 +89,6 @@ function firstDoseOf(prescription: Prescription, draft: PrescriptionDraft, conte
   const given = { ...context.doseIdentity, dateGiven: draft.startDay, timeGiven };
   const answers = { times: step.start, interval: draft.startDay, asNeeded: null }[step.kind];
   return doseOf(prescription, given, { amount: amountAt(step, dueOf(step.start).time), answers });
-}
-
-function hasNoDose(phase: Phase): boolean {
-  if (phase.kind === 'times') return phase.end === phase.first;
-  return phase.kind === 'interval' ? !phase.next && !phase.latest : phase.last < phase.start;
 }
 
 /** Checks the form, and works out the prescription as Save will leave it. A step's errors are under "0.end" and so on. */
