@@ -6,7 +6,9 @@ import {
   daily,
   dog,
   doseDue,
+  monthly,
   twiceDaily,
+  until,
   weekly,
 } from '../../../tests/support/medicines';
 import { aDose, asNeeded, atIntervals, every } from '../../../tests/support/records';
@@ -78,6 +80,17 @@ test('the last dose at intervals is found behind later extra ones', async () => 
     aMedicine('2026-12-01', [weekly()], ['2026-12-01', '2026-12-08', ['2026-12-09', null]]),
   );
   expect(doseDue((await readMedicines(dog.id, today))[0], today)).toBe('2026-12-15 w');
+});
+
+test('the dose that a Change at intervals counts from is found behind a later step’s', async () => {
+  const steps = [
+    weekly(until('01-05')),
+    monthly({ start: '2027-01-06T00:00', ...until('01-20') }),
+    weekly({ amount: 'last' }),
+  ];
+  await store(aMedicine('01-05', steps, ['01-05', '02-12']));
+  const [medicine] = await readMedicines(dog.id, '2027-02-13');
+  expect(doseDue(medicine, '02-13')).toBe('02-19 last');
 });
 
 test('a due time takes one dose', async () => {

@@ -35,15 +35,17 @@ async function withDoses(db: Db, prescriptions: Prescription[], today: Day, focu
   const doses = await entryTables.careRecords.select(
     db,
     `WHERE seq IN (
-       WITH wanted (owner, since, until, intervalsFrom, excluded, likely) AS MATERIALIZED (
-         SELECT value ->> 'id', value ->> 'from', value ->> 'to', value ->> 'intervalsFrom', ?, ?
+       WITH wanted (owner, since, until, intervalsFrom, intervalsTo, excluded, likely) AS MATERIALIZED (
+         SELECT value ->> 'id', value ->> 'from', value ->> 'to',
+           value ->> 'intervalsFrom', value ->> 'intervalsTo', ?, ?
          FROM json_each(?))
        SELECT seq FROM wanted CROSS JOIN ${ofOne} AND answers BETWEEN since AND until
        UNION ALL SELECT seq FROM wanted CROSS JOIN ${ofOne} AND dateGiven BETWEEN since AND until
        UNION ALL SELECT (SELECT seq FROM ${ofOne} ${LATEST}) FROM wanted
        UNION ALL SELECT (SELECT seq FROM ${ofOne} AND dateGiven <= likely ${LATEST}) FROM wanted
        UNION ALL SELECT (
-         SELECT seq FROM ${ofOne} AND dateGiven <= likely AND +answers >= intervalsFrom AND ${ANSWERS_A_DAY} ${LATEST})
+         SELECT seq FROM ${ofOne} AND dateGiven <= likely
+           AND +answers >= intervalsFrom AND +answers < intervalsTo AND ${ANSWERS_A_DAY} ${LATEST})
        FROM wanted WHERE EXISTS (SELECT 1 FROM ${ofOne} AND answers >= intervalsFrom AND ${ANSWERS_A_DAY})
      ) ORDER BY seq`,
     focus?.withoutId ?? '',

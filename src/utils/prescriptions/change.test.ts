@@ -225,6 +225,18 @@ describe('the times, the days or the kind', () => {
     expect(missedDoses(back, at('01-06T15:00'))).toEqual(missedDoses(given, at('01-06T15:00')));
   });
 
+  test('a corrected Change can’t start before a dose of an earlier step that is open again', () => {
+    const steps = [daily('21:00', lasting(5)), twiceDaily()];
+    const taper = aMedicine('01-01', steps, ['01-05T21:00']);
+    const changed = change(taper, '01-05T22:00', anHourLater, 1);
+    expect(offered({ ...changed, doses: [] }, '01-05T22:00', daily('23:00'))).toContain(
+      '01-05T23:00',
+    );
+    expect(offered({ ...changed, doses: [] }, '01-05T22:00', daily('20:00'))[0]).toBe(
+      '01-06T20:00',
+    );
+  });
+
   test('a taper’s step that is moved before its first dose is not taken for a Change of the one before', () => {
     const taper = aMedicine(
       '01-04',
@@ -315,11 +327,9 @@ test.each([
 
 test('a step as needed can’t be changed once a later step’s dose is logged', () => {
   const steps = [asNeeded('1', lasting(2)), weekly(lasting(1)), daily('21:00')];
-  const doses = [
-    ['01-05T09:00', '01-13'],
-    ['01-05T10:00', '01-06T21:00'],
-  ];
-  expect(openingOf(aMedicine('01-05', steps, doses), at('01-05T10:00')).index).toBe(2);
+  const opened = (doses) => openingOf(aMedicine('01-05', steps, doses), at('01-05T10:00')).index;
+  const early = ['01-05T09:00', '01-13'];
+  expect([[], [early], [early, ['01-05T10:00', '01-06T21:00']]].map(opened)).toEqual([0, 2, 2]);
 });
 
 describe('at intervals', () => {

@@ -2,6 +2,7 @@ import { LOOK_BACK } from '@/config/limits';
 import {
   addDays,
   addInterval,
+  AFTER_ALL,
   dayOf,
   daysBetween,
   earlier,
@@ -55,7 +56,8 @@ export const lastChangeOf = ({ steps }: Prescription) =>
 
 /**
  * The doses that what is due depends on: all that are given or due from `from` on and, at intervals,
- * the latest that answers a day from `intervalsFrom` on. A step at intervals that ends needs all its own.
+ * the latest that answers a day from `intervalsFrom` up to `intervalsTo`. A step at intervals that ends
+ * needs all its own and, if a Change made it, the one before them that it counts from.
  */
 export function historyNeeded(prescription: Prescription, today: Day) {
   const { steps } = prescription;
@@ -64,9 +66,11 @@ export function historyNeeded(prescription: Prescription, today: Day) {
   const start = dayOf(steps[lastChange]?.start ?? today);
   const recent = daysAround(prescription, today).from;
   const continues = steps[lastChange - 1]?.kind === 'interval' && intervals[0]?.start;
+  const ends = intervals.some(({ end }) => end);
   return {
-    from: intervals.some(({ end }) => end) ? earlier(start, recent) : recent,
+    from: ends ? earlier(start, recent) : recent,
     intervalsFrom: intervals.length === 0 ? null : continues ? '' : start,
+    intervalsTo: ends && continues ? start : AFTER_ALL,
   };
 }
 

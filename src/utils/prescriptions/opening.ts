@@ -72,7 +72,9 @@ function onEarlierChange(stored: Medicine, now: WallTime): Opening | undefined {
   steps.splice(index, 2, whole);
   const medicine = withSteps(stored, steps);
   // What it left out stays open, though its time may have gone by since.
-  const openFrom = Math.min(firstOpen(medicine, now), kept.timetable.dueAt(kept.end));
+  const leftOut = kept.timetable.dueAt(kept.end);
+  // A dose of an earlier step can be open again, as after a flight west, but is not this Change's to move.
+  const openFrom = Math.max(kept.start, Math.min(firstOpen(medicine, now), leftOut));
   const phase = phasesOf(medicine, now.day)[index];
   return (
     phase && { medicine, phase, index, openFrom, replaced: { phase: made, lastOld: kept.last } }
@@ -83,10 +85,12 @@ function onFirstOpenDose(medicine: Medicine, now: WallTime): Opening | undefined
   const openFrom = firstOpen(medicine, now);
   const phases = phasesOf(medicine, now.day);
   const answered = lastAnswered(medicine, now);
+  const isBegun = (one: Phase) =>
+    one.kind === 'interval' ? one.logged.length > 0 : one.start <= answered;
   const index = phases.findIndex((one, at) => {
     if (one.kind === 'interval') return one.next !== null;
     if (one.kind === 'times') return one.last >= openFrom;
-    return one.last >= minuteOf(now) && phases.slice(at + 1).every(({ start }) => start > answered);
+    return one.last >= minuteOf(now) && !phases.slice(at + 1).some(isBegun);
   });
   const phase = phases[index];
   return phase && { medicine, phase, index, openFrom, replaced: null };
