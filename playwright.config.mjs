@@ -9,6 +9,8 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   fullyParallel: true,
+  // The tests mostly wait, so the default of half the cores leaves the machine idle.
+  workers: '75%',
   use: {
     baseURL: `http://localhost:${port}`,
     viewport: { width: 390, height: 844 },
