@@ -202,7 +202,8 @@ function checkDueTimes(item, account, { notices }, { records }) {
   const { state } = item.medicine.prescription;
   account.wasReminding = state === 'reminding';
   const moments = dueTimesOf(item.medicine).map(({ answers }) => answers);
-  assert.deepEqual(moments, [...new Set(moments)].sort(), 'two steps run at once');
+  assert.equal(new Set(moments).size, moments.length, 'two doses are due at one time');
+  if (!account.couldMove) assert.deepEqual(moments, [...moments].sort(), 'two steps run at once');
   const answered = records
     .filter(({ prescriptionId, answers }) => prescriptionId === item.id && answers?.includes('T'))
     .map(({ answers }) => answers);

@@ -50,27 +50,35 @@ function dueTimeOf(phase: TimedPhase, slot: number, following?: Phase): DueTime 
 export const firstSlotFrom = ({ first, timetable }: TimedPhase, minute: number) =>
   Math.max(first, timetable.slotFrom(minute));
 
+const hasTime = (phase: Phase, minute: number) =>
+  phase.kind === 'times' &&
+  minute <= phase.last &&
+  phase.timetable.dueAt(firstSlotFrom(phase, minute)) === minute;
+
 /** The due times from the minute `from` on, logged or not. Endless if the last step is ongoing. */
-export function* dueTimesFrom(phases: Phase[], from: number): Generator<DueTime, undefined> {
+export function* dueTimesFrom(
+  phases: Phase[],
+  from: number,
+  to = Infinity,
+): Generator<DueTime, undefined> {
   for (const [index, phase] of phases.entries()) {
     // What follows a step at intervals has no dates until that step's doses are logged.
     if (phase.kind === 'interval' && phase.next) return;
-    if (phase.kind !== 'times') continue;
+    if (phase.kind !== 'times' || phase.last < from || phase.start >= to) continue;
+    // If such a dose is dated early, the steps on both sides overlap. A time that they share is due once.
+    const overlapped = phases.slice(0, index).filter(({ last }) => last >= phase.start);
     for (let slot = firstSlotFrom(phase, from); slot < phase.end; slot++) {
-      yield dueTimeOf(phase, slot, phases[index + 1]);
+      const due = dueTimeOf(phase, slot, phases[index + 1]);
+      if (due.minute >= to) break;
+      if (!overlapped.some((one) => hasTime(one, due.minute))) yield due;
     }
   }
 }
 
 /** The due times from the minute `from` up to, but not including, `to`. */
-export function dueTimesBetween(phases: Phase[], from: number, to: number): DueTime[] {
-  const times: DueTime[] = [];
-  for (const due of dueTimesFrom(phases, from)) {
-    if (due.minute >= to) break;
-    times.push(due);
-  }
-  return times;
-}
+export const dueTimesBetween = (phases: Phase[], from: number, to: number) => [
+  ...dueTimesFrom(phases, from, to),
+];
 
 export const isLogged = ({ doses }: Medicine, due: Pick<DueTime, 'answers'>) =>
   doses.some(({ answers }) => answers === due.answers);
@@ -105,7 +113,8 @@ export function intervalDose(phases: Phase[]): DueDose | null {
 export function unloggedDose(medicine: Medicine, answers: string, today: Day): DueDose | null {
   const phases = phasesOf(medicine, today);
   const due = dueOf(answers).time
-    ? !isLogged(medicine, { answers }) && dueTimesFrom(phases, toMinute(answers)).next().value
+    ? !isLogged(medicine, { answers }) &&
+      dueTimesBetween(phases, toMinute(answers), toMinute(answers) + 1)[0]
     : intervalDose(phases);
   return due && due.answers === answers ? due : null;
 }

@@ -12,9 +12,9 @@ import {
   weekly,
 } from '../../../tests/support/medicines';
 import { asNeeded, atIntervals, atTimes, every } from '../../../tests/support/records';
-import { isCurrent } from './dueDoses';
+import { dueTimesBetween, isCurrent, unloggedDose } from './dueDoses';
 import { phasesOf } from './phases';
-import { momentAt } from './wallClock';
+import { DAY, midnightOf, momentAt } from './wallClock';
 
 const spans = (medicine, today = '01-05') =>
   phasesOf(medicine, at(today).day).map(({ start, last }) =>
@@ -154,11 +154,13 @@ describe('at intervals', () => {
     expect(doseDue(skipped, '01-12')).toBe('02-12 m');
   });
 
-  test('a dose dated before an earlier step’s last time doesn’t make two steps run at once', () => {
+  test('where an early dose makes two steps overlap, each time is due once and can be logged', () => {
     const steps = [daily('08:00', lasting(3)), weekly(lasting(1)), twiceDaily(lasting(1))];
-    expect(
-      dosesAhead(aMedicine('01-05', steps, [['01-05T09:00', '01-14']]), '01-06T07:00'),
-    ).toEqual(['01-06T08:00 1', '01-07T08:00 1', '01-08T08:00 8', '01-08T20:00 6']);
+    const medicine = aMedicine('01-05', steps, [['01-05T09:00', '01-14']]);
+    const { day } = at('01-06');
+    const times = dueTimesBetween(phasesOf(medicine, day), midnightOf(day), midnightOf(day) + DAY);
+    expect(times.map(({ time, amount }) => `${time} ${amount}`)).toEqual(['08:00 1', '20:00 6']);
+    expect(times.map(({ answers }) => unloggedDose(medicine, answers, day))).toEqual(times);
   });
 
   test('what follows has no due times until the doses before it are logged', () => {

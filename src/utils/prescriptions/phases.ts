@@ -151,21 +151,13 @@ function answersFrom(step: Step, start: number, before: Phase | undefined): Day 
   return lastDay ? addDays(lastDay, 1) : before.answersFrom;
 }
 
-/** The phase that a step follows. A dose at intervals can be dated early, but set times never overlap. */
-function phaseBefore(step: Step, phases: Phase[]): Phase | undefined {
-  const before = phases.at(-1);
-  if (step.kind !== 'times' || before?.kind !== 'interval') return before;
-  const timed = phases.filter(({ kind }) => kind === 'times').at(-1);
-  return timed && timed.last > before.last ? timed : before;
-}
-
 /** Each step starts where it says, or else after the last dose of the step before. */
 export function phasesOf({ prescription, doses }: Medicine, today: Day): Phase[] {
   const phases: Phase[] = [];
   let unclaimed = doses.filter(({ answers }) => answers !== null && !dueOf(answers).time);
   const lastChange = lastChangeOf(prescription);
   for (const [index, step] of prescription.steps.entries()) {
-    const before = phaseBefore(step, phases);
+    const before = phases.at(-1);
     const after = before?.last ?? Infinity;
     if (!step.start && after === Infinity) break;
     const start = step.start ? toMinute(step.start) : startAfter(step, after, before?.step);
