@@ -1,3 +1,4 @@
+import { AFTER_ALL } from '@/utils/basics/dates';
 import {
   aMedicine,
   at,
@@ -7,6 +8,7 @@ import {
   lasting,
   short,
   twiceDaily,
+  until,
   weekly,
 } from '../../../tests/support/medicines';
 import { aDose, asNeeded, atTimes } from '../../../tests/support/records';
@@ -156,10 +158,20 @@ test.each([
     '2026-12-29',
     '2027-02-01',
   ],
-])('the doses that are needed are, %s', (_, steps, from, intervalsFrom) => {
-  const { prescription } = aMedicine('2026-06-01', steps);
-  expect(historyNeeded(prescription, '2027-01-05')).toMatchObject({ from, intervalsFrom });
-});
+  [
+    'after a Change at intervals with an end, the one before it too',
+    [weekly(until('2026-06-30')), weekly({ start: '2026-07-01T00:00', ...lasting(50) })],
+    '2026-07-01',
+    '',
+    '2026-07-01',
+  ],
+])(
+  'the doses that are needed are, %s',
+  (_, steps, from, intervalsFrom, intervalsTo = AFTER_ALL) => {
+    const { prescription } = aMedicine('2026-06-01', steps);
+    expect(historyNeeded(prescription, '2027-01-05')).toEqual({ from, intervalsFrom, intervalsTo });
+  },
+);
 
 test('times go on after a step given as needed', () => {
   const medicine = aMedicine('01-05', [asNeeded('1', lasting(1)), twiceDaily()]);
